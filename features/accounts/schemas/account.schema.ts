@@ -1,0 +1,36 @@
+import * as z from 'zod'
+
+import { allowMissing, idSchema, timestampSchema } from '@/lib/schemas'
+
+import { roleSchema } from './team.schema'
+
+/** The stored account. Its device token is kept apart, in secure storage. */
+export const accountSchema = z.object({
+  id: idSchema,
+  siteUrl: z.string(),
+  label: z.string(),
+  role: roleSchema,
+  userId: idSchema,
+  pushRegistered: z.boolean(),
+  addedAt: timestampSchema,
+  /** `revoked` is shown as "Reconnect". `removing` marks a removal that the next launch must finish. */
+  status: z.enum(['connected', 'revoked', 'removing'])
+})
+export type Account = z.infer<typeof accountSchema>
+
+export const SITE_API_VERSION = 1
+
+export const pairingResponseSchema = z.object({
+  deviceToken: z.string().min(1),
+  role: roleSchema,
+  userId: idSchema,
+  apiVersion: z.coerce.number().default(SITE_API_VERSION),
+  siteName: allowMissing(z.string())
+})
+export type PairingResponse = z.infer<typeof pairingResponseSchema>
+
+/** The QR code's payload, with `siteUrl` normalised. */
+export interface PairingRequest {
+  siteUrl: string
+  pairingCode: string
+}

@@ -1,0 +1,19 @@
+import * as z from 'zod'
+
+import { ROLES } from '@/lib/permissions'
+import { allowMissing, idSchema } from '@/lib/schemas'
+
+/** An unknown role gets the fewest permissions. */
+export const roleSchema = z.string().pipe(z.enum(ROLES).catch('support'))
+
+export const teamMemberSchema = z.object({ id: idSchema, name: z.string(), role: roleSchema })
+export type TeamMember = z.infer<typeof teamMemberSchema>
+
+export const currentUserSchema = z.object({
+  userId: idSchema,
+  name: z.string(),
+  role: roleSchema,
+  siteName: allowMissing(z.string()),
+  acceptedAudioTypes: z.array(z.string()).default([])
+})
+export type CurrentUser = z.infer<typeof currentUserSchema>

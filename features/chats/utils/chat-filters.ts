@@ -1,0 +1,11 @@
+import type { Chat, ChatFilter } from '../schemas/chat.schema'
+
+export const CHAT_FILTER_PREDICATES: Record<ChatFilter, (chat: Chat, userId: string) => boolean> = {
+  all: () => true,
+  unread: (chat) => chat.unreadCount > 0,
+  mine: (chat, userId) => chat.assigneeId === userId,
+  follow_ups: (chat) => chat.followUpAt !== null,
+  open: (chat) => chat.status === 'open',
+  needs_reply: (chat) => chat.needsReply && chat.status === 'open',
+  unassigned: (chat) => chat.assigneeId === null && chat.status === 'open'
+}

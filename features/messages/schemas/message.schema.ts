@@ -1,0 +1,83 @@
+import * as z from 'zod'
+
+import { mediaSchema } from '@/features/media/schemas/media.schema'
+import { renderedTemplateSchema, templateParametersSchema } from '@/features/templates/schemas/template.schema'
+import { allowMissing, createLenientArraySchema, createPageSchema, idSchema, timestampSchema } from '@/lib/schemas'
+
+export const MAX_TEXT_LENGTH = 4096
+export const MAX_CAPTION_LENGTH = 1024
+
+const SENDABLE_TYPES = ['text', 'image', 'video', 'file', 'audio', 'template', 'reaction', 'note'] as const
+
+const messageTypeSchema = z.enum([...SENDABLE_TYPES, 'location', 'contact', 'sticker', 'unknown']).catch('unknown')
+export type MessageType = z.infer<typeof messageTypeSchema>
+
+const messageStatusSchema = z.enum(['pending', 'sent', 'failed', 'delivered', 'read'])
+export type MessageStatus = z.infer<typeof messageStatusSchema>
+
+const directionSchema = z.enum(['in', 'out'])
+const errorCodeSchema = allowMissing(z.coerce.number()).catch(null)
+
+const reactionSchema = z.object({ direction: directionSchema, emoji: z.string().min(1) })
+export type Reaction = z.infer<typeof reactionSchema>
+
+/** The fields that a chat row needs of its last message. */
+export const messagePreviewSchema = z.object({
+  id: idSchema,
+  direction: directionSchema,
+  type: messageTypeSchema,
+  body: allowMissing(z.string()),
+  status: messageStatusSchema.catch('sent'),
+  authorId: allowMissing(idSchema)
+})
+export type MessagePreview = z.infer<typeof messagePreviewSchema>
+
+export const quotedMessageSchema = messagePreviewSchema.extend({ media: allowMissing(mediaSchema).catch(null) })
+export type QuotedMessage = z.infer<typeof quotedMessageSchema>
+
+const locationSchema = z.object({ latitude: z.number(), longitude: z.number(), name: allowMissing(z.string()) })
+const contactCardSchema = z.object({ name: allowMissing(z.string()), phone: allowMissing(z.string()) })
+
+/** An invalid nested record parses as null, so the message still has a bubble. */
+export const messageSchema = quotedMessageSchema.extend({
+  chatId: idSchema,
+  createdAt: timestampSchema,
+  clientMessageId: allowMissing(idSchema),
+  errorCode: errorCodeSchema,
+  mediaId: allowMissing(idSchema),
+  replyToId: allowMissing(idSchema),
+  replyTo: allowMissing(quotedMessageSchema).catch(null),
+  reactionEmoji: allowMissing(z.string()),
+  reactions: createLenientArraySchema(reactionSchema).default([]).catch([]),
+  template: allowMissing(renderedTemplateSchema).catch(null),
+  location: allowMissing(locationSchema).catch(null),
+  contactCard: allowMissing(contactCardSchema).catch(null)
+})
+export type Message = z.infer<typeof messageSchema>
+
+export const messagePageSchema = createPageSchema(messageSchema).extend({ previousCursor: allowMissing(z.string()) })
+export type MessagePage = z.infer<typeof messagePageSchema>
+
+/** The body of `POST /chats/:id/messages`, without its `clientMessageId`. */
+export const messageContentSchema = z.object({
+  type: z.enum(SENDABLE_TYPES),
+  body: z.string().nullish(),
+  mediaId: idSchema.nullish(),
+  replyToId: idSchema.nullish(),
+  reactionEmoji: z.string().nullish(),
+  template: templateParametersSchema.nullish()
+})
+export type MessageContent = z.infer<typeof messageContentSchema>
+
+export const sendMessageRequestSchema = messageContentSchema.extend({ clientMessageId: idSchema })
+export type SendMessageRequest = z.infer<typeof sendMessageRequestSchema>
+
+/** The payload of the `message.status` event. */
+export const statusUpdateSchema = z.object({
+  chatId: idSchema,
+  messageId: idSchema,
+  clientMessageId: allowMissing(idSchema),
+  status: messageStatusSchema,
+  errorCode: errorCodeSchema
+})
+export type StatusUpdate = z.infer<typeof statusUpdateSchema>

@@ -1,0 +1,32 @@
+import * as z from 'zod'
+
+export const idSchema = z.string().min(1)
+
+/** Accepts any UTC offset and yields `Date.toISOString()` form, so timestamps compare and sort as strings. */
+export const timestampSchema = z.iso.datetime({ offset: true }).transform((value) => new Date(value).toISOString())
+
+/** A field that the site may omit or set to null; both parse as null. */
+export function allowMissing<Schema extends z.ZodType>(schema: Schema): z.ZodDefault<z.ZodNullable<Schema>> {
+  return schema.nullable().default(null)
+}
+
+/** An array that drops each item which fails `itemSchema`, so one invalid item never rejects the others. */
+export function createLenientArraySchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
+  return z.array(z.unknown()).transform((items) =>
+    items.flatMap((item) => {
+      const result = itemSchema.safeParse(item)
+      return result.success ? [result.data] : []
+    })
+  )
+}
+
+export interface Page<Item> {
+  items: Item[]
+  nextCursor: string | null
+}
+
+type PageSchema<Item> = z.ZodObject<{ items: z.ZodType<Item[]>; nextCursor: z.ZodType<string | null> }>
+
+export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): PageSchema<Item> {
+  return z.object({ items: createLenientArraySchema(itemSchema), nextCursor: allowMissing(z.string()) })
+}

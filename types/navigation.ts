@@ -1,0 +1,49 @@
+import type { NavigatorScreenParams } from '@react-navigation/native'
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+
+export type TabParamList = {
+  Chats: undefined
+  Search: undefined
+  Contacts: undefined
+  More: undefined
+}
+
+/** Params hold IDs only; a screen reads its records from the active account. */
+export type RootStackParamList = {
+  Welcome: undefined
+  Reconnect: undefined
+  Scanner: undefined
+  ManualPairing: undefined
+  Tabs: NavigatorScreenParams<TabParamList> | undefined
+  Chat: { chatId: string; messageId?: string }
+  TemplatePicker: { chatId: string }
+  TemplateForm: { chatId: string; templateId: string }
+  ContactDetail: { contactId: string }
+  ContactForm: { contactId?: string }
+  Reminders: undefined
+  ReminderForm: { reminderId?: string; chatId?: string; messageId?: string }
+  MediaLibrary: undefined
+  SavedReplies: undefined
+  SavedReplyForm: { savedReplyId?: string }
+  Insights: undefined
+  Automations: undefined
+  AutomationForm: { automationId?: string }
+  ActivityLog: undefined
+  BusinessProfile: undefined
+  Accounts: undefined
+  Settings: undefined
+  NotificationSettings: { accountId: string }
+  Privacy: undefined
+}
+
+export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  RouteName
+>
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- React Navigation reads this merged interface.
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,2 @@
+export const TOPICS = ['order', 'booking', 'complaint', 'question', 'other'] as const
+export type Topic = (typeof TOPICS)[number]
