@@ -1,0 +1,34 @@
+import * as z from 'zod'
+
+import { allowMissing, createLenientArraySchema, idSchema } from '@/lib/schemas'
+
+export const PUSH_SCOPES = ['mine', 'mine_and_unassigned', 'all'] as const
+export type PushScope = (typeof PUSH_SCOPES)[number]
+
+/** The body of `PUT /me/push`. */
+export const pushRegistrationSchema = z.object({
+  accountId: idSchema,
+  accountLabel: z.string(),
+  scope: z.enum(PUSH_SCOPES)
+})
+export type PushRegistration = z.infer<typeof pushRegistrationSchema>
+
+/** The payload of the `push` event. */
+export const pushPayloadSchema = z.object({
+  id: idSchema,
+  accountId: idSchema,
+  accountLabel: z.string(),
+  /** Null in a test payload. */
+  chatId: allowMissing(idSchema),
+  title: z.string(),
+  body: z.string()
+})
+export type PushPayload = z.infer<typeof pushPayloadSchema>
+
+/** The response of `GET /me/pushes`, oldest first. */
+export const missedPushesSchema = z.object({
+  items: createLenientArraySchema(pushPayloadSchema).default([]),
+  cursor: z.string(),
+  hasMore: z.boolean().default(false)
+})
+export type MissedPushes = z.infer<typeof missedPushesSchema>
