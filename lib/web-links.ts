@@ -1,0 +1,20 @@
+import LinkifyIt from 'linkify-it'
+
+const linkify = new LinkifyIt()
+
+export interface WebLink {
+  url: string
+  startIndex: number
+  endIndex: number
+}
+
+export function isWebUrl(url: string): boolean {
+  return /^https?:\/\//i.test(url)
+}
+
+/** Returns the http and https links in `text`, in order. A bare domain name counts as an http link. */
+export function findWebLinks(text: string): WebLink[] {
+  return (linkify.match(text) ?? [])
+    .filter((match) => isWebUrl(match.url))
+    .map((match) => ({ url: match.url, startIndex: match.index, endIndex: match.lastIndex }))
+}
