@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { allowMissing, idSchema } from '@/lib/schemas'
+import { allowMissing, createPageSchema, idSchema } from '@/lib/schemas'
 
 export const contactSchema = z.object({
   id: idSchema,
@@ -11,3 +11,27 @@ export const contactSchema = z.object({
   lastChatId: allowMissing(idSchema)
 })
 export type Contact = z.infer<typeof contactSchema>
+
+/** `previousCursor` leads to the contacts before a page that `startLetter` selected. */
+export const contactPageSchema = createPageSchema(contactSchema).extend({ previousCursor: allowMissing(z.string()) })
+export type ContactPage = z.infer<typeof contactPageSchema>
+
+export const MAX_CONTACT_NAME_LENGTH = 100
+
+/** Collapses whitespace; a blank name parses as null. */
+export const contactNameSchema = z
+  .string()
+  .overwrite((name) => name.replace(/\s+/g, ' ').trim())
+  .max(MAX_CONTACT_NAME_LENGTH)
+  .transform((name) => name || null)
+
+/** The body of `PATCH /contacts/:id`. */
+export const contactPatchSchema = z.object({ name: contactNameSchema.nullable() })
+export type ContactPatch = z.infer<typeof contactPatchSchema>
+
+/** The body of `POST /contacts`. */
+export const newContactSchema = contactPatchSchema.extend({ phone: z.e164() })
+export type NewContact = z.infer<typeof newContactSchema>
+
+/** The `code` of the 409 response to `POST /contacts` when a contact already has the phone number. */
+export const DUPLICATE_CONTACT_CODE = 'duplicate_contact'

@@ -1,0 +1,28 @@
+const PLACEHOLDER_PATTERN = /\{\{\s*(\w+)\s*\}\}/
+
+export interface TextSegment {
+  /** Literal text, or the placeholder in its `{{name}}` form. */
+  text: string
+  placeholderName: string | null
+}
+
+export function splitPlaceholders(text: string): TextSegment[] {
+  // `split` puts each captured name at an odd index.
+  return text
+    .split(PLACEHOLDER_PATTERN)
+    .map((part, index) =>
+      index % 2 === 1 ? { text: `{{${part}}}`, placeholderName: part } : { text: part, placeholderName: null }
+    )
+}
+
+/** Returns the trimmed value of `name`; an empty string if `values` has no own property of that name. */
+export function getPlaceholderValue(values: Record<string, string>, name: string): string {
+  return Object.hasOwn(values, name) ? (values[name] ?? '').trim() : ''
+}
+
+/** Replaces each placeholder that has a value. Values are inserted literally, even if they contain `{{n}}`. */
+export function fillPlaceholders(text: string, values: Record<string, string>): string {
+  return splitPlaceholders(text)
+    .map((segment) => (segment.placeholderName && getPlaceholderValue(values, segment.placeholderName)) || segment.text)
+    .join('')
+}

@@ -1,0 +1,58 @@
+import type { Template, TemplateButton } from '../schemas/template.schema'
+import { splitPlaceholders } from './placeholders'
+
+export type HeaderMediaType = 'image' | 'video' | 'document'
+
+export interface TemplateMediaField {
+  kind: 'media'
+  key: 'media'
+  mediaType: HeaderMediaType
+}
+
+export interface TemplateTextField {
+  kind: 'text'
+  /** Unique within the template. */
+  key: string
+  /** The field's value is `parameters[section][name]`. */
+  section: 'header' | 'body' | 'buttons'
+  name: string
+}
+
+export type TemplateField = TemplateMediaField | TemplateTextField
+
+/** Returns each distinct name once: numbered placeholders in numeric order, named ones in order of appearance. */
+function getPlaceholderNames(text: string | null): string[] {
+  const names = new Set(splitPlaceholders(text ?? '').flatMap((segment) => segment.placeholderName ?? []))
+  return [...names].sort((first, second) => Number(first) - Number(second) || 0)
+}
+
+function hasParameter(button: TemplateButton): boolean {
+  return button.hasParam || getPlaceholderNames(button.url).length > 0
+}
+
+function createTextField(section: TemplateTextField['section'], name: string): TemplateTextField {
+  return { kind: 'text', key: `${section}_${name}`, section, name }
+}
+
+function getHeaderFields({ headerType, headerText }: Template): TemplateField[] {
+  if (headerType === 'none') return []
+  if (headerType === 'text') return getPlaceholderNames(headerText).map((name) => createTextField('header', name))
+  return [{ kind: 'media', key: 'media', mediaType: headerType }]
+}
+
+/** Returns one entry per required input: header, body, then buttons. Each section numbers its placeholders separately. */
+export function getTemplateFields(template: Template): TemplateField[] {
+  return [
+    ...getHeaderFields(template),
+    ...getPlaceholderNames(template.bodyText).map((name) => createTextField('body', name)),
+    ...template.buttons.flatMap((button, index) => (hasParameter(button) ? createTextField('buttons', `${index}`) : []))
+  ]
+}
+
+export function getTemplateTextFields(template: Template): TemplateTextField[] {
+  return getTemplateFields(template).filter((field) => field.kind === 'text')
+}
+
+export function getFieldButton(template: Template, field: TemplateTextField): TemplateButton | undefined {
+  return field.section === 'buttons' ? template.buttons[Number(field.name)] : undefined
+}

@@ -1,0 +1,68 @@
+import type { Template, TemplateParameters } from '../schemas/template.schema'
+import { fillPlaceholders, getPlaceholderValue } from './placeholders'
+import { getFieldButton, getTemplateFields, type HeaderMediaType, type TemplateTextField } from './template-fields'
+
+const MAX_HEADER_LENGTH = 60
+const MAX_BODY_LENGTH = 1024
+const MAX_COPY_CODE_LENGTH = 20
+const MAX_BUTTON_PARAMETER_LENGTH = 2000
+
+const MIME_PATTERNS: Record<HeaderMediaType, RegExp> = {
+  image: /^image\/(jpeg|png)$/,
+  video: /^video\/(mp4|3gpp|quicktime)$/,
+  document: /^(application|text)\//
+}
+
+type FieldIssue =
+  | { code: 'required' | 'mediaRequired' | 'mediaType' | 'lineBreak' | 'tab' | 'consecutiveSpaces' }
+  | { code: 'headerTooLong' | 'bodyTooLong' | 'valueTooLong'; length: number; maxLength: number }
+
+export type TemplateIssue = FieldIssue & { fieldKey: string }
+
+function validateMedia(mediaType: HeaderMediaType, mime: string | null): FieldIssue | null {
+  if (mime === null) return { code: 'mediaRequired' }
+  return MIME_PATTERNS[mediaType].test(mime) ? null : { code: 'mediaType' }
+}
+
+function validateWhitespace(value: string): FieldIssue | null {
+  if (value === '') return { code: 'required' }
+  if (/[\n\v\f\r\u0085\u2028\u2029]/.test(value)) return { code: 'lineBreak' }
+  if (value.includes('\t')) return { code: 'tab' }
+  return / {5}/.test(value) ? { code: 'consecutiveSpaces' } : null
+}
+
+function validateLength(
+  template: Template,
+  field: TemplateTextField,
+  values: Record<string, string>
+): FieldIssue | null {
+  const value = getPlaceholderValue(values, field.name)
+  const button = getFieldButton(template, field)
+  if (button) {
+    const maxLength = button.type === 'copy_code' ? MAX_COPY_CODE_LENGTH : MAX_BUTTON_PARAMETER_LENGTH
+    return value.length > maxLength ? { code: 'valueTooLong', length: value.length, maxLength } : null
+  }
+
+  // The header and body limits apply to the filled text; the issue is reported on the section's longest value.
+  if (Object.values(values).some((otherValue) => otherValue.trim().length > value.length)) return null
+  const isHeader = field.section === 'header'
+  const { length } = fillPlaceholders(isHeader ? (template.headerText ?? '') : template.bodyText, values)
+  const maxLength = isHeader ? MAX_HEADER_LENGTH : MAX_BODY_LENGTH
+  return length > maxLength ? { code: isHeader ? 'headerTooLong' : 'bodyTooLong', length, maxLength } : null
+}
+
+/** Returns at most one issue per field; an empty array means that the template can be sent. */
+export function validateTemplateParameters(
+  template: Template,
+  parameters: TemplateParameters,
+  headerMime: string | null
+): TemplateIssue[] {
+  return getTemplateFields(template).flatMap((field) => {
+    const issue =
+      field.kind === 'media'
+        ? validateMedia(field.mediaType, headerMime)
+        : (validateWhitespace(getPlaceholderValue(parameters[field.section], field.name)) ??
+          validateLength(template, field, parameters[field.section]))
+    return issue ? { ...issue, fieldKey: field.key } : []
+  })
+}
