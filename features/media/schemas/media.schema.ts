@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { allowMissing, idSchema, timestampSchema } from '@/lib/schemas'
+import { allowMissing, createPageSchema, idSchema, timestampSchema } from '@/lib/schemas'
 
 export const mediaSchema = z.object({
   id: idSchema,
@@ -16,8 +16,22 @@ export const mediaSchema = z.object({
 })
 export type Media = z.infer<typeof mediaSchema>
 
-/** A file on the device that has not been uploaded. */
+export const mediaPageSchema = createPageSchema(mediaSchema)
+
+/** A file on the device that has not been uploaded. `uri` is a relative `FileStorage` path. */
 export const localFileSchema = mediaSchema
   .pick({ mime: true, sizeBytes: true, width: true, height: true, durationMs: true })
   .extend({ uri: z.string(), fileName: z.string() })
 export type LocalFile = z.infer<typeof localFileSchema>
+
+/** Anything that can be displayed or sent: a file on the site or one on the device. */
+export type MediaSource = Media | LocalFile
+
+export function isLocalFile(source: MediaSource): source is LocalFile {
+  return 'uri' in source
+}
+
+/** Identifies `source` within its account. */
+export function getSourceKey(source: MediaSource): string {
+  return isLocalFile(source) ? source.uri : source.id
+}

@@ -1,0 +1,50 @@
+/** A file that a picker, the camera, the recorder or the converter wrote to its own temporary directory. */
+export interface TemporaryFile {
+  uri: string
+  sizeBytes: number
+  fileName?: string | null
+  mime?: string | null
+  width?: number | null
+  height?: number | null
+  durationMs?: number | null
+}
+
+export interface TransferRequest {
+  path: string
+  url: string
+  headers: Record<string, string>
+  signal: AbortSignal
+  onProgress: (byteCount: number) => void
+}
+
+export interface UploadRequest extends TransferRequest {
+  fieldName: string
+  mime: string
+  textFields: Record<string, string>
+}
+
+export interface UploadResponse {
+  statusCode: number
+  /** Header names are in lower case. */
+  headers: Record<string, string>
+  body: string
+}
+
+/**
+ * The app's own files. A `path` starts with `documents/` (permanent) or `cache/` (the OS may evict it). Paths are
+ * relative because the absolute location of the app's container changes with each iOS update of the app.
+ */
+export interface FileStorage {
+  /** Resolves with a URI that players and other apps can read, or null if no file exists at `path`. */
+  findFileUri(path: string): Promise<string | null>
+  copyFile(sourcePath: string, targetPath: string): Promise<void>
+  moveTemporaryFile(uri: string, targetPath: string): Promise<void>
+  deleteTemporaryFile(uri: string): Promise<void>
+  /** Does nothing if the directory does not exist. */
+  deleteDirectory(path: string): Promise<void>
+  getDirectorySizeBytes(path: string): Promise<number>
+  /** Writes `path` only for a complete 2xx response. Rejects if no response arrives. */
+  downloadFile(request: TransferRequest): Promise<{ statusCode: number }>
+  /** Streams `path` as a multipart POST. Resolves for every status code and rejects if no response arrives. */
+  uploadFile(request: UploadRequest): Promise<UploadResponse>
+}
