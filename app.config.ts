@@ -1,0 +1,87 @@
+// Lets this file import TypeScript modules.
+import 'tsx/cjs'
+
+import type { ExpoConfig } from 'expo/config'
+
+import { PALETTES } from './constants/colors'
+import { version } from './package.json'
+
+const APP_ID = 'app.shopbell.inbox'
+
+const PERMISSION_TEXTS = {
+  camera: 'Shopbell uses the camera to scan your sign-in code and to take photos and videos for customers.',
+  microphone: 'Shopbell uses the microphone to record voice notes and videos for customers.',
+  readPhotos: 'Shopbell opens your photos so you can choose which to send to customers.',
+  savePhotos: 'Shopbell saves the photos and videos you choose from a chat.'
+}
+
+const config: ExpoConfig = {
+  name: 'Shopbell',
+  slug: 'shopbell',
+  scheme: 'shopbell',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  primaryColor: PALETTES.light.actionFill,
+  experiments: { reactCompiler: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false }
+  },
+  android: {
+    package: APP_ID,
+    // A backup would copy cached customer messages to the user's cloud account.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon-foreground.png',
+      backgroundImage: './assets/adaptive-icon-background.png',
+      monochromeImage: './assets/adaptive-icon-monochrome.png'
+    },
+    // Added by the project template or by libraries; the system photo picker needs none of them.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_MEDIA_AUDIO',
+      'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.READ_MEDIA_VIDEO',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED'
+    ]
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: PALETTES.light.headerStart,
+        dark: { backgroundColor: PALETTES.dark.headerStart }
+      }
+    ],
+    ['expo-camera', { cameraPermission: PERMISSION_TEXTS.camera, microphonePermission: PERMISSION_TEXTS.microphone }],
+    ['expo-audio', { microphonePermission: PERMISSION_TEXTS.microphone, enableBackgroundPlayback: false }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: PERMISSION_TEXTS.readPhotos,
+        cameraPermission: PERMISSION_TEXTS.camera,
+        microphonePermission: PERMISSION_TEXTS.microphone
+      }
+    ],
+    [
+      'expo-media-library',
+      {
+        photosPermission: PERMISSION_TEXTS.readPhotos,
+        savePhotosPermission: PERMISSION_TEXTS.savePhotos,
+        granularPermissions: []
+      }
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-localization', { supportedLocales: ['en', 'es', 'pt-BR', 'ar'] }],
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    '@react-native-community/datetimepicker',
+    ['./plugins/with-async-storage-size.ts', { sizeMegabytes: 200 }]
+  ]
+}
+
+export default config

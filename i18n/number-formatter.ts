@@ -1,0 +1,65 @@
+import { millisecondsInSecond, minutesInHour, secondsInMinute } from 'date-fns/constants'
+import type { TFunction } from 'i18next'
+
+export interface NumberFormatter {
+  /** "4,096" or "2.5"; at most one decimal. */
+  formatNumber: (value: number) => string
+  /** "12%" for a `fraction` of 0.12. */
+  formatPercent: (fraction: number) => string
+  /** "45s", "42m", "5h" or "5h 12m"; rounded down. */
+  formatDuration: (durationMs: number) => string
+  /** A playback or recording position: "0:07". */
+  formatTimer: (durationMs: number) => string
+  /** "240 KB" or "4.8 MB". */
+  formatByteSize: (sizeBytes: number) => string
+}
+
+const BYTE_UNITS = ['bytes', 'kilobytes', 'megabytes'] as const
+const BYTE_UNIT_RATIO = 1024
+const MAX_SIZE_WITH_DECIMAL = 100
+
+/** Constructing an `Intl.NumberFormat` is slow on Hermes, so each is created on first use and then reused. */
+function createNumberFormat(locale: string, options: Intl.NumberFormatOptions): (value: number) => string {
+  let intlFormat: Intl.NumberFormat | undefined
+  return (value) => {
+    intlFormat = intlFormat ?? new Intl.NumberFormat(locale, options)
+    return intlFormat.format(value)
+  }
+}
+
+export function createNumberFormatter(locale: string, t: TFunction): NumberFormatter {
+  const formatNumber = createNumberFormat(locale, { maximumFractionDigits: 1 })
+  const formatPercent = createNumberFormat(locale, { style: 'percent' })
+  const formatTwoDigits = createNumberFormat(locale, { minimumIntegerDigits: 2 })
+
+  function formatDuration(durationMs: number): string {
+    const totalSeconds = Math.floor(durationMs / millisecondsInSecond)
+    if (totalSeconds < secondsInMinute) return t('duration.seconds', { seconds: formatNumber(totalSeconds) })
+
+    const totalMinutes = Math.floor(totalSeconds / secondsInMinute)
+    const hours = formatNumber(Math.floor(totalMinutes / minutesInHour))
+    const minutes = formatNumber(totalMinutes % minutesInHour)
+    if (totalMinutes < minutesInHour) return t('duration.minutes', { minutes })
+    if (totalMinutes % minutesInHour === 0) return t('duration.hours', { hours })
+    return t('duration.hoursAndMinutes', { hours, minutes })
+  }
+
+  function formatTimer(durationMs: number): string {
+    const totalSeconds = Math.floor(durationMs / millisecondsInSecond)
+    const minutes = formatNumber(Math.floor(totalSeconds / secondsInMinute))
+    return `${minutes}:${formatTwoDigits(totalSeconds % secondsInMinute)}`
+  }
+
+  function formatByteSize(sizeBytes: number): string {
+    let size = sizeBytes
+    for (const unit of BYTE_UNITS) {
+      if (Math.round(size) < BYTE_UNIT_RATIO) {
+        return t(`size.${unit}`, { size: formatNumber(size < MAX_SIZE_WITH_DECIMAL ? size : Math.round(size)) })
+      }
+      size /= BYTE_UNIT_RATIO
+    }
+    return t('size.gigabytes', { size: formatNumber(size) })
+  }
+
+  return { formatNumber, formatPercent, formatDuration, formatTimer, formatByteSize }
+}

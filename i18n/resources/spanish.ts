@@ -1,0 +1,50 @@
+import accounts from '@/features/accounts/i18n/locales/es.json'
+import activityLog from '@/features/activity-log/i18n/locales/es.json'
+import ai from '@/features/ai/i18n/locales/es.json'
+import automations from '@/features/automations/i18n/locales/es.json'
+import businessProfile from '@/features/business-profile/i18n/locales/es.json'
+import chats from '@/features/chats/i18n/locales/es.json'
+import contactDirectory from '@/features/contact-directory/i18n/locales/es.json'
+import contacts from '@/features/contacts/i18n/locales/es.json'
+import conversation from '@/features/conversation/i18n/locales/es.json'
+import inbox from '@/features/inbox/i18n/locales/es.json'
+import insights from '@/features/insights/i18n/locales/es.json'
+import media from '@/features/media/i18n/locales/es.json'
+import messages from '@/features/messages/i18n/locales/es.json'
+import notifications from '@/features/notifications/i18n/locales/es.json'
+import outbox from '@/features/outbox/i18n/locales/es.json'
+import reminders from '@/features/reminders/i18n/locales/es.json'
+import savedReplies from '@/features/saved-replies/i18n/locales/es.json'
+import search from '@/features/search/i18n/locales/es.json'
+import settings from '@/features/settings/i18n/locales/es.json'
+import sync from '@/features/sync/i18n/locales/es.json'
+import templates from '@/features/templates/i18n/locales/es.json'
+
+import errors from '../errors/es.json'
+import common from '../locales/es.json'
+
+export const spanishResources = {
+  common,
+  errors,
+  accounts,
+  'activity-log': activityLog,
+  ai,
+  automations,
+  'business-profile': businessProfile,
+  chats,
+  'contact-directory': contactDirectory,
+  contacts,
+  conversation,
+  inbox,
+  insights,
+  media,
+  messages,
+  notifications,
+  outbox,
+  reminders,
+  'saved-replies': savedReplies,
+  search,
+  settings,
+  sync,
+  templates
+}
