@@ -1,7 +1,7 @@
 export const MEDIA_TYPES = ['image', 'video', 'audio', 'file'] as const
 export type MediaType = (typeof MEDIA_TYPES)[number]
 
-export const BYTES_PER_MEGABYTE = 1_000_000
+export const BYTES_PER_MEGABYTE = 1024 * 1024
 
 export const MAX_SIZE_BYTES: Record<MediaType, number> = {
   image: 5 * BYTES_PER_MEGABYTE,

@@ -1,0 +1,97 @@
+import axios from 'axios'
+
+import type { FileStorage, TransferRequest, UploadRequest, UploadResponse } from '@/adapters/file-storage'
+
+/** Files are entries of the Cache API, so queued attachments survive a reload. URIs are object URLs. */
+const CACHE_NAME = 'files'
+
+function getEntryUrl(path: string): string {
+  return new URL(`/${encodeURI(path)}`, window.location.origin).href
+}
+
+async function findBlob(path: string): Promise<Blob | null> {
+  const response = await caches.match(getEntryUrl(path))
+  return response ? response.blob() : null
+}
+
+async function readBlob(path: string): Promise<Blob> {
+  const blob = await findBlob(path)
+  if (blob === null) throw new Error(`No file exists at path ${path}`)
+  return blob
+}
+
+async function writeBlob(path: string, blob: Blob): Promise<void> {
+  const cache = await caches.open(CACHE_NAME)
+  await cache.put(getEntryUrl(path), new Response(blob))
+}
+
+async function listFilePaths(directoryPath: string): Promise<string[]> {
+  const requests = await (await caches.open(CACHE_NAME)).keys()
+  const paths = requests.map((request) => decodeURI(new URL(request.url).pathname.slice(1)))
+  return paths.filter((path) => path.startsWith(`${directoryPath}/`))
+}
+
+async function findFileUri(path: string): Promise<string | null> {
+  const blob = await findBlob(path)
+  return blob && URL.createObjectURL(blob)
+}
+
+async function copyFile(sourcePath: string, targetPath: string): Promise<void> {
+  await writeBlob(targetPath, await readBlob(sourcePath))
+}
+
+async function deleteTemporaryFile(uri: string): Promise<void> {
+  URL.revokeObjectURL(uri)
+}
+
+async function moveTemporaryFile(uri: string, targetPath: string): Promise<void> {
+  await writeBlob(targetPath, await (await fetch(uri)).blob())
+  await deleteTemporaryFile(uri)
+}
+
+async function deleteDirectory(path: string): Promise<void> {
+  const cache = await caches.open(CACHE_NAME)
+  for (const filePath of await listFilePaths(path)) await cache.delete(getEntryUrl(filePath))
+}
+
+async function getDirectorySizeBytes(path: string): Promise<number> {
+  const blobs = await Promise.all((await listFilePaths(path)).map(readBlob))
+  return blobs.reduce((sum, blob) => sum + blob.size, 0)
+}
+
+async function downloadFile(request: TransferRequest): Promise<{ statusCode: number }> {
+  const response = await axios.get<Blob>(request.url, {
+    headers: request.headers,
+    signal: request.signal,
+    responseType: 'blob',
+    validateStatus: null,
+    onDownloadProgress: ({ loaded }) => request.onProgress(loaded)
+  })
+  if (response.status === 200) await writeBlob(request.path, response.data)
+  return { statusCode: response.status }
+}
+
+async function uploadFile(request: UploadRequest): Promise<UploadResponse> {
+  const file = new File([await readBlob(request.path)], request.path.replace(/.*\//, ''), { type: request.mime })
+  const fields = { ...request.textFields, [request.fieldName]: file }
+  const response = await axios.postForm<string>(request.url, fields, {
+    headers: request.headers,
+    signal: request.signal,
+    responseType: 'text',
+    validateStatus: null,
+    onUploadProgress: ({ loaded }) => request.onProgress(loaded)
+  })
+  const headerEntries = Object.entries(response.headers).map(([name, value]) => [name, String(value)])
+  return { statusCode: response.status, headers: Object.fromEntries(headerEntries), body: response.data }
+}
+
+export const previewFileStorage: FileStorage = {
+  findFileUri,
+  copyFile,
+  moveTemporaryFile,
+  deleteTemporaryFile,
+  deleteDirectory,
+  getDirectorySizeBytes,
+  downloadFile,
+  uploadFile
+}
