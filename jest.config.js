@@ -1,0 +1,56 @@
+const PLATFORMS = ['ios', 'android']
+
+/** Name prefixes of the packages that publish JSX, Flow, TypeScript or ES modules only. */
+const UNCOMPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'nativewind',
+  '@shopify/flash-list',
+  '@gorhom',
+  'd3-',
+  'mime/',
+  'pretty-bytes'
+]
+
+function createProject(platform) {
+  // Metro passes the same caller, so tests run the React Compiler's output, as phones do.
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true }
+  const babelTransformer = ['babel-jest', { caller }]
+
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.ts?(x)'],
+    modulePathIgnorePatterns: ['<rootDir>/(dist|android|ios)/'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transform: { '\\.[jt]sx?$': babelTransformer, '\\.mjs$': babelTransformer },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+      '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/'
+    ],
+    moduleNameMapper: {
+      // The React Native build needs XMLHttpRequest; the Node build reaches the site stand-in over real HTTP.
+      '^axios$': require.resolve('axios'),
+      // Metro loads these packages from source; their CommonJS builds contain no worklets.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
+      '^react-native-gesture-handler/(ReanimatedSwipeable)$': 'react-native-gesture-handler/src/components/$1',
+      '\\.css$': '<rootDir>/test/setup/empty-stylesheet.js',
+      '^@/(.*)$': '<rootDir>/$1'
+    },
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/native-modules.ts', '<rootDir>/test/setup/lifecycle.ts']
+  }
+}
+
+module.exports = {
+  projects: PLATFORMS.map(createProject),
+  // The first test of a file also transforms and loads the screens that it renders.
+  testTimeout: 60_000,
+  workerIdleMemoryLimit: '2GB'
+}

@@ -1,0 +1,2 @@
+// Metro compiles global.css; Jest renders class names without styles.
+module.exports = {}

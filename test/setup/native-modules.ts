@@ -1,0 +1,29 @@
+// Libraries that product code imports directly. Every other native library is behind an adapter with a fake.
+import { setUpTests } from 'react-native-reanimated'
+
+setUpTests()
+
+jest.mock('react-native/Libraries/AppState/AppState', () => ({
+  __esModule: true,
+  default: jest.requireActual('../helpers/app-state').fakeAppState
+}))
+
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'))
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default
+)
+
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }))
+
+// Jest has no layout engine, so FlashList is given a viewport that holds 30 rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const viewportLayout = { x: 0, y: 0, width: 390, height: 900 }
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => viewportLayout,
+    measureFirstChildLayout: () => viewportLayout,
+    measureItemLayout: () => ({ ...viewportLayout, height: 30 })
+  }
+})
