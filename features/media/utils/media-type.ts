@@ -10,40 +10,62 @@ export const MAX_SIZE_BYTES: Record<MediaType, number> = {
   file: 100 * BYTES_PER_MEGABYTE
 }
 
-/** Phones decode these, but the messaging platform accepts only JPEG and PNG. */
-const CONVERTIBLE_IMAGE_MIMES = ['image/heic', 'image/heif', 'image/webp', 'image/avif', 'image/gif', 'image/bmp']
-
-const MIMES_BY_TYPE: Record<MediaType, string[]> = {
-  image: ['image/jpeg', 'image/png', ...CONVERTIBLE_IMAGE_MIMES],
-  video: ['video/mp4', 'video/3gpp', 'video/quicktime'],
-  audio: ['audio/aac', 'audio/mp4', 'audio/mpeg', 'audio/amr', 'audio/ogg'],
-  file: []
+interface MediaFormat {
+  type: MediaType
+  mime: string
+  /** The preferred extension is first. */
+  extensions: string[]
+  /** Unregistered names that pickers report for the format. */
+  aliases?: string[]
+  /** Phones decode the format, but the messaging platform refuses it. */
+  isConversionRequired?: true
 }
 
-const MIME_BY_ALIAS = new Map([
-  ['image/jpg', 'image/jpeg'],
-  ['video/3gp', 'video/3gpp'],
-  ['audio/m4a', 'audio/mp4'],
-  ['audio/x-m4a', 'audio/mp4'],
-  ['audio/x-aac', 'audio/aac'],
-  ['audio/mp3', 'audio/mpeg'],
-  ['audio/opus', 'audio/ogg']
-])
+const FORMATS: MediaFormat[] = [
+  { type: 'image', mime: 'image/jpeg', extensions: ['jpg', 'jpeg'], aliases: ['image/jpg'] },
+  { type: 'image', mime: 'image/png', extensions: ['png'] },
+  { type: 'image', mime: 'image/heic', extensions: ['heic'], isConversionRequired: true },
+  { type: 'image', mime: 'image/heif', extensions: ['heif'], isConversionRequired: true },
+  { type: 'image', mime: 'image/webp', extensions: ['webp'], isConversionRequired: true },
+  { type: 'image', mime: 'image/avif', extensions: ['avif'], isConversionRequired: true },
+  { type: 'image', mime: 'image/gif', extensions: ['gif'], isConversionRequired: true },
+  { type: 'image', mime: 'image/bmp', extensions: ['bmp'], isConversionRequired: true },
+  { type: 'video', mime: 'video/mp4', extensions: ['mp4'] },
+  { type: 'video', mime: 'video/3gpp', extensions: ['3gp'], aliases: ['video/3gp'] },
+  { type: 'video', mime: 'video/quicktime', extensions: ['mov'] },
+  { type: 'audio', mime: 'audio/aac', extensions: ['aac'], aliases: ['audio/x-aac', 'audio/aac-adts'] },
+  { type: 'audio', mime: 'audio/mp4', extensions: ['m4a'], aliases: ['audio/m4a', 'audio/x-m4a'] },
+  { type: 'audio', mime: 'audio/mpeg', extensions: ['mp3'], aliases: ['audio/mp3'] },
+  { type: 'audio', mime: 'audio/amr', extensions: ['amr'] },
+  { type: 'audio', mime: 'audio/ogg', extensions: ['ogg', 'opus'], aliases: ['audio/opus'] },
+  { type: 'file', mime: 'application/pdf', extensions: ['pdf'] }
+]
+
+function removeMimeParameters(mime: string): string {
+  return mime.replace(/;.*/, '').trim().toLowerCase()
+}
+
+export function findFormatByMime(mime: string): MediaFormat | undefined {
+  const essence = removeMimeParameters(mime)
+  return FORMATS.find((format) => format.mime === essence || format.aliases?.includes(essence))
+}
+
+export function findFormatByExtension(extension: string): MediaFormat | undefined {
+  return FORMATS.find((format) => format.extensions.includes(extension))
+}
 
 /** Returns the registered name of `mime`, in lower case and without parameters such as `; codecs=opus`. */
 export function normalizeMime(mime: string): string {
-  const essence = mime.replace(/;.*/, '').trim().toLowerCase()
-  return MIME_BY_ALIAS.get(essence) ?? essence
+  return findFormatByMime(mime)?.mime ?? removeMimeParameters(mime)
 }
 
 /** Returns the message type that carries `mime`. A format without inline playback is a `file`. */
 export function getMediaType(mime: string): MediaType {
-  const normalizedMime = normalizeMime(mime)
-  return MEDIA_TYPES.find((type) => MIMES_BY_TYPE[type].includes(normalizedMime)) ?? 'file'
+  return findFormatByMime(mime)?.type ?? 'file'
 }
 
 export function isConversionRequired(mime: string): boolean {
-  return CONVERTIBLE_IMAGE_MIMES.includes(normalizeMime(mime))
+  return findFormatByMime(mime)?.isConversionRequired ?? false
 }
 
 export function isImageOrVideo(mime: string): boolean {

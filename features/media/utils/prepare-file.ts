@@ -1,0 +1,86 @@
+import type { TemporaryFile } from '@/adapters/file-storage'
+import type { JpegOptions } from '@/adapters/image-converter'
+import type { MediaAdapters } from '@/adapters/media'
+
+import { getExtension, getFileName, removeExtension } from './file-name'
+import {
+  findFormatByExtension,
+  getMediaType,
+  isConversionRequired,
+  MAX_SIZE_BYTES,
+  type MediaType,
+  normalizeMime
+} from './media-type'
+
+export type IdentifiedFile = TemporaryFile & { mime: string; fileName: string }
+
+export interface Refusal {
+  reason: 'tooLarge' | 'empty' | 'unreadable' | 'wrongType'
+  fileName: string
+  sizeBytes: number
+  /** The type whose limit or formats the file does not meet. */
+  type: MediaType
+}
+
+export type PreparationResult = { file: IdentifiedFile } | { refusal: Refusal }
+
+type PreparationAdapters = Pick<MediaAdapters, 'fileStorage' | 'imageConverter'>
+
+const UNKNOWN_MIME = 'application/octet-stream'
+
+/** Tried in order. The last step has too few pixels to exceed the image limit. */
+const COMPRESSION_STEPS: JpegOptions[] = [
+  { maxSidePixels: 4096, quality: 0.8 },
+  { maxSidePixels: 2560, quality: 0.7 },
+  { maxSidePixels: 1280, quality: 0.6 }
+]
+
+function identifyFile(file: TemporaryFile): IdentifiedFile {
+  const reportedMime = normalizeMime(file.mime || UNKNOWN_MIME)
+  const extensionMime = findFormatByExtension(getExtension(file.fileName ?? ''))?.mime
+  const mime = reportedMime === UNKNOWN_MIME ? (extensionMime ?? UNKNOWN_MIME) : reportedMime
+  return { ...file, mime, fileName: getFileName({ fileName: file.fileName, mime }) }
+}
+
+function refuseFile(file: IdentifiedFile, reason: Refusal['reason'], type: MediaType): PreparationResult {
+  return { refusal: { reason, type, fileName: file.fileName, sizeBytes: file.sizeBytes } }
+}
+
+async function compressImage(image: IdentifiedFile, adapters: PreparationAdapters): Promise<PreparationResult> {
+  for (const step of COMPRESSION_STEPS) {
+    const jpeg = await adapters.imageConverter.encodeJpeg(image.uri, step)
+    if (jpeg.sizeBytes <= MAX_SIZE_BYTES.image) {
+      return { file: { ...jpeg, mime: 'image/jpeg', fileName: `${removeExtension(image.fileName)}.jpg` } }
+    }
+    await adapters.fileStorage.deleteTemporaryFile(jpeg.uri)
+  }
+  return refuseFile(image, 'tooLarge', 'image')
+}
+
+async function applyLimits(
+  file: IdentifiedFile,
+  adapters: PreparationAdapters,
+  requiredType: MediaType | undefined
+): Promise<PreparationResult> {
+  const type = getMediaType(file.mime)
+  const isTooLarge = file.sizeBytes > MAX_SIZE_BYTES[type]
+
+  if (file.sizeBytes === 0) return refuseFile(file, 'empty', type)
+  if (requiredType !== undefined && requiredType !== type) return refuseFile(file, 'wrongType', requiredType)
+  if (type === 'image' && (isTooLarge || isConversionRequired(file.mime))) {
+    return compressImage(file, adapters).catch(() => refuseFile(file, 'unreadable', type))
+  }
+  return isTooLarge ? refuseFile(file, 'tooLarge', type) : { file }
+}
+
+/** Returns a file that the messaging platform accepts, or a refusal. Deletes `pickedFile` unless it is returned. */
+export async function prepareFile(
+  pickedFile: TemporaryFile,
+  adapters: PreparationAdapters,
+  requiredType?: MediaType
+): Promise<PreparationResult> {
+  const result = await applyLimits(identifyFile(pickedFile), adapters, requiredType)
+  const isPickedFileKept = 'file' in result && result.file.uri === pickedFile.uri
+  if (!isPickedFileKept) await adapters.fileStorage.deleteTemporaryFile(pickedFile.uri)
+  return result
+}

@@ -1,0 +1,43 @@
+import type { Media } from '../schemas/media.schema'
+import { getSafeFileName } from './file-name'
+
+export type MediaVariant = 'original' | 'thumbnail'
+
+export interface AccountDirectories {
+  /** Attachments of queued messages. */
+  outbox: string
+  /** The parent of `downloads` and `selected`. */
+  cache: string
+  downloads: string
+  /** Files that the user has picked and not yet sent. */
+  selected: string
+}
+
+/** IDs are opaque and may be `..` or contain `/`. Distinct IDs yield distinct segments. */
+function encodePathSegment(id: string): string {
+  return id.replace(/[^a-z\d-]/g, (character) => `_${character.charCodeAt(0).toString(16)}_`)
+}
+
+export function getAccountDirectories(accountId: string): AccountDirectories {
+  const accountSegment = encodePathSegment(accountId)
+  const cache = `cache/accounts/${accountSegment}`
+  return {
+    outbox: `documents/accounts/${accountSegment}`,
+    cache,
+    downloads: `${cache}/downloads`,
+    selected: `${cache}/selected`
+  }
+}
+
+export function getDownloadDirectory(accountId: string, mediaId: string): string {
+  return `${getAccountDirectories(accountId).downloads}/${encodePathSegment(mediaId)}`
+}
+
+export function getDownloadPath(accountId: string, media: Media, variant: MediaVariant): string {
+  const directory = getDownloadDirectory(accountId, media.id)
+  return variant === 'thumbnail' ? `${directory}/thumbnail.jpg` : `${directory}/original/${getSafeFileName(media)}`
+}
+
+export function getParentDirectory(path: string): string {
+  return path.slice(0, path.lastIndexOf('/'))
+}
