@@ -12,8 +12,7 @@ const UNCOMPILED_PACKAGES = [
   '@shopify/flash-list',
   '@gorhom',
   'd3-',
-  'mime/',
-  'pretty-bytes'
+  'mime/'
 ]
 
 function createProject(platform) {
