@@ -78,7 +78,12 @@ const config: ExpoConfig = {
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-localization', { supportedLocales: ['en', 'es', 'pt-BR', 'ar'] }],
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-build-properties',
+      { android: { minSdkVersion: 26, extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } }
+    ],
+    'expo-background-task',
+    ['./plugins/with-notifications.ts', { icon: './assets/notification-icon.png' }],
     '@react-native-community/datetimepicker',
     ['./plugins/with-async-storage-size.ts', { sizeMegabytes: 200 }]
   ]

@@ -1,7 +1,8 @@
-import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
+
+import { localeStore } from '@/i18n/i18n'
 
 /** For what the layout engine does not mirror: transforms, gesture directions and drawings. */
 export function useIsRtl(): boolean {
-  const { i18n } = useTranslation()
-  return i18n.dir(i18n.language) === 'rtl'
+  return useStore(localeStore, (state) => state.isRtl)
 }

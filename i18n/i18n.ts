@@ -7,7 +7,7 @@ import { initReactI18next } from 'react-i18next'
 import { createStore } from 'zustand/vanilla'
 
 import { createFormatter, type Formatter } from './formatter'
-import { DEFAULT_LANGUAGE, findDeviceLanguage, findFormatLocale, type Language } from './languages'
+import { DEFAULT_LANGUAGE, findDeviceLanguage, findFormatLocale, isRtlLanguage, type Language } from './languages'
 import { arabicResources } from './resources/arabic'
 import { englishResources } from './resources/english'
 import { portugueseResources } from './resources/portuguese'
@@ -53,23 +53,29 @@ void i18n
     interpolation: { escapeValue: false, alwaysFormat: true }
   })
 
-function createDeviceFormatter(language: Language): Formatter {
-  return createFormatter({
+interface LocaleState {
+  formatter: Formatter
+  isRtl: boolean
+}
+
+function createLocaleState(language: Language): LocaleState {
+  const formatter = createFormatter({
     locale: findFormatLocale(language, getLocales()),
     uses24HourClock: getCalendars()[0].uses24hourClock,
     t: i18n.getFixedT(language)
   })
+  return { formatter, isRtl: isRtlLanguage(language) }
 }
 
-export const formatterStore = createStore(() => ({ formatter: createDeviceFormatter(initialLanguage) }))
+export const localeStore = createStore(() => createLocaleState(initialLanguage))
 
 /** The current formatter, for code outside React. Components call `useFormatter`. */
 export function getFormatter(): Formatter {
-  return formatterStore.getState().formatter
+  return localeStore.getState().formatter
 }
 
 /** Switches texts to `language` and reads the device's region, clock and time zone again. */
 export async function applyLanguage(language: Language): Promise<void> {
-  formatterStore.setState({ formatter: createDeviceFormatter(language) })
+  localeStore.setState(createLocaleState(language))
   await i18n.changeLanguage(language)
 }

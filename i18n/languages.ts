@@ -13,6 +13,10 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   ar: 'العربية'
 }
 
+export function isRtlLanguage(language: Language): boolean {
+  return language === 'ar'
+}
+
 type DeviceLocale = Pick<Locale, 'languageCode' | 'languageTag'>
 
 function isLocaleOfLanguage(locale: DeviceLocale, language: Language): boolean {

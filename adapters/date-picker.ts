@@ -1,0 +1,14 @@
+import type { ComponentType } from 'react'
+
+export interface DatePickerProps {
+  /** Which part of `value` is edited; the other part is kept. */
+  mode: 'date' | 'time'
+  value: Date
+  minimumDate?: Date
+  onChange: (date: Date) => void
+  /** Called when the picker closes itself, as Android's dialog does. */
+  onClose: () => void
+}
+
+/** The system's date or time picker, open while mounted: inline wheels on iOS and a dialog on Android. */
+export type DatePicker = ComponentType<DatePickerProps>

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView } from 'react-native'
+
+import type { Tone } from '@/constants/tones'
+
+import { Button, type ButtonProps } from '../ui/button'
+import type { IconName } from '../ui/icon'
+import { IconCircle } from '../ui/icon-circle'
+import { Text } from '../ui/text'
+
+interface EmptyStateProps {
+  icon: IconName
+  title: string
+  message: string
+  tone?: Tone
+  action?: ButtonProps
+}
+
+export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps='handled'
+      contentContainerClassName='grow items-center justify-center px-8 pb-12 pt-8'
+    >
+      <IconCircle icon={icon} tone={tone} size={88} iconSize={40} />
+      <Text variant='title' role='heading' className='mt-6 text-center'>
+        {title}
+      </Text>
+      <Text variant='preview' color='textMuted' className='mt-2 max-w-72 text-center'>
+        {message}
+      </Text>
+      {action && <Button className='mt-6' {...action} />}
+    </ScrollView>
+  )
+}
+
+export function NoResultsState({ query, action }: { query: string; action?: ButtonProps }): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <EmptyState
+      icon='search-outline'
+      title={t('states.noResultsTitle')}
+      message={t('states.noResultsMessage', { query })}
+      action={action}
+    />
+  )
+}
+
+export function NotAllowedState(): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <EmptyState
+      icon='lock-closed-outline'
+      tone='expired'
+      title={t('states.notAllowedTitle')}
+      message={t('states.notAllowedMessage')}
+    />
+  )
+}

@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react'
+import { View } from 'react-native'
+
+import { useThemeColors } from '@/context/theme-context'
+
+import { ErrorBoundary } from './error-boundary'
+
+interface ScreenProps {
+  header: ReactNode
+  background?: 'surface' | 'surfaceGrouped' | 'chatBackground'
+  children: ReactNode
+}
+
+/** The header, the offline banner and the content. Content that reaches the bottom edge adds the safe area itself. */
+export function Screen({ header, background = 'surface', children }: ScreenProps): ReactElement {
+  const colors = useThemeColors()
+
+  return (
+    <View className='flex-1' style={{ backgroundColor: colors[background] }}>
+      {header}
+      <ErrorBoundary>{children}</ErrorBoundary>
+    </View>
+  )
+}

@@ -1,0 +1,82 @@
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, View } from 'react-native'
+import Animated, { FadeIn } from 'react-native-reanimated'
+
+import { MENU_DURATION_MS } from '@/constants/motion'
+
+import { Button } from './button'
+import { Overlay, Scrim } from './overlay'
+import { Text } from './text'
+
+interface ConfirmDialogProps {
+  isOpen: boolean
+  title: string
+  message?: string
+  confirmLabel: string
+  cancelLabel?: string
+  isDestructive?: boolean
+  isLoading?: boolean
+  /** The dialog does not close by itself: both handlers set `isOpen`. */
+  onConfirm: () => void
+  onCancel: () => void
+  /** Shown between the message and the buttons. */
+  children?: ReactNode
+}
+
+export function ConfirmDialog({
+  isOpen,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  isLoading = false,
+  onConfirm,
+  onCancel,
+  children
+}: ConfirmDialogProps): ReactElement | null {
+  const { t } = useTranslation()
+  if (!isOpen) return null
+
+  return (
+    <Overlay onClose={onCancel}>
+      <View className='flex-1 items-center justify-center px-6'>
+        <Scrim onPress={onCancel} />
+        <Animated.View
+          entering={FadeIn.duration(MENU_DURATION_MS)}
+          style={{ width: '100%', maxWidth: 340, maxHeight: '80%' }}
+        >
+          <View role='alertdialog' className='shrink gap-6 rounded-3xl bg-surface-elevated p-6'>
+            <ScrollView alwaysBounceVertical={false} contentContainerClassName='gap-2'>
+              <Text variant='title' role='heading' className='text-center'>
+                {title}
+              </Text>
+              {message !== undefined && (
+                <Text variant='preview' color='textMuted' className='text-center'>
+                  {message}
+                </Text>
+              )}
+              {children}
+            </ScrollView>
+            <View className='flex-row flex-wrap-reverse gap-3'>
+              <Button
+                variant='secondary'
+                label={cancelLabel ?? t('actions.cancel')}
+                onPress={onCancel}
+                className='min-w-[45%] grow px-4'
+              />
+              <Button
+                variant={isDestructive ? 'danger' : 'primary'}
+                label={confirmLabel}
+                isLoading={isLoading}
+                onPress={onConfirm}
+                className='min-w-[45%] grow px-4'
+              />
+            </View>
+          </View>
+        </Animated.View>
+      </View>
+    </Overlay>
+  )
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react'
+
+import type { ColorToken } from '@/constants/colors'
+import { mergeClassNames } from '@/lib/class-names'
+
+import { Icon, type IconName } from './icon'
+import { Pressable } from './pressable'
+
+interface IconButtonProps {
+  icon: IconName
+  /** Read by screen readers. */
+  label: string
+  onPress: () => void
+  color?: ColorToken
+  iconSize?: number
+  isDisabled?: boolean
+  className?: string
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color = 'textMuted',
+  iconSize = 24,
+  isDisabled = false,
+  className
+}: IconButtonProps): ReactElement {
+  return (
+    <Pressable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      className={mergeClassNames(
+        'h-11 w-11 items-center justify-center rounded-full',
+        isDisabled && 'opacity-40',
+        className
+      )}
+    >
+      <Icon name={icon} size={iconSize} color={color} />
+    </Pressable>
+  )
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react'
+
+import { playHaptic } from '@/lib/haptics'
+
+import { ListRow, type ListRowProps } from './list-row'
+import { Sheet, type SheetProps } from './sheet'
+
+type OptionValue = string | number | null
+
+export interface SheetOption<Value extends OptionValue> extends Pick<
+  ListRowProps,
+  'icon' | 'iconTone' | 'leading' | 'subtitle'
+> {
+  value: Value
+  label: string
+}
+
+interface OptionSheetProps<Value extends OptionValue> extends Pick<SheetProps, 'isOpen' | 'onClose' | 'title'> {
+  options: SheetOption<Value>[]
+  selectedValue: Value | undefined
+  onSelect: (value: Value) => void
+}
+
+/** A single choice. Pressing an option calls `onClose` and then `onSelect`. */
+export function OptionSheet<Value extends OptionValue>({
+  options,
+  selectedValue,
+  onSelect,
+  ...sheetProps
+}: OptionSheetProps<Value>): ReactElement {
+  function selectValue(value: Value): void {
+    playHaptic('selection')
+    sheetProps.onClose()
+    onSelect(value)
+  }
+
+  return (
+    <Sheet {...sheetProps}>
+      {options.map(({ value, label, ...rowProps }) => (
+        <ListRow
+          key={String(value)}
+          {...rowProps}
+          title={label}
+          isSelected={value === selectedValue}
+          onPress={() => selectValue(value)}
+        />
+      ))}
+    </Sheet>
+  )
+}

@@ -1,0 +1,85 @@
+import { Portal, PortalProvider } from '@gorhom/portal'
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react'
+import { useTranslation } from 'react-i18next'
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native'
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated'
+import { create } from 'zustand'
+
+import { MENU_DURATION_MS, SCRIM_DURATION_MS } from '@/constants/motion'
+
+const useOverlayStore = create(() => ({ openCount: 0 }))
+
+function addToOpenCount(difference: number): void {
+  useOverlayStore.setState(({ openCount }) => ({ openCount: openCount + difference }))
+}
+
+/** Draws every `Overlay` above `children`. Overlay content receives the contexts that are provided above this host. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+  const isCovered = useOverlayStore((state) => state.openCount > 0)
+
+  return (
+    <PortalProvider>
+      <View className='flex-1' collapsable={false} aria-hidden={isCovered}>
+        {children}
+      </View>
+    </PortalProvider>
+  )
+}
+
+interface OverlayProps {
+  /** Called for Android's back button and the screen reader's escape gesture. */
+  onClose: () => void
+  children: ReactNode
+}
+
+/**
+ * A full-screen layer above the navigator, shown while mounted. It is a view and not a native modal, because iOS
+ * cannot present a picker or a second modal while one is being dismissed, and a modal would cover the toast.
+ */
+export function Overlay({ onClose, children }: OverlayProps): ReactElement {
+  const handleBackPress = useEffectEvent(() => {
+    onClose()
+    return true
+  })
+
+  useEffect(() => {
+    Keyboard.dismiss()
+    addToOpenCount(1)
+    return () => addToOpenCount(-1)
+  }, [])
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return
+    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress)
+    return () => subscription.remove()
+  }, [])
+
+  return (
+    <Portal>
+      <Animated.View
+        accessibilityViewIsModal
+        onAccessibilityEscape={onClose}
+        exiting={FadeOut.duration(MENU_DURATION_MS)}
+        style={StyleSheet.absoluteFill}
+      >
+        {children}
+      </Animated.View>
+    </Portal>
+  )
+}
+
+/** Dims what is behind an overlay. */
+export function Scrim({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation()
+
+  return (
+    <Animated.View entering={FadeIn.duration(SCRIM_DURATION_MS)} style={StyleSheet.absoluteFill}>
+      <Pressable
+        role='button'
+        aria-label={t('actions.dismiss')}
+        onPress={() => onPress()}
+        className='flex-1 bg-scrim/50'
+      />
+    </Animated.View>
+  )
+}

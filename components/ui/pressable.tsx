@@ -1,0 +1,22 @@
+import type { ReactElement, Ref } from 'react'
+import { Pressable as NativePressable, type PressableProps as NativePressableProps, type View } from 'react-native'
+
+import { mergeClassNames } from '@/lib/class-names'
+
+const FEEDBACK_CLASSES = { opacity: 'active:opacity-60', highlight: 'active:bg-surface-muted' }
+
+export interface PressableProps extends NativePressableProps {
+  /** The pressed state: `opacity` suits controls and `highlight` suits full-width rows. */
+  feedback?: keyof typeof FEEDBACK_CLASSES
+  ref?: Ref<View>
+}
+
+export function Pressable({ feedback = 'opacity', className, ...props }: PressableProps): ReactElement {
+  return (
+    <NativePressable
+      accessibilityRole='button'
+      className={mergeClassNames(FEEDBACK_CLASSES[feedback], className)}
+      {...props}
+    />
+  )
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react'
+
+import type { Tone } from '@/constants/tones'
+import { mergeClassNames } from '@/lib/class-names'
+
+import type { IconName } from './icon'
+import { IconCircle } from './icon-circle'
+import { Pressable } from './pressable'
+import { Text } from './text'
+
+interface RoundActionProps {
+  icon: IconName
+  label: string
+  onPress: () => void
+  tone?: Tone
+  className?: string
+}
+
+/** A tinted circle above a label; a quarter of its parent wide, so a wrapping row forms four columns. */
+export function RoundAction({ icon, label, onPress, tone, className }: RoundActionProps): ReactElement {
+  return (
+    <Pressable
+      aria-label={label}
+      onPress={() => onPress()}
+      className={mergeClassNames('w-1/4 items-center gap-1.5 px-1 py-2', className)}
+    >
+      <IconCircle icon={icon} tone={tone} size={56} iconSize={26} />
+      <Text variant='caption' className='text-center'>
+        {label}
+      </Text>
+    </Pressable>
+  )
+}

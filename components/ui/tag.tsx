@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { type Tone, TONES } from '@/constants/tones'
+import { useThemeColors } from '@/context/theme-context'
+import { mergeClassNames } from '@/lib/class-names'
+
+import { Icon, type IconName } from './icon'
+import { Text } from './text'
+
+interface TagProps {
+  label: string
+  accessibilityLabel?: string
+  icon?: IconName
+  tone?: Tone
+  className?: string
+}
+
+export function Tag({ label, accessibilityLabel, icon, tone = 'neutral', className }: TagProps): ReactElement {
+  const colors = useThemeColors()
+  const { foreground, background } = TONES[tone]
+
+  return (
+    <View
+      className={mergeClassNames('min-h-[22px] flex-row items-center gap-1 rounded-md px-1.5', className)}
+      style={{ backgroundColor: colors[background] }}
+    >
+      {icon && <Icon name={icon} size={13} color={foreground} />}
+      <Text
+        variant='caption'
+        color={foreground}
+        hasTabularDigits
+        numberOfLines={1}
+        aria-label={accessibilityLabel}
+        className='shrink'
+      >
+        {label}
+      </Text>
+    </View>
+  )
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react'
+
+import { mergeClassNames } from '@/lib/class-names'
+
+import { CharacterCounter } from './character-counter'
+import { Field, type FieldProps } from './field'
+import { TextInput, type TextInputProps } from './text-input'
+
+export interface TextFieldProps extends TextInputProps, Pick<FieldProps, 'label' | 'error' | 'hint'> {
+  /** Shows a counter. Longer text is kept, so that validation can refuse it without cutting it. */
+  characterLimit?: number
+}
+
+export function TextField({
+  label,
+  error,
+  hint,
+  characterLimit,
+  className,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const counter = characterLimit !== undefined && (
+    <CharacterCounter count={inputProps.value?.length ?? 0} limit={characterLimit} />
+  )
+
+  return (
+    <Field label={label} error={error} hint={hint} labelAccessory={counter} className={className}>
+      <TextInput
+        aria-label={label}
+        textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+        className={mergeClassNames(
+          'min-h-12 rounded-xl border px-3.5 py-3',
+          error === undefined ? 'border-control-border focus:border-action-text' : 'border-danger-text',
+          inputProps.multiline && 'min-h-24'
+        )}
+        {...inputProps}
+      />
+    </Field>
+  )
+}

@@ -1,0 +1,23 @@
+import { AVATAR_FILLS } from '@/constants/colors'
+
+const LETTER_PATTERN = /\p{L}/u
+const HASH_MULTIPLIER = 31
+const HASH_MODULUS = 65_521
+
+/** Returns the first letters of the first two words that contain a letter; empty if `name` has none. */
+export function getInitials(name: string): string {
+  const letters = name.split(/\s+/).flatMap((word) => word.match(LETTER_PATTERN) ?? [])
+  const initials = letters.slice(0, 2).join('')
+  const hasLetterCase = initials.toUpperCase() !== initials.toLowerCase()
+  // In scripts without case, such as Arabic, two adjacent letters read as a word, so only one is shown.
+  return hasLetterCase ? initials.toUpperCase() : (letters[0] ?? '')
+}
+
+/** Returns the same fill for the same `name` on every screen and device. */
+export function getAvatarFill(name: string): string | undefined {
+  let hash = 0
+  for (let index = 0; index < name.length; index += 1) {
+    hash = (hash * HASH_MULTIPLIER + name.charCodeAt(index)) % HASH_MODULUS
+  }
+  return AVATAR_FILLS[hash % AVATAR_FILLS.length]
+}
