@@ -1,7 +1,7 @@
 import type { Template, TemplateButton } from '../schemas/template.schema'
 import { splitPlaceholders } from './placeholders'
 
-export type HeaderMediaType = 'image' | 'video' | 'document'
+export type HeaderMediaType = 'image' | 'video' | 'file'
 
 export interface TemplateMediaField {
   kind: 'media'
@@ -37,7 +37,7 @@ function createTextField(section: TemplateTextField['section'], name: string): T
 function getHeaderFields({ headerType, headerText }: Template): TemplateField[] {
   if (headerType === 'none') return []
   if (headerType === 'text') return getPlaceholderNames(headerText).map((name) => createTextField('header', name))
-  return [{ kind: 'media', key: 'media', mediaType: headerType }]
+  return [{ kind: 'media', key: 'media', mediaType: headerType === 'document' ? 'file' : headerType }]
 }
 
 /** Returns one entry per required input: header, body, then buttons. Each section numbers its placeholders separately. */

@@ -1,3 +1,5 @@
+import { getMediaType, isConversionRequired } from '@/features/media/utils/media-type'
+
 import type { Template, TemplateParameters } from '../schemas/template.schema'
 import { fillPlaceholders, getPlaceholderValue } from './placeholders'
 import { getFieldButton, getTemplateFields, type HeaderMediaType, type TemplateTextField } from './template-fields'
@@ -7,12 +9,6 @@ const MAX_BODY_LENGTH = 1024
 const MAX_COPY_CODE_LENGTH = 20
 const MAX_BUTTON_PARAMETER_LENGTH = 2000
 
-const MIME_PATTERNS: Record<HeaderMediaType, RegExp> = {
-  image: /^image\/(jpeg|png)$/,
-  video: /^video\/(mp4|3gpp|quicktime)$/,
-  document: /^(application|text)\//
-}
-
 type FieldIssue =
   | { code: 'required' | 'mediaRequired' | 'mediaType' | 'lineBreak' | 'tab' | 'consecutiveSpaces' }
   | { code: 'headerTooLong' | 'bodyTooLong' | 'valueTooLong'; length: number; maxLength: number }
@@ -21,7 +17,7 @@ export type TemplateIssue = FieldIssue & { fieldKey: string }
 
 function validateMedia(mediaType: HeaderMediaType, mime: string | null): FieldIssue | null {
   if (mime === null) return { code: 'mediaRequired' }
-  return MIME_PATTERNS[mediaType].test(mime) ? null : { code: 'mediaType' }
+  return getMediaType(mime) === mediaType && !isConversionRequired(mime) ? null : { code: 'mediaType' }
 }
 
 function validateWhitespace(value: string): FieldIssue | null {
