@@ -53,9 +53,8 @@ export function createPlaybackStore(): PlaybackStore {
 
   function resumeClip(): void {
     if (clip === null) return
-    clip.play()
-    // On iOS, setting the rate of a paused clip is deferred, so it is applied on every start.
     clip.setRate(store.getState().rate)
+    clip.play()
     store.setState({ status: 'playing' })
   }
 
@@ -95,7 +94,7 @@ export function createPlaybackStore(): PlaybackStore {
     },
     cycleRate() {
       store.setState(({ rate }) => ({ rate: NEXT_RATE[rate] }))
-      if (store.getState().status === 'playing') clip?.setRate(store.getState().rate)
+      clip?.setRate(store.getState().rate)
     },
     stopPlayback: () => selectClip(null)
   }

@@ -1,0 +1,59 @@
+import { RECORDING_BITS_PER_SECOND } from '@/adapters/audio-recorder'
+import { createFakeMediaAdapters } from '@/test/fakes/media'
+
+import { createRecordingStore } from './recording-store'
+
+function setUpRecording() {
+  const adapters = createFakeMediaAdapters()
+  return { ...adapters, store: createRecordingStore(adapters) }
+}
+
+beforeEach(() => jest.useFakeTimers())
+afterEach(() => jest.useRealTimers())
+
+describe('recording store', () => {
+  it('stays idle when the microphone permission is denied', async () => {
+    const { store, audioRecorder } = setUpRecording()
+    audioRecorder.isPermissionGranted = false
+
+    expect(await store.startRecording()).toBe(false)
+    expect(store.getState().status).toBe('idle')
+  })
+
+  it('stops before the file reaches 16 MB and keeps it', async () => {
+    const { store, audioRecorder } = setUpRecording()
+    await store.startRecording()
+
+    audioRecorder.durationMs = ((15_000_000 * 8) / RECORDING_BITS_PER_SECOND) * 1000
+    await jest.advanceTimersByTimeAsync(100)
+
+    expect(audioRecorder.isRecording).toBe(false)
+    expect(await store.finishRecording()).toMatchObject({ durationMs: audioRecorder.durationMs })
+  })
+
+  it('returns no file for a recording of 300 ms', async () => {
+    const { store, audioRecorder } = setUpRecording()
+    audioRecorder.durationMs = 300
+    await store.startRecording()
+
+    expect(await store.finishRecording()).toBeNull()
+  })
+
+  it('deletes the file of a discarded recording', async () => {
+    const { store, fileStorage } = setUpRecording()
+    await store.startRecording()
+
+    await store.discardRecording()
+
+    expect(fileStorage.listPaths()).toEqual([])
+  })
+
+  it('releases the microphone when discarded before the recording has started', async () => {
+    const { store, audioRecorder } = setUpRecording()
+
+    await Promise.all([store.startRecording(), store.discardRecording()])
+
+    expect(audioRecorder.isRecording).toBe(false)
+    expect(jest.getTimerCount()).toBe(0)
+  })
+})

@@ -1,0 +1,84 @@
+import { createFakeMediaAdapters } from '@/test/fakes/media'
+
+import { BYTES_PER_MEGABYTE } from './media-type'
+import { prepareFile } from './prepare-file'
+
+let adapters = createFakeMediaAdapters()
+
+beforeEach(() => {
+  adapters = createFakeMediaAdapters()
+})
+
+function preparePickedFile(file, requiredType?) {
+  return prepareFile(adapters.fileStorage.createTemporaryFile(file), adapters, requiredType)
+}
+
+describe('prepareFile', () => {
+  it.each([
+    ['roses.webp', 'image/webp'],
+    ['roses.HEIC', 'image/heic'],
+    ['roses.heic', 'application/octet-stream'],
+    ['roses.heic', null]
+  ])('converts a 200 KB %s reported as %s to JPEG', async (fileName, mime) => {
+    const result = await preparePickedFile({ fileName, mime, sizeBytes: 200_000 })
+
+    expect(result).toMatchObject({ file: { mime: 'image/jpeg', fileName: 'roses.jpg' } })
+  })
+
+  it.each([
+    ['image/png', 5],
+    ['video/mp4', 16],
+    ['audio/mpeg', 16],
+    ['application/pdf', 100]
+  ])('keeps %s of exactly %d MB unchanged', async (mime, sizeMegabytes) => {
+    const sizeBytes = sizeMegabytes * BYTES_PER_MEGABYTE
+
+    expect(await preparePickedFile({ mime, sizeBytes })).toMatchObject({ file: { mime, sizeBytes } })
+  })
+
+  it.each([
+    ['video/mp4', 16, 'video'],
+    ['audio/x-m4a', 16, 'audio'],
+    ['application/zip', 100, 'file']
+  ])('refuses %s one byte over %d MB', async (mime, sizeMegabytes, type) => {
+    const sizeBytes = sizeMegabytes * BYTES_PER_MEGABYTE + 1
+
+    expect(await preparePickedFile({ mime, sizeBytes })).toMatchObject({
+      refusal: { reason: 'tooLarge', type, sizeBytes }
+    })
+  })
+
+  it('compresses an image until the first step that fits', async () => {
+    adapters.imageConverter.getOutputSizeBytes = ({ maxSidePixels }) => maxSidePixels * 2000
+
+    const result = await preparePickedFile({ mime: 'image/png', sizeBytes: 30 * BYTES_PER_MEGABYTE })
+
+    expect(result).toMatchObject({ file: { width: 2560, sizeBytes: 5_120_000 } })
+  })
+
+  it('deletes the original and the intermediate files of a compressed image', async () => {
+    adapters.imageConverter.getOutputSizeBytes = ({ maxSidePixels }) => maxSidePixels * 2000
+
+    await preparePickedFile({ mime: 'image/png', sizeBytes: 30 * BYTES_PER_MEGABYTE })
+
+    expect(adapters.fileStorage.listPaths()).toHaveLength(1)
+  })
+
+  it('refuses an image that cannot be decoded', async () => {
+    adapters.imageConverter.encodeJpeg = () => Promise.reject(new Error('Decoding failed'))
+
+    expect(await preparePickedFile({ mime: 'image/heic' })).toMatchObject({ refusal: { reason: 'unreadable' } })
+  })
+
+  it('refuses an empty file', async () => {
+    expect(await preparePickedFile({ mime: 'application/pdf', content: '' })).toMatchObject({
+      refusal: { reason: 'empty' }
+    })
+  })
+
+  it('refuses a WebM file where a video is required', async () => {
+    const result = await preparePickedFile({ mime: 'video/webm' }, 'video')
+
+    expect(result).toMatchObject({ refusal: { reason: 'wrongType', type: 'video' } })
+  })
+})
