@@ -1,0 +1,85 @@
+import type { EntityMatch } from './entity-match'
+
+const ORDER_NOUN =
+  'orders?|oder|purchase|booking|reservation|confirmation|invoice|receipt|tracking|ref|reference|' +
+  'pedido|orden|reserva|encomenda|commande|réservation|bestellung|bestell|auftrags?|buchungs?'
+const NUMBER_MARKER = String.raw`ids?|i\.d|numbers?|num|no|nr|code|n[uú]m[eé]ro|nummer|n\.?[º°]|#`
+const CONNECTOR = String.raw`is|was|it's|its|it|of|with|the|should be|would be|es|el|é|o|est|le|ist|lautet|[ .,:;=(*_"-]`
+const OTHER_IDENTIFIER =
+  'phone|telephone|mobile|cell|call|whatsapp|zip|postal|postcode|account|acct|user ?name|pin|card|password|promo|' +
+  'address|apt|apartment|suite|unit|room|t[eé]l[eé](?:fono|fone|phone|fon)'
+
+/** Letters, digits and inner hyphens that are not part of a price, a decimal, a time, a date or a phone number. */
+const TOKEN_PATTERN = /(?<![\p{L}\d$€£+]|\d[.:/]|\d\) ?)[a-z\d]+(?:-[a-z\d]+)*(?![\p{L}\d%€]|[.:/]\d)/giu
+const DATE_OR_PHONE_PATTERN =
+  /^(?:\d{4}-\d\d-\d\d|\d\d?-\d\d?(?:-\d{2,4})?|(?:\d{3}-)?\d{3}-\d{4}|\d+(?:st|nd|rd|th|[ap]m|h))$/i
+/** A label typed with no space before its number, as in "order4512" and "number is4512". */
+const ATTACHED_LABEL_PATTERN = /^(?:order-?)?(?:id|is|number)?-?(?=\d)/i
+
+const LABEL_PATTERN = new RegExp(`\\b(?:${ORDER_NOUN})(?:${NUMBER_MARKER}|${CONNECTOR}|\\n)*$`, 'i')
+const MARKER_PATTERN = new RegExp(`(?:${NUMBER_MARKER})(?: d[eou] \\S+)?(?:${CONNECTOR}|\\n)*$`, 'i')
+const OTHER_LABEL_PATTERN = new RegExp(`\\b(?:${OTHER_IDENTIFIER})(?:${NUMBER_MARKER}|${CONNECTOR}|me|at|on)*$`, 'i')
+const ORDER_VERB_PATTERN = /\b(?:(?:want|wanted|like|need|going|possible|wish|love) to|i|we|i'll|please|also) order $/i
+const PHRASE_END_PATTERN = /^ ?(?:$|[\n.,;!?)]|(?:on|for|from|is|was|has|hasn't|and|to|please)\b)/i
+const ORDER_MENTION_PATTERN = new RegExp(`\\b(?<!\\bin )(?:${ORDER_NOUN})(?:${NUMBER_MARKER})?\\b`, 'i')
+const NUMBER_MENTION_PATTERN = /\b(?:ids?|numbers?|code|reference|n[uú]m[eé]ro|which order)\b|orderid|nummer|#/i
+const OTHER_MENTION_PATTERN = new RegExp(`\\b(?<!e-?mail )(?:${OTHER_IDENTIFIER})`, 'i')
+
+const LABEL_SEARCH_LENGTH = 40
+/** The weaker the evidence that a number identifies an order, the more digits it needs. */
+const MIN_DIGIT_COUNT = { labelled: 2, requested: 3, notQuantity: 4, unlabelled: 6 }
+
+interface Candidate {
+  index: number
+  text: string
+  digitCount: number
+  textBefore: string
+  textAfter: string
+}
+
+function findCandidates(message: string): Candidate[] {
+  return [...message.matchAll(TOKEN_PATTERN)]
+    .filter(([token]) => /\d/.test(token) && !DATE_OR_PHONE_PATTERN.test(token))
+    .map((match) => {
+      const text = match[0].replace(ATTACHED_LABEL_PATTERN, '')
+      const index = match.index + match[0].length - text.length
+      return {
+        index,
+        text,
+        digitCount: text.replace(/\D/g, '').length,
+        textBefore: message.slice(Math.max(0, index - LABEL_SEARCH_LENGTH), index),
+        textAfter: message.slice(index + text.length)
+      }
+    })
+    .filter(({ textBefore }) => !OTHER_LABEL_PATTERN.test(textBefore))
+}
+
+/** Accepts "order no. 12", "order 4512" and "#4512", and rejects the quantity in "order 12 roses". */
+function hasOrderLabel({ digitCount, textBefore, textAfter }: Candidate): boolean {
+  if (!LABEL_PATTERN.test(textBefore)) return textBefore.endsWith('#') && digitCount >= MIN_DIGIT_COUNT.requested
+  if (digitCount < MIN_DIGIT_COUNT.labelled || ORDER_VERB_PATTERN.test(textBefore)) return false
+  return (
+    MARKER_PATTERN.test(textBefore) || digitCount >= MIN_DIGIT_COUNT.notQuantity || PHRASE_END_PATTERN.test(textAfter)
+  )
+}
+
+function isImpliedByContext({ text, digitCount }: Candidate, message: string, question: string): boolean {
+  const isLongNumber = digitCount >= MIN_DIGIT_COUNT.unlabelled && !/[a-z]/.test(text)
+  const isOtherRequested = OTHER_MENTION_PATTERN.test(question)
+  if (ORDER_MENTION_PATTERN.test(question) && NUMBER_MENTION_PATTERN.test(question)) {
+    // A question for several identifiers is also answered with usernames and account IDs, which contain letters.
+    const isAmbiguous = isOtherRequested && /[a-z]/i.test(text)
+    return isAmbiguous ? isLongNumber : digitCount >= MIN_DIGIT_COUNT.requested
+  }
+  const isWholeMessage = message.replace(/[\s.!]/g, '') === text
+  return isLongNumber && (ORDER_MENTION_PATTERN.test(message) || (isWholeMessage && !isOtherRequested))
+}
+
+/** Returns the labelled order numbers in `message`, or else those that `question` or the message implies. */
+export function findOrderNumbers(message: string, question: string): EntityMatch[] {
+  const candidates = findCandidates(message)
+  const labelled = candidates.filter(hasOrderLabel)
+  const accepted =
+    labelled.length > 0 ? labelled : candidates.filter((candidate) => isImpliedByContext(candidate, message, question))
+  return accepted.map(({ index, text }) => ({ index, entity: { type: 'orderNumber', text } }))
+}

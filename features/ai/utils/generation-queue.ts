@@ -1,0 +1,65 @@
+import type { GenerationRequest, LanguageModel } from '@/adapters/language-model'
+
+import { AiError, toAiError } from './ai-error'
+
+export const GENERATION_TIMEOUT_MS = 30_000
+
+export type GenerateText = (request: GenerationRequest) => Promise<string>
+
+interface Job {
+  request: GenerationRequest
+  resolve: (text: string) => void
+  reject: (error: Error) => void
+}
+
+interface GenerationQueue {
+  enqueueRequest: (request: GenerationRequest, signal: AbortSignal) => Promise<string>
+}
+
+/**
+ * Runs one request at a time, as the system models require. The newest waiting request runs first, so a tapped tool
+ * does not wait behind a screenful of translations.
+ */
+export function createGenerationQueue(model: LanguageModel): GenerationQueue {
+  let waitingJobs: Job[] = []
+  let runningJob: Job | undefined
+
+  async function runNextJob(): Promise<void> {
+    const job = waitingJobs.pop()
+    runningJob = job
+    if (!job) return
+
+    let timer: ReturnType<typeof setTimeout> | undefined
+    const timeout = new Promise<never>((_resolve, reject) => {
+      timer = setTimeout(() => {
+        reject(new AiError('timeout'))
+        model.cancelGeneration()
+      }, GENERATION_TIMEOUT_MS)
+    })
+    try {
+      job.resolve(await Promise.race([model.generateText(job.request), timeout]))
+    } catch (error) {
+      job.reject(toAiError(error))
+    }
+    clearTimeout(timer)
+    void runNextJob()
+  }
+
+  function cancelJob(job: Job): void {
+    job.reject(new Error('Text generation was aborted by its signal'))
+    waitingJobs = waitingJobs.filter((waitingJob) => waitingJob !== job)
+    if (runningJob === job) model.cancelGeneration()
+  }
+
+  function enqueueRequest(request: GenerationRequest, signal: AbortSignal): Promise<string> {
+    return new Promise((resolve, reject) => {
+      const job = { request, resolve, reject }
+      if (signal.aborted) return cancelJob(job)
+      signal.addEventListener('abort', () => cancelJob(job), { once: true })
+      waitingJobs.push(job)
+      if (!runningJob) void runNextJob()
+    })
+  }
+
+  return { enqueueRequest }
+}
