@@ -1,0 +1,20 @@
+/* React Native swaps left and right text alignment in a right-to-left layout; a browser does not. */
+html[dir='rtl'] .text-left {
+  text-align: right;
+}
+
+html[dir='rtl'] .text-right {
+  text-align: left;
+}
+
+/* On a phone, a text's start and end margins follow the layout, whatever the direction of its characters. */
+html [dir='auto'] {
+  direction: inherit;
+  unicode-bidi: plaintext;
+}
+
+/* A phone draws no focus ring around a text input. */
+input:focus,
+textarea:focus {
+  outline: none;
+}
