@@ -1,0 +1,70 @@
+import { Fragment, type ReactElement, type ReactNode } from 'react'
+import { Platform, type TextStyle } from 'react-native'
+
+import { useIsRtl } from '@/hooks/use-is-rtl'
+import { getTextDirection } from '@/lib/text-direction'
+import { parseFormattedText, type SpanStyle } from '@/lib/text-formatting'
+
+import { Text, type TextProps, TextSpan } from '../ui/text'
+import { openLink } from './open-link'
+
+const SPAN_STYLES: Record<SpanStyle, TextStyle> = {
+  bold: { fontWeight: '700' },
+  italic: { fontStyle: 'italic' },
+  strikethrough: { textDecorationLine: 'line-through' },
+  monospace: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) }
+}
+const LINK_STYLE: TextStyle = { textDecorationLine: 'underline' }
+
+export interface FormattedTextProps extends TextProps {
+  text: string
+  /** Renders the characters of each span, for example to highlight a part of them. */
+  renderText?: (text: string) => ReactNode
+  /** A link takes the touch from an enclosing pressable, so it needs that pressable's handler too. */
+  onLinkLongPress?: () => void
+}
+
+/** Message text with its formatting and links, aligned by its own script. `children` follow it on its last line. */
+export function FormattedText({
+  text,
+  renderText,
+  onLinkLongPress,
+  style,
+  children,
+  ...textProps
+}: FormattedTextProps): ReactElement {
+  const layoutDirection = useIsRtl() ? 'rtl' : 'ltr'
+  const writingDirection = getTextDirection(text)
+  // React Native reads `right` as the layout's end edge.
+  const alignment: TextStyle = writingDirection === layoutDirection ? {} : { textAlign: 'right' }
+
+  return (
+    <Text {...textProps} style={[{ writingDirection }, alignment, style]}>
+      {parseFormattedText(text).map(({ text: spanText, styles, url }, index) => {
+        const content = renderText ? renderText(spanText) : spanText
+        const spanStyles = styles.map((spanStyle) => SPAN_STYLES[spanStyle])
+        if (url !== undefined) {
+          return (
+            <TextSpan
+              key={index}
+              role='link'
+              color='bubbleLink'
+              style={[spanStyles, LINK_STYLE]}
+              onPress={() => openLink(url)}
+              onLongPress={onLinkLongPress}
+            >
+              {content}
+            </TextSpan>
+          )
+        }
+        if (styles.length === 0) return <Fragment key={index}>{content}</Fragment>
+        return (
+          <TextSpan key={index} style={spanStyles}>
+            {content}
+          </TextSpan>
+        )
+      })}
+      {children}
+    </Text>
+  )
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react'
+import { useWindowDimensions, View } from 'react-native'
+
+import { Text } from '@/components/ui/text'
+import { MAX_FONT_SCALE } from '@/constants/typography'
+import { useFormatter } from '@/hooks/use-formatter'
+import { mergeClassNames } from '@/lib/class-names'
+
+import type { MessageStatus } from '../schemas/message.schema'
+import { DeliveryStatusIcon } from './delivery-status-icon'
+
+const CHARACTER_WIDTH_DP = 6.5
+const STATUS_WIDTH_DP = 20
+const LEADING_GAP_DP = 10
+
+export interface BubbleMetadata {
+  createdAt: string
+  /** Null for a message without a delivery status, such as a customer's. */
+  status: MessageStatus | null
+}
+
+/** The time and delivery status inside a bubble. */
+export function MessageMetadata({
+  createdAt,
+  status,
+  className
+}: BubbleMetadata & { className?: string }): ReactElement {
+  const { formatTime } = useFormatter()
+  return (
+    <View className={mergeClassNames('flex-row items-center gap-1', className)}>
+      <Text variant='caption' color='bubbleMetadata' className='font-normal'>
+        {formatTime(createdAt)}
+      </Text>
+      {status !== null && <DeliveryStatusIcon status={status} />}
+    </View>
+  )
+}
+
+/** Reserves the metadata's width at the end of a text. The width is estimated, because measuring costs a second layout. */
+export function MetadataSpacer({ createdAt, status }: BubbleMetadata): ReactElement {
+  const { formatTime } = useFormatter()
+  const { fontScale } = useWindowDimensions()
+  const timeWidthDp = formatTime(createdAt).length * CHARACTER_WIDTH_DP * Math.min(fontScale, MAX_FONT_SCALE)
+  return <View style={{ height: 1, width: LEADING_GAP_DP + timeWidthDp + (status === null ? 0 : STATUS_WIDTH_DP) }} />
+}
