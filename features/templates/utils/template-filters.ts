@@ -1,11 +1,7 @@
+import { getBaseLanguage } from '@/lib/language-tag'
 import { matchesSearchQuery, normalizeSearchText, type SearchQuery } from '@/lib/text-search'
 
 import type { Template } from '../schemas/template.schema'
-
-/** Returns `en` for `en`, `en_US` and `en-GB`. */
-export function getBaseLanguage(language: string): string {
-  return language.replace(/[_-].*/, '').toLowerCase()
-}
 
 export function getTemplateLanguages(templates: Template[]): string[] {
   return [...new Set(templates.map((template) => getBaseLanguage(template.language)))].sort()

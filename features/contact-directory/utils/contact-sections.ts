@@ -1,0 +1,35 @@
+import type { Contact } from '@/features/contacts/schemas/contact.schema'
+import { getSectionLetter, INDEX_LETTERS, OTHER_LETTER } from '@/features/contacts/utils/contact-order'
+
+export type ContactListItem =
+  | { type: 'heading'; key: string; letter: string }
+  | { type: 'contact'; key: string; letter: string; contact: Contact; hasSeparator: boolean }
+
+/** Keeps the order of `contacts` and inserts a heading wherever the section letter changes. */
+export function createContactListItems(contacts: Contact[]): ContactListItem[] {
+  const items: ContactListItem[] = []
+  // A contact that was renamed between two page requests can be in both pages.
+  for (const contact of new Map(contacts.map((entry) => [entry.id, entry])).values()) {
+    const letter = getSectionLetter(contact)
+    const isSectionStart = letter !== items.at(-1)?.letter
+    if (isSectionStart) items.push({ type: 'heading', key: `heading:${contact.id}`, letter })
+    items.push({ type: 'contact', key: `contact:${contact.id}`, letter, contact, hasSeparator: !isSectionStart })
+  }
+  return items
+}
+
+function getLetterIndex(letter: string): number {
+  return INDEX_LETTERS.indexOf(INDEX_LETTERS.includes(letter) ? letter : OTHER_LETTER)
+}
+
+interface LoadedRange {
+  hasPreviousPage: boolean
+  hasNextPage: boolean
+}
+
+/** Returns the index of the first item at or after `letter`; null if that item may be in a page that is not loaded. */
+export function findSectionIndex(items: ContactListItem[], letter: string, range: LoadedRange): number | null {
+  const index = items.findIndex((item) => getLetterIndex(item.letter) >= getLetterIndex(letter))
+  if (index === -1) return range.hasNextPage ? null : items.length - 1
+  return index === 0 && range.hasPreviousPage ? null : index
+}
