@@ -1,0 +1,4 @@
+import { createRequiredContext } from '@/lib/required-context'
+import type { AppConfig } from '@/types/app-config'
+
+export const [ConfigContext, useAppConfig] = createRequiredContext<AppConfig>('Config')

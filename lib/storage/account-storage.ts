@@ -1,0 +1,60 @@
+import type * as z from 'zod'
+
+import type { KeyValueStorage } from '@/adapters/key-value-storage'
+
+import { ApiError } from '../api-error'
+import { createTaskQueue } from '../task-queue'
+import { createCacheWriter, type CacheWriter } from './cache-writer'
+import { createRecordStore, removeKeysWithPrefix, type RecordStore } from './record-store'
+
+const CACHE_PREFIX = 'cache:'
+const USER_DATA_PREFIX = 'data:'
+
+export interface AccountStorage extends CacheWriter {
+  /** Opens records that exist only on this device. They are written at once and never evicted. */
+  openUserData<Value>(name: string, schema: z.ZodType<Value>): RecordStore<Value>
+  /** Deletes the account's cache and user data, after the writes in progress. */
+  deleteAllRecords(): Promise<void>
+}
+
+/** Creates one account's storage. Once `signal` aborts it refuses writes, so deleted data cannot reappear. */
+export function createAccountStorage(storage: KeyValueStorage, accountId: string, signal: AbortSignal): AccountStorage {
+  const cachePrefix = `${CACHE_PREFIX}${accountId}:`
+  const userDataPrefix = `${USER_DATA_PREFIX}${accountId}:`
+  const enqueueTask = createTaskQueue()
+
+  async function enqueueWrite(write: () => Promise<void>): Promise<void> {
+    if (signal.aborted) throw new ApiError('cancelled')
+    await enqueueTask(write)
+  }
+
+  /** On a full disk, every account's cache gives way to user data. */
+  async function writeUserData(entries: [string, string][]): Promise<void> {
+    try {
+      await storage.multiSet(entries)
+    } catch {
+      await removeKeysWithPrefix(storage, CACHE_PREFIX)
+      await storage.multiSet(entries)
+    }
+  }
+
+  const cacheStorage: KeyValueStorage = {
+    ...storage,
+    multiSet: (entries) => enqueueWrite(() => storage.multiSet(entries)),
+    multiRemove: (keys) => enqueueWrite(() => storage.multiRemove(keys))
+  }
+  const userDataStorage: KeyValueStorage = {
+    ...cacheStorage,
+    multiSet: (entries) => enqueueWrite(() => writeUserData(entries))
+  }
+
+  return {
+    ...createCacheWriter(cacheStorage, cachePrefix, signal),
+    openUserData: (name, schema) => createRecordStore(userDataStorage, `${userDataPrefix}${name}:`, schema),
+    deleteAllRecords: () =>
+      enqueueTask(async () => {
+        await removeKeysWithPrefix(storage, cachePrefix)
+        await removeKeysWithPrefix(storage, userDataPrefix)
+      })
+  }
+}
