@@ -1,0 +1,18 @@
+import * as z from 'zod'
+
+import type { AccountClient } from '@/lib/account-client'
+import { fetchAllPages } from '@/lib/paging'
+
+import { currentUserSchema, teamMemberSchema, type CurrentUser, type TeamMember } from '../schemas/team.schema'
+
+export function fetchCurrentUser(client: AccountClient): Promise<CurrentUser> {
+  return client.request({ path: '/me', schema: currentUserSchema })
+}
+
+export function fetchTeam(client: AccountClient): Promise<TeamMember[]> {
+  return fetchAllPages(client, { path: '/team', itemSchema: teamMemberSchema })
+}
+
+export async function revokeDeviceToken(client: AccountClient): Promise<void> {
+  await client.request({ method: 'DELETE', path: '/me/device', schema: z.unknown() })
+}

@@ -1,0 +1,90 @@
+import * as z from 'zod'
+import { createStore, type StoreApi } from 'zustand/vanilla'
+
+import type { KeyValueStorage } from '@/adapters/key-value-storage'
+import { createRecordStore, getKeysWithPrefix } from '@/lib/storage/record-store'
+import { createTaskQueue } from '@/lib/task-queue'
+import { compareTimestamps } from '@/lib/timestamps'
+
+import { accountSchema, type Account } from '../schemas/account.schema'
+
+const ACCOUNT_PREFIX = 'account:'
+
+export interface AccountsState {
+  /** Oldest first, without the accounts that are being removed. */
+  accounts: Account[]
+  selectedAccountId: string | null
+  /** Unread chats by account ID. Not stored. */
+  unreadCounts: Record<string, number>
+}
+
+export interface AccountStore {
+  state: StoreApi<AccountsState>
+  /** Returns every stored account, including those whose removal was interrupted. */
+  restoreAccounts(): Promise<Account[]>
+  getAccount(accountId: string): Account | undefined
+  saveAccount(account: Account): Promise<void>
+  /** Does nothing if the account has been removed. */
+  updateAccount(accountId: string, patch: Partial<Account>): Promise<void>
+  /** Resolves to the number of account records that remain. */
+  deleteAccountRecord(accountId: string): Promise<number>
+  selectAccount(accountId: string): Promise<void>
+  setUnreadCount(accountId: string, unreadCount: number): void
+}
+
+export function getActiveAccount({ accounts, selectedAccountId }: AccountsState): Account | undefined {
+  return accounts.find((account) => account.id === selectedAccountId) ?? accounts[0]
+}
+
+export function createAccountStore(storage: KeyValueStorage): AccountStore {
+  const accountRecords = createRecordStore(storage, ACCOUNT_PREFIX, accountSchema)
+  const selectionRecords = createRecordStore(storage, 'selection:', z.string())
+  const state = createStore<AccountsState>(() => ({ accounts: [], selectedAccountId: null, unreadCounts: {} }))
+  const enqueueTask = createTaskQueue()
+
+  function getAccount(accountId: string): Account | undefined {
+    return state.getState().accounts.find((account) => account.id === accountId)
+  }
+
+  async function writeAccount(account: Account): Promise<void> {
+    await accountRecords.write(account.id, account)
+    const otherAccounts = state.getState().accounts.filter(({ id }) => id !== account.id)
+    state.setState({ accounts: listVisibleAccounts([...otherAccounts, account]) })
+  }
+
+  return {
+    state,
+    getAccount,
+    async restoreAccounts() {
+      const accounts = [...(await accountRecords.readAll()).values()]
+      const selectedAccountId = await selectionRecords.read('account')
+      state.setState({ accounts: listVisibleAccounts(accounts), selectedAccountId })
+      return accounts
+    },
+    saveAccount: (account) => enqueueTask(() => writeAccount(account)),
+    updateAccount: (accountId, patch) =>
+      enqueueTask(async () => {
+        const account = getAccount(accountId)
+        if (account) await writeAccount({ ...account, ...patch })
+      }),
+    async deleteAccountRecord(accountId) {
+      await accountRecords.remove(accountId)
+      return (await getKeysWithPrefix(storage, ACCOUNT_PREFIX)).length
+    },
+    selectAccount(accountId) {
+      state.setState({ selectedAccountId: accountId })
+      return selectionRecords.write('account', accountId)
+    },
+    setUnreadCount(accountId, unreadCount) {
+      const { unreadCounts } = state.getState()
+      if (unreadCounts[accountId] === unreadCount) return
+      state.setState({ unreadCounts: { ...unreadCounts, [accountId]: unreadCount } })
+    }
+  }
+}
+
+function listVisibleAccounts(accounts: Account[]): Account[] {
+  return accounts
+    .filter((account) => account.status !== 'removing')
+    .sort((first, second) => compareTimestamps(first.addedAt, second.addedAt))
+}
