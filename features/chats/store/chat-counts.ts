@@ -1,0 +1,28 @@
+import { QueryObserver } from '@tanstack/react-query'
+import { millisecondsInMinute } from 'date-fns/constants'
+
+import type { AccountClient } from '@/lib/account-client'
+import { createThrottledTask } from '@/lib/throttle'
+
+import { getChatCountsOptions } from '../queries/options'
+import type { ChatCache } from './chat-cache'
+
+const REFETCH_DELAY_MS = 300
+/** An inactive account has no socket for chat events. */
+const POLL_INTERVAL_MS = millisecondsInMinute
+
+/** Keeps the account's filter counts current until its client is disposed, and reports the unread count. */
+export function watchChatCounts(
+  client: AccountClient,
+  chatCache: ChatCache,
+  onUnreadCount: (unreadCount: number) => void
+): void {
+  const options = { ...getChatCountsOptions(client), refetchInterval: POLL_INTERVAL_MS }
+  const observer = new QueryObserver(client.queryClient, options)
+  const unsubscribe = observer.subscribe(({ data }) => onUnreadCount(data?.unread ?? 0))
+  client.signal.addEventListener('abort', unsubscribe)
+
+  const scheduleRefetch = createThrottledTask(() => void observer.refetch(), REFETCH_DELAY_MS, client.signal)
+  chatCache.onChatChanged(scheduleRefetch)
+  chatCache.onChatRemoved(scheduleRefetch)
+}

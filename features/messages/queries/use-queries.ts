@@ -1,0 +1,61 @@
+import { useInfiniteQuery, useQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query'
+
+import { useAccountClient } from '@/context/account-client-context'
+
+import type { Message, MessagePage } from '../schemas/message.schema'
+import { useMessageCache } from '../store/message-cache'
+import { combineMessages } from '../utils/recent-messages'
+import { messageKeys } from './keys'
+import { getMessageHistoryOptions } from './options'
+
+export interface MessageList<Item> {
+  /** Oldest first. */
+  messages: Item[]
+  /** Whether there is nothing to show yet. */
+  isLoading: boolean
+  /** Whether the site has answered. Until then, `messages` comes from storage. */
+  isFetched: boolean
+  /** The latest failure, which may accompany cached messages. */
+  error: Error | null
+  hasOlder: boolean
+  hasNewer: boolean
+  isLoadingOlder: boolean
+  isLoadingNewer: boolean
+  loadOlder(): void
+  loadNewer(): void
+  refetch(): void
+}
+
+/** Loads a chat's newest messages, or those around `aroundMessageId`. Live reactions are separate items. */
+export function useMessages(chatId: string, aroundMessageId?: string): MessageList<Message> {
+  const client = useAccountClient()
+  const messageCache = useMessageCache()
+  const { data: recent } = useQuery(messageCache.getRecentOptions(chatId))
+  const history = useInfiniteQuery(getMessageHistoryOptions(client, messageCache, chatId, aroundMessageId))
+  const pages = history.data?.pages
+  const messages = recent ? combineMessages(pages ?? [], recent) : []
+
+  return {
+    messages,
+    isLoading: messages.length === 0 && history.isPending,
+    isFetched: pages !== undefined,
+    error: history.error,
+    hasOlder: history.hasNextPage,
+    hasNewer: history.hasPreviousPage,
+    isLoadingOlder: history.isFetchingNextPage,
+    isLoadingNewer: history.isFetchingPreviousPage,
+    loadOlder: () => void history.fetchNextPage({ cancelRefetch: false }),
+    loadNewer: () => void history.fetchPreviousPage({ cancelRefetch: false }),
+    refetch: () => void history.refetch()
+  }
+}
+
+/** Finds a message among those already loaded or stored, without a request. */
+export function useCachedMessage(chatId: string, messageId: string): Message | undefined {
+  const { data: recent } = useQuery(useMessageCache().getRecentOptions(chatId))
+  const histories = useQueryClient().getQueriesData<InfiniteData<MessagePage>>({
+    queryKey: messageKeys.chatHistories(chatId)
+  })
+  const fetchedMessages = histories.flatMap(([, history]) => history?.pages.flatMap((page) => page.items) ?? [])
+  return [...fetchedMessages, ...(recent?.messages ?? [])].find(({ id }) => id === messageId)
+}

@@ -1,0 +1,53 @@
+/** Sending the same message again would fail the same way. */
+const PERMANENT_REASONS = [
+  'window_expired',
+  'undeliverable',
+  'marketing_held',
+  'opted_out',
+  'file_refused',
+  'template_mismatch',
+  'template_unavailable',
+  'template_too_long',
+  'template_paused',
+  'account_restricted'
+] as const
+
+const TEMPORARY_REASONS = [
+  'rate_limited',
+  'not_allowed',
+  'site_error',
+  'invalid_response',
+  'upload_failed',
+  'timed_out',
+  'unknown'
+] as const
+
+export const FAILURE_REASONS = [...PERMANENT_REASONS, ...TEMPORARY_REASONS] as const
+export type FailureReason = (typeof FAILURE_REASONS)[number]
+
+/** The site's own error code, then those of the messaging platform. */
+const REASONS_BY_ERROR_CODE = new Map<string, FailureReason>([
+  ['window_expired', 'window_expired'],
+  ['131047', 'window_expired'],
+  ['131026', 'undeliverable'],
+  ['131049', 'marketing_held'],
+  ['131050', 'opted_out'],
+  ['131053', 'file_refused'],
+  ['132000', 'template_mismatch'],
+  ['132001', 'template_unavailable'],
+  ['132005', 'template_too_long'],
+  ['132015', 'template_paused'],
+  ['130429', 'rate_limited'],
+  ['131056', 'rate_limited'],
+  ['131042', 'account_restricted'],
+  ['131031', 'account_restricted'],
+  ['131048', 'account_restricted']
+])
+
+export function getReasonForErrorCode(errorCode: string | number | null): FailureReason | undefined {
+  return REASONS_BY_ERROR_CODE.get(String(errorCode))
+}
+
+export function isRetryUseful(reason: FailureReason): boolean {
+  return TEMPORARY_REASONS.some((temporaryReason) => temporaryReason === reason)
+}
