@@ -1,0 +1,85 @@
+import type { StoreApi } from 'zustand/vanilla'
+
+import type { AccountFiles } from '@/features/media/store/account-files'
+import { createId } from '@/lib/id'
+import type { AccountStorage } from '@/lib/storage/account-storage'
+import { createRecordCollection } from '@/lib/storage/record-collection'
+import { createTaskQueue } from '@/lib/task-queue'
+
+import { outboxEntrySchema, type OutboxEntry, type OutgoingMessage } from '../schemas/outbox.schema'
+
+/** The stored queue and its attachment files. */
+export interface OutboxEntries {
+  state: StoreApi<ReadonlyMap<string, OutboxEntry>>
+  restore(): Promise<void>
+  getEntry(entryId: string): OutboxEntry | undefined
+  getAllEntries(): OutboxEntry[]
+  getChatEntries(chatId: string): OutboxEntry[]
+  /** Stores all of `messages` or none. They become visible, and can be sent, only once stored. */
+  addEntries(chatId: string, messages: OutgoingMessage[], draftId: string | null): Promise<void>
+  /** Does nothing if the entry has been deleted. */
+  updateEntry(entryId: string, patch: Partial<OutboxEntry>): Promise<void>
+  /** Makes a failed entry pending again, at the end of its chat's queue. */
+  requeueEntry(entryId: string): Promise<void>
+  deleteEntry(entry: OutboxEntry): Promise<void>
+}
+
+/** Returns one chat's entries in send order. */
+export function selectChatEntries(entries: ReadonlyMap<string, OutboxEntry>, chatId: string): OutboxEntry[] {
+  return [...entries.values()]
+    .filter((entry) => entry.chatId === chatId)
+    .sort((first, second) => first.sequence - second.sequence)
+}
+
+export function createOutboxEntries(storage: AccountStorage, files: AccountFiles): OutboxEntries {
+  const records = storage.openUserData('outbox', outboxEntrySchema)
+  const entries = createRecordCollection(records)
+  // Copying an attachment takes time, and a text sent meanwhile must not overtake it.
+  const enqueueTask = createTaskQueue()
+  let lastSequence = 0
+
+  function createQueuePosition(): Pick<OutboxEntry, 'sequence' | 'queuedAt' | 'failureReason'> {
+    lastSequence += 1
+    return { sequence: lastSequence, queuedAt: new Date().toISOString(), failureReason: null }
+  }
+
+  async function updateEntry(entryId: string, patch: Partial<OutboxEntry>): Promise<void> {
+    const entry = entries.getRecord(entryId)
+    if (entry) await entries.setRecord(entryId, { ...entry, ...patch })
+  }
+
+  async function deleteEntry({ id, attachment }: OutboxEntry): Promise<void> {
+    await entries.setRecord(id, undefined)
+    if (attachment) await files.deleteFile(attachment)
+  }
+
+  async function storeEntries(chatId: string, messages: OutgoingMessage[], draftId: string | null): Promise<void> {
+    const newEntries: OutboxEntry[] = []
+    try {
+      for (const { content, preview = {}, attachment: file } of messages) {
+        const attachment = file ? await files.importFile(file) : null
+        newEntries.push({ id: createId(), chatId, content, preview, attachment, draftId, ...createQueuePosition() })
+      }
+      for (const entry of newEntries) await records.write(entry.id, entry)
+    } catch (error) {
+      await Promise.allSettled(newEntries.map(deleteEntry))
+      throw error
+    }
+    newEntries.forEach((entry) => entries.setInMemory(entry.id, entry))
+  }
+
+  return {
+    state: entries.state,
+    getEntry: entries.getRecord,
+    getAllEntries: entries.getRecords,
+    updateEntry,
+    deleteEntry,
+    async restore() {
+      await entries.restore()
+      lastSequence = Math.max(0, ...entries.getRecords().map((entry) => entry.sequence))
+    },
+    getChatEntries: (chatId) => selectChatEntries(entries.state.getState(), chatId),
+    addEntries: (chatId, messages, draftId) => enqueueTask(() => storeEntries(chatId, messages, draftId)),
+    requeueEntry: (entryId) => updateEntry(entryId, createQueuePosition())
+  }
+}

@@ -1,0 +1,127 @@
+import type { StoreApi } from 'zustand/vanilla'
+import * as z from 'zod'
+
+import type { RemovedChat } from '@/features/chats/store/chat-cache'
+import type { AccountFiles } from '@/features/media/store/account-files'
+import type { MessageCache } from '@/features/messages/store/message-cache'
+import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
+import type { AccountClient } from '@/lib/account-client'
+import { reportError } from '@/lib/error-reporter'
+import { createId } from '@/lib/id'
+import { subscribeToResume } from '@/lib/resume-events'
+import { createRecordCollection, type RecordCollection } from '@/lib/storage/record-collection'
+import { createTaskQueue } from '@/lib/task-queue'
+
+import {
+  DRAFT_KINDS,
+  unsentTextSchema,
+  type DraftKind,
+  type OutboxEntry,
+  type OutgoingMessage,
+  type UnsentText
+} from '../schemas/outbox.schema'
+import { convertToOutgoingMessage } from '../utils/timeline'
+import { createDrafts, EMPTY_DRAFT, type Drafts } from './drafts'
+import { createOutboxEntries } from './outbox-entries'
+import { createOutboxSender, type OutboxSender } from './outbox-sender'
+
+export interface Outbox extends Pick<OutboxSender, 'uploadProgress' | 'skipBackoff' | 'onSendFailed'> {
+  entries: StoreApi<ReadonlyMap<string, OutboxEntry>>
+  drafts: Drafts
+  /** Undelivered messages that the user has retried or deleted. The site keeps them; the app hides them. */
+  dismissedMessageIds: StoreApi<ReadonlyMap<string, true>>
+  unsentTexts: RecordCollection<UnsentText>
+  /** Reads the stored queue and resumes sending it. */
+  restore(): Promise<void>
+  /** Resolves once `messages` are stored. With `draftKind` it also clears that draft, unless it rejects. */
+  enqueueMessages(chatId: string, messages: OutgoingMessage[], draftKind?: DraftKind): Promise<void>
+  retryMessage(message: TimelineMessage): Promise<void>
+  /** Cancels a pending message or deletes a failed one. */
+  discardMessage(message: TimelineMessage): Promise<void>
+  /** Returns the chats that have a draft or an entry. */
+  getUnsentChatIds(): string[]
+  /** Moves the text of an inaccessible chat's drafts and entries to `unsentTexts`. */
+  recoverUnsentText(removedChat: RemovedChat): Promise<void>
+}
+
+export function createOutbox(client: AccountClient, files: AccountFiles, messageCache: MessageCache): Outbox {
+  const { storage } = client
+  const drafts = createDrafts(storage)
+  const entries = createOutboxEntries(storage, files)
+  const sender = createOutboxSender({ client, entries, files, messageCache })
+  const dismissals = createRecordCollection(storage.openUserData('dismissed-messages', z.literal(true)))
+  const unsentTexts = createRecordCollection(storage.openUserData('unsent-texts', unsentTextSchema))
+  // An event and a sync can both report one removal.
+  const enqueueRecovery = createTaskQueue()
+
+  client.signal.addEventListener('abort', subscribeToResume(sender.skipBackoff))
+
+  // An echo or a page can show that the site has a message whose response never arrived.
+  messageCache.onMessagesAdded((messages) => {
+    for (const { clientMessageId } of messages) {
+      if (clientMessageId && entries.getEntry(clientMessageId)) sender.completeEntry(clientMessageId).catch(reportError)
+    }
+  })
+
+  async function enqueueMessages(chatId: string, messages: OutgoingMessage[], draftKind?: DraftKind): Promise<void> {
+    if (draftKind) await drafts.consumeDraft(chatId, draftKind, (id) => entries.addEntries(chatId, messages, id))
+    else await entries.addEntries(chatId, messages, null)
+    sender.sendChatEntries(chatId)
+  }
+
+  /** The site would answer the old `clientMessageId` with the undelivered message, so this queues a new one. */
+  async function resendUndeliveredMessage(message: TimelineMessage): Promise<void> {
+    if (dismissals.getRecord(message.id)) return
+    dismissals.setInMemory(message.id, true)
+    try {
+      await enqueueMessages(message.chatId, [convertToOutgoingMessage(message)])
+    } catch (error) {
+      dismissals.setInMemory(message.id, undefined)
+      throw error
+    }
+    await dismissals.setRecord(message.id, true)
+  }
+
+  async function moveUnsentText({ chatId, chat }: RemovedChat): Promise<void> {
+    const chatEntries = entries.getChatEntries(chatId)
+    const draftKinds = DRAFT_KINDS.filter((kind) => drafts.getDraft(chatId, kind) !== EMPTY_DRAFT)
+    const entryTexts = chatEntries.map((entry) => entry.content.body)
+    const draftTexts = draftKinds.map((kind) => drafts.getDraft(chatId, kind).text)
+    const text = [...entryTexts, ...draftTexts].filter((part) => part?.trim()).join('\n\n')
+
+    const id = createId()
+    if (text !== '') await unsentTexts.setRecord(id, { id, contact: chat?.contact ?? null, text })
+    draftKinds.forEach((kind) => drafts.updateDraft(chatId, kind, EMPTY_DRAFT))
+    await Promise.all(chatEntries.map(sender.discardEntry))
+  }
+
+  return {
+    drafts,
+    unsentTexts,
+    enqueueMessages,
+    entries: entries.state,
+    dismissedMessageIds: dismissals.state,
+    uploadProgress: sender.uploadProgress,
+    skipBackoff: sender.skipBackoff,
+    onSendFailed: sender.onSendFailed,
+    recoverUnsentText: (removedChat) => enqueueRecovery(() => moveUnsentText(removedChat)),
+    async restore() {
+      await Promise.all([entries.restore(), dismissals.restore(), unsentTexts.restore()])
+      await drafts.restore(new Set(entries.getAllEntries().map((entry) => entry.draftId)))
+      entries.getAllEntries().forEach((entry) => sender.sendChatEntries(entry.chatId))
+    },
+    async retryMessage(message) {
+      if (message.outboxEntryId === null) return resendUndeliveredMessage(message)
+      await entries.requeueEntry(message.outboxEntryId).finally(() => sender.sendChatEntries(message.chatId))
+    },
+    async discardMessage({ id, outboxEntryId }) {
+      if (outboxEntryId === null) return dismissals.setRecord(id, true)
+      const entry = entries.getEntry(outboxEntryId)
+      if (entry) await sender.discardEntry(entry)
+    },
+    getUnsentChatIds() {
+      const unsentItems = [...entries.getAllEntries(), ...drafts.state.getState().values()]
+      return [...new Set(unsentItems.map(({ chatId }) => chatId))]
+    }
+  }
+}

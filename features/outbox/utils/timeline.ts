@@ -1,0 +1,68 @@
+import { messageContentSchema, type Message } from '@/features/messages/schemas/message.schema'
+import { compareByCreation } from '@/features/messages/utils/merge-messages'
+import { applyReactions } from '@/features/messages/utils/reactions'
+import { getTimelineMessage, type TimelineMessage } from '@/features/messages/utils/timeline-message'
+
+import type { OutboxEntry, OutgoingMessage } from '../schemas/outbox.schema'
+
+export function convertEntryToMessage(entry: OutboxEntry, userId: string): TimelineMessage {
+  const { id, content, preview, failureReason } = entry
+  return {
+    id,
+    key: id,
+    clientMessageId: id,
+    outboxEntryId: id,
+    chatId: entry.chatId,
+    direction: 'out',
+    authorId: userId,
+    createdAt: entry.queuedAt,
+    status: failureReason === null ? 'pending' : 'failed',
+    failureReason,
+    errorCode: null,
+    type: content.type,
+    body: content.body ?? null,
+    attachment: entry.attachment,
+    mediaId: content.mediaId ?? null,
+    media: preview.media ?? null,
+    replyToId: content.replyToId ?? null,
+    replyTo: preview.replyTo ?? null,
+    reactionEmoji: content.reactionEmoji ?? null,
+    reactions: [],
+    template: preview.template ?? null,
+    location: null,
+    contactCard: null
+  }
+}
+
+export function convertToOutgoingMessage(message: Message): OutgoingMessage {
+  const { media, replyTo, template } = message
+  const content = messageContentSchema.parse({ ...message, template: template?.parameters })
+  return { content, preview: { media, replyTo, template } }
+}
+
+interface TimelineSources {
+  /** Oldest first. */
+  messages: Message[]
+  /** In send order. */
+  entries: OutboxEntry[]
+  dismissedMessageIds: ReadonlyMap<string, true>
+  userId: string
+}
+
+/** Returns one item per bubble, oldest first. Failed entries keep their time; pending ones come last. */
+export function buildTimeline({ messages, entries, dismissedMessageIds, userId }: TimelineSources): TimelineMessage[] {
+  const acceptedIds = new Set(messages.map((message) => message.clientMessageId))
+  const siteMessages = messages
+    .filter(({ id, status }) => status !== 'failed' || !dismissedMessageIds.has(id))
+    .map(getTimelineMessage)
+  const latestTimestamp = messages.at(-1)?.createdAt ?? ''
+
+  const queuedMessages = entries
+    .filter((entry) => !acceptedIds.has(entry.id))
+    .map((entry) => {
+      const isOvertaken = entry.failureReason === null && entry.queuedAt < latestTimestamp
+      return convertEntryToMessage(isOvertaken ? { ...entry, queuedAt: latestTimestamp } : entry, userId)
+    })
+
+  return applyReactions([...siteMessages, ...queuedMessages].sort(compareByCreation))
+}

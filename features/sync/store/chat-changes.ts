@@ -1,0 +1,26 @@
+import { fetchChatChanges } from '@/features/chats/api/chats.api'
+import type { ChatChanges } from '@/features/chats/schemas/chat.schema'
+import type { ChatCache } from '@/features/chats/store/chat-cache'
+import type { MessageCache } from '@/features/messages/store/message-cache'
+import type { AccountClient } from '@/lib/account-client'
+import { ApiError } from '@/lib/api-error'
+
+/** Applies every change since the sync cursor, and refetches the messages of open chats that changed. */
+export async function pullChatChanges(
+  client: AccountClient,
+  chatCache: ChatCache,
+  messageCache: MessageCache
+): Promise<void> {
+  let changes: ChatChanges
+  do {
+    changes = await fetchChatChanges(client, await chatCache.syncCursor.ensureCursor())
+    chatCache.upsertChats(changes.items)
+    changes.removals.forEach(chatCache.removeChat)
+    await messageCache.refetchOpenChats(new Set(changes.items.map(({ id }) => id)))
+    await chatCache.syncCursor.advanceCursor(changes.cursor)
+  } while (changes.hasMore)
+}
+
+export function isCursorExpiredError(error: unknown): boolean {
+  return error instanceof ApiError && error.statusCode === 410
+}
