@@ -1,0 +1,113 @@
+import type { Adapters } from '@/adapters/adapters'
+import { getCurrentUserOptions } from '@/features/accounts/queries/options'
+import type { Account } from '@/features/accounts/schemas/account.schema'
+import type { AccountStore } from '@/features/accounts/store/account-store'
+import { createChatActions, type ChatActions } from '@/features/chats/store/chat-actions'
+import { createChatCache, type ChatCache } from '@/features/chats/store/chat-cache'
+import { watchChatCounts } from '@/features/chats/store/chat-counts'
+import { createAccountFiles, type AccountFiles } from '@/features/media/store/account-files'
+import { createMessageCache, type MessageCache } from '@/features/messages/store/message-cache'
+import { createOutbox, type Outbox } from '@/features/outbox/store/outbox'
+import { createSync, type Sync } from '@/features/sync/store/sync'
+import { createAccountClient, type AccountClient } from '@/lib/account-client'
+import { reportBackgroundError, reportError } from '@/lib/error-reporter'
+import { createId } from '@/lib/id'
+import { createCoalescedTask } from '@/lib/task-queue'
+import type { AppConfig } from '@/types/app-config'
+
+/** The services of one account. Every connected account has a session, so inactive accounts keep sending. */
+export interface AccountSession {
+  /** Changes when the account is paired again. */
+  sessionId: string
+  client: AccountClient
+  files: AccountFiles
+  chatCache: ChatCache
+  chatActions: ChatActions
+  messageCache: MessageCache
+  outbox: Outbox
+  sync: Sync
+  /** Reads the account's stored data and resumes its outbox. It awaits no request. */
+  restore(): Promise<void>
+  /** Drops everything that came from the site and fetches it again. User data stays. */
+  resetCache(): Promise<void>
+  /** Ends the session and deletes the account's records and files. */
+  deleteData(): Promise<void>
+}
+
+export interface SessionDependencies {
+  adapters: Adapters
+  config: AppConfig
+  accountStore: AccountStore
+  onUnauthorized(session: AccountSession): void
+}
+
+export function createAccountSession(
+  account: Account,
+  deviceToken: string | null,
+  { adapters, config, accountStore, onUnauthorized }: SessionDependencies
+): AccountSession {
+  const refreshRole = createCoalescedTask(applyCurrentRole)
+  const client = createAccountClient({
+    account,
+    deviceToken,
+    config,
+    keyValueStorage: adapters.keyValueStorage,
+    onUnauthorized: () => onUnauthorized(session),
+    onForbidden(path) {
+      if (path !== '/me') refreshRole().catch(reportBackgroundError)
+    }
+  })
+  const files = createAccountFiles(client, adapters.media.fileStorage)
+  const chatCache = createChatCache(client, getAccount)
+  const messageCache = createMessageCache(client)
+  const outbox = createOutbox(client, files, messageCache)
+
+  chatCache.onChatRemoved((removedChat) => {
+    messageCache.deleteMessages(removedChat.chatId)
+    outbox.recoverUnsentText(removedChat).catch(reportError)
+  })
+
+  function getAccount(): Account {
+    return accountStore.getAccount(account.id) ?? account
+  }
+
+  async function applyCurrentRole(): Promise<void> {
+    const { role } = await client.queryClient.query({ ...getCurrentUserOptions(client), staleTime: 0, retry: false })
+    if (role === getAccount().role) return
+    await accountStore.updateAccount(account.id, { role })
+    await resetCache()
+  }
+
+  async function resetCache(): Promise<void> {
+    // Clearing is synchronous, so no response can slip in between the steps.
+    const storageCleared = client.storage.clearCache()
+    chatCache.clear()
+    messageCache.clear()
+    await Promise.all([storageCleared, client.queryClient.resetQueries()])
+    // The reset hides which chats became inaccessible. Loading one that did offers its unsent text.
+    await Promise.allSettled(outbox.getUnsentChatIds().map(chatCache.loadChat))
+  }
+
+  const session: AccountSession = {
+    sessionId: createId(),
+    client,
+    files,
+    chatCache,
+    chatActions: createChatActions(client, chatCache),
+    messageCache,
+    outbox,
+    sync: createSync({ client, chatCache, messageCache, outbox, refreshRole, resetCache }),
+    resetCache,
+    async restore() {
+      await Promise.all([client.queryPersister.restoreQueries(), chatCache.restore(), messageCache.restore()])
+      await outbox.restore()
+      watchChatCounts(client, chatCache, (unreadCount) => accountStore.setUnreadCount(account.id, unreadCount))
+    },
+    async deleteData() {
+      client.dispose()
+      accountStore.setUnreadCount(account.id, 0)
+      await Promise.all([client.storage.deleteAllRecords(), files.deleteAllFiles()])
+    }
+  }
+  return session
+}

@@ -1,0 +1,75 @@
+import { focusManager, onlineManager } from '@tanstack/react-query'
+
+import type { Adapters } from '@/adapters/adapters'
+import type { AccountActions } from '@/features/accounts/hooks/use-accounts'
+import { createAccountStore, type AccountStore } from '@/features/accounts/store/account-store'
+import { tickClock } from '@/lib/clock'
+import { reportError } from '@/lib/error-reporter'
+import { wrapStorageErrors } from '@/lib/storage/storage-error'
+import { checkStorageVersion } from '@/lib/storage/storage-version'
+import type { AppConfig } from '@/types/app-config'
+
+import { createAccountLifecycle } from './account-lifecycle'
+import { createSessionRegistry, type SessionRegistry } from './session-registry'
+import { createStartup, type Startup } from './startup'
+
+/** Everything that runs without React. Screens and background tasks share one instance per JavaScript runtime. */
+export interface Services {
+  adapters: Adapters
+  config: AppConfig
+  accountStore: AccountStore
+  accountActions: AccountActions
+  sessions: SessionRegistry
+  startup: Startup
+  /** Stops every request, socket and timer, as the end of the process would. */
+  dispose(): void
+}
+
+export function createServices(entryAdapters: Adapters, config: AppConfig): Services {
+  const adapters = { ...entryAdapters, keyValueStorage: wrapStorageErrors(entryAdapters.keyValueStorage) }
+  const accountStore = createAccountStore(adapters.keyValueStorage)
+  const sessions = createSessionRegistry({
+    adapters,
+    config,
+    accountStore,
+    onUnauthorized: (session) => void lifecycle.revokeSession(session).catch(reportError)
+  })
+  const lifecycle = createAccountLifecycle({
+    adapters,
+    config,
+    accountStore,
+    sessions,
+    unregisterPush: async () => {},
+    clearNotifications: async () => {}
+  })
+  const startup = createStartup(async () => {
+    await checkStorageVersion(adapters.keyValueStorage)
+    await lifecycle.restoreAccounts()
+  })
+
+  function handleFocusChange(isFocused: boolean): void {
+    if (isFocused) {
+      tickClock()
+      adapters.connectivity.refreshState().catch(reportError)
+    } else {
+      sessions.getSessions().forEach(({ client }) => void client.storage.flushCache())
+    }
+  }
+
+  const unsubscribeFocus = focusManager.subscribe(handleFocusChange)
+  const unsubscribeConnectivity = adapters.connectivity.subscribe((isOnline) => onlineManager.setOnline(isOnline))
+
+  return {
+    adapters,
+    config,
+    accountStore,
+    accountActions: lifecycle,
+    sessions,
+    startup,
+    dispose() {
+      unsubscribeFocus()
+      unsubscribeConnectivity()
+      sessions.getSessions().forEach(({ client }) => client.dispose())
+    }
+  }
+}
