@@ -1,0 +1,33 @@
+import { Router } from 'express'
+
+import {
+  type BusinessProfile,
+  businessProfileInputSchema
+} from '@/features/business-profile/schemas/business-profile.schema'
+
+import { authorizeUser } from '../http/authorization'
+import { recordActivity } from '../services/activity'
+import type { Site } from '../site'
+
+function getBusinessProfile({ state }: Site): BusinessProfile {
+  const photo = state.mediaFiles.get(state.businessProfile.photoMediaId ?? '')?.media ?? null
+  return { ...state.businessProfile, photoMediaId: photo?.id ?? null, photo }
+}
+
+export function createBusinessProfileRouter(site: Site): Router {
+  const router = Router()
+
+  router.get('/business-profile', (request, response) => {
+    authorizeUser(site, request, 'editBusinessProfile')
+    response.json(getBusinessProfile(site))
+  })
+
+  router.put('/business-profile', (request, response) => {
+    const user = authorizeUser(site, request, 'editBusinessProfile')
+    site.state.businessProfile = businessProfileInputSchema.parse(request.body)
+    recordActivity(site, user, 'profile_updated')
+    response.json(getBusinessProfile(site))
+  })
+
+  return router
+}

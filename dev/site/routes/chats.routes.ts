@@ -1,0 +1,61 @@
+import { Router } from 'express'
+import * as z from 'zod'
+
+import { type Chat, CHAT_FILTERS } from '@/features/chats/schemas/chat.schema'
+import { CHAT_FILTER_PREDICATES } from '@/features/chats/utils/chat-filters'
+import { TOPICS } from '@/types/topic'
+
+import { authorizeUser } from '../http/authorization'
+import { paginateItems } from '../http/pagination'
+import { CHAT_ORDER, getVisibleChat, getVisibleChats } from '../services/chats'
+import { getChangePage } from '../services/revisions'
+import { isChatVisible } from '../services/team'
+import type { Site } from '../site'
+
+const chatsQuerySchema = z.object({ filter: z.enum(CHAT_FILTERS).default('all'), topic: z.enum(TOPICS).optional() })
+
+function countChats(chats: Chat[], isMatch: (chat: Chat) => boolean): number {
+  return chats.reduce((count, chat) => (isMatch(chat) ? count + 1 : count), 0)
+}
+
+export function createChatsRouter(site: Site): Router {
+  const router = Router()
+
+  router.get('/chats', (request, response) => {
+    const user = authorizeUser(site, request)
+    const { filter, topic } = chatsQuerySchema.parse(request.query)
+    const isInFilter = CHAT_FILTER_PREDICATES[filter]
+    const chats = getVisibleChats(site, user).filter(
+      (chat) => isInFilter(chat, user.id) && (topic === undefined || chat.topic === topic)
+    )
+    response.json(paginateItems(chats, CHAT_ORDER, request.query))
+  })
+
+  router.get('/chats/counts', (request, response) => {
+    const user = authorizeUser(site, request)
+    const chats = getVisibleChats(site, user)
+    const filterCounts = Object.entries(CHAT_FILTER_PREDICATES).map(([filter, isInFilter]) => [
+      filter,
+      countChats(chats, (chat) => isInFilter(chat, user.id))
+    ])
+    const topicCounts = TOPICS.map((topic) => [topic, countChats(chats, (chat) => chat.topic === topic)])
+    response.json({ ...Object.fromEntries(filterCounts), topics: Object.fromEntries(topicCounts) })
+  })
+
+  router.get('/chats/changes', (request, response) => {
+    const user = authorizeUser(site, request)
+    const { items, cursor, hasMore } = getChangePage(site, site.state.chats.values(), request.query)
+    response.json({
+      items: items.filter((chat) => isChatVisible(user, chat)),
+      removals: items.filter((chat) => !isChatVisible(user, chat)).map(({ id, revision }) => ({ id, revision })),
+      cursor,
+      hasMore
+    })
+  })
+
+  router.get('/chats/:id', (request, response) => {
+    response.json(getVisibleChat(site, authorizeUser(site, request), request.params.id))
+  })
+
+  return router
+}

@@ -1,0 +1,36 @@
+import { Router } from 'express'
+
+import { sendMessageRequestSchema } from '@/features/messages/schemas/message.schema'
+import { idSchema } from '@/lib/schemas'
+
+import { authorizeUser } from '../http/authorization'
+import { getPage, pageQuerySchema, sortItems } from '../http/pagination'
+import { getVisibleChat } from '../services/chats'
+import { getChatMessage, getChatMessages, MESSAGE_ORDER } from '../services/messages'
+import { sendMessage } from '../services/sending'
+import type { Site } from '../site'
+
+const messagesQuerySchema = pageQuerySchema.extend({ aroundMessageId: idSchema.optional() })
+
+export function createMessagesRouter(site: Site): Router {
+  const router = Router()
+
+  router.get('/chats/:id/messages', (request, response) => {
+    const chat = getVisibleChat(site, authorizeUser(site, request), request.params.id)
+    const { aroundMessageId, ...query } = messagesQuerySchema.parse(request.query)
+    const messages = sortItems([...getChatMessages(site, chat.id)], MESSAGE_ORDER)
+    const centerIndex = aroundMessageId ? messages.indexOf(getChatMessage(site, chat.id, aroundMessageId)) : 0
+    response.json(getPage(messages, MESSAGE_ORDER, query, Math.max(0, centerIndex - Math.floor(query.limit / 2))))
+  })
+
+  router.post('/chats/:id/messages', (request, response) => {
+    const user = authorizeUser(site, request)
+    const storedMessage = site.state.messagesByClientId.get(request.body?.clientMessageId)
+    if (storedMessage) return response.json(storedMessage)
+
+    const chat = getVisibleChat(site, user, request.params.id)
+    return response.status(201).json(sendMessage(site, user, chat, sendMessageRequestSchema.parse(request.body)))
+  })
+
+  return router
+}

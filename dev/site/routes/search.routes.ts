@@ -1,0 +1,31 @@
+import { Router } from 'express'
+import * as z from 'zod'
+
+import { SEARCH_KINDS } from '@/features/search/schemas/search.schema'
+import { MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text-search'
+
+import { authorizeUser } from '../http/authorization'
+import { pageQuerySchema } from '../http/pagination'
+import { searchChats, searchContacts, searchMessages } from '../services/search'
+import type { Site } from '../site'
+
+const EMPTY_GROUP = { items: [], nextCursor: null, totalCount: 0 }
+
+const searchQuerySchema = pageQuerySchema.extend({
+  query: z.string().max(MAX_QUERY_LENGTH),
+  kind: z.enum(SEARCH_KINDS).optional()
+})
+
+export function createSearchRouter(site: Site): Router {
+  return Router().get('/search', (request, response) => {
+    const user = authorizeUser(site, request)
+    const { query, kind, ...pageQuery } = searchQuerySchema.parse(request.query)
+    const searchRequest = { user, query: parseSearchQuery(query), pageQuery }
+    const kinds = kind ? [kind] : SEARCH_KINDS
+    response.json({
+      chats: kinds.includes('chats') ? searchChats(site, searchRequest) : EMPTY_GROUP,
+      messages: kinds.includes('messages') ? searchMessages(site, searchRequest) : EMPTY_GROUP,
+      contacts: kinds.includes('contacts') ? searchContacts(site, searchRequest) : EMPTY_GROUP
+    })
+  })
+}

@@ -1,0 +1,75 @@
+import { once } from 'node:events'
+import { createServer } from 'node:http'
+import type { AddressInfo } from 'node:net'
+
+import cors from 'cors'
+import { secondsInHour } from 'date-fns/constants'
+import express from 'express'
+import { Server } from 'socket.io'
+
+import { startEventScript } from './control/event-script'
+import { renderSettingsPage } from './control/settings-page'
+import { DENTAL } from './fixtures/dental'
+import { FLORIST } from './fixtures/florist'
+import type { SiteFixture } from './fixtures/site-fixture'
+import { createSiteRouter } from './routes/site-router'
+import { createSiteState } from './seeding/site-state'
+import { attachSocketServer } from './services/socket-server'
+import type { Site } from './site'
+
+const LOOPBACK_ADDRESS = '127.0.0.1'
+
+export interface SiteServerOptions {
+  /** 0 selects a free port. */
+  port: number
+  isLanEnabled?: boolean
+  shouldRunEventScript?: boolean
+}
+
+export interface SiteServer {
+  /** The sites are `${origin}/florist` and `${origin}/dental`. */
+  origin: string
+  close: () => Promise<void>
+}
+
+function createSite(fixture: SiteFixture): Site {
+  const revision = 1
+  return {
+    fixture,
+    state: createSiteState(fixture, revision),
+    socketServer: new Server({ serveClient: false }),
+    devicesByToken: new Map(),
+    pairingCodes: new Map(),
+    revision,
+    oldestCursorRevision: revision
+  }
+}
+
+export async function startSiteServer(options: SiteServerOptions): Promise<SiteServer> {
+  const sites = [FLORIST, DENTAL].map(createSite)
+  const app = express().disable('etag')
+  const httpServer = createServer(app)
+
+  app.use(cors({ exposedHeaders: ['Date', 'Retry-After', 'WWW-Authenticate'], maxAge: secondsInHour }))
+  app.get('/', async (request, response) => response.send(await renderSettingsPage(sites, request)))
+  for (const site of sites) {
+    app.use(site.fixture.path, createSiteRouter(site))
+    attachSocketServer(site, httpServer)
+  }
+
+  httpServer.listen(options.port, options.isLanEnabled ? '0.0.0.0' : LOOPBACK_ADDRESS)
+  await once(httpServer, 'listening')
+  const { port } = httpServer.address() as AddressInfo
+  const stopEventScript = options.shouldRunEventScript ? startEventScript(sites) : null
+
+  return {
+    origin: `http://${LOOPBACK_ADDRESS}:${port}`,
+    close: async () => {
+      stopEventScript?.()
+      for (const site of sites) site.socketServer.engine.close()
+      httpServer.close()
+      httpServer.closeAllConnections()
+      await once(httpServer, 'close')
+    }
+  }
+}

@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto'
+
+import type { Chat } from '@/features/chats/schemas/chat.schema'
+import type { Message, MessageStatus } from '@/features/messages/schemas/message.schema'
+import { timestampSchema } from '@/lib/schemas'
+
+import type { SortOrder } from '../http/pagination'
+import { getRecord, requireRecord } from '../http/site-error'
+import type { Site } from '../site'
+import { updateChat } from './chats'
+import { getNextTimestamp } from './clock'
+import { sendMessagePushes } from './pushes'
+import { applyNewestMessage, createMessagePreview, createMessageRecord, createQuotedMessage } from './records'
+import { incrementRevision } from './revisions'
+import { emitChatEvent } from './socket-events'
+
+const STATUS_ORDER: MessageStatus[] = ['pending', 'sent', 'failed', 'delivered', 'read']
+
+export const MESSAGE_ORDER: SortOrder<Message> = { getKey: (message) => message.createdAt, isDescending: true }
+
+export function getChatMessages(site: Site, chatId: string): Message[] {
+  return getRecord(site.state.messagesByChatId, chatId)
+}
+
+export function getChatMessage(site: Site, chatId: string, messageId: string): Message {
+  const message = getChatMessages(site, chatId).find(({ id }) => id === messageId)
+  return requireRecord(message, messageId)
+}
+
+function applyReaction(site: Site, { chatId, replyToId, direction, reactionEmoji }: Message): void {
+  const target = getChatMessage(site, chatId, replyToId ?? '')
+  target.reactions = target.reactions.filter((reaction) => reaction.direction !== direction)
+  if (reactionEmoji) target.reactions.push({ direction, emoji: reactionEmoji })
+}
+
+function appendMessage(site: Site, chat: Chat, message: Message): void {
+  getChatMessages(site, chat.id).push(message)
+  // A control call may store a backdated or invalid `createdAt`, which must not reach the chat.
+  const createdAt = timestampSchema.safeParse(message.createdAt).data
+  if (createdAt && (chat.lastMessage === null || createdAt >= chat.lastMessageAt)) {
+    applyNewestMessage(chat, { ...message, createdAt })
+  }
+  if (message.direction === 'in') {
+    chat.unreadCount += 1
+    chat.status = 'open'
+    sendMessagePushes(site, chat, message)
+  }
+}
+
+/** Stores a message without validating `fields` and emits `message.new`. The default direction is inbound. */
+export function addMessage(site: Site, chat: Chat, fields: Partial<Message>): Message {
+  const messages = getChatMessages(site, chat.id)
+  const quotedMessage = messages.find(({ id }) => id === fields.replyToId)
+  const message = createMessageRecord({
+    id: randomUUID(),
+    chatId: chat.id,
+    direction: 'in',
+    createdAt: getNextTimestamp(site, chat.lastMessageAt),
+    media: site.state.mediaFiles.get(fields.mediaId ?? '')?.media ?? null,
+    replyTo: quotedMessage ? createQuotedMessage(quotedMessage) : null,
+    ...fields
+  })
+
+  if (message.type === 'reaction') applyReaction(site, message)
+  else appendMessage(site, chat, message)
+  chat.revision = incrementRevision(site)
+  emitChatEvent(site, chat, 'message.new', { message, chat })
+  return message
+}
+
+/** Stores the highest status so far but emits `status` as given, as the platform reports statuses out of order. */
+export function reportMessageStatus(site: Site, message: Message, status: MessageStatus, errorCode?: number): void {
+  if (STATUS_ORDER.indexOf(status) >= STATUS_ORDER.indexOf(message.status)) {
+    message.status = status
+    message.errorCode = errorCode ?? null
+  }
+  const { id: messageId, chatId, clientMessageId } = message
+  const chat = getRecord(site.state.chats, chatId)
+  emitChatEvent(site, chat, 'message.status', { chatId, messageId, clientMessageId, status, errorCode })
+  updateChat(site, chat, chat.lastMessage?.id === messageId ? { lastMessage: createMessagePreview(message) } : {})
+}

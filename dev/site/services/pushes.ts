@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto'
+
+import type { TeamMember } from '@/features/accounts/schemas/team.schema'
+import type { Chat } from '@/features/chats/schemas/chat.schema'
+import { getContactName } from '@/features/contacts/utils/contact-name'
+import type { Message, MessageType } from '@/features/messages/schemas/message.schema'
+import type { PushPayload, PushScope } from '@/features/notifications/schemas/push.schema'
+
+import { SiteError } from '../http/site-error'
+import type { Device, Site } from '../site'
+import { incrementRevision } from './revisions'
+import { getConnections } from './socket-events'
+import { getTeamMember, isChatVisible } from './team'
+
+const BODY_BY_MESSAGE_TYPE: Partial<Record<MessageType, string>> = {
+  image: 'Photo',
+  video: 'Video',
+  audio: 'Voice note',
+  file: 'File',
+  location: 'Location',
+  contact: 'Contact',
+  sticker: 'Sticker'
+}
+
+const SCOPE_PREDICATES: Record<PushScope, (user: TeamMember, chat: Chat) => boolean> = {
+  mine: (user, chat) => chat.assigneeId === user.id,
+  mine_and_unassigned: (user, chat) => chat.assigneeId === user.id || chat.assigneeId === null,
+  all: isChatVisible
+}
+
+export function sendPush(
+  site: Site,
+  device: Device,
+  content: Pick<PushPayload, 'chatId' | 'title' | 'body'>
+): PushPayload {
+  if (!device.pushRegistration) throw new SiteError(409, 'push_not_registered', 'The device has no push registration')
+  const { accountId, accountLabel } = device.pushRegistration
+  const payload = { id: randomUUID(), accountId, accountLabel, ...content }
+  device.pushes.push({ revision: incrementRevision(site), payload })
+  for (const connection of getConnections(site, '/push')) {
+    if (connection.device === device) connection.socket.emit('push', payload)
+  }
+  return payload
+}
+
+export function sendMessagePushes(site: Site, chat: Chat, message: Message): void {
+  const body = message.body ?? BODY_BY_MESSAGE_TYPE[message.type] ?? 'New message'
+  for (const device of site.devicesByToken.values()) {
+    const scope = device.pushRegistration?.scope
+    if (scope && SCOPE_PREDICATES[scope](getTeamMember(site, device.userId), chat)) {
+      sendPush(site, device, { chatId: chat.id, title: getContactName(chat.contact), body })
+    }
+  }
+}

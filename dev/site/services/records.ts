@@ -1,0 +1,65 @@
+import type { Chat } from '@/features/chats/schemas/chat.schema'
+import type { Contact } from '@/features/contacts/schemas/contact.schema'
+import type { Message, MessagePreview, QuotedMessage } from '@/features/messages/schemas/message.schema'
+
+type MessageFields = Pick<Message, 'id' | 'chatId' | 'direction' | 'createdAt'> & Partial<Message>
+
+export function createContactRecord(fields: Pick<Contact, 'id'> & Partial<Contact>): Contact {
+  return { name: null, phone: null, username: null, lastChatId: null, ...fields }
+}
+
+export function createChatRecord(id: string, contact: Contact, revision: number, createdAt: string): Chat {
+  return {
+    id,
+    revision,
+    contactId: contact.id,
+    contact,
+    status: 'open',
+    assigneeId: null,
+    unreadCount: 0,
+    needsReply: false,
+    lastMessage: null,
+    lastMessageAt: createdAt,
+    lastInboundAt: null,
+    topic: null,
+    followUpAt: null,
+    language: null
+  }
+}
+
+export function createMessageRecord(fields: MessageFields): Message {
+  return {
+    type: 'text',
+    body: null,
+    status: fields.direction === 'in' ? 'delivered' : 'sent',
+    authorId: null,
+    clientMessageId: null,
+    errorCode: null,
+    mediaId: null,
+    media: null,
+    replyToId: null,
+    replyTo: null,
+    reactionEmoji: null,
+    reactions: [],
+    template: null,
+    location: null,
+    contactCard: null,
+    ...fields
+  }
+}
+
+export function createMessagePreview({ id, direction, type, body, status, authorId }: Message): MessagePreview {
+  return { id, direction, type, body, status, authorId }
+}
+
+export function createQuotedMessage(message: Message): QuotedMessage {
+  return { ...createMessagePreview(message), media: message.media }
+}
+
+/** Updates the fields that `chat` derives from its newest message. */
+export function applyNewestMessage(chat: Chat, message: Message): void {
+  chat.lastMessage = createMessagePreview(message)
+  chat.lastMessageAt = message.createdAt
+  if (message.direction === 'in') chat.lastInboundAt = message.createdAt
+  if (message.type !== 'note') chat.needsReply = message.direction === 'in'
+}

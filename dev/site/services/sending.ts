@@ -1,0 +1,61 @@
+import type { TeamMember } from '@/features/accounts/schemas/team.schema'
+import type { Chat } from '@/features/chats/schemas/chat.schema'
+import { getRemainingWindowMs } from '@/features/chats/utils/reply-window'
+import {
+  MAX_CAPTION_LENGTH,
+  MAX_TEXT_LENGTH,
+  type Message,
+  type SendMessageRequest
+} from '@/features/messages/schemas/message.schema'
+
+import { assertPermission } from '../http/authorization'
+import { getRecord, SiteError } from '../http/site-error'
+import type { Site } from '../site'
+import { createChatTarget, getMessageAction, recordActivity } from './activity'
+import { getSiteTimeMs } from './clock'
+import { addMessage, getChatMessage } from './messages'
+import { renderTemplateMessage } from './templates'
+
+function assertBodyLength({ body }: SendMessageRequest, minLength: number, maxLength: number): void {
+  const length = Array.from(body ?? '').length
+  if (length < minLength || length > maxLength) {
+    throw new SiteError(422, 'invalid_request', `Expected ${minLength} to ${maxLength} characters, received ${length}`)
+  }
+}
+
+function assertSendable(site: Site, user: TeamMember, chat: Chat, request: SendMessageRequest): void {
+  if (request.type === 'template') return assertPermission(user, 'sendTemplates')
+  if (request.type !== 'note' && getRemainingWindowMs(chat.lastInboundAt, getSiteTimeMs(site)) === 0) {
+    throw new SiteError(409, 'window_expired', `The reply window of chat ${chat.id} has expired`)
+  }
+
+  if (request.type === 'text' || request.type === 'note') {
+    assertBodyLength(request, 1, MAX_TEXT_LENGTH)
+  } else if (request.type === 'reaction') {
+    const target = getChatMessage(site, chat.id, request.replyToId ?? '')
+    if (target.direction !== 'in') throw new SiteError(422, 'invalid_request', `Message ${target.id} is not inbound`)
+  } else {
+    getRecord(site.state.mediaFiles, request.mediaId ?? '')
+    assertBodyLength(request, 0, MAX_CAPTION_LENGTH)
+  }
+}
+
+export function sendMessage(site: Site, user: TeamMember, chat: Chat, request: SendMessageRequest): Message {
+  assertSendable(site, user, chat, request)
+  const message = addMessage(site, chat, {
+    direction: 'out',
+    authorId: user.id,
+    clientMessageId: request.clientMessageId,
+    type: request.type,
+    body: request.body ?? null,
+    mediaId: request.mediaId ?? null,
+    replyToId: request.replyToId ?? null,
+    reactionEmoji: request.reactionEmoji ?? null,
+    ...(request.type === 'template' && renderTemplateMessage(site, request))
+  })
+  site.state.messagesByClientId.set(request.clientMessageId, message)
+  if (message.type !== 'reaction') {
+    recordActivity(site, user, getMessageAction(message.type), createChatTarget(chat, message.template?.name))
+  }
+  return message
+}

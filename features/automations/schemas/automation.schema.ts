@@ -1,0 +1,26 @@
+import * as z from 'zod'
+
+import { allowMissing, idSchema } from '@/lib/schemas'
+
+export const AUTOMATION_TRIGGERS = ['new_chat', 'keyword', 'outside_hours', 'no_reply', 'chat_closed'] as const
+export type AutomationTrigger = (typeof AUTOMATION_TRIGGERS)[number]
+
+export const AUTOMATION_ACTIONS = ['send_text', 'send_template', 'assign', 'set_topic', 'close_chat'] as const
+export type AutomationAction = (typeof AUTOMATION_ACTIONS)[number]
+
+/** `trigger` and `action` are plain strings, so a rule of an unknown kind is still listed and can be switched. */
+export const automationSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  trigger: z.string(),
+  /** The keyword, the opening hours as `09:00-18:00`, or the number of hours without a reply. */
+  triggerValue: allowMissing(z.coerce.string()),
+  action: z.string(),
+  /** The message text, the template ID, the user ID or the topic. */
+  actionValue: allowMissing(z.coerce.string()),
+  enabled: z.boolean()
+})
+export type Automation = z.infer<typeof automationSchema>
+
+/** The body of `POST /automations`. `PATCH` takes any subset of it. */
+export type AutomationInput = Omit<Automation, 'id'>

@@ -1,0 +1,32 @@
+import * as z from 'zod'
+
+import { mediaSchema } from '@/features/media/schemas/media.schema'
+import { allowMissing, idSchema } from '@/lib/schemas'
+
+export const MAX_ABOUT_LENGTH = 139
+export const MAX_DESCRIPTION_LENGTH = 512
+export const MAX_EMAIL_LENGTH = 128
+export const MAX_WEBSITE_LENGTH = 256
+export const MAX_WEBSITE_COUNT = 2
+
+const optionalTextSchema = allowMissing(z.string()).transform((text) => text ?? '')
+
+export const businessProfileSchema = z.object({
+  about: z.string(),
+  description: optionalTextSchema,
+  email: optionalTextSchema,
+  websites: z.array(z.string()).default([]),
+  photoMediaId: allowMissing(z.string()),
+  photo: allowMissing(mediaSchema).catch(null)
+})
+export type BusinessProfile = z.infer<typeof businessProfileSchema>
+
+/** The body of `PUT /business-profile`. */
+export const businessProfileInputSchema = z.object({
+  about: z.string().min(1).max(MAX_ABOUT_LENGTH),
+  description: z.string().max(MAX_DESCRIPTION_LENGTH),
+  email: z.string().max(MAX_EMAIL_LENGTH),
+  websites: z.array(z.url({ protocol: /^https?$/ }).max(MAX_WEBSITE_LENGTH)).max(MAX_WEBSITE_COUNT),
+  photoMediaId: idSchema.nullable()
+})
+export type BusinessProfileInput = z.infer<typeof businessProfileInputSchema>

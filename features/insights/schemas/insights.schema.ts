@@ -1,0 +1,28 @@
+import * as z from 'zod'
+
+import { allowMissing, createLenientArraySchema } from '@/lib/schemas'
+import { TOPICS } from '@/types/topic'
+
+const countSchema = z.number().nonnegative()
+
+export const metricsSchema = z.object({
+  chatCount: countSchema,
+  /** The mean time to the team's first reply. Null when no chat was answered. */
+  responseSeconds: allowMissing(z.number().nonnegative())
+})
+export type Metrics = z.infer<typeof metricsSchema>
+
+const dailyMetricsSchema = metricsSchema.extend({ date: z.iso.date() })
+export type DailyMetrics = z.infer<typeof dailyMetricsSchema>
+
+const topicVolumeSchema = z.object({ topic: z.enum(TOPICS).catch('other'), chatCount: countSchema })
+export type TopicVolume = z.infer<typeof topicVolumeSchema>
+
+/** The response of `GET /insights`. `days` is oldest first and ends today in the requested time zone. */
+export const insightsSchema = z.object({
+  current: metricsSchema,
+  previous: allowMissing(metricsSchema),
+  days: createLenientArraySchema(dailyMetricsSchema),
+  topics: createLenientArraySchema(topicVolumeSchema)
+})
+export type Insights = z.infer<typeof insightsSchema>
