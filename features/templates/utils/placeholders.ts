@@ -15,6 +15,12 @@ export function splitPlaceholders(text: string): TextSegment[] {
     )
 }
 
+/** Returns each distinct name once: numbered placeholders in numeric order, named ones in order of appearance. */
+export function getPlaceholderNames(text: string | null): string[] {
+  const names = new Set(splitPlaceholders(text ?? '').flatMap((segment) => segment.placeholderName ?? []))
+  return [...names].sort((first, second) => Number(first) - Number(second) || 0)
+}
+
 /** Returns the trimmed value of `name`; an empty string if `values` has no own property of that name. */
 export function getPlaceholderValue(values: Record<string, string>, name: string): string {
   return Object.hasOwn(values, name) ? (values[name] ?? '').trim() : ''

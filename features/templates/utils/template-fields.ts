@@ -1,5 +1,5 @@
 import type { Template, TemplateButton } from '../schemas/template.schema'
-import { splitPlaceholders } from './placeholders'
+import { getPlaceholderNames } from './placeholders'
 
 export type HeaderMediaType = 'image' | 'video' | 'file'
 
@@ -19,12 +19,6 @@ export interface TemplateTextField {
 }
 
 export type TemplateField = TemplateMediaField | TemplateTextField
-
-/** Returns each distinct name once: numbered placeholders in numeric order, named ones in order of appearance. */
-function getPlaceholderNames(text: string | null): string[] {
-  const names = new Set(splitPlaceholders(text ?? '').flatMap((segment) => segment.placeholderName ?? []))
-  return [...names].sort((first, second) => Number(first) - Number(second) || 0)
-}
 
 function hasParameter(button: TemplateButton): boolean {
   return button.hasParam || getPlaceholderNames(button.url).length > 0
