@@ -16,7 +16,7 @@ function toComponents(date: Date): { year: number; month: number; day: number } 
 /** "on the 14th" and "the 3rd of next month", which chrono-node skips because they name no month. */
 const dayOfMonthParser: Parser = {
   pattern: () =>
-    /\b(?:the )?(\d\d?)(?:st|nd|rd|th)(?: of (this|next) month|(?= ?(?:$|[.,!?]|(?:at|and|or|to|for|from|in|please)\b)))/i,
+    /\b(?:the )?(\d\d?)(?:st|nd|rd|th)(?: of (this|next) month|(?= ?(?:$|[\n.,!?]|(?:at|and|or|to|till|until|for|from|in|if|is|works|would|please)\b)))/i,
   extract: ({ refDate }, [, dayText, monthText]) => {
     const day = Number(dayText)
     const isNextMonth = monthText ? monthText.toLowerCase() === 'next' : day < refDate.getDate()

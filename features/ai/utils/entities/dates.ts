@@ -15,9 +15,10 @@ const MAX_IMPLIED_DAY_COUNT = 300
 /** Greetings, quantities and idioms that contain a date word. */
 const NON_DATE_PHRASE_PATTERN = new RegExp(
   [
-    String.raw`\b(?:are you|you doing|your help|your time|(?:that'?s|that is|be) (?:all|it)(?: i need(?:ed)?)?)(?: for)? today`,
+    String.raw`\b(?:are you|you doing|help|your time|not|good|(?:that'?s|that is|be) (?:all|it)(?: i need(?:ed)?)?)(?: for)? today`,
     String.raw`\b24/7|\b(?:1/[2348]|2/3|3/[48])(?= (?!at\b)[a-z])|\b(?:size |\d )\d\d?/\d\d?`,
-    String.raw`\bguten morgen|\b(?:la|esta) mañana|\b(?:segunda|quarta|quinta|sexta) (?:via|vez|opção)`
+    String.raw`\bfor \w+ (?:day|night|week)s?\b|\bexp\w*(?: date)?(?: is|:)? \d\d?/\d+|\bnext day|\bthe day after(?! tomorrow)`,
+    String.raw`\b(?:happy|black|cyber) \w+day|\bguten morgen|\b(?:la|esta) mañana|\b(?:segunda|quarta|quinta|sexta) (?:via|vez|opção)`
   ].join('|'),
   'gi'
 )

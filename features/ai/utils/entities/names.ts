@@ -1,39 +1,25 @@
-import type { EntityMatch } from './entity-match'
+import { type EntityMatch, maskPattern } from './entity-match'
+import {
+  AMBIGUOUS_INTRODUCTION_PATTERN,
+  ANSWER_START_PATTERN,
+  CLAUSE_START_PATTERN,
+  EXPLICIT_INTRODUCTION_PATTERN,
+  NAME_QUESTION_PATTERN,
+  TRAILING_INTRODUCTION_PATTERN
+} from './name-phrases'
 import { STOP_WORDS } from './stop-words'
-
-/** Phrases that only a name can follow. */
-const EXPLICIT_INTRODUCTION_PATTERN = new RegExp(
-  [
-    String.raw`(?:\bmy|^|[\n.,!?] ?(?:the)?|\b(?:and|hi|hello|yes|sure|ok))` +
-      String.raw` ?(?:(?:full|first|real|actual|correct|customer|account) )?name(?:'s|s| is| ?[:=-]) ?:?`,
-    String.raw`\b(?:under|in) the name(?: of)?|\bname on the \w+ is|\byou can call me|\bi'm called`,
-    String.raw`\b(?:me llamo|mi nombre es|a nombre de|me chamo|meu nome [eé]|em nome de|je m'appelle|mon nom est|au nom de)`,
-    String.raw`\b(?:ich hei(?:ß|ss)e|mein name ist|auf den namen)|\b(?:nombre|nome|nom) ?:`
-  ]
-    .map((source) => `(?:${source})(?:(?<=[:= -])| )`)
-    .join('|'),
-  'gi'
-)
-/** Phrases that a name or an ordinary word can follow: "I'm Maya", "I'm late". */
-const AMBIGUOUS_INTRODUCTION_PATTERN =
-  /\b(?:i'?m|i ?am|this is|myself|(?:hi|hello|hey)[,!]? it'?s|(?:regards|sincerely),?|soy|sou(?: [oa])?|aqui é(?: [oa])?|je suis|ich bin|hier ist)\s/gi
-const ANSWER_START_PATTERN =
-  /(?:^|[\n.,;:!/|(-]|\d) ?(?:(?:yes|yeah|yep|sure|ok|okay|of course|hi|hello|name|it'?s|it is|is|that'?s|(?:it|that) would be|c'est|es) )*/gi
-const CLAUSE_START_PATTERN = /(?:^|[\n.,!]) ?(?:(?:hi|hello|hey) )?/gi
-const TRAILING_INTRODUCTION_PATTERN = /^ (?:is (?:my|the) (?:full )?name|here(?: ?[\n.,!]|$))/i
-const NAME_QUESTION_PATTERN = new RegExp(
-  String.raw`(?<!\b(?:user|product|item|brand|street|company|business|maiden|my|mein) )\b(?:name|fullname|surname)\b(?! of)|` +
-    String.raw`\bwhom? .{0,25}(?:speaking|chatting|talking)|\bwho(?:'s| is) this|` +
-    String.raw`(?<!\b(?:mi|meu|mon) )\b(?:nombre|nome|nom|namen)\b|\b(?:te llamas|se llama|se chama|appelez|hei(?:ß|ss)en sie)`,
-  'i'
-)
 
 const WORD_SEQUENCE_PATTERN =
   /^[ "*_]*(?:(?:mrs?|ms|miss|dr)\.? )?((?:\p{L}\. |\p{L}[\p{L}\p{M}'-]*(?![\p{L}\p{M}\d_:]) ?){1,6})/iu
 const PARTICLE_PATTERN = /^(?:al|bin|da|das|de|del|den|der|di|dos|du|la|le|van|von)$/
 const PHRASE_END_PATTERN =
   /^(?! \p{L}+(?![\p{L}\d:]))|^ (?:and|from|here|i|my|account|order|user ?name|e-?mail|id|thanks)\b/iu
-const INFLECTED_WORD_PATTERN = /(?:ing|ed|ly|ble|ous|ful|ive|less|tion|ment)(?: |$)/
+const ADJECTIVE_SUFFIX_PATTERN = /(?:[ai]ble|ous|ful|less|tion)(?: |$)/i
+/** These also end names (Sterling, Ahmed, Kelly), so they count only against text without title case. */
+const INFLECTION_SUFFIX_PATTERN = /\w\w(?:ing|ed|ly|ive|ment)(?: |$)/i
+/** A label such as "booking number", and a code in capitals beside text that is not in capitals. */
+const IDENTIFIER_PATTERN =
+  /(?<= [a-z]+ )[a-z]{5,}(?= (?:number|id)\b)|(?<=[a-z],? )[A-Z]{8,}\b|^ ?[A-Z]{10,} ?$|, [A-Z]{2}(?= \d)/g
 const MAX_WORD_COUNT = 4
 
 interface Candidate {
@@ -48,7 +34,7 @@ function isCapitalized(word: string): boolean {
 
 /** Returns the leading words that can form a name. A name that starts capitalised ends where the capitals do. */
 function takeNameWords(sequence: string[]): string[] {
-  const stopIndex = sequence.findIndex((word) => STOP_WORDS.has(word.toLowerCase()))
+  const stopIndex = sequence.findIndex((word) => STOP_WORDS.has(word.toLowerCase()) || word.endsWith("'s"))
   const allowedWords = stopIndex === -1 ? sequence : sequence.slice(0, stopIndex)
   // Phone keyboards capitalise only the first word, so "Maya collins" is a full name.
   if (!isCapitalized(sequence[0] ?? '') || sequence.length === 2) return allowedWords
@@ -78,12 +64,14 @@ function isWholePhrase({ textAfter }: Candidate): boolean {
 /** Without a question or an explicit phrase, only title case or the shape "first last" marks a name. */
 function hasNameShape(candidate: Candidate): boolean {
   const { text } = candidate
-  if (isCapitalized(text) && text !== text.toUpperCase()) return true
-  return text.split(' ').length === 2 && isWholePhrase(candidate) && !INFLECTED_WORD_PATTERN.test(text.toLowerCase())
+  if (isCapitalized(text) && text !== text.toUpperCase()) return !ADJECTIVE_SUFFIX_PATTERN.test(text)
+  const hasSuffix = ADJECTIVE_SUFFIX_PATTERN.test(text) || INFLECTION_SUFFIX_PATTERN.test(text)
+  return text.split(' ').length === 2 && isWholePhrase(candidate) && !hasSuffix
 }
 
 /** Returns at most one match: the name with the strongest evidence that it is the customer's own. */
-export function findName(message: string, question: string): EntityMatch[] {
+export function findName(source: string, question: string): EntityMatch[] {
+  const message = maskPattern(source, IDENTIFIER_PATTERN)
   const isNameRequested = NAME_QUESTION_PATTERN.test(question)
   const introduced = findCandidates(message, AMBIGUOUS_INTRODUCTION_PATTERN)
   const answers = isNameRequested ? [...introduced, ...findCandidates(message, ANSWER_START_PATTERN)] : []

@@ -1,20 +1,24 @@
-import type { EntityMatch } from './entity-match'
+import { type EntityMatch, maskPattern } from './entity-match'
 
 const ORDER_NOUN =
   'orders?|oder|purchase|booking|reservation|confirmation|invoice|receipt|tracking|ref|reference|' +
   'pedido|orden|reserva|encomenda|commande|réservation|bestellung|bestell|auftrags?|buchungs?'
 const NUMBER_MARKER = String.raw`ids?|i\.d|numbers?|num|no|nr|code|n[uú]m[eé]ro|nummer|n\.?[º°]|#`
-const CONNECTOR = String.raw`is|was|it's|its|it|of|with|the|should be|would be|es|el|é|o|est|le|ist|lautet|[ .,:;=(*_"-]`
+const CONNECTOR = String.raw`is|was|it'?s?|with|the|should be|would be|es|el|é|o|est|le|ist|lautet|[ .,:;=(*_"-]`
 const OTHER_IDENTIFIER =
-  'phone|telephone|mobile|cell|call|whatsapp|zip|postal|postcode|account|acct|user ?name|pin|card|password|promo|' +
+  'phone|telephone|mobile|cell|call|whatsapp|zip|postal|postcode|account|acct|user|username|pin|card|password|promo|' +
   'address|apt|apartment|suite|unit|room|t[eé]l[eé](?:fono|fone|phone|fon)'
 
 /** Letters, digits and inner hyphens that are not part of a price, a decimal, a time, a date or a phone number. */
-const TOKEN_PATTERN = /(?<![\p{L}\d$€£+]|\d[.:/]|\d\) ?)[a-z\d]+(?:-[a-z\d]+)*(?![\p{L}\d%€]|[.:/]\d)/giu
+const TOKEN_PATTERN = /(?<![\p{L}\d$€£+]|\d[.:/-]|\d\) ?)[a-z\d]+(?:-[a-z\d]+)*(?![\p{L}\d%€]|[.:/]\d)/giu
 const DATE_OR_PHONE_PATTERN =
   /^(?:\d{4}-\d\d-\d\d|\d\d?-\d\d?(?:-\d{2,4})?|(?:\d{3}-)?\d{3}-\d{4}|\d+(?:st|nd|rd|th|[ap]m|h))$/i
 /** A label typed with no space before its number, as in "order4512" and "number is4512". */
 const ATTACHED_LABEL_PATTERN = /^(?:order-?)?(?:id|is|number)?-?(?=\d)/i
+
+/** Card and phone numbers typed in groups, house numbers, and US postal codes. */
+const OTHER_NUMBER_PATTERN =
+  /\+\d[\d ]+|\b\d{3,4}(?: \d{3,4}){2,}\b|\b\d+(?= \w+ (?:[Ss]t|[Ss]treet|[Aa]ve|[Aa]venue|[Rr]d|[Rr]oad|[Dd]r|[Dd]rive)\b)|, (?!ID)[A-Z]{2} \d{5}\b/g
 
 const LABEL_PATTERN = new RegExp(`\\b(?:${ORDER_NOUN})(?:${NUMBER_MARKER}|${CONNECTOR}|\\n)*$`, 'i')
 const MARKER_PATTERN = new RegExp(`(?:${NUMBER_MARKER})(?: d[eou] \\S+)?(?:${CONNECTOR}|\\n)*$`, 'i')
@@ -59,7 +63,9 @@ function hasOrderLabel({ digitCount, textBefore, textAfter }: Candidate): boolea
   if (!LABEL_PATTERN.test(textBefore)) return textBefore.endsWith('#') && digitCount >= MIN_DIGIT_COUNT.requested
   if (digitCount < MIN_DIGIT_COUNT.labelled || ORDER_VERB_PATTERN.test(textBefore)) return false
   return (
-    MARKER_PATTERN.test(textBefore) || digitCount >= MIN_DIGIT_COUNT.notQuantity || PHRASE_END_PATTERN.test(textAfter)
+    MARKER_PATTERN.test(textBefore) ||
+    digitCount >= MIN_DIGIT_COUNT.notQuantity ||
+    (!/ (?:is|was) $/.test(textBefore) && PHRASE_END_PATTERN.test(textAfter))
   )
 }
 
@@ -77,7 +83,7 @@ function isImpliedByContext({ text, digitCount }: Candidate, message: string, qu
 
 /** Returns the labelled order numbers in `message`, or else those that `question` or the message implies. */
 export function findOrderNumbers(message: string, question: string): EntityMatch[] {
-  const candidates = findCandidates(message)
+  const candidates = findCandidates(maskPattern(message, OTHER_NUMBER_PATTERN))
   const labelled = candidates.filter(hasOrderLabel)
   const accepted =
     labelled.length > 0 ? labelled : candidates.filter((candidate) => isImpliedByContext(candidate, message, question))

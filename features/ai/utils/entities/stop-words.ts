@@ -9,9 +9,9 @@ const ENGLISH_FUNCTION_WORDS = `
   wasn't we we're were what what's whats when where which while who why with without won't would yet you you're your`
 
 const ENGLISH_CHAT_WORDS = `
-  absolutely actually afternoon ah alright awesome btw bye certainly cheers cool course definitely dear evening excellent
-  fine gladly good goodbye great haha hello hey hi hiya hm hmm k kk lol madam morning nice night nope np oh ok okay okey
-  oops perfect please pls plz problem really right sir sorry sure thank thanks thankyou thx uh um umm unfortunately
+  absolutely actually afternoon ah alright awesome basically btw bye certainly cheers cool course definitely dear evening excellent
+  fine gladly good goodbye great haha hello hey hi hiya hm hmm huh k kinda kk lol madam morning nice night nope np oh ok okay okey
+  oops perfect please pls plz pretty problem really right sir sorry super sure thank thanks thankyou thx uh um umm unfortunately
   welcome well wonderful wow ya yea yeah yep yes yup`
 
 const ENGLISH_CONTENT_WORDS = `
@@ -20,9 +20,9 @@ const ENGLISH_CONTENT_WORDS = `
   done due e-mail email error find first forget forgot free full get give glad go going gold got guest hang happy help
   hold home id idea incorrect info information issue item keep know last late later level look mad mail make member
   membership minute misspelled mistake moment name need new number old one order outside password phone prefer premium
-  price question ready refund return sad say sec second see send set shop sick silver size spelled spelt status store stuck
+  price question ready refund return sad say sec second see send set shop sick silver size spelled spelt ssn status store stuck
   subscription sucks take tell thing think three time today tomorrow tonight true try two unable unhappy unsure upset
-  urgent use user username wait want weird work wrong zip monday tuesday wednesday thursday friday saturday sunday`
+  urgent use user username vegan vegetarian wait want weird work wrong zip monday tuesday wednesday thursday friday saturday sunday`
 
 const OTHER_LANGUAGE_WORDS = `
   bien buenas buenos claro con el en es está favor gracias hola mi muy necesito nombre para pedido pero por que qué quiero
