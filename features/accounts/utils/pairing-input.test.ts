@@ -1,0 +1,81 @@
+import { createPairingRequestSchema, parseQrPayload } from './pairing-input'
+
+function parseTypedInput(input: { siteUrl?: string; pairingCode?: string }, isHttpAllowed = false) {
+  return createPairingRequestSchema(isHttpAllowed).safeParse({ siteUrl: 'shop.example', pairingCode: 'K7M2', ...input })
+}
+
+describe('a typed address', () => {
+  it.each([
+    ['shop.example', 'https://shop.example'],
+    ['HTTPS://Shop.Example/store/ ', 'https://shop.example/store'],
+    ['shop.example/Store//', 'https://shop.example/Store'],
+    ['https://shop.example:443/', 'https://shop.example'],
+    ['shop.example:8443/store', 'https://shop.example:8443/store'],
+    ['https:/shop.example', 'https://shop.example'],
+    ['https://shop.example/store?page=app#code', 'https://shop.example/store'],
+    ['\u200eshop.example\u00a0\n', 'https://shop.example'],
+    ['ｓｈｏｐ．ｅｘａｍｐｌｅ', 'https://shop.example']
+  ])('%j is normalised to %s', (siteUrl, expected) => {
+    expect(parseTypedInput({ siteUrl }).data?.siteUrl).toBe(expected)
+  })
+
+  it.each([
+    ['  ', 'missingAddress'],
+    ['my shop', 'invalidAddress'],
+    ['shop', 'invalidAddress'],
+    ['https//shop.example', 'invalidAddress'],
+    ['nora@shop.example', 'invalidAddress'],
+    ['https://shop.example@other.example', 'invalidAddress'],
+    ['ftp://shop.example', 'invalidAddress'],
+    ['http://shop.example', 'insecureAddress']
+  ])('%j is refused as %s', (siteUrl, expected) => {
+    expect(parseTypedInput({ siteUrl }).error?.issues).toMatchObject([{ path: ['siteUrl'], message: expected }])
+  })
+
+  it('may use HTTP when the entry point allows it', () => {
+    expect(parseTypedInput({ siteUrl: 'http://shop.example' }, true).data?.siteUrl).toBe('http://shop.example')
+  })
+})
+
+describe('a typed code', () => {
+  it.each([' k7M2 ', '\tk7M2\r\n', '\u200bk7M2\u200f'])('%j is trimmed and keeps its case', (pairingCode) => {
+    expect(parseTypedInput({ pairingCode }).data?.pairingCode).toBe('k7M2')
+  })
+
+  it('is refused when blank', () => {
+    expect(parseTypedInput({ pairingCode: ' ' }).error?.issues).toMatchObject([{ message: 'missingCode' }])
+  })
+
+  it('is refused when longer than 512 characters', () => {
+    expect(parseTypedInput({ pairingCode: 'x'.repeat(513) }).error?.issues).toMatchObject([{ message: 'codeTooLong' }])
+  })
+})
+
+describe('a QR payload', () => {
+  it.each([
+    ['compact JSON', '{"siteUrl":"https://shop.example/store","pairingCode":"4512"}'],
+    ['escaped slashes', '{"siteUrl":"https:\\/\\/Shop.Example\\/store\\/","pairingCode":"4512"}'],
+    ['a byte order mark', '\ufeff{"siteUrl":"https://shop.example/store","pairingCode":"4512"}\r\n'],
+    ['a numeric code', '{"siteUrl":"https://shop.example/store","pairingCode":4512}'],
+    ['an unknown field', '{"pairingCode":"4512","siteUrl":"https://shop.example/store","theme":"blue"}']
+  ])('with %s yields the normalised request', (_description, text) => {
+    expect(parseQrPayload(text, false).request).toEqual({ siteUrl: 'https://shop.example/store', pairingCode: '4512' })
+  })
+
+  it.each([
+    'WIFI:T:WPA;S:Shop;P:secret;;',
+    'https://cafe.example/menu',
+    '4512',
+    'null',
+    '{"siteUrl":"https://shop.example"}',
+    '{"siteUrl":"file:///etc","pairingCode":"4512"}'
+  ])('%j is a foreign code', (text) => {
+    expect(parseQrPayload(text, false)).toEqual({ error: 'foreignCode' })
+  })
+
+  it('with an HTTP address is insecure', () => {
+    const text = '{"siteUrl":"http://shop.example","pairingCode":"4512"}'
+
+    expect(parseQrPayload(text, false)).toEqual({ error: 'insecureAddress' })
+  })
+})

@@ -1,0 +1,77 @@
+import * as z from 'zod'
+
+import type { PairingRequest } from '../schemas/account.schema'
+
+const MAX_SITE_URL_LENGTH = 2048
+const MAX_PAIRING_CODE_LENGTH = 512
+const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:\//i
+/** Byte order marks, zero-width spaces and direction marks, which copying from a page or a chat adds. */
+const INVISIBLE_CHARACTER_PATTERN = /\p{Cf}/gu
+
+/** The validation messages of `createPairingRequestSchema`; each is a translation key. */
+export type PairingInputError = 'missingAddress' | 'invalidAddress' | 'insecureAddress' | 'missingCode' | 'codeTooLong'
+export type QrPayloadError = 'foreignCode' | 'insecureAddress'
+
+function trimInput(text: string): string {
+  return text.replace(INVISIBLE_CHARACTER_PATTERN, '').trim()
+}
+
+function parseSiteUrl(address: string): URL | null {
+  const urlText = SCHEME_PATTERN.test(address) ? address : `https://${address}`
+  if (urlText.length > MAX_SITE_URL_LENGTH || !URL.canParse(urlText)) return null
+
+  const url = new URL(urlText)
+  const isWebUrl = url.protocol === 'https:' || url.protocol === 'http:'
+  const isSingleWordHost = !/[.:]/.test(url.host)
+  // Credentials mean an email address was typed, or disguise the host, as in `https://shop.example@other.example`.
+  const hasCredentials = url.username !== '' || url.password !== ''
+  return isWebUrl && !isSingleWordHost && !hasCredentials ? url : null
+}
+
+function reportInputError(context: z.RefinementCtx, message: PairingInputError): never {
+  context.addIssue({ code: 'custom', message })
+  return z.NEVER
+}
+
+/** Normalises `siteUrl` to its origin and path without a trailing slash, so that one site always has one spelling. */
+export function createPairingRequestSchema(isHttpAllowed: boolean): z.ZodType<PairingRequest, PairingRequest> {
+  return z.object({
+    siteUrl: z.string().transform((text, context) => {
+      const address = trimInput(text.normalize('NFKC'))
+      if (address === '') return reportInputError(context, 'missingAddress')
+
+      const url = parseSiteUrl(address)
+      if (url === null) return reportInputError(context, 'invalidAddress')
+      if (url.protocol === 'http:' && !isHttpAllowed) return reportInputError(context, 'insecureAddress')
+      return url.origin + url.pathname.replace(/\/+$/, '')
+    }),
+    pairingCode: z.string().transform((text, context) => {
+      const pairingCode = trimInput(text)
+      if (pairingCode === '') return reportInputError(context, 'missingCode')
+      if (pairingCode.length > MAX_PAIRING_CODE_LENGTH) return reportInputError(context, 'codeTooLong')
+      return pairingCode
+    })
+  })
+}
+
+const qrPayloadSchema = z.object({
+  siteUrl: z.string(),
+  // A server may serialise an all-digit code as a number.
+  pairingCode: z.union([z.string(), z.int().transform(String)])
+})
+
+type QrPayloadResult = { request: PairingRequest; error?: never } | { request?: never; error: QrPayloadError }
+
+export function parseQrPayload(text: string, isHttpAllowed: boolean): QrPayloadResult {
+  let payload: PairingRequest
+  try {
+    payload = qrPayloadSchema.parse(JSON.parse(trimInput(text)))
+  } catch {
+    return { error: 'foreignCode' }
+  }
+
+  const result = createPairingRequestSchema(isHttpAllowed).safeParse(payload)
+  if (result.success) return { request: result.data }
+  const isInsecure = result.error.issues.some((issue) => issue.message === 'insecureAddress')
+  return { error: isInsecure ? 'insecureAddress' : 'foreignCode' }
+}
