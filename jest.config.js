@@ -11,8 +11,7 @@ const UNCOMPILED_PACKAGES = [
   'nativewind',
   '@shopify/flash-list',
   '@gorhom',
-  'd3-',
-  'mime/'
+  'd3-'
 ]
 
 function createProject(platform) {

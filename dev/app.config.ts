@@ -18,7 +18,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   ios: { bundleIdentifier: productConfig.ios?.bundleIdentifier },
   android: { package: productConfig.android?.package },
-  web: { bundler: 'metro', output: 'single', favicon: '../assets/icon.png' }
+  web: { bundler: 'metro', output: 'single' }
 }
 
 export default config

@@ -2,9 +2,7 @@ const path = require('node:path')
 const { getDefaultConfig } = require('expo/metro-config')
 const { withNativeWind } = require('nativewind/metro')
 
-const repositoryRoot = path.dirname(__dirname)
+const config = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] }
 
-module.exports = withNativeWind(
-  { ...getDefaultConfig(__dirname), watchFolders: [repositoryRoot] },
-  { input: path.join(repositoryRoot, 'global.css'), inlineRem: 16, disableTypeScriptGeneration: true }
-)
+// Run Expo with dev/ as the working directory. From any other, NativeWind leaves the styles out of phone bundles.
+module.exports = withNativeWind(config, { input: '../global.css', inlineRem: 16, disableTypeScriptGeneration: true })
