@@ -3,6 +3,7 @@ import { getBaseLanguage } from '@/lib/language-tag'
 const ARABIC_SCRIPT_PATTERN = /\p{Script=Arabic}/u
 /** Product names and links are often in Latin letters, so Arabic script need not be the majority. */
 const MIN_ARABIC_SCRIPT_SHARE = 0.25
+const SAMPLE_MESSAGE_COUNT = 10
 
 /** Evidence for Arabic (positive) or for another language in Arabic script (negative), per occurrence. */
 const EVIDENCE = [
@@ -32,7 +33,9 @@ export function isArabicText(text: string): boolean {
   return score >= 0
 }
 
-/** The site's `language` decides; `inboundTexts` are examined only when it is null. */
+/** The site's `language` decides; the newest `inboundTexts` are examined only when it is null. */
 export function isArabicChat(language: string | null, inboundTexts: string[]): boolean {
-  return language ? getBaseLanguage(language) === 'ar' : isArabicText(inboundTexts.join('\n'))
+  return language
+    ? getBaseLanguage(language) === 'ar'
+    : isArabicText(inboundTexts.slice(-SAMPLE_MESSAGE_COUNT).join('\n'))
 }

@@ -1,0 +1,54 @@
+import { useEffect } from 'react'
+import { useStore } from 'zustand'
+
+import { useAccountClient } from '@/context/account-client-context'
+import { useAdapters } from '@/context/adapters-context'
+import { useIsAiAvailable } from '@/features/ai/hooks/use-ai-availability'
+import { type Classification, useAiStore } from '@/features/ai/store/ai-store'
+import { isArabicChat } from '@/features/ai/utils/arabic-text'
+import type { Chat } from '@/features/chats/schemas/chat.schema'
+import { fetchMessagePage } from '@/features/messages/api/messages.api'
+import { getInboundTexts, toTranscript } from '@/features/messages/utils/transcript'
+import { useIsOffline } from '@/hooks/use-is-offline'
+
+const CONTEXT_MESSAGE_COUNT = 8
+
+function needsClassification(chat: Chat, classification: Classification | undefined): boolean {
+  return chat.topic === null && chat.lastInboundAt !== null && chat.lastInboundAt !== classification?.lastInboundAt
+}
+
+/** Labels those of `chats` that have no topic from the site, one at a time. The labels stay on the device. */
+export function useTopicClassification(chats: Chat[]): void {
+  const client = useAccountClient()
+  const { localAI } = useAdapters()
+  const aiStore = useAiStore()
+  const isAvailable = useIsAiAvailable()
+  const isOffline = useIsOffline()
+  const nextChat = useStore(aiStore.classifications, (classifications) =>
+    isAvailable && !isOffline ? chats.find((chat) => needsClassification(chat, classifications[chat.id])) : undefined
+  )
+  const chatId = nextChat?.id
+  const lastInboundAt = nextChat?.lastInboundAt
+  const language = nextChat?.language ?? null
+
+  useEffect(() => {
+    if (!chatId || !lastInboundAt) return
+    const controller = new AbortController()
+    const { signal } = controller
+
+    fetchMessagePage(client, chatId, {}, signal)
+      .then(async ({ items }) => {
+        const messages = [...items].reverse()
+        const isArabic = isArabicChat(language, getInboundTexts(messages))
+        const topic = isArabic
+          ? null
+          : await localAI.classify(toTranscript(messages).slice(-CONTEXT_MESSAGE_COUNT), signal)
+        if (!signal.aborted) aiStore.saveClassification(chatId, { topic, lastInboundAt })
+      })
+      .catch(() => {
+        // The user did not ask for this label and can set one by hand, so a failure shows no error.
+        if (!signal.aborted) aiStore.skipClassification(chatId, lastInboundAt)
+      })
+    return () => controller.abort()
+  }, [aiStore, chatId, client, language, lastInboundAt, localAI])
+}
