@@ -1,5 +1,4 @@
 import type { AccountClient } from '@/lib/account-client'
-import { fetchAllPages } from '@/lib/paging'
 import { createPageSchema, type Page } from '@/lib/schemas'
 import { encodePath } from '@/lib/url-path'
 import type { Topic } from '@/types/topic'
@@ -23,15 +22,17 @@ export interface ChatListParams {
   topic: Topic | null
 }
 
-/** `follow_ups` is fetched whole, as one page, so that Due today is complete. */
-export async function fetchChatPage(
+export function fetchChatPage(
   client: AccountClient,
   params: ChatListParams & { cursor: string | null },
   signal: AbortSignal
 ): Promise<Page<Chat>> {
-  const request = { path: '/chats', params: { ...params, limit: CHAT_PAGE_SIZE }, signal }
-  if (params.filter !== 'follow_ups') return client.request({ ...request, schema: chatPageSchema })
-  return { items: await fetchAllPages(client, { ...request, itemSchema: chatSchema }), nextCursor: null }
+  return client.request({
+    path: '/chats',
+    params: { ...params, limit: CHAT_PAGE_SIZE },
+    schema: chatPageSchema,
+    signal
+  })
 }
 
 export function fetchChat(client: AccountClient, chatId: string): Promise<Chat> {

@@ -1,15 +1,14 @@
-import { skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { skipToken, useQuery } from '@tanstack/react-query'
 import { useStore } from 'zustand'
 
 import { useAccountClient } from '@/context/account-client-context'
 import { isApiError } from '@/lib/api-error'
 
-import type { ChatListParams } from '../api/chats.api'
 import type { Chat, ChatCounts } from '../schemas/chat.schema'
 import { useChatCache } from '../store/chat-cache'
 import { applyPendingChanges } from '../utils/pending-changes'
 import { chatKeys } from './keys'
-import { getChatCountsOptions, getChatPagingOptions } from './options'
+import { getChatCountsOptions } from './options'
 
 const NO_CHATS: Chat[] = []
 
@@ -49,30 +48,6 @@ export function useChat(chatId: string): ChatResult {
     error,
     isAccessLost: isApiError(error, 'forbidden', 'not_found'),
     refetch: () => void lookup.refetch()
-  }
-}
-
-export interface ChatPaging {
-  /** Chats older than this may have unloaded neighbours in the list. Null if no chat needs to be held back. */
-  boundary: string | null
-  isPending: boolean
-  error: Error | null
-  hasMore: boolean
-  /** Fetches the next page, or repeats the request that failed. */
-  loadMore(): void
-}
-
-/** Pages a filter's chats into the chat cache. */
-export function useChatPaging(params: ChatListParams): ChatPaging {
-  const query = useInfiniteQuery(getChatPagingOptions(useAccountClient(), useChatCache(), params))
-  const isPartial = query.hasNextPage && !isApiError(query.error, 'offline')
-
-  return {
-    boundary: isPartial ? (query.data?.pages.at(-1)?.oldestMessageAt ?? null) : null,
-    isPending: query.isPending,
-    error: query.isFetching ? null : query.error,
-    hasMore: query.hasNextPage,
-    loadMore: () => void query.fetchNextPage({ cancelRefetch: false })
   }
 }
 

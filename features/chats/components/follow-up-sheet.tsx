@@ -1,0 +1,71 @@
+import { addHours } from 'date-fns/addHours'
+import { startOfHour } from 'date-fns/startOfHour'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { DueTimeChooser } from '@/components/common/due-time-chooser'
+import { Button } from '@/components/ui/button'
+import { Sheet } from '@/components/ui/sheet'
+import { showToast } from '@/components/ui/toast'
+import { useClock } from '@/hooks/use-clock'
+import { useFormatter } from '@/hooks/use-formatter'
+import { reportError } from '@/lib/error-reporter'
+
+import type { Chat } from '../schemas/chat.schema'
+import { useChatActions } from '../store/chat-actions'
+
+interface FollowUpFormProps {
+  chat: Pick<Chat, 'id' | 'followUpAt'>
+  onClose: () => void
+}
+
+/** Starts from the current follow-up, or from the full hour after next if there is none ahead. */
+function getInitialTime(followUpAt: string | null): Date {
+  const isAhead = followUpAt !== null && Date.parse(followUpAt) > Date.now()
+  return isAhead ? new Date(followUpAt) : addHours(startOfHour(Date.now()), 2)
+}
+
+function FollowUpForm({ chat, onClose }: FollowUpFormProps): ReactElement {
+  const { t } = useTranslation(['chats', 'common'])
+  const { formatDateTime } = useFormatter()
+  const actions = useChatActions()
+  const [time, setTime] = useState(() => getInitialTime(chat.followUpAt))
+  const isPast = useClock((nowMs) => time.getTime() <= nowMs)
+
+  function restoreFollowUp(): void {
+    actions.updateChat(chat.id, { followUpAt: chat.followUpAt }).catch(reportError)
+  }
+
+  function saveFollowUp(followUpAt: string | null): void {
+    onClose()
+    const message = followUpAt
+      ? t('followUp.saved', { time: formatDateTime(followUpAt, new Date()) })
+      : t('followUp.cleared')
+    const action = { label: t('common:actions.undo'), onPress: restoreFollowUp }
+    actions.updateChat(chat.id, { followUpAt }).then(() => showToast({ message, action }), reportError)
+  }
+
+  return (
+    <View className='gap-3 px-4 pt-1'>
+      <DueTimeChooser value={time} onChange={setTime} error={isPast ? t('followUp.pastTime') : undefined} />
+      <Button
+        label={t('followUp.set')}
+        isDisabled={isPast}
+        onPress={() => saveFollowUp(time.toISOString())}
+        className='mt-2'
+      />
+      {chat.followUpAt && <Button variant='secondary' label={t('followUp.clear')} onPress={() => saveFollowUp(null)} />}
+    </View>
+  )
+}
+
+/** Sets, changes or clears a chat's follow-up, and offers Undo. */
+export function FollowUpSheet({ isOpen, chat, onClose }: FollowUpFormProps & { isOpen: boolean }): ReactElement {
+  const { t } = useTranslation('chats')
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('followUp.title')}>
+      <FollowUpForm chat={chat} onClose={onClose} />
+    </Sheet>
+  )
+}

@@ -1,0 +1,54 @@
+import { millisecondsInMinute } from 'date-fns/constants'
+import { useEffect } from 'react'
+import { useStore } from 'zustand'
+
+import { useAccountClient } from '@/context/account-client-context'
+import { useClock } from '@/hooks/use-clock'
+import { tickClock } from '@/lib/clock'
+
+import { getRemainingWindowMs, getReplyWindowState, type ReplyWindowState } from '../utils/reply-window'
+
+/** Covers a timer that fires slightly early. */
+const EXPIRY_MARGIN_MS = 50
+
+export interface ReplyWindow {
+  state: ReplyWindowState
+  /** Rounded down, but at least 1 until the window expires. */
+  remainingMinutes: number
+}
+
+/** Windows follow the site's clock, so a wrong device clock cannot close them. */
+export function useClockOffsetMs(): number {
+  return useStore(useAccountClient().siteState, (state) => state.clockOffsetMs)
+}
+
+function useReplyWindowState(lastInboundAt: string | null): ReplyWindowState {
+  const clockOffsetMs = useClockOffsetMs()
+  const state = useClock((nowMs) => getReplyWindowState(getRemainingWindowMs(lastInboundAt, nowMs + clockOffsetMs)))
+
+  // A window ends between two minute ticks.
+  useEffect(() => {
+    if (state !== 'expiring') return
+    const timer = setTimeout(
+      tickClock,
+      getRemainingWindowMs(lastInboundAt, Date.now() + clockOffsetMs) + EXPIRY_MARGIN_MS
+    )
+    return () => clearTimeout(timer)
+  }, [state, lastInboundAt, clockOffsetMs])
+
+  return state
+}
+
+export function useReplyWindow(lastInboundAt: string | null): ReplyWindow {
+  const clockOffsetMs = useClockOffsetMs()
+  const state = useReplyWindowState(lastInboundAt)
+  const wholeMinutes = useClock((nowMs) =>
+    Math.floor(getRemainingWindowMs(lastInboundAt, nowMs + clockOffsetMs) / millisecondsInMinute)
+  )
+  return { state, remainingMinutes: state === 'expired' ? 0 : Math.max(1, wholeMinutes) }
+}
+
+/** Unlike `useReplyWindow`, does not render again every minute. */
+export function useIsWindowExpired(lastInboundAt: string | null): boolean {
+  return useReplyWindowState(lastInboundAt) === 'expired'
+}

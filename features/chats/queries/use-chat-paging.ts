@@ -1,0 +1,51 @@
+import { useInfiniteQuery } from '@tanstack/react-query'
+import { useEffect } from 'react'
+
+import { useAccountClient } from '@/context/account-client-context'
+import { isApiError } from '@/lib/api-error'
+
+import type { ChatListParams } from '../api/chats.api'
+import type { ChatFilter } from '../schemas/chat.schema'
+import { useChatCache } from '../store/chat-cache'
+import { getRemainingWindowMs } from '../utils/reply-window'
+import { getChatPagingOptions } from './options'
+
+export interface ChatPaging {
+  /** Cached chats older than this may have unloaded neighbours, so the list holds them back. Null holds none back. */
+  boundary: string | null
+  isPending: boolean
+  error: Error | null
+  hasMore: boolean
+  /** Fetches the next page, or repeats the request that failed. */
+  loadMore(): void
+}
+
+/** The site sorts by last message. A list with another order is correct only once the relevant pages are loaded. */
+function shouldLoadAhead(filter: ChatFilter, oldestMessageAt: string | null, siteTimeMs: number): boolean {
+  if (filter === 'needs_reply') return getRemainingWindowMs(oldestMessageAt, siteTimeMs) > 0
+  return filter === 'follow_ups'
+}
+
+/** Pages a filter's chats into the chat cache. */
+export function useChatPaging(params: ChatListParams): ChatPaging {
+  const client = useAccountClient()
+  const options = getChatPagingOptions(client, useChatCache(), params)
+  const { data, error, isPending, hasNextPage, fetchNextPage } = useInfiniteQuery(options)
+  const lastPage = data?.pages.at(-1)
+
+  useEffect(() => {
+    if (!lastPage?.nextCursor || !shouldLoadAhead(params.filter, lastPage.oldestMessageAt, client.getSiteTimeMs()))
+      return
+    void fetchNextPage({ cancelRefetch: false })
+  }, [client, params.filter, lastPage, fetchNextPage])
+
+  // Without a connection, the cached chats are all that can be shown.
+  const isPartial = hasNextPage && !isApiError(error, 'offline', 'unreachable')
+  return {
+    boundary: isPartial ? (lastPage?.oldestMessageAt ?? null) : null,
+    isPending,
+    error,
+    hasMore: hasNextPage,
+    loadMore: () => void fetchNextPage({ cancelRefetch: false })
+  }
+}

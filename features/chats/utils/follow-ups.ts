@@ -1,0 +1,15 @@
+import { endOfDay } from 'date-fns/endOfDay'
+
+import { compareTimestamps } from '@/lib/timestamps'
+
+import type { Chat } from '../schemas/chat.schema'
+
+export type FollowUpChat = Chat & { followUpAt: string }
+
+/** Returns the chats due by the end of the day of `nowMs` in the device's time zone, earliest (so overdue) first. */
+export function getChatsDueToday(chats: Chat[], nowMs: number): FollowUpChat[] {
+  const endOfToday = endOfDay(nowMs).toISOString()
+  return chats
+    .filter((chat): chat is FollowUpChat => chat.followUpAt !== null && chat.followUpAt <= endOfToday)
+    .sort((first, second) => compareTimestamps(first.followUpAt, second.followUpAt))
+}

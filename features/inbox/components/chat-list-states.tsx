@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { EmptyState } from '@/components/common/empty-state'
+import { ErrorState } from '@/components/common/error-state'
+import { ListSkeleton } from '@/components/ui/skeleton'
+import { Text } from '@/components/ui/text'
+import { TextButton } from '@/components/ui/text-button'
+import { usePermission } from '@/features/accounts/hooks/use-accounts'
+import type { ChatPaging } from '@/features/chats/queries/use-chat-paging'
+import { useErrorMessage } from '@/hooks/use-error-message'
+import { isApiError } from '@/lib/api-error'
+
+import { useInbox } from '../store/inbox-store'
+
+export function EmptyChatList({ paging }: { paging: ChatPaging }): ReactElement {
+  const { t } = useTranslation('inbox')
+  const navigation = useNavigation()
+  const canStartChats = usePermission('startChats')
+  const listName = useInbox(({ listParams }) => (listParams.topic ? 'topic' : listParams.filter))
+  const setListParams = useInbox((state) => state.setListParams)
+
+  if (paging.isPending) return <ListSkeleton avatarSize={52} hasTags />
+  if (paging.error) return <ErrorState error={paging.error} onRetry={paging.loadMore} />
+
+  const text = { title: t(`empty.${listName}.title`), message: t(`empty.${listName}.message`) }
+  if (listName === 'all') {
+    const startChat = {
+      label: t('empty.startChat'),
+      onPress: () => navigation.navigate('Tabs', { screen: 'Contacts' })
+    }
+    return <EmptyState icon='chatbubbles-outline' {...text} action={canStartChats ? startChat : undefined} />
+  }
+
+  const showAll = (): void => setListParams({ filter: 'all', topic: null })
+  return (
+    <EmptyState
+      icon='checkmark-done-outline'
+      {...text}
+      action={{ label: t('empty.showAll'), variant: 'tonal', onPress: showAll }}
+    />
+  )
+}
+
+export function ChatListFooter({ paging }: { paging: ChatPaging }): ReactElement | null {
+  const { t } = useTranslation()
+  const getErrorMessage = useErrorMessage()
+
+  if (!paging.error)
+    return paging.hasMore || paging.isPending ? <ListSkeleton rowCount={1} avatarSize={52} hasTags /> : null
+  // The offline banner already explains this one.
+  if (isApiError(paging.error, 'offline')) return null
+
+  return (
+    <View className='items-center px-8 py-4'>
+      <Text variant='footnote' color='textMuted' className='text-center'>
+        {getErrorMessage(paging.error)}
+      </Text>
+      <TextButton label={t('actions.retry')} onPress={paging.loadMore} />
+    </View>
+  )
+}

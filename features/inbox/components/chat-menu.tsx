@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { RoundAction } from '@/components/ui/round-action'
+import { Sheet } from '@/components/ui/sheet'
+import { usePermission } from '@/features/accounts/hooks/use-accounts'
+import type { Chat } from '@/features/chats/schemas/chat.schema'
+
+import { useTriage } from '../hooks/use-triage'
+import { useInbox } from '../store/inbox-store'
+import type { TriageAction } from '../utils/triage'
+import { ChatSummary } from './chat-summary'
+
+/** The long-press menu, with the row lifted above it. */
+export function ChatMenu({ chat, onClose }: { chat: Chat; onClose: () => void }): ReactElement {
+  const { t } = useTranslation('inbox')
+  const canAssign = usePermission('assignChats')
+  const triageChats = useTriage()
+  const toggleSelection = useInbox((state) => state.toggleSelection)
+  const setChatSheet = useInbox((state) => state.setChatSheet)
+  const readAction = chat.unreadCount > 0 ? 'markRead' : 'markUnread'
+  const statusAction = chat.status === 'open' ? 'close' : 'reopen'
+
+  function applyAction(action: TriageAction): void {
+    onClose()
+    triageChats([chat], action)
+  }
+
+  function startSelection(): void {
+    onClose()
+    toggleSelection(chat.id)
+  }
+
+  const liftedRow = (
+    <View aria-hidden className='mx-3 mb-3 rounded-2xl bg-surface-elevated'>
+      <ChatSummary chat={chat} />
+    </View>
+  )
+
+  return (
+    <Sheet isOpen onClose={onClose} accessory={liftedRow}>
+      <View className='flex-row flex-wrap px-2 py-2'>
+        <RoundAction
+          icon={readAction === 'markRead' ? 'mail-open-outline' : 'mail-unread-outline'}
+          label={t(`actions.${readAction}`)}
+          onPress={() => applyAction({ type: readAction })}
+        />
+        <RoundAction
+          icon='alarm-outline'
+          label={t('actions.followUp')}
+          onPress={() => setChatSheet({ type: 'followUp', chat })}
+        />
+        {canAssign && (
+          <RoundAction
+            icon='person-add-outline'
+            label={t('actions.assign')}
+            onPress={() => setChatSheet({ type: 'assign', chat })}
+          />
+        )}
+        <RoundAction
+          icon={statusAction === 'close' ? 'checkmark-circle-outline' : 'refresh-outline'}
+          label={t(`actions.${statusAction}`)}
+          onPress={() => applyAction({ type: statusAction })}
+        />
+        <RoundAction
+          icon='pricetag-outline'
+          label={t('actions.setTopic')}
+          onPress={() => setChatSheet({ type: 'topic', chat })}
+        />
+        <RoundAction icon='checkbox-outline' label={t('actions.select')} onPress={startSelection} />
+      </View>
+    </Sheet>
+  )
+}

@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Icon } from '@/components/ui/icon'
+import { Text } from '@/components/ui/text'
+import type { ColorToken } from '@/constants/colors'
+import { useTeamMember } from '@/features/accounts/queries/use-queries'
+import type { Chat } from '@/features/chats/schemas/chat.schema'
+import { DeliveryStatusIcon } from '@/features/messages/components/delivery-status-icon'
+import { useMessagePreview } from '@/features/messages/hooks/use-message-preview'
+import { useDraft } from '@/features/outbox/hooks/use-draft'
+import { useTypingUserId } from '@/features/sync/hooks/use-sync'
+
+import { useRowMessage } from '../hooks/use-row-message'
+
+interface PreviewLineProps {
+  icon?: ReactNode
+  prefix?: { text: string; color: ColorToken }
+  text: string
+  color?: ColorToken
+}
+
+function PreviewLine({ icon, prefix, text, color = 'textMuted' }: PreviewLineProps): ReactElement {
+  return (
+    <View className='flex-1 flex-row items-center gap-1'>
+      {icon}
+      {prefix && (
+        <Text variant='preview' color={prefix.color} className='font-medium'>
+          {prefix.text}
+        </Text>
+      )}
+      <Text variant='preview' color={color} numberOfLines={1} className='shrink'>
+        {text}
+      </Text>
+    </View>
+  )
+}
+
+/** A row's second line. In order of precedence: a failure, a teammate writing, a draft, the last message. */
+export function ChatPreview({ chat }: { chat: Chat }): ReactElement {
+  const { t } = useTranslation('inbox')
+  const message = useRowMessage(chat)
+  const messageText = useMessagePreview(message)
+  const typingMember = useTeamMember(useTypingUserId(chat.id))
+  const replyDraft = useDraft(chat.id, 'reply').text.trim()
+  const noteDraft = useDraft(chat.id, 'note').text.trim()
+
+  if (message?.isFailed) {
+    const icon = <Icon name='alert-circle' size={16} color='dangerText' />
+    return <PreviewLine icon={icon} prefix={{ text: t('row.notSent'), color: 'dangerText' }} text={messageText} />
+  }
+  if (typingMember) return <PreviewLine color='successText' text={t('row.replying', { name: typingMember.name })} />
+  if (replyDraft || noteDraft) {
+    const prefix = { text: t(replyDraft ? 'row.draft' : 'row.noteDraft'), color: 'actionText' } as const
+    return <PreviewLine prefix={prefix} text={(replyDraft || noteDraft).replace(/\s+/g, ' ')} />
+  }
+  if (!message) return <PreviewLine text={t('row.noMessages')} />
+
+  const hasStatus = message.direction === 'out' && message.type !== 'note'
+  return (
+    <PreviewLine
+      icon={hasStatus && <DeliveryStatusIcon status={message.status} size={16} />}
+      text={messageText}
+      color={chat.unreadCount > 0 ? 'text' : 'textMuted'}
+    />
+  )
+}

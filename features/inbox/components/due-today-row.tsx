@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Icon } from '@/components/ui/icon'
+import { Pressable } from '@/components/ui/pressable'
+import { Text } from '@/components/ui/text'
+import type { FollowUpChat } from '@/features/chats/utils/follow-ups'
+import { ContactAvatar } from '@/features/contacts/components/contact-avatar'
+import { getContactName } from '@/features/contacts/utils/contact-name'
+import { useMessagePreview } from '@/features/messages/hooks/use-message-preview'
+import { mergeClassNames } from '@/lib/class-names'
+
+import { useFollowUpTime } from '../hooks/use-follow-up-time'
+import { useInbox } from '../store/inbox-store'
+
+/** The row opens the chat, and its time opens the follow-up. */
+export function DueTodayRow({ chat }: { chat: FollowUpChat }): ReactElement {
+  const { t } = useTranslation('inbox')
+  const navigation = useNavigation()
+  const preview = useMessagePreview(chat.lastMessage)
+  const { time, isOverdue } = useFollowUpTime(chat.followUpAt)
+  const setChatSheet = useInbox((state) => state.setChatSheet)
+  const timeColor = isOverdue ? 'dangerText' : 'textMuted'
+
+  return (
+    <View
+      testID='due-today-row'
+      className={mergeClassNames('flex-row', isOverdue ? 'bg-danger-container' : 'bg-surface')}
+    >
+      <Pressable
+        onPress={() => navigation.navigate('Chat', { chatId: chat.id })}
+        className='min-h-14 flex-1 flex-row items-center gap-5 py-1.5 ps-6'
+      >
+        <ContactAvatar contact={chat.contact} size={36} />
+        <View className='flex-1'>
+          <Text numberOfLines={1} className='font-medium'>
+            {getContactName(chat.contact)}
+          </Text>
+          <Text variant='label' color='textMuted' numberOfLines={1} className='font-normal'>
+            {preview}
+          </Text>
+        </View>
+      </Pressable>
+      <Pressable
+        aria-label={t(isOverdue ? 'row.followUpOverdue' : 'row.followUp', { time })}
+        onPress={() => setChatSheet({ type: 'followUp', chat })}
+        className='max-w-[50%] flex-row items-center gap-1 pe-4 ps-2'
+      >
+        <Icon name={isOverdue ? 'alarm' : 'alarm-outline'} size={15} color={timeColor} />
+        <Text variant='label' color={timeColor} className='shrink'>
+          {isOverdue ? t('dueToday.overdue', { time }) : time}
+        </Text>
+      </Pressable>
+    </View>
+  )
+}

@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Chip } from '@/components/ui/chip'
+import { ChipRow } from '@/components/ui/chip-row'
+import { useChatCounts } from '@/features/chats/queries/use-queries'
+import type { ChatFilter } from '@/features/chats/schemas/chat.schema'
+
+import { useInbox } from '../store/inbox-store'
+import { TopicFilterSheet } from './topic-filter-sheet'
+
+function FilterChip({ filter }: { filter: ChatFilter }): ReactElement {
+  const { t } = useTranslation('inbox')
+  const counts = useChatCounts()
+  const isSelected = useInbox(({ listParams }) => listParams.filter === filter && listParams.topic === null)
+  const setListParams = useInbox((state) => state.setListParams)
+
+  return (
+    <Chip
+      label={t(`filters.${filter}`)}
+      count={counts?.[filter]}
+      isSelected={isSelected}
+      onPress={() => setListParams({ filter, topic: null })}
+    />
+  )
+}
+
+function TopicChip(): ReactElement {
+  const { t } = useTranslation(['inbox', 'common'])
+  const topic = useInbox((state) => state.listParams.topic)
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
+
+  return (
+    <>
+      <Chip
+        hasMenu
+        label={topic ? t(`common:topics.${topic}`) : t('filters.topic')}
+        isSelected={topic !== null}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <TopicFilterSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  )
+}
+
+export function FilterChips(): ReactElement {
+  return (
+    <ChipRow>
+      <FilterChip filter='all' />
+      <FilterChip filter='unread' />
+      <FilterChip filter='mine' />
+      <FilterChip filter='follow_ups' />
+      <FilterChip filter='open' />
+      <TopicChip />
+      <FilterChip filter='needs_reply' />
+      <FilterChip filter='unassigned' />
+    </ChipRow>
+  )
+}

@@ -1,0 +1,25 @@
+import { startOfMinute } from 'date-fns/startOfMinute'
+
+import { useAccountClient } from '@/context/account-client-context'
+import { useAiTopics } from '@/features/ai/hooks/use-ai-topics'
+import type { ChatListParams } from '@/features/chats/api/chats.api'
+import { useClockOffsetMs } from '@/features/chats/hooks/use-reply-window'
+import { useChatPaging, type ChatPaging } from '@/features/chats/queries/use-chat-paging'
+import { useCachedChats } from '@/features/chats/queries/use-queries'
+import type { Chat } from '@/features/chats/schemas/chat.schema'
+import { useClock } from '@/hooks/use-clock'
+
+import { filterChats, sortByWindowTime } from '../utils/chat-list'
+
+export function useChatList(params: ChatListParams): { chats: Chat[]; paging: ChatPaging } {
+  const { userId } = useAccountClient()
+  const paging = useChatPaging(params)
+  const cachedChats = useCachedChats()
+  const aiTopics = useAiTopics()
+  const clockOffsetMs = useClockOffsetMs()
+  // Only Needs reply depends on the time, so no other list renders again on a minute tick.
+  const sortTimeMs = useClock((nowMs) => (params.filter === 'needs_reply' ? startOfMinute(nowMs).getTime() : null))
+
+  const chats = filterChats(cachedChats, { ...params, userId, aiTopics, boundary: paging.boundary })
+  return { paging, chats: sortTimeMs === null ? chats : sortByWindowTime(chats, sortTimeMs + clockOffsetMs) }
+}

@@ -1,0 +1,17 @@
+import { startOfDay } from 'date-fns/startOfDay'
+
+import type { ChatListParams } from '@/features/chats/api/chats.api'
+import { useChatPaging } from '@/features/chats/queries/use-chat-paging'
+import { useCachedChats } from '@/features/chats/queries/use-queries'
+import { getChatsDueToday, type FollowUpChat } from '@/features/chats/utils/follow-ups'
+import { useClock } from '@/hooks/use-clock'
+
+const FOLLOW_UP_PARAMS: ChatListParams = { filter: 'follow_ups', topic: null }
+
+/** Loads every follow-up and returns those due today. The result changes at midnight. */
+export function useChatsDueToday(): FollowUpChat[] {
+  useChatPaging(FOLLOW_UP_PARAMS)
+  const chats = useCachedChats()
+  const todayMs = useClock((nowMs) => startOfDay(nowMs).getTime())
+  return getChatsDueToday(chats, todayMs)
+}

@@ -1,0 +1,25 @@
+import { useState, type ReactElement } from 'react'
+
+import { Screen } from '@/components/common/screen'
+
+import { ChatList } from '../components/chat-list'
+import { ChatSheets } from '../components/chat-sheets'
+import { FilterChips } from '../components/filter-chips'
+import { InboxHeader } from '../components/inbox-header'
+import { TriageReport } from '../components/triage-report'
+import { createInboxStore, InboxStoreContext } from '../store/inbox-store'
+
+export function ChatsScreen(): ReactElement {
+  const [inboxStore] = useState(createInboxStore)
+
+  return (
+    <InboxStoreContext value={inboxStore}>
+      <Screen header={<InboxHeader />}>
+        <FilterChips />
+        <ChatList />
+        <ChatSheets />
+        <TriageReport />
+      </Screen>
+    </InboxStoreContext>
+  )
+}

@@ -1,0 +1,55 @@
+import { createStore, useStore, type StoreApi } from 'zustand'
+
+import type { ChatListParams } from '@/features/chats/api/chats.api'
+import type { Chat } from '@/features/chats/schemas/chat.schema'
+import { createRequiredContext } from '@/lib/required-context'
+
+import type { TriageFailure } from '../utils/triage'
+
+export interface ChatSheet {
+  type: 'menu' | 'followUp' | 'assign' | 'topic'
+  chat: Chat
+}
+
+export interface InboxState {
+  listParams: ChatListParams
+  /** Empty outside selection mode. */
+  selectedChatIds: string[]
+  chatSheet: ChatSheet | null
+  triageFailures: TriageFailure[]
+  setListParams(listParams: ChatListParams): void
+  toggleSelection(chatId: string): void
+  clearSelection(): void
+  setChatSheet(chatSheet: ChatSheet | null): void
+  setTriageFailures(triageFailures: TriageFailure[]): void
+}
+
+export function createInboxStore(): StoreApi<InboxState> {
+  return createStore<InboxState>((setState) => ({
+    listParams: { filter: 'all', topic: null },
+    selectedChatIds: [],
+    chatSheet: null,
+    triageFailures: [],
+    setListParams: (listParams) => setState({ listParams, selectedChatIds: [] }),
+    toggleSelection: (chatId) =>
+      setState(({ selectedChatIds }) => ({
+        selectedChatIds: selectedChatIds.includes(chatId)
+          ? selectedChatIds.filter((id) => id !== chatId)
+          : [...selectedChatIds, chatId]
+      })),
+    clearSelection: () => setState({ selectedChatIds: [] }),
+    setChatSheet: (chatSheet) => setState({ chatSheet }),
+    setTriageFailures: (triageFailures) => setState({ triageFailures })
+  }))
+}
+
+const [InboxStoreContext, useInboxStore] = createRequiredContext<StoreApi<InboxState>>('InboxStore')
+export { InboxStoreContext }
+
+export function useInbox<Value>(selectValue: (state: InboxState) => Value): Value {
+  return useStore(useInboxStore(), selectValue)
+}
+
+export function useIsSelecting(): boolean {
+  return useInbox((state) => state.selectedChatIds.length > 0)
+}
