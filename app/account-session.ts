@@ -2,6 +2,7 @@ import type { Adapters } from '@/adapters/adapters'
 import { getCurrentUserOptions } from '@/features/accounts/queries/options'
 import type { Account } from '@/features/accounts/schemas/account.schema'
 import type { AccountStore } from '@/features/accounts/store/account-store'
+import { createAiStore, type AiStore } from '@/features/ai/store/ai-store'
 import { createChatActions, type ChatActions } from '@/features/chats/store/chat-actions'
 import { createChatCache, type ChatCache } from '@/features/chats/store/chat-cache'
 import { watchChatCounts } from '@/features/chats/store/chat-counts'
@@ -26,6 +27,7 @@ export interface AccountSession {
   messageCache: MessageCache
   outbox: Outbox
   sync: Sync
+  aiStore: AiStore
   /** Reads the account's stored data and resumes its outbox. It awaits no request. */
   restore(): Promise<void>
   /** Drops everything that came from the site and fetches it again. User data stays. */
@@ -61,9 +63,11 @@ export function createAccountSession(
   const chatCache = createChatCache(client, getAccount)
   const messageCache = createMessageCache(client)
   const outbox = createOutbox(client, files, messageCache)
+  const aiStore = createAiStore(client)
 
   chatCache.onChatRemoved((removedChat) => {
     messageCache.deleteMessages(removedChat.chatId)
+    aiStore.deleteChatResults(removedChat.chatId)
     outbox.recoverUnsentText(removedChat).catch(reportError)
   })
 
@@ -83,6 +87,7 @@ export function createAccountSession(
     const storageCleared = client.storage.clearCache()
     chatCache.clear()
     messageCache.clear()
+    aiStore.clear()
     await Promise.all([storageCleared, client.queryClient.resetQueries()])
     // The reset hides which chats became inaccessible. Loading one that did offers its unsent text.
     await Promise.allSettled(outbox.getUnsentChatIds().map(chatCache.loadChat))
@@ -96,11 +101,12 @@ export function createAccountSession(
     chatActions: createChatActions(client, chatCache),
     messageCache,
     outbox,
+    aiStore,
     sync: createSync({ client, chatCache, messageCache, outbox, refreshRole, resetCache }),
     resetCache,
     async restore() {
       await Promise.all([client.queryPersister.restoreQueries(), chatCache.restore(), messageCache.restore()])
-      await outbox.restore()
+      await Promise.all([outbox.restore(), aiStore.restore((chatId) => chatCache.getChat(chatId) !== undefined)])
       watchChatCounts(client, chatCache, (unreadCount) => accountStore.setUnreadCount(account.id, unreadCount))
     },
     async deleteData() {

@@ -1,4 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query'
+import { AppState } from 'react-native'
 
 import type { Adapters } from '@/adapters/adapters'
 import type { AccountActions } from '@/features/accounts/hooks/use-accounts'
@@ -56,6 +57,11 @@ export function createServices(entryAdapters: Adapters, config: AppConfig): Serv
     }
   }
 
+  // `inactive` is a brief interruption, such as a permission prompt, during which the app stays visible.
+  focusManager.setFocused(AppState.currentState !== 'background')
+  const appStateSubscription = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state !== 'background')
+  )
   const unsubscribeFocus = focusManager.subscribe(handleFocusChange)
   const unsubscribeConnectivity = adapters.connectivity.subscribe((isOnline) => onlineManager.setOnline(isOnline))
 
@@ -67,6 +73,7 @@ export function createServices(entryAdapters: Adapters, config: AppConfig): Serv
     sessions,
     startup,
     dispose() {
+      appStateSubscription.remove()
       unsubscribeFocus()
       unsubscribeConnectivity()
       sessions.getSessions().forEach(({ client }) => client.dispose())

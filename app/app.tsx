@@ -1,0 +1,41 @@
+import '@/i18n/i18n'
+
+import { StatusBar } from 'expo-status-bar'
+import type { ReactElement } from 'react'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { KeyboardProvider } from 'react-native-keyboard-controller'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+
+import { ErrorBoundary } from '@/components/common/error-boundary'
+import { ToastHost } from '@/components/ui/toast'
+import { ThemeProvider } from '@/context/theme-context'
+
+import { AppContent } from './app-content'
+import { ServiceProviders } from './providers/service-providers'
+import type { Services } from './services'
+import { StartupGate } from './startup-gate'
+import { useErrorToasts } from './use-error-toasts'
+
+export function App({ services }: { services: Services }): ReactElement {
+  useErrorToasts()
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ServiceProviders services={services}>
+            <ThemeProvider mode='system'>
+              <StatusBar style='light' />
+              <ErrorBoundary>
+                <StartupGate startup={services.startup}>
+                  <AppContent services={services} />
+                </StartupGate>
+              </ErrorBoundary>
+              <ToastHost />
+            </ThemeProvider>
+          </ServiceProviders>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  )
+}

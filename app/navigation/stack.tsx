@@ -1,0 +1,15 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+
+import { ManualPairingScreen } from '@/features/accounts/screens/manual-pairing-screen'
+import { ScannerScreen } from '@/features/accounts/screens/scanner-screen'
+import type { RootStackParamList } from '@/types/navigation'
+
+export const Stack = createNativeStackNavigator<RootStackParamList>()
+
+/** Available with and without an active account. */
+export const PAIRING_SCREENS = (
+  <>
+    <Stack.Screen name='Scanner' component={ScannerScreen} options={{ animation: 'slide_from_bottom' }} />
+    <Stack.Screen name='ManualPairing' component={ManualPairingScreen} />
+  </>
+)

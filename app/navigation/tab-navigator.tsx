@@ -1,0 +1,60 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { Icon, type IconName } from '@/components/ui/icon'
+import { useThemeColors } from '@/context/theme-context'
+import { useAccountUnreadCount, useActiveAccount } from '@/features/accounts/hooks/use-accounts'
+import { ChatsScreen } from '@/features/inbox/screens/chats-screen'
+import { useFormatter } from '@/hooks/use-formatter'
+import type { TabParamList } from '@/types/navigation'
+
+const TAB_BAR_HEIGHT_DP = 56
+const MAX_BADGE_COUNT = 99
+
+const Tab = createBottomTabNavigator<TabParamList>()
+
+function getTabOptions(title: string, activeIcon: IconName, idleIcon: IconName): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => (
+      <Icon name={focused ? activeIcon : idleIcon} size={26} color={focused ? 'actionText' : 'textMuted'} />
+    )
+  }
+}
+
+export function TabNavigator(): ReactElement {
+  const { t } = useTranslation(['common', 'inbox'])
+  const { formatNumber } = useFormatter()
+  const colors = useThemeColors()
+  const insets = useSafeAreaInsets()
+  const unreadCount = useAccountUnreadCount(useActiveAccount().id)
+
+  const screenOptions: BottomTabNavigationOptions = {
+    headerShown: false,
+    tabBarInactiveTintColor: colors.textMuted,
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: { fontSize: 11, lineHeight: 16 },
+    tabBarStyle: { height: TAB_BAR_HEIGHT_DP + insets.bottom }
+  }
+  const unreadOptions: BottomTabNavigationOptions = {
+    tabBarAccessibilityLabel: t('inbox:tabLabel', { count: unreadCount }),
+    tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${formatNumber(MAX_BADGE_COUNT)}+` : formatNumber(unreadCount),
+    tabBarBadgeStyle: { end: -8, fontSize: 11, fontWeight: '600', color: colors.onFill }
+  }
+
+  return (
+    <Tab.Navigator screenOptions={screenOptions}>
+      <Tab.Screen
+        name='Chats'
+        component={ChatsScreen}
+        options={{
+          ...getTabOptions(t('tabs.chats'), 'chatbubbles', 'chatbubbles-outline'),
+          ...(unreadCount > 0 && unreadOptions)
+        }}
+      />
+    </Tab.Navigator>
+  )
+}

@@ -1,0 +1,38 @@
+import { QueryClientProvider } from '@tanstack/react-query'
+import type { ReactElement, ReactNode } from 'react'
+
+import { AccountClientContext } from '@/context/account-client-context'
+import { AiStoreContext } from '@/features/ai/store/ai-store'
+import { ChatActionsContext } from '@/features/chats/store/chat-actions'
+import { ChatCacheContext } from '@/features/chats/store/chat-cache'
+import { MessageCacheContext } from '@/features/messages/store/message-cache'
+import { OutboxContext } from '@/features/outbox/hooks/use-outbox'
+import { SyncContext } from '@/features/sync/hooks/use-sync'
+
+import type { AccountSession } from '../account-session'
+
+export function SessionProviders({
+  session,
+  children
+}: {
+  session: AccountSession
+  children: ReactNode
+}): ReactElement {
+  return (
+    <AccountClientContext value={session.client}>
+      <QueryClientProvider client={session.client.queryClient}>
+        <ChatCacheContext value={session.chatCache}>
+          <ChatActionsContext value={session.chatActions}>
+            <MessageCacheContext value={session.messageCache}>
+              <OutboxContext value={session.outbox}>
+                <SyncContext value={session.sync}>
+                  <AiStoreContext value={session.aiStore}>{children}</AiStoreContext>
+                </SyncContext>
+              </OutboxContext>
+            </MessageCacheContext>
+          </ChatActionsContext>
+        </ChatCacheContext>
+      </QueryClientProvider>
+    </AccountClientContext>
+  )
+}

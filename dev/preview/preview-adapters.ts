@@ -1,0 +1,20 @@
+import type { Adapters } from '@/adapters/adapters'
+
+import { previewConnectivity } from './connectivity'
+import { PreviewDatePicker } from './date-picker'
+import { previewLayoutDirection } from './layout-direction'
+import { createPreviewLocalAI } from './local-ai'
+import { previewMediaAdapters } from './media'
+import { previewQrScanner } from './qr-scanner'
+import { previewKeyValueStorage, previewSecureStorage } from './storage'
+
+export const previewAdapters: Adapters = {
+  keyValueStorage: previewKeyValueStorage,
+  secureStorage: previewSecureStorage,
+  connectivity: previewConnectivity,
+  layoutDirection: previewLayoutDirection,
+  qrScanner: previewQrScanner,
+  DatePicker: PreviewDatePicker,
+  media: previewMediaAdapters,
+  localAI: createPreviewLocalAI()
+}

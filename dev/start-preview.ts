@@ -1,0 +1,5 @@
+import { startApp } from '@/app/start-app'
+
+import { previewAdapters } from './preview/preview-adapters'
+
+startApp(previewAdapters, { isHttpAllowed: true, httpOptions: { adapter: 'fetch' } })

@@ -1,0 +1,25 @@
+import type { Adapters } from '@/adapters/adapters'
+
+import { createFakeConnectivity } from './connectivity'
+import { FakeDatePicker } from './date-picker'
+import { createFakeKeyValueStorage } from './key-value-storage'
+import { createFakeLayoutDirection } from './layout-direction'
+import { createFakeLocalAI } from './local-ai'
+import { createFakeMediaAdapters } from './media'
+import { createFakeQrScanner } from './qr-scanner'
+import { createFakeSecureStorage } from './secure-storage'
+
+export type FakeAdapters = ReturnType<typeof createFakeAdapters>
+
+export function createFakeAdapters() {
+  return {
+    keyValueStorage: createFakeKeyValueStorage(),
+    secureStorage: createFakeSecureStorage(),
+    connectivity: createFakeConnectivity(),
+    layoutDirection: createFakeLayoutDirection(),
+    qrScanner: createFakeQrScanner(),
+    DatePicker: FakeDatePicker,
+    media: createFakeMediaAdapters(),
+    localAI: createFakeLocalAI()
+  } satisfies Adapters
+}
