@@ -1,0 +1,41 @@
+import type { BackgroundTasks } from '@/adapters/background-tasks'
+
+export interface FakeBackgroundTasks extends BackgroundTasks {
+  state: { isPolling: boolean; isServiceRunning: boolean; isBatteryOptimized: boolean }
+  /** Runs the polling task, as the system does. */
+  runPollingTask(): Promise<void>
+}
+
+/** Shared by the browser preview and the tests. */
+export function createFakeBackgroundTasks({ hasConnectionService = true } = {}): FakeBackgroundTasks {
+  const state = { isPolling: false, isServiceRunning: false, isBatteryOptimized: false }
+  let pollingTask: (() => Promise<void>) | null = null
+
+  return {
+    state,
+    hasConnectionService,
+    defineTasks(poll) {
+      pollingTask = poll
+    },
+    async runPollingTask() {
+      if (!pollingTask) throw new Error('The polling task is not defined: call defineTasks first')
+      await pollingTask()
+    },
+    async startPolling() {
+      state.isPolling = true
+    },
+    async stopPolling() {
+      state.isPolling = false
+    },
+    async startConnectionService() {
+      state.isServiceRunning = true
+    },
+    async stopConnectionService() {
+      state.isServiceRunning = false
+    },
+    isBatteryOptimized: async () => state.isBatteryOptimized,
+    async openBatterySettings() {
+      state.isBatteryOptimized = false
+    }
+  }
+}

@@ -1,0 +1,70 @@
+import type { LocalNotification, NotificationEvent, Notifier, NotifierStatus } from '@/adapters/notifier'
+
+export interface FakeNotifier extends Notifier {
+  /** What the system would hold. */
+  state: NotifierStatus & { displayed: LocalNotification[]; scheduled: LocalNotification[]; badgeCount: number }
+  /** Acts as the user does on a notification. Before `setEventHandler`, the event is the one that launches the app. */
+  emitEvent(event: NotificationEvent): Promise<void>
+}
+
+/** An in-memory notification centre, shared by the browser preview and the tests. */
+export function createFakeNotifier(): FakeNotifier {
+  const state: FakeNotifier['state'] = {
+    isPermitted: true,
+    canScheduleExactly: true,
+    blockedAccountIds: [],
+    displayed: [],
+    scheduled: [],
+    badgeCount: 0
+  }
+  let eventHandler: ((event: NotificationEvent) => Promise<void>) | null = null
+  const launchEvents: NotificationEvent[] = []
+
+  return {
+    state,
+    async emitEvent(event) {
+      state.displayed = state.displayed.filter(({ threadId }) => threadId !== event.notification.threadId)
+      if (eventHandler) await eventHandler(event)
+      else launchEvents.push(event)
+    },
+    async setEventHandler(handleEvent) {
+      eventHandler = handleEvent
+      await Promise.all(launchEvents.splice(0).map(handleEvent))
+    },
+    setLabels: async () => {},
+    async getStatus() {
+      const { isPermitted, canScheduleExactly, blockedAccountIds } = state
+      return { isPermitted, canScheduleExactly, blockedAccountIds }
+    },
+    requestPermission: async () => state.isPermitted,
+    async openSettings() {
+      state.isPermitted = true
+      state.blockedAccountIds = []
+    },
+    async openExactAlarmSettings() {
+      state.canScheduleExactly = true
+    },
+    async display(notification) {
+      if (state.isPermitted) state.displayed = [...state.displayed, notification]
+    },
+    getDisplayed: async () => state.displayed,
+    async dismiss(predicate) {
+      state.displayed = state.displayed.filter((notification) => !predicate(notification))
+    },
+    async schedule(notification) {
+      if (notification.timestampMs <= Date.now()) {
+        throw new Error(`timestampMs must be in the future, received ${notification.timestampMs}`)
+      }
+      state.scheduled = [...state.scheduled.filter(({ threadId }) => threadId !== notification.threadId), notification]
+    },
+    async cancelScheduled(predicate) {
+      state.scheduled = state.scheduled.filter((notification) => !predicate(notification))
+    },
+    async deleteAccountChannel(accountId) {
+      state.blockedAccountIds = state.blockedAccountIds.filter((id) => id !== accountId)
+    },
+    async setBadgeCount(count) {
+      state.badgeCount = count
+    }
+  }
+}
