@@ -1,0 +1,66 @@
+import type { StoreApi } from 'zustand/vanilla'
+
+import type { ChatCache } from '@/features/chats/store/chat-cache'
+import { getContactName } from '@/features/contacts/utils/contact-name'
+import type { AccountClient } from '@/lib/account-client'
+import { createId } from '@/lib/id'
+import { createRequiredContext } from '@/lib/required-context'
+import { createRecordCollection } from '@/lib/storage/record-collection'
+import { createTaskQueue } from '@/lib/task-queue'
+
+import { reminderSchema, type Reminder, type ReminderInput } from '../schemas/reminder.schema'
+
+/** One account's reminders. A change becomes visible only once it is stored. */
+export interface ReminderStore {
+  state: StoreApi<ReadonlyMap<string, Reminder>>
+  restore(): Promise<void>
+  getReminders(): Reminder[]
+  createReminder(input: ReminderInput): Promise<Reminder>
+  /** Does nothing if the reminder has been deleted. */
+  updateReminder(reminderId: string, patch: Partial<ReminderInput & Pick<Reminder, 'done'>>): Promise<void>
+  deleteReminder(reminderId: string): Promise<void>
+  /** Stores a deleted reminder again, for Undo. */
+  reinsertReminder(reminder: Reminder): Promise<void>
+}
+
+export const [ReminderStoreContext, useReminderStore] = createRequiredContext<ReminderStore>('ReminderStore')
+
+export function createReminderStore(client: AccountClient, chatCache: ChatCache): ReminderStore {
+  const records = client.storage.openUserData('reminders', reminderSchema)
+  const reminders = createRecordCollection(records)
+  const enqueueTask = createTaskQueue()
+
+  async function writeReminder(fields: Reminder): Promise<Reminder> {
+    const chat = chatCache.getChat(fields.chatId)
+    const reminder = reminderSchema.parse({
+      ...fields,
+      chatName: chat ? getContactName(chat.contact) : fields.chatName
+    })
+    await records.write(reminder.id, reminder)
+    reminders.setInMemory(reminder.id, reminder)
+    return reminder
+  }
+
+  return {
+    state: reminders.state,
+    restore: reminders.restore,
+    getReminders: reminders.getRecords,
+    createReminder: (input) =>
+      enqueueTask(() =>
+        writeReminder({ ...input, id: createId(), accountId: client.accountId, chatName: '', done: false })
+      ),
+    updateReminder: (reminderId, patch) =>
+      enqueueTask(async () => {
+        const reminder = reminders.getRecord(reminderId)
+        if (reminder) await writeReminder({ ...reminder, ...patch })
+      }),
+    deleteReminder: (reminderId) =>
+      enqueueTask(async () => {
+        await records.remove(reminderId)
+        reminders.setInMemory(reminderId, undefined)
+      }),
+    async reinsertReminder(reminder) {
+      await enqueueTask(() => writeReminder(reminder))
+    }
+  }
+}

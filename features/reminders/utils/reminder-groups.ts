@@ -1,0 +1,34 @@
+import { isSameDay } from 'date-fns/isSameDay'
+
+import type { Reminder } from '../schemas/reminder.schema'
+
+const REMINDER_GROUP_NAMES = ['overdue', 'today', 'upcoming', 'done'] as const
+export type ReminderGroupName = (typeof REMINDER_GROUP_NAMES)[number]
+
+export interface ReminderGroup {
+  name: ReminderGroupName
+  reminders: Reminder[]
+}
+
+export function compareByDueAt(first: Reminder, second: Reminder): number {
+  return Date.parse(first.dueAt) - Date.parse(second.dueAt)
+}
+
+export function isOverdue(reminder: Reminder, nowMs: number): boolean {
+  return !reminder.done && Date.parse(reminder.dueAt) <= nowMs
+}
+
+function getGroupName(reminder: Reminder, nowMs: number): ReminderGroupName {
+  if (reminder.done) return 'done'
+  if (isOverdue(reminder, nowMs)) return 'overdue'
+  return isSameDay(reminder.dueAt, nowMs) ? 'today' : 'upcoming'
+}
+
+/** Returns the groups that are not empty. Done lists the latest reminder first; the others list the earliest first. */
+export function groupReminders(reminders: Reminder[], nowMs: number): ReminderGroup[] {
+  const sortedReminders = [...reminders].sort(compareByDueAt)
+  return REMINDER_GROUP_NAMES.map((name) => {
+    const members = sortedReminders.filter((reminder) => getGroupName(reminder, nowMs) === name)
+    return { name, reminders: name === 'done' ? members.reverse() : members }
+  }).filter((group) => group.reminders.length > 0)
+}
