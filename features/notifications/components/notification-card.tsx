@@ -1,0 +1,72 @@
+import { useEffect, useEffectEvent, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AccessibilityInfo, View } from 'react-native'
+import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler'
+import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import type { LocalNotification } from '@/adapters/notifier'
+import { Avatar } from '@/components/ui/avatar'
+import { IconButton } from '@/components/ui/icon-button'
+import { IconCircle } from '@/components/ui/icon-circle'
+import { Pressable } from '@/components/ui/pressable'
+import { Text } from '@/components/ui/text'
+import { MENU_DURATION_MS, SCRIM_DURATION_MS } from '@/constants/motion'
+import { playHaptic } from '@/lib/haptics'
+
+const CARD_DURATION_MS = 6000
+
+interface NotificationCardProps {
+  notification: LocalNotification
+  onPress: () => void
+  /** Called for the close button, an upward swipe and the end of the card's duration. */
+  onClose: () => void
+}
+
+export function NotificationCard({ notification, onPress, onClose }: NotificationCardProps): ReactElement {
+  const { t } = useTranslation('notifications')
+  const insets = useSafeAreaInsets()
+  const { kind, sourceId, accountLabel, title, body } = notification
+  const label = t('card.label', { accountLabel, title, body })
+  const swipeUp = Gesture.Fling().direction(Directions.UP).runOnJS(true).onStart(onClose)
+  const closeCard = useEffectEvent(onClose)
+
+  useEffect(() => {
+    playHaptic('impact')
+    AccessibilityInfo.announceForAccessibility(label)
+    const timer = setTimeout(closeCard, CARD_DURATION_MS)
+    return () => clearTimeout(timer)
+  }, [sourceId, label])
+
+  return (
+    <Animated.View
+      entering={FadeInUp.duration(SCRIM_DURATION_MS)}
+      exiting={FadeOut.duration(MENU_DURATION_MS)}
+      style={{ position: 'absolute', top: insets.top, start: 0, end: 0 }}
+    >
+      <GestureDetector gesture={swipeUp}>
+        <View className='mx-2 mt-1 flex-row items-center rounded-2xl border border-separator bg-surface-elevated shadow-lg'>
+          <Pressable aria-label={label} onPress={onPress} className='flex-1 flex-row items-center gap-3 py-2.5 ps-3'>
+            {kind === 'message' ? (
+              <Avatar name={title} />
+            ) : (
+              <IconCircle icon='alert-circle' tone='danger' size={44} iconSize={24} />
+            )}
+            <View className='flex-1'>
+              <Text variant='caption' color='actionText' numberOfLines={1}>
+                {accountLabel}
+              </Text>
+              <Text variant='heading' numberOfLines={1}>
+                {title}
+              </Text>
+              <Text variant='footnote' color='textMuted' numberOfLines={2}>
+                {body}
+              </Text>
+            </View>
+          </Pressable>
+          <IconButton icon='close' iconSize={20} color='textMuted' label={t('card.dismiss')} onPress={onClose} />
+        </View>
+      </GestureDetector>
+    </Animated.View>
+  )
+}

@@ -1,0 +1,47 @@
+import type { PushAccount, PushGateway, PushHandler } from '@/adapters/push-gateway'
+import type { AccountClient } from '@/lib/account-client'
+
+import { deletePushRegistration, putPushRegistration } from '../api/push.api'
+import type { PushPayload } from '../schemas/push.schema'
+import { createPushConnection, deletePushCursor, type PushConnection } from './push-connection'
+
+/** The production gateway. It connects to each account's site directly, with no push vendor in between. */
+export function createSitePushGateway(): PushGateway {
+  const handlers = new Set<PushHandler>()
+  const connections = new Map<AccountClient, PushConnection>()
+
+  async function dispatchPush(push: PushPayload): Promise<void> {
+    await Promise.all([...handlers].map((handlePush) => handlePush(push)))
+  }
+
+  function closeConnection(client: AccountClient): void {
+    connections.get(client)?.close()
+    connections.delete(client)
+  }
+
+  function addConnection(account: PushAccount): PushConnection {
+    const connection = createPushConnection(account, dispatchPush)
+    connections.set(account.client, connection)
+    account.client.signal.addEventListener('abort', () => closeConnection(account.client))
+    return connection
+  }
+
+  return {
+    async register(account) {
+      const { id, label, scope, client } = account
+      await putPushRegistration(client, { accountId: id, accountLabel: label, scope })
+      const connection = connections.get(client) ?? addConnection(account)
+      await connection.pullMissedPushes()
+      connection.openSocket()
+    },
+    async unregister({ client }) {
+      closeConnection(client)
+      await deletePushCursor(client)
+      await deletePushRegistration(client)
+    },
+    onReceive(handler) {
+      handlers.add(handler)
+      return () => void handlers.delete(handler)
+    }
+  }
+}

@@ -1,0 +1,85 @@
+import type { ChatActions } from '@/features/chats/store/chat-actions'
+import type { ChatCache } from '@/features/chats/store/chat-cache'
+import { getContactName } from '@/features/contacts/utils/contact-name'
+import type { OutboxEntry } from '@/features/outbox/schemas/outbox.schema'
+import type { Outbox } from '@/features/outbox/store/outbox'
+import { selectChatEntries } from '@/features/outbox/store/outbox-entries'
+import { i18n } from '@/i18n/i18n'
+import type { AccountClient } from '@/lib/account-client'
+import { reportBackgroundError, reportError } from '@/lib/error-reporter'
+
+import { createLocalNotification } from '../utils/local-notification'
+import { waitForSendResult } from '../utils/send-result'
+import type { ChatNotifications } from './chat-notifications'
+import type { Presenter } from './presenter'
+
+/** iOS suspends the app 15 s after a notification action. */
+export const REPLY_TIMEOUT_MS = 10_000
+
+export interface NotificationReplies {
+  /** Starts raising a notification for each message that fails while its chat is not on screen. */
+  start(): void
+  /** Resolves once `text` is sent, or the user has been told that it is not. Rejects if the text was not kept. */
+  sendReply(chatId: string, text: string): Promise<void>
+}
+
+export interface ReplyDependencies {
+  client: AccountClient
+  chatCache: ChatCache
+  chatActions: ChatActions
+  outbox: Outbox
+  presenter: Presenter
+}
+
+export function createNotificationReplies(
+  { client, chatCache, chatActions, outbox, presenter }: ReplyDependencies,
+  chatNotifications: ChatNotifications,
+  getAccountLabel: () => string
+): NotificationReplies {
+  function presentNotice({ id, chatId }: OutboxEntry, body: string): Promise<void> {
+    const contact = chatCache.getChat(chatId)?.contact
+    const title = contact
+      ? i18n.t('notifications:notSent.titleWithName', { name: getContactName(contact) })
+      : i18n.t('notifications:notSent.title')
+    const account = { accountId: client.accountId, accountLabel: getAccountLabel() }
+    return chatNotifications.present(
+      createLocalNotification({ ...account, kind: 'notice', chatId, sourceId: id, title, body })
+    )
+  }
+
+  async function markChatRead(chatId: string): Promise<void> {
+    const { lastMessage, unreadCount } = await chatCache.loadChat(chatId)
+    // An inbound last message arrived after the reply, so the user has not seen it.
+    if (unreadCount > 0 && lastMessage?.direction === 'out') await chatActions.markRead(chatId, lastMessage.id)
+  }
+
+  async function finishReply({ id, chatId }: OutboxEntry): Promise<void> {
+    await presenter.dismiss(({ sourceId }) => sourceId === id)
+    await markChatRead(chatId).catch(reportBackgroundError)
+  }
+
+  async function finishDelayedReply(entry: OutboxEntry): Promise<void> {
+    if ((await waitForSendResult(outbox, entry.id, client.signal)) === 'sent') await finishReply(entry)
+  }
+
+  return {
+    start() {
+      outbox.onSendFailed(({ entry, reason }) => {
+        if (entry.content.type === 'reaction') return
+        presentNotice(entry, i18n.t(`outbox:failure.${reason}`)).catch(reportError)
+      })
+    },
+    async sendReply(chatId, text) {
+      await outbox.enqueueMessages(chatId, [{ content: { type: 'text', body: text } }])
+      const entry = selectChatEntries(outbox.entries.getState(), chatId).at(-1)
+      if (!entry) return
+
+      const result = await waitForSendResult(outbox, entry.id, client.signal, REPLY_TIMEOUT_MS)
+      if (result === 'sent') return finishReply(entry)
+      if (client.signal.aborted) throw new Error(`The session ended before a reply was sent: chatId=${chatId}`)
+      if (result === 'failed') return
+      finishDelayedReply(entry).catch(reportError)
+      await presentNotice(entry, i18n.t('notifications:notSent.pending'))
+    }
+  }
+}

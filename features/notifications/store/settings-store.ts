@@ -1,0 +1,40 @@
+import { createStore, type StoreApi } from 'zustand/vanilla'
+
+import type { AccountStorage } from '@/lib/storage/account-storage'
+
+import {
+  DEFAULT_NOTIFICATION_SETTINGS,
+  notificationSettingsSchema,
+  type NotificationSettings
+} from '../schemas/notification-settings.schema'
+
+const RECORD_ID = 'current'
+
+export interface SettingsStore {
+  state: StoreApi<NotificationSettings>
+  restore(): Promise<void>
+  /** Applies `patch` at once. If it cannot be stored, reverts it and rejects. */
+  updateSettings(patch: Partial<NotificationSettings>): Promise<void>
+}
+
+export function createSettingsStore(storage: AccountStorage): SettingsStore {
+  const records = storage.openUserData('notification-settings', notificationSettingsSchema)
+  const state = createStore(() => DEFAULT_NOTIFICATION_SETTINGS)
+
+  return {
+    state,
+    async restore() {
+      state.setState((await records.read(RECORD_ID)) ?? DEFAULT_NOTIFICATION_SETTINGS)
+    },
+    async updateSettings(patch) {
+      const previousSettings = state.getState()
+      state.setState(patch)
+      try {
+        await records.write(RECORD_ID, state.getState())
+      } catch (error) {
+        state.setState(previousSettings)
+        throw error
+      }
+    }
+  }
+}

@@ -1,0 +1,14 @@
+import type { Services } from '@/app/services'
+
+/** Fetches every account's missed pushes. The system may suspend the app as soon as this resolves. */
+export async function pollAccounts({ notifications, sessions, startup }: Services): Promise<void> {
+  if (!(await startup.waitUntilReady())) throw new Error('Cannot poll: the stored accounts could not be restored')
+
+  // One unreachable site must not end the task before the others have answered.
+  const results = await Promise.allSettled(sessions.getSessions().map((session) => session.notifications.poll()))
+  await notifications.updateSystemState()
+  await Promise.all(sessions.getSessions().map(({ client }) => client.storage.flushCache()))
+
+  const failure = results.find((result) => result.status === 'rejected')
+  if (failure) throw failure.reason
+}
