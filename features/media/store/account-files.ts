@@ -1,14 +1,118 @@
-import type { LocalFile, Media } from '../schemas/media.schema'
+import type { FileStorage } from '@/adapters/file-storage'
+import type { AccountClient } from '@/lib/account-client'
+import { createId } from '@/lib/id'
 
-export interface TransferOptions {
-  onProgress?: (fraction: number) => void
-  signal?: AbortSignal
+import { downloadMedia, type TransferOptions, uploadMedia } from '../api/transfer.api'
+import { mediaKeys } from '../queries/keys'
+import { isLocalFile, type LocalFile, localFileSchema, type Media, type MediaSource } from '../schemas/media.schema'
+import { getSafeFileName } from '../utils/file-name'
+import type { IdentifiedFile } from '../utils/prepare-file'
+import {
+  getAccountDirectories,
+  getDownloadDirectory,
+  getDownloadPath,
+  getParentDirectory,
+  type MediaVariant
+} from '../utils/storage-paths'
+
+interface DownloadOptions extends TransferOptions {
+  variant?: MediaVariant
 }
 
+/** One account's files on the device. It keeps no state in memory, so an account may have several instances. */
 export interface AccountFiles {
+  /** Moves a picked or recorded file into the account's cache. */
+  storeTemporaryFile(file: IdentifiedFile): Promise<LocalFile>
+  /** Copies `file` into permanent storage, for the outbox. */
   importFile(file: LocalFile): Promise<LocalFile>
+  /** Rejects with an `ApiError`, or with a plain `Error` if the file no longer exists. */
   uploadFile(file: LocalFile, options?: TransferOptions): Promise<Media>
+  /** Resolves with a URI on the device, after a download if `source` is on the site and not cached. */
+  getFileUri(source: MediaSource, options?: DownloadOptions): Promise<string>
   deleteFile(file: LocalFile): Promise<void>
+  deleteDownload(mediaId: string): Promise<void>
   clearDownloads(): Promise<void>
   deleteAllFiles(): Promise<void>
+  getUsedBytes(): Promise<number>
+}
+
+/** Each file has its own directory, so files with the same name do not collide. */
+function createUniquePath(directory: string, file: IdentifiedFile): string {
+  return `${directory}/${createId()}/${getSafeFileName(file)}`
+}
+
+export function createAccountFiles(client: AccountClient, fileStorage: FileStorage): AccountFiles {
+  const { accountId, queryClient } = client
+  const directories = getAccountDirectories(accountId)
+
+  async function getStoredUri(path: string): Promise<string> {
+    const uri = await fileStorage.findFileUri(path)
+    if (uri === null) throw new Error(`No file exists at path ${path}`)
+    return uri
+  }
+
+  /** Lets the bubble of the sent message display the file without a download. */
+  async function cacheUploadedFile(file: LocalFile, media: Media): Promise<void> {
+    // A different size means that the site has converted the file.
+    if (media.sizeBytes !== file.sizeBytes) return
+    const path = getDownloadPath(accountId, media, 'original')
+    await fileStorage.copyFile(file.uri, path)
+    queryClient.setQueryData(mediaKeys.fileVariant(media.id, 'original'), await getStoredUri(path))
+  }
+
+  return {
+    async storeTemporaryFile(file) {
+      const path = createUniquePath(directories.selected, file)
+      await fileStorage.moveTemporaryFile(file.uri, path)
+      return localFileSchema.parse({ ...file, uri: path })
+    },
+
+    async importFile(file) {
+      const path = createUniquePath(directories.outbox, file)
+      await fileStorage.copyFile(file.uri, path)
+      return { ...file, uri: path }
+    },
+
+    async uploadFile(file, options) {
+      await getStoredUri(file.uri)
+      const media = await uploadMedia(client, fileStorage, file, options)
+      // A rejection here would cause a second upload, whereas a missing copy only causes a download.
+      await Promise.allSettled([cacheUploadedFile(file, media)])
+      return media
+    },
+
+    async getFileUri(source, { variant = 'original', ...options } = {}) {
+      if (isLocalFile(source)) return getStoredUri(source.uri)
+
+      const path = getDownloadPath(accountId, source, variant)
+      const cachedUri = await fileStorage.findFileUri(path)
+      if (cachedUri !== null) return cachedUri
+
+      const url = variant === 'thumbnail' ? (source.thumbnailUrl ?? source.url) : source.url
+      await downloadMedia(client, fileStorage, { ...options, path, url, sizeBytes: source.sizeBytes })
+      return getStoredUri(path)
+    },
+
+    deleteFile: (file) => fileStorage.deleteDirectory(getParentDirectory(file.uri)),
+
+    async deleteDownload(mediaId) {
+      await fileStorage.deleteDirectory(getDownloadDirectory(accountId, mediaId))
+      void queryClient.resetQueries({ queryKey: mediaKeys.file(mediaId) })
+    },
+
+    async clearDownloads() {
+      await fileStorage.deleteDirectory(directories.cache)
+      void queryClient.resetQueries({ queryKey: mediaKeys.files })
+    },
+
+    async deleteAllFiles() {
+      await fileStorage.deleteDirectory(directories.cache)
+      await fileStorage.deleteDirectory(directories.outbox)
+    },
+
+    async getUsedBytes() {
+      const cacheBytes = await fileStorage.getDirectorySizeBytes(directories.cache)
+      return cacheBytes + (await fileStorage.getDirectorySizeBytes(directories.outbox))
+    }
+  }
 }

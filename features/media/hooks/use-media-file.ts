@@ -1,0 +1,48 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
+
+import { isApiError } from '@/lib/api-error'
+import { reportError } from '@/lib/error-reporter'
+
+import { mediaKeys } from '../queries/keys'
+import { getSourceKey, type MediaSource } from '../schemas/media.schema'
+import type { MediaVariant } from '../utils/storage-paths'
+import { useAccountFiles } from './use-account-files'
+
+export type MediaFileStatus = 'loading' | 'ready' | 'offline' | 'broken' | 'deleted'
+
+export interface MediaFile {
+  /** Null unless `status` is `ready`. */
+  uri: string | null
+  status: MediaFileStatus
+  /** Reports that a view could not decode the file. */
+  markBroken: () => void
+  /** Downloads the file again. */
+  reloadFile: () => void
+}
+
+function getStatus({ data, error, isFetching, isPending }: UseQueryResult<string | null>): MediaFileStatus {
+  if (data) return 'ready'
+  if (isPending || isFetching) return 'loading'
+  if (isApiError(error, 'offline')) return 'offline'
+  return isApiError(error, 'not_found') ? 'deleted' : 'broken'
+}
+
+/** Provides `source` as a file on the device, so no view or player handles the token. */
+export function useMediaFile(source: MediaSource, variant: MediaVariant = 'original'): MediaFile {
+  const files = useAccountFiles()
+  const queryClient = useQueryClient()
+  const sourceKey = getSourceKey(source)
+  const queryKey = mediaKeys.fileVariant(sourceKey, variant)
+  const query = useQuery<string | null>({
+    queryKey,
+    queryFn: ({ signal }) => files.getFileUri(source, { variant, signal }),
+    staleTime: Infinity
+  })
+
+  return {
+    uri: query.data ?? null,
+    status: getStatus(query),
+    markBroken: () => void queryClient.setQueryData(queryKey, null),
+    reloadFile: () => void files.deleteDownload(sourceKey).catch(reportError)
+  }
+}
