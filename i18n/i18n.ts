@@ -5,6 +5,7 @@ import { getCalendars, getLocales } from 'expo-localization'
 import { createInstance, type FormatterModule } from 'i18next'
 import { initReactI18next } from 'react-i18next'
 import { createStore } from 'zustand/vanilla'
+import { shallow } from 'zustand/vanilla/shallow'
 
 import { createFormatter, type Formatter } from './formatter'
 import { DEFAULT_LANGUAGE, findDeviceLanguage, findFormatLocale, isRtlLanguage, type Language } from './languages'
@@ -53,21 +54,31 @@ void i18n
     interpolation: { escapeValue: false, alwaysFormat: true }
   })
 
+interface LocaleSettings {
+  language: Language
+  locale: string
+  uses24HourClock: boolean | null
+  /** An `Intl.DateTimeFormat` keeps the time zone in which it was created, so a change needs a new formatter. */
+  timeZone: string | null
+}
+
 interface LocaleState {
+  settings: LocaleSettings
   formatter: Formatter
   isRtl: boolean
 }
 
-function createLocaleState(language: Language): LocaleState {
-  const formatter = createFormatter({
-    locale: findFormatLocale(language, getLocales()),
-    uses24HourClock: getCalendars()[0].uses24hourClock,
-    t: i18n.getFixedT(language)
-  })
-  return { formatter, isRtl: isRtlLanguage(language) }
+function readLocaleSettings(language: Language): LocaleSettings {
+  const [{ uses24hourClock, timeZone }] = getCalendars()
+  return { language, locale: findFormatLocale(language, getLocales()), uses24HourClock: uses24hourClock, timeZone }
 }
 
-export const localeStore = createStore(() => createLocaleState(initialLanguage))
+function createLocaleState(settings: LocaleSettings): LocaleState {
+  const formatter = createFormatter({ ...settings, t: i18n.getFixedT(settings.language) })
+  return { settings, formatter, isRtl: isRtlLanguage(settings.language) }
+}
+
+export const localeStore = createStore(() => createLocaleState(readLocaleSettings(initialLanguage)))
 
 /** The current formatter, for code outside React. Components call `useFormatter`. */
 export function getFormatter(): Formatter {
@@ -76,6 +87,8 @@ export function getFormatter(): Formatter {
 
 /** Switches texts to `language` and reads the device's region, clock and time zone again. */
 export async function applyLanguage(language: Language): Promise<void> {
-  localeStore.setState(createLocaleState(language))
+  const settings = readLocaleSettings(language)
+  if (shallow(settings, localeStore.getState().settings)) return
+  localeStore.setState(createLocaleState(settings))
   await i18n.changeLanguage(language)
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { useThemeColors } from '@/context/theme-context'
 
 import { ErrorBoundary } from './error-boundary'
+import { OfflineBanner } from './offline-banner'
 
 interface ScreenProps {
   header: ReactNode
@@ -18,6 +19,7 @@ export function Screen({ header, background = 'surface', children }: ScreenProps
   return (
     <View className='flex-1' style={{ backgroundColor: colors[background] }}>
       {header}
+      <OfflineBanner />
       <ErrorBoundary>{children}</ErrorBoundary>
     </View>
   )

@@ -1,5 +1,5 @@
 import { Portal, PortalProvider } from '@gorhom/portal'
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react'
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useId } from 'react'
 import { useTranslation } from 'react-i18next'
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native'
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated'
@@ -7,15 +7,12 @@ import { create } from 'zustand'
 
 import { MENU_DURATION_MS, SCRIM_DURATION_MS } from '@/constants/motion'
 
-const useOverlayStore = create(() => ({ openCount: 0 }))
-
-function addToOpenCount(difference: number): void {
-  useOverlayStore.setState(({ openCount }) => ({ openCount: openCount + difference }))
-}
+/** The IDs of the mounted overlays, topmost last. */
+const useOverlayIds = create<string[]>(() => [])
 
 /** Draws every `Overlay` above `children`. Overlay content receives the contexts that are provided above this host. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
-  const isCovered = useOverlayStore((state) => state.openCount > 0)
+  const isCovered = useOverlayIds((ids) => ids.length > 0)
 
   return (
     <PortalProvider>
@@ -37,6 +34,8 @@ interface OverlayProps {
  * cannot present a picker or a second modal while one is being dismissed, and a modal would cover the toast.
  */
 export function Overlay({ onClose, children }: OverlayProps): ReactElement {
+  const overlayId = useId()
+  const isCovered = useOverlayIds((ids) => ids.slice(0, -1).includes(overlayId))
   const handleBackPress = useEffectEvent(() => {
     onClose()
     return true
@@ -44,9 +43,9 @@ export function Overlay({ onClose, children }: OverlayProps): ReactElement {
 
   useEffect(() => {
     Keyboard.dismiss()
-    addToOpenCount(1)
-    return () => addToOpenCount(-1)
-  }, [])
+    useOverlayIds.setState((ids) => [...ids, overlayId], true)
+    return () => useOverlayIds.setState((ids) => ids.filter((id) => id !== overlayId), true)
+  }, [overlayId])
 
   useEffect(() => {
     if (Platform.OS !== 'android') return
@@ -57,7 +56,8 @@ export function Overlay({ onClose, children }: OverlayProps): ReactElement {
   return (
     <Portal>
       <Animated.View
-        accessibilityViewIsModal
+        aria-hidden={isCovered}
+        accessibilityViewIsModal={!isCovered}
         onAccessibilityEscape={onClose}
         exiting={FadeOut.duration(MENU_DURATION_MS)}
         style={StyleSheet.absoluteFill}

@@ -20,14 +20,14 @@ describe('a typed address', () => {
   })
 
   it.each([
-    ['  ', 'missingAddress'],
-    ['my shop', 'invalidAddress'],
-    ['shop', 'invalidAddress'],
-    ['https//shop.example', 'invalidAddress'],
-    ['nora@shop.example', 'invalidAddress'],
-    ['https://shop.example@other.example', 'invalidAddress'],
-    ['ftp://shop.example', 'invalidAddress'],
-    ['http://shop.example', 'insecureAddress']
+    ['  ', 'missing_address'],
+    ['my shop', 'invalid_address'],
+    ['shop', 'invalid_address'],
+    ['https//shop.example', 'invalid_address'],
+    ['nora@shop.example', 'invalid_address'],
+    ['https://shop.example@other.example', 'invalid_address'],
+    ['ftp://shop.example', 'invalid_address'],
+    ['http://shop.example', 'insecure_address']
   ])('%j is refused as %s', (siteUrl, expected) => {
     expect(parseTypedInput({ siteUrl }).error?.issues).toMatchObject([{ path: ['siteUrl'], message: expected }])
   })
@@ -43,11 +43,13 @@ describe('a typed code', () => {
   })
 
   it('is refused when blank', () => {
-    expect(parseTypedInput({ pairingCode: ' ' }).error?.issues).toMatchObject([{ message: 'missingCode' }])
+    expect(parseTypedInput({ pairingCode: ' ' }).error?.issues).toMatchObject([{ message: 'missing_code' }])
   })
 
   it('is refused when longer than 512 characters', () => {
-    expect(parseTypedInput({ pairingCode: 'x'.repeat(513) }).error?.issues).toMatchObject([{ message: 'codeTooLong' }])
+    expect(parseTypedInput({ pairingCode: 'x'.repeat(513) }).error?.issues).toMatchObject([
+      { message: 'code_too_long' }
+    ])
   })
 })
 
@@ -70,12 +72,12 @@ describe('a QR payload', () => {
     '{"siteUrl":"https://shop.example"}',
     '{"siteUrl":"file:///etc","pairingCode":"4512"}'
   ])('%j is a foreign code', (text) => {
-    expect(parseQrPayload(text, false)).toEqual({ error: 'foreignCode' })
+    expect(parseQrPayload(text, false)).toEqual({ error: 'foreign_code' })
   })
 
   it('with an HTTP address is insecure', () => {
     const text = '{"siteUrl":"http://shop.example","pairingCode":"4512"}'
 
-    expect(parseQrPayload(text, false)).toEqual({ error: 'insecureAddress' })
+    expect(parseQrPayload(text, false)).toEqual({ error: 'insecure_address' })
   })
 })

@@ -9,8 +9,9 @@ const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:\//i
 const INVISIBLE_CHARACTER_PATTERN = /\p{Cf}/gu
 
 /** The validation messages of `createPairingRequestSchema`; each is a translation key. */
-export type PairingInputError = 'missingAddress' | 'invalidAddress' | 'insecureAddress' | 'missingCode' | 'codeTooLong'
-export type QrPayloadError = 'foreignCode' | 'insecureAddress'
+export type PairingInputError =
+  'missing_address' | 'invalid_address' | 'insecure_address' | 'missing_code' | 'code_too_long'
+export type QrPayloadError = 'foreign_code' | 'insecure_address'
 
 function trimInput(text: string): string {
   return text.replace(INVISIBLE_CHARACTER_PATTERN, '').trim()
@@ -38,17 +39,17 @@ export function createPairingRequestSchema(isHttpAllowed: boolean): z.ZodType<Pa
   return z.object({
     siteUrl: z.string().transform((text, context) => {
       const address = trimInput(text.normalize('NFKC'))
-      if (address === '') return reportInputError(context, 'missingAddress')
+      if (address === '') return reportInputError(context, 'missing_address')
 
       const url = parseSiteUrl(address)
-      if (url === null) return reportInputError(context, 'invalidAddress')
-      if (url.protocol === 'http:' && !isHttpAllowed) return reportInputError(context, 'insecureAddress')
+      if (url === null) return reportInputError(context, 'invalid_address')
+      if (url.protocol === 'http:' && !isHttpAllowed) return reportInputError(context, 'insecure_address')
       return url.origin + url.pathname.replace(/\/+$/, '')
     }),
     pairingCode: z.string().transform((text, context) => {
       const pairingCode = trimInput(text)
-      if (pairingCode === '') return reportInputError(context, 'missingCode')
-      if (pairingCode.length > MAX_PAIRING_CODE_LENGTH) return reportInputError(context, 'codeTooLong')
+      if (pairingCode === '') return reportInputError(context, 'missing_code')
+      if (pairingCode.length > MAX_PAIRING_CODE_LENGTH) return reportInputError(context, 'code_too_long')
       return pairingCode
     })
   })
@@ -67,11 +68,11 @@ export function parseQrPayload(text: string, isHttpAllowed: boolean): QrPayloadR
   try {
     payload = qrPayloadSchema.parse(JSON.parse(trimInput(text)))
   } catch {
-    return { error: 'foreignCode' }
+    return { error: 'foreign_code' }
   }
 
   const result = createPairingRequestSchema(isHttpAllowed).safeParse(payload)
   if (result.success) return { request: result.data }
-  const isInsecure = result.error.issues.some((issue) => issue.message === 'insecureAddress')
-  return { error: isInsecure ? 'insecureAddress' : 'foreignCode' }
+  const isInsecure = result.error.issues.some((issue) => issue.message === 'insecure_address')
+  return { error: isInsecure ? 'insecure_address' : 'foreign_code' }
 }
