@@ -1,9 +1,12 @@
+import type { BackgroundTasks } from './background-tasks'
 import type { Connectivity } from './connectivity'
 import type { DatePicker } from './date-picker'
 import type { KeyValueStorage } from './key-value-storage'
 import type { LayoutDirection } from './layout-direction'
 import type { LocalAI } from './local-ai'
 import type { MediaAdapters } from './media'
+import type { Notifier } from './notifier'
+import type { PushGateway } from './push-gateway'
 import type { QrScanner } from './qr-scanner'
 import type { SecureStorage } from './secure-storage'
 
@@ -16,5 +19,8 @@ export interface Adapters {
   qrScanner: QrScanner
   DatePicker: DatePicker
   media: MediaAdapters
+  notifier: Notifier
+  backgroundTasks: BackgroundTasks
+  pushGateway: PushGateway
   localAI: LocalAI
 }

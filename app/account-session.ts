@@ -8,7 +8,13 @@ import { createChatCache, type ChatCache } from '@/features/chats/store/chat-cac
 import { watchChatCounts } from '@/features/chats/store/chat-counts'
 import { createAccountFiles, type AccountFiles } from '@/features/media/store/account-files'
 import { createMessageCache, type MessageCache } from '@/features/messages/store/message-cache'
+import {
+  createAccountNotifications,
+  type AccountNotifications
+} from '@/features/notifications/store/account-notifications'
+import type { Presenter } from '@/features/notifications/store/presenter'
 import { createOutbox, type Outbox } from '@/features/outbox/store/outbox'
+import { createReminderStore, type ReminderStore } from '@/features/reminders/store/reminder-store'
 import { createSync, type Sync } from '@/features/sync/store/sync'
 import { createAccountClient, type AccountClient } from '@/lib/account-client'
 import { reportBackgroundError, reportError } from '@/lib/error-reporter'
@@ -28,6 +34,8 @@ export interface AccountSession {
   outbox: Outbox
   sync: Sync
   aiStore: AiStore
+  reminders: ReminderStore
+  notifications: AccountNotifications
   /** Reads the account's stored data and resumes its outbox. It awaits no request. */
   restore(): Promise<void>
   /** Drops everything that came from the site and fetches it again. User data stays. */
@@ -40,13 +48,14 @@ export interface SessionDependencies {
   adapters: Adapters
   config: AppConfig
   accountStore: AccountStore
+  presenter: Presenter
   onUnauthorized(session: AccountSession): void
 }
 
 export function createAccountSession(
   account: Account,
   deviceToken: string | null,
-  { adapters, config, accountStore, onUnauthorized }: SessionDependencies
+  { adapters, config, accountStore, presenter, onUnauthorized }: SessionDependencies
 ): AccountSession {
   const refreshRole = createCoalescedTask(applyCurrentRole)
   const client = createAccountClient({
@@ -61,9 +70,23 @@ export function createAccountSession(
   })
   const files = createAccountFiles(client, adapters.media.fileStorage)
   const chatCache = createChatCache(client, getAccount)
+  const chatActions = createChatActions(client, chatCache)
   const messageCache = createMessageCache(client)
   const outbox = createOutbox(client, files, messageCache)
+  const sync = createSync({ client, chatCache, messageCache, outbox, refreshRole, resetCache })
   const aiStore = createAiStore(client)
+  const reminders = createReminderStore(client, chatCache)
+  const notifications = createAccountNotifications({
+    client,
+    accountStore,
+    chatCache,
+    chatActions,
+    outbox,
+    sync,
+    presenter,
+    notifier: adapters.notifier,
+    pushGateway: adapters.pushGateway
+  })
 
   chatCache.onChatRemoved((removedChat) => {
     messageCache.deleteMessages(removedChat.chatId)
@@ -98,14 +121,22 @@ export function createAccountSession(
     client,
     files,
     chatCache,
-    chatActions: createChatActions(client, chatCache),
+    chatActions,
     messageCache,
     outbox,
     aiStore,
-    sync: createSync({ client, chatCache, messageCache, outbox, refreshRole, resetCache }),
+    sync,
+    reminders,
+    notifications,
     resetCache,
     async restore() {
-      await Promise.all([client.queryPersister.restoreQueries(), chatCache.restore(), messageCache.restore()])
+      await Promise.all([
+        client.queryPersister.restoreQueries(),
+        chatCache.restore(),
+        messageCache.restore(),
+        reminders.restore(),
+        notifications.restore()
+      ])
       await Promise.all([outbox.restore(), aiStore.restore((chatId) => chatCache.getChat(chatId) !== undefined)])
       watchChatCounts(client, chatCache, (unreadCount) => accountStore.setUnreadCount(account.id, unreadCount))
     },

@@ -4,13 +4,16 @@ import { AppState } from 'react-native'
 import type { Adapters } from '@/adapters/adapters'
 import type { AccountActions } from '@/features/accounts/hooks/use-accounts'
 import { createAccountStore, type AccountStore } from '@/features/accounts/store/account-store'
+import { createPresenter } from '@/features/notifications/store/presenter'
 import { tickClock } from '@/lib/clock'
 import { reportError } from '@/lib/error-reporter'
 import { wrapStorageErrors } from '@/lib/storage/storage-error'
 import { checkStorageVersion } from '@/lib/storage/storage-version'
+import { registerTasks } from '@/tasks/register-tasks'
 import type { AppConfig } from '@/types/app-config'
 
 import { createAccountLifecycle } from './account-lifecycle'
+import { createNotificationServices, type NotificationServices } from './notification-services'
 import { createSessionRegistry, type SessionRegistry } from './session-registry'
 import { createStartup, type Startup } from './startup'
 
@@ -22,6 +25,7 @@ export interface Services {
   accountActions: AccountActions
   sessions: SessionRegistry
   startup: Startup
+  notifications: NotificationServices
   /** Stops every request, socket and timer, as the end of the process would. */
   dispose(): void
 }
@@ -29,10 +33,12 @@ export interface Services {
 export function createServices(entryAdapters: Adapters, config: AppConfig): Services {
   const adapters = { ...entryAdapters, keyValueStorage: wrapStorageErrors(entryAdapters.keyValueStorage) }
   const accountStore = createAccountStore(adapters.keyValueStorage)
+  const presenter = createPresenter(adapters.notifier)
   const sessions = createSessionRegistry({
     adapters,
     config,
     accountStore,
+    presenter,
     onUnauthorized: (session) => void lifecycle.revokeSession(session).catch(reportError)
   })
   const lifecycle = createAccountLifecycle({
@@ -40,13 +46,14 @@ export function createServices(entryAdapters: Adapters, config: AppConfig): Serv
     config,
     accountStore,
     sessions,
-    unregisterPush: async () => {},
-    clearNotifications: async () => {}
+    unregisterPush: ({ id }, client) => adapters.pushGateway.unregister({ id, client }),
+    clearNotifications: (accountId) => notifications.clearAccount(accountId)
   })
   const startup = createStartup(async () => {
     await checkStorageVersion(adapters.keyValueStorage)
     await lifecycle.restoreAccounts()
   })
+  const notifications = createNotificationServices({ adapters, accountStore, sessions, startup, presenter })
 
   function handleFocusChange(isFocused: boolean): void {
     if (isFocused) {
@@ -65,18 +72,22 @@ export function createServices(entryAdapters: Adapters, config: AppConfig): Serv
   const unsubscribeFocus = focusManager.subscribe(handleFocusChange)
   const unsubscribeConnectivity = adapters.connectivity.subscribe((isOnline) => onlineManager.setOnline(isOnline))
 
-  return {
+  const services: Services = {
     adapters,
     config,
     accountStore,
     accountActions: lifecycle,
     sessions,
     startup,
+    notifications,
     dispose() {
+      notifications.dispose()
       appStateSubscription.remove()
       unsubscribeFocus()
       unsubscribeConnectivity()
       sessions.getSessions().forEach(({ client }) => client.dispose())
     }
   }
+  registerTasks(services)
+  return services
 }

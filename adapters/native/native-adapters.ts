@@ -1,13 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
 import { createLocalAI } from '@/features/ai/tools/create-local-ai'
+import { createSitePushGateway } from '@/features/notifications/push/site-push-gateway'
 
 import type { Adapters } from '../adapters'
+import { createNativeBackgroundTasks } from './background-tasks'
 import { nativeConnectivity } from './connectivity'
 import { NativeDatePicker } from './date-picker'
 import { nativeLanguageModel } from './language-model'
 import { nativeLayoutDirection } from './layout-direction'
 import { nativeMediaAdapters } from './media'
+import { createNativeNotifier } from './notifier'
 import { nativeQrScanner } from './qr-scanner'
 import { nativeSecureStorage } from './secure-storage'
 
@@ -19,5 +22,8 @@ export const nativeAdapters: Adapters = {
   qrScanner: nativeQrScanner,
   DatePicker: NativeDatePicker,
   media: nativeMediaAdapters,
+  notifier: createNativeNotifier(),
+  backgroundTasks: createNativeBackgroundTasks(),
+  pushGateway: createSitePushGateway(),
   localAI: createLocalAI(nativeLanguageModel)
 }

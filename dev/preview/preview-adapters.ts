@@ -1,10 +1,12 @@
 import type { Adapters } from '@/adapters/adapters'
+import { createSitePushGateway } from '@/features/notifications/push/site-push-gateway'
 
 import { previewConnectivity } from './connectivity'
 import { PreviewDatePicker } from './date-picker'
 import { previewLayoutDirection } from './layout-direction'
 import { createPreviewLocalAI } from './local-ai'
 import { previewMediaAdapters } from './media'
+import { createPreviewBackgroundTasks, createPreviewNotifier } from './notifier'
 import { previewQrScanner } from './qr-scanner'
 import { previewKeyValueStorage, previewSecureStorage } from './storage'
 
@@ -16,5 +18,8 @@ export const previewAdapters: Adapters = {
   qrScanner: previewQrScanner,
   DatePicker: PreviewDatePicker,
   media: previewMediaAdapters,
+  notifier: createPreviewNotifier(),
+  backgroundTasks: createPreviewBackgroundTasks(),
+  pushGateway: createSitePushGateway(),
   localAI: createPreviewLocalAI()
 }

@@ -1,4 +1,7 @@
 import type { Adapters } from '@/adapters/adapters'
+import { createFakeBackgroundTasks } from '@/dev/fakes/background-tasks'
+import { createFakeNotifier } from '@/dev/fakes/notifier'
+import { createFakePushGateway } from '@/dev/fakes/push-gateway'
 
 import { createFakeConnectivity } from './connectivity'
 import { FakeDatePicker } from './date-picker'
@@ -20,6 +23,9 @@ export function createFakeAdapters() {
     qrScanner: createFakeQrScanner(),
     DatePicker: FakeDatePicker,
     media: createFakeMediaAdapters(),
+    notifier: createFakeNotifier(),
+    backgroundTasks: createFakeBackgroundTasks(),
+    pushGateway: createFakePushGateway(),
     localAI: createFakeLocalAI()
   } satisfies Adapters
 }
