@@ -50,6 +50,11 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly' } }
   },
   {
+    // Playwright reads a fixture's dependencies from its destructuring pattern, which may be empty.
+    files: ['test/browser/helpers/**'],
+    rules: { 'no-empty-pattern': 'off' }
+  },
+  {
     files: TYPESCRIPT_FILES,
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',

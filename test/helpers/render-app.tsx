@@ -1,0 +1,48 @@
+import { fireEvent, render, screen } from '@testing-library/react-native'
+
+import { App } from '@/app/app'
+
+import { registerCleanup } from './cleanup'
+import { startServices, type StartOptions } from './services'
+
+export type RunningApp = Awaited<ReturnType<typeof renderApp>>
+
+/** Real responses and socket events update the app at any moment, so React must not expect `act` around them. */
+function disableActWarnings() {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })
+  registerCleanup(() => Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: true }))
+}
+
+/** Renders the whole app with fake adapters, against the site stand-in over real HTTP and Socket.IO. */
+export async function renderApp(options: StartOptions = {}) {
+  disableActWarnings()
+  const { restartServices, ...app } = await startServices(options)
+  render(<App services={app.getServices()} />)
+
+  return {
+    ...app,
+    /** Closes the app as a user would and opens it again on the same storage. */
+    async restartApp() {
+      await app.flushCaches()
+      screen.unmount()
+      await restartServices()
+      render(<App services={app.getServices()} />)
+    }
+  }
+}
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }))
+}
+
+/** Presses the first element that shows `text`, such as the contact's name in a chat row. */
+export async function pressText(text: string | RegExp) {
+  const [element] = await screen.findAllByText(text)
+  fireEvent.press(element)
+}
+
+export async function openTab(name: 'Chats' | 'Search' | 'Contacts' | 'More') {
+  // The tab bar comes after the screens, which may use the same label.
+  const elements = await screen.findAllByLabelText(new RegExp(`^${name}(,|$)`))
+  fireEvent.press(elements[elements.length - 1])
+}

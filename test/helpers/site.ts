@@ -1,0 +1,71 @@
+import axios from 'axios'
+
+import type { Fault, ResetOptions } from '@/dev/site/control/control.schema'
+import { startSiteServer } from '@/dev/site/server'
+import type { PairingRequest } from '@/features/accounts/schemas/account.schema'
+import type { Chat } from '@/features/chats/schemas/chat.schema'
+import type { Message, MessageStatus } from '@/features/messages/schemas/message.schema'
+import type { Role } from '@/lib/permissions'
+import type { Page } from '@/lib/schemas'
+
+export type SiteControl = ReturnType<typeof createSiteControl>
+
+/** Drives one site of the stand-in over HTTP, as customers, teammates and the network would. */
+function createSiteControl(siteUrl: string) {
+  const http = axios.create({ baseURL: siteUrl, proxy: false })
+  let adminToken: Promise<string> | undefined
+
+  async function sendControl<Result = unknown>(name: string, body: object = {}) {
+    return (await http.post<Result>(`/dev/${name}`, body)).data
+  }
+
+  function createPairingCode(role: Role) {
+    return sendControl<PairingRequest>('pairing-codes', { role })
+  }
+
+  async function pairAdminDevice(): Promise<string> {
+    return (await http.post('/pair', await createPairingCode('admin'))).data.deviceToken
+  }
+
+  /** Calls the site's API from another device of the Admin. */
+  async function requestAsAdmin<Result = unknown>(method: string, path: string, body?: object) {
+    adminToken ??= pairAdminDevice()
+    const headers = { Authorization: `Bearer ${await adminToken}` }
+    return (await http.request<Result>({ method, url: path, data: body, headers })).data
+  }
+
+  return {
+    siteUrl,
+    sendControl,
+    requestAsAdmin,
+    createPairingCode,
+    resetData: (options: ResetOptions = {}) => sendControl('reset', options),
+    /** `fields` holds `chatId` or `contact`, and any message fields. The site does not validate them. */
+    addInboundMessage: (fields: Record<string, unknown>) =>
+      sendControl<{ message: Message; chat: Chat }>('inbound-messages', fields),
+    setMessageStatus: (messageId: string, status: MessageStatus, errorCode?: number) =>
+      sendControl('message-statuses', { messageId, status, errorCode }),
+    updateChat: (chatId: string, fields: Partial<Chat>) => sendControl<Chat>('chat-updates', { chatId, ...fields }),
+    setRole: (userId: string, role: Role) => sendControl('roles', { userId, role }),
+    revokeUser: (userId: string) => sendControl('revocations', { userId }),
+    /** Applies to the next matching request, unless `fault.requestCount` is set. */
+    addFault: (fault: Partial<Fault>) => sendControl('faults', { requestCount: 1, ...fault }),
+    removeFaults: () => sendControl('fault-removals'),
+    closeSockets: () => sendControl('disconnections'),
+    setSocketBlocked: (isBlocked: boolean) => sendControl('socket-blocks', { isBlocked }),
+    emitEvent: (event: string, payload: unknown) => sendControl('events', { event, payload }),
+    getChat: (chatId: string) => requestAsAdmin<Chat>('GET', `/chats/${chatId}`),
+    /** Returns the chat's newest page, oldest first. */
+    getMessages: async (chatId: string) =>
+      (await requestAsAdmin<Page<Message>>('GET', `/chats/${chatId}/messages`)).items.reverse()
+  }
+}
+
+/** Starts the stand-in on a free port. `siteData` replaces the florist's fixtures with generated records. */
+export async function startSites(siteData?: ResetOptions) {
+  const server = await startSiteServer({ port: 0 })
+  const site = createSiteControl(`${server.origin}/florist`)
+  const secondSite = createSiteControl(`${server.origin}/dental`)
+  if (siteData) await site.resetData(siteData)
+  return { server, site, secondSite }
+}

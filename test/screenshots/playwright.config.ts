@@ -1,0 +1,17 @@
+import { defineConfig } from '@playwright/test'
+
+import browserTestConfig from '../../playwright.config'
+import type { PhoneOptions } from '../browser/helpers/fixtures'
+
+export default defineConfig<PhoneOptions>(browserTestConfig, {
+  testDir: '.',
+  testMatch: '*.screenshots.ts',
+  timeout: 180_000,
+  use: { deviceScaleFactor: 2 },
+  projects: [
+    { name: 'phone' },
+    { name: 'small', use: { viewport: { width: 320, height: 568 }, safeAreaInsets: { top: 20, bottom: 0 } } },
+    // A scenario with this tag finds its controls through `app.getText`, so it runs in any language.
+    { name: 'arabic', grep: /@arabic/, use: { locale: 'ar-EG' } }
+  ]
+})
