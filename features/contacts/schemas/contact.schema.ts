@@ -35,3 +35,5 @@ export type NewContact = z.infer<typeof newContactSchema>
 
 /** The `code` of the 409 response to `POST /contacts` when a contact already has the phone number. */
 export const DUPLICATE_CONTACT_CODE = 'duplicate_contact'
+
+export const duplicateContactErrorSchema = z.object({ code: z.literal(DUPLICATE_CONTACT_CODE), contact: contactSchema })

@@ -1,0 +1,3 @@
+export const savedReplyKeys = {
+  all: ['saved-replies'] as const
+}

@@ -1,0 +1,17 @@
+import type { UseQueryOptions } from '@tanstack/react-query'
+
+import type { AccountClient } from '@/lib/account-client'
+
+import { fetchSavedReplies } from '../api/saved-replies.api'
+import { savedReplySchema, type SavedReply } from '../schemas/saved-reply.schema'
+import { savedReplyKeys } from './keys'
+
+const savedRepliesSchema = savedReplySchema.array()
+
+export function getSavedRepliesOptions(client: AccountClient): UseQueryOptions<SavedReply[]> {
+  return {
+    queryKey: savedReplyKeys.all,
+    queryFn: () => fetchSavedReplies(client),
+    ...client.queryPersister.getOptions(savedReplyKeys.all, savedRepliesSchema)
+  }
+}

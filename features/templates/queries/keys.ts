@@ -1,0 +1,3 @@
+export const templateKeys = {
+  approved: ['templates', 'approved'] as const
+}
