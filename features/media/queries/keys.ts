@@ -6,6 +6,5 @@ export const mediaKeys = {
   library: (type: MediaType | null) => [...mediaKeys.libraries, type] as const,
   files: ['media', 'file'] as const,
   file: (sourceKey: string) => [...mediaKeys.files, sourceKey] as const,
-  fileVariant: (sourceKey: string, variant: MediaVariant) => [...mediaKeys.file(sourceKey), variant] as const,
-  libraryUpload: ['media', 'library-upload'] as const
+  fileVariant: (sourceKey: string, variant: MediaVariant) => [...mediaKeys.file(sourceKey), variant] as const
 }

@@ -72,3 +72,8 @@ export function isImageOrVideo(mime: string): boolean {
   const type = getMediaType(mime)
   return type === 'image' || type === 'video'
 }
+
+/** The library also holds files that only customers can send, such as WebP stickers. */
+export function isSendable({ mime, sizeBytes }: { mime: string; sizeBytes: number }): boolean {
+  return !isConversionRequired(mime) && sizeBytes <= MAX_SIZE_BYTES[getMediaType(mime)]
+}

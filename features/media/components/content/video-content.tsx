@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Pressable } from '@/components/ui/pressable'
+
+import { getBubbleFrame, getPreviewVariant } from '../../utils/preview'
+import { MediaImage } from '../media-image'
+import { PlaySymbol } from '../play-symbol'
+import { UploadCover } from '../transfer-progress'
+import { VideoBadge } from '../video-badge'
+import { useOpenViewer } from '../viewer/media-viewer-provider'
+import type { ContentProps } from './content-props'
+
+export function VideoContent({ source, upload, onLongPress }: ContentProps): ReactElement {
+  const { t } = useTranslation('media')
+  const openViewer = useOpenViewer()
+  const variant = getPreviewVariant(source)
+
+  return (
+    <View className='overflow-hidden rounded-xl bg-scrim/80' style={getBubbleFrame(source)}>
+      <Pressable
+        aria-label={t('video.play')}
+        onPress={() => openViewer?.(source)}
+        onLongPress={onLongPress}
+        className='flex-1 items-center justify-center'
+      >
+        {variant && <MediaImage source={source} variant={variant} className='absolute inset-0' />}
+        {upload === null && <PlaySymbol />}
+        <VideoBadge source={source} />
+      </Pressable>
+      {upload && <UploadCover {...upload} />}
+    </View>
+  )
+}

@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from 'react'
+import { View } from 'react-native'
+import Animated, { FadeIn } from 'react-native-reanimated'
+
+import { Overlay } from '@/components/ui/overlay'
+import { SCRIM_DURATION_MS } from '@/constants/motion'
+import { ThemeScope } from '@/context/theme-context'
+
+interface DarkOverlayProps {
+  onClose: () => void
+  children: ReactNode
+}
+
+/** A black full-screen layer whose content uses the dark palette in both themes. */
+export function DarkOverlay({ onClose, children }: DarkOverlayProps): ReactElement {
+  return (
+    <Overlay onClose={onClose}>
+      <Animated.View entering={FadeIn.duration(SCRIM_DURATION_MS)} style={{ flex: 1 }}>
+        <ThemeScope colorScheme='dark'>
+          <View className='flex-1 bg-scrim'>{children}</View>
+        </ThemeScope>
+      </Animated.View>
+    </Overlay>
+  )
+}

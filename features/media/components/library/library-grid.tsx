@@ -1,0 +1,62 @@
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { EmptyState } from '@/components/common/empty-state'
+import { playHaptic } from '@/lib/haptics'
+
+import { useMediaLibrary } from '../../queries/use-queries'
+import type { Media } from '../../schemas/media.schema'
+import { MEDIA_ICONS } from '../../utils/media-origins'
+import { isImageOrVideo, type MediaType } from '../../utils/media-type'
+import { MediaViewer } from '../viewer/media-viewer'
+import { FileSheet } from './file-sheet'
+import { MediaGrid } from './media-grid'
+
+interface LibraryGridProps {
+  type: MediaType | null
+  /** Null when the screen is not in selection mode. */
+  selection: Media[] | null
+  /** Undefined for a role that cannot delete. */
+  onToggleSelection?: (item: Media) => void
+  onUpload: () => void
+}
+
+/** The grid of the Media library screen, in which a tap opens the item. */
+export function LibraryGrid({ type, selection, onToggleSelection, onUpload }: LibraryGridProps): ReactElement {
+  const { t } = useTranslation('media')
+  const insets = useSafeAreaInsets()
+  const query = useMediaLibrary(type)
+  const [openedItem, setOpenedItem] = useState<Media | null>(null)
+  const closeItem = (): void => setOpenedItem(null)
+
+  function selectByLongPress(item: Media): void {
+    playHaptic('impact')
+    onToggleSelection?.(item)
+  }
+
+  return (
+    <>
+      <MediaGrid
+        key={type}
+        query={query}
+        selection={selection}
+        bottomInsetDp={insets.bottom}
+        onPress={selection && onToggleSelection ? onToggleSelection : setOpenedItem}
+        onLongPress={onToggleSelection && selectByLongPress}
+        emptyState={
+          <EmptyState
+            icon={MEDIA_ICONS[type ?? 'library']}
+            title={t(`library.emptyTitle.${type ?? 'all'}`)}
+            message={t('library.emptyMessage')}
+            action={{ label: t('library.uploadFiles'), onPress: onUpload }}
+          />
+        }
+      />
+      {openedItem && isImageOrVideo(openedItem.mime) && (
+        <MediaViewer openedSource={openedItem} getSources={() => query.data ?? []} onClose={closeItem} />
+      )}
+      {openedItem && !isImageOrVideo(openedItem.mime) && <FileSheet item={openedItem} onClose={closeItem} />}
+    </>
+  )
+}

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { useStore } from 'zustand'
+
+import { Icon } from '@/components/ui/icon'
+import { IconButton } from '@/components/ui/icon-button'
+import { Pressable } from '@/components/ui/pressable'
+import { SectionHeading } from '@/components/ui/section-heading'
+import { Text } from '@/components/ui/text'
+
+import { useLibraryUploads } from '../../hooks/use-library-uploads'
+import type { LibraryUpload } from '../../store/library-uploads'
+import { getTileSize, GRID_GAP_DP } from '../../utils/grid-rows'
+import { MediaThumbnail } from '../media-thumbnail'
+import { UploadCover } from '../transfer-progress'
+
+function UploadTile({ upload, size }: { upload: LibraryUpload; size: number }): ReactElement {
+  const { t } = useTranslation(['media', 'common'])
+  const uploads = useLibraryUploads()
+  const { fileName } = upload.file
+  const cancelUpload = (): void => uploads.cancelUpload(upload)
+
+  return (
+    <View>
+      <MediaThumbnail source={upload.file} size={size} />
+      {upload.hasFailed ? (
+        <>
+          <Pressable
+            aria-label={t('library.retryUpload', { fileName })}
+            onPress={() => uploads.startUpload(upload.file)}
+            className='absolute inset-0 items-center justify-center gap-1 bg-scrim/80'
+          >
+            <Icon name='refresh' size={28} color='onFill' />
+            <Text variant='label' color='onFill'>
+              {t('common:actions.retry')}
+            </Text>
+          </Pressable>
+          <IconButton
+            icon='close'
+            iconSize={20}
+            color='onFill'
+            label={t('removeFile', { fileName })}
+            onPress={cancelUpload}
+            className='absolute end-0 top-0'
+          />
+        </>
+      ) : (
+        <UploadCover progress={upload.progress} onCancel={cancelUpload} />
+      )}
+    </View>
+  )
+}
+
+/** The uploads that are queued, in progress or failed. */
+export function UploadStrip(): ReactElement | null {
+  const { t } = useTranslation('media')
+  const { uploads } = useStore(useLibraryUploads().store)
+  const tileSize = getTileSize(useWindowDimensions().width)
+  if (uploads.length === 0) return null
+
+  const haveAllFailed = uploads.every((upload) => upload.hasFailed)
+  return (
+    <View>
+      <SectionHeading
+        title={haveAllFailed ? t('library.notUploaded') : t('library.uploading')}
+        color={haveAllFailed ? 'dangerText' : 'text'}
+        count={uploads.length}
+      />
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={{ gap: GRID_GAP_DP }}>
+        {uploads.map((upload) => (
+          <UploadTile key={upload.file.uri} upload={upload} size={tileSize} />
+        ))}
+      </ScrollView>
+    </View>
+  )
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react'
+import { View, type ViewProps } from 'react-native'
+
+import { Icon } from '@/components/ui/icon'
+import { mergeClassNames } from '@/lib/class-names'
+
+import { useMediaFile } from '../hooks/use-media-file'
+import type { MediaSource } from '../schemas/media.schema'
+import type { MediaVariant } from '../utils/storage-paths'
+import { FileImage } from './file-image'
+
+interface MediaImageProps extends Pick<ViewProps, 'className' | 'style'> {
+  source: MediaSource
+  variant?: MediaVariant
+}
+
+/** An image from the site or the device, cropped to the size that `className` or `style` sets. */
+export function MediaImage({ source, variant, className, style }: MediaImageProps): ReactElement {
+  const file = useMediaFile(source, variant)
+  const hasFailed = file.status !== 'loading' && file.status !== 'ready'
+  return (
+    <View
+      className={mergeClassNames('items-center justify-center overflow-hidden bg-surface-muted', className)}
+      style={style}
+    >
+      {hasFailed ? <Icon name='image-outline' color='textMuted' /> : <FileImage file={file} />}
+    </View>
+  )
+}

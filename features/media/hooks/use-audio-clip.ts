@@ -1,0 +1,43 @@
+import { useMutation } from '@tanstack/react-query'
+import { useStore } from 'zustand'
+
+import { useAdapters } from '@/context/adapters-context'
+import { isApiError } from '@/lib/api-error'
+import { reportError } from '@/lib/error-reporter'
+
+import { getSourceKey, type MediaSource } from '../schemas/media.schema'
+import { type ClipState, INITIAL_CLIP_STATE, playbackStore } from '../store/playback-store'
+import { useAccountFiles } from './use-account-files'
+
+export interface AudioClipControls extends ClipState {
+  rate: number
+  isDeleted: boolean
+  togglePlayback: () => void
+  seekTo: (positionMs: number) => void
+  cycleRate: () => void
+}
+
+export function useAudioClip(source: MediaSource): AudioClipControls {
+  const { audioPlayer } = useAdapters().media
+  const files = useAccountFiles()
+  const clipKey = getSourceKey(source)
+  const clip = useStore(playbackStore, (state): ClipState => (state.clipKey === clipKey ? state : INITIAL_CLIP_STATE))
+  const rate = useStore(playbackStore, (state) => state.rate)
+  const { mutate: playClip, error } = useMutation({
+    mutationFn: () =>
+      playbackStore.playClip(clipKey, async (listener) =>
+        audioPlayer.loadClip(await files.getFileUri(source), listener)
+      )
+  })
+
+  return {
+    rate,
+    status: clip.status,
+    positionMs: clip.positionMs,
+    durationMs: clip.durationMs > 0 ? clip.durationMs : (source.durationMs ?? 0),
+    isDeleted: isApiError(error, 'not_found'),
+    togglePlayback: () => (clip.status === 'paused' ? playClip() : playbackStore.pauseClip()),
+    seekTo: (positionMs) => void playbackStore.seekClip(clipKey, positionMs).catch(reportError),
+    cycleRate: () => playbackStore.cycleRate()
+  }
+}

@@ -1,0 +1,104 @@
+import { useMutation } from '@tanstack/react-query'
+import { type ReactElement, useState } from 'react'
+
+import type { TemporaryFile } from '@/adapters/file-storage'
+import { useAdapters } from '@/context/adapters-context'
+
+import { CameraOverlay } from '../components/camera/camera-overlay'
+import { LibraryPickerSheet } from '../components/library/library-picker-sheet'
+import { PreparingOverlay } from '../components/picker/preparing-overlay'
+import { RefusalSheet } from '../components/picker/refusal-sheet'
+import type { MediaSource } from '../schemas/media.schema'
+import type { MediaOrigin } from '../utils/media-origins'
+import type { MediaType } from '../utils/media-type'
+import { prepareFile, type Refusal } from '../utils/prepare-file'
+import { useAccountFiles } from './use-account-files'
+
+const MAX_GALLERY_SELECTION_COUNT = 30
+
+export interface MediaPickerOptions {
+  /** Files of any other type are refused. */
+  type?: Exclude<MediaType, 'audio'>
+  isMultiple?: boolean
+  /** Receives at least one source, each in a format and size that the messaging platform accepts. */
+  onSelect: (sources: MediaSource[]) => void
+}
+
+interface MediaPicker {
+  openPicker: (origin: MediaOrigin) => void
+  /** The camera, the library and the refusals. The caller keeps this element mounted. */
+  pickerOverlays: ReactElement
+}
+
+export function useMediaPicker({ type, isMultiple = false, onSelect }: MediaPickerOptions): MediaPicker {
+  const adapters = useAdapters().media
+  const files = useAccountFiles()
+  const [openOverlay, setOpenOverlay] = useState<'camera' | 'library' | null>(null)
+  const [refusals, setRefusals] = useState<Refusal[]>([])
+
+  const preparation = useMutation({
+    async mutationFn(pickedFiles: TemporaryFile[]) {
+      const sources: MediaSource[] = []
+      const newRefusals: Refusal[] = []
+      // One at a time, because a decoded photo takes up to 200 MB of memory.
+      for (const pickedFile of pickedFiles) {
+        const result = await prepareFile(pickedFile, adapters, type)
+        if ('file' in result) sources.push(await files.storeTemporaryFile(result.file))
+        else newRefusals.push(result.refusal)
+      }
+      return { sources, newRefusals }
+    },
+    onSuccess({ sources, newRefusals }) {
+      setRefusals(newRefusals)
+      if (sources.length > 0) onSelect(sources)
+    }
+  })
+
+  const systemPicker = useMutation({
+    mutationFn: (origin: 'image' | 'video' | 'file') =>
+      origin === 'file'
+        ? adapters.filePicker.pickDocuments(isMultiple)
+        : adapters.filePicker.pickFromGallery(origin, isMultiple ? MAX_GALLERY_SELECTION_COUNT : 1),
+    onSuccess: (pickedFiles) => preparation.mutate(pickedFiles)
+  })
+
+  function openPicker(origin: MediaOrigin): void {
+    if (origin === 'camera' || origin === 'library') setOpenOverlay(origin)
+    else systemPicker.mutate(origin)
+  }
+
+  function closeOverlay(): void {
+    setOpenOverlay(null)
+  }
+
+  const pickerOverlays = (
+    <>
+      {openOverlay === 'camera' && (
+        <CameraOverlay
+          fixedMode={type === 'file' ? undefined : type}
+          onClose={closeOverlay}
+          onCapture={(file) => {
+            closeOverlay()
+            preparation.mutate([file])
+          }}
+        />
+      )}
+      {openOverlay === 'library' && (
+        <LibraryPickerSheet
+          type={type}
+          isMultiple={isMultiple}
+          onClose={closeOverlay}
+          onSelect={(items) => {
+            closeOverlay()
+            onSelect(items)
+          }}
+        />
+      )}
+      {/* iOS converts a video after its picker has closed, while the picker's promise is still pending. */}
+      {(systemPicker.isPending || preparation.isPending) && <PreparingOverlay />}
+      <RefusalSheet refusals={refusals} onClose={() => setRefusals([])} />
+    </>
+  )
+
+  return { openPicker, pickerOverlays }
+}

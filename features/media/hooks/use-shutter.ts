@@ -1,0 +1,56 @@
+import { useMutation } from '@tanstack/react-query'
+import type { RefObject } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { CameraHandle, ViewfinderProps } from '@/adapters/camera'
+import type { TemporaryFile } from '@/adapters/file-storage'
+import { showToast } from '@/components/ui/toast'
+import { playHaptic } from '@/lib/haptics'
+
+import { BYTES_PER_MEGABYTE, MAX_SIZE_BYTES } from '../utils/media-type'
+
+export type CameraMode = ViewfinderProps['mode']
+
+/** The recorder writes the file's index after it reaches this size. */
+const MAX_RECORDED_VIDEO_BYTES = MAX_SIZE_BYTES.video - BYTES_PER_MEGABYTE
+
+interface Shutter {
+  /** Takes a photo, or starts or stops a video. */
+  pressShutter: () => void
+  isCapturing: boolean
+  /** When the video in progress started, in epoch milliseconds. */
+  videoStartTimeMs: number | null
+}
+
+async function captureFile(camera: CameraHandle, mode: CameraMode): Promise<TemporaryFile> {
+  if (mode === 'image') return camera.takePhoto()
+  const startTimeMs = Date.now()
+  const video = await camera.recordVideo(MAX_RECORDED_VIDEO_BYTES)
+  return { ...video, durationMs: Date.now() - startTimeMs }
+}
+
+export function useShutter(
+  cameraRef: RefObject<CameraHandle | null>,
+  mode: CameraMode,
+  onCapture: (file: TemporaryFile) => void
+): Shutter {
+  const { t } = useTranslation('media')
+  const capture = useMutation({
+    mutationFn: (camera: CameraHandle) => captureFile(camera, mode),
+    meta: { hasInlineError: true },
+    // Also runs when closing the camera ends a video, which is then kept.
+    onSuccess: (file) => onCapture(file),
+    onError: () => showToast({ message: t('camera.captureFailed') })
+  })
+  const isRecording = capture.isPending && mode === 'video'
+
+  function pressShutter(): void {
+    const camera = cameraRef.current
+    if (camera === null) return
+    playHaptic('impact')
+    if (isRecording) camera.stopVideo()
+    else if (!capture.isPending) capture.mutate(camera)
+  }
+
+  return { pressShutter, isCapturing: capture.isPending, videoStartTimeMs: isRecording ? capture.submittedAt : null }
+}
