@@ -23,6 +23,7 @@ export interface MessageList<Item> {
   isLoadingNewer: boolean
   loadOlder(): void
   loadNewer(): void
+  /** Repeats the request that failed, or else fetches the loaded pages again. */
   refetch(): void
 }
 
@@ -34,6 +35,14 @@ export function useMessages(chatId: string, aroundMessageId?: string): MessageLi
   const history = useInfiniteQuery(getMessageHistoryOptions(client, messageCache, chatId, aroundMessageId))
   const pages = history.data?.pages
   const messages = recent ? combineMessages(pages ?? [], recent) : []
+  const loadOlder = (): void => void history.fetchNextPage({ cancelRefetch: false })
+  const loadNewer = (): void => void history.fetchPreviousPage({ cancelRefetch: false })
+
+  function refetchMessages(): void {
+    if (history.isFetchNextPageError) loadOlder()
+    else if (history.isFetchPreviousPageError) loadNewer()
+    else void history.refetch()
+  }
 
   return {
     messages,
@@ -44,9 +53,9 @@ export function useMessages(chatId: string, aroundMessageId?: string): MessageLi
     hasNewer: history.hasPreviousPage,
     isLoadingOlder: history.isFetchingNextPage,
     isLoadingNewer: history.isFetchingPreviousPage,
-    loadOlder: () => void history.fetchNextPage({ cancelRefetch: false }),
-    loadNewer: () => void history.fetchPreviousPage({ cancelRefetch: false }),
-    refetch: () => void history.refetch()
+    loadOlder,
+    loadNewer,
+    refetch: refetchMessages
   }
 }
 

@@ -1,5 +1,4 @@
-/** Sending the same message again would fail the same way. */
-const PERMANENT_REASONS = [
+export const FAILURE_REASONS = [
   'window_expired',
   'undeliverable',
   'marketing_held',
@@ -9,10 +8,7 @@ const PERMANENT_REASONS = [
   'template_unavailable',
   'template_too_long',
   'template_paused',
-  'account_restricted'
-] as const
-
-const TEMPORARY_REASONS = [
+  'account_restricted',
   'rate_limited',
   'not_allowed',
   'site_error',
@@ -22,7 +18,6 @@ const TEMPORARY_REASONS = [
   'unknown'
 ] as const
 
-export const FAILURE_REASONS = [...PERMANENT_REASONS, ...TEMPORARY_REASONS] as const
 export type FailureReason = (typeof FAILURE_REASONS)[number]
 
 /** The site's own error code, then those of the messaging platform. */
@@ -46,8 +41,4 @@ const REASONS_BY_ERROR_CODE = new Map<string, FailureReason>([
 
 export function getReasonForErrorCode(errorCode: string | number | null): FailureReason | undefined {
   return REASONS_BY_ERROR_CODE.get(String(errorCode))
-}
-
-export function isRetryUseful(reason: FailureReason): boolean {
-  return TEMPORARY_REASONS.some((temporaryReason) => temporaryReason === reason)
 }

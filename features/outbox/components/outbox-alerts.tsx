@@ -20,6 +20,10 @@ function UnsentTextDialog({ id, contact, text }: UnsentText): ReactElement {
     return unsentTexts.setRecord(id, undefined)
   }
 
+  async function copyAndDeleteText(): Promise<void> {
+    if (await copyText(text)) await deleteText()
+  }
+
   return (
     <ConfirmDialog
       isOpen
@@ -30,7 +34,7 @@ function UnsentTextDialog({ id, contact, text }: UnsentText): ReactElement {
       }
       confirmLabel={t('unsentText.copy')}
       cancelLabel={t('unsentText.discard')}
-      onConfirm={() => void copyText(text).then(deleteText).catch(reportError)}
+      onConfirm={() => void copyAndDeleteText().catch(reportError)}
       onCancel={() => void deleteText().catch(reportError)}
     >
       <Text variant='preview' className='mt-2 rounded-xl bg-surface-muted p-3'>
