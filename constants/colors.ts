@@ -67,6 +67,9 @@ export type ColorToken = keyof typeof LIGHT_COLORS
 export type Palette = Record<ColorToken, string>
 export type ColorScheme = 'light' | 'dark'
 
+export const THEME_MODES = ['light', 'dark', 'system'] as const
+export type ThemeMode = (typeof THEME_MODES)[number]
+
 const DARK_COLORS: Palette = {
   surface: '#111318',
   surfaceGrouped: '#0A0C10',

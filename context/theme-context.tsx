@@ -2,10 +2,7 @@ import { colorScheme as nativeColorScheme, vars } from 'nativewind'
 import { createContext, type ReactElement, type ReactNode, useContext, useEffect } from 'react'
 import { useColorScheme, View } from 'react-native'
 
-import { type ColorScheme, getCssColorName, type Palette, PALETTES } from '@/constants/colors'
-
-export const THEME_MODES = ['light', 'dark', 'system'] as const
-export type ThemeMode = (typeof THEME_MODES)[number]
+import { type ColorScheme, getCssColorName, type Palette, PALETTES, type ThemeMode } from '@/constants/colors'
 
 /** Converts a hex colour to `R G B`, the form that Tailwind's opacity modifier needs. */
 function getRgbChannels(hexColor: string): string {

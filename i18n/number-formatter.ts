@@ -4,6 +4,8 @@ import type { TFunction } from 'i18next'
 export interface NumberFormatter {
   /** "4,096" or "2.5"; at most one decimal. */
   formatNumber: (value: number) => string
+  /** "7" or "99+". */
+  formatBadgeCount: (count: number) => string
   /** "12%" for a `fraction` of 0.12. */
   formatPercent: (fraction: number) => string
   /** "45s", "42m", "5h" or "5h 12m"; rounded down. */
@@ -14,6 +16,7 @@ export interface NumberFormatter {
   formatByteSize: (sizeBytes: number) => string
 }
 
+const MAX_BADGE_COUNT = 99
 const BYTE_UNITS = ['bytes', 'kilobytes', 'megabytes'] as const
 const BYTE_UNIT_RATIO = 1024
 const MAX_SIZE_WITH_DECIMAL = 100
@@ -31,6 +34,10 @@ export function createNumberFormatter(locale: string, t: TFunction): NumberForma
   const formatNumber = createNumberFormat(locale, { maximumFractionDigits: 1 })
   const formatPercent = createNumberFormat(locale, { style: 'percent' })
   const formatTwoDigits = createNumberFormat(locale, { minimumIntegerDigits: 2 })
+
+  function formatBadgeCount(count: number): string {
+    return count > MAX_BADGE_COUNT ? `${formatNumber(MAX_BADGE_COUNT)}+` : formatNumber(count)
+  }
 
   function formatDuration(durationMs: number): string {
     const totalSeconds = Math.floor(durationMs / millisecondsInSecond)
@@ -61,5 +68,5 @@ export function createNumberFormatter(locale: string, t: TFunction): NumberForma
     return t('size.gigabytes', { size: formatNumber(size) })
   }
 
-  return { formatNumber, formatPercent, formatDuration, formatTimer, formatByteSize }
+  return { formatNumber, formatBadgeCount, formatPercent, formatDuration, formatTimer, formatByteSize }
 }

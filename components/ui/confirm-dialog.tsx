@@ -17,6 +17,8 @@ interface ConfirmDialogProps {
   cancelLabel?: string
   isDestructive?: boolean
   isLoading?: boolean
+  /** Only the buttons answer the dialog; the scrim and Android's back button do nothing. */
+  isChoiceRequired?: boolean
   /** The dialog does not close by itself: both handlers set `isOpen`. */
   onConfirm: () => void
   onCancel: () => void
@@ -32,6 +34,7 @@ export function ConfirmDialog({
   cancelLabel,
   isDestructive = false,
   isLoading = false,
+  isChoiceRequired = false,
   onConfirm,
   onCancel,
   children
@@ -39,10 +42,14 @@ export function ConfirmDialog({
   const { t } = useTranslation()
   if (!isOpen) return null
 
+  function dismissDialog(): void {
+    if (!isChoiceRequired) onCancel()
+  }
+
   return (
-    <Overlay onClose={onCancel}>
+    <Overlay onClose={dismissDialog}>
       <View className='flex-1 items-center justify-center px-6'>
-        <Scrim onPress={onCancel} />
+        <Scrim onPress={dismissDialog} />
         <Animated.View
           entering={FadeIn.duration(MENU_DURATION_MS)}
           style={{ width: '100%', maxWidth: 340, maxHeight: '80%' }}

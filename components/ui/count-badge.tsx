@@ -6,7 +6,6 @@ import { mergeClassNames } from '@/lib/class-names'
 
 import { Text } from './text'
 
-const MAX_DISPLAYED_COUNT = 99
 const TONE_CLASSES = { action: 'bg-action-fill', danger: 'bg-danger-fill' }
 
 interface CountBadgeProps {
@@ -23,7 +22,7 @@ export function CountBadge({
   tone = 'action',
   className
 }: CountBadgeProps): ReactElement | null {
-  const { formatNumber } = useFormatter()
+  const { formatBadgeCount } = useFormatter()
   if (count <= 0) return null
 
   return (
@@ -41,7 +40,7 @@ export function CountBadge({
         aria-label={accessibilityLabel}
         className='font-semibold'
       >
-        {count > MAX_DISPLAYED_COUNT ? `${formatNumber(MAX_DISPLAYED_COUNT)}+` : formatNumber(count)}
+        {formatBadgeCount(count)}
       </Text>
     </View>
   )

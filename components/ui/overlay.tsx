@@ -1,11 +1,12 @@
 import { Portal, PortalProvider } from '@gorhom/portal'
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useId } from 'react'
+import { type ReactElement, type ReactNode, useEffect, useId } from 'react'
 import { useTranslation } from 'react-i18next'
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native'
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native'
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated'
 import { create } from 'zustand'
 
 import { MENU_DURATION_MS, SCRIM_DURATION_MS } from '@/constants/motion'
+import { useAndroidBack } from '@/hooks/use-android-back'
 
 /** The IDs of the mounted overlays, topmost last. */
 const useOverlayIds = create<string[]>(() => [])
@@ -36,22 +37,13 @@ interface OverlayProps {
 export function Overlay({ onClose, children }: OverlayProps): ReactElement {
   const overlayId = useId()
   const isCovered = useOverlayIds((ids) => ids.slice(0, -1).includes(overlayId))
-  const handleBackPress = useEffectEvent(() => {
-    onClose()
-    return true
-  })
+  useAndroidBack(onClose)
 
   useEffect(() => {
     Keyboard.dismiss()
     useOverlayIds.setState((ids) => [...ids, overlayId], true)
     return () => useOverlayIds.setState((ids) => ids.filter((id) => id !== overlayId), true)
   }, [overlayId])
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return
-    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress)
-    return () => subscription.remove()
-  }, [])
 
   return (
     <Portal>

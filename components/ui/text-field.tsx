@@ -20,7 +20,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const counter = characterLimit !== undefined && (
-    <CharacterCounter count={inputProps.value?.length ?? 0} limit={characterLimit} />
+    <CharacterCounter count={Array.from(inputProps.value ?? '').length} limit={characterLimit} />
   )
 
   return (

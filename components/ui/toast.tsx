@@ -6,12 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
 import { create } from 'zustand'
 
+import { TAB_BAR_HEIGHT_DP } from '@/constants/layout'
+
 import { Pressable } from './pressable'
 import { Text } from './text'
 
 const MESSAGE_DURATION_MS = 4000
 const ACTION_DURATION_MS = 7000
-const TAB_BAR_HEIGHT_DP = 56
+const READING_MS_PER_CHARACTER = 70
 const MARGIN_DP = 12
 
 export interface ToastOptions {
@@ -23,11 +25,9 @@ const useToastStore = create(() => ({ bottomBarHeightDp: TAB_BAR_HEIGHT_DP }))
 
 /** Replaces the toast that is showing, if any. */
 export function showToast(options: ToastOptions): void {
-  Toast.show({
-    type: 'pill',
-    props: options,
-    visibilityTime: options.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS
-  })
+  const minDurationMs = options.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS
+  const visibilityTime = Math.max(minDurationMs, options.message.length * READING_MS_PER_CHARACTER)
+  Toast.show({ type: 'pill', props: options, visibilityTime })
   AccessibilityInfo.announceForAccessibility(options.message)
 }
 
