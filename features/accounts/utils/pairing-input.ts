@@ -1,33 +1,15 @@
 import * as z from 'zod'
 
+import { parseWebAddress, trimInput } from '@/lib/user-input'
+
 import type { PairingRequest } from '../schemas/account.schema'
 
-const MAX_SITE_URL_LENGTH = 2048
 const MAX_PAIRING_CODE_LENGTH = 512
-const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:\//i
-/** Byte order marks, zero-width spaces and direction marks, which copying from a page or a chat adds. */
-const INVISIBLE_CHARACTER_PATTERN = /\p{Cf}/gu
 
 /** The validation messages of `createPairingRequestSchema`; each is a translation key. */
 export type PairingInputError =
   'missing_address' | 'invalid_address' | 'insecure_address' | 'missing_code' | 'code_too_long'
 export type QrPayloadError = 'foreign_code' | 'insecure_address'
-
-function trimInput(text: string): string {
-  return text.replace(INVISIBLE_CHARACTER_PATTERN, '').trim()
-}
-
-function parseSiteUrl(address: string): URL | null {
-  const urlText = SCHEME_PATTERN.test(address) ? address : `https://${address}`
-  if (urlText.length > MAX_SITE_URL_LENGTH || !URL.canParse(urlText)) return null
-
-  const url = new URL(urlText)
-  const isWebUrl = url.protocol === 'https:' || url.protocol === 'http:'
-  const isSingleWordHost = !/[.:]/.test(url.host)
-  // Credentials mean an email address was typed, or disguise the host, as in `https://shop.example@other.example`.
-  const hasCredentials = url.username !== '' || url.password !== ''
-  return isWebUrl && !isSingleWordHost && !hasCredentials ? url : null
-}
 
 function reportInputError(context: z.RefinementCtx, message: PairingInputError): never {
   context.addIssue({ code: 'custom', message })
@@ -41,7 +23,7 @@ export function createPairingRequestSchema(isHttpAllowed: boolean): z.ZodType<Pa
       const address = trimInput(text.normalize('NFKC'))
       if (address === '') return reportInputError(context, 'missing_address')
 
-      const url = parseSiteUrl(address)
+      const url = parseWebAddress(address)
       if (url === null) return reportInputError(context, 'invalid_address')
       if (url.protocol === 'http:' && !isHttpAllowed) return reportInputError(context, 'insecure_address')
       return url.origin + url.pathname.replace(/\/+$/, '')

@@ -1,0 +1,39 @@
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Avatar } from '@/components/ui/avatar'
+import { Icon } from '@/components/ui/icon'
+import { Pressable } from '@/components/ui/pressable'
+import { Text } from '@/components/ui/text'
+
+import { useActiveAccount, useHasUnreadInOtherAccount } from '../hooks/use-accounts'
+import { AccountSheet } from './account-sheet'
+
+/** The active account in a header; pressing it lists the others. */
+export function AccountSwitcher(): ReactElement {
+  const { t } = useTranslation('accounts')
+  const { label } = useActiveAccount()
+  const hasUnreadElsewhere = useHasUnreadInOtherAccount()
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
+
+  return (
+    <>
+      <Pressable
+        aria-label={t(hasUnreadElsewhere ? 'list.switchWithUnread' : 'list.switch', { label })}
+        onPress={() => setIsSheetOpen(true)}
+        className='min-h-11 max-w-full flex-row items-center gap-1.5 self-start'
+      >
+        <Avatar name={label} size={32} hasRing />
+        <Text variant='title' color='onHeader' numberOfLines={1} className='ms-1.5 shrink'>
+          {label}
+        </Text>
+        <Icon name='chevron-down' size={16} color='onHeader' />
+        {hasUnreadElsewhere && (
+          <View className='h-[11px] w-[11px] rounded-full border-[1.5px] border-on-header bg-danger-fill' />
+        )}
+      </Pressable>
+      <AccountSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </>
+  )
+}
