@@ -1,0 +1,3 @@
+export const settingsKeys = {
+  usedBytes: ['settings', 'used-bytes'] as const
+}
