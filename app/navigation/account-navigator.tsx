@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 
 import { useActiveAccount } from '@/features/accounts/hooks/use-accounts'
+import { MediaLibraryScreen } from '@/features/media/screens/media-library-screen'
 import { hasPermission } from '@/lib/permissions'
 
 import { PAIRING_SCREENS, Stack } from './stack'
@@ -13,6 +14,7 @@ export function AccountNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name='Tabs' component={TabNavigator} />
+      {hasPermission(role, 'useMediaLibrary') && <Stack.Screen name='MediaLibrary' component={MediaLibraryScreen} />}
       {PAIRING_SCREENS}
     </Stack.Navigator>
   )
