@@ -2,6 +2,7 @@ import type { NotificationEvent, NotificationReference } from '@/adapters/notifi
 import type { Services } from '@/app/services'
 import { createLocalNotification } from '@/features/notifications/utils/local-notification'
 import { i18n } from '@/i18n/i18n'
+import { reportError } from '@/lib/error-reporter'
 
 /** The outbox has no copy of `text`, so the notification is where the user can still read it. */
 function presentLostReply(services: Services, notification: NotificationReference, text: string): Promise<void> {
@@ -30,10 +31,12 @@ async function sendReply(services: Services, notification: NotificationReference
 
 /** Handles a press or an action on a notification. An action may be the only reason why the runtime was started. */
 export async function handleNotificationEvent(services: Services, event: NotificationEvent): Promise<void> {
-  const { notifications, sessions, startup } = services
+  const { adapters, notifications, sessions, startup } = services
   const { notification } = event
   if (event.type === 'press') return notifications.pendingPress.setState(notification, true)
 
+  // A suspended app misses connectivity changes.
+  adapters.connectivity.refreshState().catch(reportError)
   await startup.waitUntilReady()
   if (event.type === 'reply') await sendReply(services, notification, event.text.trim())
   else

@@ -1,8 +1,9 @@
 import type { Services } from '@/app/services'
 
 /** Fetches every account's missed pushes. The system may suspend the app as soon as this resolves. */
-export async function pollAccounts({ notifications, sessions, startup }: Services): Promise<void> {
+export async function pollAccounts({ adapters, notifications, sessions, startup }: Services): Promise<void> {
   if (!(await startup.waitUntilReady())) throw new Error('Cannot poll: the stored accounts could not be restored')
+  await adapters.connectivity.refreshState()
 
   // One unreachable site must not end the task before the others have answered.
   const results = await Promise.allSettled(sessions.getSessions().map((session) => session.notifications.poll()))
