@@ -1,0 +1,66 @@
+import { FlashList } from '@shopify/flash-list'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { EmptyState } from '@/components/common/empty-state'
+import { ListRow } from '@/components/ui/list-row'
+import { SearchField } from '@/components/ui/search-field'
+import { useCachedChats } from '@/features/chats/queries/use-queries'
+import { ContactAvatar } from '@/features/contacts/components/contact-avatar'
+import { getContactName, getContactSubtitle } from '@/features/contacts/utils/contact-name'
+import { getContactSearchText } from '@/features/contacts/utils/contact-search'
+import { matchesSearchQuery, MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text-search'
+
+interface ChatChooserProps {
+  selectedChatId: string
+  onSelect: (chatId: string) => void
+}
+
+/** A searchable list of the cached chats, so that it also works offline. */
+export function ChatChooser({ selectedChatId, onSelect }: ChatChooserProps): ReactElement {
+  const { t } = useTranslation(['reminders', 'common'])
+  const [queryText, setQueryText] = useState('')
+  const entries = useCachedChats().map((chat) => ({ chat, searchText: getContactSearchText(chat.contact) }))
+  if (entries.length === 0) {
+    return <EmptyState icon='chatbubbles-outline' title={t('form.noChatsTitle')} message={t('form.noChatsMessage')} />
+  }
+
+  const query = parseSearchQuery(queryText)
+  const matches =
+    query.length === 0 ? entries : entries.filter(({ searchText }) => matchesSearchQuery(searchText, query))
+
+  return (
+    <>
+      <SearchField
+        value={queryText}
+        onChangeText={setQueryText}
+        maxLength={MAX_QUERY_LENGTH}
+        placeholder={t('form.searchChats')}
+        className='mx-4 mb-2'
+      />
+      {matches.length === 0 ? (
+        <EmptyState
+          icon='search-outline'
+          title={t('common:states.noResultsTitle')}
+          message={t('form.olderChatsHint')}
+        />
+      ) : (
+        <FlashList
+          data={matches}
+          keyExtractor={({ chat }) => chat.id}
+          keyboardShouldPersistTaps='handled'
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item: { chat } }) => (
+            <ListRow
+              title={getContactName(chat.contact)}
+              subtitle={getContactSubtitle(chat.contact)}
+              leading={<ContactAvatar contact={chat.contact} />}
+              isSelected={chat.id === selectedChatId}
+              onPress={() => onSelect(chat.id)}
+            />
+          )}
+        />
+      )}
+    </>
+  )
+}
