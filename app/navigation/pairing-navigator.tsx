@@ -11,7 +11,11 @@ export function PairingNavigator({ firstScreen }: { firstScreen: 'Welcome' | 'Re
   return (
     <NavigationRoot>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name={firstScreen} component={firstScreen === 'Welcome' ? WelcomeScreen : ReconnectScreen} />
+        {firstScreen === 'Welcome' ? (
+          <Stack.Screen name='Welcome' component={WelcomeScreen} />
+        ) : (
+          <Stack.Screen name='Reconnect' component={ReconnectScreen} />
+        )}
         {PAIRING_SCREENS}
       </Stack.Navigator>
     </NavigationRoot>
