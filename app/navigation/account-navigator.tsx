@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react'
 
 import { useActiveAccount } from '@/features/accounts/hooks/use-accounts'
+import { AccountsScreen } from '@/features/accounts/screens/accounts-screen'
+import { ActivityLogScreen } from '@/features/activity-log/screens/activity-log-screen'
+import { InsightsScreen } from '@/features/insights/screens/insights-screen'
 import { MediaLibraryScreen } from '@/features/media/screens/media-library-screen'
+import { NotificationSettingsScreen } from '@/features/notifications/screens/notification-settings-screen'
+import { ReminderFormScreen } from '@/features/reminders/screens/reminder-form-screen'
+import { RemindersScreen } from '@/features/reminders/screens/reminders-screen'
+import { PrivacyScreen } from '@/features/settings/screens/privacy-screen'
+import { SettingsScreen } from '@/features/settings/screens/settings-screen'
 import { hasPermission } from '@/lib/permissions'
 
 import { PAIRING_SCREENS, Stack } from './stack'
@@ -14,7 +22,15 @@ export function AccountNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name='Tabs' component={TabNavigator} />
+      <Stack.Screen name='Reminders' component={RemindersScreen} />
+      <Stack.Screen name='ReminderForm' component={ReminderFormScreen} />
+      <Stack.Screen name='Accounts' component={AccountsScreen} />
+      <Stack.Screen name='Settings' component={SettingsScreen} />
+      <Stack.Screen name='NotificationSettings' component={NotificationSettingsScreen} />
+      <Stack.Screen name='Privacy' component={PrivacyScreen} />
       {hasPermission(role, 'useMediaLibrary') && <Stack.Screen name='MediaLibrary' component={MediaLibraryScreen} />}
+      {hasPermission(role, 'viewInsights') && <Stack.Screen name='Insights' component={InsightsScreen} />}
+      {hasPermission(role, 'viewActivityLog') && <Stack.Screen name='ActivityLog' component={ActivityLogScreen} />}
       {PAIRING_SCREENS}
     </Stack.Navigator>
   )

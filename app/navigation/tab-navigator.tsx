@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/components/ui/icon'
 import { useThemeColors } from '@/context/theme-context'
 import { useAccountUnreadCount, useActiveAccount } from '@/features/accounts/hooks/use-accounts'
 import { ChatsScreen } from '@/features/inbox/screens/chats-screen'
+import { MoreScreen } from '@/features/settings/screens/more-screen'
 import { useFormatter } from '@/hooks/use-formatter'
 import type { TabParamList } from '@/types/navigation'
 
@@ -55,6 +56,7 @@ export function TabNavigator(): ReactElement {
           ...(unreadCount > 0 && unreadOptions)
         }}
       />
+      <Tab.Screen name='More' component={MoreScreen} options={getTabOptions(t('tabs.more'), 'grid', 'grid-outline')} />
     </Tab.Navigator>
   )
 }
