@@ -34,8 +34,18 @@ const MAYA_SUMMARY = [
   'She asked to add it to order 4512 on Friday. You said you’re adding it.'
 ]
 
-/** Spanish and English. */
-const TRANSLATION_PAIRS: [string, string][] = [['Sí, podemos entregarlo mañana.', 'Yes, we can deliver it tomorrow.']]
+/** A fixture's text and its English translation. */
+const TRANSLATION_PAIRS: [string, string][] = [
+  ['Hola, ¿tienen girasoles esta semana?', 'Hello, do you have sunflowers this week?'],
+  ['¡Hola, José! Sí, llegaron esta mañana.', 'Hello, José! Yes, they arrived this morning.'],
+  [
+    '¿Pueden entregar un ramo el sábado? Es para el cumpleaños de mi madre.',
+    'Can you deliver a bouquet on Saturday? It’s for my mother’s birthday.'
+  ],
+  ['Sí, podemos entregarlo el sábado.', 'Yes, we can deliver on Saturday.'],
+  ['Olá! Vocês fazem arranjos para batizado?', 'Hello! Do you make arrangements for christenings?'],
+  ['Fazemos sim, Ana! Qual é a data?', 'We do, Ana! What’s the date?']
+]
 
 function joinTexts(transcript: Transcript): string {
   return transcript.map((entry) => entry.text).join('\n')
@@ -72,9 +82,10 @@ export function getRewrite({ text, style }: RewriteInput): string {
   return rewrites[style]
 }
 
-export function getTranslation({ text }: TranslateInput): string {
+export function getTranslation({ text, target }: TranslateInput): string {
   const pair = TRANSLATION_PAIRS.find((texts) => texts.includes(text))
-  return pair?.find((pairText) => pairText !== text) ?? `Sample translation of “${text}”`
+  const isEnglishTarget = 'language' in target && target.language === 'en'
+  return pair?.find((pairText) => pairText !== text) ?? (isEnglishTarget ? text : `Sample translation of “${text}”`)
 }
 
 export function getFieldValues({ transcript, contactName, fields }: FillInput): Record<string, string> {

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { useAdapters } from '@/context/adapters-context'
+import type { Chat } from '@/features/chats/schemas/chat.schema'
+import type { Message } from '@/features/messages/schemas/message.schema'
+import { getPrecedingTeamText } from '@/features/messages/utils/transcript'
+
+import { useChatAi } from './chat-ai-context'
+import { EntityChips } from './entity-chips'
+import { ImageDescription } from './image-description'
+
+interface ChipListProps {
+  chat: Chat
+  message: Message
+  previousText: string | null
+}
+
+function ChipList({ chat, message, previousText }: ChipListProps): ReactElement | null {
+  const { localAI } = useAdapters()
+  const entities = localAI.extract({
+    text: message.body ?? '',
+    previousText,
+    sentAt: message.createdAt,
+    language: chat.language
+  })
+  const image = message.type === 'image' ? message.media : null
+  if (entities.length === 0 && !image) return null
+
+  return (
+    <View className='my-1 flex-row flex-wrap gap-1.5'>
+      {image && <ImageDescription chatId={chat.id} media={image} />}
+      {entities.length > 0 && <EntityChips entities={entities} message={message} contact={chat.contact} />}
+    </View>
+  )
+}
+
+/** Describe and the entity chips, under a customer's message. */
+export function MessageAiChips({ message }: { message: Message }): ReactElement | null {
+  const chatAi = useChatAi()
+  if (!chatAi || message.direction !== 'in') return null
+  const previousText = getPrecedingTeamText(chatAi.messages, message.id)
+  // The key resets the chips' state when the list recycles the row for another message.
+  return <ChipList key={message.id} chat={chatAi.chat} message={message} previousText={previousText} />
+}

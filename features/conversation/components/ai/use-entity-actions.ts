@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+
+import type { Entity } from '@/adapters/local-ai'
+import { copyText } from '@/components/common/copy-text'
+import type { SheetAction } from '@/components/ui/action-sheet'
+import { showToast } from '@/components/ui/toast'
+import { usePermission } from '@/features/accounts/hooks/use-accounts'
+import type { Contact } from '@/features/contacts/schemas/contact.schema'
+import { useUpdateContact } from '@/features/contacts/queries/use-mutations'
+import { getSavedName } from '@/features/contacts/utils/contact-name'
+import type { Message } from '@/features/messages/schemas/message.schema'
+import { useCreateReminder } from '@/features/reminders/hooks/use-reminders'
+import { MAX_REMINDER_LENGTH } from '@/features/reminders/schemas/reminder.schema'
+import { getReminderTime } from '@/features/ai/utils/reminder-time'
+import { useFormatter } from '@/hooks/use-formatter'
+import { reportError } from '@/lib/error-reporter'
+
+/** Returns a function that lists the menu actions for an entity of `message`, as of the time of the call. */
+export function useEntityActions(message: Message, contact: Contact): (entity: Entity) => SheetAction[] {
+  const { t } = useTranslation(['ai', 'common'])
+  const navigation = useNavigation()
+  const { formatDateTime } = useFormatter()
+  const canEditContacts = usePermission('editContacts')
+  const { mutate: updateContact } = useUpdateContact()
+  const createReminder = useCreateReminder()
+
+  async function saveReminder(dueAt: Date, time: string): Promise<void> {
+    const text = (message.body ?? '').slice(0, MAX_REMINDER_LENGTH)
+    const { id: reminderId } = await createReminder({ chatId: message.chatId, text, dueAt: dueAt.toISOString() })
+    showToast({
+      message: t('entities.reminderSet', { time }),
+      action: { label: t('common:actions.edit'), onPress: () => navigation.navigate('ReminderForm', { reminderId }) }
+    })
+  }
+
+  function getRemindAction({ date }: Entity): SheetAction {
+    const now = new Date()
+    const dueAt = date && getReminderTime(date, now)
+    const action = { label: t('entities.remind'), icon: 'alarm-outline', iconTone: 'ai' } as const
+    if (!dueAt) {
+      const params = { chatId: message.chatId, messageId: message.id }
+      return {
+        ...action,
+        subtitle: t('entities.chooseTime'),
+        onPress: () => navigation.navigate('ReminderForm', params)
+      }
+    }
+    const time = formatDateTime(dueAt, now)
+    return { ...action, subtitle: time, onPress: () => void saveReminder(dueAt, time).catch(reportError) }
+  }
+
+  function getSaveNameAction(name: string): SheetAction {
+    const savedName = getSavedName(contact)
+    return {
+      label: t('entities.saveName'),
+      subtitle: savedName === null || savedName === name ? undefined : t('entities.replacesName', { name: savedName }),
+      icon: 'person-add-outline',
+      iconTone: 'ai',
+      onPress: () =>
+        updateContact(
+          { contactId: contact.id, patch: { name } },
+          { onSuccess: () => showToast({ message: t('entities.nameSaved') }) }
+        )
+    }
+  }
+
+  return (entity) => [
+    ...(entity.type === 'name' && canEditContacts ? [getSaveNameAction(entity.text)] : []),
+    getRemindAction(entity),
+    { label: t('common:actions.copy'), icon: 'copy-outline', iconTone: 'ai', onPress: () => void copyText(entity.text) }
+  ]
+}
