@@ -6,7 +6,6 @@ import { getEnglishLanguageName } from '../utils/languages'
 import { createRequest, formatRecentTranscript, omitNotes } from '../utils/prompt'
 
 const SUGGESTION_COUNT = 3
-const CONTEXT_ENTRY_COUNT = 12
 
 function findNumbers(text: string): string[] {
   return text.match(/\d+/g) ?? []
@@ -17,7 +16,8 @@ export async function suggestReplies(
   generateText: GenerateText,
   { transcript, language }: SuggestInput
 ): Promise<string[]> {
-  const chat = formatRecentTranscript(omitNotes(transcript).slice(-CONTEXT_ENTRY_COUNT))
+  const chat = formatRecentTranscript(omitNotes(transcript))
+  if (chat === '') return []
   const languageName = getEnglishLanguageName(language ?? '') ?? "the customer's language"
   const task =
     `You help a business's team answer a customer. Write ${SUGGESTION_COUNT} different messages that the team could ` +

@@ -6,6 +6,7 @@ import { maskMatches, maskPattern } from './entities/entity-match'
 import { findName } from './entities/names'
 import { findOrderNumbers } from './entities/order-numbers'
 
+const MAX_ENTITY_COUNT = 8
 const LINK_OR_EMAIL_PATTERN = /(?:https?:\/\/|www\.)\S+|(?<![\w.+-])[\w.+-]+@[\w.-]+/gi
 
 function normalizeText(text: string): string {
@@ -27,4 +28,5 @@ export function extractEntities({ text, previousText, sentAt, language }: Entity
     .sort((first, second) => first.index - second.index)
     .map((match) => match.entity)
     .filter((entity, index, entities) => entities.findIndex((other) => other.text === entity.text) === index)
+    .slice(0, MAX_ENTITY_COUNT)
 }
