@@ -9,6 +9,7 @@ import { ListGroup } from '@/components/ui/list-group'
 import { ListRow } from '@/components/ui/list-row'
 import { Text } from '@/components/ui/text'
 import { AiStatusRow } from '@/features/ai/components/ai-status-row'
+import { NotificationSection } from '@/features/notifications/components/notification-section'
 import type { RootScreenProps } from '@/types/navigation'
 
 import { LanguageRow } from '../components/language-row'
@@ -21,6 +22,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
   return (
     <Screen background='surfaceGrouped' header={<Header hasBackButton title={t('menu.Settings')} />}>
       <ScreenScrollView>
+        <NotificationSection />
         <ListGroup title={t('appearance')}>
           <ThemePicker />
           <LanguageRow />

@@ -1,0 +1,31 @@
+import { test } from './helpers/fixtures'
+
+test('More and Settings @arabic', async ({ app, captureScreen }) => {
+  await app.signIn('Admin')
+  await app.openTab('More')
+  await captureScreen('more')
+
+  await app.pressText(app.getText('settings:menu.Settings'))
+  await captureScreen('settings')
+
+  await app.pressText(app.getText('settings:language.title'))
+  await captureScreen('language')
+
+  await app.pressText(app.getText('settings:language.system'))
+  await app.pressButton(app.getText('settings:storage.clear'))
+  await captureScreen('clear-cache')
+
+  await app.pressButton(app.getText('settings:storage.clearConfirm'))
+  await captureScreen('cache-cleared')
+
+  await app.pressText(app.getText('settings:privacy.title'))
+  await captureScreen('privacy')
+})
+
+test('More for Support, offline', async ({ app, context, captureScreen }) => {
+  await app.signIn('Support')
+  await app.openTab('More')
+  await app.locateText('Jo Adeyemi').waitFor()
+  await context.setOffline(true)
+  await captureScreen('more-support-offline')
+})
