@@ -1,3 +1,5 @@
+import type { SavedReply } from '../schemas/saved-reply.schema'
+
 export const NAME_PLACEHOLDERS = { firstName: '{first_name}', fullName: '{name}' }
 
 /** Captures the separator before the placeholder and the `first` prefix. Double braces and any case are accepted. */
@@ -13,4 +15,8 @@ export function fillSavedReply(text: string, contactName: string | null): string
     NAME_PLACEHOLDER_PATTERN,
     (_placeholder, separator: string, firstPrefix?: string) => separator + (firstPrefix ? firstName : fullName)
   )
+}
+
+export function fillSavedReplies(savedReplies: SavedReply[], contactName: string | null): SavedReply[] {
+  return savedReplies.map((reply) => ({ ...reply, text: fillSavedReply(reply.text, contactName) }))
 }

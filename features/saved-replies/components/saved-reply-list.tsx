@@ -1,0 +1,72 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { EmptyState, NoResultsState } from '@/components/common/empty-state'
+import { SearchField } from '@/components/ui/search-field'
+import { usePermission } from '@/features/accounts/hooks/use-accounts'
+import { MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text-search'
+
+import type { SavedReply } from '../schemas/saved-reply.schema'
+import { searchSavedReplies } from '../utils/saved-reply-search'
+import { SavedReplyRow } from './saved-reply-row'
+
+interface SavedReplyListProps extends Pick<FlashListProps<SavedReply>, 'refreshControl' | 'ListFooterComponent'> {
+  savedReplies: SavedReply[]
+  hasChevrons?: boolean
+  onSelect: (reply: SavedReply) => void
+  onAdd: () => void
+}
+
+/** The searchable list that the Saved replies screen and the composer's sheet share. */
+export function SavedReplyList({
+  savedReplies,
+  hasChevrons,
+  onSelect,
+  onAdd,
+  ...listProps
+}: SavedReplyListProps): ReactElement {
+  const { t } = useTranslation('saved-replies')
+  const canEdit = usePermission('editSavedReplies')
+  const [input, setInput] = useState('')
+
+  if (savedReplies.length === 0) {
+    return (
+      <EmptyState
+        icon='flash-outline'
+        title={t('empty.title')}
+        message={t(canEdit ? 'empty.editorMessage' : 'empty.readerMessage')}
+        action={canEdit ? { label: t('add'), onPress: onAdd } : undefined}
+      />
+    )
+  }
+
+  const replies = searchSavedReplies(savedReplies, input)
+  const query = parseSearchQuery(input)
+  return (
+    <>
+      <SearchField
+        value={input}
+        onChangeText={setInput}
+        placeholder={t('search')}
+        maxLength={MAX_QUERY_LENGTH}
+        className='mx-4 mb-1 mt-3'
+      />
+      {replies.length === 0 ? (
+        <NoResultsState query={input.trim()} />
+      ) : (
+        <FlashList
+          data={replies}
+          keyExtractor={(reply) => reply.id}
+          renderItem={({ item }) => (
+            <SavedReplyRow reply={item} query={query} hasChevron={hasChevrons} onPress={onSelect} />
+          )}
+          keyboardDismissMode='on-drag'
+          keyboardShouldPersistTaps='handled'
+          maintainVisibleContentPosition={{ disabled: true }}
+          {...listProps}
+        />
+      )}
+    </>
+  )
+}
