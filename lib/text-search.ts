@@ -3,6 +3,8 @@ export const MAX_QUERY_LENGTH = 200
 /** One pattern per term, each written for the output of `normalizeSearchText`. */
 export type SearchQuery = RegExp[]
 
+export const EMPTY_QUERY: SearchQuery = []
+
 /** UTF-16 indexes; `end` is exclusive. */
 export interface TextRange {
   start: number
@@ -68,7 +70,7 @@ function createTermPattern(term: string): RegExp {
 /** Splits `input` into terms at whitespace, unless all of it is a phone number. Special characters are literal. */
 export function parseSearchQuery(input: string): SearchQuery {
   const text = normalizeSearchText(input).trim()
-  if (text === '') return []
+  if (text === '') return EMPTY_QUERY
   return (isPhoneTerm(text) ? [text] : text.split(/\s+/)).map(createTermPattern)
 }
 

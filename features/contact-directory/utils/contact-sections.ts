@@ -12,8 +12,11 @@ export function createContactListItems(contacts: Contact[]): ContactListItem[] {
   for (const contact of new Map(contacts.map((entry) => [entry.id, entry])).values()) {
     const letter = getSectionLetter(contact)
     const isSectionStart = letter !== items.at(-1)?.letter
-    if (isSectionStart) items.push({ type: 'heading', key: `heading:${contact.id}`, letter })
-    items.push({ type: 'contact', key: `contact:${contact.id}`, letter, contact, hasSeparator: !isSectionStart })
+    // A heading takes its first contact's key. The list anchors its scroll position to a key, and this one still
+    // exists after an earlier page moves the heading up.
+    if (isSectionStart) items.push({ type: 'heading', key: contact.id, letter })
+    const key = isSectionStart ? `${contact.id}:first` : contact.id
+    items.push({ type: 'contact', key, letter, contact, hasSeparator: !isSectionStart })
   }
   return items
 }

@@ -17,20 +17,19 @@ const PAGE_SIZE = 50
 export interface ContactListParams {
   query?: string
   startLetter?: string
-  cursor?: string
 }
 
-export function fetchContacts(
+export async function fetchContacts(
   client: AccountClient,
-  params: ContactListParams,
+  { query, startLetter }: ContactListParams,
+  cursor: string | null,
   signal: AbortSignal
 ): Promise<ContactPage> {
-  return client.request({
-    path: '/contacts',
-    params: { ...params, limit: PAGE_SIZE },
-    schema: contactPageSchema,
-    signal
-  })
+  const params = { query, limit: PAGE_SIZE, ...(cursor === null ? { startLetter } : { cursor }) }
+  const page = await client.request({ path: '/contacts', params, schema: contactPageSchema, signal })
+  // No contact follows `startLetter`, so the nearest ones are on the last page.
+  const isPastEnd = cursor === null && page.items.length === 0 && page.previousCursor !== null
+  return isPastEnd ? fetchContacts(client, { query }, page.previousCursor, signal) : page
 }
 
 export function fetchContact(client: AccountClient, contactId: string, signal: AbortSignal): Promise<Contact> {

@@ -6,10 +6,14 @@ export function getSavedName(contact: Pick<Contact, 'name'>): string | null {
   return contact.name?.trim() || null
 }
 
+export function formatUsername(username: string): string {
+  return username.replace(/^@?/, '@')
+}
+
 /** Returns the formatted phone number, else `@username`, else null. */
 export function getContactHandle(contact: Contact): string | null {
   if (contact.phone) return formatPhoneNumber(contact.phone)
-  return contact.username ? contact.username.replace(/^@?/, '@') : null
+  return contact.username ? formatUsername(contact.username) : null
 }
 
 /** Returns the display name: the saved name, else the handle, else the ID. */

@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import type { ReactElement } from 'react'
+import { useForm, useFormState } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import { useDiscardGuard } from '@/components/common/discard-guard'
+import { FormScrollView } from '@/components/common/form-scroll-view'
+import { Button } from '@/components/ui/button'
+import { FormTextField } from '@/components/ui/form-text-field'
+import { showToast } from '@/components/ui/toast'
+import { useUpdateContact } from '@/features/contacts/queries/use-mutations'
+import type { Contact } from '@/features/contacts/schemas/contact.schema'
+
+import { createNameFormSchema } from '../schemas/contact-form.schema'
+
+export function ContactNameForm({ contact }: { contact: Contact }): ReactElement {
+  const { t } = useTranslation('contact-directory')
+  const { t: translateCommon } = useTranslation()
+  const update = useUpdateContact()
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(createNameFormSchema(t)),
+    values: { name: contact.name ?? '' },
+    resetOptions: { keepDirtyValues: true }
+  })
+  const { isDirty } = useFormState({ control })
+  const { discardDialog, leaveScreen } = useDiscardGuard(isDirty)
+
+  function finishSave(): void {
+    showToast({ message: translateCommon('saved') })
+    leaveScreen()
+  }
+
+  function saveName(): void {
+    void handleSubmit((patch) => update.mutate({ contactId: contact.id, patch }, { onSuccess: finishSave }))()
+  }
+
+  const saveButton = (
+    <Button
+      label={translateCommon('actions.save')}
+      isDisabled={!isDirty}
+      isLoading={update.isPending}
+      onPress={saveName}
+    />
+  )
+
+  return (
+    <FormScrollView footer={saveButton}>
+      <FormTextField
+        control={control}
+        name='name'
+        label={t('form.name')}
+        hint={t('form.nameHint')}
+        autoFocus
+        autoCapitalize='words'
+        autoCorrect={false}
+        enterKeyHint='done'
+        onSubmitEditing={saveName}
+      />
+      {discardDialog}
+    </FormScrollView>
+  )
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Button } from '@/components/ui/button'
+import { IconButton } from '@/components/ui/icon-button'
+import { Text } from '@/components/ui/text'
+import { usePermission } from '@/features/accounts/hooks/use-accounts'
+import { ContactAvatar } from '@/features/contacts/components/contact-avatar'
+import type { Contact } from '@/features/contacts/schemas/contact.schema'
+import { getContactName, getSavedName } from '@/features/contacts/utils/contact-name'
+import { mergeClassNames } from '@/lib/class-names'
+
+import { useMessageContact } from '../hooks/use-message-contact'
+
+export function ContactSummary({ contact }: { contact: Contact }): ReactElement {
+  const { t } = useTranslation('contact-directory')
+  const navigation = useNavigation()
+  const canEditContacts = usePermission('editContacts')
+  const canStartChats = usePermission('startChats')
+  const { messageContact, pendingContactId } = useMessageContact()
+
+  return (
+    <View className='items-center gap-3 bg-surface px-4 pb-4 pt-6'>
+      <ContactAvatar contact={contact} size={96} />
+      {/* The start padding equals the edit button's width, which keeps the name centred. */}
+      <View className={mergeClassNames('max-w-full flex-row items-center', canEditContacts && 'ps-11')}>
+        <Text variant='display' role='heading' className='shrink text-center'>
+          {getContactName(contact)}
+        </Text>
+        {canEditContacts && (
+          <IconButton
+            icon='create-outline'
+            iconSize={22}
+            color='actionText'
+            label={t(getSavedName(contact) === null ? 'detail.addName' : 'detail.editName')}
+            onPress={() => navigation.navigate('ContactForm', { contactId: contact.id })}
+          />
+        )}
+      </View>
+      {canStartChats && (
+        <Button
+          icon='chatbubble-outline'
+          label={t('detail.message')}
+          isLoading={pendingContactId !== null}
+          onPress={() => messageContact(contact)}
+          className='mt-1 self-stretch'
+        />
+      )}
+    </View>
+  )
+}

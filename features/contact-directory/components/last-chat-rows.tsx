@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { ListTime } from '@/components/common/list-time'
+import { ListGroup } from '@/components/ui/list-group'
+import { ListRow } from '@/components/ui/list-row'
+import { ListSkeleton } from '@/components/ui/skeleton'
+import { Text } from '@/components/ui/text'
+import { WindowTag } from '@/features/chats/components/window-tag'
+import { useChat } from '@/features/chats/queries/use-queries'
+import type { Chat } from '@/features/chats/schemas/chat.schema'
+import { useMessagePreview } from '@/features/messages/hooks/use-message-preview'
+import { useErrorMessage } from '@/hooks/use-error-message'
+
+function ChatStatusRow({ message }: { message: string }): ReactElement {
+  const { t } = useTranslation('contact-directory')
+  return (
+    <ListGroup>
+      <ListRow icon='chatbubbles-outline' iconTone='neutral' title={t('detail.lastChat')} subtitle={message} />
+    </ListGroup>
+  )
+}
+
+function ChatRows({ chat }: { chat: Chat }): ReactElement {
+  const { t } = useTranslation('contact-directory')
+  const navigation = useNavigation()
+  const preview = useMessagePreview(chat.lastMessage)
+
+  return (
+    <ListGroup>
+      <ListRow
+        icon='time-outline'
+        title={t('detail.window')}
+        trailing={<WindowTag variant='chip' lastInboundAt={chat.lastInboundAt} />}
+      />
+      <ListRow
+        icon='chatbubbles-outline'
+        title={t('detail.lastChat')}
+        subtitle={
+          <Text variant='footnote' color='textMuted' numberOfLines={2}>
+            {preview || t('detail.noChat')}
+          </Text>
+        }
+        trailing={<ListTime timestamp={chat.lastMessageAt} />}
+        hasChevron
+        onPress={() => navigation.navigate('Chat', { chatId: chat.id }, { pop: true })}
+      />
+    </ListGroup>
+  )
+}
+
+function ExistingChatRows({ chatId }: { chatId: string }): ReactElement {
+  const { t } = useTranslation('contact-directory')
+  const getErrorMessage = useErrorMessage()
+  const { chat, error, isAccessLost } = useChat(chatId)
+
+  if (chat) return <ChatRows chat={chat} />
+  if (error) return <ChatStatusRow message={isAccessLost ? t('detail.restrictedChat') : getErrorMessage(error)} />
+  return (
+    <ListGroup>
+      <ListSkeleton rowCount={2} avatarSize={36} />
+    </ListGroup>
+  )
+}
+
+/** The reply window and the latest message of a contact's chat. */
+export function LastChatRows({ chatId }: { chatId: string | null }): ReactElement {
+  const { t } = useTranslation('contact-directory')
+  return chatId === null ? <ChatStatusRow message={t('detail.noChat')} /> : <ExistingChatRows chatId={chatId} />
+}

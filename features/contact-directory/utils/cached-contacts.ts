@@ -1,0 +1,32 @@
+import type { Chat } from '@/features/chats/schemas/chat.schema'
+import type { Contact } from '@/features/contacts/schemas/contact.schema'
+import { getContactSortKey } from '@/features/contacts/utils/contact-order'
+import { getContactSearchText } from '@/features/contacts/utils/contact-search'
+import { matchesSearchQuery, type SearchQuery } from '@/lib/text-search'
+
+interface IndexEntry {
+  searchText: string
+  sortKey: string
+}
+
+/** Normalising thousands of names on each keystroke would drop frames, so each contact object is indexed once. */
+const indexEntries = new WeakMap<Contact, IndexEntry>()
+
+function getIndexEntry(contact: Contact): IndexEntry {
+  let entry = indexEntries.get(contact)
+  if (entry === undefined) {
+    entry = { searchText: getContactSearchText(contact), sortKey: getContactSortKey(contact) }
+    indexEntries.set(contact, entry)
+  }
+  return entry
+}
+
+export function filterChatsByContact(chats: Chat[], query: SearchQuery): Chat[] {
+  return chats.filter((chat) => matchesSearchQuery(getIndexEntry(chat.contact).searchText, query))
+}
+
+/** Returns the distinct contacts of `chats` in the order of the contact list. */
+export function getSortedContacts(chats: Chat[]): Contact[] {
+  const contacts = [...new Map(chats.map((chat) => [chat.contactId, chat.contact])).values()]
+  return contacts.sort((first, second) => (getIndexEntry(first).sortKey < getIndexEntry(second).sortKey ? -1 : 1))
+}

@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react'
+
+const DEBOUNCE_DELAY_MS = 200
+
+export interface DebouncedInput {
+  text: string
+  /** The trimmed text, once typing pauses. Clearing the text clears it at once. */
+  debouncedText: string
+  changeText(text: string): void
+  /** Sets both values without the delay. */
+  submitText(text: string): void
+}
+
+export function useDebouncedInput(): DebouncedInput {
+  const [text, setText] = useState('')
+  const [debouncedText, setDebouncedText] = useState('')
+
+  useEffect(() => {
+    if (text.trim() === debouncedText) return
+    const timer = setTimeout(() => setDebouncedText(text.trim()), DEBOUNCE_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [text, debouncedText])
+
+  function submitText(nextText: string): void {
+    setText(nextText)
+    setDebouncedText(nextText.trim())
+  }
+
+  function changeText(nextText: string): void {
+    if (nextText.trim() === '') submitText(nextText)
+    else setText(nextText)
+  }
+
+  return { text, debouncedText, changeText, submitText }
+}
