@@ -15,3 +15,7 @@ function selectTopics(classifications: Record<string, Classification>): Record<s
 export function useAiTopics(): Record<string, Topic> {
   return useStore(useAiStore().classifications, useShallow(selectTopics))
 }
+
+export function useAiTopic(chatId: string): Topic | null {
+  return useStore(useAiStore().classifications, (classifications) => classifications[chatId]?.topic ?? null)
+}

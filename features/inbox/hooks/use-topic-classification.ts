@@ -11,21 +11,24 @@ import { fetchMessagePage } from '@/features/messages/api/messages.api'
 import { getInboundTexts, toTranscript } from '@/features/messages/utils/transcript'
 import { useIsOffline } from '@/hooks/use-is-offline'
 
+/** Each label costs a request and a run of the model, so old chats are left unlabelled. */
+const MAX_CHAT_COUNT = 50
 const CONTEXT_MESSAGE_COUNT = 8
 
 function needsClassification(chat: Chat, classification: Classification | undefined): boolean {
   return chat.topic === null && chat.lastInboundAt !== null && chat.lastInboundAt !== classification?.lastInboundAt
 }
 
-/** Labels those of `chats` that have no topic from the site, one at a time. The labels stay on the device. */
+/** Labels the chats that have no topic from the site, one at a time, on the device only. `chats` is newest first. */
 export function useTopicClassification(chats: Chat[]): void {
   const client = useAccountClient()
   const { localAI } = useAdapters()
   const aiStore = useAiStore()
   const isAvailable = useIsAiAvailable()
   const isOffline = useIsOffline()
+  const candidates = isAvailable && !isOffline ? chats.slice(0, MAX_CHAT_COUNT) : []
   const nextChat = useStore(aiStore.classifications, (classifications) =>
-    isAvailable && !isOffline ? chats.find((chat) => needsClassification(chat, classifications[chat.id])) : undefined
+    candidates.find((chat) => needsClassification(chat, classifications[chat.id]))
   )
   const chatId = nextChat?.id
   const lastInboundAt = nextChat?.lastInboundAt
