@@ -9,6 +9,7 @@ import type { Chat } from '@/features/chats/schemas/chat.schema'
 
 import { useTriage } from '../hooks/use-triage'
 import { useInbox } from '../store/inbox-store'
+import { getReadAction, getStatusAction } from '../utils/row-actions'
 import type { TriageAction } from '../utils/triage'
 import { ChatSummary } from './chat-summary'
 
@@ -19,8 +20,8 @@ export function ChatMenu({ chat, onClose }: { chat: Chat; onClose: () => void })
   const triageChats = useTriage()
   const toggleSelection = useInbox((state) => state.toggleSelection)
   const setChatSheet = useInbox((state) => state.setChatSheet)
-  const readAction = chat.unreadCount > 0 ? 'markRead' : 'markUnread'
-  const statusAction = chat.status === 'open' ? 'close' : 'reopen'
+  const readAction = getReadAction(chat)
+  const statusAction = getStatusAction(chat)
 
   function applyAction(action: TriageAction): void {
     onClose()
@@ -42,9 +43,9 @@ export function ChatMenu({ chat, onClose }: { chat: Chat; onClose: () => void })
     <Sheet isOpen onClose={onClose} accessory={liftedRow}>
       <View className='flex-row flex-wrap px-2 py-2'>
         <RoundAction
-          icon={readAction === 'markRead' ? 'mail-open-outline' : 'mail-unread-outline'}
-          label={t(`actions.${readAction}`)}
-          onPress={() => applyAction({ type: readAction })}
+          icon={readAction.icon}
+          label={t(`actions.${readAction.type}`)}
+          onPress={() => applyAction(readAction)}
         />
         <RoundAction
           icon='alarm-outline'
@@ -59,9 +60,9 @@ export function ChatMenu({ chat, onClose }: { chat: Chat; onClose: () => void })
           />
         )}
         <RoundAction
-          icon={statusAction === 'close' ? 'checkmark-circle-outline' : 'refresh-outline'}
-          label={t(`actions.${statusAction}`)}
-          onPress={() => applyAction({ type: statusAction })}
+          icon={statusAction.icon}
+          label={t(`actions.${statusAction.type}`)}
+          onPress={() => applyAction(statusAction)}
         />
         <RoundAction
           icon='pricetag-outline'

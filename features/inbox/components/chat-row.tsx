@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { SwipeableRow, type SwipeAction } from '@/components/common/swipeable-row'
 import { Pressable } from '@/components/ui/pressable'
 import { Separator } from '@/components/ui/separator'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
@@ -9,11 +10,11 @@ import { playHaptic } from '@/lib/haptics'
 
 import { useTriage } from '../hooks/use-triage'
 import { useInbox, useIsSelecting } from '../store/inbox-store'
+import { getStatusAction } from '../utils/row-actions'
 import { ChatSummary } from './chat-summary'
-import { ChatSwipeable } from './chat-swipeable'
 
 export function ChatRow({ chat }: { chat: Chat }): ReactElement {
-  const { t } = useTranslation()
+  const { t } = useTranslation(['inbox', 'common'])
   const navigation = useNavigation()
   const triageChats = useTriage()
   const isSelecting = useIsSelecting()
@@ -31,19 +32,33 @@ export function ChatRow({ chat }: { chat: Chat }): ReactElement {
     setChatSheet({ type: 'menu', chat })
   }
 
+  const statusAction = getStatusAction(chat)
+  const followUpSwipe: SwipeAction = {
+    icon: 'alarm-outline',
+    label: t('actions.followUp'),
+    className: 'bg-action-fill',
+    onSwipe: () => setChatSheet({ type: 'followUp', chat })
+  }
+  const statusSwipe: SwipeAction = {
+    icon: statusAction.icon,
+    label: t(`actions.${statusAction.type}`),
+    className: 'bg-success-fill',
+    onSwipe: () => triageChats([chat], statusAction)
+  }
+
   return (
-    <ChatSwipeable
-      chat={chat}
+    <SwipeableRow
+      itemId={chat.id}
       isEnabled={!isSelecting}
-      onFollowUp={() => setChatSheet({ type: 'followUp', chat })}
-      onToggleStatus={() => triageChats([chat], { type: chat.status === 'open' ? 'close' : 'reopen' })}
+      swipeRightAction={followUpSwipe}
+      swipeLeftAction={statusSwipe}
     >
       <Pressable
         testID='chat-row'
         feedback='highlight'
         accessibilityRole={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelecting ? isSelected : undefined}
-        accessibilityActions={[{ name: 'longpress', label: t('actions.moreOptions') }]}
+        accessibilityActions={[{ name: 'longpress', label: t('common:actions.moreOptions') }]}
         onAccessibilityAction={openMenu}
         onPress={handlePress}
         onLongPress={isSelecting ? undefined : openMenu}
@@ -52,6 +67,6 @@ export function ChatRow({ chat }: { chat: Chat }): ReactElement {
         <ChatSummary chat={chat} isSelected={isSelected} />
         <Separator className='ms-20' />
       </Pressable>
-    </ChatSwipeable>
+    </SwipeableRow>
   )
 }

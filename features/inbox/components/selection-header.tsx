@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -6,6 +7,7 @@ import { IconButton } from '@/components/ui/icon-button'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import { AssignSheet } from '@/features/chats/components/assign-sheet'
 import { useCachedChats } from '@/features/chats/queries/use-queries'
+import { useAndroidBack } from '@/hooks/use-android-back'
 
 import { useTriage } from '../hooks/use-triage'
 import { useInbox } from '../store/inbox-store'
@@ -20,6 +22,7 @@ export function SelectionHeader(): ReactElement {
   const clearSelection = useInbox((state) => state.clearSelection)
   const selectedChats = useCachedChats().filter(({ id }) => selectedChatIds.includes(id))
   const [isAssignSheetOpen, setIsAssignSheetOpen] = useState(false)
+  useAndroidBack(clearSelection, useIsFocused())
 
   function applyAction(action: TriageAction): void {
     clearSelection()

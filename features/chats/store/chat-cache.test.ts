@@ -1,0 +1,109 @@
+import { createAccountClient } from '@/lib/account-client'
+import type { Role } from '@/lib/permissions'
+import { createFakeKeyValueStorage } from '@/test/fakes/key-value-storage'
+import { registerCleanup } from '@/test/helpers/cleanup'
+import { createChat, createMessage, createTimestamp, getIds } from '@/test/helpers/records'
+
+import { createChatCache } from './chat-cache'
+
+function createCache(role: Role = 'admin') {
+  const keyValueStorage = createFakeKeyValueStorage()
+  const client = createAccountClient({
+    account: { id: 'account', siteUrl: 'https://shop.example', userId: 'me' },
+    deviceToken: null,
+    keyValueStorage,
+    config: { isHttpAllowed: false, httpOptions: {} },
+    onUnauthorized: jest.fn(),
+    onForbidden: jest.fn()
+  })
+  registerCleanup(client.dispose)
+
+  async function getStoredChatIds() {
+    await client.storage.flushCache()
+    return [...keyValueStorage.values.keys()].map((key) => key.replace('cache:account:chats:', ''))
+  }
+  return { cache: createChatCache(client, () => ({ userId: 'me', role })), getStoredChatIds }
+}
+
+function createChats(chatCount: number) {
+  return Array.from({ length: chatCount }, (_, index) =>
+    createChat({ id: `chat-${index}`, lastMessageAt: createTimestamp(index + 1) })
+  )
+}
+
+it('moves a chat with a new message to the top', () => {
+  const { cache } = createCache()
+  cache.upsertChats(createChats(3))
+
+  cache.upsertChats([createChat({ id: 'chat-0', revision: 2, lastMessageAt: createTimestamp(9) })])
+
+  expect(getIds(cache.getChats())).toEqual(['chat-0', 'chat-2', 'chat-1'])
+})
+
+it('ignores a chat with a lower revision', () => {
+  const { cache } = createCache()
+  cache.upsertChats([createChat({ revision: 5, status: 'closed' })])
+
+  cache.upsertChats([createChat({ revision: 4, status: 'open' })])
+
+  expect(cache.getChat('chat-1')?.status).toBe('closed')
+})
+
+it('does not restore a removed chat from a late page', () => {
+  const { cache } = createCache()
+  cache.removeChat({ id: 'chat-1', revision: 5 })
+
+  cache.upsertChats([createChat({ revision: 4 })])
+
+  expect(cache.getChats()).toEqual([])
+})
+
+it('restores a removed chat that is assigned back to the user', () => {
+  const { cache } = createCache('agent')
+  cache.applyAssignment({ chatId: 'chat-1', assigneeId: 'teammate', revision: 2 })
+
+  cache.upsertChats([createChat({ revision: 3, assigneeId: 'me' })])
+
+  expect(getIds(cache.getChats())).toEqual(['chat-1'])
+})
+
+it('accepts the complete chat after an assignment event of the same revision', () => {
+  const { cache } = createCache()
+  cache.upsertChats([createChat()])
+  cache.applyAssignment({ chatId: 'chat-1', assigneeId: 'teammate', revision: 3 })
+
+  cache.upsertChats([createChat({ revision: 3, assigneeId: 'teammate', unreadCount: 2 })])
+
+  expect(cache.getChat('chat-1')?.unreadCount).toBe(2)
+})
+
+it('does not lower the status of the last message', () => {
+  const { cache } = createCache()
+  cache.upsertChats([createChat({ lastMessage: createMessage({ status: 'read' }) })])
+
+  cache.applyMessageStatus({
+    chatId: 'chat-1',
+    messageId: 'message-1',
+    status: 'delivered',
+    clientMessageId: null,
+    errorCode: null
+  })
+
+  expect(cache.getChat('chat-1')?.lastMessage?.status).toBe('read')
+})
+
+it('stores only the newest 1,000 chats', async () => {
+  const { cache, getStoredChatIds } = createCache()
+
+  cache.upsertChats(createChats(1001))
+
+  expect(await getStoredChatIds()).toEqual(getIds(createChats(1001).slice(1)))
+})
+
+it('stores an older chat that has a follow-up', async () => {
+  const { cache, getStoredChatIds } = createCache()
+
+  cache.upsertChats([...createChats(1000), createChat({ id: 'old', followUpAt: createTimestamp(0) })])
+
+  expect(await getStoredChatIds()).toContain('old')
+})

@@ -1,0 +1,51 @@
+import { createChat, createTimestamp, getIds } from '@/test/helpers/records'
+
+import { countTopics, filterChats, sortByWindowTime, type ChatListCriteria } from './chat-list'
+
+const ALL_CHATS: ChatListCriteria = { filter: 'all', topic: null, userId: 'me', boundary: null, aiTopics: {} }
+
+describe('filterChats', () => {
+  const chats = [
+    createChat({ id: 'unread', unreadCount: 1, needsReply: true }),
+    createChat({ id: 'mine', assigneeId: 'me', topic: 'order' }),
+    createChat({ id: 'closed', status: 'closed', needsReply: true, followUpAt: createTimestamp(0) })
+  ]
+
+  it.each([
+    ['all', ['unread', 'mine', 'closed']],
+    ['unread', ['unread']],
+    ['mine', ['mine']],
+    ['follow_ups', ['closed']],
+    ['open', ['unread', 'mine']],
+    ['needs_reply', ['unread']],
+    ['unassigned', ['unread']]
+  ] as const)('filter %s lists %j', (filter, expectedIds) => {
+    expect(getIds(filterChats(chats, { ...ALL_CHATS, filter }))).toEqual(expectedIds)
+  })
+
+  it("matches the model's topic only where the site has none", () => {
+    const aiTopics = { unread: 'booking', mine: 'booking' } as const
+
+    expect(getIds(filterChats(chats, { ...ALL_CHATS, topic: 'booking', aiTopics }))).toEqual(['unread'])
+  })
+
+  it('leaves out chats beyond the paging boundary', () => {
+    const newChat = createChat({ id: 'new', lastMessageAt: createTimestamp(5) })
+
+    expect(getIds(filterChats([newChat, ...chats], { ...ALL_CHATS, boundary: createTimestamp(5) }))).toEqual(['new'])
+  })
+})
+
+it('sorts by least window time left, with expired chats last', () => {
+  const chats = [
+    createChat({ id: 'new', lastInboundAt: '2026-05-05T11:00:00Z' }),
+    createChat({ id: 'expired', lastInboundAt: '2026-05-04T11:00:00Z' }),
+    createChat({ id: 'expiring', lastInboundAt: '2026-05-04T12:30:00Z' })
+  ]
+
+  expect(getIds(sortByWindowTime(chats, Date.parse('2026-05-05T12:00:00Z')))).toEqual(['expiring', 'new', 'expired'])
+})
+
+it("adds the model's topics to the site's counts", () => {
+  expect(countTopics({ order: 4 }, [createChat()], { 'chat-1': 'order' })).toEqual({ order: 5 })
+})

@@ -1,0 +1,23 @@
+import { fireEvent, screen, within } from '@testing-library/react-native'
+
+import { registerCleanup } from '../helpers/cleanup'
+import { pressButton, renderApp } from '../helpers/render-app'
+
+beforeEach(() => {
+  // At local noon, the rest of the day is long enough to choose a time in it.
+  jest.useFakeTimers({ now: new Date(2026, 4, 4, 12), advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] })
+  registerCleanup(() => jest.useRealTimers())
+})
+
+it('lists a chat under Due today once it has a follow-up for today', async () => {
+  await renderApp()
+
+  fireEvent(await screen.findByText('Maya Collins'), 'longPress')
+  await pressButton('Follow up')
+  await pressButton('In 1 hour')
+  await pressButton('Set follow-up')
+  await screen.findByText(/^Follow-up set/)
+
+  const dueRows = screen.getAllByTestId('due-today-row')
+  expect(dueRows.filter((row) => within(row).queryByText('Maya Collins'))).toHaveLength(1)
+})

@@ -1,0 +1,58 @@
+import type { Page } from '@playwright/test'
+
+import { expect, test } from './helpers/fixtures'
+
+async function swipeFirstRow(page: Page, startX: number, endX: number) {
+  const row = page.getByTestId('chat-row').first()
+  await row.hover({ position: { x: startX, y: 40 } })
+  const rowTop = await row.evaluate((element) => element.getBoundingClientRect().top)
+  await page.mouse.down()
+  await page.mouse.move(endX, rowTop + 40, { steps: 10 })
+  await page.mouse.up()
+}
+
+test('a swipe to the left closes the chat', async ({ app, page, site }) => {
+  await app.signIn()
+
+  await swipeFirstRow(page, 340, 100)
+
+  await expect.poll(async () => (await site.getChat('chat-1')).status).toBe('closed')
+})
+
+test('a swipe to the right opens the follow-up sheet', async ({ app, page }) => {
+  await app.signIn()
+
+  await swipeFirstRow(page, 60, 300)
+
+  await expect(app.locateButton('Set follow-up')).toBeVisible()
+})
+
+test('scrolling loads the pages after the first', async ({ app, page, site }) => {
+  await site.resetData({ chatCount: 110 })
+  const contact = { name: 'Oldest Customer', phone: '+12025550190' }
+  await site.addInboundMessage({ contact, body: 'Hello', createdAt: '2020-01-01T00:00:00Z' })
+  await app.signIn()
+  await page.getByTestId('chat-row').first().hover()
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000)
+    await expect(app.locateText(contact.name)).toBeVisible({ timeout: 200 })
+  }).toPass({ intervals: [0] })
+})
+
+test.describe('on the 23-hour day when daylight saving time starts in New York', () => {
+  test.use({ timezoneId: 'America/New_York' })
+
+  test('a follow-up at 00:30 the next day becomes due at local midnight', async ({ app, page, site }) => {
+    await site.resetData({ chatCount: 1 })
+    await site.updateChat('chat-1', { followUpAt: '2026-03-09T00:30:00-04:00' })
+    await page.clock.install({ time: '2026-03-08T23:50:00-04:00' })
+    await app.signIn()
+    await expect(page.getByTestId('chat-row')).toHaveCount(1)
+    await expect(page.getByTestId('due-today-row')).toHaveCount(0)
+
+    await page.clock.fastForward('11:00')
+
+    await expect(page.getByTestId('due-today-row')).toHaveCount(1)
+  })
+})

@@ -1,0 +1,61 @@
+import { expect, test } from './helpers/fixtures'
+
+const LONG_PRESS = { delay: 700 }
+
+test('chats @arabic', async ({ app, captureScreen }) => {
+  await app.signIn()
+  await expect(app.locateText('Maya Collins')).toBeVisible()
+  await captureScreen('chats')
+
+  await app.locateText('Maya Collins').click(LONG_PRESS)
+  await captureScreen('menu')
+
+  await app.pressButton(app.getText('inbox:actions.followUp'))
+  await captureScreen('follow-up')
+})
+
+test('selection', async ({ app, site, captureScreen }) => {
+  await app.signIn()
+  await app.locateText('Maya Collins').click(LONG_PRESS)
+  await app.pressButton('Select')
+  await app.pressText('Daniel Rosen')
+  await captureScreen('selection')
+
+  await app.pressButton('Assign')
+  await captureScreen('assign')
+
+  await site.addFault({ method: 'PATCH', pathSubstring: '/chats/chat-2', statusCode: 500 })
+  await app.pressText('Sam Ortiz')
+  await captureScreen('triage-report')
+})
+
+test('filters', async ({ app, site, captureScreen }) => {
+  await site.resetData({ chatCount: 0 })
+  await app.signIn()
+  await captureScreen('empty')
+
+  await app.pressText('Topic')
+  await captureScreen('topics')
+
+  await app.pressText('Booking')
+  await captureScreen('no-results')
+})
+
+test('connection states', async ({ app, site, context, captureScreen }) => {
+  await site.addFault({ pathSubstring: '/chats?', statusCode: 500, delayMs: 1500, requestCount: 4 })
+  await app.signIn()
+  await captureScreen('loading')
+
+  await expect(app.locateButton('Retry')).toBeVisible()
+  await captureScreen('error')
+
+  await app.pressButton('Retry')
+  await site.addInboundMessage({
+    contact: { name: 'Maximiliana Featherstonehaugh-Cholmondeley of Upper Slaughter', phone: '+12025550190' },
+    body: 'Hello! I have a rather long question about the flowers for our garden party next month.'
+  })
+  await site.emitEvent('chat.typing', { chatId: 'chat-1', userId: 'agent' })
+  await expect(app.locateText('Sam Ortiz is replying…')).toBeVisible()
+  await context.setOffline(true)
+  await captureScreen('offline-long-name')
+})
