@@ -3,11 +3,15 @@ import type { ReactElement } from 'react'
 import { useActiveAccount } from '@/features/accounts/hooks/use-accounts'
 import { AccountsScreen } from '@/features/accounts/screens/accounts-screen'
 import { ActivityLogScreen } from '@/features/activity-log/screens/activity-log-screen'
+import { ContactDetailScreen } from '@/features/contact-directory/screens/contact-detail-screen'
+import { ContactFormScreen } from '@/features/contact-directory/screens/contact-form-screen'
 import { InsightsScreen } from '@/features/insights/screens/insights-screen'
 import { MediaLibraryScreen } from '@/features/media/screens/media-library-screen'
 import { NotificationSettingsScreen } from '@/features/notifications/screens/notification-settings-screen'
 import { ReminderFormScreen } from '@/features/reminders/screens/reminder-form-screen'
 import { RemindersScreen } from '@/features/reminders/screens/reminders-screen'
+import { SavedRepliesScreen } from '@/features/saved-replies/screens/saved-replies-screen'
+import { SavedReplyFormScreen } from '@/features/saved-replies/screens/saved-reply-form-screen'
 import { PrivacyScreen } from '@/features/settings/screens/privacy-screen'
 import { SettingsScreen } from '@/features/settings/screens/settings-screen'
 import { hasPermission } from '@/lib/permissions'
@@ -22,13 +26,19 @@ export function AccountNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name='Tabs' component={TabNavigator} />
+      <Stack.Screen name='ContactDetail' component={ContactDetailScreen} />
       <Stack.Screen name='Reminders' component={RemindersScreen} />
       <Stack.Screen name='ReminderForm' component={ReminderFormScreen} />
+      <Stack.Screen name='SavedReplies' component={SavedRepliesScreen} />
       <Stack.Screen name='Accounts' component={AccountsScreen} />
       <Stack.Screen name='Settings' component={SettingsScreen} />
       <Stack.Screen name='NotificationSettings' component={NotificationSettingsScreen} />
       <Stack.Screen name='Privacy' component={PrivacyScreen} />
+      {hasPermission(role, 'editContacts') && <Stack.Screen name='ContactForm' component={ContactFormScreen} />}
       {hasPermission(role, 'useMediaLibrary') && <Stack.Screen name='MediaLibrary' component={MediaLibraryScreen} />}
+      {hasPermission(role, 'editSavedReplies') && (
+        <Stack.Screen name='SavedReplyForm' component={SavedReplyFormScreen} />
+      )}
       {hasPermission(role, 'viewInsights') && <Stack.Screen name='Insights' component={InsightsScreen} />}
       {hasPermission(role, 'viewActivityLog') && <Stack.Screen name='ActivityLog' component={ActivityLogScreen} />}
       {PAIRING_SCREENS}

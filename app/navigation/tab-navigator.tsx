@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Icon, type IconName } from '@/components/ui/icon'
+import { TAB_BAR_HEIGHT_DP } from '@/constants/layout'
 import { useThemeColors } from '@/context/theme-context'
 import { useAccountUnreadCount, useActiveAccount } from '@/features/accounts/hooks/use-accounts'
+import { ContactsScreen } from '@/features/contact-directory/screens/contacts-screen'
 import { ChatsScreen } from '@/features/inbox/screens/chats-screen'
 import { MoreScreen } from '@/features/settings/screens/more-screen'
 import { useFormatter } from '@/hooks/use-formatter'
 import type { TabParamList } from '@/types/navigation'
-
-const TAB_BAR_HEIGHT_DP = 56
-const MAX_BADGE_COUNT = 99
 
 const Tab = createBottomTabNavigator<TabParamList>()
 
@@ -28,7 +27,7 @@ function getTabOptions(title: string, activeIcon: IconName, idleIcon: IconName):
 
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation(['common', 'inbox'])
-  const { formatNumber } = useFormatter()
+  const { formatBadgeCount } = useFormatter()
   const colors = useThemeColors()
   const insets = useSafeAreaInsets()
   const unreadCount = useAccountUnreadCount(useActiveAccount().id)
@@ -42,7 +41,7 @@ export function TabNavigator(): ReactElement {
   }
   const unreadOptions: BottomTabNavigationOptions = {
     tabBarAccessibilityLabel: t('inbox:tabLabel', { count: unreadCount }),
-    tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${formatNumber(MAX_BADGE_COUNT)}+` : formatNumber(unreadCount),
+    tabBarBadge: formatBadgeCount(unreadCount),
     tabBarBadgeStyle: { end: -8, fontSize: 11, fontWeight: '600', color: colors.onFill }
   }
 
@@ -55,6 +54,11 @@ export function TabNavigator(): ReactElement {
           ...getTabOptions(t('tabs.chats'), 'chatbubbles', 'chatbubbles-outline'),
           ...(unreadCount > 0 && unreadOptions)
         }}
+      />
+      <Tab.Screen
+        name='Contacts'
+        component={ContactsScreen}
+        options={getTabOptions(t('tabs.contacts'), 'people', 'people-outline')}
       />
       <Tab.Screen name='More' component={MoreScreen} options={getTabOptions(t('tabs.more'), 'grid', 'grid-outline')} />
     </Tab.Navigator>
