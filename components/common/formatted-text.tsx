@@ -2,6 +2,7 @@ import { Fragment, type ReactElement, type ReactNode } from 'react'
 import { Platform, type TextStyle } from 'react-native'
 
 import { useIsRtl } from '@/hooks/use-is-rtl'
+import { mergeClassNames } from '@/lib/class-names'
 import { getTextDirection } from '@/lib/text-direction'
 import { parseFormattedText, type SpanStyle } from '@/lib/text-formatting'
 
@@ -29,17 +30,22 @@ export function FormattedText({
   text,
   renderText,
   onLinkLongPress,
+  className,
   style,
   children,
   ...textProps
 }: FormattedTextProps): ReactElement {
   const layoutDirection = useIsRtl() ? 'rtl' : 'ltr'
   const writingDirection = getTextDirection(text)
-  // React Native reads `right` as the layout's end edge.
-  const alignment: TextStyle = writingDirection === layoutDirection ? {} : { textAlign: 'right' }
+  // React Native aligns `text-right` to the layout's end edge.
+  const alignmentClassName = writingDirection !== layoutDirection && 'text-right'
 
   return (
-    <Text {...textProps} style={[{ writingDirection }, alignment, style]}>
+    <Text
+      {...textProps}
+      className={mergeClassNames(alignmentClassName, className)}
+      style={[{ writingDirection }, style]}
+    >
       {parseFormattedText(text).map(({ text: spanText, styles, url }, index) => {
         const content = renderText ? renderText(spanText) : spanText
         const spanStyles = styles.map((spanStyle) => SPAN_STYLES[spanStyle])

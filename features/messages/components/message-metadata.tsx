@@ -6,7 +6,7 @@ import { MAX_FONT_SCALE } from '@/constants/typography'
 import { useFormatter } from '@/hooks/use-formatter'
 import { mergeClassNames } from '@/lib/class-names'
 
-import type { MessageStatus } from '../schemas/message.schema'
+import type { Message, MessageStatus } from '../schemas/message.schema'
 import { DeliveryStatusIcon } from './delivery-status-icon'
 
 const CHARACTER_WIDTH_DP = 6.5
@@ -17,6 +17,10 @@ export interface BubbleMetadata {
   createdAt: string
   /** Null for a message without a delivery status, such as a customer's. */
   status: MessageStatus | null
+}
+
+export function getBubbleMetadata({ createdAt, direction, status }: Message): BubbleMetadata {
+  return { createdAt, status: direction === 'out' ? status : null }
 }
 
 /** The time and delivery status inside a bubble. */

@@ -1,0 +1,28 @@
+import { fireEvent, render, screen } from '@testing-library/react-native'
+import { openBrowserAsync } from 'expo-web-browser'
+
+import { FormattedText } from './formatted-text'
+
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({ type: 'opened' })) }))
+
+it('shows text between asterisks in bold', () => {
+  render(<FormattedText text='*Sale* today' />)
+
+  expect(screen.getByText('Sale')).toHaveStyle({ fontWeight: '700' })
+})
+
+it('opens a link in the in-app browser', () => {
+  render(<FormattedText text='See https://shop.example/a_b_c.' />)
+
+  fireEvent.press(screen.getByRole('link'))
+
+  expect(openBrowserAsync).toHaveBeenCalledWith('https://shop.example/a_b_c')
+})
+
+it('aligns Arabic text to the right and shows its tab as a space', () => {
+  render(<FormattedText text={'مرحبا\tبكم'} />)
+
+  const element = screen.getByText('مرحبا بكم', { normalizer: (text) => text })
+  expect(element).toHaveStyle({ writingDirection: 'rtl' })
+  expect(element).toHaveProp('className', expect.stringContaining('text-right'))
+})

@@ -1,0 +1,67 @@
+import { type ReactElement, useState } from 'react'
+
+import type { Chat } from '@/features/chats/schemas/chat.schema'
+import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
+import { useDraft, useDrafts } from '@/features/outbox/hooks/use-draft'
+import { SavedReplyDropdown } from '@/features/saved-replies/components/saved-reply-dropdown'
+
+import type { AttachmentSelection } from '../../hooks/use-attachment-selection'
+import type { ComposerControls } from '../../hooks/use-composer-controls'
+import { useReplySender } from '../../hooks/use-reply-sender'
+import { AiBar } from '../ai/ai-bar'
+import { SelectedAttachmentStrip } from '../attachments/selected-attachment-strip'
+import { CollisionDialog } from './collision-dialog'
+import { ComposerPanel } from './composer-panel'
+import { DraftQuote } from './draft-quote'
+import { ReplyInputRow } from './reply-input-row'
+
+interface ReplyComposerProps {
+  chat: Chat
+  messages: TimelineMessage[]
+  controls: ComposerControls
+  selection: AttachmentSelection
+}
+
+export function ReplyComposer({ chat, messages, controls, selection }: ReplyComposerProps): ReactElement {
+  const { inputRef, focusInput, openNote } = controls
+  const drafts = useDrafts()
+  const { text, replyTo } = useDraft(chat.id, 'reply')
+  const { sendDraft, sendRecording, sendSuggestion, collision } = useReplySender(chat, messages, selection)
+  const [isPanelOpen, setIsPanelOpen] = useState(false)
+
+  function replaceText(newText: string): void {
+    drafts.updateDraft(chat.id, 'reply', { text: newText })
+    focusInput()
+  }
+
+  function appendText(addedText: string): void {
+    replaceText(text.trim() === '' ? addedText : `${text.trimEnd()}\n${addedText}`)
+  }
+
+  return (
+    <>
+      <SavedReplyDropdown draftText={text} contact={chat.contact} onSelect={replaceText} />
+      <AiBar onSendText={sendSuggestion} onFocusInput={focusInput} />
+      {replyTo && <DraftQuote chat={chat} message={replyTo} />}
+      <SelectedAttachmentStrip attachments={selection.attachments} onRemove={selection.removeAttachment} />
+      <ReplyInputRow
+        chatId={chat.id}
+        inputRef={inputRef}
+        hasAttachments={selection.attachments.length > 0}
+        isPanelOpen={isPanelOpen}
+        onPanelChange={setIsPanelOpen}
+        onSend={sendDraft}
+        onRecorded={sendRecording}
+      />
+      <ComposerPanel
+        chat={chat}
+        isOpen={isPanelOpen}
+        onClose={() => setIsPanelOpen(false)}
+        onAttach={selection.addAttachments}
+        onInsertText={appendText}
+        onAddNote={openNote}
+      />
+      {collision && <CollisionDialog {...collision} />}
+    </>
+  )
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { Screen } from '@/components/common/screen'
+import { useIsWindowExpired } from '@/features/chats/hooks/use-reply-window'
+import type { Chat } from '@/features/chats/schemas/chat.schema'
+import { useChatOnScreen } from '@/features/notifications/hooks/use-notifications'
+import type { Timeline } from '@/features/outbox/hooks/use-timeline'
+
+import { useComposerControls } from '../hooks/use-composer-controls'
+import { useIsOnScreen } from '../hooks/use-is-on-screen'
+import { useMarkAsRead } from '../hooks/use-mark-as-read'
+import { ChatAiProvider } from './ai/chat-ai-provider'
+import { ChatFooter } from './composer/chat-footer'
+import { TypingNotice } from './composer/typing-notice'
+import { ChatHeader } from './header/chat-header'
+import { ChatStrip } from './header/chat-strip'
+import { MessageHistory } from './message-list/message-history'
+
+export function Conversation({ chat, timeline }: { chat: Chat; timeline: Timeline }): ReactElement {
+  const insets = useSafeAreaInsets()
+  const isWindowExpired = useIsWindowExpired(chat.lastInboundAt)
+  const controls = useComposerControls(chat.id, isWindowExpired)
+  const isOnScreen = useIsOnScreen()
+  useMarkAsRead(chat, timeline.messages, isOnScreen)
+  useChatOnScreen(chat.id, isOnScreen)
+
+  return (
+    // The keyboard covers the footer's safe-area padding, so the offset subtracts it.
+    <KeyboardAvoidingView behavior='padding' keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
+      <ChatAiProvider chat={chat} messages={timeline.messages}>
+        <Screen background='chatBackground' header={<ChatHeader chat={chat} onAddNote={controls.openNote} />}>
+          <View className='flex-1 overflow-hidden'>
+            <ChatStrip chat={chat} />
+            <MessageHistory
+              chat={chat}
+              latestTimeline={timeline}
+              isWindowExpired={isWindowExpired}
+              onReply={controls.quoteMessage}
+            />
+          </View>
+          <TypingNotice chatId={chat.id} />
+          <ChatFooter chat={chat} messages={timeline.messages} isWindowExpired={isWindowExpired} controls={controls} />
+        </Screen>
+      </ChatAiProvider>
+    </KeyboardAvoidingView>
+  )
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Header } from '@/components/common/header'
+import { Pressable } from '@/components/ui/pressable'
+import { Text } from '@/components/ui/text'
+import type { Chat } from '@/features/chats/schemas/chat.schema'
+import { ContactAvatar } from '@/features/contacts/components/contact-avatar'
+import { getContactName, getContactSubtitle } from '@/features/contacts/utils/contact-name'
+
+import { ChatMenu } from './chat-menu'
+
+export function ChatHeader({ chat, onAddNote }: { chat: Chat; onAddNote: () => void }): ReactElement {
+  const { t } = useTranslation('conversation')
+  const navigation = useNavigation()
+  const subtitle = getContactSubtitle(chat.contact)
+
+  return (
+    <Header hasBackButton actions={<ChatMenu chat={chat} onAddNote={onAddNote} />}>
+      <Pressable
+        accessibilityHint={t('menu.viewContact')}
+        onPress={() => navigation.navigate('ContactDetail', { contactId: chat.contactId })}
+        className='min-h-11 flex-row items-center gap-2.5'
+      >
+        <ContactAvatar contact={chat.contact} size={38} hasRing />
+        <View className='shrink'>
+          <Text variant='row' color='onHeader' role='heading' numberOfLines={1} className='font-semibold'>
+            {getContactName(chat.contact)}
+          </Text>
+          {subtitle !== null && (
+            <Text variant='caption' color='onHeader' numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+      </Pressable>
+    </Header>
+  )
+}

@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native'
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { copyText } from '@/components/common/copy-text'
+import { Chip } from '@/components/ui/chip'
+import { ConfirmDialog } from '@/components/ui/confirm-dialog'
+import { Text } from '@/components/ui/text'
+import { usePermission } from '@/features/accounts/hooks/use-accounts'
+import { useMessagePreview } from '@/features/messages/hooks/use-message-preview'
+import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
+import { useOutbox } from '@/features/outbox/hooks/use-outbox'
+import { reportError } from '@/lib/error-reporter'
+
+import { getCopyableText, requiresOpenWindow } from '../../utils/message-actions'
+
+interface FailureNoticeProps {
+  message: TimelineMessage
+  isWindowExpired: boolean
+}
+
+/** The reason and the actions under a failed message. */
+export function FailureNotice({ message, isWindowExpired }: FailureNoticeProps): ReactElement {
+  const { t } = useTranslation(['conversation', 'outbox', 'common'])
+  const navigation = useNavigation()
+  const outbox = useOutbox()
+  const canSendTemplates = usePermission('sendTemplates')
+  const preview = useMessagePreview(message)
+  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false)
+
+  const text = getCopyableText(message)
+  const canRetry = !isWindowExpired || !requiresOpenWindow(message)
+  const shouldOfferTemplate = canSendTemplates && (!canRetry || message.failureReason === 'window_expired')
+
+  function deleteMessage(): void {
+    setIsDeleteDialogOpen(false)
+    outbox.discardMessage(message).catch(reportError)
+  }
+
+  return (
+    <View className='items-end pt-1'>
+      <Text variant='label' color='dangerText' className='max-w-[80%] text-right font-normal'>
+        {t(`outbox:failure.${message.failureReason ?? 'unknown'}`)}
+      </Text>
+      <View className='flex-row flex-wrap justify-end gap-1.5 py-1.5'>
+        {shouldOfferTemplate && (
+          <Chip
+            size='medium'
+            tone='actionFill'
+            icon='reader-outline'
+            label={t('composer.sendTemplate')}
+            onPress={() => navigation.navigate('TemplatePicker', { chatId: message.chatId })}
+          />
+        )}
+        {canRetry && (
+          <Chip
+            size='medium'
+            tone='actionFill'
+            icon='refresh'
+            label={t('common:actions.retry')}
+            onPress={() => void outbox.retryMessage(message).catch(reportError)}
+          />
+        )}
+        {text !== '' && (
+          <Chip
+            size='medium'
+            appearance='outlined'
+            className='border-control-border/50'
+            label={t('common:actions.copy')}
+            onPress={() => void copyText(text)}
+          />
+        )}
+        <Chip
+          size='medium'
+          tone='danger'
+          appearance='outlined'
+          className='border-danger-text/40'
+          label={t('common:actions.delete')}
+          onPress={() => setIsDeleteDialogOpen(true)}
+        />
+      </View>
+      <ConfirmDialog
+        isOpen={isDeleteDialogOpen}
+        isDestructive
+        title={t('actions.deleteTitle')}
+        confirmLabel={t('common:actions.delete')}
+        onConfirm={deleteMessage}
+        onCancel={() => setIsDeleteDialogOpen(false)}
+      >
+        <Text variant='preview' color='textMuted' numberOfLines={3} className='text-center'>
+          {preview}
+        </Text>
+      </ConfirmDialog>
+    </View>
+  )
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react'
+import { useWindowDimensions, View } from 'react-native'
+
+import { RoundAction } from '@/components/ui/round-action'
+import { Sheet } from '@/components/ui/sheet'
+import { MessageBubble } from '@/features/messages/components/message-bubble'
+import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
+
+import { useMessageActions } from '../../hooks/use-message-actions'
+import { BubbleColumn } from '../message-list/bubble-column'
+import { ReactionPicker } from './reaction-picker'
+
+const MAX_BUBBLE_HEIGHT_FRACTION = 0.42
+
+interface MessageActionSheetProps {
+  message: TimelineMessage
+  contactName: string
+  isWindowExpired: boolean
+  onReply: (message: TimelineMessage) => void
+  onClose: () => void
+}
+
+/** The long-press overlay: a copy of the bubble, the reactions and the message's actions. */
+export function MessageActionSheet({
+  message,
+  contactName,
+  isWindowExpired,
+  onReply,
+  onClose
+}: MessageActionSheetProps): ReactElement {
+  const { height } = useWindowDimensions()
+  const actions = useMessageActions(message, isWindowExpired, onReply)
+
+  const accessory = (
+    <View className='gap-2 px-3 pb-2'>
+      <View
+        className='overflow-hidden'
+        style={{ maxHeight: height * MAX_BUBBLE_HEIGHT_FRACTION, pointerEvents: 'none' }}
+      >
+        <BubbleColumn message={message}>
+          <MessageBubble message={message} contactName={contactName} />
+        </BubbleColumn>
+      </View>
+      {message.direction === 'in' && !isWindowExpired && <ReactionPicker message={message} onClose={onClose} />}
+    </View>
+  )
+
+  return (
+    <Sheet isOpen accessory={accessory} onClose={onClose}>
+      <View className='flex-row flex-wrap px-3'>
+        {actions.map(({ onPress, ...action }) => (
+          <RoundAction
+            key={action.label}
+            {...action}
+            onPress={() => {
+              onClose()
+              onPress()
+            }}
+          />
+        ))}
+      </View>
+    </Sheet>
+  )
+}

@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { type AccessibilityProps, Pressable, View } from 'react-native'
+
+import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
+import { findWebLinks } from '@/lib/web-links'
+
+const LONG_PRESS_DELAY_MS = 350
+
+interface MessagePressableProps {
+  message: TimelineMessage
+  onOpenActions: () => void
+  children: ReactNode
+}
+
+function hasNestedControls({ type, replyTo, body }: TimelineMessage): boolean {
+  return (type !== 'text' && type !== 'note') || replyTo !== null || findWebLinks(body ?? '').length > 0
+}
+
+/** Opens a message's actions on a long press, and on a tap while the message can still be cancelled. */
+export function MessagePressable({ message, onOpenActions, children }: MessagePressableProps): ReactElement {
+  const { t } = useTranslation('conversation')
+  const label = t('actions.title')
+  const actionProps: AccessibilityProps = {
+    accessible: true,
+    accessibilityActions: [{ name: 'activate', label }],
+    onAccessibilityAction: onOpenActions
+  }
+  // VoiceOver cannot reach controls inside an accessible view, so such a bubble gets a separate element for its actions.
+  const isGrouped = !hasNestedControls(message)
+
+  return (
+    <Pressable
+      {...(isGrouped ? actionProps : { accessible: false })}
+      delayLongPress={LONG_PRESS_DELAY_MS}
+      onPress={message.status === 'pending' ? onOpenActions : undefined}
+      onLongPress={onOpenActions}
+      className='active:opacity-80'
+    >
+      {children}
+      {!isGrouped && <View {...actionProps} aria-label={label} className='absolute bottom-0 h-1 w-full' />}
+    </Pressable>
+  )
+}

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { MessageBubble } from '@/features/messages/components/message-bubble'
+import { ReactionPill } from '@/features/messages/components/reaction-pill'
+import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
+import { useOutbox, useUploadProgress } from '@/features/outbox/hooks/use-outbox'
+import { reportError } from '@/lib/error-reporter'
+
+import { isQuotable } from '../../utils/message-actions'
+import type { MessageRowData } from '../../utils/message-rows'
+import { MessageAiChips } from '../ai/message-ai-chips'
+import { MessageTranslation } from '../ai/message-translation'
+import { FailureNotice } from '../message-actions/failure-notice'
+import { BubbleColumn } from './bubble-column'
+import { DaySeparator } from './day-separator'
+import { MessagePressable } from './message-pressable'
+import { SwipeToReply } from './swipe-to-reply'
+import { UnreadDivider } from './unread-divider'
+
+/** The props that every row of a chat has in common. */
+export interface SharedRowProps {
+  contactName: string
+  isWindowExpired: boolean
+  onOpenActions: (message: TimelineMessage) => void
+  onReply: (message: TimelineMessage) => void
+  onQuotePress: (messageId: string) => void
+}
+
+interface MessageRowProps extends MessageRowData, SharedRowProps {
+  /** The count on the unread divider above this message; 0 for no divider. */
+  unreadCount: number
+  isHighlighted: boolean
+}
+
+export function MessageRow({
+  message,
+  isFirstOfDay,
+  isFirstInGroup,
+  unreadCount,
+  isHighlighted,
+  contactName,
+  isWindowExpired,
+  onOpenActions,
+  onReply,
+  onQuotePress
+}: MessageRowProps): ReactElement {
+  const outbox = useOutbox()
+  const uploadProgress = useUploadProgress(message.outboxEntryId)
+
+  function openActions(): void {
+    onOpenActions(message)
+  }
+
+  return (
+    <View className='px-3'>
+      {isFirstOfDay && <DaySeparator timestamp={message.createdAt} />}
+      {unreadCount > 0 && <UnreadDivider count={unreadCount} />}
+      <View className={isFirstInGroup || unreadCount > 0 ? 'mt-2' : 'mt-0.5'}>
+        {isHighlighted && (
+          <View testID='message-highlight' className='absolute -inset-x-3 -inset-y-1 bg-action-fill/25' />
+        )}
+        <SwipeToReply isEnabled={!isWindowExpired && isQuotable(message)} onReply={() => onReply(message)}>
+          <BubbleColumn message={message}>
+            <MessagePressable message={message} onOpenActions={openActions}>
+              <MessageBubble
+                message={message}
+                contactName={contactName}
+                isFirstInGroup={isFirstInGroup}
+                uploadProgress={uploadProgress}
+                onCancelUpload={() => void outbox.discardMessage(message).catch(reportError)}
+                onLongPress={openActions}
+                onQuotePress={onQuotePress}
+              >
+                <MessageTranslation message={message} />
+              </MessageBubble>
+            </MessagePressable>
+            {message.reactions.length > 0 && <ReactionPill reactions={message.reactions} />}
+          </BubbleColumn>
+        </SwipeToReply>
+      </View>
+      <MessageAiChips message={message} />
+      {message.status === 'failed' && (
+        <FailureNotice key={message.key} message={message} isWindowExpired={isWindowExpired} />
+      )}
+    </View>
+  )
+}

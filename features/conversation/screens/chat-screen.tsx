@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Header } from '@/components/common/header'
+import { Screen } from '@/components/common/screen'
+import { useChat } from '@/features/chats/queries/use-queries'
+import { useTimeline } from '@/features/outbox/hooks/use-timeline'
+import type { RootScreenProps } from '@/types/navigation'
+
+import { ChatPlaceholder } from '../components/chat-placeholder'
+import { Conversation } from '../components/conversation'
+
+export function ChatScreen({ route }: RootScreenProps<'Chat'>): ReactElement {
+  const { t } = useTranslation('conversation')
+  const { chatId } = route.params
+  const { chat, ...chatStatus } = useChat(chatId)
+  const timeline = useTimeline(chatId)
+
+  if (chat) return <Conversation key={chatId} chat={chat} timeline={timeline} />
+  return (
+    <Screen background='chatBackground' header={<Header hasBackButton title={t('title')} />}>
+      <ChatPlaceholder {...chatStatus} />
+    </Screen>
+  )
+}

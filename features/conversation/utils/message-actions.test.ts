@@ -1,0 +1,25 @@
+import { createTimelineMessage } from '@/test/helpers/timeline-message'
+
+import { getCopyableText, isQuotable } from './message-actions'
+
+describe('isQuotable', () => {
+  it.each([
+    [{ type: 'text', status: 'read' }, true],
+    [{ type: 'note', status: 'sent' }, false],
+    [{ type: 'text', status: 'pending' }, false],
+    [{ type: 'text', status: 'failed' }, false]
+  ] as const)('for %j returns %s', (fields, expected) => {
+    expect(isQuotable(createTimelineMessage(fields))).toBe(expected)
+  })
+})
+
+describe('getCopyableText', () => {
+  it.each([
+    [{ body: '2*3*4\t*Sale*' }, '2*3*4\t*Sale*'],
+    [{ contactCard: { name: 'Bea', phone: '+12025550112' } }, 'Bea\n+12025550112'],
+    [{ location: { name: 'Studio', latitude: 38.9, longitude: -77 } }, 'Studio\n38.9, -77'],
+    [{}, '']
+  ])('for %j returns %j', (fields, expectedText) => {
+    expect(getCopyableText(createTimelineMessage({ body: null, ...fields }))).toBe(expectedText)
+  })
+})

@@ -1,0 +1,16 @@
+import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
+
+/** The customer sees a quote, so only a message that they have too can be quoted. */
+export function isQuotable({ type, status }: TimelineMessage): boolean {
+  return type !== 'note' && status !== 'pending' && status !== 'failed'
+}
+
+export function requiresOpenWindow({ type }: TimelineMessage): boolean {
+  return type !== 'note' && type !== 'template'
+}
+
+/** Returns the text that Copy writes, with its formatting markers; empty if the message has no text. */
+export function getCopyableText({ body, contactCard, location }: TimelineMessage): string {
+  const coordinates = location && `${location.latitude}, ${location.longitude}`
+  return [contactCard?.name, contactCard?.phone, location?.name, coordinates, body].filter(Boolean).join('\n')
+}

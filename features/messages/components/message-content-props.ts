@@ -1,0 +1,10 @@
+import type { TimelineMessage } from '../utils/timeline-message'
+
+export interface MessageContentProps {
+  message: TimelineMessage
+  /** The uploaded fraction of a pending message's attachment. */
+  uploadProgress?: number | null
+  onCancelUpload?: () => void
+  /** A control inside a bubble takes the touch from the bubble, so it needs the bubble's handler too. */
+  onLongPress?: () => void
+}
