@@ -1,0 +1,24 @@
+import type { AccountClient } from '@/lib/account-client'
+
+import { searchResultsSchema, type SearchKind, type SearchResults } from '../schemas/search.schema'
+
+const PAGE_SIZE = 20
+
+interface SearchParams {
+  query: string
+  kind?: SearchKind
+  cursor?: string | null
+}
+
+export function fetchSearchResults(
+  client: AccountClient,
+  params: SearchParams,
+  signal: AbortSignal
+): Promise<SearchResults> {
+  return client.request({
+    path: '/search',
+    params: { ...params, limit: PAGE_SIZE },
+    schema: searchResultsSchema,
+    signal
+  })
+}

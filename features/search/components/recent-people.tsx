@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { ScrollView } from 'react-native'
+
+import { Pressable } from '@/components/ui/pressable'
+import { Text } from '@/components/ui/text'
+import { useCachedChats } from '@/features/chats/queries/use-queries'
+import type { Chat } from '@/features/chats/schemas/chat.schema'
+import { useOpenContact } from '@/features/contact-directory/hooks/use-open-contact'
+import { ContactAvatar } from '@/features/contacts/components/contact-avatar'
+import type { Contact } from '@/features/contacts/schemas/contact.schema'
+import { getContactName } from '@/features/contacts/utils/contact-name'
+
+/** Opens the person's chat if it is cached, and their contact otherwise. The chat has their current name. */
+function RecentPerson({ storedContact, chat }: { storedContact: Contact; chat: Chat | undefined }): ReactElement {
+  const navigation = useNavigation()
+  const openContact = useOpenContact()
+  const contact = chat?.contact ?? storedContact
+
+  return (
+    <Pressable
+      onPress={() => (chat ? navigation.navigate('Chat', { chatId: chat.id }) : openContact(contact))}
+      className='w-20 items-center gap-1.5 px-1'
+    >
+      <ContactAvatar contact={contact} size={56} />
+      <Text variant='label' numberOfLines={2} className='max-w-full text-center font-normal'>
+        {getContactName(contact)}
+      </Text>
+    </Pressable>
+  )
+}
+
+export function RecentPeople({ contacts }: { contacts: Contact[] }): ReactElement {
+  const chats = useCachedChats()
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps='handled'
+      contentContainerClassName='px-1 pb-4 pt-1'
+    >
+      {contacts.map((contact) => (
+        <RecentPerson
+          key={contact.id}
+          storedContact={contact}
+          chat={chats.find((chat) => chat.contactId === contact.id)}
+        />
+      ))}
+    </ScrollView>
+  )
+}

@@ -1,0 +1,83 @@
+import { FlashList, type FlashListProps, type ListRenderItemInfo } from '@shopify/flash-list'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { NoResultsState } from '@/components/common/empty-state'
+import { SectionHeading } from '@/components/ui/section-heading'
+import { GroupGap } from '@/components/ui/separator'
+import { TextButton } from '@/components/ui/text-button'
+import { parseSearchQuery } from '@/lib/text-search'
+
+import type { SearchResults } from '../schemas/search.schema'
+import { createResultItems, type ResultItem, type SearchResult, type SearchTab } from '../utils/result-items'
+import { ResultRow } from './result-row'
+
+export interface ResultsProps {
+  searchText: string
+  tab: SearchTab
+  onSelectTab: (tab: SearchTab) => void
+  onOpenResult: (result: SearchResult) => void
+}
+
+interface ResultListProps
+  extends ResultsProps, Pick<FlashListProps<ResultItem>, 'onEndReached' | 'ListFooterComponent'> {
+  pages: SearchResults[]
+}
+
+export function ResultList({
+  pages,
+  searchText,
+  tab,
+  onSelectTab,
+  onOpenResult,
+  ...pagingProps
+}: ResultListProps): ReactElement {
+  const { t } = useTranslation(['search', 'common'])
+  const items = createResultItems(pages, tab)
+  const query = parseSearchQuery(searchText)
+
+  function renderItem({ item, index }: ListRenderItemInfo<ResultItem>): ReactElement {
+    if (item.type !== 'heading') {
+      return (
+        <ResultRow
+          result={item}
+          query={query}
+          hasSeparator={items[index - 1]?.type !== 'heading'}
+          onPress={onOpenResult}
+        />
+      )
+    }
+    const seeAllButton = item.isTruncated && (
+      <TextButton
+        label={t('common:actions.seeAll')}
+        accessibilityLabel={t(`seeAll.${item.kind}`)}
+        onPress={() => onSelectTab(item.kind)}
+      />
+    )
+    return (
+      <>
+        {index > 0 && <GroupGap />}
+        <SectionHeading title={t(`tabs.${item.kind}`)} count={item.totalCount} action={seeAllButton} />
+      </>
+    )
+  }
+
+  if (items.length === 0) {
+    const action = tab === 'all' ? undefined : { label: t('showAllResults'), onPress: () => onSelectTab('all') }
+    return <NoResultsState query={searchText} action={action} />
+  }
+
+  return (
+    <FlashList
+      // Each search starts at the top.
+      key={`${tab}:${searchText}`}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      keyboardDismissMode='on-drag'
+      keyboardShouldPersistTaps='handled'
+      {...pagingProps}
+    />
+  )
+}

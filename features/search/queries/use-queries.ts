@@ -1,0 +1,54 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult
+} from '@tanstack/react-query'
+
+import { useAccountClient } from '@/context/account-client-context'
+import { useMessageCache } from '@/features/messages/store/message-cache'
+
+import { fetchSearchResults } from '../api/search.api'
+import type { SearchResults } from '../schemas/search.schema'
+import { createMessageIndex, type IndexedMessage } from '../utils/cache-search'
+import type { SearchTab } from '../utils/result-items'
+import { searchKeys } from './keys'
+
+export interface SearchPage extends SearchResults {
+  /** The text that the page answers. For placeholder data it differs from the requested text. */
+  searchText: string
+}
+
+type SearchPages = InfiniteData<SearchPage, string | null>
+
+/** Searches the site. A change of `searchText` or `tab` aborts the request in flight. */
+export function useSiteSearch(searchText: string, tab: SearchTab): UseInfiniteQueryResult<InfiniteData<SearchPage>> {
+  const client = useAccountClient()
+  const kind = tab === 'all' ? undefined : tab
+
+  return useInfiniteQuery({
+    queryKey: searchKeys.results(searchText, tab),
+    queryFn: async ({ pageParam: cursor, signal }): Promise<SearchPage> => ({
+      ...(await fetchSearchResults(client, { query: searchText, kind, cursor }, signal)),
+      searchText
+    }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => kind && page[kind].nextCursor,
+    // The All tab holds the first page of every other tab. While typing, a tab keeps its previous results.
+    placeholderData: (previousData, previousQuery) =>
+      client.queryClient.getQueryData<SearchPages>(searchKeys.results(searchText, 'all')) ??
+      (previousQuery?.queryKey.at(-1) === tab ? previousData : undefined)
+  })
+}
+
+/** Reads and normalises the cached messages once for each run of offline searches. */
+export function useMessageIndex(): UseQueryResult<IndexedMessage[]> {
+  const messageCache = useMessageCache()
+  return useQuery({
+    queryKey: searchKeys.messageIndex,
+    queryFn: async () => createMessageIndex(await messageCache.readAllMessages()),
+    structuralSharing: false,
+    gcTime: 0
+  })
+}

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Header } from '@/components/common/header'
+import { Screen } from '@/components/common/screen'
+import { SearchField } from '@/components/ui/search-field'
+import { ListSkeleton } from '@/components/ui/skeleton'
+import { useOpenContact } from '@/features/contact-directory/hooks/use-open-contact'
+import { useDebouncedInput } from '@/hooks/use-debounced-input'
+import { MAX_QUERY_LENGTH } from '@/lib/text-search'
+
+import { SearchHistory } from '../components/search-history'
+import { SearchTabs } from '../components/search-tabs'
+import { SiteResults } from '../components/site-results'
+import { useRecentSearches } from '../hooks/use-recent-searches'
+import { addRecentSearch } from '../utils/recent-searches'
+import type { SearchResult, SearchTab } from '../utils/result-items'
+
+export function SearchScreen(): ReactElement {
+  const { t } = useTranslation('search')
+  const navigation = useNavigation()
+  const openContact = useOpenContact()
+  const { recents, updateRecents } = useRecentSearches()
+  const { text, debouncedText, changeText, submitText } = useDebouncedInput()
+  const [tab, setTab] = useState<SearchTab>('all')
+
+  function changeSearch(nextText: string): void {
+    changeText(nextText)
+    if (nextText === '') setTab('all')
+  }
+
+  function submitSearch(nextText: string): void {
+    submitText(nextText)
+    updateRecents((current) => addRecentSearch(current, nextText.trim()))
+  }
+
+  function openResult(result: SearchResult): void {
+    updateRecents((current) => addRecentSearch(current, debouncedText, result.contact))
+    if (result.type === 'contacts') openContact(result.contact)
+    else if (result.type === 'chats') navigation.navigate('Chat', { chatId: result.chat.id })
+    else navigation.navigate('Chat', { chatId: result.message.chatId, messageId: result.message.id })
+  }
+
+  const header = (
+    <Header>
+      <SearchField
+        variant='header'
+        placeholder={t('placeholder')}
+        maxLength={MAX_QUERY_LENGTH}
+        value={text}
+        onChangeText={changeSearch}
+        onSubmitEditing={() => submitSearch(text)}
+      />
+    </Header>
+  )
+
+  if (text.trim() === '') {
+    return (
+      <Screen header={header}>
+        {recents && (
+          <SearchHistory
+            recents={recents}
+            onChange={(nextRecents) => updateRecents(() => nextRecents)}
+            onSelectQuery={submitSearch}
+          />
+        )}
+      </Screen>
+    )
+  }
+
+  return (
+    <Screen header={header}>
+      <SearchTabs selectedTab={tab} onSelect={setTab} />
+      {debouncedText === '' ? (
+        <ListSkeleton />
+      ) : (
+        <SiteResults searchText={debouncedText} tab={tab} onSelectTab={setTab} onOpenResult={openResult} />
+      )}
+    </Screen>
+  )
+}
