@@ -1,7 +1,7 @@
 import type { RenderedTemplate, Template, TemplateButton, TemplateParameters } from '../schemas/template.schema'
 import { fillPlaceholders, getPlaceholderValue, splitPlaceholders } from './placeholders'
 
-function renderButton(button: TemplateButton, value: string): TemplateButton {
+export function renderButton(button: TemplateButton, value: string): TemplateButton {
   if (!button.url || value === '') return button
   const urlParts = splitPlaceholders(button.url).map((segment) =>
     segment.placeholderName === null ? segment.text : encodeURIComponent(value)

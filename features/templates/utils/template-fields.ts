@@ -28,10 +28,16 @@ function createTextField(section: TemplateTextField['section'], name: string): T
   return { kind: 'text', key: `${section}_${name}`, section, name }
 }
 
-function getHeaderFields({ headerType, headerText }: Template): TemplateField[] {
-  if (headerType === 'none') return []
-  if (headerType === 'text') return getPlaceholderNames(headerText).map((name) => createTextField('header', name))
-  return [{ kind: 'media', key: 'media', mediaType: headerType === 'document' ? 'file' : headerType }]
+export function getHeaderMediaType({ headerType }: Template): HeaderMediaType | null {
+  if (headerType === 'none' || headerType === 'text') return null
+  return headerType === 'document' ? 'file' : headerType
+}
+
+function getHeaderFields(template: Template): TemplateField[] {
+  const mediaType = getHeaderMediaType(template)
+  if (mediaType) return [{ kind: 'media', key: 'media', mediaType }]
+  if (template.headerType === 'none') return []
+  return getPlaceholderNames(template.headerText).map((name) => createTextField('header', name))
 }
 
 /** Returns one entry per required input: header, body, then buttons. Each section numbers its placeholders separately. */

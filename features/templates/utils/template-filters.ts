@@ -3,14 +3,17 @@ import { matchesSearchQuery, normalizeSearchText, type SearchQuery } from '@/lib
 
 import type { Template } from '../schemas/template.schema'
 
-export function getTemplateLanguages(templates: Template[]): string[] {
-  return [...new Set(templates.map((template) => getBaseLanguage(template.language)))].sort()
+/** Returns the base language of `languageTag` if a template has it; otherwise null, which selects every language. */
+export function findTemplateLanguage(templates: Template[], languageTag: string | null): string | null {
+  const language = languageTag && getBaseLanguage(languageTag)
+  return templates.some((template) => getBaseLanguage(template.language) === language) ? language : null
 }
 
-/** Returns the chat's base language if a template has it; otherwise null, which selects every language. */
-export function getDefaultTemplateLanguage(templates: Template[], chatLanguage: string | null): string | null {
-  const language = chatLanguage && getBaseLanguage(chatLanguage)
-  return language && getTemplateLanguages(templates).includes(language) ? language : null
+/** Returns the base languages of `templates`, with the chat's first so that its chip is visible without scrolling. */
+export function getTemplateLanguages(templates: Template[], chatLanguage: string | null): string[] {
+  const languages = templates.map((template) => getBaseLanguage(template.language)).sort()
+  const firstLanguage = findTemplateLanguage(templates, chatLanguage)
+  return [...new Set(firstLanguage === null ? languages : [firstLanguage, ...languages])]
 }
 
 export function filterTemplates(templates: Template[], language: string | null, query: SearchQuery): Template[] {

@@ -2,7 +2,7 @@ import { templateParametersSchema, templateSchema } from '../schemas/template.sc
 import { getFieldContext, getFieldExcerpt } from './field-context'
 import { renderTemplate } from './render-template'
 import { getTemplateFields, getTemplateTextFields } from './template-fields'
-import { getDefaultTemplateLanguage } from './template-filters'
+import { findTemplateLanguage } from './template-filters'
 import { validateTemplateParameters } from './template-validation'
 
 const URL_BUTTON = { type: 'url', text: 'Track', hasParam: true, url: 'https://shop.example/orders/{{1}}' }
@@ -144,13 +144,13 @@ describe('field context', () => {
   })
 })
 
-describe('getDefaultTemplateLanguage', () => {
+describe('findTemplateLanguage', () => {
   it.each([
     ['en', 'en'],
     ['en-GB', 'en'],
     ['fr', null],
     [null, null]
   ])('for chat language %s selects %s', (chatLanguage, expectedLanguage) => {
-    expect(getDefaultTemplateLanguage([createTemplate()], chatLanguage)).toBe(expectedLanguage)
+    expect(findTemplateLanguage([createTemplate()], chatLanguage)).toBe(expectedLanguage)
   })
 })

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Header } from '@/components/common/header'
+import { Text } from '@/components/ui/text'
+
+const STEP_COUNT = 2
+
+export function TemplateStepHeader({ title, step }: { title: string; step: number }): ReactElement {
+  const { t } = useTranslation('templates')
+  const stepLabel = (
+    <Text variant='label' color='onHeader' className='px-2.5'>
+      {t('step', { step, stepCount: STEP_COUNT })}
+    </Text>
+  )
+  return <Header hasBackButton title={title} actions={stepLabel} />
+}

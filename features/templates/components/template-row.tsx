@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { HighlightedText } from '@/components/common/highlighted-text'
+import { Icon, type IconName } from '@/components/ui/icon'
+import { IconCircle } from '@/components/ui/icon-circle'
+import { Pressable } from '@/components/ui/pressable'
+import { Separator } from '@/components/ui/separator'
+import { Tag } from '@/components/ui/tag'
+import { stripFormatting } from '@/lib/text-formatting'
+import type { SearchQuery } from '@/lib/text-search'
+
+import type { Template } from '../schemas/template.schema'
+import { formatIdentifier } from '../utils/format-identifier'
+import { formatLanguageTag } from '../utils/language-names'
+
+const HEADER_ICONS: Record<Template['headerType'], IconName> = {
+  none: 'reader-outline',
+  text: 'reader-outline',
+  image: 'image-outline',
+  video: 'videocam-outline',
+  document: 'document-attach-outline'
+}
+
+const CATEGORIES = [
+  { name: 'utility', tone: 'success' },
+  { name: 'marketing', tone: 'warning' },
+  { name: 'authentication', tone: 'action' }
+] as const
+
+function CategoryTag({ category }: { category: string }): ReactElement {
+  const { t } = useTranslation('templates')
+  const name = category.toLowerCase()
+  const knownCategory = CATEGORIES.find((entry) => entry.name === name)
+  if (!knownCategory) return <Tag label={formatIdentifier(name)} />
+  return <Tag label={t(`categories.${knownCategory.name}`)} tone={knownCategory.tone} />
+}
+
+interface TemplateRowProps {
+  template: Template
+  query: SearchQuery
+  onPress: (template: Template) => void
+}
+
+export function TemplateRow({ template, query, onPress }: TemplateRowProps): ReactElement {
+  return (
+    <Pressable feedback='highlight' onPress={() => onPress(template)}>
+      <View className='flex-row items-center gap-3 px-4 py-3'>
+        <View className='self-start'>
+          <IconCircle icon={HEADER_ICONS[template.headerType]} />
+        </View>
+        <View className='flex-1 gap-0.5'>
+          <HighlightedText text={formatIdentifier(template.name)} query={query} variant='row' numberOfLines={1} />
+          <HighlightedText
+            text={stripFormatting(template.bodyText)}
+            query={query}
+            variant='preview'
+            color='textMuted'
+            numberOfLines={2}
+          />
+          <View className='flex-row flex-wrap gap-1.5 pt-1'>
+            <CategoryTag category={template.category} />
+            <Tag label={formatLanguageTag(template.language)} />
+          </View>
+        </View>
+        <Icon name='chevron-forward' size={18} color='controlBorder' />
+      </View>
+      <Separator className='ms-16' />
+    </Pressable>
+  )
+}

@@ -1,0 +1,48 @@
+import type { TFunction } from 'i18next'
+import * as z from 'zod'
+
+import type { MediaSource } from '@/features/media/schemas/media.schema'
+
+import { getTemplateTextFields, type TemplateTextField } from '../utils/template-fields'
+import { validateTemplateParameters } from '../utils/template-validation'
+import type { Template, TemplateParameters } from './template.schema'
+
+export interface TemplateFormValues {
+  media: MediaSource | null
+  /** By field key. */
+  texts: Record<string, string>
+}
+
+export function createEmptyFormValues(template: Template): TemplateFormValues {
+  return { media: null, texts: Object.fromEntries(getTemplateTextFields(template).map(({ key }) => [key, ''])) }
+}
+
+export function createTemplateParameters(template: Template, texts: TemplateFormValues['texts']): TemplateParameters {
+  function getSectionValues(section: TemplateTextField['section']): Record<string, string> {
+    const fields = getTemplateTextFields(template).filter((field) => field.section === section)
+    return Object.fromEntries(fields.map(({ name, key }) => [name, texts[key]?.trim() ?? '']))
+  }
+
+  return {
+    templateId: template.id,
+    header: getSectionValues('header'),
+    body: getSectionValues('body'),
+    buttons: getSectionValues('buttons')
+  }
+}
+
+/** The path of each issue ends with the key of its field. */
+export function createTemplateFormSchema(
+  template: Template,
+  t: TFunction<'templates'>
+): z.ZodType<TemplateFormValues, TemplateFormValues> {
+  return z
+    .object({ media: z.custom<MediaSource | null>(), texts: z.record(z.string(), z.string()) })
+    .superRefine(({ media, texts }, context) => {
+      const parameters = createTemplateParameters(template, texts)
+      for (const issue of validateTemplateParameters(template, parameters, media?.mime ?? null)) {
+        const path = issue.fieldKey === 'media' ? ['media'] : ['texts', issue.fieldKey]
+        context.addIssue({ code: 'custom', path, message: t(`issues.${issue.code}`, issue) })
+      }
+    })
+}
