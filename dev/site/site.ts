@@ -45,10 +45,13 @@ export interface SiteState {
   /** Oldest first, without reactions. */
   messagesByChatId: Map<string, Message[]>
   messagesByClientId: Map<string, Message>
+  /** The search index. Generated chats repeat a few bodies many times. */
+  messagesByBody: Map<string, Message[]>
   mediaFiles: Map<string, MediaFile>
   templates: Map<string, Template>
   savedReplies: Map<string, SavedReply>
   automations: Map<string, Automation>
+  /** Newest first. */
   activityEvents: ActivityEvent[]
   businessProfile: BusinessProfileInput
   /** Indexed by the number of days before today. */

@@ -1,7 +1,7 @@
 import { Router } from 'express'
 import * as z from 'zod'
 
-import { type Chat, CHAT_FILTERS } from '@/features/chats/schemas/chat.schema'
+import { type Chat, CHAT_FILTERS, type ChatCounts } from '@/features/chats/schemas/chat.schema'
 import { CHAT_FILTER_PREDICATES } from '@/features/chats/utils/chat-filters'
 import { TOPICS } from '@/types/topic'
 
@@ -14,8 +14,18 @@ import type { Site } from '../site'
 
 const chatsQuerySchema = z.object({ filter: z.enum(CHAT_FILTERS).default('all'), topic: z.enum(TOPICS).optional() })
 
-function countChats(chats: Chat[], isMatch: (chat: Chat) => boolean): number {
-  return chats.reduce((count, chat) => (isMatch(chat) ? count + 1 : count), 0)
+function countChats(chats: Chat[], userId: string): ChatCounts {
+  const counters = Object.entries(CHAT_FILTER_PREDICATES).map(([filter, isInFilter]) => ({
+    filter,
+    isInFilter,
+    count: 0
+  }))
+  const topics: Record<string, number> = {}
+  for (const chat of chats) {
+    for (const counter of counters) if (counter.isInFilter(chat, userId)) counter.count += 1
+    if (chat.topic) topics[chat.topic] = (topics[chat.topic] ?? 0) + 1
+  }
+  return { ...Object.fromEntries(counters.map(({ filter, count }) => [filter, count])), topics }
 }
 
 export function createChatsRouter(site: Site): Router {
@@ -33,13 +43,7 @@ export function createChatsRouter(site: Site): Router {
 
   router.get('/chats/counts', (request, response) => {
     const user = authorizeUser(site, request)
-    const chats = getVisibleChats(site, user)
-    const filterCounts = Object.entries(CHAT_FILTER_PREDICATES).map(([filter, isInFilter]) => [
-      filter,
-      countChats(chats, (chat) => isInFilter(chat, user.id))
-    ])
-    const topicCounts = TOPICS.map((topic) => [topic, countChats(chats, (chat) => chat.topic === topic)])
-    response.json({ ...Object.fromEntries(filterCounts), topics: Object.fromEntries(topicCounts) })
+    response.json(countChats(getVisibleChats(site, user), user.id))
   })
 
   router.get('/chats/changes', (request, response) => {

@@ -6,6 +6,7 @@ import { MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text-search'
 
 import { authorizeUser } from '../http/authorization'
 import { pageQuerySchema } from '../http/pagination'
+import { searchContactIndex } from '../services/contacts'
 import { searchChats, searchContacts, searchMessages } from '../services/search'
 import type { Site } from '../site'
 
@@ -19,13 +20,14 @@ const searchQuerySchema = pageQuerySchema.extend({
 export function createSearchRouter(site: Site): Router {
   return Router().get('/search', (request, response) => {
     const user = authorizeUser(site, request)
-    const { query, kind, ...pageQuery } = searchQuerySchema.parse(request.query)
-    const searchRequest = { user, query: parseSearchQuery(query), pageQuery }
+    const { query: queryText, kind, ...pageQuery } = searchQuerySchema.parse(request.query)
+    const query = parseSearchQuery(queryText)
+    const searchRequest = { user, query, pageQuery, contactMatches: searchContactIndex(site, query) }
     const kinds = kind ? [kind] : SEARCH_KINDS
     response.json({
       chats: kinds.includes('chats') ? searchChats(site, searchRequest) : EMPTY_GROUP,
       messages: kinds.includes('messages') ? searchMessages(site, searchRequest) : EMPTY_GROUP,
-      contacts: kinds.includes('contacts') ? searchContacts(site, searchRequest) : EMPTY_GROUP
+      contacts: kinds.includes('contacts') ? searchContacts(searchRequest) : EMPTY_GROUP
     })
   })
 }

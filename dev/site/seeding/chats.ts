@@ -59,12 +59,9 @@ export function seedChat(fixture: ChatFixture, chatNumber: number, context: Seed
   const { contact: contactFields, messages: messageFixtures, followUpInMinutes, ...chatFields } = fixture
   const chatId = `chat-${chatNumber}`
   const contact = createContactRecord({ id: `contact-${chatNumber}`, lastChatId: chatId, ...contactFields })
-  const chat: Chat = {
-    ...createChatRecord(chatId, contact, context.revision, new Date(context.nowMs).toISOString()),
-    language: 'en',
-    followUpAt: followUpInMinutes === undefined ? null : getFollowUpTimestamp(followUpInMinutes, context.nowMs),
-    ...chatFields
-  }
+  const chat = createChatRecord(chatId, contact, context.revision, new Date(context.nowMs).toISOString())
+  Object.assign(chat, { language: 'en' }, chatFields)
+  if (followUpInMinutes !== undefined) chat.followUpAt = getFollowUpTimestamp(followUpInMinutes, context.nowMs)
   const messages = seedMessages(messageFixtures, chatNumber, context)
   for (const message of messages) applyNewestMessage(chat, message)
   return { chat, messages }

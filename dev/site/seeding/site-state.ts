@@ -6,9 +6,10 @@ import { ROLES } from '@/lib/permissions'
 
 import type { ResetOptions } from '../control/control.schema'
 import type { SiteFixture } from '../fixtures/site-fixture'
-import type { Identified } from '../http/pagination'
+import { type Identified, sortItems } from '../http/pagination'
+import { ACTIVITY_ORDER } from '../services/activity'
 import { createContactIndex } from '../services/contacts'
-import { createContactRecord } from '../services/records'
+import { createContactRecord, indexMessageBody } from '../services/records'
 import type { SiteState } from '../site'
 import { seedChatActivity } from './activity'
 import { seedChat } from './chats'
@@ -49,6 +50,9 @@ export function createSiteState(baseFixture: SiteFixture, revision: number, opti
     createContactRecord({ id: `contact-${chats.length + index + 1}`, ...fields })
   )
   const contacts = [...chats.map(({ contact }) => contact), ...contactsWithoutChat]
+  const messagesByBody: SiteState['messagesByBody'] = new Map()
+  for (const message of seededChats.flatMap(({ messages }) => messages)) indexMessageBody(messagesByBody, message)
+  const activityEvents = seededChats.flatMap((seededChat) => seedChatActivity(seededChat, team))
 
   return {
     team,
@@ -57,11 +61,12 @@ export function createSiteState(baseFixture: SiteFixture, revision: number, opti
     chats: indexById(chats),
     messagesByChatId: new Map(seededChats.map(({ chat, messages }) => [chat.id, messages])),
     messagesByClientId: new Map(),
+    messagesByBody,
     mediaFiles,
     templates: indexById(fixture.templates.map((fields) => templateSchema.parse({ ...TEMPLATE_DEFAULTS, ...fields }))),
     savedReplies: indexById(fixture.savedReplies),
     automations: indexById(fixture.automations),
-    activityEvents: seededChats.flatMap((seededChat) => seedChatActivity(seededChat, team)),
+    activityEvents: sortItems(activityEvents, ACTIVITY_ORDER),
     businessProfile: fixture.businessProfile,
     dailyMetrics: chats.length === 0 ? [] : seedDailyMetrics(fixture),
     acceptedAudioTypes: ACCEPTED_AUDIO_TYPES,

@@ -6,8 +6,11 @@ import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { getContactName } from '@/features/contacts/utils/contact-name'
 import type { MessageType } from '@/features/messages/schemas/message.schema'
 
+import type { SortOrder } from '../http/pagination'
 import type { Site } from '../site'
 import { getNextTimestamp } from './clock'
+
+export const ACTIVITY_ORDER: SortOrder<ActivityEvent> = { getKey: (event) => event.at, isDescending: true }
 
 type ActivityTarget = Pick<ActivityEvent, 'targetId' | 'targetName' | 'detail' | 'chatId'>
 
@@ -31,6 +34,6 @@ export function recordActivity(
   target: ActivityTarget = createTarget(null, null)
 ): void {
   const events = site.state.activityEvents
-  const at = getNextTimestamp(site, events.at(-1)?.at)
-  events.push({ id: randomUUID(), actorId: actor.id, actorName: actor.name, action, at, ...target })
+  const at = getNextTimestamp(site, events[0]?.at)
+  events.unshift({ id: randomUUID(), actorId: actor.id, actorName: actor.name, action, at, ...target })
 }

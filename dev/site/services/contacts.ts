@@ -35,6 +35,7 @@ export function findContactByPhone(site: Site, phone: string | null): Contact | 
 }
 
 export function searchContactIndex(site: Site, query: SearchQuery): ContactIndexEntry[] {
+  if (query.length === 0) return site.state.contactIndex
   return site.state.contactIndex.filter(({ searchText }) => matchesSearchQuery(searchText, query))
 }
 

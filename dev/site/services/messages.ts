@@ -10,7 +10,13 @@ import type { Site } from '../site'
 import { updateChat } from './chats'
 import { getNextTimestamp } from './clock'
 import { sendMessagePushes } from './pushes'
-import { applyNewestMessage, createMessagePreview, createMessageRecord, createQuotedMessage } from './records'
+import {
+  applyNewestMessage,
+  createMessagePreview,
+  createMessageRecord,
+  createQuotedMessage,
+  indexMessageBody
+} from './records'
 import { incrementRevision } from './revisions'
 import { emitChatEvent } from './socket-events'
 
@@ -35,6 +41,7 @@ function applyReaction(site: Site, { chatId, replyToId, direction, reactionEmoji
 
 function appendMessage(site: Site, chat: Chat, message: Message): void {
   getChatMessages(site, chat.id).push(message)
+  indexMessageBody(site.state.messagesByBody, message)
   // A control call may store a backdated or invalid `createdAt`, which must not reach the chat.
   const createdAt = timestampSchema.safeParse(message.createdAt).data
   if (createdAt && (chat.lastMessage === null || createdAt >= chat.lastMessageAt)) {

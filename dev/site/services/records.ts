@@ -63,3 +63,10 @@ export function applyNewestMessage(chat: Chat, message: Message): void {
   if (message.direction === 'in') chat.lastInboundAt = message.createdAt
   if (message.type !== 'note') chat.needsReply = message.direction === 'in'
 }
+
+export function indexMessageBody(messagesByBody: Map<string, Message[]>, message: Message): void {
+  if (typeof message.body !== 'string') return
+  const messages = messagesByBody.get(message.body) ?? []
+  messages.push(message)
+  messagesByBody.set(message.body, messages)
+}

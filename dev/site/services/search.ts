@@ -4,46 +4,41 @@ import { matchesSearchQuery, normalizeSearchText, type SearchQuery } from '@/lib
 
 import { type PageQuery, paginateItems } from '../http/pagination'
 import { getRecord } from '../http/site-error'
-import type { Site } from '../site'
-import { CHAT_ORDER, getVisibleChats } from './chats'
-import { getContactPage, searchContactIndex } from './contacts'
-import { getChatMessages, MESSAGE_ORDER } from './messages'
+import type { ContactIndexEntry, Site } from '../site'
+import { CHAT_ORDER } from './chats'
+import { getContactPage } from './contacts'
+import { MESSAGE_ORDER } from './messages'
+import { isChatVisible } from './team'
 
 interface SearchRequest {
   user: TeamMember
   query: SearchQuery
   pageQuery: PageQuery
+  contactMatches: ContactIndexEntry[]
 }
 
-/** Generated chats repeat a few bodies many times, so each distinct body is tested once. */
-function createBodyMatcher(query: SearchQuery): (body: string) => boolean {
-  const results = new Map<string, boolean>()
-  return (body) => {
-    if (!results.has(body)) results.set(body, matchesSearchQuery(normalizeSearchText(body), query))
-    return results.get(body) === true
-  }
-}
-
-export function searchChats(site: Site, { user, query, pageQuery }: SearchRequest): SearchResults['chats'] {
-  const contactIds = new Set(searchContactIndex(site, query).map(({ id }) => id))
-  const chats = getVisibleChats(site, user).filter(({ contactId }) => contactIds.has(contactId))
+export function searchChats(
+  { state }: Site,
+  { user, contactMatches, pageQuery }: SearchRequest
+): SearchResults['chats'] {
+  const chats = contactMatches
+    .flatMap(({ contact }) => state.chats.get(contact.lastChatId ?? '') ?? [])
+    .filter((chat) => isChatVisible(user, chat))
   return { ...paginateItems(chats, CHAT_ORDER, pageQuery), totalCount: chats.length }
 }
 
-export function searchMessages(site: Site, { user, query, pageQuery }: SearchRequest): SearchResults['messages'] {
-  const isMatchingBody = createBodyMatcher(query)
-  const messages = getVisibleChats(site, user).flatMap((chat) =>
-    getChatMessages(site, chat.id).filter(({ body }) => typeof body === 'string' && isMatchingBody(body))
-  )
+export function searchMessages({ state }: Site, { user, query, pageQuery }: SearchRequest): SearchResults['messages'] {
+  const messages = Array.from(state.messagesByBody)
+    .flatMap(([body, bodyMessages]) => (matchesSearchQuery(normalizeSearchText(body), query) ? bodyMessages : []))
+    .filter(({ chatId }) => isChatVisible(user, getRecord(state.chats, chatId)))
   const { items, nextCursor } = paginateItems(messages, MESSAGE_ORDER, pageQuery)
   return {
-    items: items.map((message) => ({ ...message, contact: getRecord(site.state.chats, message.chatId).contact })),
+    items: items.map((message) => ({ ...message, contact: getRecord(state.chats, message.chatId).contact })),
     nextCursor,
     totalCount: messages.length
   }
 }
 
-export function searchContacts(site: Site, { query, pageQuery }: SearchRequest): SearchResults['contacts'] {
-  const entries = searchContactIndex(site, query)
-  return { ...getContactPage(entries, pageQuery), totalCount: entries.length }
+export function searchContacts({ contactMatches, pageQuery }: SearchRequest): SearchResults['contacts'] {
+  return { ...getContactPage(contactMatches, pageQuery), totalCount: contactMatches.length }
 }
