@@ -24,3 +24,6 @@ export type Automation = z.infer<typeof automationSchema>
 
 /** The body of `POST /automations`. `PATCH` takes any subset of it. */
 export type AutomationInput = Omit<Automation, 'id'>
+
+/** The fields that the form edits. */
+export type AutomationRule = Omit<AutomationInput, 'enabled'>

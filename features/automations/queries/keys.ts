@@ -1,0 +1,1 @@
+export const automationKeys = { list: ['automations'] as const }

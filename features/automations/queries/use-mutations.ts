@@ -1,0 +1,53 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query'
+
+import { useAccountClient } from '@/context/account-client-context'
+import type { AccountClient } from '@/lib/account-client'
+
+import { createAutomation, deleteAutomation, updateAutomation } from '../api/automations.api'
+import type { Automation, AutomationRule } from '../schemas/automation.schema'
+import { automationKeys } from './keys'
+
+function updateCachedList({ queryClient }: AccountClient, updateList: (list: Automation[]) => Automation[]): void {
+  queryClient.setQueryData<Automation[]>(automationKeys.list, (list) => list && updateList(list))
+  // Restarts a fetch in progress, whose older response would undo the change.
+  void queryClient.invalidateQueries({ queryKey: automationKeys.list })
+}
+
+function cacheAutomation(client: AccountClient, automation: Automation): void {
+  updateCachedList(client, (list) =>
+    list.some(({ id }) => id === automation.id)
+      ? list.map((item) => (item.id === automation.id ? automation : item))
+      : [...list, automation]
+  )
+}
+
+/** Creates an enabled rule when `automationId` is undefined. */
+export function useSaveAutomation(automationId?: string): UseMutationResult<Automation, Error, AutomationRule> {
+  const client = useAccountClient()
+  return useMutation({
+    mutationFn: (rule) =>
+      automationId === undefined
+        ? createAutomation(client, { ...rule, enabled: true })
+        : updateAutomation(client, automationId, rule),
+    onSuccess: (automation) => cacheAutomation(client, automation),
+    meta: { hasInlineError: true }
+  })
+}
+
+export function useSetAutomationEnabled(automationId: string): UseMutationResult<Automation, Error, boolean> {
+  const client = useAccountClient()
+  return useMutation({
+    // The scope sends quick successive changes in order.
+    scope: { id: `automation:${automationId}` },
+    mutationFn: (enabled) => updateAutomation(client, automationId, { enabled }),
+    onSuccess: (automation) => cacheAutomation(client, automation)
+  })
+}
+
+export function useDeleteAutomation(automationId: string): UseMutationResult<void, Error, void> {
+  const client = useAccountClient()
+  return useMutation({
+    mutationFn: () => deleteAutomation(client, automationId),
+    onSuccess: () => updateCachedList(client, (list) => list.filter(({ id }) => id !== automationId))
+  })
+}

@@ -1,0 +1,18 @@
+import type { UseQueryResult } from '@tanstack/react-query'
+
+import { useAccountClient } from '@/context/account-client-context'
+import { usePersistedQuery } from '@/hooks/use-persisted-query'
+
+import { fetchAutomations } from '../api/automations.api'
+import { type Automation, automationSchema } from '../schemas/automation.schema'
+import { automationKeys } from './keys'
+
+const automationsSchema = automationSchema.array()
+
+export function useAutomations(): UseQueryResult<Automation[]> {
+  const client = useAccountClient()
+  return usePersistedQuery(
+    { queryKey: automationKeys.list, queryFn: ({ signal }) => fetchAutomations(client, signal) },
+    automationsSchema
+  )
+}
