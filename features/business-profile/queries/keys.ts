@@ -1,0 +1,1 @@
+export const businessProfileKeys = { profile: ['business-profile'] as const }

@@ -1,0 +1,16 @@
+import type { UseQueryResult } from '@tanstack/react-query'
+
+import { useAccountClient } from '@/context/account-client-context'
+import { usePersistedQuery } from '@/hooks/use-persisted-query'
+
+import { fetchBusinessProfile } from '../api/business-profile.api'
+import { type BusinessProfile, businessProfileSchema } from '../schemas/business-profile.schema'
+import { businessProfileKeys } from './keys'
+
+export function useBusinessProfile(): UseQueryResult<BusinessProfile> {
+  const client = useAccountClient()
+  return usePersistedQuery(
+    { queryKey: businessProfileKeys.profile, queryFn: ({ signal }) => fetchBusinessProfile(client, signal) },
+    businessProfileSchema
+  )
+}

@@ -1,0 +1,55 @@
+import * as z from 'zod'
+
+import { parseWebAddress, trimInput } from '@/lib/user-input'
+import { isWebUrl } from '@/lib/web-links'
+
+import {
+  type BusinessProfile,
+  MAX_ABOUT_LENGTH,
+  MAX_DESCRIPTION_LENGTH,
+  MAX_EMAIL_LENGTH,
+  MAX_WEBSITE_LENGTH
+} from './business-profile.schema'
+
+/** The validation messages; each is a translation key. */
+export type ProfileFormError = 'required' | 'tooLong' | 'invalidEmail' | 'invalidWebsite'
+
+const emailAddressSchema = z.email()
+
+function addMissingScheme(address: string): string {
+  return address === '' || address.includes('://') ? address : `https://${address}`
+}
+
+function isWebsite(url: string): boolean {
+  return isWebUrl(url) && !/\s/.test(url) && parseWebAddress(url) !== null
+}
+
+const websiteSchema = z
+  .string()
+  .overwrite((text) => addMissingScheme(trimInput(text)))
+  .max(MAX_WEBSITE_LENGTH, 'tooLong')
+  .refine((url) => url === '' || isWebsite(url), 'invalidWebsite')
+
+export const profileFormSchema = z
+  .object({
+    about: z.string().trim().min(1, 'required').max(MAX_ABOUT_LENGTH, 'tooLong'),
+    description: z.string().trim().max(MAX_DESCRIPTION_LENGTH, 'tooLong'),
+    email: z
+      .string()
+      .overwrite((text) => trimInput(text).replace(/^mailto:/i, ''))
+      .max(MAX_EMAIL_LENGTH, 'tooLong')
+      .refine((email) => email === '' || emailAddressSchema.safeParse(email).success, 'invalidEmail'),
+    website: websiteSchema,
+    secondWebsite: websiteSchema
+  })
+  .transform(({ website, secondWebsite, ...fields }) => ({
+    ...fields,
+    websites: [...new Set([website, secondWebsite])].filter((url) => url !== '')
+  }))
+export type ProfileFormValues = z.input<typeof profileFormSchema>
+export type ProfileFormOutput = z.output<typeof profileFormSchema>
+
+export function getProfileFormValues({ about, description, email, websites }: BusinessProfile): ProfileFormValues {
+  const [website = '', secondWebsite = ''] = websites
+  return { about, description, email, website, secondWebsite }
+}
