@@ -2,8 +2,14 @@ import type { LocalNotification, NotificationEvent, Notifier, NotifierStatus } f
 
 export interface FakeNotifier extends Notifier {
   /** What the system would hold. */
-  state: NotifierStatus & { displayed: LocalNotification[]; scheduled: LocalNotification[]; badgeCount: number }
-  /** Acts as the user does on a notification. Before `setEventHandler`, the event is the one that launches the app. */
+  state: NotifierStatus & {
+    displayed: LocalNotification[]
+    scheduled: LocalNotification[]
+    badgeCount: number
+    /** Delivered to the next event handler, as the event that launched the app. */
+    launchEvent: NotificationEvent | null
+  }
+  /** Acts as the user does on a notification. */
   emitEvent(event: NotificationEvent): Promise<void>
 }
 
@@ -15,21 +21,21 @@ export function createFakeNotifier(): FakeNotifier {
     blockedAccountIds: [],
     displayed: [],
     scheduled: [],
-    badgeCount: 0
+    badgeCount: 0,
+    launchEvent: null
   }
   let eventHandler: ((event: NotificationEvent) => Promise<void>) | null = null
-  const launchEvents: NotificationEvent[] = []
 
   return {
     state,
     async emitEvent(event) {
       state.displayed = state.displayed.filter(({ threadId }) => threadId !== event.notification.threadId)
-      if (eventHandler) await eventHandler(event)
-      else launchEvents.push(event)
+      await eventHandler?.(event)
     },
     async setEventHandler(handleEvent) {
       eventHandler = handleEvent
-      await Promise.all(launchEvents.splice(0).map(handleEvent))
+      if (state.launchEvent) await handleEvent(state.launchEvent)
+      state.launchEvent = null
     },
     setLabels: async () => {},
     async getStatus() {

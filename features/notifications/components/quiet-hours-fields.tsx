@@ -17,19 +17,16 @@ export function QuietHoursFields({ quietHours, onChange }: QuietHoursFieldsProps
   const { t } = useTranslation('notifications')
 
   return (
-    <View className='gap-2 pb-4 pe-4 ps-16 pt-3'>
-      <View className='flex-row gap-3'>
-        {(['startMinute', 'endMinute'] as const).map((field) => (
-          <View key={field} className='flex-1'>
-            <DateTimeField
-              label={t(`quietHours.${field}`)}
-              mode='time'
-              value={createTimeOfDay(quietHours[field])}
-              onChange={(time) => onChange({ ...quietHours, [field]: getMinuteOfDay(time) })}
-            />
-          </View>
-        ))}
-      </View>
+    <View className='gap-3 pb-4 pe-4 ps-16 pt-3'>
+      {(['startMinute', 'endMinute'] as const).map((field) => (
+        <DateTimeField
+          key={field}
+          label={t(`quietHours.${field}`)}
+          mode='time'
+          value={createTimeOfDay(quietHours[field])}
+          onChange={(time) => onChange({ ...quietHours, [field]: getMinuteOfDay(time) })}
+        />
+      ))}
       {quietHours.startMinute === quietHours.endMinute && (
         <Text variant='footnote' color='textMuted'>
           {t('quietHours.allDay')}

@@ -1,3 +1,5 @@
+import { onlineManager } from '@tanstack/react-query'
+
 import type { ChatActions } from '@/features/chats/store/chat-actions'
 import type { ChatCache } from '@/features/chats/store/chat-cache'
 import { getContactName } from '@/features/contacts/utils/contact-name'
@@ -14,7 +16,7 @@ import type { ChatNotifications } from './chat-notifications'
 import type { Presenter } from './presenter'
 
 /** iOS suspends the app 15 s after a notification action. */
-export const REPLY_TIMEOUT_MS = 10_000
+const REPLY_TIMEOUT_MS = 10_000
 
 export interface NotificationReplies {
   /** Starts raising a notification for each message that fails while its chat is not on screen. */
@@ -74,7 +76,8 @@ export function createNotificationReplies(
       const entry = selectChatEntries(outbox.entries.getState(), chatId).at(-1)
       if (!entry) return
 
-      const result = await waitForSendResult(outbox, entry.id, client.signal, REPLY_TIMEOUT_MS)
+      const timeoutMs = onlineManager.isOnline() ? REPLY_TIMEOUT_MS : 0
+      const result = await waitForSendResult(outbox, entry.id, client.signal, timeoutMs)
       if (result === 'sent') return finishReply(entry)
       if (client.signal.aborted) throw new Error(`The session ended before a reply was sent: chatId=${chatId}`)
       if (result === 'failed') return
