@@ -63,7 +63,7 @@ export function ResultList({
   }
 
   if (items.length === 0) {
-    const action = tab === 'all' ? undefined : { label: t('showAllResults'), onPress: () => onSelectTab('all') }
+    const action = tab === 'all' ? undefined : { label: t('searchEverything'), onPress: () => onSelectTab('all') }
     return <NoResultsState query={searchText} action={action} />
   }
 
