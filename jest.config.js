@@ -17,9 +17,10 @@ const UNCOMPILED_PACKAGES = [
 function createProject(platform) {
   // Metro passes the same caller, so tests run the React Compiler's output, as phones do.
   const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true }
-  const babelTransformer = ['babel-jest', { caller }]
+  const babelTransformer = ['<rootDir>/test/setup/babel-transformer.js', { caller }]
 
   return {
+    id: `shopbell-${platform}`,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.ts?(x)'],
@@ -38,6 +39,8 @@ function createProject(platform) {
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
       '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
       '^react-native-gesture-handler/(ReanimatedSwipeable)$': 'react-native-gesture-handler/src/components/$1',
+      // Jest does not resolve this package's per-locale export patterns.
+      '^chrono-node/(\\w+)$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/$1',
       '\\.css$': '<rootDir>/test/setup/empty-stylesheet.js',
       '^@/(.*)$': '<rootDir>/$1'
     },

@@ -1,7 +1,4 @@
 // Libraries that product code imports directly. Every other native library is behind an adapter with a fake.
-import { setUpTests } from 'react-native-reanimated'
-
-setUpTests()
 
 jest.mock('react-native/Libraries/AppState/AppState', () => ({
   __esModule: true,
