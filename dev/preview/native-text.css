@@ -18,3 +18,8 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+/* A phone's multiline input starts at one line and grows with its text. */
+textarea {
+  field-sizing: content;
+}
