@@ -16,6 +16,10 @@ interface GenerationQueue {
   enqueueRequest: (request: GenerationRequest, signal: AbortSignal) => Promise<string>
 }
 
+function createAbortError(): Error {
+  return new Error('Text generation was aborted by its signal')
+}
+
 /**
  * Runs one request at a time, as the system models require. The newest waiting request runs first, so a tapped tool
  * does not wait behind a screenful of translations.
@@ -45,20 +49,22 @@ export function createGenerationQueue(model: LanguageModel): GenerationQueue {
     void runNextJob()
   }
 
-  function cancelJob(job: Job): void {
-    job.reject(new Error('Text generation was aborted by its signal'))
+  function cancelRequest(request: GenerationRequest): void {
+    const job = [runningJob, ...waitingJobs].find((candidate) => candidate?.request === request)
+    if (!job) return
+    job.reject(createAbortError())
     waitingJobs = waitingJobs.filter((waitingJob) => waitingJob !== job)
-    if (runningJob === job) model.cancelGeneration()
+    if (job === runningJob) model.cancelGeneration()
   }
 
-  function enqueueRequest(request: GenerationRequest, signal: AbortSignal): Promise<string> {
-    return new Promise((resolve, reject) => {
-      const job = { request, resolve, reject }
-      if (signal.aborted) return cancelJob(job)
-      signal.addEventListener('abort', () => cancelJob(job), { once: true })
-      waitingJobs.push(job)
+  async function enqueueRequest(request: GenerationRequest, signal: AbortSignal): Promise<string> {
+    if (signal.aborted) throw createAbortError()
+    const handleAbort = (): void => cancelRequest(request)
+    signal.addEventListener('abort', handleAbort)
+    return new Promise<string>((resolve, reject) => {
+      waitingJobs.push({ request, resolve, reject })
       if (!runningJob) void runNextJob()
-    })
+    }).finally(() => signal.removeEventListener('abort', handleAbort))
   }
 
   return { enqueueRequest }

@@ -1,13 +1,14 @@
 import { type EntityMatch, maskPattern } from './entity-match'
-
-const ORDER_NOUN =
-  'orders?|oder|purchase|booking|reservation|confirmation|invoice|receipt|tracking|ref|reference|' +
-  'pedido|orden|reserva|encomenda|commande|réservation|bestellung|bestell|auftrags?|buchungs?'
-const NUMBER_MARKER = String.raw`ids?|i\.d|numbers?|num|no|nr|code|n[uú]m[eé]ro|nummer|n\.?[º°]|#`
-const CONNECTOR = String.raw`is|was|it'?s?|with|the|should be|would be|es|el|é|o|est|le|ist|lautet|[ .,:;=(*_"-]`
-const OTHER_IDENTIFIER =
-  'phone|telephone|mobile|cell|call|whatsapp|zip|postal|postcode|account|acct|user|username|pin|card|password|promo|' +
-  'address|apt|apartment|suite|unit|room|t[eé]l[eé](?:fono|fone|phone|fon)'
+import {
+  LABEL_PATTERN,
+  MARKER_PATTERN,
+  NUMBER_MENTION_PATTERN,
+  ORDER_MENTION_PATTERN,
+  ORDER_VERB_PATTERN,
+  OTHER_LABEL_PATTERN,
+  OTHER_MENTION_PATTERN,
+  PHRASE_END_PATTERN
+} from './order-phrases'
 
 /** Letters, digits and inner hyphens that are not part of a price, a decimal, a time, a date or a phone number. */
 const TOKEN_PATTERN = /(?<![\p{L}\d$€£+]|\d[.:/-]|\d\) ?)[a-z\d]+(?:-[a-z\d]+)*(?![\p{L}\d%€]|[.:/]\d)/giu
@@ -19,15 +20,6 @@ const ATTACHED_LABEL_PATTERN = /^(?:order-?)?(?:id|is|number)?-?(?=\d)/i
 /** Card and phone numbers typed in groups, house numbers, and US postal codes. */
 const OTHER_NUMBER_PATTERN =
   /\+\d[\d ]+|\b\d{3,4}(?: \d{3,4}){2,}\b|\b\d+(?= \w+ (?:[Ss]t|[Ss]treet|[Aa]ve|[Aa]venue|[Rr]d|[Rr]oad|[Dd]r|[Dd]rive)\b)|, (?!ID)[A-Z]{2} \d{5}\b/g
-
-const LABEL_PATTERN = new RegExp(`\\b(?:${ORDER_NOUN})(?:${NUMBER_MARKER}|${CONNECTOR}|\\n)*$`, 'i')
-const MARKER_PATTERN = new RegExp(`(?:${NUMBER_MARKER})(?: d[eou] \\S+)?(?:${CONNECTOR}|\\n)*$`, 'i')
-const OTHER_LABEL_PATTERN = new RegExp(`\\b(?:${OTHER_IDENTIFIER})(?:${NUMBER_MARKER}|${CONNECTOR}|me|at|on)*$`, 'i')
-const ORDER_VERB_PATTERN = /\b(?:(?:want|wanted|like|need|going|possible|wish|love) to|i|we|i'll|please|also) order $/i
-const PHRASE_END_PATTERN = /^ ?(?:$|[\n.,;!?)]|(?:on|for|from|is|was|has|hasn't|and|to|please)\b)/i
-const ORDER_MENTION_PATTERN = new RegExp(`\\b(?<!\\bin )(?:${ORDER_NOUN})(?:${NUMBER_MARKER})?\\b`, 'i')
-const NUMBER_MENTION_PATTERN = /\b(?:ids?|numbers?|code|reference|n[uú]m[eé]ro|which order)\b|orderid|nummer|#/i
-const OTHER_MENTION_PATTERN = new RegExp(`\\b(?<!e-?mail )(?:${OTHER_IDENTIFIER})`, 'i')
 
 const LABEL_SEARCH_LENGTH = 40
 /** The weaker the evidence that a number identifies an order, the more digits it needs. */
@@ -62,11 +54,9 @@ function findCandidates(message: string): Candidate[] {
 function hasOrderLabel({ digitCount, textBefore, textAfter }: Candidate): boolean {
   if (!LABEL_PATTERN.test(textBefore)) return textBefore.endsWith('#') && digitCount >= MIN_DIGIT_COUNT.requested
   if (digitCount < MIN_DIGIT_COUNT.labelled || ORDER_VERB_PATTERN.test(textBefore)) return false
-  return (
-    MARKER_PATTERN.test(textBefore) ||
-    digitCount >= MIN_DIGIT_COUNT.notQuantity ||
-    (!/ (?:is|was) $/.test(textBefore) && PHRASE_END_PATTERN.test(textAfter))
-  )
+  if (MARKER_PATTERN.test(textBefore) || digitCount >= MIN_DIGIT_COUNT.notQuantity) return true
+  const isAmount = / (?:is|was) $/.test(textBefore)
+  return !isAmount && PHRASE_END_PATTERN.test(textAfter)
 }
 
 function isImpliedByContext({ text, digitCount }: Candidate, message: string, question: string): boolean {
