@@ -6,15 +6,18 @@ import { validateTemplateParameters } from '@/features/templates/utils/template-
 import { SiteError } from '../http/site-error'
 import type { Site } from '../site'
 
+const MISMATCH_ERROR_CODE = '132000'
+const UNAVAILABLE_ERROR_CODE = '132001'
+
 export function renderTemplateMessage(site: Site, request: SendMessageRequest): Pick<Message, 'body' | 'template'> {
   const parameters = templateParametersSchema.parse(request.template)
   const template = site.state.templates.get(parameters.templateId)
   if (template?.status !== 'approved') {
-    throw new SiteError(422, 'template_unavailable', `Template ${parameters.templateId} is unknown or not approved`)
+    throw new SiteError(422, UNAVAILABLE_ERROR_CODE, `Template ${parameters.templateId} is unknown or not approved`)
   }
 
   const headerMime = site.state.mediaFiles.get(request.mediaId ?? '')?.media.mime ?? null
   const [issue] = validateTemplateParameters(template, parameters, headerMime)
-  if (issue) throw new SiteError(422, 'invalid_template_parameters', `Field ${issue.fieldKey}: ${issue.code}`)
+  if (issue) throw new SiteError(422, MISMATCH_ERROR_CODE, `Field ${issue.fieldKey}: ${issue.code}`)
   return renderTemplate(template, parameters)
 }
