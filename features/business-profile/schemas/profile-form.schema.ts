@@ -1,7 +1,6 @@
 import * as z from 'zod'
 
 import { parseWebAddress, trimInput } from '@/lib/user-input'
-import { isWebUrl } from '@/lib/web-links'
 
 import {
   type BusinessProfile,
@@ -16,19 +15,19 @@ export type ProfileFormError = 'required' | 'tooLong' | 'invalidEmail' | 'invali
 
 const emailAddressSchema = z.email()
 
-function addMissingScheme(address: string): string {
-  return address === '' || address.includes('://') ? address : `https://${address}`
-}
-
-function isWebsite(url: string): boolean {
-  return isWebUrl(url) && !/\s/.test(url) && parseWebAddress(url) !== null
+/** Returns the full URL without the slash of an empty path, or null if `text` is not an http or https address. */
+function normalizeWebsite(text: string): string | null {
+  const address = trimInput(text)
+  if (address === '') return ''
+  const url = parseWebAddress(address)
+  if (url === null || /\s/.test(address)) return null
+  return url.href === `${url.origin}/` ? url.origin : url.href
 }
 
 const websiteSchema = z
   .string()
-  .overwrite((text) => addMissingScheme(trimInput(text)))
-  .max(MAX_WEBSITE_LENGTH, 'tooLong')
-  .refine((url) => url === '' || isWebsite(url), 'invalidWebsite')
+  .transform(normalizeWebsite)
+  .pipe(z.string('invalidWebsite').max(MAX_WEBSITE_LENGTH, 'tooLong'))
 
 export const profileFormSchema = z
   .object({
