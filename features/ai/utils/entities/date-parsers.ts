@@ -1,4 +1,9 @@
-import { type Chrono, de, en, es, fr, type Parser, pt } from 'chrono-node'
+import type { Chrono, Parser } from 'chrono-node'
+import { casual as german } from 'chrono-node/de'
+import { casual as monthFirstEnglish, GB as dayFirstEnglish } from 'chrono-node/en'
+import { casual as spanish } from 'chrono-node/es'
+import { casual as french } from 'chrono-node/fr'
+import { casual as portuguese } from 'chrono-node/pt'
 import { addDays } from 'date-fns/addDays'
 import { addMonths } from 'date-fns/addMonths'
 
@@ -31,13 +36,13 @@ function extendParser(base: Chrono): Chrono {
   return extended
 }
 
-const DAY_FIRST_ENGLISH_PARSER = extendParser(en.GB)
+const DAY_FIRST_ENGLISH_PARSER = extendParser(dayFirstEnglish)
 const PARSERS_BY_LANGUAGE = new Map([
-  ['en', extendParser(en.casual)],
-  ['es', extendParser(es.casual)],
-  ['pt', extendParser(pt.casual)],
-  ['fr', extendParser(fr.casual)],
-  ['de', extendParser(de.casual)]
+  ['en', extendParser(monthFirstEnglish)],
+  ['es', extendParser(spanish)],
+  ['pt', extendParser(portuguese)],
+  ['fr', extendParser(french)],
+  ['de', extendParser(german)]
 ])
 
 /** Returns the parsers to try, in order. Only `en` and `en-US` read 3/4 as 4 March. */
