@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react'
-import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native'
+import { StyleSheet, TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native'
 
 import type { ColorToken } from '@/constants/colors'
 import { MAX_FONT_SCALE } from '@/constants/typography'
@@ -31,7 +31,7 @@ export function TextInput({
       // No line height: with one, iOS draws single-line text below the vertical centre.
       className={mergeClassNames('min-w-0 text-[16px]', className)}
       // Unlike Text, an input does not mirror its alignment in right-to-left layouts.
-      style={[{ color: colors[color] }, isRtl && { textAlign: 'right' }, style]}
+      style={StyleSheet.flatten([{ color: colors[color] }, isRtl && { textAlign: 'right' }, style])}
       {...props}
     />
   )

@@ -1,6 +1,6 @@
 import { cva, type VariantProps } from 'class-variance-authority'
 import type { ReactElement } from 'react'
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native'
 
 import type { ColorToken } from '@/constants/colors'
 import { MAX_FONT_SCALE } from '@/constants/typography'
@@ -8,6 +8,8 @@ import { useThemeColors } from '@/context/theme-context'
 import { useIsRtl } from '@/hooks/use-is-rtl'
 import { isolateHandle } from '@/i18n/bidi'
 import { mergeClassNames } from '@/lib/class-names'
+
+const TABULAR_DIGITS_STYLE: TextStyle = { fontVariant: ['tabular-nums'] }
 
 // React Native aligns `text-left` to the start edge, so it is mirrored in right-to-left layouts.
 const getTextClasses = cva('text-left', {
@@ -49,7 +51,8 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={mergeClassNames(getTextClasses({ variant }), className)}
-      style={[{ color: colors[color] }, hasTabularDigits && { fontVariant: ['tabular-nums'] }, style]}
+      // Flattened, because NativeWind appends classes to a style array in place and a memoised array would keep them.
+      style={StyleSheet.flatten([{ color: colors[color] }, hasTabularDigits && TABULAR_DIGITS_STYLE, style])}
       {...props}
     >
       {isRtl && typeof children === 'string' ? isolateHandle(children) : children}
@@ -64,5 +67,5 @@ interface TextSpanProps extends NativeTextProps {
 /** A run inside a `Text`; it inherits every style that it does not set. */
 export function TextSpan({ color, style, ...props }: TextSpanProps): ReactElement {
   const colors = useThemeColors()
-  return <NativeText style={[color && { color: colors[color] }, style]} {...props} />
+  return <NativeText style={StyleSheet.flatten([color && { color: colors[color] }, style])} {...props} />
 }
