@@ -5,10 +5,11 @@ import type { ReactElement } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { useStore } from 'zustand'
 
 import { ErrorBoundary } from '@/components/common/error-boundary'
 import { ToastHost } from '@/components/ui/toast'
-import { ThemeProvider } from '@/context/theme-context'
+import { PreferencesProvider } from '@/features/settings/components/preferences-provider'
 
 import { AppContent } from './app-content'
 import { ServiceProviders } from './providers/service-providers'
@@ -17,6 +18,7 @@ import { StartupGate } from './startup-gate'
 import { useErrorToasts } from './use-error-toasts'
 
 export function App({ services }: { services: Services }): ReactElement {
+  const isRestored = useStore(services.startup.state, (state) => state.status === 'ready')
   useErrorToasts()
 
   return (
@@ -24,7 +26,7 @@ export function App({ services }: { services: Services }): ReactElement {
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServiceProviders services={services}>
-            <ThemeProvider mode='system'>
+            <PreferencesProvider store={services.preferences} isRestored={isRestored}>
               <StatusBar style='light' />
               <ErrorBoundary>
                 <StartupGate startup={services.startup}>
@@ -32,7 +34,7 @@ export function App({ services }: { services: Services }): ReactElement {
                 </StartupGate>
               </ErrorBoundary>
               <ToastHost />
-            </ThemeProvider>
+            </PreferencesProvider>
           </ServiceProviders>
         </KeyboardProvider>
       </SafeAreaProvider>

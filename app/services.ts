@@ -5,6 +5,7 @@ import type { Adapters } from '@/adapters/adapters'
 import type { AccountActions } from '@/features/accounts/hooks/use-accounts'
 import { createAccountStore, type AccountStore } from '@/features/accounts/store/account-store'
 import { createPresenter } from '@/features/notifications/store/presenter'
+import { createPreferencesStore, type PreferencesStore } from '@/features/settings/store/preferences-store'
 import { tickClock } from '@/lib/clock'
 import { reportError } from '@/lib/error-reporter'
 import { wrapStorageErrors } from '@/lib/storage/storage-error'
@@ -24,6 +25,7 @@ export interface Services {
   accountStore: AccountStore
   accountActions: AccountActions
   sessions: SessionRegistry
+  preferences: PreferencesStore
   startup: Startup
   notifications: NotificationServices
   /** Stops every request, socket and timer, as the end of the process would. */
@@ -33,6 +35,7 @@ export interface Services {
 export function createServices(entryAdapters: Adapters, config: AppConfig): Services {
   const adapters = { ...entryAdapters, keyValueStorage: wrapStorageErrors(entryAdapters.keyValueStorage) }
   const accountStore = createAccountStore(adapters.keyValueStorage)
+  const preferences = createPreferencesStore(adapters.keyValueStorage, adapters.layoutDirection)
   const presenter = createPresenter(adapters.notifier)
   const sessions = createSessionRegistry({
     adapters,
@@ -51,6 +54,7 @@ export function createServices(entryAdapters: Adapters, config: AppConfig): Serv
   })
   const startup = createStartup(async () => {
     await checkStorageVersion(adapters.keyValueStorage)
+    await preferences.restorePreferences()
     await lifecycle.restoreAccounts()
   })
   const notifications = createNotificationServices({ adapters, accountStore, sessions, startup, presenter })
@@ -78,6 +82,7 @@ export function createServices(entryAdapters: Adapters, config: AppConfig): Serv
     accountStore,
     accountActions: lifecycle,
     sessions,
+    preferences,
     startup,
     notifications,
     dispose() {

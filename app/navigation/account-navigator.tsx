@@ -3,8 +3,14 @@ import type { ReactElement } from 'react'
 import { useActiveAccount } from '@/features/accounts/hooks/use-accounts'
 import { AccountsScreen } from '@/features/accounts/screens/accounts-screen'
 import { ActivityLogScreen } from '@/features/activity-log/screens/activity-log-screen'
+import { AutomationFormScreen } from '@/features/automations/screens/automation-form-screen'
+import { AutomationsScreen } from '@/features/automations/screens/automations-screen'
+import { BusinessProfileScreen } from '@/features/business-profile/screens/business-profile-screen'
 import { ContactDetailScreen } from '@/features/contact-directory/screens/contact-detail-screen'
 import { ContactFormScreen } from '@/features/contact-directory/screens/contact-form-screen'
+import { ChatScreen } from '@/features/conversation/screens/chat-screen'
+import { TemplateFormScreen } from '@/features/conversation/screens/template-form-screen'
+import { TemplatePickerScreen } from '@/features/conversation/screens/template-picker-screen'
 import { InsightsScreen } from '@/features/insights/screens/insights-screen'
 import { MediaLibraryScreen } from '@/features/media/screens/media-library-screen'
 import { NotificationSettingsScreen } from '@/features/notifications/screens/notification-settings-screen'
@@ -16,16 +22,20 @@ import { PrivacyScreen } from '@/features/settings/screens/privacy-screen'
 import { SettingsScreen } from '@/features/settings/screens/settings-screen'
 import { hasPermission } from '@/lib/permissions'
 
+import { useOfflinePrefetch } from '../use-offline-prefetch'
 import { PAIRING_SCREENS, Stack } from './stack'
 import { TabNavigator } from './tab-navigator'
 
 /** A screen that the role may not use is not registered, so it cannot be reached, and closes if the role changes. */
 export function AccountNavigator(): ReactElement {
   const { role } = useActiveAccount()
+  useOfflinePrefetch()
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name='Tabs' component={TabNavigator} />
+      {/* The full-width back swipe of iOS would take the swipe that quotes a message. */}
+      <Stack.Screen name='Chat' component={ChatScreen} options={{ fullScreenGestureEnabled: false }} />
       <Stack.Screen name='ContactDetail' component={ContactDetailScreen} />
       <Stack.Screen name='Reminders' component={RemindersScreen} />
       <Stack.Screen name='ReminderForm' component={ReminderFormScreen} />
@@ -34,13 +44,22 @@ export function AccountNavigator(): ReactElement {
       <Stack.Screen name='Settings' component={SettingsScreen} />
       <Stack.Screen name='NotificationSettings' component={NotificationSettingsScreen} />
       <Stack.Screen name='Privacy' component={PrivacyScreen} />
+      {hasPermission(role, 'sendTemplates') && <Stack.Screen name='TemplatePicker' component={TemplatePickerScreen} />}
+      {hasPermission(role, 'sendTemplates') && <Stack.Screen name='TemplateForm' component={TemplateFormScreen} />}
       {hasPermission(role, 'editContacts') && <Stack.Screen name='ContactForm' component={ContactFormScreen} />}
       {hasPermission(role, 'useMediaLibrary') && <Stack.Screen name='MediaLibrary' component={MediaLibraryScreen} />}
       {hasPermission(role, 'editSavedReplies') && (
         <Stack.Screen name='SavedReplyForm' component={SavedReplyFormScreen} />
       )}
       {hasPermission(role, 'viewInsights') && <Stack.Screen name='Insights' component={InsightsScreen} />}
+      {hasPermission(role, 'viewAutomations') && <Stack.Screen name='Automations' component={AutomationsScreen} />}
+      {hasPermission(role, 'editAutomations') && (
+        <Stack.Screen name='AutomationForm' component={AutomationFormScreen} />
+      )}
       {hasPermission(role, 'viewActivityLog') && <Stack.Screen name='ActivityLog' component={ActivityLogScreen} />}
+      {hasPermission(role, 'editBusinessProfile') && (
+        <Stack.Screen name='BusinessProfile' component={BusinessProfileScreen} />
+      )}
       {PAIRING_SCREENS}
     </Stack.Navigator>
   )

@@ -1,14 +1,16 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native'
-import type { ReactElement, ReactNode } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
 
 import { OverlayHost } from '@/components/ui/overlay'
 import { useActiveColorScheme, useThemeColors } from '@/context/theme-context'
+import { NotificationHost } from '@/features/notifications/components/notification-host'
 import { useIsRtl } from '@/hooks/use-is-rtl'
 
 export function NavigationRoot({ children }: { children: ReactNode }): ReactElement {
   const colors = useThemeColors()
   const isDark = useActiveColorScheme() === 'dark'
   const isRtl = useIsRtl()
+  const [isReady, setIsReady] = useState(false)
   const theme: Theme = {
     dark: isDark,
     fonts: DefaultTheme.fonts,
@@ -23,8 +25,9 @@ export function NavigationRoot({ children }: { children: ReactNode }): ReactElem
   }
 
   return (
-    <NavigationContainer theme={theme} direction={isRtl ? 'rtl' : 'ltr'}>
+    <NavigationContainer theme={theme} direction={isRtl ? 'rtl' : 'ltr'} onReady={() => setIsReady(true)}>
       <OverlayHost>{children}</OverlayHost>
+      {isReady && <NotificationHost />}
     </NavigationContainer>
   )
 }

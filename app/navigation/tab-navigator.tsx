@@ -9,6 +9,7 @@ import { useThemeColors } from '@/context/theme-context'
 import { useAccountUnreadCount, useActiveAccount } from '@/features/accounts/hooks/use-accounts'
 import { ContactsScreen } from '@/features/contact-directory/screens/contacts-screen'
 import { ChatsScreen } from '@/features/inbox/screens/chats-screen'
+import { SearchScreen } from '@/features/search/screens/search-screen'
 import { MoreScreen } from '@/features/settings/screens/more-screen'
 import { useFormatter } from '@/hooks/use-formatter'
 import type { TabParamList } from '@/types/navigation'
@@ -54,6 +55,11 @@ export function TabNavigator(): ReactElement {
           ...getTabOptions(t('tabs.chats'), 'chatbubbles', 'chatbubbles-outline'),
           ...(unreadCount > 0 && unreadOptions)
         }}
+      />
+      <Tab.Screen
+        name='Search'
+        component={SearchScreen}
+        options={getTabOptions(t('tabs.search'), 'search', 'search-outline')}
       />
       <Tab.Screen
         name='Contacts'

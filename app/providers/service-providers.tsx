@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { AdaptersContext } from '@/context/adapters-context'
 import { ConfigContext } from '@/context/config-context'
 import { AccountActionsContext, AccountStoreContext } from '@/features/accounts/hooks/use-accounts'
+import { NotificationsContext } from '@/features/notifications/hooks/use-notifications'
 
 import type { Services } from '../services'
 
@@ -11,7 +12,9 @@ export function ServiceProviders({ services, children }: { services: Services; c
     <AdaptersContext value={services.adapters}>
       <ConfigContext value={services.config}>
         <AccountStoreContext value={services.accountStore}>
-          <AccountActionsContext value={services.accountActions}>{children}</AccountActionsContext>
+          <AccountActionsContext value={services.accountActions}>
+            <NotificationsContext value={services.notifications}>{children}</NotificationsContext>
+          </AccountActionsContext>
         </AccountStoreContext>
       </ConfigContext>
     </AdaptersContext>

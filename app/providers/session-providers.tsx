@@ -7,6 +7,7 @@ import { ChatActionsContext } from '@/features/chats/store/chat-actions'
 import { ChatCacheContext } from '@/features/chats/store/chat-cache'
 import { MessageCacheContext } from '@/features/messages/store/message-cache'
 import { OutboxContext } from '@/features/outbox/hooks/use-outbox'
+import { ReminderStoreContext } from '@/features/reminders/store/reminder-store'
 import { SyncContext } from '@/features/sync/hooks/use-sync'
 
 import type { AccountSession } from '../account-session'
@@ -26,7 +27,9 @@ export function SessionProviders({
             <MessageCacheContext value={session.messageCache}>
               <OutboxContext value={session.outbox}>
                 <SyncContext value={session.sync}>
-                  <AiStoreContext value={session.aiStore}>{children}</AiStoreContext>
+                  <AiStoreContext value={session.aiStore}>
+                    <ReminderStoreContext value={session.reminders}>{children}</ReminderStoreContext>
+                  </AiStoreContext>
                 </SyncContext>
               </OutboxContext>
             </MessageCacheContext>

@@ -2,29 +2,17 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { ListTime } from '@/components/common/list-time'
 import { CountBadge } from '@/components/ui/count-badge'
 import { IconCircle } from '@/components/ui/icon-circle'
 import { Text } from '@/components/ui/text'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { ContactAvatar } from '@/features/contacts/components/contact-avatar'
 import { getContactName } from '@/features/contacts/utils/contact-name'
-import { useClock } from '@/hooks/use-clock'
-import { useFormatter } from '@/hooks/use-formatter'
 import { mergeClassNames } from '@/lib/class-names'
 
 import { ChatPreview } from './chat-preview'
 import { ChatTags } from './chat-tags'
-
-function LastMessageTime({ lastMessageAt, isUnread }: { lastMessageAt: string; isUnread: boolean }): ReactElement {
-  const { formatListTime } = useFormatter()
-  const time = useClock((nowMs) => formatListTime(lastMessageAt, nowMs))
-
-  return (
-    <Text variant='label' color={isUnread ? 'actionText' : 'textMuted'}>
-      {time}
-    </Text>
-  )
-}
 
 /** What a chat row shows, without its gestures. */
 export function ChatSummary({ chat, isSelected = false }: { chat: Chat; isSelected?: boolean }): ReactElement {
@@ -43,7 +31,7 @@ export function ChatSummary({ chat, isSelected = false }: { chat: Chat; isSelect
           <Text variant='row' numberOfLines={1} className={mergeClassNames('shrink', isUnread && 'font-bold')}>
             {getContactName(chat.contact)}
           </Text>
-          <LastMessageTime lastMessageAt={chat.lastMessageAt} isUnread={isUnread} />
+          <ListTime timestamp={chat.lastMessageAt} color={isUnread ? 'actionText' : 'textMuted'} />
         </View>
         <View className='flex-row items-center gap-2'>
           <ChatPreview chat={chat} />

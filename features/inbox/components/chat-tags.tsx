@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { Avatar } from '@/components/ui/avatar'
 import { Tag } from '@/components/ui/tag'
 import { useTeamMember } from '@/features/accounts/queries/use-queries'
+import { useAiTopic } from '@/features/ai/hooks/use-ai-topics'
 import { TopicTag } from '@/features/chats/components/topic-tag'
 import { WindowTag } from '@/features/chats/components/window-tag'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
@@ -15,7 +16,8 @@ import { FollowUpTag } from './follow-up-tag'
 export function ChatTags({ chat }: { chat: Chat }): ReactElement {
   const { t } = useTranslation('inbox')
   const assignee = useTeamMember(chat.assigneeId)
-  const topic = chat.topic
+  const aiTopic = useAiTopic(chat.id)
+  const topic = chat.topic ?? aiTopic
 
   return (
     <View className='mt-0.5 flex-row items-center gap-2'>

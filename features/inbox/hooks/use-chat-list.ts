@@ -10,11 +10,13 @@ import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { useClock } from '@/hooks/use-clock'
 
 import { filterChats, sortByWindowTime } from '../utils/chat-list'
+import { useTopicClassification } from './use-topic-classification'
 
 export function useChatList(params: ChatListParams): { chats: Chat[]; paging: ChatPaging } {
   const { userId } = useAccountClient()
   const paging = useChatPaging(params)
   const cachedChats = useCachedChats()
+  useTopicClassification(cachedChats)
   const aiTopics = useAiTopics()
   const clockOffsetMs = useClockOffsetMs()
   // Only Needs reply depends on the time, so no other list renders again on a minute tick.
