@@ -1,7 +1,7 @@
 import { AVATAR_FILLS } from '@/constants/colors'
 
 const LETTER_PATTERN = /\p{L}/u
-const HASH_MULTIPLIER = 31
+const HASH_MULTIPLIER = 19_993
 const HASH_MODULUS = 65_521
 
 /** Returns the first letters of the first two words that contain a letter; empty if `name` has none. */

@@ -1,4 +1,5 @@
-/** Returns the part of a normalised `siteUrl` that identifies the site to the user. */
+/** Returns the host of a normalised `siteUrl`, with its subdirectory, because one host can serve several sites. */
 export function getSiteHost(siteUrl: string): string {
-  return new URL(siteUrl).hostname
+  const { hostname, pathname } = new URL(siteUrl)
+  return pathname === '/' ? hostname : hostname + pathname
 }
