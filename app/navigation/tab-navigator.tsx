@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Icon, type IconName } from '@/components/ui/icon'
+import { Text } from '@/components/ui/text'
 import { TAB_BAR_HEIGHT_DP } from '@/constants/layout'
 import { useThemeColors } from '@/context/theme-context'
 import { useAccountUnreadCount, useActiveAccount } from '@/features/accounts/hooks/use-accounts'
@@ -20,6 +21,12 @@ function getTabOptions(title: string, activeIcon: IconName, idleIcon: IconName):
   return {
     title,
     tabBarAccessibilityLabel: title,
+    // The bar has a fixed height, like the system's, so its labels scale only a little.
+    tabBarLabel: ({ focused }) => (
+      <Text variant='tab' color={focused ? 'actionText' : 'textMuted'} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {title}
+      </Text>
+    ),
     tabBarIcon: ({ focused }) => (
       <Icon name={focused ? activeIcon : idleIcon} size={26} color={focused ? 'actionText' : 'textMuted'} />
     )
@@ -35,15 +42,13 @@ export function TabNavigator(): ReactElement {
 
   const screenOptions: BottomTabNavigationOptions = {
     headerShown: false,
-    tabBarInactiveTintColor: colors.textMuted,
     tabBarLabelPosition: 'below-icon',
-    tabBarLabelStyle: { fontSize: 11, lineHeight: 16 },
     tabBarStyle: { height: TAB_BAR_HEIGHT_DP + insets.bottom }
   }
   const unreadOptions: BottomTabNavigationOptions = {
     tabBarAccessibilityLabel: t('inbox:tabLabel', { count: unreadCount }),
     tabBarBadge: formatBadgeCount(unreadCount),
-    tabBarBadgeStyle: { end: -8, fontSize: 11, fontWeight: '600', color: colors.onFill }
+    tabBarBadgeStyle: { end: -12, fontSize: 11, fontWeight: '600', color: colors.onFill }
   }
 
   return (

@@ -30,7 +30,7 @@ function PreviewLine({ icon, prefix, text, color = 'textMuted' }: PreviewLinePro
           {prefix.text}
         </Text>
       )}
-      <Text variant='preview' color={color} numberOfLines={1} className='shrink'>
+      <Text variant='preview' color={color} numberOfLines={1} className='flex-1'>
         {text}
       </Text>
     </View>
