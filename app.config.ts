@@ -4,16 +4,11 @@ import 'tsx/cjs'
 import type { ExpoConfig } from 'expo/config'
 
 import { PALETTES } from './constants/colors'
+import { LANGUAGES } from './i18n/languages'
+import permissionTexts from './i18n/permissions/en.json'
 import { version } from './package.json'
 
 const APP_ID = 'app.shopbell.inbox'
-
-const PERMISSION_TEXTS = {
-  camera: 'Shopbell uses the camera to scan your sign-in code and to take photos and videos for customers.',
-  microphone: 'Shopbell uses the microphone to record voice notes and videos for customers.',
-  readPhotos: 'Shopbell opens your photos so you can choose which to send to customers.',
-  savePhotos: 'Shopbell saves the photos and videos you choose from a chat.'
-}
 
 const config: ExpoConfig = {
   name: 'Shopbell',
@@ -26,8 +21,10 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   primaryColor: PALETTES.light.actionFill,
   experiments: { reactCompiler: true },
+  locales: Object.fromEntries(LANGUAGES.map((language) => [language, `./i18n/permissions/${language}.json`])),
   ios: {
     bundleIdentifier: APP_ID,
+    infoPlist: { ...permissionTexts.ios, CFBundleAllowMixedLocalizations: true },
     config: { usesNonExemptEncryption: false }
   },
   android: {
@@ -62,26 +59,12 @@ const config: ExpoConfig = {
         dark: { backgroundColor: PALETTES.dark.headerStart }
       }
     ],
-    ['expo-camera', { cameraPermission: PERMISSION_TEXTS.camera, microphonePermission: PERMISSION_TEXTS.microphone }],
-    ['expo-audio', { microphonePermission: PERMISSION_TEXTS.microphone, enableBackgroundPlayback: false }],
-    [
-      'expo-image-picker',
-      {
-        photosPermission: PERMISSION_TEXTS.readPhotos,
-        cameraPermission: PERMISSION_TEXTS.camera,
-        microphonePermission: PERMISSION_TEXTS.microphone
-      }
-    ],
-    [
-      'expo-media-library',
-      {
-        photosPermission: PERMISSION_TEXTS.readPhotos,
-        savePhotosPermission: PERMISSION_TEXTS.savePhotos,
-        granularPermissions: []
-      }
-    ],
+    'expo-camera',
+    'expo-image-picker',
+    ['expo-audio', { enableBackgroundPlayback: false }],
+    ['expo-media-library', { granularPermissions: [] }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-    ['expo-localization', { supportedLocales: ['en', 'es', 'pt-BR', 'ar'] }],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
     [
       'expo-build-properties',
       { android: { minSdkVersion: 26, extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } }
