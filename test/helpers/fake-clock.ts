@@ -1,0 +1,18 @@
+import { registerCleanup } from './cleanup'
+
+/**
+ * Lets the test skip ahead with `jest.advanceTimersByTime` or `advanceClock`. Time also keeps passing at its normal
+ * rate, so real HTTP works. Call it before starting the app; the stand-in shares the clock.
+ */
+export function installFakeClock() {
+  jest.useFakeTimers({
+    advanceTimers: true,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate']
+  })
+  registerCleanup(() => jest.useRealTimers())
+}
+
+/** Moves the date forward without running any timer, as when the phone suspends the app. */
+export function advanceClock(durationMs: number) {
+  jest.setSystemTime(Date.now() + durationMs)
+}
