@@ -23,6 +23,7 @@ const INFLECTION_SUFFIX_PATTERN = /\w\w(?:ing|ed|ly|ive|ment)(?: |$)/i
 const IDENTIFIER_PATTERN =
   /(?<= [a-z]+ )[a-z]{5,}(?= (?:number|id)\b)|(?<=[a-z],? )[A-Z]{8,}\b|^ ?[A-Z]{10,} ?$|, [A-Z]{2}(?= \d)/g
 const MAX_WORD_COUNT = 4
+const MAX_FIRST_NAME_INDEX = 20
 
 interface Candidate {
   index: number
@@ -63,6 +64,13 @@ function isWholePhrase({ textAfter }: Candidate): boolean {
   return PHRASE_END_PATTERN.test(textAfter)
 }
 
+/** A single word is an answer only at the start: not the state in an address, or the verb in "Will I need it?". */
+function isAnswer(candidate: Candidate): boolean {
+  const { text, index, textAfter } = candidate
+  const isFullName = text.includes(' ')
+  return isWholePhrase(candidate) && (isFullName || (index <= MAX_FIRST_NAME_INDEX && !/^ i\b/i.test(textAfter)))
+}
+
 /** Without a question or an explicit phrase, only title case or the shape "first last" marks a name. */
 function hasNameShape(candidate: Candidate): boolean {
   const { text } = candidate
@@ -83,7 +91,7 @@ export function findName(source: string, question: string): EntityMatch[] {
     ...findCandidates(message, CLAUSE_START_PATTERN).filter(
       (candidate) => TRAILING_INTRODUCTION_PATTERN.test(candidate.textAfter) && hasNameShape(candidate)
     ),
-    ...answers.filter(isWholePhrase),
+    ...answers.filter(isAnswer),
     ...introduced.filter(hasNameShape)
   ]
     .slice(0, 1)
