@@ -44,11 +44,13 @@ export function createAccountLifecycle(dependencies: LifecycleDependencies): Acc
   async function pairAccount(request: PairingRequest): Promise<Account> {
     const response = await requestPairing(request, config)
     const account = createPairedAccount(request.siteUrl, response, accountStore.state.getState().accounts)
+    const previousRole = accountStore.getAccount(account.id)?.role ?? account.role
     try {
       await writeStorageVersion(keyValueStorage)
       await tokens.writeToken(account.id, response.deviceToken)
       await accountStore.saveAccount(account)
       await sessions.openSession(account, response.deviceToken)
+      if (previousRole !== account.role) await sessions.getSession(account.id)?.resetCache()
       await accountStore.selectAccount(account.id)
     } catch (error) {
       throw new PairingError('storage_failed', error)
@@ -63,9 +65,11 @@ export function createAccountLifecycle(dependencies: LifecycleDependencies): Acc
   }
 
   async function revokeAccount(account: Account): Promise<void> {
-    await accountStore.updateAccount(account.id, { status: 'revoked', pushRegistered: false })
-    await deleteAccountData(account)
-    await tokens.deleteToken(account.id)
+    try {
+      await accountStore.updateAccount(account.id, { status: 'revoked', pushRegistered: false })
+    } finally {
+      await Promise.all([deleteAccountData(account), tokens.deleteToken(account.id)])
+    }
   }
 
   /** Resolves to whether the site no longer accepts the account's token. */

@@ -101,6 +101,8 @@ export function createAccountSession(
   async function applyCurrentRole(): Promise<void> {
     const { role } = await client.queryClient.query({ ...getCurrentUserOptions(client), staleTime: 0, retry: false })
     if (role === getAccount().role) return
+    // The old role's rows go first: once the new role is stored, a restart would not know to delete them.
+    await client.storage.clearCache()
     await accountStore.updateAccount(account.id, { role })
     await resetCache()
   }

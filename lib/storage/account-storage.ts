@@ -17,6 +17,21 @@ export interface AccountStorage extends CacheWriter {
   deleteAllRecords(): Promise<void>
 }
 
+/** Wraps `storage` for user data: on a full disk, every account's cache is deleted and the write is repeated. */
+export function evictCacheWhenFull(storage: KeyValueStorage): KeyValueStorage {
+  return {
+    ...storage,
+    async multiSet(entries) {
+      try {
+        await storage.multiSet(entries)
+      } catch {
+        await removeKeysWithPrefix(storage, CACHE_PREFIX)
+        await storage.multiSet(entries)
+      }
+    }
+  }
+}
+
 /** Creates one account's storage. Once `signal` aborts it refuses writes, so deleted data cannot reappear. */
 export function createAccountStorage(storage: KeyValueStorage, accountId: string, signal: AbortSignal): AccountStorage {
   const cachePrefix = `${CACHE_PREFIX}${accountId}:`
@@ -28,16 +43,6 @@ export function createAccountStorage(storage: KeyValueStorage, accountId: string
     await enqueueTask(write)
   }
 
-  /** On a full disk, every account's cache gives way to user data. */
-  async function writeUserData(entries: [string, string][]): Promise<void> {
-    try {
-      await storage.multiSet(entries)
-    } catch {
-      await removeKeysWithPrefix(storage, CACHE_PREFIX)
-      await storage.multiSet(entries)
-    }
-  }
-
   const cacheStorage: KeyValueStorage = {
     ...storage,
     multiSet: (entries) => enqueueWrite(() => storage.multiSet(entries)),
@@ -45,7 +50,7 @@ export function createAccountStorage(storage: KeyValueStorage, accountId: string
   }
   const userDataStorage: KeyValueStorage = {
     ...cacheStorage,
-    multiSet: (entries) => enqueueWrite(() => writeUserData(entries))
+    multiSet: (entries) => enqueueWrite(() => evictCacheWhenFull(storage).multiSet(entries))
   }
 
   return {

@@ -91,7 +91,7 @@ it('reports the chat that a multi-select action could not change', async () => {
 it('clears a follow-up from its Due today row', async () => {
   const { site } = await renderApp()
 
-  await pressButton(/^Overdue follow-up/)
+  await pressText(/^Overdue · /)
   await pressButton('Clear follow-up')
   await screen.findByText('Follow-up cleared')
 

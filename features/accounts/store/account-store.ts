@@ -2,6 +2,7 @@ import * as z from 'zod'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import type { KeyValueStorage } from '@/adapters/key-value-storage'
+import { evictCacheWhenFull } from '@/lib/storage/account-storage'
 import { createRecordStore, getKeysWithPrefix } from '@/lib/storage/record-store'
 import { createTaskQueue } from '@/lib/task-queue'
 import { compareTimestamps } from '@/lib/timestamps'
@@ -37,7 +38,7 @@ export function getActiveAccount({ accounts, selectedAccountId }: AccountsState)
 }
 
 export function createAccountStore(storage: KeyValueStorage): AccountStore {
-  const accountRecords = createRecordStore(storage, ACCOUNT_PREFIX, accountSchema)
+  const accountRecords = createRecordStore(evictCacheWhenFull(storage), ACCOUNT_PREFIX, accountSchema)
   const selectionRecords = createRecordStore(storage, 'selection:', z.string())
   const state = createStore<AccountsState>(() => ({ accounts: [], selectedAccountId: null, unreadCounts: {} }))
   const enqueueTask = createTaskQueue()
@@ -46,10 +47,16 @@ export function createAccountStore(storage: KeyValueStorage): AccountStore {
     return state.getState().accounts.find((account) => account.id === accountId)
   }
 
-  async function writeAccount(account: Account): Promise<void> {
-    await accountRecords.write(account.id, account)
+  function setInMemory(account: Account): void {
     const otherAccounts = state.getState().accounts.filter(({ id }) => id !== account.id)
     state.setState({ accounts: listVisibleAccounts([...otherAccounts, account]) })
+  }
+
+  async function writeAccount(account: Account): Promise<void> {
+    // A revocation takes effect even if it cannot be stored. The next launch infers it from the missing token.
+    if (account.status === 'revoked') setInMemory(account)
+    await accountRecords.write(account.id, account)
+    setInMemory(account)
   }
 
   return {

@@ -1,5 +1,4 @@
 import { fetchChatChanges } from '@/features/chats/api/chats.api'
-import type { ChatChanges } from '@/features/chats/schemas/chat.schema'
 import type { ChatCache } from '@/features/chats/store/chat-cache'
 import type { MessageCache } from '@/features/messages/store/message-cache'
 import type { AccountClient } from '@/lib/account-client'
@@ -11,14 +10,16 @@ export async function pullChatChanges(
   chatCache: ChatCache,
   messageCache: MessageCache
 ): Promise<void> {
-  let changes: ChatChanges
-  do {
-    changes = await fetchChatChanges(client, await chatCache.syncCursor.ensureCursor())
+  let hasMore = true
+  while (hasMore) {
+    const cursor = await chatCache.syncCursor.ensureCursor()
+    const changes = await fetchChatChanges(client, cursor)
     chatCache.upsertChats(changes.items)
     changes.removals.forEach(chatCache.removeChat)
     await messageCache.refetchOpenChats(new Set(changes.items.map(({ id }) => id)))
     await chatCache.syncCursor.advanceCursor(changes.cursor)
-  } while (changes.hasMore)
+    hasMore = changes.hasMore && changes.cursor !== cursor
+  }
 }
 
 export function isCursorExpiredError(error: unknown): boolean {
