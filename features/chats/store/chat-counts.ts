@@ -2,6 +2,7 @@ import { QueryObserver } from '@tanstack/react-query'
 import { millisecondsInMinute } from 'date-fns/constants'
 
 import type { AccountClient } from '@/lib/account-client'
+import { createCoalescedTask } from '@/lib/task-queue'
 import { createThrottledTask } from '@/lib/throttle'
 
 import { getChatCountsOptions } from '../queries/options'
@@ -22,7 +23,9 @@ export function watchChatCounts(
   const unsubscribe = observer.subscribe(({ data }) => onUnreadCount(data?.unread ?? 0))
   client.signal.addEventListener('abort', unsubscribe)
 
-  const scheduleRefetch = createThrottledTask(() => void observer.refetch(), REFETCH_DELAY_MS, client.signal)
+  // A refetch cancels the one before it, so in a busy inbox overlapping requests would never finish.
+  const refetchCounts = createCoalescedTask(async () => void (await observer.refetch()))
+  const scheduleRefetch = createThrottledTask(() => void refetchCounts(), REFETCH_DELAY_MS, client.signal)
   chatCache.onChatChanged(scheduleRefetch)
   chatCache.onChatRemoved(scheduleRefetch)
 }

@@ -87,7 +87,9 @@ export function createOutboxSender({ client, entries, files, messageCache }: Sen
     const { id, chatId, attachment } = entry
     const content =
       attachment && isUploadRequired(entry) ? await uploadAttachment(entry, attachment, signal) : entry.content
-    await messageCache.addMessage(await postMessage(client, chatId, { ...content, clientMessageId: id }, signal))
+    const message = await postMessage(client, chatId, { ...content, clientMessageId: id }, signal)
+    // The site has the message now, so a cache error must not mark it as failed.
+    await messageCache.addMessage(message).catch(reportError)
     await completeEntry(id)
   }
 

@@ -43,6 +43,7 @@ export function createSync(dependencies: SyncDependencies): Sync {
   const eventTargets = { userId: client.userId, chatCache, messageCache, typing }
   let socket: Socket | null = null
   let cleanups: (() => void)[] = []
+  let hasSyncFailed = false
   let lastTyping = { chatId: '', sentAtMs: 0 }
 
   const synchronize = createCoalescedTask(async () => {
@@ -53,6 +54,7 @@ export function createSync(dependencies: SyncDependencies): Sync {
       if (!isCursorExpiredError(error)) throw error
       await dependencies.resetCache()
     }
+    hasSyncFailed = false
     // The site answers again, so screens that could not reach it recover without a tap.
     void client.queryClient.refetchQueries({
       type: 'active',
@@ -60,13 +62,19 @@ export function createSync(dependencies: SyncDependencies): Sync {
     })
   })
 
-  function requestSync(): void {
-    synchronize().catch(reportBackgroundError)
+  function handleSyncError(error: unknown): void {
+    // Polling repeats a failed sync, and only the first failure in a row is reported.
+    if (!hasSyncFailed) reportBackgroundError(error)
+    hasSyncFailed = true
   }
 
-  function pollIfDisconnected(): void {
-    const isDisconnected = !socket?.connected || client.siteState.getState().isUnreachable
-    if (isDisconnected && focusManager.isFocused()) requestSync()
+  function requestSync(): void {
+    synchronize().catch(handleSyncError)
+  }
+
+  function pollIfStale(): void {
+    const mayBeStale = !socket?.connected || hasSyncFailed || client.siteState.getState().isUnreachable
+    if (mayBeStale && focusManager.isFocused()) requestSync()
   }
 
   function openSocket(): Socket {
@@ -86,13 +94,13 @@ export function createSync(dependencies: SyncDependencies): Sync {
   function startSync(): void {
     if (socket || client.signal.aborted) return
     socket = openSocket()
-    const pollTimer = setInterval(pollIfDisconnected, POLL_INTERVAL_MS)
+    const pollTimer = setInterval(pollIfStale, POLL_INTERVAL_MS)
     cleanups = [
       keepSocketConnected(socket),
       subscribeToResume(requestSync),
       // Without a socket there is no echo to update the row of a chat whose message was just accepted.
       outbox.entries.subscribe((entries, previousEntries) => {
-        if (entries.size < previousEntries.size) pollIfDisconnected()
+        if (entries.size < previousEntries.size) pollIfStale()
       }),
       () => clearInterval(pollTimer)
     ]
