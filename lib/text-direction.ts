@@ -9,3 +9,8 @@ export function getTextDirection(text: string): TextDirection {
   const firstLetter = LETTER_PATTERN.exec(text)?.[0] ?? ''
   return RIGHT_TO_LEFT_PATTERN.test(firstLetter) ? 'rtl' : 'ltr'
 }
+
+/** Replaces each tab with a space, because a tab in right-to-left text freezes text layout on iOS. */
+export function replaceTabs(text: string): string {
+  return text.replaceAll('\t', ' ')
+}

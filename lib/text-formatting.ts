@@ -1,3 +1,4 @@
+import { replaceTabs } from './text-direction'
 import { findWebLinks } from './web-links'
 
 export type SpanStyle = 'bold' | 'italic' | 'strikethrough' | 'monospace'
@@ -20,9 +21,7 @@ const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}]/u
 
 /** Splits message text into spans by `*bold*`, `_italic_`, `~strikethrough~`, backticks and links, in linear time. */
 export function parseFormattedText(source: string): TextSpan[] {
-  // A tab in right-to-left text freezes text layout on iOS.
-  const text = source.replaceAll('\t', ' ')
-  return splitByMonospace(text)
+  return splitByMonospace(replaceTabs(source))
     .flatMap((span) => (span.styles.includes('monospace') ? span : splitByMarkers(span.text)))
     .flatMap(splitByLinks)
     .filter((span) => span.text !== '')

@@ -3,20 +3,23 @@ import { View } from 'react-native'
 
 import { TextInput, type TextInputProps } from '@/components/ui/text-input'
 import { mergeClassNames } from '@/lib/class-names'
+import { replaceTabs } from '@/lib/text-direction'
 
 interface ComposerFieldProps extends TextInputProps {
   /** Shown inside the field, at its end. */
   accessory?: ReactNode
+  onChangeText: (text: string) => void
 }
 
 /** The rounded input, which grows to five lines and then scrolls. `className` applies to its frame. */
-export function ComposerField({ accessory, className, ...inputProps }: ComposerFieldProps): ReactElement {
+export function ComposerField({ accessory, className, onChangeText, ...inputProps }: ComposerFieldProps): ReactElement {
   return (
     <View className={mergeClassNames('me-2 flex-1 flex-row items-end rounded-[20px] bg-surface-muted', className)}>
       <TextInput
         multiline
         textAlignVertical='center'
         className='max-h-[124px] min-h-10 flex-1 px-3.5 py-2.5'
+        onChangeText={(text) => onChangeText(replaceTabs(text))}
         {...inputProps}
       />
       {accessory}

@@ -4,6 +4,7 @@ import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 import { useDraft, useDrafts } from '@/features/outbox/hooks/use-draft'
 import { SavedReplyDropdown } from '@/features/saved-replies/components/saved-reply-dropdown'
+import { getShortcutInput } from '@/features/saved-replies/utils/saved-reply-search'
 
 import type { AttachmentSelection } from '../../hooks/use-attachment-selection'
 import type { ComposerControls } from '../../hooks/use-composer-controls'
@@ -41,7 +42,7 @@ export function ReplyComposer({ chat, messages, controls, selection }: ReplyComp
   return (
     <>
       <SavedReplyDropdown draftText={text} contact={chat.contact} onSelect={replaceText} />
-      <AiBar onSendText={sendSuggestion} onFocusInput={focusInput} />
+      {getShortcutInput(text) === null && <AiBar onSendText={sendSuggestion} onFocusInput={focusInput} />}
       {replyTo && <DraftQuote chat={chat} message={replyTo} />}
       <SelectedAttachmentStrip attachments={selection.attachments} onRemove={selection.removeAttachment} />
       <ReplyInputRow

@@ -76,7 +76,8 @@ export function ReplyInputRow({
           onChangeText={changeText}
           onFocus={() => onPanelChange(false)}
           accessory={
-            canSendTemplates && (
+            canSendTemplates &&
+            text === '' && (
               <IconButton
                 icon='reader-outline'
                 iconSize={22}

@@ -40,7 +40,7 @@ export function FailureNotice({ message, isWindowExpired }: FailureNoticeProps):
 
   return (
     <View className='items-end pt-1'>
-      <Text variant='label' color='dangerText' className='max-w-[80%] text-right font-normal'>
+      <Text variant='label' color='dangerText' className='text-right font-normal'>
         {t(`outbox:failure.${message.failureReason ?? 'unknown'}`)}
       </Text>
       <View className='flex-row flex-wrap justify-end gap-1.5 py-1.5'>

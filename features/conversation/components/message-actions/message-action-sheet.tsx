@@ -47,7 +47,7 @@ export function MessageActionSheet({
 
   return (
     <Sheet isOpen accessory={accessory} onClose={onClose}>
-      <View className='flex-row flex-wrap px-3'>
+      <View className='flex-row flex-wrap justify-evenly px-3'>
         {actions.map(({ onPress, ...action }) => (
           <RoundAction
             key={action.label}

@@ -32,7 +32,7 @@ export function MessageHistory({ chat, latestTimeline, isWindowExpired, onReply 
   const jump = useMessageJump(chat.id, latestTimeline)
   const { timeline } = jump
   // Opening the chat marks it read, so the divider uses the unread state from before that.
-  const [chatOnOpen] = useState(chat)
+  const [unreadState, setUnreadState] = useState({ unreadCount: chat.unreadCount, lastInboundAt: chat.lastInboundAt })
   const [selectedMessageKey, setSelectedMessageKey] = useState<string | null>(null)
 
   const contactName = getContactName(chat.contact)
@@ -52,7 +52,10 @@ export function MessageHistory({ chat, latestTimeline, isWindowExpired, onReply 
     if (jump.aroundMessageId === undefined) listRef.current?.scrollToEnd({ animated: true })
   }
 
-  useMessageQueued(chat.id, scrollToLatest)
+  useMessageQueued(chat.id, () => {
+    setUnreadState({ ...unreadState, unreadCount: 0 })
+    scrollToLatest()
+  })
 
   if (timeline.messages.length === 0) return <HistoryPlaceholder timeline={timeline} contactName={contactName} />
 
@@ -70,9 +73,10 @@ export function MessageHistory({ chat, latestTimeline, isWindowExpired, onReply 
             onOpenActions: openActions,
             onQuotePress: jump.jumpToMessage
           }}
-          firstUnreadMessageId={findFirstUnreadMessage(latestTimeline.messages, chatOnOpen)?.id}
-          unreadCount={chatOnOpen.unreadCount}
+          firstUnreadMessageId={findFirstUnreadMessage(latestTimeline.messages, unreadState)?.id}
+          unreadCount={unreadState.unreadCount}
           targetMessageId={jump.targetMessageId}
+          selectedMessageKey={selectedMessageKey}
           scrollButton={<ScrollToLatestButton latestMessages={latestTimeline.messages} onPress={scrollToLatest} />}
         />
       </MediaViewerProvider>

@@ -11,7 +11,6 @@ import { MessageRow, type SharedRowProps } from './message-row'
 /** Both are fractions of the list's height. */
 const AUTOSCROLL_THRESHOLD = 0.2
 const PAGING_THRESHOLD = 1
-const CONTENT_STYLE = { paddingBottom: 10 }
 
 interface MessageListProps {
   listRef: RefObject<FlashListRef<MessageRowData> | null>
@@ -21,6 +20,7 @@ interface MessageListProps {
   unreadCount: number
   /** The message to centre and highlight. */
   targetMessageId: string | undefined
+  selectedMessageKey: string | null
   /** Shown while the newest message is out of view. */
   scrollButton: ReactNode
 }
@@ -32,6 +32,7 @@ export function MessageList({
   firstUnreadMessageId,
   unreadCount,
   targetMessageId,
+  selectedMessageKey,
   scrollButton
 }: MessageListProps): ReactElement {
   const { messages, hasOlder, hasNewer } = timeline
@@ -48,12 +49,14 @@ export function MessageList({
       void listRef.current?.scrollToIndex({ index: targetIndex, viewPosition: 0.5, animated: false })
   }, [isLoaded, listRef, targetIndex])
 
-  function renderRow({ item }: ListRenderItemInfo<MessageRowData>): ReactElement {
+  function renderRow({ item, index }: ListRenderItemInfo<MessageRowData>): ReactElement {
     return (
       <MessageRow
         {...item}
         {...rowProps}
         unreadCount={item.message.id === firstUnreadMessageId ? unreadCount : 0}
+        isLast={index === rows.length - 1}
+        isSelected={item.message.key === selectedMessageKey}
         isHighlighted={item.message.id === targetMessageId}
       />
     )
@@ -82,7 +85,6 @@ export function MessageList({
         onEndReachedThreshold={PAGING_THRESHOLD}
         onLoad={() => setIsLoaded(true)}
         onScroll={handleScroll}
-        contentContainerStyle={CONTENT_STYLE}
         keyboardDismissMode='on-drag'
         keyboardShouldPersistTaps='handled'
       />

@@ -30,7 +30,10 @@ export interface SharedRowProps {
 interface MessageRowProps extends MessageRowData, SharedRowProps {
   /** The count on the unread divider above this message; 0 for no divider. */
   unreadCount: number
+  isLast: boolean
   isHighlighted: boolean
+  /** The long-press overlay shows a copy of the bubble, so the original is hidden. */
+  isSelected: boolean
 }
 
 export function MessageRow({
@@ -38,7 +41,9 @@ export function MessageRow({
   isFirstOfDay,
   isFirstInGroup,
   unreadCount,
+  isLast,
   isHighlighted,
+  isSelected,
   contactName,
   isWindowExpired,
   onOpenActions,
@@ -53,10 +58,10 @@ export function MessageRow({
   }
 
   return (
-    <View className='px-3'>
+    <View className={isLast ? 'px-3 pb-2.5' : 'px-3'}>
       {isFirstOfDay && <DaySeparator timestamp={message.createdAt} />}
       {unreadCount > 0 && <UnreadDivider count={unreadCount} />}
-      <View className={isFirstInGroup || unreadCount > 0 ? 'mt-2' : 'mt-0.5'}>
+      <View className={isFirstInGroup || unreadCount > 0 ? 'mt-2' : 'mt-0.5'} style={{ opacity: isSelected ? 0 : 1 }}>
         {isHighlighted && (
           <View testID='message-highlight' className='absolute -inset-x-3 -inset-y-1 bg-action-fill/25' />
         )}

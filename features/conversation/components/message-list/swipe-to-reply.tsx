@@ -42,7 +42,7 @@ export function SwipeToReply({ isEnabled, onReply, children }: SwipeToReplyProps
     })
 
   return (
-    <GestureDetector gesture={panGesture} touchAction='pan-y'>
+    <GestureDetector gesture={panGesture}>
       <View collapsable={false} className='justify-center'>
         <Animated.View style={[{ position: 'absolute', start: 4 }, iconStyle]}>
           <IconCircle icon='arrow-undo' size={32} iconSize={18} />
