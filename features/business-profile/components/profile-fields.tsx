@@ -45,6 +45,7 @@ export function ProfileFields({ control, isSaving }: { control: ProfileControl; 
       control={control}
       name={name}
       label={t(`fields.${name}`)}
+      placeholder={t(`placeholders.${name}`)}
       readOnly={isSaving}
       translateError={(error) => t(`errors.${error as ProfileFormError}`, { maxLength })}
     />

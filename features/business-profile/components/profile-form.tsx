@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { type ReactElement, useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Keyboard, View } from 'react-native'
 
 import { useDiscardGuard } from '@/components/common/discard-guard'
 import { FormScrollView } from '@/components/common/form-scroll-view'
@@ -51,6 +51,7 @@ export function ProfileForm({ profile }: { profile: BusinessProfile }): ReactEle
   }
 
   function submitForm(fields: ProfileFormOutput): void {
+    Keyboard.dismiss()
     if (newPhoto === null) return saveProfile({ ...fields, photoMediaId: profile.photoMediaId })
     uploadMutation.mutate(newPhoto, {
       onSuccess: (media) => {

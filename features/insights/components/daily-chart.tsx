@@ -15,7 +15,7 @@ import { DateAxis, GridLines, ValueAxis } from './chart-axes'
 import type { MarksProps } from './chart-marks'
 import { ChartTooltip } from './chart-tooltip'
 
-const PLOT_HEIGHT_DP = 80
+const PLOT_HEIGHT_DP = 68
 /** Half of an axis label's height, so the outer labels are centred on their grid lines. */
 const VERTICAL_INSET_DP = 7
 const CHART_HEIGHT_DP = PLOT_HEIGHT_DP + 2 * VERTICAL_INSET_DP

@@ -36,7 +36,7 @@ export function TopicChart({ volumes }: { volumes: TopicVolume[] }): ReactElemen
   const countWidthDp = formatNumber(highestCount).length * DIGIT_WIDTH_DP * fontScale
 
   return (
-    <View className='gap-1.5'>
+    <View className='gap-1'>
       {volumes.map(({ topic, chatCount }) => (
         <View key={topic} accessible className='flex-row items-center gap-2'>
           <Text variant='label' color='textMuted' className='max-w-[50%]' style={{ width: LABEL_WIDTH_DP * fontScale }}>

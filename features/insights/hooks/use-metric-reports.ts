@@ -1,4 +1,4 @@
-import { millisecondsInSecond } from 'date-fns/constants'
+import { daysInWeek, millisecondsInSecond } from 'date-fns/constants'
 import { useTranslation } from 'react-i18next'
 
 import type { Figure } from '@/adapters/local-ai'
@@ -31,6 +31,7 @@ export interface MetricReport extends Pick<MetricDefinition, 'formatValue' | 'de
   totalFigures: Figure[]
   /** The highest and the lowest day. */
   extremeFigures: Figure[]
+  /** Empty for a period longer than a week, to keep the model's input short. */
   dailyFigures: Figure[]
 }
 
@@ -71,7 +72,10 @@ function useMetricReport(insights: Insights, metric: keyof Metrics, definition: 
           { label: t(`${metric}.lowest`), value: describePoint(extremes.lowest) }
         ]
       : [],
-    dailyFigures: points.map(({ date, value }) => ({ label: formatFullDate(date), value: describeValue(value) }))
+    dailyFigures:
+      points.length > daysInWeek
+        ? []
+        : points.map(({ date, value }) => ({ label: formatFullDate(date), value: describeValue(value) }))
   }
 }
 
