@@ -31,7 +31,7 @@ const SPANISH_SUGGESTIONS = ['¡Claro que sí!', '¿A qué dirección lo enviamo
 const MAYA_SUMMARY = [
   'Maya sent a photo of a pink bouquet and wants one like it.',
   'Sam confirmed that peonies are in and quoted $68.',
-  'She asked to add it to order 4512 on Friday. You said you’re adding it.'
+  'She asked to add it to order 4512 on Friday.'
 ]
 
 /** A fixture's text and its English translation. */

@@ -6,7 +6,7 @@ import { getOutputLanguageName } from '../utils/languages'
 import { createRequest } from '../utils/prompt'
 import { splitByTokenBudget, truncateToTokenBudget } from '../utils/token-budget'
 
-/** Gemini Nano writes at most 256 tokens, and a translation or a politer text can be longer than its source. */
+/** Gemini Nano's output can be limited to 256 tokens, and a translation can be longer than its source. */
 const SEGMENT_TOKEN_BUDGET = 150
 
 const REWRITE_TASKS: Record<RewriteStyle, string> = {

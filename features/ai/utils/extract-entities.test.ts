@@ -55,6 +55,7 @@ describe('order numbers', () => {
     'My order is 20 minutes late',
     'The order was $1200',
     'Deliver to apt #204',
+    `order ${'1'.repeat(70)}`,
     'https://shop.example/order/4512'
   ])('finds none in "%s"', (text) => {
     expect(extractTexts('orderNumber', text)).toEqual([])
@@ -65,6 +66,7 @@ describe('names', () => {
   it.each([
     ['hi my name is maya collins and i need help', 'maya collins'],
     ['This is Elena Petrova', 'Elena Petrova'],
+    ['hi this is maya', 'maya'],
     ['I’m April', 'April'],
     ['Will Smith here.', 'Will Smith'],
     ['Tom Becker is my name', 'Tom Becker'],

@@ -16,6 +16,9 @@ export const EXPLICIT_INTRODUCTION_PATTERN = new RegExp(
 export const AMBIGUOUS_INTRODUCTION_PATTERN =
   /\b(?:i'?m|i ?am|this is|myself|my name|(?:hi|hello|hey)[,!]? it'?s|(?:regards|sincerely),?|soy|sou(?: [oa])?|aqui é(?: [oa])?|je suis|ich bin|hier ist)\s/gi
 
+/** An opening after which even one lower-case word is a name: "hi this is maya". */
+export const GREETING_INTRODUCTION_PATTERN = /^(?:hi|hello|hey)[,.!]? this is /gi
+
 /** The start of a clause in an answer, with any words that lead up to the name: "Sure, it's". */
 export const ANSWER_START_PATTERN =
   /(?:^\W*|[\n.,;!/|]| -|\b\d{6,} ) ?(?:(?:yes|yeah|yep|sure|ok|okay|of course|hi|hello|name|it'?s|it is|is|(?:it|that) would be|c'est|es) )*/gi

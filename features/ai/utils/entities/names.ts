@@ -4,6 +4,7 @@ import {
   ANSWER_START_PATTERN,
   CLAUSE_START_PATTERN,
   EXPLICIT_INTRODUCTION_PATTERN,
+  GREETING_INTRODUCTION_PATTERN,
   NAME_QUESTION_PATTERN,
   TRAILING_INTRODUCTION_PATTERN
 } from './name-phrases'
@@ -71,12 +72,16 @@ function isAnswer(candidate: Candidate): boolean {
   return isWholePhrase(candidate) && (isFullName || (index <= MAX_FIRST_NAME_INDEX && !/^ i\b/i.test(textAfter)))
 }
 
+function isPlausibleWithoutCapitals(candidate: Candidate): boolean {
+  const hasSuffix = ADJECTIVE_SUFFIX_PATTERN.test(candidate.text) || INFLECTION_SUFFIX_PATTERN.test(candidate.text)
+  return isWholePhrase(candidate) && !hasSuffix
+}
+
 /** Without a question or an explicit phrase, only title case or the shape "first last" marks a name. */
 function hasNameShape(candidate: Candidate): boolean {
   const { text } = candidate
   if (isCapitalized(text) && text !== text.toUpperCase()) return !ADJECTIVE_SUFFIX_PATTERN.test(text)
-  const hasSuffix = ADJECTIVE_SUFFIX_PATTERN.test(text) || INFLECTION_SUFFIX_PATTERN.test(text)
-  return text.split(' ').length === 2 && isWholePhrase(candidate) && !hasSuffix
+  return text.split(' ').length === 2 && isPlausibleWithoutCapitals(candidate)
 }
 
 /** Returns at most one match: the name with the strongest evidence that it is the customer's own. */
@@ -92,7 +97,8 @@ export function findName(source: string, question: string): EntityMatch[] {
       (candidate) => TRAILING_INTRODUCTION_PATTERN.test(candidate.textAfter) && hasNameShape(candidate)
     ),
     ...answers.filter(isAnswer),
-    ...introduced.filter(hasNameShape)
+    ...introduced.filter(hasNameShape),
+    ...findCandidates(message, GREETING_INTRODUCTION_PATTERN).filter(isPlausibleWithoutCapitals)
   ]
     .slice(0, 1)
     .map(({ index, text }) => ({ index, entity: { type: 'name', text } }))

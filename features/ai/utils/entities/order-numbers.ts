@@ -21,6 +21,7 @@ const ATTACHED_LABEL_PATTERN = /^(?:order-?)?(?:id|is|number)?-?(?=\d)/i
 const OTHER_NUMBER_PATTERN =
   /\+\d[\d ]+|\b\d{3,4}(?: \d{3,4}){2,}\b|\b\d+(?= \w+ (?:[Ss]t|[Ss]treet|[Aa]ve|[Aa]venue|[Rr]d|[Rr]oad|[Dd]r|[Dd]rive)\b)|, (?!ID)[A-Z]{2} \d{5}\b/g
 
+const MAX_TOKEN_LENGTH = 40
 const LABEL_SEARCH_LENGTH = 40
 /** The weaker the evidence that a number identifies an order, the more digits it needs. */
 const MIN_DIGIT_COUNT = { labelled: 2, requested: 3, notQuantity: 4, unlabelled: 6 }
@@ -35,7 +36,7 @@ interface Candidate {
 
 function findCandidates(message: string): Candidate[] {
   return [...message.matchAll(TOKEN_PATTERN)]
-    .filter(([token]) => /\d/.test(token) && !DATE_OR_PHONE_PATTERN.test(token))
+    .filter(([token]) => /\d/.test(token) && token.length <= MAX_TOKEN_LENGTH && !DATE_OR_PHONE_PATTERN.test(token))
     .map((match) => {
       const text = match[0].replace(ATTACHED_LABEL_PATTERN, '')
       const index = match.index + match[0].length - text.length

@@ -19,10 +19,11 @@ interface AiBarProps {
 
 function EnabledAiBar({ chatAi, onSendText, onFocusInput }: AiBarProps & { chatAi: ChatAi }): ReactElement {
   const { t } = useTranslation('ai')
-  const { chat, isTranslating, toggleTranslation, openSummary } = chatAi
+  const { chat, messages, isTranslating, toggleTranslation, openSummary } = chatAi
   const drafts = useDrafts()
   const draftText = useDraft(chat.id, 'reply').text
   const hasDraft = draftText.trim() !== ''
+  const canSuggest = !hasDraft && messages.some((message) => message.direction === 'in')
   const [suggestion, setSuggestion] = useState<string | null>(null)
   const [revision, setRevision] = useState<Revision | null>(null)
 
@@ -62,7 +63,7 @@ function EnabledAiBar({ chatAi, onSendText, onFocusInput }: AiBarProps & { chatA
           isSelected={isTranslating}
           onPress={toggleTranslation}
         />
-        {!hasDraft && <SuggestionChips chat={chat} onSelect={setSuggestion} />}
+        {canSuggest && <SuggestionChips chat={chat} onSelect={setSuggestion} />}
       </ChipRow>
     </View>
   )

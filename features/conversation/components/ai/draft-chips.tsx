@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
 
 import { REWRITE_STYLES, type RewriteStyle, type TranslationTarget } from '@/adapters/local-ai'
 import { ActionSheet } from '@/components/ui/action-sheet'
@@ -40,6 +41,12 @@ export function DraftChips({ chatAi, text, onRevise }: DraftChipsProps): ReactEl
       ? getBaseLanguage(target.language) !== getBaseLanguage(i18n.language)
       : target.sampleText !== ''
 
+  function translateDraft(): void {
+    // On a small phone the card does not fit above both the keyboard and a long draft.
+    Keyboard.dismiss()
+    onRevise({ tool: 'translate', input: { text, target } })
+  }
+
   return (
     <>
       <Chip
@@ -51,13 +58,7 @@ export function DraftChips({ chatAi, text, onRevise }: DraftChipsProps): ReactEl
         onPress={() => setIsMenuOpen(true)}
       />
       {canTranslate && (
-        <Chip
-          label={t('translation.reply')}
-          icon='language-outline'
-          tone='ai'
-          size='medium'
-          onPress={() => onRevise({ tool: 'translate', input: { text, target } })}
-        />
+        <Chip label={t('translation.reply')} icon='language-outline' tone='ai' size='medium' onPress={translateDraft} />
       )}
       <ActionSheet
         isOpen={isMenuOpen}

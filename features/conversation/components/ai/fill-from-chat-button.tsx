@@ -42,11 +42,11 @@ export function FillFromChatButton({ chatId, getEmptyFields, onFill }: FillFromC
   })
 
   function applyValues(values: Record<string, string>): void {
-    for (const { key } of getEmptyFields()) {
-      const value = values[key]
-      if (value !== undefined) onFill(key, value)
-    }
-    showToast({ message: t(Object.keys(values).length > 0 ? 'fill.filled' : 'fill.nothingFound') })
+    const emptyKeys = getEmptyFields().map((field) => field.key)
+    if (emptyKeys.length === 0) return
+    const entries = Object.entries(values).filter(([key]) => emptyKeys.includes(key))
+    for (const [key, value] of entries) onFill(key, value)
+    showToast({ message: t(entries.length > 0 ? 'fill.filled' : 'fill.nothingFound') })
   }
 
   function fillEmptyFields(): void {

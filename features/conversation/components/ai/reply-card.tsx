@@ -20,7 +20,7 @@ export function ReplyCard({ title, actions, onDiscard, children }: ReplyCardProp
   return (
     <View className='mx-3 mt-2 gap-1.5 rounded-2xl bg-ai-container p-3'>
       <AiHeading title={title} />
-      <ScrollView keyboardShouldPersistTaps='always' className='max-h-28'>
+      <ScrollView keyboardShouldPersistTaps='always' className='max-h-24'>
         {children}
       </ScrollView>
       <View className='flex-row flex-wrap items-center justify-end gap-x-4'>

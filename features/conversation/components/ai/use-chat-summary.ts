@@ -36,14 +36,14 @@ async function fetchHistory(client: AccountClient, chatId: string, signal: Abort
   return { messages: newestFirst.reverse(), hasOlder: cursor !== undefined }
 }
 
-/** Summarises the chat, including pages that are not on screen. Offline it uses the messages on the device. */
+/** Summarises the chat, including pages that are not on screen. Without the site it uses the loaded messages. */
 export function useChatSummary(chat: Chat): AiResult<ChatSummary> {
   const { language } = useTranslation().i18n
   const client = useAccountClient()
   const { data: team } = useTeam()
-  const { messages, hasOlder, isFetched } = useTimeline(chat.id)
+  const { messages, hasOlder, isFetched, error } = useTimeline(chat.id)
   const loadedHistory = { messages, hasOlder: hasOlder || !isFetched }
-  const shouldFetch = !useIsOffline() && loadedHistory.hasOlder
+  const shouldFetch = !useIsOffline() && error === null && loadedHistory.hasOlder
 
   function getAuthorName({ direction, authorId }: Message): string | null {
     if (direction === 'in') return getSavedName(chat.contact)
