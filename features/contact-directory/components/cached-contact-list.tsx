@@ -9,8 +9,14 @@ import { CacheNotice } from './cache-notice'
 import { ContactList } from './contact-list'
 import { ContactsEmptyState } from './contacts-empty-state'
 
+interface CachedContactListProps {
+  searchText: string
+  startLetter?: string
+  onRetry: () => void
+}
+
 /** The contacts of the cached chats, for when the site cannot be reached. */
-export function CachedContactList({ searchText, onRetry }: { searchText: string; onRetry: () => void }): ReactElement {
+export function CachedContactList({ searchText, startLetter, onRetry }: CachedContactListProps): ReactElement {
   const { t } = useTranslation('contact-directory')
   const contacts = getSortedContacts(filterChatsByContact(useCachedChats(), parseSearchQuery(searchText)))
 
@@ -20,7 +26,7 @@ export function CachedContactList({ searchText, onRetry }: { searchText: string;
       {contacts.length === 0 ? (
         <ContactsEmptyState searchText={searchText} />
       ) : (
-        <ContactList contacts={contacts} searchText={searchText} />
+        <ContactList contacts={contacts} searchText={searchText} startLetter={startLetter} />
       )}
     </>
   )

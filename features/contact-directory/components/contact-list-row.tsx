@@ -42,6 +42,8 @@ export function ContactListRow({
       contact={contact}
       query={query}
       hasSeparator={hasSeparator}
+      // The hairline ends before the letter index.
+      separatorClassName='end-6'
       control={isOpeningChat ? <Spinner /> : messageButton}
       onPress={() => onPress(contact)}
     />

@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react'
+import { View } from 'react-native'
 
-import { ErrorState } from '@/components/common/error-state'
+import { DelayedSpinner } from '@/components/common/delayed-spinner'
 import { loadNextPage, PagingFooter } from '@/components/common/paging-footer'
+import { QueryFallback } from '@/components/common/query-content'
 import { ListSkeleton } from '@/components/ui/skeleton'
 import { useContacts } from '@/features/contacts/queries/use-queries'
 import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus'
@@ -13,38 +15,46 @@ import { CachedContactList } from './cached-contact-list'
 import { ContactList } from './contact-list'
 import { ContactsEmptyState } from './contacts-empty-state'
 
+/** A refetch repeats the request for every loaded page, so a longer list waits for pull to refresh. */
+const MAX_REFETCHED_CONTACT_COUNT = 200
+
 export function PagedContactList({ searchText }: { searchText: string }): ReactElement {
   const [startLetter, setStartLetter] = useState<string>()
-  const contactsQuery = useContacts(searchText === '' ? { startLetter } : { query: searchText })
+  const params = searchText === '' ? { startLetter } : { query: searchText }
+  const contactsQuery = useContacts(params)
   const { data, error, hasPreviousPage, hasNextPage, isPlaceholderData, refetch, fetchPreviousPage } = contactsQuery
   const refreshControl = useRefreshControl(() => refetch({ throwOnError: true }))
-  useRefetchOnFocus(refetch)
+  useRefetchOnFocus(refetch, (data?.contacts.length ?? 0) <= MAX_REFETCHED_CONTACT_COUNT)
 
   function loadPreviousPage(): void {
     if (hasPreviousPage) fetchPreviousPage({ throwOnError: true }).catch(reportError)
   }
 
-  if (data === undefined) {
-    const retryQuery = (): void => void refetch()
-    if (isApiError(error, 'offline', 'unreachable'))
-      return <CachedContactList searchText={searchText} onRetry={retryQuery} />
-    return error ? <ErrorState error={error} onRetry={retryQuery} /> : <ListSkeleton rowCount={12} />
+  if (data === undefined && isApiError(error, 'offline', 'unreachable')) {
+    return <CachedContactList searchText={searchText} startLetter={params.startLetter} onRetry={() => void refetch()} />
   }
-  if (data.contacts.length === 0) return <ContactsEmptyState searchText={data.params.query ?? ''} />
+  if (data === undefined) return <QueryFallback query={contactsQuery} skeleton={<ListSkeleton rowCount={12} />} />
 
   return (
-    <ContactList
-      contacts={data.contacts}
-      searchText={data.params.query ?? ''}
-      startLetter={data.params.startLetter}
-      hasPreviousPage={hasPreviousPage}
-      hasNextPage={hasNextPage}
-      isPlaceholder={isPlaceholderData}
-      onLoadLetter={setStartLetter}
-      onStartReached={loadPreviousPage}
-      onEndReached={() => loadNextPage(contactsQuery)}
-      refreshControl={refreshControl}
-      ListFooterComponent={<PagingFooter query={contactsQuery} />}
-    />
+    <View className='flex-1'>
+      {data.contacts.length === 0 ? (
+        <ContactsEmptyState searchText={data.params.query ?? ''} />
+      ) : (
+        <ContactList
+          contacts={data.contacts}
+          searchText={data.params.query ?? ''}
+          startLetter={data.params.startLetter}
+          hasPreviousPage={hasPreviousPage}
+          hasNextPage={hasNextPage}
+          isPlaceholder={isPlaceholderData}
+          onLoadLetter={setStartLetter}
+          onStartReached={loadPreviousPage}
+          onEndReached={() => loadNextPage(contactsQuery)}
+          refreshControl={refreshControl}
+          ListFooterComponent={<PagingFooter query={contactsQuery} />}
+        />
+      )}
+      {isPlaceholderData && <DelayedSpinner />}
+    </View>
   )
 }

@@ -25,6 +25,7 @@ interface ContactRowProps {
   hasChevron?: boolean
   /** Draws a hairline above the row. */
   hasSeparator?: boolean
+  separatorClassName?: string
   onPress: () => void
 }
 
@@ -36,6 +37,7 @@ export function ContactRow({
   control,
   hasChevron = false,
   hasSeparator = false,
+  separatorClassName,
   onPress
 }: ContactRowProps): ReactElement {
   const handle = subtitle === undefined ? getContactSubtitle(contact) : null
@@ -68,7 +70,9 @@ export function ContactRow({
         {hasChevron && <Icon name='chevron-forward' size={18} color='controlBorder' />}
       </Pressable>
       {control ? <View className='absolute inset-y-0 end-6 w-11 justify-center'>{control}</View> : null}
-      {hasSeparator && <Separator className='absolute end-0 start-[72px] top-0' />}
+      {hasSeparator && (
+        <Separator className={mergeClassNames('absolute end-0 start-[72px] top-0', separatorClassName)} />
+      )}
     </View>
   )
 }

@@ -42,6 +42,7 @@ function Suggestions({ input, contact, onSelect }: SuggestionsProps & { input: s
           />
         ))}
       </ScrollView>
+      <Separator />
     </View>
   )
 }

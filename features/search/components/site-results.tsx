@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react'
+import { View } from 'react-native'
 
+import { DelayedSpinner } from '@/components/common/delayed-spinner'
 import { loadNextPage, PagingFooter } from '@/components/common/paging-footer'
 import { QueryContent } from '@/components/common/query-content'
 import { ListSkeleton } from '@/components/ui/skeleton'
@@ -23,13 +25,16 @@ export function SiteResults(props: ResultsProps): ReactElement {
   return (
     <QueryContent query={searchQuery} skeleton={<ListSkeleton />}>
       {({ pages }) => (
-        <ResultList
-          {...props}
-          pages={pages}
-          searchText={pages[0]?.searchText ?? ''}
-          onEndReached={() => loadNextPage(searchQuery)}
-          ListFooterComponent={<PagingFooter query={searchQuery} />}
-        />
+        <View className='flex-1'>
+          <ResultList
+            {...props}
+            pages={pages}
+            searchText={pages[0]?.searchText ?? ''}
+            onEndReached={() => loadNextPage(searchQuery)}
+            ListFooterComponent={<PagingFooter query={searchQuery} />}
+          />
+          {pages[0]?.searchText !== props.searchText && <DelayedSpinner />}
+        </View>
       )}
     </QueryContent>
   )

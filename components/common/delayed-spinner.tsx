@@ -1,0 +1,24 @@
+import { useEffect, useState, type ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { Spinner } from '../ui/spinner'
+
+/** Most responses arrive sooner, and a cover on each of them would flicker. */
+const DELAY_MS = 300
+
+/** Covers outdated content with a spinner when its replacement is slow to load. */
+export function DelayedSpinner(): ReactElement | null {
+  const [isVisible, setIsVisible] = useState(false)
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [])
+
+  if (!isVisible) return null
+  return (
+    <View className='pointer-events-none absolute inset-0 items-center bg-surface/70 pt-16'>
+      <Spinner size='large' />
+    </View>
+  )
+}
