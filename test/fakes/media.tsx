@@ -23,6 +23,8 @@ function createFakeImageConverter(fileStorage: FakeFileStorage) {
   const converter = {
     /** Determines the size of each output. */
     getOutputSizeBytes: (_options: JpegOptions) => 100_000,
+    encodeVideoFrame: async (uri: string) =>
+      fileStorage.createTemporaryFile({ content: `Frame of ${fileStorage.readText(uri)}` }),
     encodeJpeg: async (uri: string, options: JpegOptions) =>
       fileStorage.createTemporaryFile({
         content: `JPEG of ${fileStorage.readText(uri)}`,

@@ -6,6 +6,8 @@ import { mergeClassNames } from '@/lib/class-names'
 
 import { useMediaFile } from '../hooks/use-media-file'
 import type { MediaSource } from '../schemas/media.schema'
+import { MEDIA_ICONS } from '../utils/media-origins'
+import { getMediaType } from '../utils/media-type'
 import type { MediaVariant } from '../utils/storage-paths'
 import { FileImage } from './file-image'
 
@@ -23,7 +25,7 @@ export function MediaImage({ source, variant, className, style }: MediaImageProp
       className={mergeClassNames('items-center justify-center overflow-hidden bg-surface-muted', className)}
       style={style}
     >
-      {hasFailed ? <Icon name='image-outline' color='textMuted' /> : <FileImage file={file} />}
+      {hasFailed ? <Icon name={MEDIA_ICONS[getMediaType(source.mime)]} color='textMuted' /> : <FileImage file={file} />}
     </View>
   )
 }

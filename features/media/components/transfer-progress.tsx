@@ -68,8 +68,8 @@ export function TransferProgress({
 export function UploadCover(upload: ActiveTransfer): ReactElement {
   return (
     <View className='absolute inset-0 items-center justify-center bg-scrim/20' style={{ pointerEvents: 'box-none' }}>
-      <View className='rounded-full bg-scrim/60 p-0.5'>
-        <TransferProgress {...upload} direction='upload' color='onFill' />
+      <View className='rounded-full bg-surface p-0.5'>
+        <TransferProgress {...upload} direction='upload' />
       </View>
     </View>
   )

@@ -7,15 +7,17 @@ import { useFormatter } from '@/hooks/use-formatter'
 
 import type { MediaSource } from '../schemas/media.schema'
 
-/** The duration of a video, or its size if that is unknown, in the corner of its image. */
+/** Marks an image as a video, with its duration if that is known. */
 export function VideoBadge({ source }: { source: MediaSource }): ReactElement {
-  const { formatTimer, formatByteSize } = useFormatter()
+  const { formatTimer } = useFormatter()
   return (
-    <View className='absolute bottom-1.5 start-1.5 flex-row items-center gap-1 rounded-full bg-scrim/60 px-2 py-0.5'>
+    <View className='absolute bottom-1 start-1 flex-row items-center gap-1 rounded-full bg-scrim/60 px-1.5 py-0.5'>
       <Icon name='videocam' size={13} color='onFill' />
-      <Text variant='caption' color='onFill' hasTabularDigits>
-        {source.durationMs ? formatTimer(source.durationMs) : formatByteSize(source.sizeBytes)}
-      </Text>
+      {source.durationMs !== null && (
+        <Text variant='tab' color='onFill' hasTabularDigits>
+          {formatTimer(source.durationMs)}
+        </Text>
+      )}
     </View>
   )
 }

@@ -1,10 +1,13 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 
+import { useAccountClient } from '@/context/account-client-context'
+import { useAdapters } from '@/context/adapters-context'
 import { isApiError } from '@/lib/api-error'
 import { reportError } from '@/lib/error-reporter'
 
 import { mediaKeys } from '../queries/keys'
 import { getSourceKey, type MediaSource } from '../schemas/media.schema'
+import { getVideoFrameUri } from '../store/video-frame'
 import type { MediaVariant } from '../utils/storage-paths'
 import { useAccountFiles } from './use-account-files'
 
@@ -30,12 +33,16 @@ function getStatus({ data, error, isFetching, isPending }: UseQueryResult<string
 /** Provides `source` as a file on the device, so no view or player handles the token. */
 export function useMediaFile(source: MediaSource, variant: MediaVariant = 'original'): MediaFile {
   const files = useAccountFiles()
-  const queryClient = useQueryClient()
+  const adapters = useAdapters().media
+  const { accountId, queryClient } = useAccountClient()
   const sourceKey = getSourceKey(source)
   const queryKey = mediaKeys.fileVariant(sourceKey, variant)
   const query = useQuery<string | null>({
     queryKey,
-    queryFn: ({ signal }) => files.getFileUri(source, { variant, signal }),
+    queryFn: ({ signal }) =>
+      variant === 'frame'
+        ? getVideoFrameUri(accountId, source, adapters)
+        : files.getFileUri(source, { variant, signal }),
     staleTime: Infinity
   })
 

@@ -71,6 +71,12 @@ export function useMediaPicker({ type, isMultiple = false, onSelect }: MediaPick
     setOpenOverlay(null)
   }
 
+  /** The work continues, and `onSelect` still receives its result. */
+  function hideProgress(): void {
+    systemPicker.reset()
+    preparation.reset()
+  }
+
   const pickerOverlays = (
     <>
       {openOverlay === 'camera' && (
@@ -95,7 +101,7 @@ export function useMediaPicker({ type, isMultiple = false, onSelect }: MediaPick
         />
       )}
       {/* iOS converts a video after its picker has closed, while the picker's promise is still pending. */}
-      {(systemPicker.isPending || preparation.isPending) && <PreparingOverlay />}
+      {(systemPicker.isPending || preparation.isPending) && <PreparingOverlay onClose={hideProgress} />}
       <RefusalSheet refusals={refusals} onClose={() => setRefusals([])} />
     </>
   )

@@ -37,10 +37,7 @@ export function useShutter(
   const { t } = useTranslation('media')
   const capture = useMutation({
     mutationFn: (camera: CameraHandle) => captureFile(camera, mode),
-    meta: { hasInlineError: true },
-    // Also runs when closing the camera ends a video, which is then kept.
-    onSuccess: (file) => onCapture(file),
-    onError: () => showToast({ message: t('camera.captureFailed') })
+    meta: { hasInlineError: true }
   })
   const isRecording = capture.isPending && mode === 'video'
 
@@ -48,8 +45,13 @@ export function useShutter(
     const camera = cameraRef.current
     if (camera === null) return
     playHaptic('impact')
-    if (isRecording) camera.stopVideo()
-    else if (!capture.isPending) capture.mutate(camera)
+    if (isRecording) return camera.stopVideo()
+    if (capture.isPending) return
+    // These callbacks do not run after an unmount, so closing the camera discards a video in progress.
+    capture.mutate(camera, {
+      onSuccess: (file) => onCapture(file),
+      onError: () => showToast({ message: t('camera.captureFailed') })
+    })
   }
 
   return { pressShutter, isCapturing: capture.isPending, videoStartTimeMs: isRecording ? capture.submittedAt : null }

@@ -16,7 +16,7 @@ import {
 } from '../utils/storage-paths'
 
 interface DownloadOptions extends TransferOptions {
-  variant?: MediaVariant
+  variant?: Exclude<MediaVariant, 'frame'>
 }
 
 /** One account's files on the device. It keeps no state in memory, so an account may have several instances. */

@@ -7,14 +7,14 @@ import type { MediaAdapters } from '@/adapters/media'
 
 import { MAX_SIZE_BYTES } from '../utils/media-type'
 
-export const LEVEL_COUNT = 40
+const LEVEL_COUNT = 48
 const SAMPLE_INTERVAL_MS = 100
 const QUIETEST_DECIBELS = -50
 const BITS_PER_BYTE = 8
 /** The remainder covers the container and an encoder that exceeds its target bit rate. */
 const USABLE_SIZE_FRACTION = 0.85
 
-export const MIN_RECORDING_MS = 700
+const MIN_RECORDING_MS = 700
 export const MAX_RECORDING_MS =
   ((MAX_SIZE_BYTES.audio * USABLE_SIZE_FRACTION * BITS_PER_BYTE) / RECORDING_BITS_PER_SECOND) * millisecondsInSecond
 

@@ -24,5 +24,7 @@ export function getBubbleFrame(source: MediaSource): { minWidth: number; height:
 /** Returns the smallest variant that depicts `source`, or null if no image does. */
 export function getPreviewVariant(source: MediaSource): MediaVariant | null {
   if (!isLocalFile(source) && source.thumbnailUrl !== null) return 'thumbnail'
-  return getMediaType(source.mime) === 'image' ? 'original' : null
+  const type = getMediaType(source.mime)
+  if (type === 'video') return 'frame'
+  return type === 'image' ? 'original' : null
 }

@@ -1,7 +1,8 @@
 import type { Media } from '../schemas/media.schema'
 import { getSafeFileName } from './file-name'
 
-export type MediaVariant = 'original' | 'thumbnail'
+/** The site supplies a `thumbnail`. A `frame` is extracted from a video on the device. */
+export type MediaVariant = 'original' | 'thumbnail' | 'frame'
 
 export interface AccountDirectories {
   /** Attachments of queued messages. */
@@ -35,7 +36,7 @@ export function getDownloadDirectory(accountId: string, mediaId: string): string
 
 export function getDownloadPath(accountId: string, media: Media, variant: MediaVariant): string {
   const directory = getDownloadDirectory(accountId, media.id)
-  return variant === 'thumbnail' ? `${directory}/thumbnail.jpg` : `${directory}/original/${getSafeFileName(media)}`
+  return variant === 'original' ? `${directory}/original/${getSafeFileName(media)}` : `${directory}/${variant}.jpg`
 }
 
 export function getParentDirectory(path: string): string {

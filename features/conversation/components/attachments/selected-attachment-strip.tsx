@@ -5,9 +5,11 @@ import { ScrollView, View } from 'react-native'
 import { Icon } from '@/components/ui/icon'
 import { Pressable } from '@/components/ui/pressable'
 import { MediaThumbnail } from '@/features/media/components/media-thumbnail'
+import { VideoBadge } from '@/features/media/components/video-badge'
 import { useAccountFiles } from '@/features/media/hooks/use-account-files'
 import { getSourceKey, isLocalFile, type MediaSource } from '@/features/media/schemas/media.schema'
 import { getFileName } from '@/features/media/utils/file-name'
+import { getMediaType } from '@/features/media/utils/media-type'
 import { reportError } from '@/lib/error-reporter'
 
 const TILE_SIZE_DP = 64
@@ -38,6 +40,7 @@ export function SelectedAttachmentStrip({ attachments, onRemove }: SelectedAttac
         {attachments.map((attachment) => (
           <View key={getSourceKey(attachment)} className='pe-2 pt-2'>
             <MediaThumbnail source={attachment} size={TILE_SIZE_DP} className='rounded-xl' />
+            {getMediaType(attachment.mime) === 'video' && <VideoBadge source={attachment} />}
             <Pressable
               aria-label={t('removeFile', { fileName: getFileName(attachment) })}
               onPress={() => removeAttachment(attachment)}

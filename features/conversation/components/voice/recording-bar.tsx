@@ -47,7 +47,7 @@ export function RecordingBar({ recording }: { recording: VoiceRecording }): Reac
     <View
       className={mergeClassNames(
         'absolute inset-0 flex-row items-center gap-2 bg-surface',
-        isHeld ? 'pe-[72px] ps-4' : 'pe-14 ps-1'
+        isHeld ? 'pe-[72px] ps-4' : 'pe-16 ps-1'
       )}
     >
       {!isHeld && (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 
@@ -20,6 +20,8 @@ const AAC_MIMES = ['audio/aac', RECORDING_MIME]
 
 interface VoiceRecorderProps {
   onRecorded: (file: LocalFile) => void
+  /** Reports whether a recording exists, which unmounting would discard. */
+  onActiveChange?: (isActive: boolean) => void
 }
 
 /** A site that lists no types, or whose list is not known yet, is assumed to accept AAC. */
@@ -28,13 +30,20 @@ function isAacAccepted(acceptedAudioTypes: string[] = []): boolean {
 }
 
 /** The last child of the composer row. While recording, its bar covers that row. */
-export function VoiceRecorder({ onRecorded }: VoiceRecorderProps): ReactElement {
+export function VoiceRecorder({ onRecorded, onActiveChange }: VoiceRecorderProps): ReactElement {
   const { t } = useTranslation('media')
   const acceptedAudioTypes = useCurrentUser().data?.acceptedAudioTypes
   const recording = useVoiceRecording(onRecorded)
   const status = useStore(recording.store, (state) => state.status)
+  const isActive = status !== 'idle'
 
-  if (status === 'idle' && !isAacAccepted(acceptedAudioTypes)) {
+  useEffect(() => {
+    if (!isActive) return
+    onActiveChange?.(true)
+    return () => onActiveChange?.(false)
+  }, [isActive, onActiveChange])
+
+  if (!isActive && !isAacAccepted(acceptedAudioTypes)) {
     return (
       <Pressable
         aria-label={t('voice.record')}
@@ -48,7 +57,7 @@ export function VoiceRecorder({ onRecorded }: VoiceRecorderProps): ReactElement 
 
   return (
     <>
-      {status !== 'idle' && <RecordingBar recording={recording} />}
+      {isActive && <RecordingBar recording={recording} />}
       {status === 'idle' || status === 'held' ? (
         <RecordButton recording={recording} isHeld={status === 'held'} />
       ) : (

@@ -4,8 +4,9 @@ import { View } from 'react-native'
 
 import { Pressable } from '@/components/ui/pressable'
 
+import { useMediaFile } from '../../hooks/use-media-file'
 import { getBubbleFrame, getPreviewVariant } from '../../utils/preview'
-import { MediaImage } from '../media-image'
+import { FileImage } from '../file-image'
 import { PlaySymbol } from '../play-symbol'
 import { UploadCover } from '../transfer-progress'
 import { VideoBadge } from '../video-badge'
@@ -15,7 +16,7 @@ import type { ContentProps } from './content-props'
 export function VideoContent({ source, upload, onLongPress }: ContentProps): ReactElement {
   const { t } = useTranslation('media')
   const openViewer = useOpenViewer()
-  const variant = getPreviewVariant(source)
+  const stillImage = useMediaFile(source, getPreviewVariant(source) ?? 'frame')
 
   return (
     <View className='overflow-hidden rounded-xl bg-scrim/80' style={getBubbleFrame(source)}>
@@ -25,7 +26,7 @@ export function VideoContent({ source, upload, onLongPress }: ContentProps): Rea
         onLongPress={onLongPress}
         className='flex-1 items-center justify-center'
       >
-        {variant && <MediaImage source={source} variant={variant} className='absolute inset-0' />}
+        <FileImage file={stillImage} />
         {upload === null && <PlaySymbol />}
         <VideoBadge source={source} />
       </Pressable>

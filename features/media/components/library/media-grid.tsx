@@ -3,8 +3,8 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 
-import { ErrorState } from '@/components/common/error-state'
-import { PagingFooter } from '@/components/common/paging-footer'
+import { loadNextPage, PagingFooter } from '@/components/common/paging-footer'
+import { QueryFallback } from '@/components/common/query-content'
 import { SectionHeading } from '@/components/ui/section-heading'
 import { useFormatter } from '@/hooks/use-formatter'
 import { useRefreshControl } from '@/hooks/use-refresh-control'
@@ -34,12 +34,8 @@ export function MediaGrid({
   const tileSize = getTileSize(useWindowDimensions().width)
   const refreshControl = useRefreshControl(() => query.refetch({ throwOnError: true }))
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage()
-  }
-
   function renderRow({ item: row }: { item: GridRow }): ReactElement {
-    if (row.kind === 'month') return <SectionHeading title={formatMonth(row.startTimeMs)} />
+    if (row.kind === 'month') return <SectionHeading title={formatMonth(row.startTimeMs)} className='bg-transparent' />
     return (
       <View className='flex-row' style={{ gap: GRID_GAP_DP, paddingBottom: GRID_GAP_DP }}>
         {row.items.map((item, columnIndex) => (
@@ -57,8 +53,7 @@ export function MediaGrid({
     )
   }
 
-  if (query.isPending) return <GridSkeleton />
-  if (query.data === undefined) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />
+  if (query.data === undefined) return <QueryFallback query={query} skeleton={<GridSkeleton />} />
   if (query.data.length === 0 && !query.hasNextPage) return emptyState
 
   return (
@@ -71,7 +66,7 @@ export function MediaGrid({
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: bottomInsetDp }}
       refreshControl={refreshControl}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
       ListFooterComponent={<PagingFooter query={query} />}
     />

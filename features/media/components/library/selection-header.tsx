@@ -5,6 +5,7 @@ import { Header } from '@/components/common/header'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { IconButton } from '@/components/ui/icon-button'
 import { showToast } from '@/components/ui/toast'
+import { useAndroidBack } from '@/hooks/use-android-back'
 
 import { useDeleteMedia } from '../../queries/use-mutations'
 import type { Media } from '../../schemas/media.schema'
@@ -19,6 +20,7 @@ export function SelectionHeader({ selection, onClose }: SelectionHeaderProps): R
   const { t } = useTranslation(['media', 'common'])
   const deletion = useDeleteMedia()
   const [isConfirming, setIsConfirming] = useState(false)
+  useAndroidBack(onClose)
   const count = selection.length
   const onlyItem = count === 1 ? selection[0] : undefined
 

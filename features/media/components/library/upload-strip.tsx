@@ -21,33 +21,37 @@ function UploadTile({ upload, size }: { upload: LibraryUpload; size: number }): 
   const { fileName } = upload.file
   const cancelUpload = (): void => uploads.cancelUpload(upload)
 
-  return (
-    <View>
-      <MediaThumbnail source={upload.file} size={size} />
-      {upload.hasFailed ? (
-        <>
-          <Pressable
-            aria-label={t('library.retryUpload', { fileName })}
-            onPress={() => uploads.startUpload(upload.file)}
-            className='absolute inset-0 items-center justify-center gap-1 bg-scrim/80'
-          >
-            <Icon name='refresh' size={28} color='onFill' />
-            <Text variant='label' color='onFill'>
-              {t('common:actions.retry')}
-            </Text>
-          </Pressable>
-          <IconButton
-            icon='close'
-            iconSize={20}
-            color='onFill'
-            label={t('removeFile', { fileName })}
-            onPress={cancelUpload}
-            className='absolute end-0 top-0'
-          />
-        </>
-      ) : (
+  if (!upload.hasFailed) {
+    return (
+      <View>
+        <MediaThumbnail source={upload.file} size={size} />
         <UploadCover progress={upload.progress} onCancel={cancelUpload} />
-      )}
+      </View>
+    )
+  }
+
+  return (
+    <View className='bg-danger-container' style={{ width: size, height: size }}>
+      <Pressable
+        aria-label={t('library.retryUpload', { fileName })}
+        onPress={() => uploads.startUpload(upload.file)}
+        className='flex-1 items-center justify-center gap-0.5 px-1.5 pt-3'
+      >
+        <Icon name='refresh' size={28} color='dangerText' />
+        <Text variant='label' color='dangerText'>
+          {t('common:actions.retry')}
+        </Text>
+        <Text variant='caption' numberOfLines={1} className='max-w-full'>
+          {fileName}
+        </Text>
+      </Pressable>
+      <IconButton
+        icon='close'
+        iconSize={20}
+        label={t('removeFile', { fileName })}
+        onPress={cancelUpload}
+        className='absolute end-0 top-0'
+      />
     </View>
   )
 }

@@ -1,0 +1,115 @@
+import { startServices } from '@/test/helpers/services'
+
+async function startFiles() {
+  const app = await startServices()
+  const { fileStorage } = app.adapters.media
+  const storeFile = (content, fileName = 'invoice.pdf') =>
+    app
+      .getSession()
+      .files.storeTemporaryFile({ ...fileStorage.createTemporaryFile({ content }), fileName, mime: 'application/pdf' })
+
+  /** Returns a record of the active account's site that is not cached on the device. */
+  async function createSiteMedia(content) {
+    const { files } = app.getSession()
+    const media = await files.uploadFile(await storeFile(content))
+    await files.clearDownloads()
+    return media
+  }
+
+  return { ...app, files: app.getSession().files, fileStorage, storeFile, createSiteMedia }
+}
+
+describe('uploadFile', () => {
+  it('sends the original name of a file whose name on disk differs', async () => {
+    const { files, storeFile } = await startFiles()
+
+    const media = await files.uploadFile(await storeFile('quote', 'عرض "A/B" 50%.pdf'))
+
+    expect(media.fileName).toBe('عرض "A/B" 50%.pdf')
+  })
+
+  it('keeps the uploaded file available offline', async () => {
+    const { files, fileStorage, storeFile, adapters } = await startFiles()
+    const media = await files.uploadFile(await storeFile('quote'))
+
+    adapters.connectivity.setOnline(false)
+
+    expect(fileStorage.readText(await files.getFileUri(media))).toBe('quote')
+  })
+
+  it.each([
+    [413, 'too_large'],
+    [200, 'invalid_response']
+  ])('rejects an HTML response with status %d as %s', async (statusCode, kind) => {
+    const { files, site, storeFile } = await startFiles()
+    await site.addFault({ pathSubstring: '/media', statusCode, body: '<html></html>' })
+
+    await expect(files.uploadFile(await storeFile('quote'))).rejects.toMatchObject({ kind })
+  })
+
+  it('keeps the account after a 401 that /me does not confirm', async () => {
+    const { files, site, storeFile, getAccounts } = await startFiles()
+    await site.addFault({ pathSubstring: '/media', statusCode: 401 })
+
+    await expect(files.uploadFile(await storeFile('quote'))).rejects.toMatchObject({ kind: 'redirected' })
+    expect(getAccounts()[0].status).toBe('connected')
+  })
+})
+
+describe('getFileUri', () => {
+  it('keeps the files of two accounts apart when their media IDs collide', async () => {
+    const app = await startFiles()
+    await app.files.getFileUri({ ...(await app.createSiteMedia('florist')), id: '7' })
+    await app.pairAccount(app.secondSite, 'admin')
+
+    const uri = await app.getSession().files.getFileUri({ ...(await app.createSiteMedia('dental')), id: '7' })
+
+    expect(app.fileStorage.readText(uri)).toBe('dental')
+  })
+
+  it('sends no token to a URL outside the site', async () => {
+    const { files, fileStorage, createSiteMedia } = await startFiles()
+    const media = { ...(await createSiteMedia('quote')), url: 'https://files.example/quote.pdf' }
+    const downloadFile = jest.spyOn(fileStorage, 'downloadFile').mockResolvedValue({ statusCode: 404 })
+
+    await expect(files.getFileUri(media)).rejects.toMatchObject({ kind: 'not_found' })
+
+    expect(downloadFile.mock.calls[0][0].headers).not.toHaveProperty('Authorization')
+  })
+
+  it('does not download a file URL', async () => {
+    const { files, createSiteMedia } = await startFiles()
+    const media = { ...(await createSiteMedia('quote')), url: 'file:///documents/quote.pdf' }
+
+    await expect(files.getFileUri(media)).rejects.toMatchObject({ kind: 'invalid_response' })
+  })
+
+  it('stays in the account directory when the ID and the name contain path segments', async () => {
+    const { files, createSiteMedia } = await startFiles()
+    const media = { ...(await createSiteMedia('quote')), id: '../..', fileName: '../../../quote.pdf' }
+
+    expect((await files.getFileUri(media)).split('/')).not.toContain('..')
+  })
+})
+
+describe('deletion', () => {
+  it('keeps a queued attachment when the cache is cleared', async () => {
+    const { files, fileStorage, storeFile } = await startFiles()
+    const attachment = await files.importFile(await storeFile('quote'))
+
+    await files.clearDownloads()
+
+    expect(fileStorage.listPaths()).toEqual([attachment.uri])
+  })
+
+  it('leaves only the files of other accounts when an account is removed', async () => {
+    const app = await startFiles()
+    await app.files.uploadFile(await app.files.importFile(await app.storeFile('florist')))
+    await app.pairAccount(app.secondSite, 'admin')
+    const otherAccountFile = await app.storeFile('dental')
+
+    await app.getServices().accountActions.removeAccount(app.getAccounts()[0].id)
+
+    expect(app.fileStorage.listPaths()).toEqual([otherAccountFile.uri])
+  })
+})

@@ -1,0 +1,37 @@
+import type { JpegOptions } from '@/adapters/image-converter'
+import type { MediaAdapters } from '@/adapters/media'
+import { createTaskQueue } from '@/lib/task-queue'
+
+import { isLocalFile, type MediaSource } from '../schemas/media.schema'
+import { getDownloadPath, getParentDirectory } from '../utils/storage-paths'
+
+const FRAME_OPTIONS: JpegOptions = { maxSidePixels: 720, quality: 0.7 }
+
+/** Phones have only a few video decoders. */
+const enqueueDecoding = createTaskQueue()
+
+function getPaths(accountId: string, video: MediaSource): { videoPath: string; framePath: string } {
+  if (isLocalFile(video)) return { videoPath: video.uri, framePath: `${getParentDirectory(video.uri)}/frame.jpg` }
+  return {
+    videoPath: getDownloadPath(accountId, video, 'original'),
+    framePath: getDownloadPath(accountId, video, 'frame')
+  }
+}
+
+/** Resolves with an image of the first frame, or null if `video` is not on the device. It starts no download. */
+export async function getVideoFrameUri(
+  accountId: string,
+  video: MediaSource,
+  { fileStorage, imageConverter }: MediaAdapters
+): Promise<string | null> {
+  const { videoPath, framePath } = getPaths(accountId, video)
+  const frameUri = await fileStorage.findFileUri(framePath)
+  if (frameUri !== null) return frameUri
+
+  const videoUri = await fileStorage.findFileUri(videoPath)
+  if (videoUri === null) return null
+
+  const frame = await enqueueDecoding(() => imageConverter.encodeVideoFrame(videoUri, FRAME_OPTIONS))
+  await fileStorage.moveTemporaryFile(frame.uri, framePath)
+  return fileStorage.findFileUri(framePath)
+}

@@ -1,0 +1,163 @@
+import { chooseFiles, getFixturePath, holdMicrophone, pressAttachmentAction } from '../browser/helpers/media'
+import { expect, test } from './helpers/fixtures'
+
+const ATTACHMENT_PATHS = ['bouquet-coral.jpg', 'wedding-quote.pdf', 'care-voice-note.m4a'].map(getFixturePath)
+const STALLED_UPLOAD = { method: 'POST', pathSubstring: '/media', delayMs: 60_000 }
+
+async function openLibrary(app) {
+  await app.signIn()
+  await app.openTab('More')
+  await app.pressText(app.getText('media:library.title'))
+}
+
+async function addMediaMessages(site) {
+  const mediaIdsByType = {
+    image: 'bouquet-lilac',
+    video: 'bouquet-close-up',
+    audio: 'wedding-voice-note',
+    file: 'wedding-quote'
+  }
+  for (const [type, mediaId] of Object.entries(mediaIdsByType)) {
+    await site.addInboundMessage({ chatId: 'chat-2', type, mediaId })
+  }
+}
+
+test('attachments', async ({ app, page, site, captureScreen }) => {
+  await app.signIn()
+  await app.pressText('Priya Nair')
+  await app.pressButton(app.getText('conversation:composer.openAttachments'))
+  await captureScreen('panel')
+  await app.pressButton('Library')
+  await page.getByRole('checkbox', { name: /bouquet-lilac/ }).click()
+  await captureScreen('library-picker')
+  await app.pressButton('Cancel')
+
+  await chooseFiles(page, () => app.pressButton('File'), [
+    { name: 'Workshop tour, the long version.mp4', mimeType: 'video/mp4', buffer: Buffer.alloc(17_500_000) },
+    { name: 'notes.txt', mimeType: 'text/plain', buffer: Buffer.alloc(0) }
+  ])
+  await expect(app.locateText('This file is empty.')).toBeVisible()
+  await captureScreen('refusal')
+  await app.pressButton('Close')
+
+  await chooseFiles(page, () => app.pressButton('File'), ATTACHMENT_PATHS)
+  await page.getByPlaceholder(/Message|caption/i).fill('The coral bouquet and your quote')
+  await captureScreen('selected')
+  await site.addFault(STALLED_UPLOAD)
+  await app.pressButton('Send')
+  await captureScreen('uploading')
+})
+
+test('camera', async ({ app, page, captureScreen }) => {
+  await app.signIn()
+  await app.pressText('Daniel Rosen')
+  await pressAttachmentAction(app, 'camera')
+  await expect(app.locateButton('Take photo')).toBeEnabled()
+  await captureScreen('camera')
+  await app.pressButton('Take photo')
+  await expect(app.locateButton('Remove image.jpg')).toBeVisible()
+  await pressAttachmentAction(app, 'camera')
+  await expect(app.locateButton('Take photo')).toBeEnabled()
+  await app.pressButton('Video')
+  await app.pressButton('Start recording')
+  await captureScreen('camera-recording')
+  await app.pressButton('Stop recording')
+  await expect(app.locateButton('Remove video.mp4')).toBeVisible()
+  await app.pressButton('Send')
+  await captureScreen('camera-sent')
+
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('', 'NotAllowedError'))
+  })
+  await pressAttachmentAction(app, 'camera')
+  await captureScreen('camera-denied')
+  await app.pressButton('Close')
+  await app.pressButton('Record voice note')
+  await captureScreen('microphone-denied')
+})
+
+test('voice notes @arabic', async ({ app, page, captureScreen }) => {
+  await app.signIn()
+  await app.pressText('Priya Nair')
+  const slideFinger = await holdMicrophone(app, page)
+  await captureScreen('recording')
+  await slideFinger(0, -110)
+  await page.mouse.up()
+  await captureScreen('recording-locked')
+  await app.pressButton(app.getText('media:voice.stop'))
+  await captureScreen('recording-stopped')
+  await app.pressButton(app.getText('media:voice.send'))
+  await expect(page.getByRole('button', { name: app.getText('media:audio.play') })).toHaveCount(2)
+  await app.pressButton(app.getText('media:audio.play'))
+  await captureScreen('playing')
+})
+
+test('viewing', async ({ app, site, captureScreen }) => {
+  await addMediaMessages(site)
+  await app.signIn()
+  await app.pressText('Daniel Rosen')
+  await captureScreen('bubbles')
+  await app.pressButton('Photo')
+  await captureScreen('viewer')
+  await app.pressButton('Next')
+  await captureScreen('viewer-video')
+  await app.pressButton('Play video')
+  await captureScreen('video-player')
+})
+
+test('unavailable media', async ({ app, site, captureScreen }) => {
+  await site.addInboundMessage({ chatId: 'chat-2', type: 'image', mediaId: 'bouquet-coral' })
+  await addMediaMessages(site)
+  for (const mediaId of ['bouquet-close-up', 'wedding-quote']) await site.requestAsAdmin('DELETE', `/media/${mediaId}`)
+  await site.addFault({ method: 'GET', pathSubstring: 'bouquet-coral', delayMs: 60_000, requestCount: 9 })
+  await site.addFault({ method: 'GET', pathSubstring: '/content', statusCode: 200, body: 'damaged', requestCount: 9 })
+  await app.signIn()
+  await app.pressText('Daniel Rosen')
+  await app.pressButton('Play voice note')
+  await captureScreen('unavailable')
+})
+
+test('library @arabic', async ({ app, page, captureScreen }) => {
+  await openLibrary(app)
+  await captureScreen('library')
+  await app.pressButton(/Wedding quote/)
+  await captureScreen('library-file')
+  await app.locateButton(app.getText('actions.dismiss')).click({ position: { x: 20, y: 80 } })
+  await app.pressButton(app.getText('media:library.selectItems'))
+  await page.getByRole('checkbox', { name: /blush-bouquet/ }).click()
+  await captureScreen('library-selection')
+  await app.pressButton(app.getText('actions.delete'))
+  await captureScreen('library-delete')
+})
+
+test('library uploads', async ({ app, page, site, captureScreen }) => {
+  await openLibrary(app)
+  await site.addFault({ method: 'POST', pathSubstring: '/media', statusCode: 500 })
+  await site.addFault(STALLED_UPLOAD)
+  await app.pressButton('Upload')
+  await captureScreen('library-upload-menu')
+  await chooseFiles(
+    page,
+    () => app.pressText('Browse files'),
+    ['aftercare.pdf', 'bouquet-coral.jpg'].map(getFixturePath)
+  )
+  await captureScreen('library-uploading')
+})
+
+test('library states', async ({ app, site, captureScreen }) => {
+  await site.addFault({ method: 'GET', pathSubstring: '/content', statusCode: 400, requestCount: 99 })
+  await site.addFault({ method: 'GET', pathSubstring: 'type=image', delayMs: 60_000 })
+  await site.addFault({ method: 'GET', pathSubstring: 'type=video', statusCode: 200, body: { items: [] } })
+  await site.addFault({ method: 'GET', pathSubstring: 'type=audio', statusCode: 500, requestCount: 9 })
+  await openLibrary(app)
+  await app.pressButton(/blush-bouquet/)
+  await captureScreen('viewer-broken')
+  await app.pressButton('Close')
+  await app.pressButton('Photos')
+  await captureScreen('library-loading')
+  await app.pressButton('Videos')
+  await captureScreen('library-empty')
+  await app.pressButton('Audio')
+  await expect(app.locateButton('Retry')).toBeVisible()
+  await captureScreen('library-error')
+})
