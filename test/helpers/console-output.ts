@@ -1,9 +1,11 @@
 import { format } from 'node:util'
 
 const CONSOLE_METHODS = ['log', 'info', 'debug', 'warn', 'error'] as const
+/** The bottom sheet prints this because the test renderer gives its scroll view no native handle. */
+const MISSING_NATIVE_HANDLE_PATTERN = /Couldn't find the scrollable node handle id/
 
 const unexpectedLines: string[] = []
-const allowedPatterns: RegExp[] = []
+let allowedPatterns = [MISSING_NATIVE_HANDLE_PATTERN]
 
 /** Lets the current test print console output that matches `pattern`. */
 export function allowConsoleOutput(pattern: RegExp) {
@@ -20,7 +22,7 @@ export function captureConsoleOutput() {
 }
 
 export function assertNoConsoleOutput() {
-  allowedPatterns.length = 0
+  allowedPatterns = [MISSING_NATIVE_HANDLE_PATTERN]
   const lines = unexpectedLines.splice(0)
   if (lines.length > 0) throw new Error(`Unexpected console output:\n${lines.join('\n')}`)
 }
