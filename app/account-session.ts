@@ -71,7 +71,7 @@ export function createAccountSession(
   const files = createAccountFiles(client, adapters.media.fileStorage)
   const chatCache = createChatCache(client, getAccount)
   const chatActions = createChatActions(client, chatCache)
-  const messageCache = createMessageCache(client)
+  const messageCache = createMessageCache(client, chatCache.syncCursor.ensureCursor)
   const outbox = createOutbox(client, files, messageCache)
   const sync = createSync({ client, chatCache, messageCache, outbox, refreshRole, resetCache })
   const aiStore = createAiStore(client)

@@ -1,25 +1,19 @@
 import type { InfiniteData, QueryKey, UseInfiniteQueryOptions } from '@tanstack/react-query'
 
-import type { AccountClient } from '@/lib/account-client'
-
-import { fetchMessagePage, type MessagePageParams } from '../api/messages.api'
+import type { MessagePageParams } from '../api/messages.api'
 import type { MessagePage } from '../schemas/message.schema'
 import type { MessageCache } from '../store/message-cache'
 import { messageKeys } from './keys'
 
 /** Pages run newest first, so the next page is older and the previous page is newer. */
 export function getMessageHistoryOptions(
-  client: AccountClient,
   messageCache: MessageCache,
   chatId: string,
   aroundMessageId?: string
 ): UseInfiniteQueryOptions<MessagePage, Error, InfiniteData<MessagePage>, QueryKey, MessagePageParams> {
   return {
     queryKey: messageKeys.history(chatId, aroundMessageId),
-    queryFn: ({ pageParam, signal }) =>
-      pageParam.cursor || pageParam.aroundMessageId
-        ? fetchMessagePage(client, chatId, pageParam, signal)
-        : messageCache.fetchNewestPage(chatId, signal),
+    queryFn: ({ pageParam, signal }) => messageCache.fetchPage(chatId, pageParam, signal),
     initialPageParam: { aroundMessageId },
     getNextPageParam: ({ nextCursor }) => (nextCursor ? { cursor: nextCursor } : null),
     getPreviousPageParam: ({ previousCursor }) => (previousCursor ? { cursor: previousCursor } : null),

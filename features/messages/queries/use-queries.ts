@@ -1,7 +1,5 @@
 import { useInfiniteQuery, useQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query'
 
-import { useAccountClient } from '@/context/account-client-context'
-
 import type { Message, MessagePage } from '../schemas/message.schema'
 import { useMessageCache } from '../store/message-cache'
 import { combineMessages } from '../utils/recent-messages'
@@ -29,10 +27,9 @@ export interface MessageList<Item> {
 
 /** Loads a chat's newest messages, or those around `aroundMessageId`. Live reactions are separate items. */
 export function useMessages(chatId: string, aroundMessageId?: string): MessageList<Message> {
-  const client = useAccountClient()
   const messageCache = useMessageCache()
   const { data: recent } = useQuery(messageCache.getRecentOptions(chatId))
-  const history = useInfiniteQuery(getMessageHistoryOptions(client, messageCache, chatId, aroundMessageId))
+  const history = useInfiniteQuery(getMessageHistoryOptions(messageCache, chatId, aroundMessageId))
   const pages = history.data?.pages
   const messages = recent ? combineMessages(pages ?? [], recent) : []
   const loadOlder = (): void => void history.fetchNextPage({ cancelRefetch: false })

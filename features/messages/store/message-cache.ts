@@ -23,7 +23,8 @@ export interface MessageCache {
   readAllMessages(): Promise<Message[]>
   /** Whether the chat is open or has stored messages. Events for other chats need not be applied. */
   isChatCached(chatId: string): boolean
-  fetchNewestPage(chatId: string, signal?: AbortSignal): Promise<MessagePage>
+  /** Fetches a page. The newest page also replaces the chat's cached messages. */
+  fetchPage(chatId: string, params: MessagePageParams, signal?: AbortSignal): Promise<MessagePage>
   addMessage(message: Message): Promise<void>
   updateStatus(update: StatusUpdate): Promise<void>
   refetchOpenChats(chatIds: Set<string>): Promise<void>
@@ -34,7 +35,8 @@ export interface MessageCache {
 
 export const [MessageCacheContext, useMessageCache] = createRequiredContext<MessageCache>('MessageCache')
 
-export function createMessageCache(client: AccountClient): MessageCache {
+/** `ensureSyncCursor` precedes every fetch: sync reports only the changes that come after its cursor. */
+export function createMessageCache(client: AccountClient, ensureSyncCursor: () => Promise<unknown>): MessageCache {
   const { queryClient } = client
   const records = createMessageRecords(client.storage)
   const additions = createEmitter<Message[]>()
@@ -68,6 +70,14 @@ export function createMessageCache(client: AccountClient): MessageCache {
     records.writeMessages(chatId, applyStatusUpdates(updated))
   }
 
+  async function fetchNewestPage(chatId: string, signal?: AbortSignal): Promise<MessagePage> {
+    const staleIds = new Set((await readMessages(chatId)).map(({ id }) => id))
+    const page = await fetchMessagePage(client, chatId, {}, signal)
+    await updateRecent(chatId, (recent) => applyNewestPage(recent, page, staleIds))
+    additions.emit(page.items)
+    return page
+  }
+
   return {
     getRecentOptions,
     readMessages,
@@ -77,12 +87,10 @@ export function createMessageCache(client: AccountClient): MessageCache {
     onMessagesAdded: additions.subscribe,
     isChatCached: (chatId) =>
       records.hasMessages(chatId) || queryClient.getQueryState(messageKeys.recent(chatId)) !== undefined,
-    async fetchNewestPage(chatId, signal) {
-      const staleIds = new Set((await readMessages(chatId)).map(({ id }) => id))
-      const page = await fetchMessagePage(client, chatId, {}, signal)
-      await updateRecent(chatId, (recent) => applyNewestPage(recent, page, staleIds))
-      additions.emit(page.items)
-      return page
+    async fetchPage(chatId, params, signal) {
+      await ensureSyncCursor()
+      const isNewestPage = !params.cursor && !params.aroundMessageId
+      return isNewestPage ? fetchNewestPage(chatId, signal) : fetchMessagePage(client, chatId, params, signal)
     },
     async addMessage(message) {
       await updateRecent(message.chatId, (recent) => ({
