@@ -16,7 +16,7 @@ export async function loadChatList({ client, chatCache }: AccountSession) {
 
 /** Subscribes to a chat's queries as the Chat screen does, without React. */
 export function observeChat({ client, messageCache, outbox }: AccountSession, chatId: string) {
-  const historyOptions = getMessageHistoryOptions(client, messageCache, chatId)
+  const historyOptions = getMessageHistoryOptions(messageCache, chatId)
   const history = new InfiniteQueryObserver(client.queryClient, historyOptions)
   const recent = new QueryObserver(client.queryClient, messageCache.getRecentOptions(chatId))
   const subscriptions = [recent, history].map((observer) => observer.subscribe(() => {}))
