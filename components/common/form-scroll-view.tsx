@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { mergeClassNames } from '@/lib/class-names'
 
 import { Separator } from '../ui/separator'
+import { useToastOffset } from '../ui/toast'
 
 /** Leaves room under the focused input for its error text. */
 const FOCUSED_INPUT_MARGIN_DP = 48
@@ -22,6 +23,7 @@ interface FormScrollViewProps {
 export function FormScrollView({ footer, className, children }: FormScrollViewProps): ReactElement {
   const insets = useSafeAreaInsets()
   const [footerHeightDp, setFooterHeightDp] = useState(0)
+  useToastOffset(footerHeightDp)
 
   return (
     <>

@@ -69,7 +69,7 @@ export function ListRow({
         </Text>
       )}
       {trailing}
-      {isSelected && <Icon name='checkmark' color='actionText' />}
+      {isSelected && <Icon name='checkmark-circle' size={24} color='actionText' />}
       {hasChevron && <Icon name='chevron-forward' size={18} color='controlBorder' />}
     </>
   )

@@ -1,5 +1,6 @@
 import { Portal, PortalProvider } from '@gorhom/portal'
-import { type ReactElement, type ReactNode, useEffect, useId } from 'react'
+import { NavigationContext } from '@react-navigation/native'
+import { type ReactElement, type ReactNode, useContext, useEffect, useId } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native'
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated'
@@ -25,7 +26,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
 }
 
 interface OverlayProps {
-  /** Called for Android's back button and the screen reader's escape gesture. */
+  /** Called for Android's back button, the screen reader's escape gesture and navigation to another screen. */
   onClose: () => void
   children: ReactNode
 }
@@ -37,7 +38,11 @@ interface OverlayProps {
 export function Overlay({ onClose, children }: OverlayProps): ReactElement {
   const overlayId = useId()
   const isCovered = useOverlayIds((ids) => ids.slice(0, -1).includes(overlayId))
+  const screenNavigation = useContext(NavigationContext)
   useAndroidBack(onClose)
+
+  // A tap on a notification can open another screen, which the overlay would cover.
+  useEffect(() => screenNavigation?.addListener('blur', () => onClose()), [screenNavigation, onClose])
 
   useEffect(() => {
     Keyboard.dismiss()

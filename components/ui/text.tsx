@@ -8,6 +8,7 @@ import { useThemeColors } from '@/context/theme-context'
 import { useIsRtl } from '@/hooks/use-is-rtl'
 import { isolateHandle } from '@/i18n/bidi'
 import { mergeClassNames } from '@/lib/class-names'
+import { replaceTabs } from '@/lib/text-direction'
 
 const TABULAR_DIGITS_STYLE: TextStyle = { fontVariant: ['tabular-nums'] }
 
@@ -28,6 +29,10 @@ const getTextClasses = cva('text-left', {
     }
   }
 })
+
+function prepareText(text: string, isRtl: boolean): string {
+  return replaceTabs(isRtl ? isolateHandle(text) : text)
+}
 
 export interface TextProps extends NativeTextProps, VariantProps<typeof getTextClasses> {
   color?: ColorToken
@@ -55,7 +60,7 @@ export function Text({
       style={StyleSheet.flatten([{ color: colors[color] }, hasTabularDigits && TABULAR_DIGITS_STYLE, style])}
       {...props}
     >
-      {isRtl && typeof children === 'string' ? isolateHandle(children) : children}
+      {typeof children === 'string' ? prepareText(children, isRtl) : children}
     </NativeText>
   )
 }

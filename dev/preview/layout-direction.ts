@@ -1,4 +1,4 @@
-import './native-text.css'
+import './phone-behavior.css'
 
 import type { LayoutDirection } from '@/adapters/layout-direction'
 

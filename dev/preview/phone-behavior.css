@@ -23,3 +23,8 @@ textarea:focus {
 textarea {
   field-sizing: content;
 }
+
+/* A phone scrolls the list from a swipeable bubble; a browser's touch emulation needs this to do the same. */
+[data-testid='message-list'] * {
+  touch-action: pan-y !important;
+}
