@@ -8,6 +8,10 @@ test('More and Settings @arabic', async ({ app, captureScreen }) => {
   await app.pressText(app.getText('settings:menu.Settings'))
   await captureScreen('settings')
 
+  await app.pressText(app.getText('settings:privacy.title'))
+  await captureScreen('privacy')
+
+  await app.pressButton(app.getText('actions.back'))
   await app.pressText(app.getText('settings:language.title'))
   await captureScreen('language')
 
@@ -17,9 +21,6 @@ test('More and Settings @arabic', async ({ app, captureScreen }) => {
 
   await app.pressButton(app.getText('settings:storage.clearConfirm'))
   await captureScreen('cache-cleared')
-
-  await app.pressText(app.getText('settings:privacy.title'))
-  await captureScreen('privacy')
 })
 
 test('More for Support, offline', async ({ app, context, captureScreen }) => {

@@ -1,0 +1,50 @@
+import { RESOURCES } from './i18n'
+import { type Language, LANGUAGES } from './languages'
+
+const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/
+/** A form for one exact number may spell the number out, as Arabic does for one and two. */
+const EXACT_COUNT_SUFFIX_PATTERN = /_(zero|one|two)$/
+const PLACEHOLDER_PATTERN = /\{\{[^}]+\}\}|<\/?\w+\s*\/?>/g
+
+function flattenTexts(value: object | string, key = ''): [string, string][] {
+  if (typeof value === 'string') return [[key, value]]
+  return Object.entries(value).flatMap(([name, child]) => flattenTexts(child, key ? `${key}.${name}` : name))
+}
+
+const englishTexts = new Map(flattenTexts(RESOURCES.en))
+
+function getExpectedKeys(language: Language) {
+  const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions()
+  const keys = [...englishTexts.keys()].flatMap((key) => [
+    key,
+    ...pluralCategories.map((category) => key.replace(PLURAL_SUFFIX_PATTERN, `_${category}`))
+  ])
+  return [...new Set(keys)].sort()
+}
+
+function getPlaceholders(key: string, text = '') {
+  const placeholders = new Set(text.match(PLACEHOLDER_PATTERN))
+  if (EXACT_COUNT_SUFFIX_PATTERN.test(key)) placeholders.delete('{{count}}')
+  return [...placeholders].sort().join(' ')
+}
+
+describe.each(LANGUAGES)('the %s locale', (language) => {
+  const texts = flattenTexts(RESOURCES[language])
+
+  it('has exactly the English keys, each in all of its plural forms', () => {
+    expect(texts.map(([key]) => key).sort()).toEqual(getExpectedKeys(language))
+  })
+
+  it('keeps the placeholders of every English text', () => {
+    const mismatches = texts.filter(([key, text]) => {
+      const englishText = englishTexts.get(key) ?? englishTexts.get(key.replace(PLURAL_SUFFIX_PATTERN, '_other'))
+      return getPlaceholders(key, text) !== getPlaceholders(key, englishText)
+    })
+
+    expect(mismatches).toEqual([])
+  })
+
+  it('has no empty text', () => {
+    expect(texts.filter(([, text]) => text === '')).toEqual([])
+  })
+})

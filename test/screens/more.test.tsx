@@ -1,0 +1,99 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+
+import { applyLanguage } from '@/i18n/i18n'
+import type { Role } from '@/lib/permissions'
+
+import { scanQrCode } from '../fakes/qr-scanner'
+import { openTab, pressButton, pressText, renderApp } from '../helpers/render-app'
+
+async function openMore(role: Role = 'admin') {
+  const app = await renderApp({ role, siteData: { chatCount: 0 } })
+  await openTab('More')
+  return app
+}
+
+beforeEach(() => applyLanguage('en'))
+
+describe('More', () => {
+  const ALL_ITEMS = [
+    'Reminders',
+    'Media library',
+    'Saved replies',
+    'Insights',
+    'Automations',
+    'Activity log',
+    'Business profile',
+    'Accounts',
+    'Settings'
+  ]
+
+  it.each<[Role, string[]]>([
+    ['admin', ALL_ITEMS],
+    ['manager', ALL_ITEMS.filter((item) => item !== 'Business profile')],
+    ['agent', ['Reminders', 'Media library', 'Saved replies', 'Automations', 'Accounts', 'Settings']],
+    ['support', ['Reminders', 'Saved replies', 'Accounts', 'Settings']]
+  ])('shows the %s role exactly its items', async (role, expectedItems) => {
+    await openMore(role)
+
+    const items = await screen.findAllByText(new RegExp(`^(${ALL_ITEMS.join('|')})$`))
+
+    expect(items.map((item) => item.props.children)).toEqual(expectedItems)
+  })
+})
+
+describe('Accounts', () => {
+  async function renameAccount(label: string) {
+    await openMore()
+    await pressText('Accounts')
+    await pressButton('Options for Fern & Field Florist')
+    await pressButton('Rename')
+    fireEvent.changeText(await screen.findByLabelText('Account name'), label)
+    await pressButton('Save')
+  }
+
+  it('renames an account', async () => {
+    await renameAccount(' High Street ')
+
+    expect(await screen.findByRole('button', { name: 'Options for High Street' })).toBeOnTheScreen()
+  })
+
+  it('refuses a blank name', async () => {
+    await renameAccount('  ')
+
+    expect(await screen.findByText('Enter a name')).toBeOnTheScreen()
+  })
+
+  it('reconnects a revoked account with a new code', async () => {
+    const { site, getAccounts } = await openMore()
+    await screen.findByText('Nora Bennett')
+    await site.revokeUser('admin')
+
+    await pressButton('Scan code')
+    await scanQrCode(JSON.stringify(await site.createPairingCode('admin')))
+
+    expect(await screen.findByText('No chats yet')).toBeOnTheScreen()
+    expect(getAccounts()).toMatchObject([{ status: 'connected' }])
+  })
+})
+
+describe('Settings', () => {
+  it('switches the language at once', async () => {
+    await openMore()
+    await pressText('Settings')
+
+    await pressText('Language')
+    await pressText('Español')
+
+    expect(await screen.findByText('Apariencia')).toBeOnTheScreen()
+  })
+
+  it('clears the cache after a confirmation', async () => {
+    await openMore()
+    await pressText('Settings')
+
+    await pressButton('Clear cache')
+    await pressButton('Clear')
+
+    expect(await screen.findByText('Cache cleared')).toBeOnTheScreen()
+  })
+})
