@@ -12,6 +12,8 @@ import { useActionText, useTriggerText } from '../hooks/use-rule-text'
 import { useSetAutomationEnabled } from '../queries/use-mutations'
 import type { Automation } from '../schemas/automation.schema'
 
+const MAX_ACTION_LINE_COUNT = 3
+
 interface RuleClauseProps {
   clause: 'when' | 'then'
   text: string
@@ -32,7 +34,12 @@ function RuleClause({ clause, text, isEnabled }: RuleClauseProps): ReactElement 
           {t(clause === 'when' ? 'then' : 'when')}
         </Text>
       </View>
-      <Text variant='preview' color='textMuted' numberOfLines={2} className='flex-1'>
+      <Text
+        variant='preview'
+        color='textMuted'
+        numberOfLines={clause === 'then' ? MAX_ACTION_LINE_COUNT : undefined}
+        className='flex-1'
+      >
         {text}
       </Text>
     </View>

@@ -1,0 +1,146 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+
+import type { Media } from '@/features/media/schemas/media.schema'
+import type { Page } from '@/lib/schemas'
+import { CANNED_TEXT, createFakeLocalAI } from '@/test/fakes/local-ai'
+import { openTab, pressButton, pressText, renderApp } from '@/test/helpers/render-app'
+import type { StartOptions } from '@/test/helpers/services'
+
+const SERVER_ERROR_TEXT = /Your site had a problem/
+
+async function openMoreItem(title: string, options: StartOptions = {}) {
+  const app = await renderApp({ siteData: { chatCount: 1 }, ...options })
+  await openTab('More')
+  await pressText(title)
+  return app
+}
+
+async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text)
+}
+
+describe('Insights', () => {
+  it("reads a day's value to a screen reader", async () => {
+    await openMoreItem('Insights')
+    const chart = await screen.findByRole('adjustable', { name: /^Chats per day\. Busiest day: 32 chats/ })
+
+    fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } })
+
+    expect(chart).toHaveAccessibilityValue({ text: /: 16 chats$/ })
+  })
+
+  it('has no AI control on an unsupported device', async () => {
+    await openMoreItem('Insights')
+
+    await screen.findByText('Volume by topic')
+
+    expect(screen.queryAllByText(/Explain|Campaign ideas/)).toEqual([])
+  })
+
+  it('explains the displayed figures', async () => {
+    const localAI = createFakeLocalAI('available')
+    const explain = jest.spyOn(localAI, 'explain')
+    await openMoreItem('Insights', { prepare: ({ adapters }) => Object.assign(adapters, { localAI }) })
+
+    await pressButton('Explain: Volume by topic')
+
+    await screen.findByText(CANNED_TEXT.explanation)
+    expect(explain.mock.calls[0][0].figures).toContainEqual({ label: 'Order', value: '64 chats' })
+  })
+})
+
+describe('Automations', () => {
+  it('moves a switch before the site answers', async () => {
+    const { site } = await openMoreItem('Automations')
+    await site.addFault({ method: 'PATCH', delayMs: 60_000 })
+
+    fireEvent.press(await screen.findByRole('switch', { name: 'Welcome message' }))
+
+    expect(await screen.findByRole('switch', { name: 'Welcome message', checked: false })).toBeOnTheScreen()
+  })
+
+  it('reverts a switch that the site refuses', async () => {
+    const { site } = await openMoreItem('Automations')
+    await site.addFault({ method: 'PATCH', statusCode: 403 })
+    const ruleSwitch = await screen.findByRole('switch', { name: 'Welcome message' })
+
+    fireEvent.press(ruleSwitch)
+
+    await screen.findByText('Not allowed for your role')
+    await waitFor(() => expect(ruleSwitch).toBeChecked())
+  })
+
+  it('shows an Agent no control that changes a rule', async () => {
+    await openMoreItem('Automations', { role: 'agent' })
+
+    await screen.findByText('Welcome message')
+
+    expect(screen.queryAllByRole(/button|switch/, { name: /Welcome message|New rule/ })).toEqual([])
+  })
+
+  it('switches a rule of an unknown kind', async () => {
+    const rule = { name: 'Receipts', trigger: 'order_paid', action: 'send_receipt', enabled: false }
+    await openMoreItem('Automations', { prepare: ({ site }) => site.requestAsAdmin('POST', '/automations', rule) })
+
+    fireEvent.press(await screen.findByRole('switch', { name: 'Receipts' }))
+
+    expect(await screen.findByText(/^5 of 7 on/)).toBeOnTheScreen()
+  })
+})
+
+describe('Business profile', () => {
+  it('keeps the edits after a failed save', async () => {
+    const { site } = await openMoreItem('Business profile')
+    await site.addFault({ method: 'PUT', pathSubstring: '/business-profile', statusCode: 500 })
+    await fillField('About', 'Fresh every morning')
+
+    await pressButton('Save')
+
+    await screen.findByText(SERVER_ERROR_TEXT)
+    expect(screen.getByLabelText('About')).toHaveDisplayValue('Fresh every morning')
+  })
+
+  it('keeps an edit when a refetch changes another field', async () => {
+    const { site, getSession } = await openMoreItem('Business profile')
+    await fillField('About', 'Fresh every morning')
+    const profile = await site.requestAsAdmin<object>('GET', '/business-profile')
+
+    await site.requestAsAdmin('PUT', '/business-profile', { ...profile, email: 'orders@shop.example' })
+    await getSession().client.queryClient.refetchQueries({ queryKey: ['business-profile'] })
+    await screen.findByDisplayValue('orders@shop.example')
+    await pressButton('Save')
+
+    await screen.findByText('Profile saved')
+    expect(await site.requestAsAdmin('GET', '/business-profile')).toMatchObject({
+      about: 'Fresh every morning',
+      email: 'orders@shop.example'
+    })
+  })
+
+  it('uploads a new photo once when the save is retried', async () => {
+    const { site, adapters } = await openMoreItem('Business profile')
+    await site.addFault({ method: 'PUT', pathSubstring: '/business-profile', statusCode: 500 })
+    adapters.media.filePicker.selectFiles([{ fileName: 'storefront.jpg', mime: 'image/jpeg' }])
+    await pressButton('Change photo')
+    await pressText('Photo from gallery')
+    await pressButton('Save')
+    await screen.findByText(SERVER_ERROR_TEXT)
+
+    await pressButton('Save')
+
+    await screen.findByText('Profile saved')
+    const { items } = await site.requestAsAdmin<Page<Media>>('GET', '/media')
+    const { photo } = await site.requestAsAdmin<{ photo: Media }>('GET', '/business-profile')
+    expect(items.filter(({ fileName }) => fileName === 'storefront.jpg')).toEqual([photo])
+  })
+
+  it('asks before leaving with changes', async () => {
+    await openMoreItem('Business profile')
+    await fillField('About', 'Fresh every morning')
+    await screen.findByText('Save')
+
+    await pressButton('Back')
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen()
+  })
+})
