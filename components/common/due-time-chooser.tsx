@@ -4,10 +4,47 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { getDueTimePresets } from '@/lib/due-time-presets'
+import { useFormatter } from '@/hooks/use-formatter'
+import { mergeClassNames } from '@/lib/class-names'
+import { type DueTimePreset, getDueTimePresets } from '@/lib/due-time-presets'
+import { playHaptic } from '@/lib/haptics'
 
-import { Chip } from '../ui/chip'
+import { Pressable } from '../ui/pressable'
+import { Text } from '../ui/text'
 import { DateTimeField } from './date-time-field'
+
+interface PresetButtonProps {
+  preset: DueTimePreset
+  isSelected: boolean
+  onPress: () => void
+}
+
+function PresetButton({ preset, isSelected, onPress }: PresetButtonProps): ReactElement {
+  const { t } = useTranslation()
+  const { formatTime, formatWeekday } = useFormatter()
+  const label = t(`dueTime.${preset.name}`)
+  const timeText = t('day.withTime', { day: formatWeekday(preset.date), time: formatTime(preset.date) })
+
+  return (
+    <Pressable
+      aria-label={label}
+      aria-selected={isSelected}
+      accessibilityHint={timeText}
+      onPress={onPress}
+      className={mergeClassNames(
+        'grow basis-2/5 rounded-xl px-3.5 py-2',
+        isSelected ? 'bg-action-fill' : 'bg-surface-muted'
+      )}
+    >
+      <Text variant='heading' color={isSelected ? 'onFill' : 'text'}>
+        {label}
+      </Text>
+      <Text variant='label' color={isSelected ? 'onFill' : 'textMuted'} className='font-normal'>
+        {timeText}
+      </Text>
+    </Pressable>
+  )
+}
 
 interface DueTimeChooserProps {
   value: Date
@@ -21,15 +58,20 @@ export function DueTimeChooser({ value, onChange, error }: DueTimeChooserProps):
   // Fixed at mount, so that a selected preset stays selected as time passes.
   const [mountedAt] = useState(() => new Date())
 
+  function selectPreset({ date }: DueTimePreset): void {
+    playHaptic('selection')
+    onChange(date)
+  }
+
   return (
     <View className='gap-4'>
       <View className='flex-row flex-wrap gap-2'>
-        {getDueTimePresets(mountedAt).map(({ name, date }) => (
-          <Chip
-            key={name}
-            label={t(`dueTime.${name}`)}
-            isSelected={isSameMinute(date, value)}
-            onPress={() => onChange(date)}
+        {getDueTimePresets(mountedAt).map((preset) => (
+          <PresetButton
+            key={preset.name}
+            preset={preset}
+            isSelected={isSameMinute(preset.date, value)}
+            onPress={() => selectPreset(preset)}
           />
         ))}
       </View>

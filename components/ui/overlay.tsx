@@ -8,6 +8,7 @@ import { create } from 'zustand'
 
 import { MENU_DURATION_MS, SCRIM_DURATION_MS } from '@/constants/motion'
 import { useAndroidBack } from '@/hooks/use-android-back'
+import { mergeClassNames } from '@/lib/class-names'
 
 /** The IDs of the mounted overlays, topmost last. */
 const useOverlayIds = create<string[]>(() => [])
@@ -65,8 +66,14 @@ export function Overlay({ onClose, children }: OverlayProps): ReactElement {
   )
 }
 
+interface ScrimProps {
+  onPress: () => void
+  /** Sets a lifted copy of a row or bubble apart from the original behind it. */
+  isDarker?: boolean
+}
+
 /** Dims what is behind an overlay. */
-export function Scrim({ onPress }: { onPress: () => void }): ReactElement {
+export function Scrim({ onPress, isDarker = false }: ScrimProps): ReactElement {
   const { t } = useTranslation()
 
   return (
@@ -75,7 +82,7 @@ export function Scrim({ onPress }: { onPress: () => void }): ReactElement {
         role='button'
         aria-label={t('actions.dismiss')}
         onPress={() => onPress()}
-        className='flex-1 bg-scrim/50'
+        className={mergeClassNames('flex-1', isDarker ? 'bg-scrim/75' : 'bg-scrim/50')}
       />
     </Animated.View>
   )

@@ -11,7 +11,7 @@ import { Overlay, Scrim } from './overlay'
 import { Text } from './text'
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%']
-const TOP_MARGIN_DP = 24
+const TOP_MARGIN_DP = 8
 const MIN_BOTTOM_PADDING_DP = 16
 
 export interface SheetProps {
@@ -66,7 +66,7 @@ export function Sheet({
     <Overlay onClose={onClose}>
       <KeyboardAvoidingView behavior='padding' style={{ flex: 1 }}>
         <View className='flex-1'>
-          <Scrim onPress={onClose} />
+          <Scrim isDarker={accessory !== undefined} onPress={onClose} />
           <SheetHeaderContext value={{ title, accessory }}>
             <BottomSheet
               accessible={false}
