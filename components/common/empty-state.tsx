@@ -31,7 +31,7 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
       <Text variant='preview' color='textMuted' className='mt-2 max-w-72 text-center'>
         {message}
       </Text>
-      {action && <Button className='mt-6' {...action} />}
+      {action && <Button className='mt-6 min-w-32' {...action} />}
     </ScrollView>
   )
 }
