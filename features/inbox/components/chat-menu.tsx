@@ -43,33 +43,38 @@ export function ChatMenu({ chat, onClose }: { chat: Chat; onClose: () => void })
     <Sheet isOpen onClose={onClose} accessory={liftedRow}>
       <View className='flex-row flex-wrap px-2 py-2'>
         <RoundAction
+          className='w-1/3'
           icon={readAction.icon}
           label={t(`actions.${readAction.type}`)}
           onPress={() => applyAction(readAction)}
         />
         <RoundAction
+          className='w-1/3'
           icon='alarm-outline'
           label={t('actions.followUp')}
           onPress={() => setChatSheet({ type: 'followUp', chat })}
         />
         {canAssign && (
           <RoundAction
+            className='w-1/3'
             icon='person-add-outline'
             label={t('actions.assign')}
             onPress={() => setChatSheet({ type: 'assign', chat })}
           />
         )}
         <RoundAction
+          className='w-1/3'
           icon={statusAction.icon}
           label={t(`actions.${statusAction.type}`)}
           onPress={() => applyAction(statusAction)}
         />
         <RoundAction
+          className='w-1/3'
           icon='pricetag-outline'
           label={t('actions.setTopic')}
           onPress={() => setChatSheet({ type: 'topic', chat })}
         />
-        <RoundAction icon='checkbox-outline' label={t('actions.select')} onPress={startSelection} />
+        <RoundAction className='w-1/3' icon='checkbox-outline' label={t('actions.select')} onPress={startSelection} />
       </View>
     </Sheet>
   )
