@@ -40,16 +40,19 @@ export function AccountRow({ account, isActive, onPress, onOptionsPress }: Accou
             </Text>
             {isActive && <Icon name='checkmark' size={20} color='actionText' label={t('list.active')} />}
           </View>
-          <View className='flex-row gap-1'>
+          <View className='flex-row items-center gap-1'>
             <Text variant='preview' color='textMuted' numberOfLines={1} className='shrink'>
               {getSiteHost(account.siteUrl)}
             </Text>
-            <Text variant='preview' color='textMuted'>
-              {`· ${t(`common:roles.${account.role}`)}`}
-            </Text>
+            {account.status === 'revoked' ? (
+              <Tag tone='danger' label={t('reconnect.tag')} className='ms-1' />
+            ) : (
+              <Text variant='preview' color='textMuted' className='shrink-0'>
+                {`· ${t(`common:roles.${account.role}`)}`}
+              </Text>
+            )}
           </View>
         </View>
-        {account.status === 'revoked' && <Tag tone='danger' label={t('reconnect.tag')} />}
         <CountBadge count={unreadCount} accessibilityLabel={t('list.unreadCount', { count: unreadCount })} />
       </Pressable>
       <IconButton

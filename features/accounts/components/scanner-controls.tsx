@@ -62,7 +62,10 @@ export function ScannerControls({
         </Text>
       </View>
       <View className='mt-auto min-h-[28%] items-center justify-evenly px-4'>
-        <View aria-live='polite' className='min-h-10 flex-row items-center gap-2 rounded-3xl bg-on-fill/20 px-4 py-2'>
+        <View
+          aria-live='polite'
+          className='min-h-10 flex-row items-center gap-2 rounded-3xl border border-on-fill/20 bg-scrim/40 px-4 py-2'
+        >
           {connectingHost !== null && <Spinner color='onFill' />}
           <Text variant='preview' color='onFill' className='shrink text-center'>
             {connectingHost === null ? t('scanner.hint') : t('scanner.connecting', { host: connectingHost })}
