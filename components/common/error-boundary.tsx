@@ -21,8 +21,6 @@ function RenderErrorState({ onRetry }: { onRetry: () => void }): ReactElement {
 }
 
 interface ErrorBoundaryProps {
-  /** Replaces the full-size error state, for a boundary around one row or bubble. */
-  fallback?: ReactNode
   children: ReactNode
 }
 
@@ -39,6 +37,6 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
 
   render(): ReactNode {
     if (!this.state.hasError) return this.props.children
-    return this.props.fallback ?? <RenderErrorState onRetry={() => this.setState({ hasError: false })} />
+    return <RenderErrorState onRetry={() => this.setState({ hasError: false })} />
   }
 }

@@ -19,7 +19,6 @@ const VARIANTS = {
   tonal: { className: 'bg-action-container', color: 'actionText' },
   danger: { className: 'bg-danger-fill', color: 'onFill' },
   ai: { className: 'bg-ai-fill', color: 'onFill' },
-  plain: { className: 'bg-transparent', color: 'actionText' },
   onHeader: { className: 'rounded-full bg-on-header', color: 'headerStart' },
   onHeaderOutline: { className: 'rounded-full border-[1.5px] border-on-header/70', color: 'onHeader' }
 } satisfies Record<string, ButtonAppearance>

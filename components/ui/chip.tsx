@@ -31,7 +31,7 @@ interface ChipProps {
   hasMenu?: boolean
   isSelected?: boolean
   tone?: Tone
-  /** `outlined` replaces the tone's background with a border; `bordered` keeps both. Set the colour with a `border-*` class. */
+  /** `outlined` has a border in place of the background; `bordered` has both. A `border-*` class colours it. */
   appearance?: 'filled' | 'outlined' | 'bordered'
   size?: keyof typeof SIZES
   className?: string

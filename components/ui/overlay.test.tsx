@@ -1,15 +1,16 @@
 import { fireEvent, render, screen } from '@testing-library/react-native'
+import { BackHandler, Platform } from 'react-native'
 
 import { ConfirmDialog } from './confirm-dialog'
 import { Overlay, OverlayHost } from './overlay'
 import { Text } from './text'
 
-function OverlayStack({ names }: { names: string[] }) {
+function OverlayStack({ names, onClose = jest.fn() }: { names: string[]; onClose?: (name: string) => void }) {
   return (
     <OverlayHost>
       <Text>Screen</Text>
       {names.map((name) => (
-        <Overlay key={name} onClose={jest.fn()}>
+        <Overlay key={name} onClose={() => onClose(name)}>
           <Text>{name}</Text>
         </Overlay>
       ))}
@@ -33,6 +34,20 @@ it('exposes the screen again after the last overlay closes', () => {
   screen.rerender(<OverlayStack names={[]} />)
 
   expect(getAccessibleTexts()).toEqual(['Screen'])
+})
+
+it("gives Android's back button to the topmost overlay", () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android')
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener')
+  const onClose = jest.fn()
+  render(<OverlayStack names={['Sheet', 'Dialog']} onClose={onClose} />)
+  platform.restore()
+
+  // React Native calls the latest listener first, and stops when one returns true.
+  const isHandled = addEventListener.mock.lastCall?.[1]()
+
+  expect(isHandled).toBe(true)
+  expect(onClose.mock.calls).toEqual([['Dialog']])
 })
 
 it.each([

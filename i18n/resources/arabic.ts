@@ -5,7 +5,6 @@ import automations from '@/features/automations/i18n/locales/ar.json'
 import businessProfile from '@/features/business-profile/i18n/locales/ar.json'
 import chats from '@/features/chats/i18n/locales/ar.json'
 import contactDirectory from '@/features/contact-directory/i18n/locales/ar.json'
-import contacts from '@/features/contacts/i18n/locales/ar.json'
 import conversation from '@/features/conversation/i18n/locales/ar.json'
 import inbox from '@/features/inbox/i18n/locales/ar.json'
 import insights from '@/features/insights/i18n/locales/ar.json'
@@ -17,7 +16,6 @@ import reminders from '@/features/reminders/i18n/locales/ar.json'
 import savedReplies from '@/features/saved-replies/i18n/locales/ar.json'
 import search from '@/features/search/i18n/locales/ar.json'
 import settings from '@/features/settings/i18n/locales/ar.json'
-import sync from '@/features/sync/i18n/locales/ar.json'
 import templates from '@/features/templates/i18n/locales/ar.json'
 
 import errors from '../errors/ar.json'
@@ -33,7 +31,6 @@ export const arabicResources = {
   'business-profile': businessProfile,
   chats,
   'contact-directory': contactDirectory,
-  contacts,
   conversation,
   inbox,
   insights,
@@ -45,6 +42,5 @@ export const arabicResources = {
   'saved-replies': savedReplies,
   search,
   settings,
-  sync,
   templates
 }
