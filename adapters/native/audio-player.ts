@@ -5,6 +5,9 @@ import type { AudioClip, AudioPlayer, PlaybackListener } from '../audio-player'
 
 const PROGRESS_INTERVAL_MS = 100
 
+/** iOS resets every field that a call to `setAudioModeAsync` omits, so each call includes these. */
+export const AUDIO_MODE = { playsInSilentMode: true, interruptionMode: 'doNotMix' } as const
+
 function reportStatus(status: AudioStatus, listener: PlaybackListener): void {
   if (status.error) return listener.onError()
   if (status.didJustFinish) return listener.onEnd()
@@ -18,7 +21,7 @@ function reportStatus(status: AudioStatus, listener: PlaybackListener): void {
 }
 
 async function loadClip(uri: string, listener: PlaybackListener): Promise<AudioClip> {
-  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' })
+  await setAudioModeAsync(AUDIO_MODE)
   const player = createAudioPlayer({ uri }, { updateInterval: PROGRESS_INTERVAL_MS })
   const subscription = player.addListener('playbackStatusUpdate', (status) => reportStatus(status, listener))
   player.shouldCorrectPitch = true

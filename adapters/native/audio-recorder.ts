@@ -12,6 +12,7 @@ import { Platform } from 'react-native'
 
 import { type AudioRecorder, type Recording, RECORDING_BITS_PER_SECOND, type RecordingStatus } from '../audio-recorder'
 import type { TemporaryFile } from '../file-storage'
+import { AUDIO_MODE } from './audio-player'
 
 const KEEP_AWAKE_TAG = 'voice-note'
 const SILENCE_DECIBELS = -160
@@ -34,7 +35,7 @@ function getStatus(recorder: ExpoAudioRecorder): RecordingStatus {
 
 async function releaseRecorder(recorder: ExpoAudioRecorder): Promise<void> {
   recorder.release()
-  await Promise.all([deactivateKeepAwake(KEEP_AWAKE_TAG), setAudioModeAsync({ allowsRecording: false })])
+  await Promise.all([deactivateKeepAwake(KEEP_AWAKE_TAG), setAudioModeAsync({ ...AUDIO_MODE, allowsRecording: false })])
 }
 
 async function stopRecording(recorder: ExpoAudioRecorder): Promise<TemporaryFile> {
@@ -51,7 +52,7 @@ async function stopRecording(recorder: ExpoAudioRecorder): Promise<TemporaryFile
 }
 
 async function startRecording(): Promise<Recording> {
-  await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true, interruptionMode: 'doNotMix' })
+  await setAudioModeAsync({ ...AUDIO_MODE, allowsRecording: true })
   const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS)
   try {
     await activateKeepAwakeAsync(KEEP_AWAKE_TAG)

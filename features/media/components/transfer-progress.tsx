@@ -9,6 +9,8 @@ import type { ColorToken } from '@/constants/colors'
 import { useThemeColors } from '@/context/theme-context'
 import { useFormatter } from '@/hooks/use-formatter'
 
+import { CenteredLayer } from './centered-layer'
+
 const SIZE_DP = 44
 const CENTER_DP = SIZE_DP / 2
 const RADIUS_DP = 17
@@ -67,10 +69,10 @@ export function TransferProgress({
 /** Covers an image while it is uploaded. */
 export function UploadCover(upload: ActiveTransfer): ReactElement {
   return (
-    <View className='absolute inset-0 items-center justify-center bg-scrim/20' style={{ pointerEvents: 'box-none' }}>
+    <CenteredLayer>
       <View className='rounded-full bg-surface p-0.5'>
         <TransferProgress {...upload} direction='upload' />
       </View>
-    </View>
+    </CenteredLayer>
   )
 }

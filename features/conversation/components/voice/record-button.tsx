@@ -49,7 +49,7 @@ function HoldIndicator(): ReactElement {
       style={{ pointerEvents: 'none' }}
     >
       <IconCircle icon='mic' tone='actionFill' size={HELD_BUTTON_SIZE_DP} iconSize={24} />
-      <View className='absolute bottom-[68px] w-9 items-center rounded-full border border-separator bg-bubble-incoming py-2'>
+      <View className='absolute bottom-[68px] w-9 items-center rounded-full border border-control-border/40 bg-surface-muted py-2'>
         <Icon name='lock-open-outline' size={17} color='textMuted' />
         <Icon name='chevron-up' size={15} color='textMuted' />
       </View>

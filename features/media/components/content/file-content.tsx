@@ -41,7 +41,7 @@ export function FileContent({ source, direction, upload, onLongPress }: ContentP
         <View className='h-11 w-10 items-center justify-center rounded-md bg-action-fill'>
           <Icon name='document-text' color='onFill' />
         </View>
-        <View className='shrink grow ps-2.5'>
+        <View className='shrink grow pe-1 ps-2.5'>
           <Text variant='heading' numberOfLines={2}>
             {fileName}
           </Text>

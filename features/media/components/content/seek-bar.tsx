@@ -6,7 +6,9 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 
 import { useThemeColors } from '@/context/theme-context'
 
-const THUMB_SIZE_DP = 14
+const THUMB_SIZE_DP = 12
+/** 40% opacity, as the suffix of a hex colour. */
+const TRACK_ALPHA_HEX = '66'
 /** The native slider overflows this height without changing the bubble's, to keep a full touch target. */
 const SLIDER_STYLE = { height: 44, marginVertical: -8 }
 
@@ -35,9 +37,9 @@ export function SeekBar({ positionMs, durationMs, onSeek }: SeekBarProps): React
           value={dragStartMs ?? positionMs}
           tapToSeek
           thumbSize={THUMB_SIZE_DP}
-          thumbTintColor={colors.bubbleLink}
-          minimumTrackTintColor={colors.bubbleLink}
-          maximumTrackTintColor={colors.controlBorder}
+          thumbTintColor={colors.actionText}
+          minimumTrackTintColor={colors.actionText}
+          maximumTrackTintColor={colors.controlBorder + TRACK_ALPHA_HEX}
           onSlidingStart={() => setDragStartMs(positionMs)}
           onSlidingComplete={(targetMs) => {
             onSeek(targetMs)

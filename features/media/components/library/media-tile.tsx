@@ -38,8 +38,8 @@ export function MediaTile({ item, size, isSelected, onPress, onLongPress }: Medi
       {isSelected !== undefined && (
         <View
           className={mergeClassNames(
-            'absolute end-2 top-2 h-6 w-6 items-center justify-center rounded-full border-2 border-on-fill',
-            isSelected ? 'bg-action-fill' : 'bg-scrim/30'
+            'absolute end-2 top-2 h-6 w-6 items-center justify-center rounded-full border-[1.5px]',
+            isSelected ? 'border-on-fill bg-action-fill' : 'border-control-border bg-surface/80'
           )}
         >
           {isSelected && <Icon name='checkmark' size={16} color='onFill' />}

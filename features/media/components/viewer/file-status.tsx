@@ -1,6 +1,5 @@
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/ui/button'
 import { Icon } from '@/components/ui/icon'
@@ -9,6 +8,7 @@ import { Text } from '@/components/ui/text'
 
 import { type MediaFile, useMediaFile } from '../../hooks/use-media-file'
 import type { MediaSource } from '../../schemas/media.schema'
+import { CenteredLayer } from '../centered-layer'
 
 const FAILURE_ICONS = {
   offline: 'cloud-offline-outline',
@@ -16,17 +16,7 @@ const FAILURE_ICONS = {
   deleted: 'trash-outline'
 } as const
 
-const styles = StyleSheet.create({ layer: { pointerEvents: 'box-none' } })
-
-/** The gallery captures every touch on its pages, so their buttons are in this layer above it. */
-export function CenteredLayer({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <View className='absolute inset-0 items-center justify-center gap-4 px-8' style={styles.layer}>
-      {children}
-    </View>
-  )
-}
-
+/** The gallery captures every touch on its pages, so the current page's status is a layer above it. */
 export function FileStatus({ file, type }: { file: MediaFile; type: 'image' | 'video' }): ReactElement | null {
   const { t } = useTranslation(['media', 'common'])
   const { status } = file
@@ -43,7 +33,7 @@ export function FileStatus({ file, type }: { file: MediaFile; type: 'image' | 'v
   return (
     <CenteredLayer>
       <Icon name={FAILURE_ICONS[status]} size={40} color='textMuted' />
-      <Text className='text-center'>{messages[status]}</Text>
+      <Text className='px-8 text-center'>{messages[status]}</Text>
       {status !== 'deleted' && (
         <Button variant='secondary' label={t('common:actions.retry')} onPress={file.reloadFile} />
       )}

@@ -9,8 +9,9 @@ import { useAdapters } from '@/context/adapters-context'
 import { useMediaFile } from '../../hooks/use-media-file'
 import type { MediaSource } from '../../schemas/media.schema'
 import { playbackStore } from '../../store/playback-store'
+import { CenteredLayer } from '../centered-layer'
 import { PlaySymbol } from '../play-symbol'
-import { CenteredLayer, FileStatus } from './file-status'
+import { FileStatus } from './file-status'
 
 function VideoPlayback({ source }: { source: MediaSource }): ReactElement {
   const { VideoPlayer } = useAdapters().media
