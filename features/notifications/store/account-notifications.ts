@@ -6,6 +6,7 @@ import { i18n } from '@/i18n/i18n'
 import { reportError } from '@/lib/error-reporter'
 import { createTaskQueue } from '@/lib/task-queue'
 import { stripFormatting } from '@/lib/text-formatting'
+import { truncateText } from '@/lib/truncate-text'
 
 import { requestTestPush } from '../api/push.api'
 import type { PushPayload } from '../schemas/push.schema'
@@ -20,6 +21,8 @@ import { createNotificationReplies, type NotificationReplies, type ReplyDependen
 import { createPushHistory } from './push-history'
 import { createPushRegistration } from './push-registration'
 import { createSettingsStore, type SettingsStore } from './settings-store'
+
+const MAX_BODY_LENGTH = 500
 
 /** One account's notifications. They run whether or not the account is active. */
 export interface AccountNotifications
@@ -62,7 +65,7 @@ export function createAccountNotifications(dependencies: AccountNotificationDepe
       return notifier.display(createLocalNotification({ ...source, ...text, kind: 'notice' }))
     }
     const { isTextHidden, quietHours } = settings.state.getState()
-    const previewText = isTextHidden ? '' : stripFormatting(body).trim()
+    const previewText = isTextHidden ? '' : truncateText(stripFormatting(body).trim(), MAX_BODY_LENGTH)
     return chatNotifications.present(
       createLocalNotification({
         ...source,

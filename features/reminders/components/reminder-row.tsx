@@ -27,10 +27,11 @@ export function ReminderRow({ reminder, isOverdue, onOpenMenu }: ReminderRowProp
   const { id, chatId, text, dueAt, done } = reminder
   const { t } = useTranslation(['reminders', 'common'])
   const navigation = useNavigation()
-  const { formatTime, formatDateTime } = useFormatter()
+  const { formatTime, formatListTime } = useFormatter()
   const { toggleDone, deleteReminders } = useReminderActions()
   const chatName = useCachedChatName(chatId) ?? reminder.chatName
-  const time = useClock((nowMs) => (isSameDay(dueAt, nowMs) ? formatTime(dueAt) : formatDateTime(dueAt, nowMs)))
+  const day = useClock((nowMs) => (isSameDay(dueAt, nowMs) ? null : formatListTime(dueAt, nowMs)))
+  const timeLines = day === null ? [formatTime(dueAt)] : [day, formatTime(dueAt)]
   const deleteAction: SwipeAction = {
     icon: 'trash-outline',
     label: t('common:actions.delete'),
@@ -76,13 +77,13 @@ export function ReminderRow({ reminder, isOverdue, onOpenMenu }: ReminderRowProp
           </Text>
         </Pressable>
         <Pressable
-          aria-label={t('editWithTime', { time })}
+          aria-label={t('editWithTime', { time: timeLines.join(' ') })}
           onPress={() => navigation.navigate('ReminderForm', { reminderId: id })}
           className='max-w-[40%] flex-row items-center gap-1 pe-4 ps-3'
         >
           {isOverdue && <Icon name='alarm' size={15} color='dangerText' />}
           <Text variant='label' color={isOverdue ? 'dangerText' : 'textMuted'} className='shrink text-right'>
-            {time}
+            {timeLines.join('\n')}
           </Text>
         </Pressable>
       </View>

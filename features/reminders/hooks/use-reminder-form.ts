@@ -8,12 +8,12 @@ import { useMessagePreview } from '@/features/messages/hooks/use-message-preview
 import { useCachedMessage } from '@/features/messages/queries/use-queries'
 import { useFormatter } from '@/hooks/use-formatter'
 import { getDefaultDueTime } from '@/lib/due-time-presets'
+import { truncateText } from '@/lib/truncate-text'
 import type { RootStackParamList } from '@/types/navigation'
 
 import { createReminderFormSchema } from '../schemas/reminder-form.schema'
-import type { Reminder, ReminderInput } from '../schemas/reminder.schema'
+import { MAX_REMINDER_LENGTH, type Reminder, type ReminderInput } from '../schemas/reminder.schema'
 import { useReminderStore } from '../store/reminder-store'
-import { createMessageExcerpt } from '../utils/reminder-text'
 import { useCreateReminder } from './use-reminders'
 
 interface ReminderForm {
@@ -32,7 +32,7 @@ export function useReminderForm(params: RootStackParamList['ReminderForm']): Rem
   const messageText = useMessagePreview(useCachedMessage(chatId, messageId) ?? null)
   const [savedReminder] = useState(() => reminderStore.state.getState().get(reminderId))
   const [defaultValues] = useState<ReminderInput>(() => ({
-    text: savedReminder?.text ?? createMessageExcerpt(messageText),
+    text: savedReminder?.text ?? truncateText(messageText, MAX_REMINDER_LENGTH),
     chatId: savedReminder?.chatId ?? chatId,
     dueAt: savedReminder?.dueAt ?? getDefaultDueTime(Date.now()).toISOString()
   }))

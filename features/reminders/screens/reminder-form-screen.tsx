@@ -9,6 +9,7 @@ import { FormScrollView } from '@/components/common/form-scroll-view'
 import { Header } from '@/components/common/header'
 import { Screen } from '@/components/common/screen'
 import { Button } from '@/components/ui/button'
+import { Field } from '@/components/ui/field'
 import { FormTextField } from '@/components/ui/form-text-field'
 import { Icon } from '@/components/ui/icon'
 import { IconButton } from '@/components/ui/icon-button'
@@ -71,11 +72,13 @@ export function ReminderFormScreen({ route }: RootScreenProps<'ReminderForm'>): 
           control={control}
           name='dueAt'
           render={({ field, fieldState }) => (
-            <DueTimeChooser
-              value={new Date(field.value)}
-              error={fieldState.error?.message}
-              onChange={(dueTime) => field.onChange(dueTime.toISOString())}
-            />
+            <Field label={t('form.when')}>
+              <DueTimeChooser
+                value={new Date(field.value)}
+                error={fieldState.error?.message}
+                onChange={(dueTime) => field.onChange(dueTime.toISOString())}
+              />
+            </Field>
           )}
         />
         <View className='flex-row items-center gap-1.5'>

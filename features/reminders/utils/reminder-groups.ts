@@ -1,5 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay'
 
+import { compareTimestamps } from '@/lib/timestamps'
+
 import type { Reminder } from '../schemas/reminder.schema'
 
 const REMINDER_GROUP_NAMES = ['overdue', 'today', 'upcoming', 'done'] as const
@@ -8,10 +10,6 @@ export type ReminderGroupName = (typeof REMINDER_GROUP_NAMES)[number]
 export interface ReminderGroup {
   name: ReminderGroupName
   reminders: Reminder[]
-}
-
-export function compareByDueAt(first: Reminder, second: Reminder): number {
-  return Date.parse(first.dueAt) - Date.parse(second.dueAt)
 }
 
 export function isOverdue(reminder: Reminder, nowMs: number): boolean {
@@ -26,7 +24,7 @@ function getGroupName(reminder: Reminder, nowMs: number): ReminderGroupName {
 
 /** Returns the groups that are not empty. Done lists the latest reminder first; the others list the earliest first. */
 export function groupReminders(reminders: Reminder[], nowMs: number): ReminderGroup[] {
-  const sortedReminders = [...reminders].sort(compareByDueAt)
+  const sortedReminders = [...reminders].sort((first, second) => compareTimestamps(first.dueAt, second.dueAt))
   return REMINDER_GROUP_NAMES.map((name) => {
     const members = sortedReminders.filter((reminder) => getGroupName(reminder, nowMs) === name)
     return { name, reminders: name === 'done' ? members.reverse() : members }
