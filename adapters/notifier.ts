@@ -43,7 +43,7 @@ export interface NotifierStatus {
   blockedAccountIds: string[]
 }
 
-/** The system's local notifications. */
+/** The system's local notifications. Without permission, `display` and `schedule` do nothing. */
 export interface Notifier {
   /** Call before `display` and `schedule`, and again when the language changes. */
   setLabels(labels: NotifierLabels): Promise<void>

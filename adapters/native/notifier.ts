@@ -68,6 +68,7 @@ export function createNativeNotifier(): Notifier {
       Platform.OS === 'ios' ? Linking.openSettings() : notifee.openNotificationSettings(accountId),
     openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     async display(notification) {
+      if (!(await getStatus()).isPermitted) return
       await notifee.displayNotification(await prepareNotification(notification))
     },
     async getDisplayed() {
@@ -79,8 +80,9 @@ export function createNativeNotifier(): Notifier {
       if (ids.length > 0) await notifee.cancelDisplayedNotifications(ids)
     },
     async schedule(notification) {
+      const { isPermitted, canScheduleExactly } = await getStatus()
+      if (!isPermitted) return
       // notifee drops an exact alarm without an error when Android has not allowed exact alarms.
-      const { canScheduleExactly } = await getStatus()
       const type = canScheduleExactly ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_AND_ALLOW_WHILE_IDLE
       await notifee.createTriggerNotification(await prepareNotification(notification), {
         type: TriggerType.TIMESTAMP,

@@ -58,6 +58,7 @@ export function createFakeNotifier(): FakeNotifier {
       state.displayed = state.displayed.filter((notification) => !predicate(notification))
     },
     async schedule(notification) {
+      if (!state.isPermitted) return
       if (notification.timestampMs <= Date.now()) {
         throw new Error(`timestampMs must be in the future, received ${notification.timestampMs}`)
       }
