@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 
 import { setAppState } from '../helpers/app-state'
 import { createPush } from '../helpers/pushes'
-import { pressButton, pressText, renderApp } from '../helpers/render-app'
+import { openTab, pressButton, pressText, renderApp } from '../helpers/render-app'
 
 /** Both sites have a `chat-7`: Grace Liu at the florist, which is active, and Tara Singh at the dental practice. */
 async function renderWithTwoAccounts() {
@@ -75,6 +75,21 @@ describe('a push for the inactive account', () => {
     state.launchEvent = { type: 'press', notification: state.displayed[0] }
 
     await app.restartApp()
+
+    await expectDentalChatToBeOpen()
+  })
+
+  it('lets a form with unsaved changes ask before the account is switched', async () => {
+    const app = await renderWithTwoAccounts()
+    await openTab('More')
+    await pressText('Reminders')
+    await pressButton('New reminder')
+    fireEvent.changeText(await screen.findByLabelText('Remind me to'), 'Call')
+    await screen.findByText('4/500')
+    await app.emitDentalPush()
+    await pressButton('Harbor Dental, Tara Singh: Hello')
+
+    await pressButton('Discard')
 
     await expectDentalChatToBeOpen()
   })

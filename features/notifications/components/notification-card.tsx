@@ -31,8 +31,10 @@ export function NotificationCard({ notification, onPress, onClose }: Notificatio
   const swipeUp = Gesture.Fling().direction(Directions.UP).runOnJS(true).onStart(onClose)
   const closeCard = useEffectEvent(onClose)
 
+  // Once per appearance, so that a burst of messages does not vibrate for each.
+  useEffect(() => playHaptic('impact'), [])
+
   useEffect(() => {
-    playHaptic('impact')
     AccessibilityInfo.announceForAccessibility(label)
     const timer = setTimeout(closeCard, CARD_DURATION_MS)
     return () => clearTimeout(timer)
@@ -45,7 +47,7 @@ export function NotificationCard({ notification, onPress, onClose }: Notificatio
       style={{ position: 'absolute', top: insets.top, start: 0, end: 0 }}
     >
       <GestureDetector gesture={swipeUp}>
-        <View className='mx-2 mt-1 flex-row items-center rounded-2xl border border-separator bg-surface-elevated shadow-lg'>
+        <View className='mx-2 mt-1 flex-row items-center rounded-2xl border border-control-border/40 bg-surface-elevated shadow-lg'>
           <Pressable aria-label={label} onPress={onPress} className='flex-1 flex-row items-center gap-3 py-2.5 ps-3'>
             {kind === 'message' ? (
               <Avatar name={title} />

@@ -1,4 +1,9 @@
-import { StackActions, useNavigation } from '@react-navigation/native'
+import {
+  NavigationContainerRefContext,
+  StackActions,
+  type NavigationContainerRef,
+  type ParamListBase
+} from '@react-navigation/native'
 import { useContext, useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
@@ -10,35 +15,50 @@ import { reportError } from '@/lib/error-reporter'
 
 import { useNotifications } from './use-notifications'
 
+type Navigation = NavigationContainerRef<ParamListBase>
+
+function openChat(navigation: Navigation, chatId: string): void {
+  const { name, params = {} } = navigation.getCurrentRoute() ?? {}
+  const isAlreadyOpen = name === 'Chat' && 'chatId' in params && params.chatId === chatId
+  if (!isAlreadyOpen) navigation.dispatch(StackActions.push('Chat', { chatId }))
+}
+
+/**
+ * Closes every screen above the first, so that a form with unsaved changes can ask before it is lost. Calls `onClosed`
+ * once they are closed. Returns a function that stops waiting for that.
+ */
+function closeScreens(navigation: Navigation, onClosed: () => void): () => void {
+  const hasOpenScreens = (): boolean => navigation.getState().routes.length > 1
+  const unsubscribe = navigation.addListener('state', () => {
+    if (!hasOpenScreens()) onClosed()
+  })
+  if (hasOpenScreens()) navigation.dispatch(StackActions.popToTop())
+  else onClosed()
+  return unsubscribe
+}
+
 /** Opens the chat of a pressed notification. Call it inside a navigation container that is ready. */
 export function usePendingPress(): void {
   const { t } = useTranslation('notifications')
-  const navigation = useNavigation()
+  const rootNavigation = useContext(NavigationContainerRefContext)
   const accountStore = useAccountStore()
   const navigatorAccountId = useContext(ActiveAccountContext)?.id
   const { pendingPress } = useNotifications()
   const pressedNotification = useStore(pendingPress)
 
-  function openChat(chatId: string): void {
-    const { name, params = {} } = navigation.getState()?.routes.at(-1) ?? {}
-    const isAlreadyOpen = name === 'Chat' && 'chatId' in params && params.chatId === chatId
-    if (!isAlreadyOpen) navigation.dispatch(StackActions.push('Chat', { chatId }))
-  }
-
-  const handlePress = useEffectEvent(({ accountId, chatId }: NotificationReference) => {
+  const handlePress = useEffectEvent((navigation: Navigation, { accountId, chatId }: NotificationReference) => {
     const account = accountStore.getAccount(accountId)
     if (account && accountId !== navigatorAccountId) {
       // Switching mounts that account's navigator, which then finds the press still pending.
-      accountStore.selectAccount(accountId).catch(reportError)
-      return
+      return closeScreens(navigation, () => void accountStore.selectAccount(accountId).catch(reportError))
     }
     pendingPress.setState(null)
     if (!account) showToast({ message: t('press.accountRemoved') })
     else if (account.status === 'revoked') showToast({ message: t('press.accountRevoked', { label: account.label }) })
-    else if (chatId !== null) openChat(chatId)
+    else if (chatId !== null) openChat(navigation, chatId)
   })
 
   useEffect(() => {
-    if (pressedNotification) handlePress(pressedNotification)
-  }, [pressedNotification])
+    if (rootNavigation && pressedNotification) return handlePress(rootNavigation, pressedNotification)
+  }, [rootNavigation, pressedNotification])
 }

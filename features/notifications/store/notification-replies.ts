@@ -78,11 +78,11 @@ export function createNotificationReplies(
 
       const timeoutMs = onlineManager.isOnline() ? REPLY_TIMEOUT_MS : 0
       const result = await waitForSendResult(outbox, entry.id, client.signal, timeoutMs)
-      if (result === 'sent') return finishReply(entry)
+      if (result === 'sent') return finishReply(entry).catch(reportError)
       if (client.signal.aborted) throw new Error(`The session ended before a reply was sent: chatId=${chatId}`)
       if (result === 'failed') return
       finishDelayedReply(entry).catch(reportError)
-      await presentNotice(entry, i18n.t('notifications:notSent.pending'))
+      await presentNotice(entry, i18n.t('notifications:notSent.pending')).catch(reportError)
     }
   }
 }

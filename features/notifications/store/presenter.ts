@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { LocalNotification, NotificationReference, Notifier } from '@/adapters/notifier'
 import { createTaskQueue } from '@/lib/task-queue'
 
-/** Android drops an app's new notifications once it has 25 or, from Android 11, 50. */
+/** Android drops an app's new notifications once it has 25 or 50, depending on the version. */
 export const MAX_MESSAGE_THREAD_COUNT = 20
 
 export type NotificationPredicate = (notification: NotificationReference) => boolean

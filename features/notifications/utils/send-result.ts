@@ -4,6 +4,7 @@ export type SendResult = 'sent' | 'failed' | 'pending'
 
 function getSendResult(outbox: Outbox, entryId: string): SendResult {
   const entry = outbox.entries.getState().get(entryId)
+  // An entry also leaves the outbox when it is discarded, which the app then reports itself.
   if (!entry) return 'sent'
   return entry.failureReason === null ? 'pending' : 'failed'
 }
