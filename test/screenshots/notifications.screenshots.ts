@@ -4,11 +4,26 @@ import { expect, test } from './helpers/fixtures'
 const LONG_MESSAGE =
   'Could you also add a card that says happy birthday, and deliver everything to the side door before noon?'
 
-test('cards and settings', async ({ app, page, context, site, captureScreen }) => {
+test('cards and settings', async ({ app, page, context, site, secondSite, captureScreen }) => {
   await signInToBothSites(app)
   await site.addInboundMessage({ chatId: 'chat-7', body: LONG_MESSAGE })
   await expect(app.locateText('Grace Liu')).toBeVisible()
   await captureScreen('card')
+
+  await secondSite.addFault({
+    method: 'POST',
+    pathSubstring: '/messages',
+    statusCode: 503,
+    requestCount: 3,
+    delayMs: 500
+  })
+  await app.pressButton('Dismiss notification')
+  await app.pressText('Henry Adams')
+  await page.getByRole('textbox', { name: 'Message' }).fill('Thursday works')
+  await app.pressButton('Send')
+  await app.pressButton('Back')
+  await expect(app.locateText('Not sent to Henry Adams')).toBeVisible()
+  await captureScreen('card-not-sent')
 
   await app.openTab('More')
   await app.pressText('Settings')
@@ -37,6 +52,8 @@ test('cards and settings', async ({ app, page, context, site, captureScreen }) =
 
   await app.pressButton('Back')
   await site.revokeUser('admin')
+  await page.getByRole('switch', { name: /Florist/ }).click()
+  await expect(app.locateText('Reconnect to get notifications')).toBeVisible()
   await app.pressText('Send test notification')
   await expect(app.locateText('Test notification')).toBeVisible()
   await captureScreen('test')

@@ -1,0 +1,27 @@
+import { expect, test } from './helpers/fixtures'
+import { signInToBothSites } from './helpers/second-account'
+
+test('a message on the inactive site raises a card that opens its chat', async ({ app, site }) => {
+  await signInToBothSites(app)
+
+  await site.addInboundMessage({ chatId: 'chat-7', body: 'Peach it is' })
+  await app.pressButton('Fern & Field Florist, Grace Liu: Peach it is')
+
+  await expect(app.locateButton('Attach')).toBeVisible()
+  await expect(app.locateText(/Peach it is/)).toBeVisible()
+})
+
+test('a swipe deletes a reminder', async ({ app, page }) => {
+  await app.signIn('Admin')
+  await app.openTab('More')
+  await app.pressText('Reminders')
+  await app.pressButton('New reminder')
+  await page.getByLabel('Remind me to').fill('Order ribbon')
+  await app.pressButton('Chat')
+  await app.pressText('Maya Collins')
+  await app.pressButton('Save')
+
+  await app.locateButton(/^Edit reminder/).dragTo(page.getByRole('checkbox'), { steps: 10 })
+
+  await expect(app.locateText('No reminders yet')).toBeVisible()
+})
