@@ -1,34 +1,71 @@
 import type { FlashListRef } from '@shopify/flash-list'
-import { type RefObject, useRef, useState } from 'react'
+import { type RefObject, useEffect, useRef, useState } from 'react'
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native'
 
+const AT_END_DISTANCE_DP = 24
 const NEAR_END_DISTANCE_DP = 240
+
+interface ListPositionOptions {
+  /** The item to centre; -1 for none. */
+  targetIndex: number
+  shouldFollowEnd: boolean
+}
 
 interface ListPosition {
   isNearEnd: boolean
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void
-  /** For the list's container. Keeps the last item visible when the keyboard or the composer reduces its height. */
-  handleLayout: (event: LayoutChangeEvent) => void
+  handleContainerLayout: (event: LayoutChangeEvent) => void
+  handleContentSizeChange: (widthDp: number, heightDp: number) => void
 }
 
-export function useListPosition<Item>(listRef: RefObject<FlashListRef<Item> | null>): ListPosition {
+/**
+ * Keeps a list that is at its end there when the keyboard shrinks it or its rows grow. FlashList does that reliably
+ * only for appended items.
+ */
+export function useListPosition<Item>(
+  listRef: RefObject<FlashListRef<Item> | null>,
+  { targetIndex, shouldFollowEnd }: ListPositionOptions
+): ListPosition {
   const [isNearEnd, setIsNearEnd] = useState(true)
+  const isAtEndRef = useRef(false)
+  const offsetRef = useRef(0)
   const viewportHeightRef = useRef(0)
+  const contentHeightRef = useRef(0)
+
+  useEffect(() => {
+    // Before the first layout, the list's `initialScrollIndex` applies.
+    if (targetIndex === -1 || viewportHeightRef.current === 0) return
+    void listRef.current?.scrollToIndex({ index: targetIndex, viewPosition: 0.5, animated: false })
+  }, [listRef, targetIndex])
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent
-    setIsNearEnd(contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_END_DISTANCE_DP)
+    const distanceDp = contentSize.height - contentOffset.y - layoutMeasurement.height
+    // A resize also increases `distanceDp`, so only an upward scroll leaves the end.
+    if (distanceDp < AT_END_DISTANCE_DP) isAtEndRef.current = shouldFollowEnd
+    else if (contentOffset.y < offsetRef.current) isAtEndRef.current = false
+    offsetRef.current = contentOffset.y
+    setIsNearEnd(isAtEndRef.current || distanceDp < NEAR_END_DISTANCE_DP)
   }
 
-  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
-    const previousHeightDp = viewportHeightRef.current
+  function followEnd(options: { animated: boolean }): void {
+    if (!shouldFollowEnd) return
+    // Content that fits emits no scroll event.
+    if (contentHeightRef.current > 0 && contentHeightRef.current - viewportHeightRef.current < AT_END_DISTANCE_DP) {
+      isAtEndRef.current = true
+    }
+    if (isAtEndRef.current) listRef.current?.scrollToEnd(options)
+  }
+
+  function handleContainerLayout({ nativeEvent }: LayoutChangeEvent): void {
+    followEnd({ animated: false })
     viewportHeightRef.current = nativeEvent.layout.height
-    const list = listRef.current
-    if (list === null || nativeEvent.layout.height >= previousHeightDp) return
-
-    const distanceDp = list.getChildContainerDimensions().height - list.getAbsoluteLastScrollOffset() - previousHeightDp
-    if (distanceDp < NEAR_END_DISTANCE_DP) list.scrollToEnd({ animated: false })
   }
 
-  return { isNearEnd, handleScroll, handleLayout }
+  function handleContentSizeChange(_widthDp: number, heightDp: number): void {
+    followEnd({ animated: true })
+    contentHeightRef.current = heightDp
+  }
+
+  return { isNearEnd, handleScroll, handleContainerLayout, handleContentSizeChange }
 }

@@ -1,7 +1,8 @@
 import { useState } from 'react'
 
 import type { Chat } from '@/features/chats/schemas/chat.schema'
-import type { LocalFile } from '@/features/media/schemas/media.schema'
+import { useAccountFiles } from '@/features/media/hooks/use-account-files'
+import { isLocalFile, type LocalFile, type MediaSource } from '@/features/media/schemas/media.schema'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 import { useOutbox } from '@/features/outbox/hooks/use-outbox'
 import { reportError } from '@/lib/error-reporter'
@@ -27,16 +28,20 @@ interface ReplySender {
 
 export function useReplySender(chat: Chat, messages: TimelineMessage[], selection: AttachmentSelection): ReplySender {
   const outbox = useOutbox()
+  const files = useAccountFiles()
   const teammateReply = useCollidingReply(chat, messages)
   const [collision, setCollision] = useState<Collision | null>(null)
 
-  function sendWithConfirmation(queueReply: () => void, keepReply?: () => void): void {
-    if (teammateReply === null) return queueReply()
+  function sendWithConfirmation(queueReply: () => Promise<void>, keepReply?: () => void): void {
+    if (teammateReply === null) {
+      queueReply().catch(reportError)
+      return
+    }
     setCollision({
       teammateReply,
       onConfirm: () => {
         setCollision(null)
-        queueReply()
+        queueReply().catch(reportError)
       },
       onCancel: () => {
         setCollision(null)
@@ -45,25 +50,30 @@ export function useReplySender(chat: Chat, messages: TimelineMessage[], selectio
     })
   }
 
-  function queueDraft(attachments: AttachmentSelection['attachments']): void {
+  async function queueDraft(attachments: MediaSource[]): Promise<void> {
     const { text, replyTo } = outbox.drafts.getDraft(chat.id, 'reply')
     // Without attachments, this yields one text message.
     const outgoingMessages = createAttachmentMessages(attachments, { caption: text, replyTo })
     selection.clearAttachments()
-    outbox.enqueueMessages(chat.id, outgoingMessages, 'reply').catch((error) => {
+    try {
+      await outbox.enqueueMessages(chat.id, outgoingMessages, 'reply')
+    } catch (error) {
       selection.addAttachments(attachments)
-      reportError(error)
-    })
+      throw error
+    }
+    // The outbox has its own copies now.
+    await Promise.all(attachments.filter(isLocalFile).map((file) => files.deleteFile(file)))
   }
 
-  function queueText(body: string): void {
-    outbox.enqueueMessages(chat.id, [{ content: { type: 'text', body } }]).catch(reportError)
+  function queueText(body: string): Promise<void> {
+    return outbox.enqueueMessages(chat.id, [{ content: { type: 'text', body } }])
   }
 
   return {
     collision,
     sendDraft: () => sendWithConfirmation(() => queueDraft(selection.attachments)),
     sendSuggestion: (body) => sendWithConfirmation(() => queueText(body)),
+    // A recording that is not confirmed becomes an attachment, so it is not lost.
     sendRecording: (recording) =>
       sendWithConfirmation(
         () => queueDraft([recording]),

@@ -1,18 +1,23 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import Svg, { Path } from 'react-native-svg'
 
 import { Icon, type IconName } from '@/components/ui/icon'
 import type { ColorToken } from '@/constants/colors'
+import { useThemeColors } from '@/context/theme-context'
 
 import type { MessageStatus } from '../schemas/message.schema'
 
-const STATUS_ICONS: Record<MessageStatus, { name: IconName; color: ColorToken }> = {
+const STATUS_ICONS: Record<Exclude<MessageStatus, 'read'>, { name: IconName; color: ColorToken }> = {
   pending: { name: 'time-outline', color: 'bubbleMetadata' },
   sent: { name: 'checkmark', color: 'bubbleMetadata' },
   delivered: { name: 'checkmark-done', color: 'bubbleMetadata' },
-  read: { name: 'checkmark-done-circle', color: 'receiptRead' },
   failed: { name: 'alert-circle', color: 'dangerText' }
 }
+
+/** Two heavy ticks above a line, so that Read differs from Delivered by more than colour. */
+const READ_ICON_PATH = 'M1.2 7.2 4 10 10.2 3M8.6 9.7l.3.3L14.9 3M3.2 13.8h9'
 
 interface DeliveryStatusIconProps {
   status: MessageStatus
@@ -21,5 +26,22 @@ interface DeliveryStatusIconProps {
 
 export function DeliveryStatusIcon({ status, size = 16 }: DeliveryStatusIconProps): ReactElement {
   const { t } = useTranslation('messages')
-  return <Icon {...STATUS_ICONS[status]} size={size} label={t(`status.${status}`)} />
+  const colors = useThemeColors()
+  const label = t(`status.${status}`)
+  if (status !== 'read') return <Icon {...STATUS_ICONS[status]} size={size} label={label} />
+
+  return (
+    <View accessible role='img' aria-label={label}>
+      <Svg width={size} height={size} viewBox='0 0 16 16'>
+        <Path
+          d={READ_ICON_PATH}
+          fill='none'
+          stroke={colors.receiptRead}
+          strokeWidth={1.8}
+          strokeLinecap='round'
+          strokeLinejoin='round'
+        />
+      </Svg>
+    </View>
+  )
 }

@@ -39,7 +39,10 @@ export function MessageBubble({
   const hasHeading = hasAuthorName || message.replyTo !== null
 
   return (
-    <BubbleShell direction={message.direction}>
+    <BubbleShell
+      direction={message.direction}
+      className={message.type === 'sticker' && !hasHeading ? 'bg-transparent' : undefined}
+    >
       {hasHeading && (
         <BubbleHeading
           message={message}

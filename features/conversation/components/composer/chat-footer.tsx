@@ -28,7 +28,8 @@ export function ChatFooter({ chat, messages, isWindowExpired, controls }: ChatFo
   useToastOffset(heightDp)
   // Unlike the draft, selected files are not stored. They are held here so that writing a note keeps them.
   const selection = useAttachmentSelection()
-  const { discardDialog } = useDiscardGuard(selection.attachments.length > 0)
+  const [isRecording, setIsRecording] = useState(false)
+  const { discardDialog } = useDiscardGuard(isRecording || selection.attachments.length > 0)
 
   return (
     <View
@@ -41,7 +42,14 @@ export function ChatFooter({ chat, messages, isWindowExpired, controls }: ChatFo
       {mode === 'note' && <NoteComposer chatId={chat.id} inputRef={inputRef} onClose={closeNote} />}
       {mode === 'reply' && isWindowExpired && <ExpiredWindowBar chat={chat} />}
       {mode === 'reply' && !isWindowExpired && (
-        <ReplyComposer chat={chat} messages={messages} controls={controls} selection={selection} />
+        <ReplyComposer
+          chat={chat}
+          messages={messages}
+          controls={controls}
+          selection={selection}
+          isRecording={isRecording}
+          onRecordingChange={setIsRecording}
+        />
       )}
       {discardDialog}
     </View>

@@ -18,7 +18,7 @@ export function ComposerField({ accessory, className, onChangeText, ...inputProp
       <TextInput
         multiline
         textAlignVertical='center'
-        className='max-h-[124px] min-h-10 flex-1 px-3.5 py-2.5'
+        className='my-1.5 max-h-28 min-h-7 flex-1 px-3.5 py-1'
         onChangeText={(text) => onChangeText(replaceTabs(text))}
         {...inputProps}
       />

@@ -11,6 +11,7 @@ import type { ComposerControls } from '../../hooks/use-composer-controls'
 import { useReplySender } from '../../hooks/use-reply-sender'
 import { AiBar } from '../ai/ai-bar'
 import { SelectedAttachmentStrip } from '../attachments/selected-attachment-strip'
+import { VoiceRecorder } from '../voice/voice-recorder'
 import { CollisionDialog } from './collision-dialog'
 import { ComposerPanel } from './composer-panel'
 import { DraftQuote } from './draft-quote'
@@ -21,14 +22,24 @@ interface ReplyComposerProps {
   messages: TimelineMessage[]
   controls: ComposerControls
   selection: AttachmentSelection
+  isRecording: boolean
+  onRecordingChange: (isRecording: boolean) => void
 }
 
-export function ReplyComposer({ chat, messages, controls, selection }: ReplyComposerProps): ReactElement {
+export function ReplyComposer({
+  chat,
+  messages,
+  controls,
+  selection,
+  isRecording,
+  onRecordingChange
+}: ReplyComposerProps): ReactElement {
   const { inputRef, focusInput, openNote } = controls
   const drafts = useDrafts()
   const { text, replyTo } = useDraft(chat.id, 'reply')
   const { sendDraft, sendRecording, sendSuggestion, collision } = useReplySender(chat, messages, selection)
   const [isPanelOpen, setIsPanelOpen] = useState(false)
+  const hasAiBar = !isRecording && getShortcutInput(text) === null
 
   function replaceText(newText: string): void {
     drafts.updateDraft(chat.id, 'reply', { text: newText })
@@ -42,7 +53,7 @@ export function ReplyComposer({ chat, messages, controls, selection }: ReplyComp
   return (
     <>
       <SavedReplyDropdown draftText={text} contact={chat.contact} onSelect={replaceText} />
-      {getShortcutInput(text) === null && <AiBar onSendText={sendSuggestion} onFocusInput={focusInput} />}
+      {hasAiBar && <AiBar onSendText={sendSuggestion} onFocusInput={focusInput} />}
       {replyTo && <DraftQuote chat={chat} message={replyTo} />}
       <SelectedAttachmentStrip attachments={selection.attachments} onRemove={selection.removeAttachment} />
       <ReplyInputRow
@@ -52,11 +63,12 @@ export function ReplyComposer({ chat, messages, controls, selection }: ReplyComp
         isPanelOpen={isPanelOpen}
         onPanelChange={setIsPanelOpen}
         onSend={sendDraft}
-        onRecorded={sendRecording}
+        isRecording={isRecording}
+        recorder={<VoiceRecorder onRecorded={sendRecording} onActiveChange={onRecordingChange} />}
       />
       <ComposerPanel
         chat={chat}
-        isOpen={isPanelOpen}
+        isOpen={isPanelOpen && !isRecording}
         onClose={() => setIsPanelOpen(false)}
         onAttach={selection.addAttachments}
         onInsertText={appendText}

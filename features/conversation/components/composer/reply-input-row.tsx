@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native'
-import type { ReactElement, Ref } from 'react'
+import type { ReactElement, ReactNode, Ref } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, type TextInput, View } from 'react-native'
 
 import { IconButton } from '@/components/ui/icon-button'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
-import type { LocalFile } from '@/features/media/schemas/media.schema'
 import { MAX_CAPTION_LENGTH, MAX_TEXT_LENGTH } from '@/features/messages/schemas/message.schema'
 import { useDraft, useDrafts } from '@/features/outbox/hooks/use-draft'
 import { useSync } from '@/features/sync/hooks/use-sync'
 
 import { countCharacters } from '../../utils/text-length'
-import { VoiceRecorder } from '../voice/voice-recorder'
 import { ComposerField } from './composer-field'
 import { LengthNotice } from './length-notice'
 import { SendButton } from './send-button'
@@ -24,7 +22,9 @@ interface ReplyInputRowProps {
   isPanelOpen: boolean
   onPanelChange: (isOpen: boolean) => void
   onSend: () => void
-  onRecorded: (recording: LocalFile) => void
+  isRecording: boolean
+  /** Replaces the Send button while there is nothing to send. It covers the row while recording. */
+  recorder: ReactNode
 }
 
 export function ReplyInputRow({
@@ -34,7 +34,8 @@ export function ReplyInputRow({
   isPanelOpen,
   onPanelChange,
   onSend,
-  onRecorded
+  isRecording,
+  recorder
 }: ReplyInputRowProps): ReactElement {
   const { t } = useTranslation('conversation')
   const navigation = useNavigation()
@@ -45,6 +46,7 @@ export function ReplyInputRow({
 
   const length = countCharacters(text.trim())
   const maxLength = hasAttachments ? MAX_CAPTION_LENGTH : MAX_TEXT_LENGTH
+  const hasSendButton = !isRecording && (length > 0 || hasAttachments)
 
   function changeText(newText: string): void {
     drafts.updateDraft(chatId, 'reply', { text: newText })
@@ -59,40 +61,38 @@ export function ReplyInputRow({
   return (
     <>
       <LengthNotice length={length} maxLength={maxLength} />
-      <View className='flex-row items-end px-3 py-2'>
-        <IconButton
-          icon={isPanelOpen ? 'close' : 'add'}
-          iconSize={28}
-          color='actionText'
-          label={t(isPanelOpen ? 'composer.closeAttachments' : 'composer.openAttachments')}
-          onPress={togglePanel}
-          className='-my-0.5 -ms-2 me-0.5'
-        />
-        <ComposerField
-          ref={inputRef}
-          aria-label={t('composer.message')}
-          placeholder={t(hasAttachments ? 'composer.caption' : 'composer.message')}
-          value={text}
-          onChangeText={changeText}
-          onFocus={() => onPanelChange(false)}
-          accessory={
-            canSendTemplates &&
-            text === '' && (
-              <IconButton
-                icon='reader-outline'
-                iconSize={22}
-                label={t('composer.chooseTemplate')}
-                onPress={() => navigation.navigate('TemplatePicker', { chatId })}
-                className='-my-0.5 -ms-3'
-              />
-            )
-          }
-        />
-        {length > 0 || hasAttachments ? (
-          <SendButton kind='reply' isDisabled={length > maxLength} onPress={onSend} />
-        ) : (
-          <VoiceRecorder onRecorded={onRecorded} />
-        )}
+      <View className='flex-row items-end py-2 pe-3 ps-1'>
+        <View aria-hidden={isRecording} className='flex-1 flex-row items-end'>
+          <IconButton
+            icon={isPanelOpen ? 'close' : 'add'}
+            iconSize={28}
+            color='actionText'
+            label={t(isPanelOpen ? 'composer.closeAttachments' : 'composer.openAttachments')}
+            onPress={togglePanel}
+            className='-my-0.5 me-0.5'
+          />
+          <ComposerField
+            ref={inputRef}
+            aria-label={t('composer.message')}
+            placeholder={t(hasAttachments ? 'composer.caption' : 'composer.message')}
+            value={text}
+            onChangeText={changeText}
+            onFocus={() => onPanelChange(false)}
+            accessory={
+              canSendTemplates &&
+              text === '' && (
+                <IconButton
+                  icon='reader-outline'
+                  iconSize={22}
+                  label={t('composer.chooseTemplate')}
+                  onPress={() => navigation.navigate('TemplatePicker', { chatId })}
+                  className='-my-0.5 -ms-3'
+                />
+              )
+            }
+          />
+        </View>
+        {hasSendButton ? <SendButton kind='reply' isDisabled={length > maxLength} onPress={onSend} /> : recorder}
       </View>
     </>
   )

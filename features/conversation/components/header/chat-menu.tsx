@@ -50,7 +50,7 @@ export function ChatMenu({ chat, onAddNote }: { chat: Chat; onAddNote: () => voi
     },
     {
       icon: 'pricetag-outline',
-      label: t('chats:topic.title'),
+      label: t('menu.setTopic'),
       subtitle: topic ? t(`common:topics.${topic}`) : undefined,
       onPress: () => setOpenSheet('topic')
     },

@@ -32,6 +32,8 @@ export function FailureNotice({ message, isWindowExpired }: FailureNoticeProps):
   const text = getCopyableText(message)
   const canRetry = !isWindowExpired || !requiresOpenWindow(message)
   const shouldOfferTemplate = canSendTemplates && (!canRetry || message.failureReason === 'window_expired')
+  // The text for `rate_limited` asks for a retry, which a closed window rules out.
+  const reason = !canRetry && message.failureReason === 'rate_limited' ? 'window_expired' : message.failureReason
 
   function deleteMessage(): void {
     setIsDeleteDialogOpen(false)
@@ -41,7 +43,7 @@ export function FailureNotice({ message, isWindowExpired }: FailureNoticeProps):
   return (
     <View className='items-end pt-1'>
       <Text variant='label' color='dangerText' className='text-right font-normal'>
-        {t(`outbox:failure.${message.failureReason ?? 'unknown'}`)}
+        {t(`outbox:failure.${reason ?? 'unknown'}`)}
       </Text>
       <View className='flex-row flex-wrap justify-end gap-1.5 py-1.5'>
         {shouldOfferTemplate && (

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list'
-import { type ReactElement, type ReactNode, type RefObject, useEffect, useState } from 'react'
-import { View } from 'react-native'
+import { type ReactElement, type ReactNode, type RefObject, useState } from 'react'
+import { Keyboard, View } from 'react-native'
 
 import type { Timeline } from '@/features/outbox/hooks/use-timeline'
 
@@ -37,17 +37,16 @@ export function MessageList({
 }: MessageListProps): ReactElement {
   const { messages, hasOlder, hasNewer } = timeline
   const rows = createMessageRows(messages, hasOlder)
-  const { isNearEnd, handleScroll, handleLayout } = useListPosition(listRef)
-  const [isLoaded, setIsLoaded] = useState(false)
+  const targetIndex = messages.findIndex(({ id }) => id === targetMessageId)
   const [initialIndex] = useState(() =>
     messages.findIndex(({ id }) => id === (targetMessageId ?? firstUnreadMessageId))
   )
 
-  const targetIndex = messages.findIndex(({ id }) => id === targetMessageId)
-  useEffect(() => {
-    if (isLoaded && targetIndex !== -1)
-      void listRef.current?.scrollToIndex({ index: targetIndex, viewPosition: 0.5, animated: false })
-  }, [isLoaded, listRef, targetIndex])
+  // FlashList loses its position if a page is added while it scrolls to an index.
+  const isJumping = targetMessageId !== undefined
+  // An appended page of newer history must not scroll the list as a live message does.
+  const shouldFollowEnd = !hasNewer && !isJumping
+  const position = useListPosition(listRef, { targetIndex, shouldFollowEnd })
 
   function renderRow({ item, index }: ListRenderItemInfo<MessageRowData>): ReactElement {
     return (
@@ -62,11 +61,8 @@ export function MessageList({
     )
   }
 
-  // An appended page of newer history must not scroll the list as a live message does.
-  const shouldFollowEnd = !hasNewer && targetMessageId === undefined
-
   return (
-    <View className='flex-1' onLayout={handleLayout}>
+    <View className='flex-1' onLayout={position.handleContainerLayout}>
       <FlashList
         ref={listRef}
         testID='message-list'
@@ -79,16 +75,16 @@ export function MessageList({
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: shouldFollowEnd ? AUTOSCROLL_THRESHOLD : undefined
         }}
-        onStartReached={hasOlder ? timeline.loadOlder : undefined}
+        onStartReached={hasOlder && !isJumping ? timeline.loadOlder : undefined}
         onStartReachedThreshold={PAGING_THRESHOLD}
-        onEndReached={hasNewer ? timeline.loadNewer : undefined}
+        onEndReached={hasNewer && !isJumping ? timeline.loadNewer : undefined}
         onEndReachedThreshold={PAGING_THRESHOLD}
-        onLoad={() => setIsLoaded(true)}
-        onScroll={handleScroll}
-        keyboardDismissMode='on-drag'
+        onScroll={position.handleScroll}
+        onContentSizeChange={position.handleContentSizeChange}
+        onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps='handled'
       />
-      {(hasNewer || !isNearEnd) && scrollButton}
+      {(hasNewer || !position.isNearEnd) && scrollButton}
     </View>
   )
 }

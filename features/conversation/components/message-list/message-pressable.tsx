@@ -5,6 +5,8 @@ import { type AccessibilityProps, Pressable, View } from 'react-native'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 import { findWebLinks } from '@/lib/web-links'
 
+import { useChatAi } from '../ai/chat-ai-context'
+
 const LONG_PRESS_DELAY_MS = 350
 
 interface MessagePressableProps {
@@ -20,6 +22,7 @@ function hasNestedControls({ type, replyTo, body }: TimelineMessage): boolean {
 /** Opens a message's actions on a long press, and on a tap while the message can still be cancelled. */
 export function MessagePressable({ message, onOpenActions, children }: MessagePressableProps): ReactElement {
   const { t } = useTranslation('conversation')
+  const isTranslating = useChatAi()?.isTranslating
   const label = t('actions.title')
   const actionProps: AccessibilityProps = {
     accessible: true,
@@ -27,7 +30,7 @@ export function MessagePressable({ message, onOpenActions, children }: MessagePr
     onAccessibilityAction: onOpenActions
   }
   // VoiceOver cannot reach controls inside an accessible view, so such a bubble gets a separate element for its actions.
-  const isGrouped = !hasNestedControls(message)
+  const isGrouped = !hasNestedControls(message) && !isTranslating
 
   return (
     <Pressable
