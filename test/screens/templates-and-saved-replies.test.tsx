@@ -1,0 +1,81 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+
+import { CANNED_TEXT } from '../fakes/local-ai'
+import { CUSTOMER, openChat, renderChatScreen, typeDraft } from '../helpers/chat-screen'
+import { renderTemplatePicker, typeInField } from '../helpers/directory'
+import { pressButton, pressText } from '../helpers/render-app'
+
+describe('templates', () => {
+  it('does not list a template that awaits approval', async () => {
+    await renderTemplatePicker()
+
+    await typeInField('Search templates', 'holiday')
+
+    expect(await screen.findByText('No results')).toBeOnTheScreen()
+  })
+
+  it('sends a template without variables once, also on a double tap', async () => {
+    const { site, chatId, getSession } = await renderTemplatePicker()
+    await pressText('Check in')
+    const sendButton = await screen.findByRole('button', { name: 'Send' })
+
+    fireEvent.press(sendButton)
+    fireEvent.press(sendButton)
+    await screen.findAllByLabelText('Sent')
+
+    await waitFor(() => expect(getSession().outbox.entries.getState().size).toBe(0))
+    expect((await site.getMessages(chatId)).map((message) => message.type)).toEqual(['text', 'template'])
+  })
+
+  it('names a pasted line break in the field error', async () => {
+    await renderTemplatePicker()
+    await pressText('Delivery update')
+
+    await typeInField(/^Field 2/, 'at 12 Mill Lane\nSpringfield')
+
+    expect(await screen.findByText(/can’t contain line breaks/)).toBeOnTheScreen()
+  })
+
+  it('uploads a header document from the phone', async () => {
+    const { site, chatId, adapters } = await renderTemplatePicker()
+    adapters.media.filePicker.selectFiles([{ fileName: 'quote.pdf', mime: 'application/pdf' }])
+    await pressText('Quote ready')
+    await typeInField(/^Field 1/, 'Maya')
+
+    await pressButton('Header document')
+    await pressText('Browse files')
+    await pressButton('Send')
+    await screen.findByLabelText('Sent')
+
+    expect((await site.getMessages(chatId)).at(-1)).toMatchObject({
+      type: 'template',
+      media: { fileName: 'quote.pdf' }
+    })
+  })
+
+  it('fills only the empty fields from the chat', async () => {
+    await renderTemplatePicker({ prepare: ({ adapters }) => adapters.localAI.downloadModel() })
+    await pressText('Delivery update')
+    await typeInField(/^Field 1/, 'Maya')
+
+    await pressButton('Fill from chat')
+
+    expect(await screen.findByText(new RegExp(`Hi Maya, .* arrive ${CANNED_TEXT.fieldValue}`))).toBeOnTheScreen()
+  })
+})
+
+describe('saved replies', () => {
+  it('inserts a stored reply with the contact’s name after an offline restart', async () => {
+    const { adapters, restartApp } = await renderChatScreen()
+    await typeDraft('/')
+    await screen.findByText('/thanks')
+    adapters.connectivity.setOnline(false)
+    await restartApp()
+    await openChat(CUSTOMER.name)
+
+    await typeDraft('/tha')
+    await pressText('/thanks')
+
+    expect(await screen.findByDisplayValue(/^Thank.*Maya/)).toBeOnTheScreen()
+  })
+})

@@ -1,0 +1,43 @@
+import { test } from './helpers/fixtures'
+
+test('list and form @arabic', async ({ app, captureScreen }) => {
+  await app.signIn()
+  await app.openTab('More')
+  await app.pressText(app.getText('saved-replies:title'))
+  await captureScreen('list')
+  await app.pressText('/thanks')
+  await captureScreen('edit')
+  await app.pressButton(app.getText('saved-replies:delete.action'))
+  await captureScreen('delete')
+  await app.pressButton(app.getText('actions.delete'))
+  await app.pressButton(app.getText('saved-replies:add'))
+  await app.pressButton(app.getText('actions.save'))
+  await captureScreen('invalid')
+})
+
+test('in a chat', async ({ app, page, captureScreen }) => {
+  await app.signIn()
+  await app.pressText('Maya Collins')
+  await page.getByRole('textbox', { name: 'Message' }).fill('/')
+  await captureScreen('dropdown')
+  await page.getByRole('textbox', { name: 'Message' }).clear()
+  await app.pressButton('Attach')
+  await app.pressButton('Saved reply')
+  await captureScreen('sheet')
+})
+
+test('read-only', async ({ app, captureScreen }) => {
+  await app.signIn('Agent')
+  await app.openTab('More')
+  await app.pressText('Saved replies')
+  await app.pressText('/care')
+  await captureScreen('read-only')
+})
+
+test('empty', async ({ app, site, captureScreen }) => {
+  await site.addFault({ pathSubstring: '/saved-replies', statusCode: 200, body: { items: [] }, requestCount: 10 })
+  await app.signIn()
+  await app.openTab('More')
+  await app.pressText('Saved replies')
+  await captureScreen('empty')
+})

@@ -1,0 +1,54 @@
+import { test } from './helpers/fixtures'
+
+test('results and recent searches @arabic', async ({ app, page, captureScreen }) => {
+  const searchField = page.getByRole('searchbox')
+  await app.signIn()
+  await app.openTab('Search')
+  await captureScreen('idle')
+
+  await searchField.fill('rose')
+  await app.locateText('Rose Whitaker').waitFor()
+  await captureScreen('all')
+  await app.pressButton(app.getText('search:seeAll.messages'))
+  await captureScreen('messages')
+
+  for (const [query, name] of [
+    ['whitaker', 'Rose Whitaker'],
+    ['jose', 'José Álvarez'],
+    ['555-0142', 'Maya Collins']
+  ]) {
+    await searchField.clear()
+    await searchField.fill(query)
+    await app.pressText(name)
+    await app.pressButton(app.getText('actions.back'))
+  }
+  await captureScreen('phone-number')
+  await searchField.clear()
+  await captureScreen('recent')
+})
+
+test('states', async ({ app, page, site, context, captureScreen }) => {
+  const searchField = page.getByRole('searchbox')
+  await app.signIn()
+  await app.pressText('Daniel Rosen')
+  await app.locateText(/wilted/).waitFor()
+  await app.pressButton('Back')
+  await app.openTab('Search')
+
+  await site.addFault({ pathSubstring: '/search', delayMs: 3000 })
+  await searchField.fill('ro')
+  await captureScreen('loading')
+  await searchField.fill('cactus')
+  await app.locateText('No results').waitFor()
+  await captureScreen('no-results')
+
+  await site.addFault({ pathSubstring: '/search', statusCode: 500, delayMs: 1000, requestCount: 2 })
+  await searchField.fill('peony')
+  await captureScreen('updating')
+  await app.locateButton('Retry').waitFor()
+  await captureScreen('error')
+
+  await context.setOffline(true)
+  await searchField.fill('rose')
+  await captureScreen('offline')
+})
