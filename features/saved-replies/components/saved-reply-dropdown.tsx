@@ -31,7 +31,7 @@ function Suggestions({ input, contact, onSelect }: SuggestionsProps & { input: s
     <View className='shrink bg-surface'>
       <Separator />
       <GroupLabel title={t('title')} />
-      <ScrollView keyboardShouldPersistTaps='always' className='max-h-40'>
+      <ScrollView keyboardShouldPersistTaps='always' className='max-h-[170px]'>
         {replies.slice(0, MAX_SUGGESTION_COUNT).map((reply) => (
           <SavedReplyRow
             key={reply.id}

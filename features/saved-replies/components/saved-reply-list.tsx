@@ -50,7 +50,7 @@ export function SavedReplyList({
         onChangeText={setInput}
         placeholder={t('search')}
         maxLength={MAX_QUERY_LENGTH}
-        className='mx-4 mb-1 mt-3'
+        className='mx-4 mb-2 mt-3'
       />
       {replies.length === 0 ? (
         <NoResultsState query={input.trim()} />

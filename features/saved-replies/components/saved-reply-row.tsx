@@ -9,6 +9,7 @@ import { stripFormatting } from '@/lib/text-formatting'
 import type { SearchQuery } from '@/lib/text-search'
 
 import type { SavedReply } from '../schemas/saved-reply.schema'
+import { NAME_PLACEHOLDER_PATTERN } from '../utils/fill-saved-reply'
 
 interface SavedReplyRowProps {
   reply: SavedReply
@@ -27,7 +28,7 @@ export function SavedReplyRow({
 }: SavedReplyRowProps): ReactElement {
   return (
     <Pressable feedback='highlight' onPress={() => onPress(reply)}>
-      <View className='flex-row items-center gap-3 px-4 py-2.5'>
+      <View className='flex-row items-center gap-3 px-4 py-3'>
         <View className='flex-1 gap-0.5'>
           <HighlightedText
             text={`/${reply.shortcut}`}
@@ -38,6 +39,7 @@ export function SavedReplyRow({
           />
           <HighlightedText
             text={stripFormatting(reply.text)}
+            placeholderPattern={NAME_PLACEHOLDER_PATTERN}
             query={query}
             variant='preview'
             color='textMuted'

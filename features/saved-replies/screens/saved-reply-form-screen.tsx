@@ -1,22 +1,98 @@
+import { zodResolver } from '@hookform/resolvers/zod'
 import type { ReactElement } from 'react'
+import { useForm, useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
+import { useDiscardGuard } from '@/components/common/discard-guard'
+import { FormScrollView } from '@/components/common/form-scroll-view'
 import { Header } from '@/components/common/header'
 import { Screen } from '@/components/common/screen'
+import { Button } from '@/components/ui/button'
+import { FormTextField } from '@/components/ui/form-text-field'
+import { showToast } from '@/components/ui/toast'
 import type { RootScreenProps } from '@/types/navigation'
 
-import { SavedReplyForm } from '../components/saved-reply-form'
+import { isDuplicateShortcutError } from '../api/saved-replies.api'
+import { DeleteSavedReplyButton } from '../components/delete-saved-reply-button'
+import { ReplyTextField } from '../components/reply-text-field'
+import { useDeleteSavedReply, useUpsertSavedReply } from '../queries/use-mutations'
 import { useSavedReplies } from '../queries/use-queries'
+import { createSavedReplyFormSchema } from '../schemas/saved-reply-form.schema'
+import type { SavedReplyInput } from '../schemas/saved-reply.schema'
 
 export function SavedReplyFormScreen({ route }: RootScreenProps<'SavedReplyForm'>): ReactElement {
   const { t } = useTranslation('saved-replies')
+  const { t: translateCommon } = useTranslation()
   const { savedReplyId } = route.params
   // If a teammate deletes the reply meanwhile, the form keeps its text and saves it as a new reply.
   const reply = useSavedReplies().data?.find(({ id }) => id === savedReplyId)
+  const storedValues = reply && { shortcut: reply.shortcut, text: reply.text }
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(createSavedReplyFormSchema(t)),
+    defaultValues: storedValues ?? { shortcut: '', text: '' },
+    values: storedValues,
+    resetOptions: { keepDirtyValues: true }
+  })
+  const { discardDialog, leaveScreen } = useDiscardGuard(useFormState({ control }).isDirty)
+  const upsert = useUpsertSavedReply()
+  const deletion = useDeleteSavedReply()
+
+  function finishDeletion(): void {
+    showToast({ message: t('delete.done') })
+    leaveScreen()
+  }
+
+  function saveReply(input: SavedReplyInput): void {
+    upsert.mutate(
+      { id: reply?.id, input },
+      {
+        onSuccess() {
+          showToast({ message: translateCommon('saved') })
+          leaveScreen()
+        },
+        onError(error) {
+          if (!isDuplicateShortcutError(error)) return
+          setError('shortcut', { message: t('errors.duplicateShortcut') }, { shouldFocus: true })
+        }
+      }
+    )
+  }
+
+  const deleteButton = reply && (
+    <DeleteSavedReplyButton
+      shortcut={reply.shortcut}
+      isDeleting={deletion.isPending}
+      onDelete={() => deletion.mutate({ id: reply.id }, { onSuccess: finishDeletion })}
+    />
+  )
+  const saveButton = (
+    <Button
+      label={translateCommon('actions.save')}
+      isLoading={upsert.isPending}
+      onPress={() => void handleSubmit(saveReply)()}
+    />
+  )
 
   return (
-    <Screen header={<Header hasBackButton title={t(savedReplyId ? 'form.editTitle' : 'form.addTitle')} />}>
-      <SavedReplyForm reply={reply} />
+    <Screen
+      header={
+        <Header hasBackButton title={t(savedReplyId ? 'form.editTitle' : 'form.addTitle')} actions={deleteButton} />
+      }
+    >
+      <FormScrollView footer={saveButton}>
+        <FormTextField
+          control={control}
+          name='shortcut'
+          label={t('form.shortcut')}
+          placeholder={t('form.shortcutPlaceholder')}
+          hint={t('form.shortcutHint')}
+          autoCapitalize='none'
+          autoCorrect={false}
+          autoFocus={reply === undefined}
+        />
+        <ReplyTextField control={control} />
+        {discardDialog}
+      </FormScrollView>
     </Screen>
   )
 }

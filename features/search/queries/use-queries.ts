@@ -33,6 +33,7 @@ export function useSiteSearch(searchText: string, tab: SearchTab): UseInfiniteQu
       ...(await fetchSearchResults(client, { query: searchText, kind, cursor }, signal)),
       searchText
     }),
+    enabled: searchText !== '',
     initialPageParam: null as string | null,
     getNextPageParam: (page) => kind && page[kind].nextCursor,
     // The All tab holds the first page of every other tab. While typing, a tab keeps its previous results.

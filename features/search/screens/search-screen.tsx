@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next'
 import { Header } from '@/components/common/header'
 import { Screen } from '@/components/common/screen'
 import { SearchField } from '@/components/ui/search-field'
-import { ListSkeleton } from '@/components/ui/skeleton'
 import { useOpenContact } from '@/features/contact-directory/hooks/use-open-contact'
 import { useDebouncedInput } from '@/hooks/use-debounced-input'
 import { MAX_QUERY_LENGTH } from '@/lib/text-search'
@@ -36,7 +35,7 @@ export function SearchScreen(): ReactElement {
   }
 
   function openResult(result: SearchResult): void {
-    updateRecents((current) => addRecentSearch(current, debouncedText, result.contact))
+    updateRecents((current) => addRecentSearch(current, text.trim(), result.contact))
     if (result.type === 'contacts') openContact(result.contact)
     else if (result.type === 'chats') navigation.navigate('Chat', { chatId: result.chat.id })
     else navigation.navigate('Chat', { chatId: result.message.chatId, messageId: result.message.id })
@@ -72,11 +71,13 @@ export function SearchScreen(): ReactElement {
   return (
     <Screen header={header}>
       <SearchTabs selectedTab={tab} onSelect={setTab} />
-      {debouncedText === '' ? (
-        <ListSkeleton />
-      ) : (
-        <SiteResults searchText={debouncedText} tab={tab} onSelectTab={setTab} onOpenResult={openResult} />
-      )}
+      <SiteResults
+        inputText={text}
+        searchText={debouncedText}
+        tab={tab}
+        onSelectTab={setTab}
+        onOpenResult={openResult}
+      />
     </Screen>
   )
 }

@@ -7,7 +7,7 @@ export const SEARCH_TABS = ['all', ...SEARCH_KINDS] as const
 export type SearchTab = (typeof SEARCH_TABS)[number]
 
 /** The number of results that each group shows on the All tab. */
-const GROUP_PREVIEW_COUNT = 3
+export const GROUP_PREVIEW_COUNT = 3
 
 export type SearchResult = { key: string; contact: Contact } & (
   { type: 'chats'; chat: Chat } | { type: 'messages'; message: MessageResult } | { type: 'contacts' }
@@ -23,10 +23,14 @@ export interface GroupHeading {
 
 export type ResultItem = GroupHeading | SearchResult
 
+export function createChatResult(chat: Chat): SearchResult {
+  return { type: 'chats', key: `chat:${chat.id}`, contact: chat.contact, chat }
+}
+
 function getResults(page: SearchResults, type: SearchKind): SearchResult[] {
   switch (type) {
     case 'chats':
-      return page.chats.items.map((chat) => ({ type, key: `chat:${chat.id}`, contact: chat.contact, chat }))
+      return page.chats.items.map(createChatResult)
     case 'messages':
       return page.messages.items.map((message) => ({
         type,

@@ -9,7 +9,7 @@ import { Chip } from '@/components/ui/chip'
 import { ChipRow } from '@/components/ui/chip-row'
 import { SearchField } from '@/components/ui/search-field'
 import { Separator } from '@/components/ui/separator'
-import { MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text-search'
+import { EMPTY_QUERY, MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text-search'
 
 import type { Template } from '../schemas/template.schema'
 import { formatLanguageTag } from '../utils/language-names'
@@ -33,6 +33,8 @@ export function TemplateList({ templates, chatLanguage, refreshControl, onSelect
   const language = findTemplateLanguage(templates, chosenLanguage === undefined ? chatLanguage : chosenLanguage)
   const query = parseSearchQuery(input)
   const matchingTemplates = filterTemplates(templates, language, query)
+  const hasLanguageTags =
+    new Set(filterTemplates(templates, language, EMPTY_QUERY).map((item) => item.language)).size > 1
   const allLanguagesAction = { label: t('picker.searchAllLanguages'), onPress: () => setChosenLanguage(null) }
 
   return (
@@ -62,7 +64,9 @@ export function TemplateList({ templates, chatLanguage, refreshControl, onSelect
         <FlashList
           data={matchingTemplates}
           keyExtractor={(template) => template.id}
-          renderItem={({ item }) => <TemplateRow template={item} query={query} onPress={onSelect} />}
+          renderItem={({ item }) => (
+            <TemplateRow template={item} query={query} hasLanguageTag={hasLanguageTags} onPress={onSelect} />
+          )}
           contentContainerStyle={{ paddingBottom: insets.bottom }}
           keyboardDismissMode='on-drag'
           keyboardShouldPersistTaps='handled'

@@ -14,6 +14,7 @@ import type { SearchQuery } from '@/lib/text-search'
 import type { Template } from '../schemas/template.schema'
 import { formatIdentifier } from '../utils/format-identifier'
 import { formatLanguageTag } from '../utils/language-names'
+import { PLACEHOLDER_PATTERN } from '../utils/placeholders'
 
 const HEADER_ICONS: Record<Template['headerType'], IconName> = {
   none: 'reader-outline',
@@ -40,10 +41,11 @@ function CategoryTag({ category }: { category: string }): ReactElement {
 interface TemplateRowProps {
   template: Template
   query: SearchQuery
+  hasLanguageTag: boolean
   onPress: (template: Template) => void
 }
 
-export function TemplateRow({ template, query, onPress }: TemplateRowProps): ReactElement {
+export function TemplateRow({ template, query, hasLanguageTag, onPress }: TemplateRowProps): ReactElement {
   return (
     <Pressable feedback='highlight' onPress={() => onPress(template)}>
       <View className='flex-row items-center gap-3 px-4 py-3'>
@@ -54,6 +56,7 @@ export function TemplateRow({ template, query, onPress }: TemplateRowProps): Rea
           <HighlightedText text={formatIdentifier(template.name)} query={query} variant='row' numberOfLines={1} />
           <HighlightedText
             text={stripFormatting(template.bodyText)}
+            placeholderPattern={PLACEHOLDER_PATTERN}
             query={query}
             variant='preview'
             color='textMuted'
@@ -61,7 +64,7 @@ export function TemplateRow({ template, query, onPress }: TemplateRowProps): Rea
           />
           <View className='flex-row flex-wrap gap-1.5 pt-1'>
             <CategoryTag category={template.category} />
-            <Tag label={formatLanguageTag(template.language)} />
+            {hasLanguageTag && <Tag label={formatLanguageTag(template.language)} />}
           </View>
         </View>
         <Icon name='chevron-forward' size={18} color='controlBorder' />

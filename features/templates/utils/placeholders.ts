@@ -1,4 +1,4 @@
-const PLACEHOLDER_PATTERN = /\{\{\s*(\w+)\s*\}\}/
+export const PLACEHOLDER_PATTERN = /(\{\{\s*\w+\s*\}\})/
 
 export interface TextSegment {
   /** Literal text, or the placeholder in its `{{name}}` form. */
@@ -7,12 +7,10 @@ export interface TextSegment {
 }
 
 export function splitPlaceholders(text: string): TextSegment[] {
-  // `split` puts each captured name at an odd index.
-  return text
-    .split(PLACEHOLDER_PATTERN)
-    .map((part, index) =>
-      index % 2 === 1 ? { text: `{{${part}}}`, placeholderName: part } : { text: part, placeholderName: null }
-    )
+  return text.split(PLACEHOLDER_PATTERN).map((part) => ({
+    text: part,
+    placeholderName: PLACEHOLDER_PATTERN.test(part) ? part.replace(/\W/g, '') : null
+  }))
 }
 
 /** Returns each distinct name once: numbered placeholders in numeric order, named ones in order of appearance. */
