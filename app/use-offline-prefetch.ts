@@ -1,14 +1,16 @@
-import { useQuery } from '@tanstack/react-query'
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
 
 import { useAccountClient } from '@/context/account-client-context'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
+import { getContactListOptions } from '@/features/contacts/queries/options'
 import { getSavedRepliesOptions } from '@/features/saved-replies/queries/options'
 import { getTemplatesOptions } from '@/features/templates/queries/options'
 
-/** Keeps the saved replies and templates stored, so they work offline even if no screen has used them yet. */
+/** Loads saved replies, templates and the first contacts ahead of their screens, which then open without a request. */
 export function useOfflinePrefetch(): void {
   const client = useAccountClient()
   const canSendTemplates = usePermission('sendTemplates')
   useQuery({ ...getSavedRepliesOptions(client), notifyOnChangeProps: [] })
   useQuery({ ...getTemplatesOptions(client), notifyOnChangeProps: [], enabled: canSendTemplates })
+  useInfiniteQuery({ ...getContactListOptions(client), notifyOnChangeProps: [], staleTime: Infinity })
 }
