@@ -5,6 +5,7 @@ import { chatSchema } from '@/features/chats/schemas/chat.schema'
 import { messageSchema } from '@/features/messages/schemas/message.schema'
 import type { Role } from '@/lib/permissions'
 import { registerCleanup } from '@/test/helpers/cleanup'
+import { getIds } from '@/test/helpers/records'
 import { type SiteControl, startSites } from '@/test/helpers/site'
 
 const ADMIN_CHAT = '/chats/chat-1'
@@ -35,10 +36,6 @@ async function connectSocket(role: Role) {
   registerCleanup(() => socket.close())
   await new Promise<void>((resolve) => socket.once('connect', resolve))
   return socket
-}
-
-function getIds(page: { items: { id: string }[] }) {
-  return page.items.map(({ id }) => id)
 }
 
 describe('access', () => {
@@ -157,7 +154,7 @@ describe('paging', () => {
     await site.addInboundMessage({ chatId: 'chat-11', body: 'Hello' })
 
     const { data } = await http.get(`${LONG_CHAT}/messages?limit=2&cursor=${nextCursor}`)
-    expect(getIds(data)).toEqual(['message-11-154', 'message-11-153'])
+    expect(getIds(data.items)).toEqual(['message-11-154', 'message-11-153'])
   })
 
   it('pages towards newer messages from aroundMessageId', async () => {
@@ -166,7 +163,7 @@ describe('paging', () => {
 
     const newerPage = (await http.get(`${LONG_CHAT}/messages?limit=2&cursor=${centerPage.previousCursor}`)).data
 
-    expect([...getIds(newerPage), ...getIds(centerPage)]).toEqual(
+    expect([...getIds(newerPage.items), ...getIds(centerPage.items)]).toEqual(
       [13, 12, 11, 10, 9].map((number) => `message-11-${number}`)
     )
   })
@@ -184,7 +181,7 @@ it('serves fixtures that the app parses without loss', async () => {
   const { http } = await pairDevice('admin')
 
   const chatPage = (await http.get('/chats')).data
-  const messages = (await Promise.all(getIds(chatPage).map(site.getMessages))).flat()
+  const messages = (await Promise.all(getIds(chatPage.items).map(site.getMessages))).flat()
 
   expect(chatSchema.array().parse(chatPage.items)).toEqual(chatPage.items)
   expect(messageSchema.array().parse(messages)).toEqual(messages)

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { Message, MessageStatus } from '@/features/messages/schemas/message.schema'
+import { isHigherStatus } from '@/features/messages/utils/merge-messages'
 import { timestampSchema } from '@/lib/schemas'
 
 import type { SortOrder } from '../http/pagination'
@@ -19,8 +20,6 @@ import {
 } from './records'
 import { incrementRevision } from './revisions'
 import { emitChatEvent } from './socket-events'
-
-const STATUS_ORDER: MessageStatus[] = ['pending', 'sent', 'failed', 'delivered', 'read']
 
 export const MESSAGE_ORDER: SortOrder<Message> = { getKey: (message) => message.createdAt, isDescending: true }
 
@@ -77,7 +76,7 @@ export function addMessage(site: Site, chat: Chat, fields: Partial<Message>): Me
 
 /** Stores the highest status so far but emits `status` as given, as the platform reports statuses out of order. */
 export function reportMessageStatus(site: Site, message: Message, status: MessageStatus, errorCode?: number): void {
-  if (STATUS_ORDER.indexOf(status) >= STATUS_ORDER.indexOf(message.status)) {
+  if (!isHigherStatus(message.status, status)) {
     message.status = status
     message.errorCode = errorCode ?? null
   }
