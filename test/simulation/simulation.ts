@@ -1,3 +1,5 @@
+import { setImmediate as waitForEventLoop } from 'node:timers/promises'
+
 import { onlineManager } from '@tanstack/react-query'
 import { millisecondsInMinute } from 'date-fns/constants'
 import { io } from 'socket.io-client'
@@ -10,8 +12,11 @@ import { createNetwork } from './network'
 import { CHAT_IDS, createSiteModel } from './site-model'
 import type { Step } from './steps'
 
-function flushPromises() {
-  return jest.advanceTimersByTimeAsync(0)
+/** Runs the promise callbacks and zero-delay timers that are due. */
+async function flushPromises() {
+  await waitForEventLoop()
+  jest.advanceTimersByTime(0)
+  await waitForEventLoop()
 }
 
 function listStatuses(messages: { body: string | null; status: string }[]) {

@@ -37,6 +37,7 @@ export function createAppDriver(page: Page, previewUrl: string, getText: GetText
     getText,
     locateText,
     locateButton,
+    locateTab,
     openApp,
     pressText: (text: string | RegExp) => locateText(text).click(),
     pressButton: (name: string | RegExp) => locateButton(name).click(),
