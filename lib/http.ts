@@ -8,6 +8,15 @@ import { ApiError, createStatusError } from './api-error'
 
 const REQUEST_TIMEOUT_MS = 15_000
 
+/**
+ * Follows no redirect: iOS drops the Authorization header on one, and the resulting 401 would look like a revoked token.
+ * Sends no cookies, which two accounts on one site would share. axios sets both options on a `Request`, where React
+ * Native's implementation loses them.
+ */
+function fetchFromSite(input: URL | Request | string, init?: RequestInit): Promise<Response> {
+  return fetch(input, { ...init, redirect: 'manual', credentials: 'omit' })
+}
+
 /** Creates an axios instance that resolves for every status and rejects with an `ApiError` when nothing answers. */
 export function createHttpClient(siteUrl: string, config: AppConfig): AxiosInstance {
   const http = create({
@@ -15,10 +24,8 @@ export function createHttpClient(siteUrl: string, config: AppConfig): AxiosInsta
     baseURL: siteUrl,
     allowAbsoluteUrls: false,
     timeout: REQUEST_TIMEOUT_MS,
-    // iOS drops the Authorization header on a redirect, and the resulting 401 would look like a revoked token.
     maxRedirects: 0,
-    // Two accounts on one site must not share cookies.
-    withCredentials: false,
+    env: { fetch: fetchFromSite },
     // Android's HTTP client would otherwise keep responses on disk.
     headers: { 'Cache-Control': 'no-store' },
     validateStatus: null
