@@ -21,7 +21,7 @@ export interface SheetProps {
   title?: string
   /** Shown on the scrim, directly above the sheet. */
   accessory?: ReactNode
-  /** Fills the screen and leaves scrolling to `children`, for virtualised lists. Otherwise the sheet fits its content. */
+  /** Fills the screen and leaves scrolling to `children`, for virtualised lists. The default fits the content. */
   isFullHeight?: boolean
   children: ReactNode
 }

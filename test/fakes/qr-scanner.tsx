@@ -24,7 +24,7 @@ export function createFakeQrScanner() {
   }
 }
 
-/** Waits for the camera, then reports a QR code holding `text`. `fireEvent` finds `onScan` on the `ScannerView` element. */
+/** Waits for the camera, then reports a QR code holding `text` through the `onScan` prop of `ScannerView`. */
 export async function scanQrCode(text: string) {
   fireEvent(await screen.findByTestId('scanner-view'), 'scan', text)
 }

@@ -2,7 +2,7 @@ import type { Adapters } from '@/adapters/adapters'
 import { createAccountFiles } from '@/features/media/store/account-files'
 import type { AccountClient } from '@/lib/account-client'
 
-/** Returns the size of the stored records, counting one byte per character, plus the files of each account in `clients`. */
+/** Returns the size of all stored records, at one byte per character, plus the files of the `clients`. */
 export async function measureUsedBytes(
   { keyValueStorage, media }: Adapters,
   clients: AccountClient[]
