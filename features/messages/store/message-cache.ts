@@ -4,7 +4,7 @@ import type { AccountClient } from '@/lib/account-client'
 import { createEmitter, type Subscribe } from '@/lib/emitter'
 import { createRequiredContext } from '@/lib/required-context'
 
-import { fetchMessagePage } from '../api/messages.api'
+import { fetchMessagePage, type MessagePageParams } from '../api/messages.api'
 import { messageKeys } from '../queries/keys'
 import type { Message, MessagePage, StatusUpdate } from '../schemas/message.schema'
 import { mergeMessages } from '../utils/merge-messages'
