@@ -28,7 +28,7 @@ function openChat(navigation: Navigation, chatId: string): void {
  * once they are closed. Returns a function that stops waiting for that.
  */
 function closeScreens(navigation: Navigation, onClosed: () => void): () => void {
-  const hasOpenScreens = (): boolean => navigation.getState().routes.length > 1
+  const hasOpenScreens = (): boolean => (navigation.getRootState()?.index ?? 0) > 0
   const unsubscribe = navigation.addListener('state', () => {
     if (!hasOpenScreens()) onClosed()
   })
