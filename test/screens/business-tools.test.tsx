@@ -88,6 +88,18 @@ describe('Automations', () => {
   })
 })
 
+describe('Activity log', () => {
+  it('shows a new event on return from a chat', async () => {
+    const { site } = await openMoreItem('Activity log')
+    await pressText(/^Sam Ortiz replied to/)
+    await site.requestAsAdmin('PATCH', '/chats/chat-1', { status: 'closed' })
+
+    await pressButton('Back')
+
+    expect(await screen.findByText(/^Nora Bennett closed the chat with/)).toBeOnTheScreen()
+  })
+})
+
 describe('Business profile', () => {
   it('keeps the edits after a failed save', async () => {
     const { site } = await openMoreItem('Business profile')

@@ -40,6 +40,10 @@ it('drops the value of a trigger that is no longer selected', () => {
   expect(automationFormSchema.parse(values).triggerValue).toBeNull()
 })
 
-it('has no form values for an unknown trigger', () => {
-  expect(getAutomationFormValues({ ...RULE, trigger: 'order_paid' })).toBeNull()
+it.each([
+  { trigger: 'order_paid' },
+  { action: 'send_receipt' },
+  { trigger: 'outside_hours', triggerValue: 'weekends' }
+])('has no form values for a rule with %j', (changes) => {
+  expect(getAutomationFormValues({ ...RULE, ...changes })).toBeNull()
 })

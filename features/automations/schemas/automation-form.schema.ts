@@ -86,8 +86,9 @@ export const automationFormSchema = formValuesSchema
     actionValue: actionValues[action] || null
   }))
 
-/** Returns null for a rule whose trigger or action this version of the app does not know. */
+/** Returns null for a rule with an unknown trigger, action or opening hours format. */
 export function getAutomationFormValues(rule: AutomationRule): AutomationFormValues | null {
+  if (rule.trigger === 'outside_hours' && parseOpeningHours(rule.triggerValue ?? '') === null) return null
   const result = formValuesSchema.safeParse({
     ...rule,
     triggerValues: { ...NEW_AUTOMATION_VALUES.triggerValues, [rule.trigger]: rule.triggerValue ?? '' },
