@@ -51,7 +51,7 @@ function findCandidates(message: string): Candidate[] {
     .filter(({ textBefore }) => !OTHER_LABEL_PATTERN.test(textBefore))
 }
 
-/** Accepts "order no. 12", "order 4512" and "#4512", and rejects the quantity in "order 12 roses". */
+/** Accepts "order no. 12", "order 4512" and a number after "#", and rejects the quantity in "order 12 roses". */
 function hasOrderLabel({ digitCount, textBefore, textAfter }: Candidate): boolean {
   if (!LABEL_PATTERN.test(textBefore)) return textBefore.endsWith('#') && digitCount >= MIN_DIGIT_COUNT.requested
   if (digitCount < MIN_DIGIT_COUNT.labelled || ORDER_VERB_PATTERN.test(textBefore)) return false
