@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import type { StatusUpdate } from '@/features/messages/schemas/message.schema'
-import { isHigherStatus } from '@/features/messages/utils/merge-messages'
 import type { AccountClient } from '@/lib/account-client'
 import { ApiError, isApiError } from '@/lib/api-error'
 import { createEmitter, type Subscribe } from '@/lib/emitter'
@@ -13,6 +12,7 @@ import { fetchChat } from '../api/chats.api'
 import { chatKeys } from '../queries/keys'
 import type { Chat, ChatAssignment, ChatRemoval } from '../schemas/chat.schema'
 import { findSortedIndex } from '../utils/chat-order'
+import { raiseLastMessageStatus } from '../utils/last-message'
 import type { PendingChange } from '../utils/pending-changes'
 import { createChatRecords } from './chat-records'
 import { createSyncCursor, type SyncCursor } from './sync-cursor'
@@ -112,7 +112,10 @@ export function createChatCache(client: AccountClient, getViewer: () => Viewer):
 
   function upsertChats(chats: Chat[]): void {
     const viewer = getViewer()
-    const newerChats = chats.filter((chat) => chat.revision > getKnownRevision(chat.id))
+    const newerChats = chats
+      .filter((chat) => chat.revision > getKnownRevision(chat.id))
+      // A status event can overtake a chat that was sent before it.
+      .map((chat) => raiseLastMessageStatus(chat, chatsById.get(chat.id)?.lastMessage))
     saveChats(newerChats.filter((chat) => canViewChat(viewer, chat.assigneeId)))
     newerChats.filter((chat) => !canViewChat(viewer, chat.assigneeId)).forEach(removeChat)
   }
@@ -158,8 +161,7 @@ export function createChatCache(client: AccountClient, getViewer: () => Viewer):
     },
     applyMessageStatus({ chatId, messageId, status }) {
       const chat = chatsById.get(chatId)
-      if (chat?.lastMessage?.id !== messageId || !isHigherStatus(status, chat.lastMessage.status)) return
-      saveChats([{ ...chat, lastMessage: { ...chat.lastMessage, status } }])
+      if (chat?.lastMessage?.id === messageId) saveChats([raiseLastMessageStatus(chat, { id: messageId, status })])
     }
   }
 }
