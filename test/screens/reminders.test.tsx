@@ -67,7 +67,7 @@ describe('Reminders', () => {
 
     await pressButton('Save')
 
-    expect(await screen.findByText('Choose a time in the future')).toBeOnTheScreen()
+    expect(await screen.findByRole('alert', { name: 'Choose a time in the future' })).toBeOnTheScreen()
   })
 
   it('lists an edited reminder after a restart', async () => {

@@ -14,6 +14,7 @@ import { FormTextField } from '@/components/ui/form-text-field'
 import { Icon } from '@/components/ui/icon'
 import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
+import { showToast } from '@/components/ui/toast'
 import { reportError } from '@/lib/error-reporter'
 import type { RootScreenProps } from '@/types/navigation'
 
@@ -29,7 +30,13 @@ export function ReminderFormScreen({ route }: RootScreenProps<'ReminderForm'>): 
   const { control } = form
   const { isDirty, isSubmitting } = useFormState({ control })
   const { discardDialog, leaveScreen } = useDiscardGuard(isDirty)
-  const submitForm = form.handleSubmit((input) => saveReminder(input).then(leaveScreen, reportError))
+  const submitForm = form.handleSubmit(
+    (input) => saveReminder(input).then(leaveScreen, reportError),
+    // On a small phone the time field and its error are scrolled out of view.
+    ({ dueAt }) => {
+      if (dueAt?.message) showToast({ message: dueAt.message })
+    }
+  )
 
   const deleteButton = savedReminder && (
     <IconButton
