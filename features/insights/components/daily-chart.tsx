@@ -1,5 +1,6 @@
 import { daysInWeek } from 'date-fns/constants'
 import { type ComponentType, type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { G, Svg } from 'react-native-svg'
@@ -28,6 +29,7 @@ interface DailyChartProps {
 
 export function DailyChart({ report, Marks }: DailyChartProps): ReactElement {
   const { points, axisMaximum, describeValue } = report
+  const { t } = useTranslation('insights')
   const { formatShortDate, formatFullDate } = useFormatter()
   const isRtl = useIsRtl()
   const [widthDp, setWidthDp] = useState(0)
@@ -36,7 +38,8 @@ export function DailyChart({ report, Marks }: DailyChartProps): ReactElement {
   const selectedPoint = selectedIndex === null ? undefined : points[selectedIndex]
 
   function getTooltipText({ date, value }: DailyPoint): string {
-    return points.length > daysInWeek ? `${formatShortDate(date)} · ${describeValue(value)}` : describeValue(value)
+    if (points.length <= daysInWeek) return describeValue(value)
+    return t('tooltip', { date: formatShortDate(date), value: describeValue(value) })
   }
 
   return (
