@@ -8,7 +8,8 @@ const NEAR_END_DISTANCE_DP = 240
 interface ListPositionOptions {
   /** The item to centre; -1 for none. */
   targetIndex: number
-  shouldFollowEnd: boolean
+  /** While more pages follow, the last item is not the end. */
+  hasNewer: boolean
 }
 
 interface ListPosition {
@@ -24,7 +25,7 @@ interface ListPosition {
  */
 export function useListPosition<Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
-  { targetIndex, shouldFollowEnd }: ListPositionOptions
+  { targetIndex, hasNewer }: ListPositionOptions
 ): ListPosition {
   const [isNearEnd, setIsNearEnd] = useState(true)
   const isAtEndRef = useRef(false)
@@ -42,14 +43,14 @@ export function useListPosition<Item>(
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent
     const distanceDp = contentSize.height - contentOffset.y - layoutMeasurement.height
     // A resize also increases `distanceDp`, so only an upward scroll leaves the end.
-    if (distanceDp < AT_END_DISTANCE_DP) isAtEndRef.current = shouldFollowEnd
+    if (distanceDp < AT_END_DISTANCE_DP) isAtEndRef.current = !hasNewer
     else if (contentOffset.y < offsetRef.current) isAtEndRef.current = false
     offsetRef.current = contentOffset.y
     setIsNearEnd(isAtEndRef.current || distanceDp < NEAR_END_DISTANCE_DP)
   }
 
   function followEnd(options: { animated: boolean }): void {
-    if (!shouldFollowEnd) return
+    if (hasNewer || targetIndex !== -1) return
     // Content that fits emits no scroll event.
     if (contentHeightRef.current > 0 && contentHeightRef.current - viewportHeightRef.current < AT_END_DISTANCE_DP) {
       isAtEndRef.current = true

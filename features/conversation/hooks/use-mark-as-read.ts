@@ -9,7 +9,7 @@ import { useIsOffline } from '@/hooks/use-is-offline'
 export function useMarkAsRead(chat: Chat, messages: TimelineMessage[], isOnScreen: boolean): void {
   const { mutate: markChatRead } = useMarkChatRead()
   const isOffline = useIsOffline()
-  // One request per message: a refused request must not loop, and a teammate's "Mark unread" must hold.
+  // A failed request restores `unreadCount`. Without this, that would repeat the request in a loop.
   const requestedMessageIdRef = useRef<string | null>(null)
 
   const chatId = chat.id

@@ -30,7 +30,7 @@ export function AssigneeChip({ chat }: { chat: Chat }): ReactElement {
         leading={<Avatar name={assignee?.name ?? null} size={20} />}
         hasMenu={canAssign}
         onPress={canAssign ? () => setIsSheetOpen(true) : undefined}
-        className='shrink'
+        className='max-w-56'
       />
       <AssignSheet
         isOpen={isSheetOpen && canAssign}

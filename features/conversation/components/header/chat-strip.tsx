@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
+import { ChipRow } from '@/components/ui/chip-row'
 import { WindowTag } from '@/features/chats/components/window-tag'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 
@@ -10,14 +11,14 @@ import { StatusChip } from './status-chip'
 /** The reply window, assignee and status under the header. */
 export function ChatStrip({ chat }: { chat: Chat }): ReactElement {
   return (
-    <View className='flex-row flex-wrap items-center gap-x-2 border-b border-separator bg-surface px-4'>
-      <WindowTag variant='chip' lastInboundAt={chat.lastInboundAt} />
-      <View className='min-h-11 min-w-20 flex-1 flex-row items-center'>
+    <View className='border-b border-separator bg-surface'>
+      <ChipRow>
+        <WindowTag variant='chip' lastInboundAt={chat.lastInboundAt} />
         <AssigneeChip chat={chat} />
-      </View>
-      <View className='min-h-11 justify-center'>
-        <StatusChip chat={chat} />
-      </View>
+        <View className='grow items-end'>
+          <StatusChip chat={chat} />
+        </View>
+      </ChipRow>
     </View>
   )
 }

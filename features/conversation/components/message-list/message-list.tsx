@@ -18,7 +18,7 @@ interface MessageListProps {
   rowProps: SharedRowProps
   firstUnreadMessageId: string | undefined
   unreadCount: number
-  /** The message to centre and highlight. */
+  /** The message to scroll to and highlight. */
   targetMessageId: string | undefined
   selectedMessageKey: string | null
   /** Shown while the newest message is out of view. */
@@ -38,6 +38,7 @@ export function MessageList({
   const { messages, hasOlder, hasNewer } = timeline
   const rows = createMessageRows(messages, hasOlder)
   const targetIndex = messages.findIndex(({ id }) => id === targetMessageId)
+  const position = useListPosition(listRef, { targetIndex, hasNewer })
   const [initialIndex] = useState(() =>
     messages.findIndex(({ id }) => id === (targetMessageId ?? firstUnreadMessageId))
   )
@@ -46,7 +47,6 @@ export function MessageList({
   const isJumping = targetMessageId !== undefined
   // An appended page of newer history must not scroll the list as a live message does.
   const shouldFollowEnd = !hasNewer && !isJumping
-  const position = useListPosition(listRef, { targetIndex, shouldFollowEnd })
 
   function renderRow({ item, index }: ListRenderItemInfo<MessageRowData>): ReactElement {
     return (
