@@ -2,10 +2,10 @@ import { skipToken, useQuery } from '@tanstack/react-query'
 import { useStore } from 'zustand'
 
 import { useAccountClient } from '@/context/account-client-context'
-import { isApiError } from '@/lib/api-error'
 
 import type { Chat, ChatCounts } from '../schemas/chat.schema'
 import { useChatCache } from '../store/chat-cache'
+import { isAccessLostError } from '../utils/chat-access'
 import { applyPendingChanges } from '../utils/pending-changes'
 import { chatKeys } from './keys'
 import { getChatCountsOptions } from './options'
@@ -46,7 +46,7 @@ export function useChat(chatId: string): ChatResult {
   return {
     chat: chat && applyPendingChanges(chat, changes),
     error,
-    isAccessLost: isApiError(error, 'forbidden', 'not_found'),
+    isAccessLost: isAccessLostError(error),
     refetch: () => void lookup.refetch()
   }
 }

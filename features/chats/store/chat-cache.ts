@@ -2,7 +2,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import type { StatusUpdate } from '@/features/messages/schemas/message.schema'
 import type { AccountClient } from '@/lib/account-client'
-import { ApiError, isApiError } from '@/lib/api-error'
 import { createEmitter, type Subscribe } from '@/lib/emitter'
 import { canViewChat, type Viewer } from '@/lib/permissions'
 import { createRequiredContext } from '@/lib/required-context'
@@ -11,6 +10,7 @@ import { createThrottledTask } from '@/lib/throttle'
 import { fetchChat } from '../api/chats.api'
 import { chatKeys } from '../queries/keys'
 import type { Chat, ChatAssignment, ChatRemoval } from '../schemas/chat.schema'
+import { createAccessLostError, isAccessLostError } from '../utils/chat-access'
 import { findSortedIndex } from '../utils/chat-order'
 import { raiseLastMessageStatus } from '../utils/last-message'
 import type { PendingChange } from '../utils/pending-changes'
@@ -146,11 +146,11 @@ export function createChatCache(client: AccountClient, getViewer: () => Viewer):
       try {
         upsertChats([await fetchChat(client, chatId)])
       } catch (error) {
-        if (isApiError(error, 'forbidden', 'not_found')) deleteChat(chatId)
+        if (isAccessLostError(error)) deleteChat(chatId)
         throw error
       }
       const chat = chatsById.get(chatId)
-      if (!chat) throw new ApiError('forbidden')
+      if (!chat) throw createAccessLostError()
       return chat
     },
     // The next two carry only part of a chat, so they leave its revision for the complete chat to raise.

@@ -53,6 +53,11 @@ export const draftSchema = z.object({
 export type Draft = z.infer<typeof draftSchema>
 export type DraftContent = Pick<Draft, 'text' | 'replyTo' | 'lastSeenMessageAt'>
 
-/** Text that was unsent when the user lost access to its chat. It is kept until they copy or discard it. */
-export const unsentTextSchema = z.object({ id: idSchema, contact: contactSchema.nullable(), text: z.string() })
+/** What was unsent when the user lost access to its chat. It is kept until they copy or discard it. */
+export const unsentTextSchema = z.object({
+  id: idSchema,
+  contact: contactSchema.nullable(),
+  /** Each attachment is represented by its file name. */
+  text: z.string()
+})
 export type UnsentText = z.infer<typeof unsentTextSchema>

@@ -21,6 +21,8 @@ export interface OutboxEntries {
   updateEntry(entryId: string, patch: Partial<OutboxEntry>): Promise<void>
   /** Makes a failed entry pending again, at the end of its chat's queue. */
   requeueEntry(entryId: string): Promise<void>
+  /** Removes the entry from memory only. */
+  unloadEntry(entryId: string): void
   deleteEntry(entry: OutboxEntry): Promise<void>
 }
 
@@ -74,6 +76,7 @@ export function createOutboxEntries(storage: AccountStorage, files: AccountFiles
     getAllEntries: entries.getRecords,
     updateEntry,
     deleteEntry,
+    unloadEntry: (entryId) => entries.setInMemory(entryId, undefined),
     async restore() {
       await entries.restore()
       lastSequence = Math.max(0, ...entries.getRecords().map((entry) => entry.sequence))

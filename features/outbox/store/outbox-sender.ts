@@ -57,10 +57,12 @@ export function createOutboxSender({ client, entries, files, messageCache }: Sen
   }
 
   async function completeEntry(entryId: string): Promise<void> {
-    // The accepted message is stored first, so a restart in between still shows it.
-    await client.storage.flushCache()
     const entry = entries.getEntry(entryId)
-    if (entry) await discardEntry(entry)
+    if (!entry) return
+    entries.unloadEntry(entryId)
+    // The accepted message is stored before the entry's record is deleted, so a restart in between still shows it.
+    await client.storage.flushCache()
+    await discardEntry(entry)
   }
 
   async function failEntry(entry: OutboxEntry, reason: FailureReason): Promise<void> {

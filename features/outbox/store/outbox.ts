@@ -85,7 +85,10 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
   async function moveUnsentText({ chatId, chat }: RemovedChat): Promise<void> {
     const chatEntries = entries.getChatEntries(chatId)
     const draftKinds = DRAFT_KINDS.filter((kind) => drafts.getDraft(chatId, kind) !== EMPTY_DRAFT)
-    const entryTexts = chatEntries.map((entry) => entry.content.body)
+    const entryTexts = chatEntries.flatMap(({ attachment, preview, content }) => [
+      (attachment ?? preview.media)?.fileName,
+      content.body
+    ])
     const draftTexts = draftKinds.map((kind) => drafts.getDraft(chatId, kind).text)
     const text = [...entryTexts, ...draftTexts].filter((part) => part?.trim()).join('\n\n')
 

@@ -46,14 +46,18 @@ export function createSync(dependencies: SyncDependencies): Sync {
   let hasSyncFailed = false
   let lastTyping = { chatId: '', sentAtMs: 0 }
 
-  const synchronize = createCoalescedTask(async () => {
-    await dependencies.refreshRole()
+  async function pullChanges(): Promise<void> {
     try {
       await pullChatChanges(client, chatCache, messageCache)
     } catch (error) {
       if (!isCursorExpiredError(error)) throw error
       await dependencies.resetCache()
     }
+  }
+
+  const synchronize = createCoalescedTask(async () => {
+    // The role comes first because a change of it resets the cache, but its failure must not hold back messages.
+    await dependencies.refreshRole().finally(pullChanges)
     hasSyncFailed = false
     // The site answers again, so screens that could not reach it recover without a tap.
     void client.queryClient.refetchQueries({
