@@ -30,6 +30,9 @@ describe('order numbers', () => {
     ['order number is7005299', '7005299'],
     ['Order\u00a0no. 77', '77'],
     ['order 12 on Friday', '12'],
+    ['order ４５１２', '4512'],
+    ['any update on ORD-88213', 'ORD-88213'],
+    ['55321 is my order number', '55321'],
     ['Where is *order 4512*?', '4512'],
     ['Any news on #4512?', '4512'],
     ['número de pedido: 88213', '88213'],
@@ -44,6 +47,7 @@ describe('order numbers', () => {
     ['What’s the order number?', 'it’s 451', ['451']],
     ['Your username and order ID, please?', 'maya1985, 88213407', ['88213407']],
     ['What is your order number?', 'No idea, my phone is 2025550142', []],
+    ['Your order number is 4512. How many?', '150', []],
     ['What is your phone number?', '2025550142', []]
   ])('after "%s" reads "%s" as %j', (previousText, text, expected) => {
     expect(extractTexts('orderNumber', text, previousText)).toEqual(expected)
@@ -67,6 +71,10 @@ describe('names', () => {
     ['hi my name is maya collins and i need help', 'maya collins'],
     ['This is Elena Petrova', 'Elena Petrova'],
     ['hi this is maya', 'maya'],
+    ['im sarah btw', 'sarah'],
+    ['hola soy maría', 'maría'],
+    ['my name is emma looking for roses', 'emma'],
+    ['Can you confirm?\nThanks,\nJohn Smith', 'John Smith'],
     ['I’m April', 'April'],
     ['Will Smith here.', 'Will Smith'],
     ['Tom Becker is my name', 'Tom Becker'],
@@ -93,6 +101,9 @@ describe('names', () => {
   it.each([
     'I’m running late',
     'This is Ridiculous',
+    'This is Amazing!',
+    'this is total nonsense',
+    'Thanks, Sam!',
     'I’m Sam’s wife',
     'my username is maya',
     'my name is spelled wrong',
@@ -107,6 +118,7 @@ describe('dates', () => {
     ['en', 'order 12 on Friday', '2027-05-14 09:00'],
     ['en', 'Saturday at 3', '2027-05-15 15:00'],
     ['en', 'tmrw 10am', '2027-05-12 10:00'],
+    ['en', 'tommorow at 5', '2027-05-12 17:00'],
     ['en', 'May 11', '2027-05-11 09:00'],
     ['en', 'on the 3rd', '2027-06-03 09:00'],
     ['en', 'in 3 days', '2027-05-14 09:00'],
@@ -135,6 +147,9 @@ describe('dates', () => {
     'for 3 days',
     'How are you today?',
     'Happy Friday!',
+    'have a good weekend',
+    'it was supposed to come monday',
+    'its her 30th!',
     'I ordered on Monday',
     'last Friday',
     'May 2'

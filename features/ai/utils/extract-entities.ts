@@ -10,8 +10,9 @@ const MAX_ENTITY_COUNT = 8
 const LINK_OR_EMAIL_PATTERN = /(?:https?:\/\/|www\.)\S+|(?<![\w.+-])[\w.+-]+@[\w.-]+/gi
 
 function normalizeText(text: string): string {
-  return removeFormatCharacters(text.normalize('NFC'))
+  return removeFormatCharacters(text)
     .replace(/[‘’`´]/g, "'")
+    .normalize('NFKC')
     .replace(/[^\S\n]+/g, ' ')
 }
 

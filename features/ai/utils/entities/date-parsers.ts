@@ -16,7 +16,7 @@ function toComponents(date: Date): { year: number; month: number; day: number } 
 /** "on the 14th" and "the 3rd of next month", which chrono-node skips because they name no month. */
 const dayOfMonthParser: Parser = {
   pattern: () =>
-    /\b(?:the )?(\d\d?)(?:st|nd|rd|th)(?: of (this|next) month|(?= ?(?:$|[\n.,!?]|(?:at|and|or|to|till|until|for|from|in|if|is|works|would|please)\b)))/i,
+    /\b(?<!\b(?:my|his|her|our|their) )(?:the )?(\d\d?)(?:st|nd|rd|th)(?: of (this|next) month|(?= ?(?:$|[\n.,!?]|(?:at|and|or|to|till|until|for|from|in|if|is|works|would|please|pls)\b)))/i,
   extract: ({ refDate }, [, dayText, monthText]) => {
     const day = Number(dayText)
     const isNextMonth = monthText ? monthText.toLowerCase() === 'next' : day < refDate.getDate()
@@ -30,9 +30,14 @@ const dayAfterTomorrowParser: Parser = {
   extract: ({ refDate }) => toComponents(addDays(refDate, 2))
 }
 
+const misspelledTomorrowParser: Parser = {
+  pattern: () => /\b(?:tomorow|tommorr?ow|tomoz|tomorr?o|2morr?ow?)\b/i,
+  extract: ({ refDate }) => toComponents(addDays(refDate, 1))
+}
+
 function extendParser(base: Chrono): Chrono {
   const extended = base.clone()
-  extended.parsers.push(dayOfMonthParser, dayAfterTomorrowParser)
+  extended.parsers.push(dayOfMonthParser, dayAfterTomorrowParser, misspelledTomorrowParser)
   return extended
 }
 

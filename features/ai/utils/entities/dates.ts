@@ -16,9 +16,9 @@ const MAX_IMPLIED_DAY_COUNT = 300
 const NON_DATE_PHRASE_PATTERN = new RegExp(
   [
     String.raw`\b(?:are you|you doing|help|your time|not|good|(?:that'?s|that is|be) (?:all|it)(?: i need(?:ed)?)?)(?: for)? today`,
-    String.raw`\b24/7|\b(?:1/[2348]|2/3|3/[48])(?= (?!at\b)[a-z])|\b(?:size |\d )\d\d?/\d\d?`,
+    String.raw`\b24/7|(?<!on )\b10/10(?!/)|\b(?:1/[2348]|2/3|3/[48])(?= (?!at\b)[a-z])|\b(?:size |\d )\d\d?/\d\d?`,
     String.raw`\bfor \w+ (?:day|night|week)s?\b|\bexp\w*(?: date)?(?: is|:)? \d\d?/\d+|\bnext day|\bthe day after(?! tomorrow)`,
-    String.raw`\b(?:happy|black|cyber) \w+day|\bguten morgen|\b(?:la|esta) mañana|\b(?:segunda|quarta|quinta|sexta) (?:via|vez|opção)`
+    String.raw`\b(?:happy|black|cyber) \w+day|\b(?:good|great|nice|lovely) weekend|\bguten morgen|\b(?:la|esta) mañana|\b(?:segunda|quarta|quinta|sexta) (?:via|vez|opção)`
   ].join('|'),
   'gi'
 )
@@ -32,7 +32,7 @@ const NON_DATE_RESULT_PATTERN = new RegExp(
   'i'
 )
 const PAST_CLAUSE_PATTERN =
-  /\b(?:ordered|bought|purchased|placed|paid|received|arrived|came|sent|called|got|was|were|since)\b(?:(?!\b(?:and|but|for|by|until|will|would|to)\b)[^\n.,;!?])*$/i
+  /\b(?:ordered|bought|purchased|placed|paid|received|arrived|came|sent|called|got|was(?: (?:supposed|meant|due) to)?|were|since)\b(?:(?!\b(?:and|but|for|by|until|will|would|to)\b)[^\n.,;!?])*$/i
 const FUTURE_WORD_PATTERN = /tomorrow|next|^in /i
 
 function isUpcomingDay({ start, text, index }: ParsedResult, message: string, sentAt: Date): boolean {

@@ -1,12 +1,13 @@
 import { type EntityMatch, maskPattern } from './entity-match'
+import { startsWithCommonFirstName } from './first-names'
 import {
   AMBIGUOUS_INTRODUCTION_PATTERN,
   ANSWER_START_PATTERN,
   CLAUSE_START_PATTERN,
   EXPLICIT_INTRODUCTION_PATTERN,
-  GREETING_INTRODUCTION_PATTERN,
   NAME_QUESTION_PATTERN,
-  TRAILING_INTRODUCTION_PATTERN
+  TRAILING_INTRODUCTION_PATTERN,
+  WEAK_INTRODUCTION_PATTERN
 } from './name-phrases'
 import { STOP_WORDS } from './stop-words'
 
@@ -18,11 +19,13 @@ const PARTICLE_PATTERN = /^(?:al|bin|da|das|de|del|den|der|di|dos|du|la|le|van|v
 const PHRASE_END_PATTERN =
   /^(?! \p{L}+(?![\p{L}\d:]))|^ (?:and|from|here|i|my|account|order|user ?name|e-?mail|id|thanks)\b/iu
 const ADJECTIVE_SUFFIX_PATTERN = /(?:[ai]ble|ous|ful|less|tion)(?: |$)/i
-/** These also end names (Sterling, Ahmed, Kelly), so they count only against text without title case. */
-const INFLECTION_SUFFIX_PATTERN = /\w\w(?:ing|ed|ly|ive|ment)(?: |$)/i
+/** These also end names (Sterling, Khaled), so they count only against a single word. */
+const INFLECTION_SUFFIX_PATTERN = /\w\w(?:ing|ed|ly|ive|ment)$/i
+/** The verb in "my name is emma looking for roses". */
+const VERB_PATTERN = /\b[a-z]{3,}(?:ing|ed)(?= (?:to|for|about|on|if|a|the)\b)/g
 /** A label such as "booking number", and a code in capitals beside text that is not in capitals. */
 const IDENTIFIER_PATTERN =
-  /(?<= [a-z]+ )[a-z]{5,}(?= (?:number|id)\b)|(?<=[a-z],? )[A-Z]{8,}\b|^ ?[A-Z]{10,} ?$|, [A-Z]{2}(?= \d)/g
+  /(?<= [a-z]+ )[a-z]{5,}(?= (?:number|id)\b)|\b\w+(?= #)|(?<=[a-z],? )[A-Z]{8,}\b|^ ?[A-Z]{10,} ?$|, [A-Z]{2}(?= \d)/g
 const MAX_WORD_COUNT = 4
 const MAX_FIRST_NAME_INDEX = 20
 
@@ -38,7 +41,7 @@ function isCapitalized(word: string): boolean {
 
 /** Returns the leading words that can form a name. A name that starts capitalised ends where the capitals do. */
 function takeNameWords(sequence: string[]): string[] {
-  const stopIndex = sequence.findIndex((word) => STOP_WORDS.has(word.toLowerCase()) || word.endsWith("'s"))
+  const stopIndex = sequence.findIndex((word) => STOP_WORDS.has(word.toLowerCase()) || /'s?$/.test(word))
   const allowedWords = stopIndex === -1 ? sequence : sequence.slice(0, stopIndex)
   // Phone keyboards capitalise only the first word, so "Maya collins" is a full name.
   if (!isCapitalized(sequence[0] ?? '') || sequence.length === 2) return allowedWords
@@ -72,21 +75,17 @@ function isAnswer(candidate: Candidate): boolean {
   return isWholePhrase(candidate) && (isFullName || (index <= MAX_FIRST_NAME_INDEX && !/^ i\b/i.test(textAfter)))
 }
 
-function isPlausibleWithoutCapitals(candidate: Candidate): boolean {
-  const hasSuffix = ADJECTIVE_SUFFIX_PATTERN.test(candidate.text) || INFLECTION_SUFFIX_PATTERN.test(candidate.text)
-  return isWholePhrase(candidate) && !hasSuffix
-}
-
-/** Without a question or an explicit phrase, only title case or the shape "first last" marks a name. */
+/** After an ambiguous phrase, a name is either a common one or in title case and unlike an adjective. */
 function hasNameShape(candidate: Candidate): boolean {
   const { text } = candidate
-  if (isCapitalized(text) && text !== text.toUpperCase()) return !ADJECTIVE_SUFFIX_PATTERN.test(text)
-  return text.split(' ').length === 2 && isPlausibleWithoutCapitals(candidate)
+  if (startsWithCommonFirstName(text)) return true
+  if (!isCapitalized(text) || text === text.toUpperCase() || ADJECTIVE_SUFFIX_PATTERN.test(text)) return false
+  return text.includes(' ') || (isWholePhrase(candidate) && !INFLECTION_SUFFIX_PATTERN.test(text))
 }
 
 /** Returns at most one match: the name with the strongest evidence that it is the customer's own. */
 export function findName(source: string, question: string): EntityMatch[] {
-  const message = maskPattern(source, IDENTIFIER_PATTERN)
+  const message = maskPattern(maskPattern(source, IDENTIFIER_PATTERN), VERB_PATTERN)
   const isNameRequested = NAME_QUESTION_PATTERN.test(question)
   const introduced = findCandidates(message, AMBIGUOUS_INTRODUCTION_PATTERN)
   const answers = isNameRequested ? [...introduced, ...findCandidates(message, ANSWER_START_PATTERN)] : []
@@ -98,7 +97,7 @@ export function findName(source: string, question: string): EntityMatch[] {
     ),
     ...answers.filter(isAnswer),
     ...introduced.filter(hasNameShape),
-    ...findCandidates(message, GREETING_INTRODUCTION_PATTERN).filter(isPlausibleWithoutCapitals)
+    ...findCandidates(message, WEAK_INTRODUCTION_PATTERN).filter(({ text }) => startsWithCommonFirstName(text))
   ]
     .slice(0, 1)
     .map(({ index, text }) => ({ index, entity: { type: 'name', text } }))

@@ -7,7 +7,8 @@ import {
   ORDER_VERB_PATTERN,
   OTHER_LABEL_PATTERN,
   OTHER_MENTION_PATTERN,
-  PHRASE_END_PATTERN
+  PHRASE_END_PATTERN,
+  TRAILING_LABEL_PATTERN
 } from './order-phrases'
 
 /** Letters, digits and inner hyphens that are not part of a price, a decimal, a time, a date or a phone number. */
@@ -21,6 +22,7 @@ const ATTACHED_LABEL_PATTERN = /^(?:order-?)?(?:id|is|number)?-?(?=\d)/i
 const OTHER_NUMBER_PATTERN =
   /\+\d[\d ]+|\b\d{3,4}(?: \d{3,4}){2,}\b|\b\d+(?= \w+ (?:[Ss]t|[Ss]treet|[Aa]ve|[Aa]venue|[Rr]d|[Rr]oad|[Dd]r|[Dd]rive)\b)|, (?!ID)[A-Z]{2} \d{5}\b/g
 
+const MIN_PHONE_DIGIT_COUNT = 11
 const MAX_TOKEN_LENGTH = 40
 const LABEL_SEARCH_LENGTH = 40
 /** The weaker the evidence that a number identifies an order, the more digits it needs. */
@@ -52,7 +54,8 @@ function findCandidates(message: string): Candidate[] {
 }
 
 /** Accepts "order no. 12", "order 4512" and a number after "#", and rejects the quantity in "order 12 roses". */
-function hasOrderLabel({ digitCount, textBefore, textAfter }: Candidate): boolean {
+function hasOrderLabel({ text, digitCount, textBefore, textAfter }: Candidate): boolean {
+  if (/^(?:ord|inv)-?\d/i.test(text) || TRAILING_LABEL_PATTERN.test(textAfter)) return true
   if (!LABEL_PATTERN.test(textBefore)) return textBefore.endsWith('#') && digitCount >= MIN_DIGIT_COUNT.requested
   if (digitCount < MIN_DIGIT_COUNT.labelled || ORDER_VERB_PATTERN.test(textBefore)) return false
   if (MARKER_PATTERN.test(textBefore) || digitCount >= MIN_DIGIT_COUNT.notQuantity) return true
@@ -60,16 +63,25 @@ function hasOrderLabel({ digitCount, textBefore, textAfter }: Candidate): boolea
   return !isAmount && PHRASE_END_PATTERN.test(textAfter)
 }
 
+/** A message that states an order number is not asking for one. */
+function isOrderNumberRequested(question: string): boolean {
+  const hasMention = ORDER_MENTION_PATTERN.test(question) && NUMBER_MENTION_PATTERN.test(question)
+  return hasMention && !findCandidates(question).some(hasOrderLabel)
+}
+
 function isImpliedByContext({ text, digitCount }: Candidate, message: string, question: string): boolean {
   const isLongNumber = digitCount >= MIN_DIGIT_COUNT.unlabelled && !/[a-z]/.test(text)
   const isOtherRequested = OTHER_MENTION_PATTERN.test(question)
-  if (ORDER_MENTION_PATTERN.test(question) && NUMBER_MENTION_PATTERN.test(question)) {
+  if (isOrderNumberRequested(question)) {
     // A question for several identifiers is also answered with usernames and account IDs, which contain letters.
     const isAmbiguous = isOtherRequested && /[a-z]/i.test(text)
     return isAmbiguous ? isLongNumber : digitCount >= MIN_DIGIT_COUNT.requested
   }
   const isWholeMessage = message.replace(/[\s.!]/g, '') === text
-  return isLongNumber && (ORDER_MENTION_PATTERN.test(message) || (isWholeMessage && !isOtherRequested))
+  return (
+    isLongNumber &&
+    (ORDER_MENTION_PATTERN.test(message) || (isWholeMessage && !isOtherRequested && digitCount < MIN_PHONE_DIGIT_COUNT))
+  )
 }
 
 /** Returns the labelled order numbers in `message`, or else those that `question` or the message implies. */

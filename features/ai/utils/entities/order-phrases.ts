@@ -1,6 +1,6 @@
 const ORDER_NOUN =
-  'orders?|purchase|booking|reservation|confirmation|invoice|receipt|tracking|ref|reference|' +
-  'pedido|orden|reserva|encomenda|commande|réservation|bestellung|bestell|auftrags?|buchungs?'
+  'orders?|ordr|ord|purchase|booking|reservation|confirmation|invoice|receipt|tracking|ref|reference|' +
+  'pedido|orden|reserva|encomenda|commande|cmd|réservation|bestellung|bestell|auftrags?|buchungs?'
 const NUMBER_MARKER = String.raw`ids?|i\.d|numbers?|num|no|nr|code|n[uú]m[eé]ro|nummer|n\.?[º°]|#`
 const CONNECTOR = String.raw`is|was|it'?s?|with|the|should be|would be|es|el|é|o|est|le|ist|lautet|[ .,:;=(*_"-]`
 const OTHER_IDENTIFIER =
@@ -26,11 +26,15 @@ export const ORDER_VERB_PATTERN =
 /** Text after a number that counts nothing: " on Friday", but not " roses". */
 export const PHRASE_END_PATTERN = /^ ?(?:$|[\n.,;!?)]|(?:on|for|from|is|was|has|hasn't|and|to|please)\b)/i
 
+/** Text after an order number: " is my order number". */
+export const TRAILING_LABEL_PATTERN = /^ is (?:my|the) order/i
+
 /** A mention of an order, other than "in order to". */
 export const ORDER_MENTION_PATTERN = new RegExp(`\\b(?<!\\bin )(?:${ORDER_NOUN})(?:${NUMBER_MARKER})?\\b`, 'i')
 
 /** A request for a number: "Which order?", "your ID". */
-export const NUMBER_MENTION_PATTERN = /\b(?:ids?|numbers?|code|reference|n[uú]m[eé]ro|which order)\b|orderid|nummer|#/i
+export const NUMBER_MENTION_PATTERN =
+  /\b(?:ids?|numbers?|code|reference|n[uú]m[eé]ro|which order|order (?:no|nr|num))\b|orderid|nummer|#/i
 
 /** A request for another kind of identifier. */
 export const OTHER_MENTION_PATTERN = new RegExp(`\\b(?<!e-?mail )(?:${OTHER_IDENTIFIER})`, 'i')

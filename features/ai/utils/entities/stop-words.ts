@@ -10,21 +10,22 @@ const ENGLISH_FUNCTION_WORDS = `
   you're your`
 
 const ENGLISH_CHAT_WORDS = `
-  absolutely actually afternoon ah alright awesome basically btw bye certainly cheers cool course dear definitely
-  evening excellent fantastic fine gladly good goodbye great haha hello hey hi hiya hm hmm huh k kinda kk lol madam
-  morning nice night nope np oh ok okay okey oops perfect please pls plz pretty problem really right sadly sir sorry
-  super sure thank thanks thankyou thx uh um umm unfortunately welcome well wonderful wow ya yea yeah yep yes yup`
+  absolutely actually afternoon ah alright asap atm awesome basically brb brilliant btw bye certainly cheers cool
+  course dear definitely evening excellent fantastic fine gladly good goodbye great haha hello hey hi hiya hm hmm huh
+  idk k kinda kk lol madam morning nice night nope np oh ok okay okey omg oops perfect please pls plz pretty probably
+  problem really right sadly sir sorry super sure tbh thank thanks thankyou thx ty uh um umm unfortunately welcome
+  well wonderful wow ya yea yeah yep yes yup`
 
 const ENGLISH_CONTENT_WORDS = `
   able acc account acct address afraid allergic angry appointment ask available aware bad booking broken bronze busy
   buy call called cancel card certain change check code confirm correct crazy curious current customer day delivery
-  different done due e-mail email error find first forget forgot free friday full get give glad go going gold got
-  guest hang happy help hold home id idea incorrect info information issue item keep know last late later level look
-  mad mail make member membership minute misspelled mistake moment monday name need new number old one order outside
-  password phone prefer premium price question ready refund return sad saturday say sec second see send set shop sick
-  silver size spelled spelt ssn status store stuck subscription sucks sunday take tell thing think three thursday time
-  today tomorrow tonight true try tuesday two unable unhappy unsure upset urgent use user username vegan vegetarian
-  wait want wednesday weird work wrong zip`
+  different done driving due e-mail email error find first forget forgot free friday full get give glad go going gold
+  got guest hang happy help hold home id idea incorrect info information issue item keep know last late later level
+  look mad mail make member membership minute missing misspelled mistake moment monday name need new number old one
+  order ordered outside password phone prefer premium price question ready refund return sad saturday say sec second
+  see send set shop sick silver size spelled spelt ssn status store stuck subscription sucks sunday take tell thing
+  think three thursday time today tomorrow tonight true try tuesday two unable unhappy unsure upset urgent use user
+  username vegan vegetarian wait want wednesday weird work wrong zip`
 
 const OTHER_LANGUAGE_WORDS = `
   bien buenas buenos claro con el en es está favor gracias hola mi muy necesito nombre para pedido pero por que qué quiero
