@@ -12,5 +12,5 @@ export function openLink(url: string): void {
 }
 
 function showLinkError(): void {
-  showToast({ message: i18n.t('messages:linkFailed') })
+  showToast({ message: i18n.t('linkFailed') })
 }
