@@ -4,7 +4,7 @@ const DEBOUNCE_DELAY_MS = 200
 
 export interface DebouncedInput {
   text: string
-  /** The trimmed text, once typing pauses. Clearing the text clears it at once. */
+  /** The trimmed text, once typing pauses. Pasting or clearing the text changes it at once. */
   debouncedText: string
   changeText(text: string): void
   /** Sets both values without the delay. */
@@ -27,7 +27,8 @@ export function useDebouncedInput(): DebouncedInput {
   }
 
   function changeText(nextText: string): void {
-    if (nextText.trim() === '') submitText(nextText)
+    const isPasted = nextText.length > text.length + 1
+    if (isPasted || nextText.trim() === '') submitText(nextText)
     else setText(nextText)
   }
 

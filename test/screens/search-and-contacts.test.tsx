@@ -28,6 +28,14 @@ async function addContact(phone) {
 }
 
 describe('Search', () => {
+  it('finds a stored number from a formatted query', async () => {
+    await renderTab('Search')
+
+    await submitSearch('+1 202-555-0123')
+
+    expect(await screen.findByRole('heading', { name: 'Contacts' })).toBeOnTheScreen()
+  })
+
   it('searches the cache while offline and says so', async () => {
     const { adapters } = await renderTab('Search')
     adapters.connectivity.setOnline(false)

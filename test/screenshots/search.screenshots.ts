@@ -42,6 +42,8 @@ test('states', async ({ app, page, site, context, captureScreen }) => {
   await app.locateText('No results').waitFor()
   await captureScreen('no-results')
 
+  await searchField.fill('rose')
+  await app.locateButton('See all messages').waitFor()
   await site.addFault({ pathSubstring: '/search', statusCode: 500, delayMs: 1000, requestCount: 2 })
   await searchField.fill('peony')
   await captureScreen('updating')

@@ -80,6 +80,8 @@ export function ContactList({
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         stickyHeaderIndices={items.flatMap((item, index) => (item.type === 'heading' ? index : []))}
+        // Only a list that starts at a letter grows upwards. Otherwise anchoring would hide a new first contact.
+        maintainVisibleContentPosition={{ disabled: startLetter === '' }}
         keyboardDismissMode='on-drag'
         keyboardShouldPersistTaps='handled'
         showsVerticalScrollIndicator={searchText !== ''}

@@ -19,8 +19,7 @@ export function ContactNameForm({ contact }: { contact: Contact }): ReactElement
   const update = useUpdateContact()
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(createNameFormSchema(t)),
-    values: { name: contact.name ?? '' },
-    resetOptions: { keepDirtyValues: true }
+    defaultValues: { name: contact.name ?? '' }
   })
   const { isDirty } = useFormState({ control })
   const { discardDialog, leaveScreen } = useDiscardGuard(isDirty)
@@ -54,7 +53,7 @@ export function ContactNameForm({ contact }: { contact: Contact }): ReactElement
         autoCapitalize='words'
         autoCorrect={false}
         enterKeyHint='done'
-        onSubmitEditing={saveName}
+        onSubmitEditing={isDirty ? saveName : leaveScreen}
       />
       {discardDialog}
     </FormScrollView>

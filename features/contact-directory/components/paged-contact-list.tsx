@@ -30,30 +30,28 @@ export function PagedContactList({ searchText }: { searchText: string }): ReactE
     if (hasPreviousPage) fetchPreviousPage({ throwOnError: true }).catch(reportError)
   }
 
+  const skeleton = <ListSkeleton rowCount={12} />
   if (data === undefined && isApiError(error, 'offline', 'unreachable')) {
     return <CachedContactList searchText={searchText} startLetter={params.startLetter} onRetry={() => void refetch()} />
   }
-  if (data === undefined) return <QueryFallback query={contactsQuery} skeleton={<ListSkeleton rowCount={12} />} />
+  if (data === undefined) return <QueryFallback query={contactsQuery} skeleton={skeleton} />
+  if (data.contacts.length === 0) return isPlaceholderData ? skeleton : <ContactsEmptyState searchText={searchText} />
 
   return (
     <View className='flex-1'>
-      {data.contacts.length === 0 ? (
-        <ContactsEmptyState searchText={data.params.query ?? ''} />
-      ) : (
-        <ContactList
-          contacts={data.contacts}
-          searchText={data.params.query ?? ''}
-          startLetter={data.params.startLetter}
-          hasPreviousPage={hasPreviousPage}
-          hasNextPage={hasNextPage}
-          isPlaceholder={isPlaceholderData}
-          onLoadLetter={setStartLetter}
-          onStartReached={loadPreviousPage}
-          onEndReached={() => loadNextPage(contactsQuery)}
-          refreshControl={refreshControl}
-          ListFooterComponent={<PagingFooter query={contactsQuery} />}
-        />
-      )}
+      <ContactList
+        contacts={data.contacts}
+        searchText={data.params.query ?? ''}
+        startLetter={data.params.startLetter}
+        hasPreviousPage={hasPreviousPage}
+        hasNextPage={hasNextPage}
+        isPlaceholder={isPlaceholderData}
+        onLoadLetter={setStartLetter}
+        onStartReached={loadPreviousPage}
+        onEndReached={() => loadNextPage(contactsQuery)}
+        refreshControl={refreshControl}
+        ListFooterComponent={<PagingFooter query={contactsQuery} />}
+      />
       {isPlaceholderData && <DelayedSpinner />}
     </View>
   )

@@ -26,12 +26,9 @@ export function SavedReplyFormScreen({ route }: RootScreenProps<'SavedReplyForm'
   const { savedReplyId } = route.params
   // If a teammate deletes the reply meanwhile, the form keeps its text and saves it as a new reply.
   const reply = useSavedReplies().data?.find(({ id }) => id === savedReplyId)
-  const storedValues = reply && { shortcut: reply.shortcut, text: reply.text }
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(createSavedReplyFormSchema(t)),
-    defaultValues: storedValues ?? { shortcut: '', text: '' },
-    values: storedValues,
-    resetOptions: { keepDirtyValues: true }
+    defaultValues: { shortcut: reply?.shortcut ?? '', text: reply?.text ?? '' }
   })
   const { discardDialog, leaveScreen } = useDiscardGuard(useFormState({ control }).isDirty)
   const upsert = useUpsertSavedReply()
