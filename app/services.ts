@@ -60,6 +60,7 @@ export function createServices(entryAdapters: Adapters, config: AppConfig): Serv
   const notifications = createNotificationServices({ adapters, accountStore, sessions, startup, presenter })
 
   function handleFocusChange(isFocused: boolean): void {
+    sessions.updateSyncStates()
     if (isFocused) {
       tickClock()
       adapters.connectivity.refreshState().catch(reportError)

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import type { Account } from '@/features/accounts/schemas/account.schema'
@@ -5,7 +6,7 @@ import { getActiveAccount } from '@/features/accounts/store/account-store'
 
 import { createAccountSession, type AccountSession, type SessionDependencies } from './account-session'
 
-/** The open sessions by account ID. It runs sync for the active account only. */
+/** The open sessions by account ID. */
 export interface SessionRegistry {
   state: StoreApi<ReadonlyMap<string, AccountSession>>
   getSession(accountId: string): AccountSession | undefined
@@ -14,6 +15,8 @@ export interface SessionRegistry {
   createSession(account: Account, deviceToken: string | null): AccountSession
   openSession(account: Account, deviceToken: string): Promise<void>
   closeSession(accountId: string): void
+  /** Runs sync for the active account only, and only in the foreground. */
+  updateSyncStates(): void
 }
 
 export function createSessionRegistry(dependencies: SessionDependencies): SessionRegistry {
@@ -21,7 +24,11 @@ export function createSessionRegistry(dependencies: SessionDependencies): Sessio
 
   function updateSyncStates(): void {
     const activeAccountId = getActiveAccount(dependencies.accountStore.state.getState())?.id
-    state.getState().forEach(({ sync }, accountId) => (accountId === activeAccountId ? sync.start() : sync.stop()))
+    state
+      .getState()
+      .forEach(({ sync }, accountId) =>
+        accountId === activeAccountId && focusManager.isFocused() ? sync.start() : sync.stop()
+      )
   }
   state.subscribe(updateSyncStates)
   dependencies.accountStore.state.subscribe(updateSyncStates)
@@ -41,6 +48,7 @@ export function createSessionRegistry(dependencies: SessionDependencies): Sessio
     state,
     createSession,
     closeSession,
+    updateSyncStates,
     getSession: (accountId) => state.getState().get(accountId),
     getSessions: () => [...state.getState().values()],
     async openSession(account, deviceToken) {

@@ -1,3 +1,5 @@
+import './preview/covered-screens.css'
+
 import { startApp } from '@/app/start-app'
 
 import { previewAdapters } from './preview/preview-adapters'

@@ -56,3 +56,16 @@ test.describe('on the 23-hour day when daylight saving time starts in New York',
     await expect(page.getByTestId('due-today-row')).toHaveCount(1)
   })
 })
+
+test('the list keeps its scroll position while a chat is open', async ({ app, page }) => {
+  await app.signIn()
+  await page.getByTestId('chat-row').first().hover()
+  await page.mouse.wheel(0, 5000)
+  await expect(app.locateText('Maya Collins')).toBeHidden()
+  await page.mouse.click(200, 500)
+
+  await app.pressButton('Back')
+
+  await expect(app.locateButton('New chat')).toBeVisible()
+  await expect(app.locateText('Maya Collins')).toBeHidden()
+})
