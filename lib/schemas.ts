@@ -2,8 +2,16 @@ import * as z from 'zod'
 
 export const idSchema = z.string().min(1)
 
+const NORMALIZED_TIMESTAMP_LENGTH = '2000-01-01T00:00:00.000Z'.length
+
+function normalizeTimestamp(timestamp: string): string {
+  // Start-up parses thousands of stored timestamps, which are already normalised.
+  const isNormalized = timestamp.length === NORMALIZED_TIMESTAMP_LENGTH && timestamp.endsWith('Z')
+  return isNormalized ? timestamp : new Date(timestamp).toISOString()
+}
+
 /** Accepts any UTC offset and yields `Date.toISOString()` form, so timestamps compare and sort as strings. */
-export const timestampSchema = z.iso.datetime({ offset: true }).transform((value) => new Date(value).toISOString())
+export const timestampSchema = z.iso.datetime({ offset: true }).transform(normalizeTimestamp)
 
 /** A field that the site may omit or set to null; both parse as null. */
 export function allowMissing<Schema extends z.ZodType>(schema: Schema): z.ZodDefault<z.ZodNullable<Schema>> {
