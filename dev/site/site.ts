@@ -26,6 +26,7 @@ export interface Device {
 export interface MediaFile {
   media: Media
   content: Buffer
+  clientUploadId?: string
 }
 
 export interface ContactIndexEntry {

@@ -13,13 +13,14 @@ import { paginateItems, type SortOrder } from '../http/pagination'
 import { getRecord, SiteError } from '../http/site-error'
 import { createTarget, recordActivity } from '../services/activity'
 import { getSiteTimestamp } from '../services/clock'
-import { createMediaFile, deleteMediaFile } from '../services/media'
+import { createMediaFile, deleteMediaFile, findUploadedFile } from '../services/media'
 import type { MediaFile, Site } from '../site'
 
 const MEDIA_ORDER: SortOrder<Media> = { getKey: (media) => media.createdAt, isDescending: true }
 
 const mediaQuerySchema = z.object({ type: z.enum(MEDIA_TYPES).optional() })
 const uploadFieldsSchema = z.object({
+  clientUploadId: z.string().optional(),
   fileName: z.string().optional(),
   width: allowMissing(z.coerce.number()),
   height: allowMissing(z.coerce.number()),
@@ -52,13 +53,18 @@ export function createMediaRouter(site: Site): Router {
     const user = authorizeUser(site, request)
     if (!request.file) throw new SiteError(422, 'invalid_request', 'Expected a multipart field named file')
     const { originalname, mimetype, buffer } = request.file
-    const { fileName = originalname, ...dimensions } = uploadFieldsSchema.parse(request.body)
+    const { clientUploadId, fileName = originalname, ...dimensions } = uploadFieldsSchema.parse(request.body)
+    const storedFile = clientUploadId && findUploadedFile(site, clientUploadId)
+    if (storedFile) {
+      response.json(storedFile.media)
+      return
+    }
     const id = randomUUID()
     const file = createMediaFile(
       { id, mime: mimetype, createdAt: getSiteTimestamp(site), fileName, thumbnailUrl: null, ...dimensions },
       buffer
     )
-    site.state.mediaFiles.set(id, file)
+    site.state.mediaFiles.set(id, { ...file, clientUploadId })
     recordActivity(site, user, 'media_uploaded', createTarget(id, fileName))
     response.status(201).json(file.media)
   })

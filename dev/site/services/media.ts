@@ -15,6 +15,10 @@ export function createMediaFile(fields: Omit<Media, 'url' | 'sizeBytes'>, conten
   return { media: { ...fields, url: getMediaPath(fields.id), sizeBytes: content.length }, content }
 }
 
+export function findUploadedFile(site: Site, clientUploadId: string): MediaFile | undefined {
+  return [...site.state.mediaFiles.values()].find((file) => file.clientUploadId === clientUploadId)
+}
+
 export function getMediaPath(mediaId: string): string {
   return `/media/${mediaId}/content`
 }
