@@ -1,4 +1,8 @@
-const PLATFORMS = ['ios', 'android']
+/** Only rendering and the native adapters differ by platform, so the other tests run once. */
+const TEST_PATTERNS = {
+  ios: ['**/*.test.ts?(x)'],
+  android: ['**/*.test.tsx', '<rootDir>/adapters/**/*.test.ts']
+}
 
 /** Name prefixes of the packages that publish JSX, Flow, TypeScript or ES modules only. */
 const UNCOMPILED_PACKAGES = [
@@ -23,7 +27,7 @@ function createProject(platform) {
     id: `shopbell-${platform}`,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['**/*.test.ts?(x)'],
+    testMatch: TEST_PATTERNS[platform],
     modulePathIgnorePatterns: ['<rootDir>/(dist|android|ios)/'],
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { '\\.[jt]sx?$': babelTransformer, '\\.mjs$': babelTransformer },
@@ -45,12 +49,18 @@ function createProject(platform) {
       '^@/(.*)$': '<rootDir>/$1'
     },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/native-modules.ts', '<rootDir>/test/setup/lifecycle.ts']
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/native-modules.ts',
+      '<rootDir>/test/setup/rendering.ts',
+      '<rootDir>/test/setup/lifecycle.ts'
+    ]
   }
 }
 
 module.exports = {
-  projects: PLATFORMS.map(createProject),
+  projects: Object.keys(TEST_PATTERNS).map(createProject),
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: 2,
   // The first test of a file also transforms and loads the screens that it renders.
   testTimeout: 60_000,
   workerIdleMemoryLimit: '2GB'

@@ -53,6 +53,21 @@ describe.each([
   })
 })
 
+describe('a web server’s HTML 404 page', () => {
+  it('does not count as losing the chat', async () => {
+    const { app, site } = await startWithOpenChat()
+    const { chatCache, outbox } = app.getSession()
+    outbox.drafts.updateDraft(CHAT_ID, 'reply', { text: 'Let me check' })
+    await site.addFault({ pathSubstring: `/chats/${CHAT_ID}`, statusCode: 404, body: '<h1>Not Found</h1>' })
+
+    await expect(chatCache.loadChat(CHAT_ID)).rejects.toMatchObject({ statusCode: 404 })
+    await app.flushCaches()
+
+    expect(chatCache.getChat(CHAT_ID)).toBeDefined()
+    expect(outbox.drafts.getDraft(CHAT_ID, 'reply').text).toBe('Let me check')
+  })
+})
+
 describe('a page', () => {
   it('keeps the chats around an invalid one', async () => {
     const { site, getSession } = await startServices()

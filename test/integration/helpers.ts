@@ -29,6 +29,14 @@ export async function startWithOpenChat(options?: StartOptions) {
   return { app, site: app.site, chat: await loadChat(app), ...app.adapters }
 }
 
+export async function sendFile({ adapters, getSession }: RunningServices, fileName: string) {
+  const { files, outbox } = getSession()
+  const pickedFile = { ...adapters.media.fileStorage.createTemporaryFile(), mime: 'application/pdf', fileName }
+  await outbox.enqueueMessages(CHAT_ID, [
+    { content: { type: 'file' }, attachment: await files.storeTemporaryFile(pickedFile) }
+  ])
+}
+
 export function waitForBubble(chat: ChatObserver, body: string, fields: object = {}) {
   return waitUntil(() => {
     expect(chat.findBubbles(body)).toMatchObject([fields])

@@ -42,6 +42,27 @@ describe('incremental sync', () => {
     await waitUntil(() => expect(app.getSession().chatCache.getChat(CHAT_ID)?.status).toBe('closed'))
   })
 
+  it('adds a missed message to a cached chat that is not open', async () => {
+    const { app, site, chat } = await startWithoutSocket()
+    const { messageCache, sync } = app.getSession()
+    chat.closeChat()
+    await site.addInboundMessage({ chatId: CHAT_ID, body: 'Any news?' })
+
+    await sync.synchronize()
+
+    await waitUntil(async () => expect((await messageCache.readMessages(CHAT_ID)).at(-1)?.body).toBe('Any news?'))
+  })
+
+  it('applies changes although the request for the role fails', async () => {
+    const { app, site } = await startWithoutSocket()
+    await site.updateChat('chat-1', { status: 'closed' })
+    await site.addFault({ pathSubstring: '/me', statusCode: 500, requestCount: 100 })
+
+    await Promise.allSettled([app.getSession().sync.synchronize()])
+
+    expect(app.getSession().chatCache.getChat('chat-1')?.status).toBe('closed')
+  })
+
   it('runs when the app returns to the foreground', async () => {
     installFakeClock()
     const { site, chat } = await startWithoutSocket()

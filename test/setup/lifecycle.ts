@@ -1,13 +1,18 @@
 import { setMaxListeners } from 'node:events'
 
-import { configure } from '@testing-library/react-native'
+import { timeoutManager } from '@tanstack/react-query'
 
 import { fakeAppState } from '../helpers/app-state'
 import { runCleanups } from '../helpers/cleanup'
 import { assertNoConsoleOutput, captureConsoleOutput } from '../helpers/console-output'
 
-// `findBy` queries wait for real HTTP responses, which are slow on a loaded machine.
-configure({ asyncUtilTimeout: 15_000 })
+// A query that is cancelled by a disposal still schedules its garbage collection, which must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (timer) => clearInterval(timer)
+})
 // More than Node's default of 10 services listen to one account's abort signal.
 setMaxListeners(0)
 captureConsoleOutput()
