@@ -32,7 +32,7 @@ export interface OutboxSender {
   /** Aborts the entry's request, if any, and deletes it. */
   discardEntry(entry: OutboxEntry): Promise<void>
   /** Deletes an entry whose message is in the message cache. */
-  completeEntry(entryId: string): Promise<void>
+  completeEntry(entry: OutboxEntry): Promise<void>
   onSendFailed: Subscribe<SendFailure>
 }
 
@@ -56,10 +56,8 @@ export function createOutboxSender({ client, entries, files, messageCache }: Sen
     return entries.deleteEntry(entry)
   }
 
-  async function completeEntry(entryId: string): Promise<void> {
-    const entry = entries.getEntry(entryId)
-    if (!entry) return
-    entries.unloadEntry(entryId)
+  async function completeEntry(entry: OutboxEntry): Promise<void> {
+    entries.unloadEntry(entry.id)
     // The accepted message is stored before the entry's record is deleted, so a restart in between still shows it.
     await client.storage.flushCache()
     await discardEntry(entry)
@@ -92,7 +90,7 @@ export function createOutboxSender({ client, entries, files, messageCache }: Sen
     const message = await postMessage(client, chatId, { ...content, clientMessageId: id }, signal)
     // The site has the message now, so a cache error must not mark it as failed.
     await messageCache.addMessage(message).catch(reportError)
-    await completeEntry(id)
+    await completeEntry(entry)
   }
 
   function waitBeforeRetry(entry: OutboxEntry, error: unknown, retryIndex: number, signal: AbortSignal): Promise<void> {

@@ -59,7 +59,8 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
   // An echo or a page can show that the site has a message whose response never arrived.
   messageCache.onMessagesAdded((messages) => {
     for (const { clientMessageId } of messages) {
-      if (clientMessageId && entries.getEntry(clientMessageId)) sender.completeEntry(clientMessageId).catch(reportError)
+      const entry = clientMessageId && entries.getEntry(clientMessageId)
+      if (entry) sender.completeEntry(entry).catch(reportError)
     }
   })
 
