@@ -4,15 +4,15 @@ import { defineTask } from 'expo-task-manager'
 import { Platform } from 'react-native'
 
 import type { BackgroundTasks } from '../background-tasks'
-import { ANDROID_DEFAULTS } from './notifee/notification-content'
+import { ANDROID_DEFAULTS, CONNECTION_SERVICE_ID } from './notifee/notification-content'
 
 const POLLING_TASK_NAME = 'poll-pushes'
 /** The shortest interval that Android allows. */
 const POLLING_INTERVAL_MINUTES = 15
-const CONNECTION_SERVICE_ID = 'connection-service'
 
 export function createNativeBackgroundTasks(): BackgroundTasks {
   let finishServiceTask: (() => void) | null = null
+  let isServiceStarted = false
 
   return {
     hasConnectionService: Platform.OS === 'android',
@@ -49,8 +49,13 @@ export function createNativeBackgroundTasks(): BackgroundTasks {
         body,
         android: { ...ANDROID_DEFAULTS, ...android, autoCancel: false }
       })
+      isServiceStarted = true
     },
     async stopConnectionService() {
+      // notifee stops a service by starting it with a stop action. Android ends the process if a real start arrives
+      // before that action is handled, as it could during pairing.
+      if (!isServiceStarted) return
+      isServiceStarted = false
       finishServiceTask?.()
       await notifee.stopForegroundService()
     },

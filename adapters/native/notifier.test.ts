@@ -2,6 +2,7 @@ import { AlarmType, AndroidNotificationSetting, EventType } from '@notifee/react
 import { waitFor } from '@testing-library/react-native'
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native'
 
+import { CONNECTION_SERVICE_ID } from './notifee/notification-content'
 import { createNativeNotifier } from './notifier'
 
 // notifee's JavaScript, including its validators, runs unchanged; only its native module is replaced.
@@ -72,6 +73,20 @@ describe('display', () => {
         android: [{ android: { channelId: 'a', style: { messages: [{ text: 'one' }, { text: 'two' }] } } }],
         ios: ['one', 'two'].map((body) => ({ body, ios: { threadId: 'thread' } }))
       })
+    )
+  })
+
+  it.each([
+    { displayedIds: [], launchActivity: 'default' },
+    { displayedIds: [CONNECTION_SERVICE_ID], launchActivity: undefined }
+  ])('opens the app for an Android reply only without the service ($displayedIds)', async (testCase) => {
+    const { notifier, nativeModule, getNativeNotifications } = await createNotifier()
+    nativeModule.getDisplayedNotifications = async () => testCase.displayedIds.map((id) => ({ id, notification: {} }))
+
+    await notifier.display(createNotification())
+
+    expect(getNativeNotifications()[0].android?.actions[0].pressAction.launchActivity).toBe(
+      Platform.select({ android: testCase.launchActivity })
     )
   })
 

@@ -49,8 +49,7 @@ export function createNativeNotifier(): Notifier {
         ? { id: REMINDER_CHANNEL_ID, name: currentLabels.reminderChannel }
         : { id: notification.accountId, name: notification.accountLabel }
     await notifee.createChannel({ ...channel, importance: AndroidImportance.HIGH, sound: 'default' })
-    const displayedThread = (await notifee.getDisplayedNotifications()).find(({ id }) => id === notification.threadId)
-    return createAndroidNotification(notification, currentLabels, displayedThread?.notification)
+    return createAndroidNotification(notification, currentLabels, await notifee.getDisplayedNotifications())
   }
 
   return {
@@ -61,6 +60,7 @@ export function createNativeNotifier(): Notifier {
       await notifee.setNotificationCategories(createIosCategories(labels))
     },
     async requestPermission() {
+      if ((await getStatus()).isPermitted) return true
       const { authorizationStatus } = await notifee.requestPermission()
       return authorizationStatus >= AuthorizationStatus.AUTHORIZED
     },

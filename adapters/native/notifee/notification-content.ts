@@ -3,8 +3,10 @@ import {
   AndroidGroupAlertBehavior,
   AndroidStyle,
   type AndroidMessagingStyleMessage,
+  type DisplayedNotification,
   type Notification,
-  type NotificationAndroid
+  type NotificationAndroid,
+  type NotificationPressAction
 } from '@notifee/react-native'
 import escapeHtml from 'escape-html'
 
@@ -16,6 +18,8 @@ import { createNotificationData } from './notification-reference'
 /** notifee opens the app for the press action whose ID is `default`. */
 export const ACTION_IDS = { press: 'default', reply: 'reply', markDone: 'mark-done' } as const
 export const REMINDER_CHANNEL_ID = 'reminders'
+/** The ID of the connection service's channel and of its notification. */
+export const CONNECTION_SERVICE_ID = 'connection-service'
 
 /** `smallIcon` is the drawable that plugins/with-notifications.ts adds. */
 export const ANDROID_DEFAULTS = {
@@ -31,27 +35,36 @@ function convertToHtml(text: string): string {
   return escapeHtml(text).replaceAll('\n', '<br>')
 }
 
-function getDisplayedMessages(displayedThread: Notification | undefined): AndroidMessagingStyleMessage[] {
-  const style = displayedThread?.android?.style
+function getDisplayedMessages(threadId: string, displayed: DisplayedNotification[]): AndroidMessagingStyleMessage[] {
+  const style = displayed.find(({ id }) => id === threadId)?.notification.android?.style
   return style?.type === AndroidStyle.MESSAGING ? style.messages : []
 }
 
+/**
+ * Without the connection service, a reply opens the app. expo-task-manager destroys the runtime after a poll, and
+ * notifee starts no second one in the same process, so a reply in the background would not be handled.
+ */
+function createReplyAction(displayed: DisplayedNotification[]): NotificationPressAction {
+  const isServiceRunning = displayed.some(({ id }) => id === CONNECTION_SERVICE_ID)
+  return isServiceRunning ? { id: ACTION_IDS.reply } : { id: ACTION_IDS.reply, launchActivity: 'default' }
+}
+
 function createKindOptions(
-  { kind, accountId, accountLabel, title, body, timestampMs }: LocalNotification,
+  { threadId, kind, accountId, accountLabel, title, body, timestampMs }: LocalNotification,
   labels: NotifierLabels,
-  displayedThread: Notification | undefined
+  displayed: DisplayedNotification[]
 ): NotificationAndroid {
   const text = convertToHtml(body)
   switch (kind) {
     case 'message': {
       const message = { text, timestamp: timestampMs, person: { name: title } }
-      const messages = [...getDisplayedMessages(displayedThread), message].slice(-MAX_MESSAGES_PER_THREAD)
+      const messages = [...getDisplayedMessages(threadId, displayed), message].slice(-MAX_MESSAGES_PER_THREAD)
       const input = { placeholder: labels.replyPlaceholder, allowGeneratedReplies: false }
       return {
         channelId: accountId,
         category: AndroidCategory.MESSAGE,
         style: { type: AndroidStyle.MESSAGING, person: { name: accountLabel }, messages },
-        actions: [{ title: labels.reply, pressAction: { id: ACTION_IDS.reply }, input }]
+        actions: [{ title: labels.reply, pressAction: createReplyAction(displayed), input }]
       }
     }
     case 'reminder':
@@ -66,11 +79,11 @@ function createKindOptions(
   }
 }
 
-/** Android shows one notification per thread; a message is appended to those of `displayedThread`. */
+/** Android shows one notification per thread; a message is appended to those that its thread has in `displayed`. */
 export function createAndroidNotification(
   notification: LocalNotification,
   labels: NotifierLabels,
-  displayedThread?: Notification
+  displayed: DisplayedNotification[]
 ): Notification {
   // A group member that leaves alerting to a summary, which does not exist, is silent on any channel.
   const silentOptions = { groupId: notification.threadId, groupAlertBehavior: AndroidGroupAlertBehavior.SUMMARY }
@@ -82,7 +95,7 @@ export function createAndroidNotification(
     data: createNotificationData(notification),
     android: {
       ...ANDROID_DEFAULTS,
-      ...createKindOptions(notification, labels, displayedThread),
+      ...createKindOptions(notification, labels, displayed),
       ...(notification.isSilent && silentOptions),
       timestamp: notification.timestampMs,
       showTimestamp: true
