@@ -3,7 +3,6 @@ import {
   type AudioRecorder as ExpoAudioRecorder,
   type RecordingOptions,
   RecordingPresets,
-  requestRecordingPermissionsAsync,
   setAudioModeAsync
 } from 'expo-audio'
 import { File } from 'expo-file-system'
@@ -13,6 +12,7 @@ import { Platform } from 'react-native'
 import { type AudioRecorder, type Recording, RECORDING_BITS_PER_SECOND, type RecordingStatus } from '../audio-recorder'
 import type { TemporaryFile } from '../file-storage'
 import { AUDIO_MODE } from './audio-player'
+import { requestMicrophonePermission } from './permissions'
 
 const KEEP_AWAKE_TAG = 'voice-note'
 const SILENCE_DECIBELS = -160
@@ -65,8 +65,4 @@ async function startRecording(): Promise<Recording> {
   return { getStatus: () => getStatus(recorder), stopRecording: () => stopRecording(recorder) }
 }
 
-async function requestPermission(): Promise<boolean> {
-  return (await requestRecordingPermissionsAsync()).granted
-}
-
-export const nativeAudioRecorder: AudioRecorder = { requestPermission, startRecording }
+export const nativeAudioRecorder: AudioRecorder = { requestPermission: requestMicrophonePermission, startRecording }

@@ -1,4 +1,4 @@
-import { CameraView, Camera as ExpoCamera } from 'expo-camera'
+import { CameraView } from 'expo-camera'
 import { File } from 'expo-file-system'
 import { useKeepAwake } from 'expo-keep-awake'
 import { type ReactElement, useImperativeHandle, useRef } from 'react'
@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native'
 
 import type { Camera, ViewfinderProps } from '../camera'
 import type { TemporaryFile } from '../file-storage'
+import { requestCameraPermission } from './permissions'
 
 const PHOTO_QUALITY = 0.8
 /** At this rate a 16 MB file holds about one minute. */
@@ -51,8 +52,4 @@ function NativeViewfinder({ ref, mode, facing, isFlashOn, onReady, onError }: Vi
   )
 }
 
-async function requestPermission(): Promise<boolean> {
-  return (await ExpoCamera.requestCameraPermissionsAsync()).granted
-}
-
-export const nativeCamera: Camera = { requestPermission, Viewfinder: NativeViewfinder }
+export const nativeCamera: Camera = { requestPermission: requestCameraPermission, Viewfinder: NativeViewfinder }

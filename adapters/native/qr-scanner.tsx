@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 
 import type { QrScanner, ScannerViewProps } from '../qr-scanner'
+import { requestCameraPermission } from './permissions'
 
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ['qr'] }
 
@@ -20,7 +21,7 @@ function ScannerView({ isTorchOn, onScan, onError }: ScannerViewProps): ReactEle
 }
 
 export const nativeQrScanner: QrScanner = {
-  requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
+  requestPermission: requestCameraPermission,
   hasPermission: async () => (await Camera.getCameraPermissionsAsync()).granted,
   ScannerView
 }
