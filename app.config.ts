@@ -9,6 +9,8 @@ import permissionTexts from './i18n/permissions/en.json'
 import { version } from './package.json'
 
 const APP_ID = 'app.shopbell.inbox'
+/** Both stores refuse an upload whose build number is not higher than the last one. */
+const BUILD_NUMBER = 1
 
 const config: ExpoConfig = {
   name: 'Shopbell',
@@ -24,11 +26,13 @@ const config: ExpoConfig = {
   locales: Object.fromEntries(LANGUAGES.map((language) => [language, `./i18n/permissions/${language}.json`])),
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
     infoPlist: { ...permissionTexts.ios, CFBundleAllowMixedLocalizations: true },
     config: { usesNonExemptEncryption: false }
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     // A backup would copy cached customer messages to the user's cloud account.
     allowBackup: false,
     adaptiveIcon: {
