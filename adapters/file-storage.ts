@@ -35,6 +35,8 @@ export interface UploadResponse {
  * relative because the absolute location of the app's container changes with each iOS update of the app.
  */
 export interface FileStorage {
+  /** Where the pickers, the camera and transfers write. Files left there may belong to any account. */
+  temporaryDirectories: readonly string[]
   /** Resolves with a URI that players and other apps can read, or null if no file exists at `path`. */
   findFileUri(path: string): Promise<string | null>
   copyFile(sourcePath: string, targetPath: string): Promise<void>
@@ -43,7 +45,7 @@ export interface FileStorage {
   /** Does nothing if the directory does not exist. */
   deleteDirectory(path: string): Promise<void>
   getDirectorySizeBytes(path: string): Promise<number>
-  /** Writes `path` only for a complete 2xx response. Rejects if no response arrives. */
+  /** Follows no redirect, and writes `path` only for a complete 2xx response. Rejects if no response arrives. */
   downloadFile(request: TransferRequest): Promise<{ statusCode: number }>
   /** Streams `path` as a multipart POST. Resolves for every status code and rejects if no response arrives. */
   uploadFile(request: UploadRequest): Promise<UploadResponse>

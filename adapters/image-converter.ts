@@ -10,6 +10,4 @@ export interface JpegOptions {
 export interface ImageConverter {
   /** Writes a new JPEG file. Rejects if the image at `uri` cannot be decoded. */
   encodeJpeg(uri: string, options: JpegOptions): Promise<TemporaryFile>
-  /** Writes the first frame of the video at `uri` to a new JPEG file. */
-  encodeVideoFrame(uri: string, options: JpegOptions): Promise<TemporaryFile>
 }

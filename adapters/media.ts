@@ -5,6 +5,7 @@ import type { FileExporter } from './file-exporter'
 import type { FilePicker } from './file-picker'
 import type { FileStorage } from './file-storage'
 import type { ImageConverter } from './image-converter'
+import type { VideoDecoder } from './video-decoder'
 import type { VideoPlayer } from './video-player'
 
 export interface MediaAdapters {
@@ -12,6 +13,7 @@ export interface MediaAdapters {
   filePicker: FilePicker
   fileExporter: FileExporter
   imageConverter: ImageConverter
+  videoDecoder: VideoDecoder
   camera: Camera
   audioRecorder: AudioRecorder
   audioPlayer: AudioPlayer

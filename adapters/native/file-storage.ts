@@ -1,10 +1,22 @@
-import { randomUUID } from 'expo-crypto'
 import { Directory, File, Paths, UploadType } from 'expo-file-system'
 
-import type { FileStorage, TransferRequest, UploadRequest, UploadResponse } from '../file-storage'
+import { createId } from '@/lib/id'
 
-/** expo-file-system reports the status code of a refused download only in the error's message. */
-const STATUS_CODE_PATTERN = /response has status:? (\d{3})/
+import type { FileStorage, TransferRequest, UploadRequest, UploadResponse } from '../file-storage'
+import { streamDownload } from './file-download'
+
+const PARTIAL_DOWNLOAD_DIRECTORY = 'cache/partial-downloads'
+
+/** Expo's libraries choose these names and never empty the directories. */
+const LIBRARY_DIRECTORIES = [
+  'cache/Audio',
+  'cache/Camera',
+  'cache/DocumentPicker',
+  'cache/ExpoAudio',
+  'cache/ImageManipulator',
+  'cache/ImagePicker',
+  'cache/uploads'
+]
 
 function resolvePath(path: string): string {
   const [rootName, ...segments] = path.split('/')
@@ -46,22 +58,16 @@ async function getDirectorySizeBytes(path: string): Promise<number> {
 }
 
 async function downloadFile(request: TransferRequest): Promise<{ statusCode: number }> {
-  // Android streams into the destination, so an interrupted download must not have the final path.
-  const partialFile = new File(Paths.cache, `${randomUUID()}.partial`)
+  const partialFile = prepareTargetFile(`${PARTIAL_DOWNLOAD_DIRECTORY}/${createId()}`)
+  partialFile.create()
   try {
-    await File.downloadFileAsync(request.url, partialFile, {
-      headers: request.headers,
-      signal: request.signal,
-      onProgress: ({ bytesWritten }) => request.onProgress(bytesWritten)
-    })
-  } catch (error) {
+    const fileHandle = partialFile.open()
+    const statusCode = await streamDownload(request, fileHandle).finally(() => fileHandle.close())
+    if (statusCode < 300) await moveTemporaryFile(partialFile.uri, request.path)
+    return { statusCode }
+  } finally {
     await deleteTemporaryFile(partialFile.uri)
-    const statusMatch = STATUS_CODE_PATTERN.exec(String(error))
-    if (statusMatch === null) throw error
-    return { statusCode: Number(statusMatch[1]) }
   }
-  await moveTemporaryFile(partialFile.uri, request.path)
-  return { statusCode: 200 }
 }
 
 async function uploadFile(request: UploadRequest): Promise<UploadResponse> {
@@ -73,7 +79,7 @@ async function uploadFile(request: UploadRequest): Promise<UploadResponse> {
     headers: request.headers,
     signal: request.signal,
     onProgress: ({ bytesSent }) => request.onProgress(bytesSent),
-    // An iOS background session never reports a lost connection and outlives the process, so a retry would upload twice.
+    // An iOS background session never reports a lost connection, and its result is lost when the process ends.
     sessionType: 'foreground'
   })
   const headerEntries = Object.entries(result.headers).map(([name, value]) => [name.toLowerCase(), value])
@@ -81,6 +87,7 @@ async function uploadFile(request: UploadRequest): Promise<UploadResponse> {
 }
 
 export const nativeFileStorage: FileStorage = {
+  temporaryDirectories: [...LIBRARY_DIRECTORIES, PARTIAL_DOWNLOAD_DIRECTORY],
   findFileUri,
   copyFile,
   moveTemporaryFile,

@@ -6,6 +6,7 @@ import { nativeFileExporter } from './file-exporter'
 import { nativeFilePicker } from './file-picker'
 import { nativeFileStorage } from './file-storage'
 import { nativeImageConverter } from './image-converter'
+import { nativeVideoDecoder } from './video-decoder'
 import { NativeVideoPlayer } from './video-player'
 
 export const nativeMediaAdapters: MediaAdapters = {
@@ -13,6 +14,7 @@ export const nativeMediaAdapters: MediaAdapters = {
   filePicker: nativeFilePicker,
   fileExporter: nativeFileExporter,
   imageConverter: nativeImageConverter,
+  videoDecoder: nativeVideoDecoder,
   camera: nativeCamera,
   audioRecorder: nativeAudioRecorder,
   audioPlayer: nativeAudioPlayer,

@@ -86,6 +86,7 @@ async function uploadFile(request: UploadRequest): Promise<UploadResponse> {
 }
 
 export const previewFileStorage: FileStorage = {
+  temporaryDirectories: [],
   findFileUri,
   copyFile,
   moveTemporaryFile,

@@ -16,18 +16,7 @@ export async function renderJpeg(source: ImageBitmapSource, options: JpegOptions
   }
 }
 
-async function encodeVideoFrame(uri: string, options: JpegOptions): Promise<TemporaryFile> {
-  const video = document.createElement('video')
-  await new Promise((resolve, reject) => {
-    video.requestVideoFrameCallback(resolve)
-    video.onerror = reject
-    video.src = uri
-  })
-  return renderJpeg(video, options)
-}
-
 /** Chromium has no HEIC decoder, so the preview refuses those files. */
 export const previewImageConverter: ImageConverter = {
-  encodeJpeg: async (uri, options) => renderJpeg(await (await fetch(uri)).blob(), options),
-  encodeVideoFrame
+  encodeJpeg: async (uri, options) => renderJpeg(await (await fetch(uri)).blob(), options)
 }

@@ -7,6 +7,7 @@ import { previewFileExporter } from './file-exporter'
 import { previewFilePicker } from './file-picker'
 import { previewFileStorage } from './file-storage'
 import { previewImageConverter } from './image-converter'
+import { previewVideoDecoder } from './video-decoder'
 import { PreviewVideoPlayer } from './video-player'
 
 export const previewMediaAdapters: MediaAdapters = {
@@ -14,6 +15,7 @@ export const previewMediaAdapters: MediaAdapters = {
   filePicker: previewFilePicker,
   fileExporter: previewFileExporter,
   imageConverter: previewImageConverter,
+  videoDecoder: previewVideoDecoder,
   camera: previewCamera,
   audioRecorder: previewAudioRecorder,
   audioPlayer: previewAudioPlayer,

@@ -23,6 +23,7 @@ export function createFakeFileStorage() {
   }
 
   const storage: FileStorage = {
+    temporaryDirectories: ['temporary'],
     findFileUri: async (path) => (files.has(path) ? URI_PREFIX + path : null),
     copyFile: async (sourcePath, targetPath) => void files.set(targetPath, readFile(sourcePath)),
     deleteTemporaryFile: async (uri) => void files.delete(getPath(uri)),
@@ -35,7 +36,13 @@ export function createFakeFileStorage() {
     },
 
     async downloadFile({ path, url, headers, signal }) {
-      const response = await axios.get(url, { headers, signal, responseType: 'arraybuffer', validateStatus: null })
+      const response = await axios.get(url, {
+        headers,
+        signal,
+        maxRedirects: 0,
+        responseType: 'arraybuffer',
+        validateStatus: null
+      })
       if (response.status === 200) files.set(path, Buffer.from(response.data))
       return { statusCode: response.status }
     },

@@ -23,8 +23,6 @@ function createFakeImageConverter(fileStorage: FakeFileStorage) {
   const converter = {
     /** Determines the size of each output. */
     getOutputSizeBytes: (_options: JpegOptions) => 100_000,
-    encodeVideoFrame: async (uri: string) =>
-      fileStorage.createTemporaryFile({ content: `Frame of ${fileStorage.readText(uri)}` }),
     encodeJpeg: async (uri: string, options: JpegOptions) =>
       fileStorage.createTemporaryFile({
         content: `JPEG of ${fileStorage.readText(uri)}`,
@@ -34,6 +32,14 @@ function createFakeImageConverter(fileStorage: FakeFileStorage) {
       })
   }
   return converter
+}
+
+function createFakeVideoDecoder(fileStorage: FakeFileStorage) {
+  return {
+    isH264: async (_uri: string) => true,
+    extractFirstFrame: async (uri: string) =>
+      fileStorage.createTemporaryFile({ content: `Frame of ${fileStorage.readText(uri)}` })
+  }
 }
 
 function createFakeFileExporter(fileStorage: FakeFileStorage) {
@@ -61,6 +67,7 @@ export function createFakeMediaAdapters() {
     filePicker: createFakeFilePicker(fileStorage),
     fileExporter: createFakeFileExporter(fileStorage),
     imageConverter: createFakeImageConverter(fileStorage),
+    videoDecoder: createFakeVideoDecoder(fileStorage),
     camera: createFakeCamera(fileStorage),
     audioRecorder: createFakeAudioRecorder(fileStorage),
     audioPlayer: createFakeAudioPlayer(),

@@ -6,6 +6,7 @@ import { ApiError, createStatusError, type ErrorResponse } from '@/lib/api-error
 import { isUrlUnderSite } from '@/lib/url-path'
 
 import { type LocalFile, type Media, mediaSchema } from '../schemas/media.schema'
+import { getLocalFileId } from '../utils/storage-paths'
 
 export interface TransferOptions {
   onProgress?: (fraction: number) => void
@@ -19,14 +20,14 @@ interface Transfer extends TransferOptions {
   sizeBytes: number
 }
 
-/** Rejects with an `ApiError` if `sendRequest` gets no response. */
+/** Rejects with an `ApiError` if the URL is outside the account's site or `sendRequest` gets no response. */
 async function runTransfer<Response>(
   client: AccountClient,
   transfer: Transfer,
   sendRequest: (request: TransferRequest) => Promise<Response>
 ): Promise<Response> {
   const url = client.resolveUrl(transfer.url)
-  if (!url.startsWith('https://') && !isUrlUnderSite(client.siteUrl, url)) throw new ApiError('invalid_response')
+  if (!isUrlUnderSite(client.siteUrl, url)) throw new ApiError('invalid_response')
   if (!onlineManager.isOnline()) throw new ApiError('offline')
 
   const signal = transfer.signal ? AbortSignal.any([client.signal, transfer.signal]) : client.signal
@@ -50,7 +51,7 @@ async function checkStatus(client: AccountClient, response: ErrorResponse): Prom
   const error = createStatusError(response)
   if (error.kind !== 'unauthorized') throw error
 
-  // Transfers follow redirects, which drop the token. This rejects only if the token itself is revoked.
+  // An upload follows redirects, which drop the token. This rejects only if the token itself is revoked.
   await client.confirmAuthorization()
   throw new ApiError('redirected', { response })
 }
@@ -64,8 +65,9 @@ function parseJsonBody(body: string): unknown {
   }
 }
 
-function createTextFields({ fileName, width, height, durationMs }: LocalFile): Record<string, string> {
-  const fields: Record<string, string> = { fileName }
+function createTextFields({ uri, fileName, width, height, durationMs }: LocalFile): Record<string, string> {
+  // The site answers a repeated `clientUploadId` with the stored record, so a lost response stores no second copy.
+  const fields: Record<string, string> = { fileName, clientUploadId: getLocalFileId(uri) }
   for (const [name, value] of Object.entries({ width, height, durationMs })) {
     if (value !== null && value > 0) fields[name] = String(Math.round(value))
   }

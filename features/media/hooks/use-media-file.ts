@@ -34,22 +34,20 @@ function getStatus({ data, error, isFetching, isPending }: UseQueryResult<string
 export function useMediaFile(source: MediaSource, variant: MediaVariant = 'original'): MediaFile {
   const files = useAccountFiles()
   const adapters = useAdapters().media
-  const { accountId, queryClient } = useAccountClient()
+  const client = useAccountClient()
   const sourceKey = getSourceKey(source)
   const queryKey = mediaKeys.fileVariant(sourceKey, variant)
   const query = useQuery<string | null>({
     queryKey,
     queryFn: ({ signal }) =>
-      variant === 'frame'
-        ? getVideoFrameUri(accountId, source, adapters)
-        : files.getFileUri(source, { variant, signal }),
+      variant === 'frame' ? getVideoFrameUri(client, source, adapters) : files.getFileUri(source, { variant, signal }),
     staleTime: Infinity
   })
 
   return {
     uri: query.data ?? null,
     status: getStatus(query),
-    markBroken: () => void queryClient.setQueryData(queryKey, null),
+    markBroken: () => void client.queryClient.setQueryData(queryKey, null),
     reloadFile: () => void files.deleteDownload(sourceKey).catch(reportError)
   }
 }

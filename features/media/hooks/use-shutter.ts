@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import type { CameraHandle, ViewfinderProps } from '@/adapters/camera'
 import type { TemporaryFile } from '@/adapters/file-storage'
 import { showToast } from '@/components/ui/toast'
+import { useAdapters } from '@/context/adapters-context'
 import { playHaptic } from '@/lib/haptics'
 
 import { BYTES_PER_MEGABYTE, MAX_SIZE_BYTES } from '../utils/media-type'
@@ -35,8 +36,11 @@ export function useShutter(
   onCapture: (file: TemporaryFile) => void
 ): Shutter {
   const { t } = useTranslation('media')
+  const { fileStorage } = useAdapters().media
   const capture = useMutation({
     mutationFn: (camera: CameraHandle) => captureFile(camera, mode),
+    // Closing the camera ends a video in progress, which is then discarded.
+    onSuccess: (file) => (cameraRef.current === null ? fileStorage.deleteTemporaryFile(file.uri) : onCapture(file)),
     meta: { hasInlineError: true }
   })
   const isRecording = capture.isPending && mode === 'video'
@@ -47,11 +51,7 @@ export function useShutter(
     playHaptic('impact')
     if (isRecording) return camera.stopVideo()
     if (capture.isPending) return
-    // These callbacks do not run after an unmount, so closing the camera discards a video in progress.
-    capture.mutate(camera, {
-      onSuccess: (file) => onCapture(file),
-      onError: () => showToast({ message: t('camera.captureFailed') })
-    })
+    capture.mutate(camera, { onError: () => showToast({ message: t('camera.captureFailed') }) })
   }
 
   return { pressShutter, isCapturing: capture.isPending, videoStartTimeMs: isRecording ? capture.submittedAt : null }

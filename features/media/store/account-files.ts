@@ -1,6 +1,5 @@
 import type { FileStorage } from '@/adapters/file-storage'
 import type { AccountClient } from '@/lib/account-client'
-import { createId } from '@/lib/id'
 
 import { downloadMedia, type TransferOptions, uploadMedia } from '../api/transfer.api'
 import { mediaKeys } from '../queries/keys'
@@ -8,12 +7,14 @@ import { isLocalFile, type LocalFile, localFileSchema, type Media, type MediaSou
 import { getSafeFileName } from '../utils/file-name'
 import type { IdentifiedFile } from '../utils/prepare-file'
 import {
+  createLocalFilePath,
   getAccountDirectories,
   getDownloadDirectory,
   getDownloadPath,
   getParentDirectory,
   type MediaVariant
 } from '../utils/storage-paths'
+import { moveIntoAccount } from './temporary-files'
 
 interface DownloadOptions extends TransferOptions {
   variant?: Exclude<MediaVariant, 'frame'>
@@ -36,14 +37,13 @@ export interface AccountFiles {
   getUsedBytes(): Promise<number>
 }
 
-/** Each file has its own directory, so files with the same name do not collide. */
-function createUniquePath(directory: string, file: IdentifiedFile): string {
-  return `${directory}/${createId()}/${getSafeFileName(file)}`
-}
-
 export function createAccountFiles(client: AccountClient, fileStorage: FileStorage): AccountFiles {
   const { accountId, queryClient } = client
   const directories = getAccountDirectories(accountId)
+
+  async function deleteCacheDirectories(): Promise<void> {
+    for (const path of [directories.cache, ...fileStorage.temporaryDirectories]) await fileStorage.deleteDirectory(path)
+  }
 
   async function getStoredUri(path: string): Promise<string> {
     const uri = await fileStorage.findFileUri(path)
@@ -62,13 +62,13 @@ export function createAccountFiles(client: AccountClient, fileStorage: FileStora
 
   return {
     async storeTemporaryFile(file) {
-      const path = createUniquePath(directories.selected, file)
-      await fileStorage.moveTemporaryFile(file.uri, path)
+      const path = createLocalFilePath(directories.selected, file)
+      await moveIntoAccount(client, fileStorage, { uri: file.uri, targetPath: path })
       return localFileSchema.parse({ ...file, uri: path })
     },
 
     async importFile(file) {
-      const path = createUniquePath(directories.outbox, file)
+      const path = createLocalFilePath(directories.outbox, file)
       await fileStorage.copyFile(file.uri, path)
       return { ...file, uri: path }
     },
@@ -101,12 +101,12 @@ export function createAccountFiles(client: AccountClient, fileStorage: FileStora
     },
 
     async clearDownloads() {
-      await fileStorage.deleteDirectory(directories.cache)
+      await deleteCacheDirectories()
       void queryClient.resetQueries({ queryKey: mediaKeys.files })
     },
 
     async deleteAllFiles() {
-      await fileStorage.deleteDirectory(directories.cache)
+      await deleteCacheDirectories()
       await fileStorage.deleteDirectory(directories.outbox)
     },
 

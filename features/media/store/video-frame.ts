@@ -1,9 +1,11 @@
 import type { JpegOptions } from '@/adapters/image-converter'
 import type { MediaAdapters } from '@/adapters/media'
+import type { AccountClient } from '@/lib/account-client'
 import { createTaskQueue } from '@/lib/task-queue'
 
 import { isLocalFile, type MediaSource } from '../schemas/media.schema'
 import { getDownloadPath, getParentDirectory } from '../utils/storage-paths'
+import { moveIntoAccount } from './temporary-files'
 
 const FRAME_OPTIONS: JpegOptions = { maxSidePixels: 720, quality: 0.7 }
 
@@ -20,18 +22,18 @@ function getPaths(accountId: string, video: MediaSource): { videoPath: string; f
 
 /** Resolves with an image of the first frame, or null if `video` is not on the device. It starts no download. */
 export async function getVideoFrameUri(
-  accountId: string,
+  client: AccountClient,
   video: MediaSource,
-  { fileStorage, imageConverter }: MediaAdapters
+  { fileStorage, videoDecoder }: MediaAdapters
 ): Promise<string | null> {
-  const { videoPath, framePath } = getPaths(accountId, video)
+  const { videoPath, framePath } = getPaths(client.accountId, video)
   const frameUri = await fileStorage.findFileUri(framePath)
   if (frameUri !== null) return frameUri
 
   const videoUri = await fileStorage.findFileUri(videoPath)
   if (videoUri === null) return null
 
-  const frame = await enqueueDecoding(() => imageConverter.encodeVideoFrame(videoUri, FRAME_OPTIONS))
-  await fileStorage.moveTemporaryFile(frame.uri, framePath)
+  const frame = await enqueueDecoding(() => videoDecoder.extractFirstFrame(videoUri, FRAME_OPTIONS))
+  await moveIntoAccount(client, fileStorage, { uri: frame.uri, targetPath: framePath })
   return fileStorage.findFileUri(framePath)
 }

@@ -70,6 +70,12 @@ describe('prepareFile', () => {
     expect(await preparePickedFile({ mime: 'image/heic' })).toMatchObject({ refusal: { reason: 'unreadable' } })
   })
 
+  it('refuses a video that is not H.264', async () => {
+    adapters.videoDecoder.isH264 = async () => false
+
+    expect(await preparePickedFile({ mime: 'video/mp4' })).toMatchObject({ refusal: { reason: 'wrongCodec' } })
+  })
+
   it('refuses an empty file', async () => {
     expect(await preparePickedFile({ mime: 'application/pdf', content: '' })).toMatchObject({
       refusal: { reason: 'empty' }

@@ -15,16 +15,16 @@ import {
 export type IdentifiedFile = TemporaryFile & { mime: string; fileName: string }
 
 export interface Refusal {
-  reason: 'tooLarge' | 'empty' | 'unreadable' | 'wrongType'
+  reason: 'tooLarge' | 'empty' | 'unreadable' | 'wrongCodec' | 'wrongType'
   fileName: string
   sizeBytes: number
   /** The type whose limit or formats the file does not meet. */
   type: MediaType
 }
 
-export type PreparationResult = { file: IdentifiedFile } | { refusal: Refusal }
+type PreparationResult = { file: IdentifiedFile } | { refusal: Refusal }
 
-type PreparationAdapters = Pick<MediaAdapters, 'fileStorage' | 'imageConverter'>
+type PreparationAdapters = Pick<MediaAdapters, 'fileStorage' | 'imageConverter' | 'videoDecoder'>
 
 const UNKNOWN_MIME = 'application/octet-stream'
 
@@ -57,6 +57,15 @@ async function compressImage(image: IdentifiedFile, adapters: PreparationAdapter
   return refuseFile(image, 'tooLarge', 'image')
 }
 
+async function checkVideoCodec(
+  video: IdentifiedFile,
+  { videoDecoder }: PreparationAdapters
+): Promise<PreparationResult> {
+  // Every phone has an H.264 decoder, so a video that fails to load is not valid H.264 either.
+  const isH264 = await videoDecoder.isH264(video.uri).catch(() => false)
+  return isH264 ? { file: video } : refuseFile(video, 'wrongCodec', 'video')
+}
+
 async function applyLimits(
   file: IdentifiedFile,
   adapters: PreparationAdapters,
@@ -70,7 +79,8 @@ async function applyLimits(
   if (type === 'image' && (isTooLarge || isConversionRequired(file.mime))) {
     return compressImage(file, adapters).catch(() => refuseFile(file, 'unreadable', type))
   }
-  return isTooLarge ? refuseFile(file, 'tooLarge', type) : { file }
+  if (isTooLarge) return refuseFile(file, 'tooLarge', type)
+  return type === 'video' ? checkVideoCodec(file, adapters) : { file }
 }
 
 /** Returns a file that the messaging platform accepts, or a refusal. Deletes `pickedFile` unless it is returned. */

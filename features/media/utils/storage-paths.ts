@@ -1,10 +1,12 @@
+import { createId } from '@/lib/id'
+
 import type { Media } from '../schemas/media.schema'
 import { getSafeFileName } from './file-name'
 
 /** The site supplies a `thumbnail`. A `frame` is extracted from a video on the device. */
 export type MediaVariant = 'original' | 'thumbnail' | 'frame'
 
-export interface AccountDirectories {
+interface AccountDirectories {
   /** Attachments of queued messages. */
   outbox: string
   /** The parent of `downloads` and `selected`. */
@@ -37,6 +39,17 @@ export function getDownloadDirectory(accountId: string, mediaId: string): string
 export function getDownloadPath(accountId: string, media: Media, variant: MediaVariant): string {
   const directory = getDownloadDirectory(accountId, media.id)
   return variant === 'original' ? `${directory}/original/${getSafeFileName(media)}` : `${directory}/${variant}.jpg`
+}
+
+/** Each local file has its own directory, named by a new ID, so files with the same name do not collide. */
+export function createLocalFilePath(directory: string, file: Pick<Media, 'fileName' | 'mime'>): string {
+  return `${directory}/${createId()}/${getSafeFileName(file)}`
+}
+
+/** Returns the ID in a path from `createLocalFilePath`. */
+export function getLocalFileId(path: string): string {
+  const directory = getParentDirectory(path)
+  return directory.slice(directory.lastIndexOf('/') + 1)
 }
 
 export function getParentDirectory(path: string): string {

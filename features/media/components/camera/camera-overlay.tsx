@@ -50,6 +50,12 @@ function CameraContent({ fixedMode, onCapture, onClose }: CameraOverlayProps): R
     setMode(selectedMode)
   }
 
+  function openSettings(): void {
+    // The permissions are read again when the camera is next opened.
+    onClose()
+    openAppSettings()
+  }
+
   const modeSelector = fixedMode === undefined && (
     <View className='flex-row justify-center gap-2 py-3'>
       {CAMERA_MODES.map((option) => (
@@ -80,9 +86,7 @@ function CameraContent({ fixedMode, onCapture, onClose }: CameraOverlayProps): R
             title={t(`camera.${access}.title`)}
             message={t(`camera.${access}.message`)}
             action={
-              access === 'unavailable'
-                ? undefined
-                : { label: t('common:actions.openSettings'), onPress: openAppSettings }
+              access === 'unavailable' ? undefined : { label: t('common:actions.openSettings'), onPress: openSettings }
             }
           />
           {access === 'microphoneDenied' && modeSelector}

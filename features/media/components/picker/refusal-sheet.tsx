@@ -25,8 +25,8 @@ export function RefusalSheet({ refusals, onClose }: RefusalSheetProps): ReactEle
   const { formatByteSize } = useFormatter()
 
   function describeRefusal({ reason, type, sizeBytes }: Refusal): string {
-    if (reason === 'empty' || reason === 'unreadable') return t(`refusal.${reason}`)
     if (reason === 'wrongType') return t(`refusal.wrongType.${type}`)
+    if (reason !== 'tooLarge') return t(`refusal.${reason}`)
     const size = t('common:size.megabytes', { size: roundUpToMegabytes(sizeBytes) })
     return t(`refusal.tooLarge.${type}`, { size, limit: formatByteSize(MAX_SIZE_BYTES[type]) })
   }

@@ -1,0 +1,47 @@
+import { fetch } from 'expo/fetch'
+
+import { IDLE_TIMEOUT_MS, streamDownload } from './file-download'
+
+jest.mock('expo/fetch', () => ({ fetch: jest.fn() }))
+
+function startDownload({ status = 200, chunks = [], isComplete = true }) {
+  const body = new ReadableStream({
+    start(controller) {
+      chunks.forEach((chunk) => controller.enqueue(Uint8Array.from(chunk)))
+      if (isComplete) controller.close()
+    }
+  })
+  fetch.mockResolvedValue({ status, ok: status === 200, body })
+  const writtenBytes = []
+  const request = { url: 'https://shop.example/a', headers: {}, signal: new AbortController().signal, onProgress() {} }
+  const result = streamDownload(request, { writeBytes: (chunk) => writtenBytes.push(...chunk) })
+  return { result, writtenBytes }
+}
+
+describe('streamDownload', () => {
+  afterEach(() => jest.useRealTimers())
+
+  it('writes the chunks in order', async () => {
+    const { result, writtenBytes } = startDownload({ chunks: [[], [1, 2], [3]] })
+
+    await result
+
+    expect(writtenBytes).toEqual([1, 2, 3])
+  })
+
+  it('returns the status of a redirect instead of following it', async () => {
+    const { result } = startDownload({ status: 302 })
+
+    expect(await result).toBe(302)
+    expect(fetch).toHaveBeenLastCalledWith(expect.any(String), expect.objectContaining({ redirect: 'manual' }))
+  })
+
+  it('rejects when the body stalls', async () => {
+    jest.useFakeTimers()
+    const results = Promise.allSettled([startDownload({ chunks: [[1]], isComplete: false }).result])
+
+    await jest.advanceTimersByTimeAsync(2 * IDLE_TIMEOUT_MS)
+
+    expect(await results).toMatchObject([{ status: 'rejected' }])
+  })
+})

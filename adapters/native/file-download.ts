@@ -1,0 +1,47 @@
+import { fetch } from 'expo/fetch'
+import type { FileHandle } from 'expo-file-system'
+
+import { createThrottledTask } from '@/lib/throttle'
+
+import type { TransferRequest } from '../file-storage'
+
+const PROGRESS_INTERVAL_MS = 100
+/** Android's `fetch` has no timeout of its own. */
+export const IDLE_TIMEOUT_MS = 30_000
+
+/**
+ * Streams the body of a 2xx response into `fileHandle` and resolves with the status code. The downloader of
+ * expo-file-system is not used, because it follows redirects to any host.
+ */
+export async function streamDownload(request: TransferRequest, fileHandle: FileHandle): Promise<number> {
+  const controller = new AbortController()
+  const signal = AbortSignal.any([request.signal, controller.signal])
+  const abortRequest = (): void => controller.abort()
+  let idleTimer = setTimeout(abortRequest, IDLE_TIMEOUT_MS)
+  let byteCount = 0
+
+  function handleProgress(): void {
+    clearTimeout(idleTimer)
+    idleTimer = setTimeout(abortRequest, IDLE_TIMEOUT_MS)
+    request.onProgress(byteCount)
+  }
+  const scheduleProgress = createThrottledTask(handleProgress, PROGRESS_INTERVAL_MS, signal)
+
+  function writeChunk(chunk: Uint8Array): void {
+    if (chunk.length === 0) return
+    fileHandle.writeBytes(chunk)
+    byteCount += chunk.length
+    scheduleProgress()
+  }
+
+  try {
+    const { url, headers } = request
+    const response = await fetch(url, { headers, signal, redirect: 'manual', credentials: 'omit' })
+    if (response.ok) await response.body?.pipeTo(new WritableStream({ write: writeChunk }), { signal })
+    return response.status
+  } finally {
+    clearTimeout(idleTimer)
+    // Ends the progress task, and the connection of a response whose body was not read.
+    abortRequest()
+  }
+}
