@@ -133,6 +133,7 @@ export function createAccountSession(
     resetCache,
     async restore() {
       await Promise.all([
+        client.siteClock.restore(),
         client.queryPersister.restoreQueries(),
         chatCache.restore(),
         messageCache.restore(),

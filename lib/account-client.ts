@@ -10,11 +10,9 @@ import { ApiError, isApiError } from './api-error'
 import { createHttpClient, parseResponse } from './http'
 import { createQueryPersister, type QueryPersister } from './query-persister'
 import { createQueryClient } from './react-query'
+import { createSiteClock, type SiteClock } from './site-clock'
 import { createAccountStorage, type AccountStorage } from './storage/account-storage'
 import { isUrlUnderSite, resolveSiteUrl } from './url-path'
-
-/** The `Date` header has a resolution of one second and arrives late, so smaller changes of the offset are noise. */
-const CLOCK_TOLERANCE_MS = 5000
 
 export interface ApiRequest<Body> {
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'
@@ -28,8 +26,6 @@ export interface ApiRequest<Body> {
 export interface SiteState {
   /** Whether the latest request got no answer although the device was online. */
   isUnreachable: boolean
-  /** The site's clock minus the device's clock. */
-  clockOffsetMs: number
 }
 
 /** One account's access to its site, query cache and storage. */
@@ -41,6 +37,7 @@ export interface AccountClient {
   queryPersister: QueryPersister
   storage: AccountStorage
   siteState: StoreApi<SiteState>
+  siteClock: SiteClock
   /** Aborts when the client is disposed. */
   signal: AbortSignal
   /** Rejects with an `ApiError`. */
@@ -72,15 +69,10 @@ export function createAccountClient(options: AccountClientOptions): AccountClien
   const http = createHttpClient(account.siteUrl, options.config)
   const authorizationHeaders = { Authorization: `Bearer ${deviceToken}` }
   const storage = createAccountStorage(options.keyValueStorage, account.id, disposal.signal)
-  const siteState = createStore<SiteState>(() => ({ isUnreachable: false, clockOffsetMs: 0 }))
+  const siteState = createStore<SiteState>(() => ({ isUnreachable: false }))
+  const siteClock = createSiteClock(storage)
   const queryClient = createQueryClient()
   queryClient.mount()
-
-  function recordResponse(dateHeader: unknown): void {
-    const clockOffsetMs = Date.parse(String(dateHeader)) - Date.now()
-    const hasOffsetChanged = Math.abs(clockOffsetMs - siteState.getState().clockOffsetMs) > CLOCK_TOLERANCE_MS
-    siteState.setState(hasOffsetChanged ? { isUnreachable: false, clockOffsetMs } : { isUnreachable: false })
-  }
 
   async function sendRequest<Body>({ path, body, schema, signal, ...request }: ApiRequest<Body>): Promise<Body> {
     if (deviceToken === null || disposal.signal.aborted) throw new ApiError('cancelled')
@@ -94,7 +86,8 @@ export function createAccountClient(options: AccountClientOptions): AccountClien
         signal: signal ?? disposal.signal
       })
       if (disposal.signal.aborted) throw new ApiError('cancelled')
-      recordResponse(response.headers.date)
+      siteState.setState({ isUnreachable: false })
+      siteClock.applyDateHeader(response.headers.date)
       return parseResponse(response, schema)
     } catch (error) {
       if (isApiError(error, 'unreachable')) siteState.setState({ isUnreachable: true })
@@ -125,12 +118,13 @@ export function createAccountClient(options: AccountClientOptions): AccountClien
     queryPersister: createQueryPersister(queryClient, storage),
     storage,
     siteState,
+    siteClock,
     signal: disposal.signal,
     request: sendRequest,
     createSocket,
     resolveUrl: (pathOrUrl) => resolveSiteUrl(account.siteUrl, pathOrUrl),
     getAuthorizationHeaders: (url) => (isUrlUnderSite(account.siteUrl, url) ? authorizationHeaders : {}),
-    getSiteTimeMs: () => Date.now() + siteState.getState().clockOffsetMs,
+    getSiteTimeMs: () => Date.now() + siteClock.offsetMs.getState(),
     async confirmAuthorization() {
       await sendRequest({ path: '/me', schema: z.unknown() })
     },

@@ -19,7 +19,7 @@ export interface ReplyWindow {
 
 /** Windows follow the site's clock, so a wrong device clock cannot close them. */
 export function useClockOffsetMs(): number {
-  return useStore(useAccountClient().siteState, (state) => state.clockOffsetMs)
+  return useStore(useAccountClient().siteClock.offsetMs)
 }
 
 function useReplyWindowState(lastInboundAt: string | null): ReplyWindowState {

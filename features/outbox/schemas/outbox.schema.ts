@@ -24,7 +24,7 @@ export const outboxEntrySchema = z.object({
   attachment: localFileSchema.nullable(),
   /** The draft that this entry replaces, which a restart must not restore. */
   draftId: idSchema.nullable(),
-  /** By the device's clock. A retry resets it. */
+  /** By the site's clock. A retry resets it. */
   queuedAt: timestampSchema,
   /** Null while the entry is pending. */
   failureReason: z.enum(FAILURE_REASONS).nullable().catch('unknown')

@@ -1,8 +1,8 @@
 import type { StoreApi } from 'zustand/vanilla'
 
 import type { AccountFiles } from '@/features/media/store/account-files'
+import type { AccountClient } from '@/lib/account-client'
 import { createId } from '@/lib/id'
-import type { AccountStorage } from '@/lib/storage/account-storage'
 import { createRecordCollection } from '@/lib/storage/record-collection'
 import { createTaskQueue } from '@/lib/task-queue'
 
@@ -33,8 +33,8 @@ export function selectChatEntries(entries: ReadonlyMap<string, OutboxEntry>, cha
     .sort((first, second) => first.sequence - second.sequence)
 }
 
-export function createOutboxEntries(storage: AccountStorage, files: AccountFiles): OutboxEntries {
-  const records = storage.openUserData('outbox', outboxEntrySchema)
+export function createOutboxEntries(client: AccountClient, files: AccountFiles): OutboxEntries {
+  const records = client.storage.openUserData('outbox', outboxEntrySchema)
   const entries = createRecordCollection(records)
   // Copying an attachment takes time, and a text sent meanwhile must not overtake it.
   const enqueueTask = createTaskQueue()
@@ -42,7 +42,7 @@ export function createOutboxEntries(storage: AccountStorage, files: AccountFiles
 
   function createQueuePosition(): Pick<OutboxEntry, 'sequence' | 'queuedAt' | 'failureReason'> {
     lastSequence += 1
-    return { sequence: lastSequence, queuedAt: new Date().toISOString(), failureReason: null }
+    return { sequence: lastSequence, queuedAt: new Date(client.getSiteTimeMs()).toISOString(), failureReason: null }
   }
 
   async function updateEntry(entryId: string, patch: Partial<OutboxEntry>): Promise<void> {

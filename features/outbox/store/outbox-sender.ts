@@ -96,7 +96,7 @@ export function createOutboxSender({ client, entries, files, messageCache }: Sen
   function waitBeforeRetry(entry: OutboxEntry, error: unknown, retryIndex: number, signal: AbortSignal): Promise<void> {
     const retryAfterMs = error instanceof ApiError ? error.retryAfterMs : null
     if (retryAfterMs === null) return waitForRetry(getBackoffDelayMs(retryIndex), signal, backoffInterrupts.subscribe)
-    return waitForRetry(Math.min(retryAfterMs, getRemainingPendingMs(entry, Date.now())), signal)
+    return waitForRetry(Math.min(retryAfterMs, getRemainingPendingMs(entry, client.getSiteTimeMs())), signal)
   }
 
   /** Repeats attempts until the entry is accepted, fails or is discarded. */
@@ -105,7 +105,7 @@ export function createOutboxSender({ client, entries, files, messageCache }: Sen
     for (let retryIndex = 0; !signal.aborted; retryIndex += 1) {
       const entry = entries.getEntry(entryId)
       if (!entry) return
-      if (getRemainingPendingMs(entry, Date.now()) === 0) return failEntry(entry, 'timed_out')
+      if (getRemainingPendingMs(entry, client.getSiteTimeMs()) === 0) return failEntry(entry, 'timed_out')
 
       try {
         return await attemptSend(entry, signal)

@@ -47,7 +47,7 @@ export interface Outbox extends Pick<OutboxSender, 'uploadProgress' | 'skipBacko
 export function createOutbox(client: AccountClient, files: AccountFiles, messageCache: MessageCache): Outbox {
   const { storage } = client
   const drafts = createDrafts(storage)
-  const entries = createOutboxEntries(storage, files)
+  const entries = createOutboxEntries(client, files)
   const sender = createOutboxSender({ client, entries, files, messageCache })
   const dismissals = createRecordCollection(storage.openUserData('dismissed-messages', z.literal(true)))
   const unsentTexts = createRecordCollection(storage.openUserData('unsent-texts', unsentTextSchema))

@@ -55,14 +55,17 @@ export function buildTimeline({ messages, entries, dismissedMessageIds, userId }
   const siteMessages = messages
     .filter(({ id, status }) => status !== 'failed' || !dismissedMessageIds.has(id))
     .map(getTimelineMessage)
-  const latestTimestamp = messages.at(-1)?.createdAt ?? ''
 
   const queuedMessages = entries
     .filter((entry) => !acceptedIds.has(entry.id))
-    .map((entry) => {
-      const isOvertaken = entry.failureReason === null && entry.queuedAt < latestTimestamp
-      return convertEntryToMessage(isOvertaken ? { ...entry, queuedAt: latestTimestamp } : entry, userId)
-    })
+    .map((entry) => convertEntryToMessage(entry, userId))
+
+  // A pending message is sent after everything before it, whatever the clock read when it was queued.
+  let latestTimestamp = messages.at(-1)?.createdAt ?? ''
+  for (const message of queuedMessages.filter(({ status }) => status === 'pending')) {
+    if (message.createdAt < latestTimestamp) message.createdAt = latestTimestamp
+    latestTimestamp = message.createdAt
+  }
 
   return applyReactions([...siteMessages, ...queuedMessages].sort(compareByCreation))
 }
