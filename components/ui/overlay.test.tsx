@@ -1,9 +1,15 @@
 import { fireEvent, render, screen } from '@testing-library/react-native'
+import { useState } from 'react'
 import { BackHandler, Platform } from 'react-native'
 
 import { ConfirmDialog } from './confirm-dialog'
 import { Overlay, OverlayHost } from './overlay'
 import { Text } from './text'
+
+function OverlayContent({ initialName }: { initialName: string }) {
+  const [name] = useState(initialName)
+  return <Text>{name}</Text>
+}
 
 function OverlayStack({ names, onClose = jest.fn() }: { names: string[]; onClose?: (name: string) => void }) {
   return (
@@ -11,7 +17,7 @@ function OverlayStack({ names, onClose = jest.fn() }: { names: string[]; onClose
       <Text>Screen</Text>
       {names.map((name) => (
         <Overlay key={name} onClose={() => onClose(name)}>
-          <Text>{name}</Text>
+          <OverlayContent initialName={name} />
         </Overlay>
       ))}
     </OverlayHost>
@@ -34,6 +40,14 @@ it('exposes the screen again after the last overlay closes', () => {
   screen.rerender(<OverlayStack names={[]} />)
 
   expect(getAccessibleTexts()).toEqual(['Screen'])
+})
+
+it('keeps the state of an overlay when the one below it closes', () => {
+  render(<OverlayStack names={['Sheet', 'Dialog']} />)
+
+  screen.rerender(<OverlayStack names={['Dialog']} />)
+
+  expect(getAccessibleTexts()).toEqual(['Dialog'])
 })
 
 it("gives Android's back button to the topmost overlay", () => {

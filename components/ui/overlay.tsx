@@ -35,6 +35,7 @@ interface OverlayProps {
 /**
  * A full-screen layer above the navigator, shown while mounted. It is a view and not a native modal, because iOS
  * cannot present a picker or a second modal while one is being dismissed, and a modal would cover the toast.
+ * `children` update one commit after their parent, so a text input must keep its state inside them.
  */
 export function Overlay({ onClose, children }: OverlayProps): ReactElement {
   const overlayId = useId()
@@ -54,6 +55,8 @@ export function Overlay({ onClose, children }: OverlayProps): ReactElement {
   return (
     <Portal>
       <Animated.View
+        // The portal host renders an array without keys, so one overlay would inherit the state of another.
+        key={overlayId}
         aria-hidden={isCovered}
         accessibilityViewIsModal={!isCovered}
         onAccessibilityEscape={onClose}
