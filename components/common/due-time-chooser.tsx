@@ -21,9 +21,11 @@ interface PresetButtonProps {
 
 function PresetButton({ preset, isSelected, onPress }: PresetButtonProps): ReactElement {
   const { t } = useTranslation()
-  const { formatTime, formatWeekday } = useFormatter()
+  const { formatShortDate, formatTime, formatWeekday } = useFormatter()
   const label = t(`dueTime.${preset.name}`)
-  const timeText = t('day.withTime', { day: formatWeekday(preset.date), time: formatTime(preset.date) })
+  // A week ahead, the weekday alone would read as today.
+  const day = preset.name === 'nextWeek' ? formatShortDate(preset.date) : formatWeekday(preset.date)
+  const timeText = t('day.withTime', { day, time: formatTime(preset.date) })
 
   return (
     <Pressable

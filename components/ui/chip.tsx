@@ -60,13 +60,13 @@ export function Chip({
   const containerProps = {
     'aria-label': accessibilityLabel,
     className: mergeClassNames(
-      'flex-row items-center gap-1.5 rounded-full border-separator',
+      'min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border-separator',
       appearance !== 'filled' && 'border',
       sizeClassName,
       leading !== undefined && 'ps-1',
       className
     ),
-    style: { minHeight: heightDp, backgroundColor: appearance === 'outlined' ? undefined : colors[background] }
+    style: { minHeight: heightDp, backgroundColor: appearance === 'outlined' ? 'transparent' : colors[background] }
   }
 
   const content = (

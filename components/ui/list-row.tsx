@@ -89,7 +89,7 @@ export function ListRow({
       ) : (
         <View className={contentClassName}>{content}</View>
       )}
-      {control ? <View className='pe-4'>{control}</View> : null}
+      {control ? <View className='max-w-[45%] pe-4'>{control}</View> : null}
     </View>
   )
 }

@@ -32,6 +32,7 @@ export function SelectField({
         aria-label={fieldProps.label}
         aria-valuetext={value ?? placeholder}
         aria-expanded={isExpanded}
+        accessibilityHint={fieldProps.error}
         onPress={() => onPress()}
         className={mergeClassNames(
           'min-h-12 flex-row items-center gap-2 rounded-xl border border-control-border px-3.5 py-1.5',

@@ -16,10 +16,9 @@ interface SwitchProps {
   label: string
   value: boolean
   onValueChange: (value: boolean) => void
-  isDisabled?: boolean
 }
 
-export function Switch({ label, value, onValueChange, isDisabled = false }: SwitchProps): ReactElement {
+export function Switch({ label, value, onValueChange }: SwitchProps): ReactElement {
   const checkedOffset = useIsRtl() ? -THUMB_TRAVEL_DP : THUMB_TRAVEL_DP
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? checkedOffset : 0, { duration: MENU_DURATION_MS }) }]
@@ -35,9 +34,8 @@ export function Switch({ label, value, onValueChange, isDisabled = false }: Swit
       accessibilityRole='switch'
       aria-label={label}
       aria-checked={value}
-      disabled={isDisabled}
       onPress={toggleValue}
-      className={mergeClassNames('min-h-11 justify-center', isDisabled && 'opacity-50')}
+      className='min-h-11 justify-center'
     >
       <View
         className={mergeClassNames(

@@ -44,7 +44,7 @@ export function TextButton({
     >
       {isLoading && <Spinner color={color} />}
       {icon && !isLoading && <Icon name={icon} size={16} color={color} />}
-      <Text variant='preview' color={color} className='font-medium'>
+      <Text variant='preview' color={color} className='shrink text-center font-medium'>
         {label}
       </Text>
     </Pressable>

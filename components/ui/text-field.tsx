@@ -27,6 +27,7 @@ export function TextField({
     <Field label={label} error={error} hint={hint} labelAccessory={counter} className={className}>
       <TextInput
         aria-label={label}
+        accessibilityHint={error}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         className={mergeClassNames(
           'min-h-12 rounded-xl border px-3.5 py-3',

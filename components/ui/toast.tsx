@@ -16,7 +16,7 @@ const ACTION_DURATION_MS = 7000
 const READING_MS_PER_CHARACTER = 70
 const MARGIN_DP = 12
 
-export interface ToastOptions {
+interface ToastOptions {
   message: string
   action?: { label: string; onPress: () => void }
 }

@@ -23,7 +23,7 @@ export function AccountMenu({ account, onClose }: AccountMenuProps): ReactElemen
 
   return (
     <Sheet isOpen title={account.label} onClose={onClose}>
-      <ListRow icon='pencil-outline' title={t('rename.action')} onPress={() => setAction('rename')} />
+      <ListRow icon='create-outline' title={t('rename.action')} onPress={() => setAction('rename')} />
       <ListRow
         icon='trash-outline'
         iconTone='danger'

@@ -21,7 +21,7 @@ export function PairingFailureSheet({ failure, onScanAgain }: PairingFailureShee
     <Sheet isOpen onClose={onScanAgain}>
       <View className='items-center gap-2 px-6 pt-4'>
         <IconCircle icon='alert-circle-outline' tone='danger' size={64} iconSize={32} />
-        <Text variant='title' role='heading' aria-live='assertive' className='mt-2 text-center'>
+        <Text variant='title' role='heading' className='mt-2 text-center'>
           {t(`pairingErrors.${failure.reason}.title`)}
         </Text>
         <Text variant='preview' color='textMuted' className='text-center'>

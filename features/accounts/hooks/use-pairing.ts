@@ -1,4 +1,6 @@
 import { useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AccessibilityInfo } from 'react-native'
 
 import { useAppConfig } from '@/context/config-context'
 import { playHaptic } from '@/lib/haptics'
@@ -27,6 +29,7 @@ interface Pairing {
 }
 
 export function usePairing(): Pairing {
+  const { t } = useTranslation('accounts')
   const { isHttpAllowed } = useAppConfig()
   const { pairAccount } = useAccountActions()
   const [state, setState] = useState<PairingState>({ status: 'idle' })
@@ -36,7 +39,12 @@ export function usePairing(): Pairing {
   function enterState(nextState: PairingState): void {
     statusRef.current = nextState.status
     setState(nextState)
-    if (nextState.status === 'failed') playHaptic('error')
+  }
+
+  function reportFailure(failure: PairingFailure): void {
+    enterState({ status: 'failed', ...failure })
+    playHaptic('error')
+    AccessibilityInfo.announceForAccessibility(t(`pairingErrors.${failure.reason}.title`))
   }
 
   async function submitRequest(request: PairingRequest): Promise<void> {
@@ -47,7 +55,7 @@ export function usePairing(): Pairing {
       await pairAccount(request)
       playHaptic('success')
     } catch (error) {
-      enterState({ status: 'failed', reason: error instanceof PairingError ? error.reason : 'unreachable', host })
+      reportFailure({ reason: error instanceof PairingError ? error.reason : 'unreachable', host })
     }
   }
 
@@ -55,7 +63,7 @@ export function usePairing(): Pairing {
     if (statusRef.current !== 'idle') return
     const { request, error } = parseQrPayload(text, isHttpAllowed)
     if (request) void submitRequest(request)
-    else enterState({ status: 'failed', reason: error })
+    else reportFailure({ reason: error })
   }
 
   return { state, submitRequest, submitQrCode, clearFailure: () => enterState({ status: 'idle' }) }
