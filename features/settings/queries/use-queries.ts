@@ -2,22 +2,21 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 
 import { useAdapters } from '@/context/adapters-context'
 import { useAccountActions, useAccounts } from '@/features/accounts/hooks/use-accounts'
+import { createAccountFiles } from '@/features/media/store/account-files'
 
-import { measureUsedBytes } from '../utils/storage-usage'
 import { settingsKeys } from './keys'
 
+/** The size of every account's files. Stored records are left out: they are capped, and sizing them means reading all. */
 export function useUsedBytes(): UseQueryResult<number> {
-  const adapters = useAdapters()
+  const { fileStorage } = useAdapters().media
   const accounts = useAccounts()
   const { getClient } = useAccountActions()
 
-  return useQuery({
-    queryKey: settingsKeys.usedBytes,
-    queryFn: () =>
-      measureUsedBytes(
-        adapters,
-        accounts.flatMap(({ id }) => getClient(id) ?? [])
-      ),
-    staleTime: 0
-  })
+  async function measureUsedBytes(): Promise<number> {
+    const clients = accounts.flatMap(({ id }) => getClient(id) ?? [])
+    const sizes = await Promise.all(clients.map((client) => createAccountFiles(client, fileStorage).getUsedBytes()))
+    return sizes.reduce((totalBytes, sizeBytes) => totalBytes + sizeBytes, 0)
+  }
+
+  return useQuery({ queryKey: settingsKeys.usedBytes, queryFn: measureUsedBytes, staleTime: 0 })
 }
