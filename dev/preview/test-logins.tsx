@@ -1,9 +1,10 @@
 import axios from 'axios'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Chip } from '@/components/ui/chip'
+import { ChipRow } from '@/components/ui/chip-row'
 import { Text } from '@/components/ui/text'
 import { showToast } from '@/components/ui/toast'
 import type { PairingRequest } from '@/features/accounts/schemas/account.schema'
@@ -12,6 +13,8 @@ import type { Role } from '@/lib/permissions'
 import { SITE_ORIGIN } from './site-origin'
 
 const HEADER_HEIGHT_DP = 56
+/** On a shorter window the panel would cover the scan frame, so the logins form one scrolling row. */
+const MIN_WINDOW_HEIGHT_FOR_PANEL_DP = 690
 
 interface TestLogin {
   label: string
@@ -38,30 +41,34 @@ async function createQrPayload({ sitePath, role, isCodeUsed }: TestLogin): Promi
 /** Each button gets a pairing code from the site stand-in and reports it as if the camera had read it. */
 export function TestLogins({ onScan }: { onScan: (text: string) => void }): ReactElement {
   const insets = useSafeAreaInsets()
+  const hasSpaceForPanel = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_PANEL_DP
 
   function scanLogin(login: TestLogin): void {
     createQrPayload(login).then(onScan, () => showToast({ message: `No site stand-in answers at ${SITE_ORIGIN}` }))
   }
 
+  const chips = TEST_LOGINS.map((login) => (
+    <Chip
+      key={login.label}
+      label={login.label}
+      size='medium'
+      tone={login.isCodeUsed ? 'expired' : 'actionFill'}
+      onPress={() => scanLogin(login)}
+    />
+  ))
+
   return (
-    <View
-      className='absolute inset-x-3 z-10 items-center gap-2 rounded-2xl bg-scrim/60 p-3'
-      style={{ top: insets.top + HEADER_HEIGHT_DP }}
-    >
-      <Text variant='label' color='onFill'>
-        No camera in the preview. Pick a test login:
-      </Text>
-      <View className='flex-row flex-wrap justify-center gap-2'>
-        {TEST_LOGINS.map((login) => (
-          <Chip
-            key={login.label}
-            label={login.label}
-            size='medium'
-            tone={login.isCodeUsed ? 'expired' : 'actionFill'}
-            onPress={() => scanLogin(login)}
-          />
-        ))}
-      </View>
+    <View className='absolute inset-x-0 z-10' style={{ top: insets.top + HEADER_HEIGHT_DP }}>
+      {hasSpaceForPanel ? (
+        <View className='mx-3 items-center gap-2 rounded-2xl bg-scrim/80 p-3'>
+          <Text variant='label' color='onFill'>
+            No camera in the preview. Pick a test login:
+          </Text>
+          <View className='flex-row flex-wrap justify-center gap-2'>{chips}</View>
+        </View>
+      ) : (
+        <ChipRow>{chips}</ChipRow>
+      )}
     </View>
   )
 }

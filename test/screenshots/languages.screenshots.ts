@@ -1,7 +1,6 @@
 import { test } from './helpers/fixtures'
 
-// Spanish has the longest texts, and Arabic mirrors the layout.
-for (const locale of ['es-MX', 'ar-EG']) {
+for (const locale of ['es-MX', 'pt-BR', 'ar-EG']) {
   test.describe(locale, () => {
     test.use({ locale })
 

@@ -36,9 +36,11 @@ test('typing the code', async ({ app, page, site, captureScreen }) => {
   await captureScreen('manual-failed')
 })
 
-test('camera denied', async ({ app, page, captureScreen }) => {
-  await app.openApp()
-  await page.goto(`${page.url()}&camera=denied`)
-  await app.pressButton('Scan code')
-  await captureScreen('camera-denied')
-})
+for (const fault of ['denied', 'unavailable']) {
+  test(`camera ${fault}`, async ({ app, page, captureScreen }) => {
+    await app.openApp()
+    await page.goto(`${page.url()}&camera=${fault}`)
+    await app.pressButton('Scan code')
+    await captureScreen(`camera-${fault}`)
+  })
+}

@@ -30,3 +30,17 @@ test('More for Support, offline', async ({ app, context, captureScreen }) => {
   await context.setOffline(true)
   await captureScreen('more-support-offline')
 })
+
+test('a screen that fails to render', async ({ app, page, captureScreen }) => {
+  await app.signIn('Admin')
+  await app.openTab('More')
+  await app.locateText('Nora Bennett').waitFor()
+  // Each account row parses its site's URL, and React logs the error that a boundary catches.
+  await page.evaluate(() => {
+    Object.assign(window, { URL: undefined })
+    console.error = () => undefined
+  })
+  await app.pressText('Accounts')
+  await app.locateText('Something went wrong').waitFor()
+  await captureScreen('render-error')
+})
