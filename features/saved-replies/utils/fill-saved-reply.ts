@@ -1,3 +1,5 @@
+import { getFirstName } from '@/lib/first-name'
+
 import type { SavedReply } from '../schemas/saved-reply.schema'
 
 export const NAME_PLACEHOLDERS = { firstName: '{first_name}', fullName: '{name}' }
@@ -11,7 +13,7 @@ export function fillSavedReply(text: string, contactName: string | null): string
   const fullName = contactName?.trim() ?? ''
   if (fullName === '') return text.replace(PLACEHOLDER_WITH_SEPARATOR_PATTERN, '').replace(/^[,، ]+/, '')
 
-  const firstName = fullName.replace(/\s.*/s, '')
+  const firstName = getFirstName(fullName)
   return text.replace(NAME_PLACEHOLDER_PATTERN, (placeholder) => (/first/i.test(placeholder) ? firstName : fullName))
 }
 
