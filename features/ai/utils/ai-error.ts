@@ -23,7 +23,7 @@ const REASONS_BY_CODE: Record<string, AiErrorReason> = {
 
 const codedErrorSchema = z.object({ code: z.string() }).catch({ code: '' })
 
-export function toAiError(error: unknown): AiError {
+export function convertToAiError(error: unknown): AiError {
   if (error instanceof AiError) return error
   return new AiError(REASONS_BY_CODE[codedErrorSchema.parse(error).code] ?? 'failed', { cause: error })
 }

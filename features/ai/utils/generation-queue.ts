@@ -1,6 +1,6 @@
 import type { GenerationRequest, LanguageModel } from '@/adapters/language-model'
 
-import { AiError, toAiError } from './ai-error'
+import { AiError, convertToAiError } from './ai-error'
 
 export const GENERATION_TIMEOUT_MS = 30_000
 
@@ -43,7 +43,7 @@ export function createGenerationQueue(model: LanguageModel): GenerationQueue {
     try {
       job.resolve(await Promise.race([model.generateText(job.request), timeout]))
     } catch (error) {
-      job.reject(toAiError(error))
+      job.reject(convertToAiError(error))
     }
     clearTimeout(timer)
     void runNextJob()

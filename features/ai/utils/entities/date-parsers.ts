@@ -9,7 +9,7 @@ import { addMonths } from 'date-fns/addMonths'
 
 import { getBaseLanguage } from '@/lib/language-tag'
 
-function toComponents(date: Date): { year: number; month: number; day: number } {
+function getDateComponents(date: Date): { year: number; month: number; day: number } {
   return { year: date.getFullYear(), month: date.getMonth() + 1, day: date.getDate() }
 }
 
@@ -20,19 +20,19 @@ const dayOfMonthParser: Parser = {
   extract: ({ refDate }, [, dayText, monthText]) => {
     const day = Number(dayText)
     const isNextMonth = monthText ? monthText.toLowerCase() === 'next' : day < refDate.getDate()
-    return { ...toComponents(addMonths(refDate, isNextMonth ? 1 : 0)), day }
+    return { ...getDateComponents(addMonths(refDate, isNextMonth ? 1 : 0)), day }
   }
 }
 
 /** chrono-node reads only the "tomorrow" in these phrases. */
 const dayAfterTomorrowParser: Parser = {
   pattern: () => /day after tomorrow|pasado ma[ñn]ana|depois de amanh[ãa]|apr[èe]s[- ]demain/i,
-  extract: ({ refDate }) => toComponents(addDays(refDate, 2))
+  extract: ({ refDate }) => getDateComponents(addDays(refDate, 2))
 }
 
 const misspelledTomorrowParser: Parser = {
   pattern: () => /\b(?:tomorow|tommorr?ow|tomoz|tomorr?o|2morr?ow?)\b/i,
-  extract: ({ refDate }) => toComponents(addDays(refDate, 1))
+  extract: ({ refDate }) => getDateComponents(addDays(refDate, 1))
 }
 
 function extendParser(base: Chrono): Chrono {

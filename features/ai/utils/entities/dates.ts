@@ -51,7 +51,7 @@ function resolveDate(components: ParsedComponents): Date {
   return isAfternoon ? setHours(date, hour + 12) : date
 }
 
-function toMatch(result: ParsedResult): EntityMatch {
+function createDateMatch(result: ParsedResult): EntityMatch {
   const text = result.text.replace(/^[ ,(]*(?:on |am )?|[ ,.)]+$/gi, '')
   return {
     index: result.index + result.text.indexOf(text),
@@ -67,7 +67,7 @@ export function findDates(message: string, sentAt: Date, language: string | null
     const results = parser
       .parse(text, startOfDay(sentAt), { forwardDate: true })
       .filter((result) => isUpcomingDay(result, text, sentAt))
-    if (results.length > 0) return results.map(toMatch)
+    if (results.length > 0) return results.map(createDateMatch)
   }
   return []
 }
