@@ -55,7 +55,7 @@ test('connection states', async ({ app, site, context, captureScreen }) => {
     body: 'Hello! I have a rather long question about the flowers for our garden party next month.'
   })
   await site.emitEvent('chat.typing', { chatId: 'chat-1', userId: 'agent' })
-  await expect(app.locateText('Sam Ortiz is replying…')).toBeVisible()
+  await expect(app.locateText('Sam is replying…')).toBeVisible()
   await context.setOffline(true)
   await captureScreen('offline-long-name')
 })

@@ -5,12 +5,11 @@ import { View } from 'react-native'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import type { ColorToken } from '@/constants/colors'
-import { useTeamMember } from '@/features/accounts/queries/use-queries'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { DeliveryStatusIcon } from '@/features/messages/components/delivery-status-icon'
 import { useMessagePreview } from '@/features/messages/hooks/use-message-preview'
 import { useDraft } from '@/features/outbox/hooks/use-draft'
-import { useTypingUserId } from '@/features/sync/hooks/use-sync'
+import { useTypingTeammate } from '@/features/sync/hooks/use-typing-teammate'
 
 import { useRowMessage } from '../hooks/use-row-message'
 
@@ -42,7 +41,7 @@ export function ChatPreview({ chat }: { chat: Chat }): ReactElement {
   const { t } = useTranslation('inbox')
   const message = useRowMessage(chat)
   const messageText = useMessagePreview(message)
-  const typingMember = useTeamMember(useTypingUserId(chat.id))
+  const typingTeammate = useTypingTeammate(chat.id)
   const replyDraft = useDraft(chat.id, 'reply').text.trim()
   const noteDraft = useDraft(chat.id, 'note').text.trim()
 
@@ -50,7 +49,8 @@ export function ChatPreview({ chat }: { chat: Chat }): ReactElement {
     const icon = <Icon name='alert-circle' size={16} color='dangerText' />
     return <PreviewLine icon={icon} prefix={{ text: t('row.notSent'), color: 'dangerText' }} text={messageText} />
   }
-  if (typingMember) return <PreviewLine color='successText' text={t('row.replying', { name: typingMember.name })} />
+  if (typingTeammate)
+    return <PreviewLine color='successText' text={t('row.replying', { name: typingTeammate.shortName })} />
   if (replyDraft || noteDraft) {
     const prefix = { text: t(replyDraft ? 'row.draft' : 'row.noteDraft'), color: 'actionText' } as const
     return <PreviewLine prefix={prefix} text={(replyDraft || noteDraft).replace(/\s+/g, ' ')} />

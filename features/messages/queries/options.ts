@@ -19,6 +19,8 @@ export function getMessageHistoryOptions(
     getPreviousPageParam: ({ previousCursor }) => (previousCursor ? { cursor: previousCursor } : null),
     // Sync invalidates an open chat that changed. A closed chat's pages are dropped, so opening it fetches again.
     staleTime: Infinity,
-    gcTime: 0
+    gcTime: 0,
+    // Structural sharing compares by index, so one new message would copy every other.
+    structuralSharing: false
   }
 }

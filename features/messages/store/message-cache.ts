@@ -1,4 +1,4 @@
-import type { Query, UseQueryOptions } from '@tanstack/react-query'
+import { replaceEqualDeep, type Query, type UseQueryOptions } from '@tanstack/react-query'
 
 import type { AccountClient } from '@/lib/account-client'
 import { createEmitter, type Subscribe } from '@/lib/emitter'
@@ -71,9 +71,11 @@ export function createMessageCache(client: AccountClient, ensureSyncCursor: () =
   }
 
   async function fetchNewestPage(chatId: string, signal?: AbortSignal): Promise<MessagePage> {
-    const staleIds = new Set((await readMessages(chatId)).map(({ id }) => id))
-    const page = await fetchMessagePage(client, chatId, {}, signal)
-    await updateRecent(chatId, (recent) => applyNewestPage(recent, page, staleIds))
+    const cachedMessages = new Map((await readMessages(chatId)).map((message) => [message.id, message]))
+    const { items, ...cursors } = await fetchMessagePage(client, chatId, {}, signal)
+    // An unchanged message keeps its identity, so its bubble does not render again.
+    const page = { ...cursors, items: items.map((item) => replaceEqualDeep(cachedMessages.get(item.id), item)) }
+    await updateRecent(chatId, (recent) => applyNewestPage(recent, page, new Set(cachedMessages.keys())))
     additions.emit(page.items)
     return page
   }
