@@ -33,6 +33,7 @@ const TEXT_PAIRS = [
   ...createPairs(['text', 'textMuted'], ['actionContainer', 'dangerContainer', 'aiContainer']),
   ...createPairs(['text', 'bubbleMetadata', 'bubbleLink'], BUBBLES),
   ...createPairs(['onHeader'], ['headerStart', 'headerEnd', 'headerField']),
+  ...createPairs(['onFill'], ['dangerFill', 'successFill']),
   ...createPairs(['noteText'], ['noteContainer']),
   ...createPairs(['text'], ['searchMatch']),
   ...createPairs(['onInverse'], ['surfaceInverse'])

@@ -17,8 +17,6 @@ export const TONES = {
   question: { foreground: 'topicQuestionText', background: 'topicQuestionContainer' },
   other: { foreground: 'topicOtherText', background: 'topicOtherContainer' },
   actionFill: { foreground: 'onFill', background: 'actionFill' },
-  dangerFill: { foreground: 'onFill', background: 'dangerFill' },
-  successFill: { foreground: 'onFill', background: 'successFill' },
   aiFill: { foreground: 'onFill', background: 'aiFill' }
 } satisfies Record<string, { foreground: ColorToken; background: ColorToken }>
 

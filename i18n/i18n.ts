@@ -34,7 +34,7 @@ const numberInterpolation: FormatterModule = {
   init: () => undefined,
   add: () => undefined,
   addCached: () => undefined,
-  format: (value) => (typeof value === 'number' ? getFormatter().formatNumber(value) : value)
+  format: (value) => (typeof value === 'number' ? localeStore.getState().formatter.formatNumber(value) : value)
 }
 
 const initialLanguage = findDeviceLanguage(getLocales())
@@ -79,11 +79,6 @@ function createLocaleState(settings: LocaleSettings): LocaleState {
 }
 
 export const localeStore = createStore(() => createLocaleState(readLocaleSettings(initialLanguage)))
-
-/** The current formatter, for code outside React. Components call `useFormatter`. */
-export function getFormatter(): Formatter {
-  return localeStore.getState().formatter
-}
 
 /** Switches texts to `language` and reads the device's region, clock and time zone again. */
 export async function applyLanguage(language: Language): Promise<void> {
