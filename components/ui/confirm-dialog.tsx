@@ -54,7 +54,7 @@ export function ConfirmDialog({
           entering={FadeIn.duration(MENU_DURATION_MS)}
           style={{ width: '100%', maxWidth: 340, maxHeight: '80%' }}
         >
-          <View role='alertdialog' className='shrink gap-6 rounded-3xl bg-surface-elevated p-6'>
+          <View role='alertdialog' className='shrink gap-6 rounded-3xl border border-separator bg-surface-elevated p-6'>
             <ScrollView alwaysBounceVertical={false} contentContainerClassName='gap-2'>
               <Text variant='title' role='heading' className='text-center'>
                 {title}

@@ -7,6 +7,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { create } from 'zustand'
 
 import { TAB_BAR_HEIGHT_DP } from '@/constants/layout'
+import { mergeClassNames } from '@/lib/class-names'
 
 import { Pressable } from './pressable'
 import { Text } from './text'
@@ -48,7 +49,10 @@ function ToastPill({ message, action }: ToastOptions): ReactElement {
 
   return (
     <View
-      className='mx-4 min-h-12 max-w-[92%] flex-row items-center rounded-3xl bg-surface-inverse'
+      className={mergeClassNames(
+        'mx-4 min-h-12 max-w-[92%] flex-row items-center rounded-3xl bg-surface-inverse',
+        !action && 'pointer-events-none'
+      )}
       style={{ marginBottom: Math.max(insets.bottom, keyboardHeightDp) + bottomBarHeightDp + MARGIN_DP }}
     >
       <Text variant='preview' color='onInverse' className='shrink px-5 py-3'>
