@@ -1,5 +1,7 @@
 import { expect, test as baseTest, type ConsoleMessage } from '@playwright/test'
 
+import { findDeviceLanguage } from '@/i18n/languages'
+
 import { startSites, type SiteControl } from '../../helpers/site'
 import { createAppDriver, type AppDriver } from './app-driver'
 import { startPreviewServer } from './preview-server'
@@ -57,7 +59,8 @@ export const test = baseTest.extend<TestFixtures, { previewOrigin: string }>({
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets })
 
     const previewUrl = `${previewOrigin}/?sitePort=${new URL(sites.server.origin).port}`
-    const getText = await createTextLookup(new Intl.Locale(locale ?? 'en').language)
+    const { baseName, language } = new Intl.Locale(locale ?? 'en')
+    const getText = await createTextLookup(findDeviceLanguage([{ languageTag: baseName, languageCode: language }]))
     await provide(createAppDriver(page, previewUrl, getText))
 
     expect(pageErrors, 'Errors and warnings in the page').toEqual([])
