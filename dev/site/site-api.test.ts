@@ -1,8 +1,10 @@
 import axios from 'axios'
+import { subHours } from 'date-fns/subHours'
 import { io } from 'socket.io-client'
 
 import { chatSchema } from '@/features/chats/schemas/chat.schema'
 import { messageSchema } from '@/features/messages/schemas/message.schema'
+import { SEARCH_KINDS } from '@/features/search/schemas/search.schema'
 import type { Role } from '@/lib/permissions'
 import { registerCleanup } from '@/test/helpers/cleanup'
 import { getIds } from '@/test/helpers/records'
@@ -62,6 +64,7 @@ describe('access', () => {
     ['agent', 'GET', '/insights?dayCount=7', undefined],
     ['agent', 'GET', '/activity', undefined],
     ['agent', 'DELETE', '/media/bouquet-blush', undefined],
+    ['agent', 'GET', '/media/wedding-voice-note/content', undefined],
     ['support', 'POST', '/chats', { contactId: 'contact-25' }],
     ['support', 'POST', `${UNREAD_CHAT}/messages`, { ...TEXT_MESSAGE, type: 'template' }],
     ['manager', 'GET', '/business-profile', undefined]
@@ -77,6 +80,14 @@ describe('access', () => {
     const { data } = await http.get('/search?query=wilted')
 
     expect(data.messages.totalCount).toBe(0)
+  })
+
+  it("omits a customer's file in a hidden chat from the media library", async () => {
+    const { http } = await pairDevice('agent')
+
+    const { data } = await http.get('/media?type=audio')
+
+    expect(getIds(data.items)).toEqual(['care-voice-note'])
   })
 
   it('emits chat.assigned to the user who loses the chat', async () => {
@@ -168,12 +179,40 @@ describe('paging', () => {
     )
   })
 
+  it.each(SEARCH_KINDS)('splits the %s of a search into consecutive pages', async (kind) => {
+    const { http } = await pairDevice('admin')
+    const fetchPage = async (params) => (await http.get(`/search?query=e&kind=${kind}`, { params })).data[kind]
+    const firstPage = await fetchPage({ limit: 5 })
+
+    const secondPage = await fetchPage({ limit: 5, cursor: firstPage.nextCursor })
+
+    const { items: allItems } = await fetchPage({ limit: 1000 })
+    expect([...firstPage.items, ...secondPage.items]).toEqual(allItems.slice(0, 10))
+  })
+
   it('starts the contacts at startLetter', async () => {
     const { http } = await pairDevice('admin')
 
     const { data } = await http.get('/contacts?startLetter=M&limit=1')
 
     expect(data.items).toMatchObject([{ name: 'Maya Collins' }])
+  })
+})
+
+describe('control calls', () => {
+  it('approves a template that has only a name and a body', async () => {
+    const template = await site.sendControl('templates', { name: 'hello', bodyText: 'Hello' })
+
+    expect(template).toMatchObject({ status: 'approved', headerType: 'none' })
+  })
+
+  it("opens the reply window for an inbound message that is dated before the team's reply", async () => {
+    const { chat } = await site.addInboundMessage({ contact: { phone: '+12025550100' }, direction: 'out' })
+    const createdAt = subHours(new Date(), 1).toISOString()
+
+    const result = await site.addInboundMessage({ chatId: chat.id, createdAt })
+
+    expect(result.chat.lastInboundAt).toBe(createdAt)
   })
 })
 

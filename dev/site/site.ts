@@ -46,8 +46,9 @@ export interface SiteState {
   /** Oldest first, without reactions. */
   messagesByChatId: Map<string, Message[]>
   messagesByClientId: Map<string, Message>
-  /** The search index. Generated chats repeat a few bodies many times. */
+  /** The search index, newest first. Generated chats repeat a few bodies many times. */
   messagesByBody: Map<string, Message[]>
+  messagesByMediaId: Map<string, Message[]>
   mediaFiles: Map<string, MediaFile>
   templates: Map<string, Template>
   savedReplies: Map<string, SavedReply>

@@ -9,7 +9,7 @@ export type ResetOptions = z.infer<typeof resetOptionsSchema>
 
 export const faultSchema = z.object({
   method: z.string().toUpperCase().optional(),
-  /** Matched against the path and query string after the site's URL. */
+  /** Matched against the path and query string. */
   pathSubstring: z.string().default(''),
   requestCount: countSchema,
   statusCode: z.number().optional(),

@@ -7,7 +7,6 @@ import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { contactSchema } from '@/features/contacts/schemas/contact.schema'
 import { metricsSchema } from '@/features/insights/schemas/insights.schema'
 import { statusUpdateSchema } from '@/features/messages/schemas/message.schema'
-import { templateSchema } from '@/features/templates/schemas/template.schema'
 import { ROLES } from '@/lib/permissions'
 
 import { getRecord, requireRecord } from '../http/site-error'
@@ -16,6 +15,7 @@ import { findOrCreateChat, updateChat } from '../services/chats'
 import { findContactByPhone, storeContact } from '../services/contacts'
 import { addMessage, reportMessageStatus } from '../services/messages'
 import { createPairingCode } from '../services/pairing'
+import { createTemplateRecord } from '../services/records'
 import { expireSyncCursors } from '../services/revisions'
 import { closeSockets } from '../services/socket-events'
 import { getTeamMember } from '../services/team'
@@ -36,7 +36,7 @@ export function createDataControlRouter(site: Site): Router {
   const router = Router()
 
   router.post('/reset', (request, response) => {
-    const options = resetOptionsSchema.parse(request.body ?? {})
+    const options = resetOptionsSchema.parse(request.body)
     expireSyncCursors(site)
     site.state = createSiteState(site.fixture, site.revision, options)
     closeSockets(site)
@@ -57,7 +57,7 @@ export function createDataControlRouter(site: Site): Router {
 
   router.post('/inbound-messages', (request, response) => {
     const { chatId, contact, ...fields } = request.body
-    const chat = contact ? findOrCreateContactChat(site, contact) : getRecord(site.state.chats, chatId)
+    const chat = contact && !chatId ? findOrCreateContactChat(site, contact) : getRecord(site.state.chats, chatId)
     response.json({ message: addMessage(site, chat, fields), chat })
   })
 
@@ -75,7 +75,7 @@ export function createDataControlRouter(site: Site): Router {
   })
 
   router.post('/templates', (request, response) => {
-    const template = templateSchema.parse({ id: randomUUID(), ...request.body })
+    const template = createTemplateRecord({ id: randomUUID(), ...request.body })
     site.state.templates.set(template.id, template)
     response.json(template)
   })

@@ -7,7 +7,7 @@ import type { Site } from '../site'
 
 function isMatchingFault(fault: Fault, request: Request): boolean {
   const isMatchingMethod = fault.method === undefined || fault.method === request.method
-  return fault.requestCount > 0 && isMatchingMethod && request.url.includes(fault.pathSubstring)
+  return fault.requestCount > 0 && isMatchingMethod && request.originalUrl.includes(fault.pathSubstring)
 }
 
 function sendFaultResponse({ statusCode = 200, headers, body }: Fault, response: Response): void {
@@ -22,8 +22,8 @@ export function createFaultMiddleware(site: Site): RequestHandler {
 
     fault.requestCount -= 1
     if (fault.delayMs) await waitForDelay(fault.delayMs, undefined, { ref: false })
-    if (fault.statusCode !== undefined || fault.body !== undefined) return sendFaultResponse(fault, response)
     if (fault.shouldDropResponse) response.end = () => response.destroy()
+    if (fault.statusCode !== undefined || fault.body !== undefined) return sendFaultResponse(fault, response)
     next()
   }
 }

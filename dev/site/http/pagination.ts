@@ -2,6 +2,15 @@ import * as z from 'zod'
 
 import type { Page } from '@/lib/schemas'
 
+import {
+  findIndexAfter,
+  getSortPosition,
+  type Identified,
+  insertItem,
+  isAfterPosition,
+  type SortOrder
+} from '../services/sorting'
+
 const DEFAULT_PAGE_SIZE = 50
 
 export const pageQuerySchema = z.object({
@@ -12,15 +21,6 @@ export type PageQuery = z.infer<typeof pageQuerySchema>
 
 export interface TwoWayPage<Item> extends Page<Item> {
   previousCursor: string | null
-}
-
-export interface Identified {
-  id: string
-}
-
-export interface SortOrder<Item> {
-  getKey: (item: Item) => string
-  isDescending: boolean
 }
 
 /** A cursor holds a sort key and an ID instead of an offset, so it stays valid while items arrive or move. */
@@ -40,29 +40,13 @@ function decodeCursor(cursor: string): Cursor {
   return cursorSchema.parse({ side, key, id })
 }
 
-function compareStrings(first: string, second: string): number {
-  if (first === second) return 0
-  return first < second ? -1 : 1
-}
-
-function compareToKey<Item extends Identified>(order: SortOrder<Item>, item: Item, key: string, id: string): number {
-  const result = compareStrings(order.getKey(item), key) || compareStrings(item.id, id)
-  return order.isDescending ? -result : result
-}
-
-/** Sorts `items` in place. */
-export function sortItems<Item extends Identified>(items: Item[], order: SortOrder<Item>): Item[] {
-  return items.sort((first, second) => compareToKey(order, first, order.getKey(second), second.id))
-}
-
 function getCursorRange<Item extends Identified>(
   sortedItems: Item[],
   order: SortOrder<Item>,
-  { side, key, id }: Cursor,
+  { side, ...position }: Cursor,
   limit: number
 ): [startIndex: number, endIndex: number] {
-  const foundIndex = sortedItems.findIndex((item) => compareToKey(order, item, key, id) > 0)
-  const index = foundIndex === -1 ? sortedItems.length : foundIndex
+  const index = findIndexAfter(sortedItems, position, order)
   return side === 'after' ? [index, index + limit] : [Math.max(0, index - limit), index]
 }
 
@@ -79,7 +63,7 @@ export function getPage<Item extends Identified>(
   const items = sortedItems.slice(startIndex, endIndex)
 
   function createCursor(side: Cursor['side'], item: Item | undefined): string | null {
-    return item ? encodeCursor({ side, key: order.getKey(item), id: item.id }) : null
+    return item ? encodeCursor({ side, ...getSortPosition(item, order) }) : null
   }
 
   return {
@@ -89,10 +73,22 @@ export function getPage<Item extends Identified>(
   }
 }
 
+/** Returns a page of the unsorted `items`. It sorts only that page and one more item, which shows if a page follows. */
 export function paginateItems<Item extends Identified>(
   items: Iterable<Item>,
   order: SortOrder<Item>,
   query: unknown
-): TwoWayPage<Item> {
-  return getPage(sortItems(Array.from(items), order), order, pageQuerySchema.parse(query))
+): Page<Item> {
+  const { cursor, limit } = pageQuerySchema.parse(query)
+  const startPosition = cursor ? decodeCursor(cursor) : null
+  const firstItems: Item[] = []
+  for (const item of items) {
+    const extraItem = firstItems[limit]
+    if (extraItem && isAfterPosition(item, getSortPosition(extraItem, order), order)) continue
+    if (startPosition && !isAfterPosition(item, startPosition, order)) continue
+    insertItem(firstItems, item, order)
+    firstItems.splice(limit + 1)
+  }
+  const page = getPage(firstItems, order, { limit })
+  return { items: page.items, nextCursor: page.nextCursor }
 }

@@ -26,6 +26,7 @@ export function getRecord<Value>(records: Map<string, Value>, id: string): Value
 function convertToSiteError(error: unknown): SiteError | null {
   if (error instanceof SiteError) return error
   if (error instanceof z.ZodError) return new SiteError(422, 'invalid_request', z.prettifyError(error))
+  if (error instanceof SyntaxError) return new SiteError(400, 'invalid_json', error.message)
   if (!(error instanceof MulterError)) return null
   return error.code === 'LIMIT_FILE_SIZE'
     ? new SiteError(413, 'too_large', error.message)

@@ -9,11 +9,18 @@ import { getMediaType, MAX_SIZE_BYTES, MEDIA_TYPES } from '@/features/media/util
 import { allowMissing } from '@/lib/schemas'
 
 import { authorizeUser } from '../http/authorization'
-import { paginateItems, type SortOrder } from '../http/pagination'
+import { paginateItems } from '../http/pagination'
+import type { SortOrder } from '../services/sorting'
 import { getRecord, SiteError } from '../http/site-error'
 import { createTarget, recordActivity } from '../services/activity'
 import { getSiteTimestamp } from '../services/clock'
-import { createMediaFile, deleteMediaFile, findUploadedFile } from '../services/media'
+import {
+  createMediaFile,
+  deleteMediaFile,
+  findUploadedFile,
+  getVisibleMediaFile,
+  isMediaVisible
+} from '../services/media'
 import type { MediaFile, Site } from '../site'
 
 const MEDIA_ORDER: SortOrder<Media> = { getKey: (media) => media.createdAt, isDescending: true }
@@ -41,10 +48,10 @@ export function createMediaRouter(site: Site): Router {
   const upload = multer({ limits: { fileSize: MAX_SIZE_BYTES.file }, defParamCharset: 'utf8' })
 
   router.get('/media', (request, response) => {
-    authorizeUser(site, request, 'useMediaLibrary')
+    const user = authorizeUser(site, request, 'useMediaLibrary')
     const { type } = mediaQuerySchema.parse(request.query)
     const items = Array.from(site.state.mediaFiles.values(), ({ media }) => media).filter(
-      ({ mime }) => type === undefined || getMediaType(mime) === type
+      ({ id, mime }) => isMediaVisible(site, user, id) && (type === undefined || getMediaType(mime) === type)
     )
     response.json(paginateItems(items, MEDIA_ORDER, request.query))
   })
@@ -55,10 +62,8 @@ export function createMediaRouter(site: Site): Router {
     const { originalname, mimetype, buffer } = request.file
     const { clientUploadId, fileName = originalname, ...dimensions } = uploadFieldsSchema.parse(request.body)
     const storedFile = clientUploadId && findUploadedFile(site, clientUploadId)
-    if (storedFile) {
-      response.json(storedFile.media)
-      return
-    }
+    if (storedFile) return response.json(storedFile.media)
+
     const id = randomUUID()
     const file = createMediaFile(
       { id, mime: mimetype, createdAt: getSiteTimestamp(site), fileName, thumbnailUrl: null, ...dimensions },
@@ -66,12 +71,11 @@ export function createMediaRouter(site: Site): Router {
     )
     site.state.mediaFiles.set(id, { ...file, clientUploadId })
     recordActivity(site, user, 'media_uploaded', createTarget(id, fileName))
-    response.status(201).json(file.media)
+    return response.status(201).json(file.media)
   })
 
   router.get('/media/:id/content', (request, response) => {
-    authorizeUser(site, request)
-    sendContent(getRecord(site.state.mediaFiles, request.params.id), request, response)
+    sendContent(getVisibleMediaFile(site, authorizeUser(site, request), request.params.id), request, response)
   })
 
   router.delete('/media/:id', (request, response) => {

@@ -4,9 +4,11 @@ import { sendMessageRequestSchema } from '@/features/messages/schemas/message.sc
 import { idSchema } from '@/lib/schemas'
 
 import { authorizeUser } from '../http/authorization'
-import { getPage, pageQuerySchema, sortItems } from '../http/pagination'
+import { getPage, pageQuerySchema } from '../http/pagination'
+import { sortItems } from '../services/sorting'
 import { getVisibleChat } from '../services/chats'
-import { getChatMessage, getChatMessages, MESSAGE_ORDER } from '../services/messages'
+import { MESSAGE_ORDER } from '../services/message-indexes'
+import { getChatMessage, getChatMessages } from '../services/messages'
 import { sendMessage } from '../services/sending'
 import type { Site } from '../site'
 
@@ -25,7 +27,7 @@ export function createMessagesRouter(site: Site): Router {
 
   router.post('/chats/:id/messages', (request, response) => {
     const user = authorizeUser(site, request)
-    const storedMessage = site.state.messagesByClientId.get(request.body?.clientMessageId)
+    const storedMessage = site.state.messagesByClientId.get(request.body.clientMessageId)
     if (storedMessage) return response.json(storedMessage)
 
     const chat = getVisibleChat(site, user, request.params.id)

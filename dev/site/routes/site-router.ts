@@ -24,7 +24,8 @@ import { createTemplatesRouter } from './templates.routes'
 export function createSiteRouter(site: Site): Router {
   const router = Router()
 
-  router.use(json({ limit: '1mb' }), (_request, response, next) => {
+  router.use(json({ limit: '1mb' }), (request, response, next) => {
+    request.body ??= {}
     response.set('Date', new Date(getSiteTimeMs(site)).toUTCString())
     next()
   })

@@ -3,7 +3,8 @@ import { Router } from 'express'
 import type { Template } from '@/features/templates/schemas/template.schema'
 
 import { authorizeUser } from '../http/authorization'
-import { paginateItems, type SortOrder } from '../http/pagination'
+import { paginateItems } from '../http/pagination'
+import type { SortOrder } from '../services/sorting'
 import type { Site } from '../site'
 
 const TEMPLATE_ORDER: SortOrder<Template> = { getKey: (template) => template.name, isDescending: false }

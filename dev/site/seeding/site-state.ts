@@ -1,15 +1,15 @@
 import { secondsInMinute } from 'date-fns/constants'
 
 import type { Metrics } from '@/features/insights/schemas/insights.schema'
-import { templateSchema } from '@/features/templates/schemas/template.schema'
 import { ROLES } from '@/lib/permissions'
 
 import type { ResetOptions } from '../control/control.schema'
 import type { SiteFixture } from '../fixtures/site-fixture'
-import { type Identified, sortItems } from '../http/pagination'
+import { type Identified, sortItems } from '../services/sorting'
 import { ACTIVITY_ORDER } from '../services/activity'
 import { createContactIndex } from '../services/contacts'
-import { createContactRecord, indexMessageBody } from '../services/records'
+import { indexMessage, MESSAGE_ORDER, type MessageIndexes } from '../services/message-indexes'
+import { createContactRecord, createTemplateRecord } from '../services/records'
 import type { SiteState } from '../site'
 import { seedChatActivity } from './activity'
 import { seedChat } from './chats'
@@ -18,13 +18,6 @@ import { seedMediaFiles } from './media'
 
 const METRICS_DAY_COUNT = 180
 const ACCEPTED_AUDIO_TYPES = ['audio/aac', 'audio/mp4', 'audio/mpeg', 'audio/amr', 'audio/ogg']
-const TEMPLATE_DEFAULTS = {
-  language: 'en_US',
-  category: 'utility',
-  status: 'approved',
-  headerType: 'none',
-  variableCount: 0
-}
 
 function indexById<Item extends Identified>(items: Item[]): Map<string, Item> {
   return new Map(items.map((item) => [item.id, item]))
@@ -50,8 +43,10 @@ export function createSiteState(baseFixture: SiteFixture, revision: number, opti
     createContactRecord({ id: `contact-${chats.length + index + 1}`, ...fields })
   )
   const contacts = [...chats.map(({ contact }) => contact), ...contactsWithoutChat]
-  const messagesByBody: SiteState['messagesByBody'] = new Map()
-  for (const message of seededChats.flatMap(({ messages }) => messages)) indexMessageBody(messagesByBody, message)
+  const messageIndexes: MessageIndexes = { messagesByBody: new Map(), messagesByMediaId: new Map() }
+  // In index order, every insertion is an append.
+  const allMessages = seededChats.flatMap(({ messages }) => messages)
+  for (const message of sortItems(allMessages, MESSAGE_ORDER)) indexMessage(messageIndexes, message)
   const activityEvents = seededChats.flatMap((seededChat) => seedChatActivity(seededChat, team))
 
   return {
@@ -61,9 +56,9 @@ export function createSiteState(baseFixture: SiteFixture, revision: number, opti
     chats: indexById(chats),
     messagesByChatId: new Map(seededChats.map(({ chat, messages }) => [chat.id, messages])),
     messagesByClientId: new Map(),
-    messagesByBody,
+    ...messageIndexes,
     mediaFiles,
-    templates: indexById(fixture.templates.map((fields) => templateSchema.parse({ ...TEMPLATE_DEFAULTS, ...fields }))),
+    templates: indexById(fixture.templates.map(createTemplateRecord)),
     savedReplies: indexById(fixture.savedReplies),
     automations: indexById(fixture.automations),
     activityEvents: sortItems(activityEvents, ACTIVITY_ORDER),

@@ -6,7 +6,7 @@ import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { getContactName } from '@/features/contacts/utils/contact-name'
 import type { MessageType } from '@/features/messages/schemas/message.schema'
 
-import type { SortOrder } from '../http/pagination'
+import type { SortOrder } from './sorting'
 import type { Site } from '../site'
 import { getNextTimestamp } from './clock'
 

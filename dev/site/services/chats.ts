@@ -2,7 +2,7 @@ import type { TeamMember } from '@/features/accounts/schemas/team.schema'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
 
-import type { SortOrder } from '../http/pagination'
+import type { SortOrder } from './sorting'
 import { getRecord, SiteError } from '../http/site-error'
 import type { Site } from '../site'
 import { getSiteTimestamp } from './clock'

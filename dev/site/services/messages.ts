@@ -5,23 +5,15 @@ import type { Message, MessageStatus } from '@/features/messages/schemas/message
 import { isHigherStatus } from '@/features/messages/utils/merge-messages'
 import { timestampSchema } from '@/lib/schemas'
 
-import type { SortOrder } from '../http/pagination'
 import { getRecord, requireRecord } from '../http/site-error'
 import type { Site } from '../site'
 import { updateChat } from './chats'
 import { getNextTimestamp } from './clock'
+import { indexMessage } from './message-indexes'
 import { sendMessagePushes } from './pushes'
-import {
-  applyNewestMessage,
-  createMessagePreview,
-  createMessageRecord,
-  createQuotedMessage,
-  indexMessageBody
-} from './records'
+import { applyNewestMessage, createMessagePreview, createMessageRecord, createQuotedMessage } from './records'
 import { incrementRevision } from './revisions'
 import { emitChatEvent } from './socket-events'
-
-export const MESSAGE_ORDER: SortOrder<Message> = { getKey: (message) => message.createdAt, isDescending: true }
 
 export function getChatMessages(site: Site, chatId: string): Message[] {
   return getRecord(site.state.messagesByChatId, chatId)
@@ -40,13 +32,14 @@ function applyReaction(site: Site, { chatId, replyToId, direction, reactionEmoji
 
 function appendMessage(site: Site, chat: Chat, message: Message): void {
   getChatMessages(site, chat.id).push(message)
-  indexMessageBody(site.state.messagesByBody, message)
+  indexMessage(site.state, message)
   // A control call may store a backdated or invalid `createdAt`, which must not reach the chat.
   const createdAt = timestampSchema.safeParse(message.createdAt).data
   if (createdAt && (chat.lastMessage === null || createdAt >= chat.lastMessageAt)) {
     applyNewestMessage(chat, { ...message, createdAt })
   }
   if (message.direction === 'in') {
+    if (createdAt && createdAt > (chat.lastInboundAt ?? '')) chat.lastInboundAt = createdAt
     chat.unreadCount += 1
     chat.status = 'open'
     sendMessagePushes(site, chat, message)

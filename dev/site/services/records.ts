@@ -1,6 +1,7 @@
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import type { Message, MessagePreview, QuotedMessage } from '@/features/messages/schemas/message.schema'
+import { type Template, templateSchema } from '@/features/templates/schemas/template.schema'
 
 type MessageFields = Pick<Message, 'id' | 'chatId' | 'direction' | 'createdAt'> & Partial<Message>
 
@@ -48,6 +49,17 @@ export function createMessageRecord(fields: MessageFields): Message {
   }
 }
 
+export function createTemplateRecord(fields: object): Template {
+  return templateSchema.parse({
+    language: 'en_US',
+    category: 'utility',
+    status: 'approved',
+    headerType: 'none',
+    variableCount: 0,
+    ...fields
+  })
+}
+
 export function createMessagePreview({ id, direction, type, body, status, authorId }: Message): MessagePreview {
   return { id, direction, type, body, status, authorId }
 }
@@ -62,11 +74,4 @@ export function applyNewestMessage(chat: Chat, message: Message): void {
   chat.lastMessageAt = message.createdAt
   if (message.direction === 'in') chat.lastInboundAt = message.createdAt
   if (message.type !== 'note') chat.needsReply = message.direction === 'in'
-}
-
-export function indexMessageBody(messagesByBody: Map<string, Message[]>, message: Message): void {
-  if (typeof message.body !== 'string') return
-  const messages = messagesByBody.get(message.body) ?? []
-  messages.push(message)
-  messagesByBody.set(message.body, messages)
 }

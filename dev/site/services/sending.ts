@@ -9,10 +9,11 @@ import {
 } from '@/features/messages/schemas/message.schema'
 
 import { assertPermission } from '../http/authorization'
-import { getRecord, SiteError } from '../http/site-error'
+import { SiteError } from '../http/site-error'
 import type { Site } from '../site'
 import { createChatTarget, getMessageAction, recordActivity } from './activity'
 import { getSiteTimeMs } from './clock'
+import { getVisibleMediaFile } from './media'
 import { addMessage, getChatMessage } from './messages'
 import { renderTemplateMessage } from './templates'
 
@@ -35,7 +36,7 @@ function assertSendable(site: Site, user: TeamMember, chat: Chat, request: SendM
     const target = getChatMessage(site, chat.id, request.replyToId ?? '')
     if (target.direction !== 'in') throw new SiteError(422, 'invalid_request', `Message ${target.id} is not inbound`)
   } else {
-    getRecord(site.state.mediaFiles, request.mediaId ?? '')
+    getVisibleMediaFile(site, user, request.mediaId ?? '')
     assertBodyLength(request, 0, MAX_CAPTION_LENGTH)
   }
 }

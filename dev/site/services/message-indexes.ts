@@ -1,0 +1,20 @@
+import type { Message } from '@/features/messages/schemas/message.schema'
+
+import type { SiteState } from '../site'
+import { insertItem, type SortOrder } from './sorting'
+
+export const MESSAGE_ORDER: SortOrder<Message> = { getKey: (message) => message.createdAt, isDescending: true }
+
+export type MessageIndexes = Pick<SiteState, 'messagesByBody' | 'messagesByMediaId'>
+
+function addToIndex(index: Map<string, Message[]>, key: unknown, message: Message): void {
+  if (typeof key !== 'string') return
+  const messages = index.get(key) ?? []
+  insertItem(messages, message, MESSAGE_ORDER)
+  index.set(key, messages)
+}
+
+export function indexMessage(indexes: MessageIndexes, message: Message): void {
+  addToIndex(indexes.messagesByBody, message.body, message)
+  addToIndex(indexes.messagesByMediaId, message.mediaId, message)
+}
