@@ -70,6 +70,28 @@ describe('Automations', () => {
     await waitFor(() => expect(ruleSwitch).toBeChecked())
   })
 
+  it('shows a change that the site applied although its response was lost', async () => {
+    const { site } = await openMoreItem('Automations')
+    await site.addFault({ method: 'PATCH', shouldDropResponse: true })
+
+    fireEvent.press(await screen.findByRole('switch', { name: 'Welcome message' }))
+
+    expect(await screen.findByText(/^3 of 6 on/)).toBeOnTheScreen()
+  })
+
+  it('offers Retry in the form when the templates fail to load', async () => {
+    const { site } = await openMoreItem('Automations', {
+      prepare: ({ site }) => site.addFault({ pathSubstring: '/templates', statusCode: 400, requestCount: 100 })
+    })
+    await pressText('Ask for a review')
+    await screen.findByText('Retry')
+    await site.removeFaults()
+
+    await pressButton('Retry')
+
+    expect(await screen.findByRole('button', { name: 'Template' })).toBeOnTheScreen()
+  })
+
   it('shows an Agent no control that changes a rule', async () => {
     await openMoreItem('Automations', { role: 'agent' })
 

@@ -9,7 +9,13 @@ import { automationKeys } from './keys'
 
 function updateCachedList({ queryClient }: AccountClient, updateList: (list: Automation[]) => Automation[]): void {
   queryClient.setQueryData<Automation[]>(automationKeys.list, (list) => list && updateList(list))
-  // Restarts a fetch in progress, whose older response would undo the change.
+}
+
+/**
+ * Follows every change. After a success it restarts a fetch in progress, whose older response would undo the change.
+ * After a failure it shows whether the site applied the change and only the response was lost.
+ */
+function refetchList({ queryClient }: AccountClient): void {
   void queryClient.invalidateQueries({ queryKey: automationKeys.list })
 }
 
@@ -30,6 +36,7 @@ export function useSaveAutomation(automationId?: string): UseMutationResult<Auto
         ? createAutomation(client, { ...rule, enabled: true })
         : updateAutomation(client, automationId, rule),
     onSuccess: (automation) => cacheAutomation(client, automation),
+    onSettled: () => refetchList(client),
     meta: { hasInlineError: true }
   })
 }
@@ -40,7 +47,8 @@ export function useSetAutomationEnabled(automationId: string): UseMutationResult
     // The scope sends quick successive changes in order.
     scope: { id: `automation:${automationId}` },
     mutationFn: (enabled) => updateAutomation(client, automationId, { enabled }),
-    onSuccess: (automation) => cacheAutomation(client, automation)
+    onSuccess: (automation) => cacheAutomation(client, automation),
+    onSettled: () => refetchList(client)
   })
 }
 
@@ -48,6 +56,7 @@ export function useDeleteAutomation(automationId: string): UseMutationResult<voi
   const client = useAccountClient()
   return useMutation({
     mutationFn: () => deleteAutomation(client, automationId),
-    onSuccess: () => updateCachedList(client, (list) => list.filter(({ id }) => id !== automationId))
+    onSuccess: () => updateCachedList(client, (list) => list.filter(({ id }) => id !== automationId)),
+    onSettled: () => refetchList(client)
   })
 }

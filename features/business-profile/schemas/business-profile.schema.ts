@@ -12,10 +12,10 @@ export const MAX_WEBSITE_COUNT = 2
 const optionalTextSchema = allowMissing(z.string()).transform((text) => text ?? '')
 
 export const businessProfileSchema = z.object({
-  about: z.string(),
+  about: optionalTextSchema,
   description: optionalTextSchema,
   email: optionalTextSchema,
-  websites: z.array(z.string()).default([]),
+  websites: allowMissing(z.array(z.string())).transform((websites) => websites ?? []),
   photoMediaId: allowMissing(z.string()),
   photo: allowMissing(mediaSchema).catch(null)
 })

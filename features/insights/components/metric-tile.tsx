@@ -10,12 +10,13 @@ import { describeFigures } from '../utils/figures'
 
 function ChangeLabel({ change }: { change: NonNullable<MetricReport['change']> }): ReactElement {
   const { t } = useTranslation('insights')
-  if (change.direction === 'none')
+  if (change.direction === 'none') {
     return (
       <Text variant='label' color='textMuted'>
         {t('change.none')}
       </Text>
     )
+  }
 
   const color = change.isImprovement ? 'successText' : 'windowWarningText'
   return (

@@ -26,12 +26,13 @@ export function TopicChart({ volumes }: { volumes: TopicVolume[] }): ReactElemen
   const { formatNumber } = useFormatter()
   const { fontScale } = useWindowDimensions()
   const highestCount = volumes[0]?.chatCount
-  if (highestCount === undefined)
+  if (highestCount === undefined) {
     return (
       <Text variant='footnote' color='textMuted'>
         {t('topics.empty')}
       </Text>
     )
+  }
 
   const countWidthDp = formatNumber(highestCount).length * DIGIT_WIDTH_DP * fontScale
 
@@ -44,7 +45,7 @@ export function TopicChart({ volumes }: { volumes: TopicVolume[] }): ReactElemen
           </Text>
           <View className='flex-1'>
             <View
-              className={mergeClassNames('h-2.5 min-w-1 rounded-e-full', BAR_CLASSES[topic])}
+              className={mergeClassNames('h-2.5 min-w-1 rounded-full', BAR_CLASSES[topic])}
               style={{ width: `${(100 * chatCount) / highestCount}%` }}
             />
           </View>
