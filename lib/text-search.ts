@@ -11,6 +11,7 @@ export interface TextRange {
   end: number
 }
 
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/
 /** Latin, Hebrew and Arabic diacritics, and emoji variation selectors. Indic and Thai vowel signs are significant. */
 const DIACRITIC_PATTERN = /[\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u0670\ufe0e\ufe0f]/g
 /** The soft hyphen, the Arabic tatweel, zero-width characters and bidirectional controls. */
@@ -36,6 +37,7 @@ export function removeFormatCharacters(text: string): string {
 
 /** Removes the differences that search ignores: case, accents, typographic punctuation and digit script. */
 export function normalizeSearchText(text: string): string {
+  if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase()
   return removeFormatCharacters(text.normalize('NFKD').toLowerCase())
     .replace(DIACRITIC_PATTERN, '')
     .replace(DASH_PATTERN, '-')
@@ -87,7 +89,7 @@ function normalizeWithSourceRanges(text: string): { normalizedText: string; sour
   for (const character of text) {
     const range = { start, end: start + character.length }
     const previousRange = sourceRanges.at(-1)
-    const normalizedCharacter = character <= '~' ? character.toLowerCase() : normalizeSearchText(character)
+    const normalizedCharacter = normalizeSearchText(character)
     if (normalizedCharacter === '' && previousRange) previousRange.end = range.end
     normalizedText += normalizedCharacter
     while (sourceRanges.length < normalizedText.length) sourceRanges.push(range)

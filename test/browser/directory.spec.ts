@@ -10,6 +10,21 @@ test('a message result opens its chat at that message', async ({ app, page }) =>
   await expect(page.getByTestId('message-list').getByText(/^Week 17 for the café/)).toBeInViewport()
 })
 
+test('the Messages tab loads results beyond its first page', async ({ app, page, site }) => {
+  for (let number = 1; number <= 45; number += 1) {
+    await site.addInboundMessage({ chatId: 'chat-1', body: `Cactus ${number}` })
+  }
+  await app.signIn()
+  await app.openTab('Search')
+  await page.getByRole('searchbox').fill('cactus')
+  await app.pressButton('See all messages')
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000)
+    await expect(app.locateText('Cactus 1')).toBeVisible({ timeout: 200 })
+  }).toPass({ intervals: [0] })
+})
+
 test('the letter index jumps to a page that is not loaded, and earlier contacts load above it', async ({
   app,
   page,

@@ -57,6 +57,19 @@ describe('Search', () => {
     expect(await screen.findByText('tulips')).toBeOnTheScreen()
   })
 
+  it('shows the current name of a recent person who has no chat', async () => {
+    const { site } = await renderTab('Search')
+    const { id } = await site.requestAsAdmin('POST', '/contacts', { name: 'Ivy', phone: '+12025550100' })
+    await submitSearch('5550100')
+    await pressText('Ivy')
+    await pressButton('Back')
+    await site.requestAsAdmin('PATCH', `/contacts/${id}`, { name: 'Ivy Chen' })
+
+    await pressButton('Clear search')
+
+    expect(await screen.findByText('Ivy Chen')).toBeOnTheScreen()
+  })
+
   it('does not show one account’s recent searches in another', async () => {
     const { secondSite, pairAccount } = await renderTab('Search')
     await submitSearch('tulips')

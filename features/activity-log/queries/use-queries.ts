@@ -1,6 +1,7 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query'
 
 import { useAccountClient } from '@/context/account-client-context'
+import { getPagedStaleTimeMs } from '@/lib/paged-stale-time'
 
 import { fetchActivityPage } from '../api/activity.api'
 import type { ActivityEvent } from '../schemas/activity-event.schema'
@@ -13,6 +14,7 @@ export function useActivityEvents(actorId: string | null): UseInfiniteQueryResul
     queryFn: ({ pageParam, signal }) => fetchActivityPage(client, { actorId, cursor: pageParam }, signal),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
+    staleTime: getPagedStaleTimeMs,
     select: ({ pages }) => pages.flatMap((page) => page.items)
   })
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react'
+import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { EmptyState } from '@/components/common/empty-state'
@@ -6,20 +6,18 @@ import { Header } from '@/components/common/header'
 import { QueryContent } from '@/components/common/query-content'
 import { Screen } from '@/components/common/screen'
 import { ListSkeleton } from '@/components/ui/skeleton'
-import type { RootScreenProps } from '@/types/navigation'
+import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus'
 
 import { ActivityList } from '../components/activity-list'
 import { ActorFilter } from '../components/actor-filter'
 import { useActivityEvents } from '../queries/use-queries'
 
-export function ActivityLogScreen({ navigation }: RootScreenProps<'ActivityLog'>): ReactElement {
+export function ActivityLogScreen(): ReactElement {
   const { t } = useTranslation('activity-log')
   const [actorId, setActorId] = useState<string | null>(null)
   const query = useActivityEvents(actorId)
-  const { refetch } = query
-
   // The user may have acted in a chat that was opened from a row.
-  useEffect(() => navigation.addListener('focus', () => void refetch({ cancelRefetch: false })), [navigation, refetch])
+  useRefetchOnFocus(query.refetch, query.isStale)
 
   const emptyState = (
     <EmptyState

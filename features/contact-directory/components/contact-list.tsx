@@ -72,7 +72,7 @@ export function ContactList({
   return (
     <View className='flex-1 overflow-hidden'>
       <FlashList
-        key={searchText || startLetter}
+        key={`${startLetter}:${searchText}`}
         ref={listRef}
         data={items}
         initialScrollIndex={startIndex || undefined}

@@ -12,6 +12,7 @@ import { useUpdateContact } from '@/features/contacts/queries/use-mutations'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
 
 import { createNameFormSchema } from '../schemas/contact-form.schema'
+import { NAME_INPUT_PROPS } from './name-input-props'
 
 export function ContactNameForm({ contact }: { contact: Contact }): ReactElement {
   const { t } = useTranslation('contact-directory')
@@ -45,13 +46,11 @@ export function ContactNameForm({ contact }: { contact: Contact }): ReactElement
   return (
     <FormScrollView footer={saveButton}>
       <FormTextField
+        {...NAME_INPUT_PROPS}
         control={control}
         name='name'
         label={t('form.name')}
         hint={t('form.nameHint')}
-        autoFocus
-        autoCapitalize='words'
-        autoCorrect={false}
         enterKeyHint='done'
         onSubmitEditing={isDirty ? saveName : leaveScreen}
       />

@@ -7,17 +7,24 @@ import { ListGroup } from '@/components/ui/list-group'
 import { ListRow } from '@/components/ui/list-row'
 import { ListSkeleton } from '@/components/ui/skeleton'
 import { Text } from '@/components/ui/text'
+import { TextButton } from '@/components/ui/text-button'
 import { WindowTag } from '@/features/chats/components/window-tag'
 import { useChat } from '@/features/chats/queries/use-queries'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { useMessagePreview } from '@/features/messages/hooks/use-message-preview'
 import { useErrorMessage } from '@/hooks/use-error-message'
 
-function ChatStatusRow({ message }: { message: string }): ReactElement {
-  const { t } = useTranslation('contact-directory')
+function ChatStatusRow({ message, onRetry }: { message: string; onRetry?: () => void }): ReactElement {
+  const { t } = useTranslation(['contact-directory', 'common'])
   return (
     <ListGroup>
-      <ListRow icon='chatbubbles-outline' iconTone='neutral' title={t('detail.lastChat')} subtitle={message} />
+      <ListRow
+        icon='chatbubbles-outline'
+        iconTone='neutral'
+        title={t('detail.lastChat')}
+        subtitle={message}
+        control={onRetry && <TextButton label={t('common:actions.retry')} onPress={onRetry} />}
+      />
     </ListGroup>
   )
 }
@@ -53,10 +60,11 @@ function ChatRows({ chat }: { chat: Chat }): ReactElement {
 function ExistingChatRows({ chatId }: { chatId: string }): ReactElement {
   const { t } = useTranslation('contact-directory')
   const getErrorMessage = useErrorMessage()
-  const { chat, error, isAccessLost } = useChat(chatId)
+  const { chat, error, isAccessLost, refetch } = useChat(chatId)
 
   if (chat) return <ChatRows chat={chat} />
-  if (error) return <ChatStatusRow message={isAccessLost ? t('detail.restrictedChat') : getErrorMessage(error)} />
+  if (isAccessLost) return <ChatStatusRow message={t('detail.restrictedChat')} />
+  if (error) return <ChatStatusRow message={getErrorMessage(error)} onRetry={refetch} />
   return (
     <ListGroup>
       <ListSkeleton rowCount={2} avatarSize={36} />

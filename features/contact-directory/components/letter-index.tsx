@@ -53,7 +53,7 @@ export function LetterIndex({ onSelect }: { onSelect: (letter: string) => void }
       )}
       <View
         accessible
-        role='slider'
+        accessibilityRole='adjustable'
         aria-label={t('letterIndex')}
         aria-valuenow={selectedIndex}
         aria-valuetext={INDEX_LETTERS[selectedIndex]}

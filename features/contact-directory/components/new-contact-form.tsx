@@ -20,6 +20,7 @@ import { isolateHandle } from '@/i18n/bidi'
 
 import { useOpenContact } from '../hooks/use-open-contact'
 import { createNewContactFormSchema } from '../schemas/contact-form.schema'
+import { NAME_INPUT_PROPS } from './name-input-props'
 
 export function NewContactForm(): ReactElement {
   const { t } = useTranslation('contact-directory')
@@ -60,13 +61,11 @@ export function NewContactForm(): ReactElement {
   return (
     <FormScrollView footer={saveButton}>
       <FormTextField
+        {...NAME_INPUT_PROPS}
         control={control}
         name='name'
         label={t('form.name')}
         placeholder={t('form.namePlaceholder')}
-        autoFocus
-        autoCapitalize='words'
-        autoCorrect={false}
         enterKeyHint='next'
         submitBehavior='submit'
         onSubmitEditing={() => setFocus('phone')}

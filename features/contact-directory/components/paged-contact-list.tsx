@@ -15,16 +15,13 @@ import { CachedContactList } from './cached-contact-list'
 import { ContactList } from './contact-list'
 import { ContactsEmptyState } from './contacts-empty-state'
 
-/** A refetch repeats the request for every loaded page, so a longer list waits for pull to refresh. */
-const MAX_REFETCHED_CONTACT_COUNT = 200
-
 export function PagedContactList({ searchText }: { searchText: string }): ReactElement {
   const [startLetter, setStartLetter] = useState<string>()
   const params = searchText === '' ? { startLetter } : { query: searchText }
   const contactsQuery = useContacts(params)
   const { data, error, hasPreviousPage, hasNextPage, isPlaceholderData, refetch, fetchPreviousPage } = contactsQuery
   const refreshControl = useRefreshControl(() => refetch({ throwOnError: true }))
-  useRefetchOnFocus(refetch, (data?.contacts.length ?? 0) <= MAX_REFETCHED_CONTACT_COUNT)
+  useRefetchOnFocus(refetch, contactsQuery.isStale)
 
   function loadPreviousPage(): void {
     if (hasPreviousPage) fetchPreviousPage({ throwOnError: true }).catch(reportError)

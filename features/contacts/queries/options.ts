@@ -1,8 +1,9 @@
-import type { InfiniteData, QueryKey, UseInfiniteQueryOptions } from '@tanstack/react-query'
+import type { InfiniteData, QueryKey, UseInfiniteQueryOptions, UseQueryOptions } from '@tanstack/react-query'
 
 import type { AccountClient } from '@/lib/account-client'
+import { getPagedStaleTimeMs } from '@/lib/paged-stale-time'
 
-import { fetchContacts, type ContactListParams } from '../api/contacts.api'
+import { fetchContact, fetchContacts, type ContactListParams } from '../api/contacts.api'
 import type { Contact, ContactPage } from '../schemas/contact.schema'
 import { contactKeys } from './keys'
 
@@ -33,8 +34,12 @@ export function getContactListOptions(
     getNextPageParam: ({ nextCursor }) => (nextCursor === null ? null : { params, cursor: nextCursor }),
     getPreviousPageParam: ({ previousCursor }) => (previousCursor === null ? null : { params, cursor: previousCursor }),
     select: selectContacts,
-    refetchOnWindowFocus: false,
+    staleTime: getPagedStaleTimeMs,
     // A list that starts at a letter grows upwards, so a cached copy would no longer start at that letter.
     gcTime: params.startLetter ? 0 : undefined
   }
+}
+
+export function getContactOptions(client: AccountClient, contactId: string): UseQueryOptions<Contact> {
+  return { queryKey: contactKeys.detail(contactId), queryFn: ({ signal }) => fetchContact(client, contactId, signal) }
 }

@@ -1,21 +1,26 @@
 import { useNavigation } from '@react-navigation/native'
+import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { ScrollView } from 'react-native'
 
 import { Pressable } from '@/components/ui/pressable'
 import { Text } from '@/components/ui/text'
+import { useAccountClient } from '@/context/account-client-context'
 import { useCachedChats } from '@/features/chats/queries/use-queries'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { useOpenContact } from '@/features/contact-directory/hooks/use-open-contact'
 import { ContactAvatar } from '@/features/contacts/components/contact-avatar'
+import { getContactOptions } from '@/features/contacts/queries/options'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import { getContactName } from '@/features/contacts/utils/contact-name'
 
-/** Opens the person's chat if it is cached, and their contact otherwise. The chat has their current name. */
+/** Opens the person's chat if it is cached, and their contact otherwise. */
 function RecentPerson({ storedContact, chat }: { storedContact: Contact; chat: Chat | undefined }): ReactElement {
   const navigation = useNavigation()
   const openContact = useOpenContact()
-  const contact = chat?.contact ?? storedContact
+  // The person may have been renamed since `storedContact` was stored. Sync keeps only a chat's contact current.
+  const contactQuery = useQuery({ ...getContactOptions(useAccountClient(), storedContact.id), enabled: !chat })
+  const contact = chat?.contact ?? contactQuery.data ?? storedContact
 
   return (
     <Pressable

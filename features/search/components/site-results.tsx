@@ -23,7 +23,7 @@ export function SiteResults({ inputText, ...props }: SiteResultsProps): ReactEle
   const searchQuery = useSiteSearch(props.searchText, props.tab)
   const isOffline = useIsOffline()
   const isSiteUnreachable = useIsSiteUnreachable()
-  useRefetchOnFocus(searchQuery.refetch, searchQuery.isEnabled)
+  useRefetchOnFocus(searchQuery.refetch, searchQuery.isStale)
 
   if (props.searchText !== '' && (isOffline || isSiteUnreachable)) {
     return <CachedResults {...props} onRetry={() => void searchQuery.refetch()} />

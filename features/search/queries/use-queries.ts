@@ -8,6 +8,7 @@ import {
 
 import { useAccountClient } from '@/context/account-client-context'
 import { useMessageCache } from '@/features/messages/store/message-cache'
+import { getPagedStaleTimeMs } from '@/lib/paged-stale-time'
 
 import { fetchSearchResults } from '../api/search.api'
 import { SEARCH_KINDS, type SearchResults } from '../schemas/search.schema'
@@ -15,7 +16,7 @@ import { createMessageIndex, type IndexedMessage } from '../utils/cache-search'
 import type { SearchTab } from '../utils/result-items'
 import { searchKeys } from './keys'
 
-export interface SearchPage extends SearchResults {
+interface SearchPage extends SearchResults {
   /** The text that the page answers. For placeholder data it differs from the requested text. */
   searchText: string
 }
@@ -38,6 +39,7 @@ export function useSiteSearch(searchText: string, tab: SearchTab): UseInfiniteQu
       searchText
     }),
     enabled: searchText !== '',
+    staleTime: getPagedStaleTimeMs,
     initialPageParam: null as string | null,
     getNextPageParam: (page) => kind && page[kind].nextCursor,
     // The All tab holds the first page of every other tab. While typing, a tab keeps its previous results.

@@ -9,7 +9,7 @@ export const SEARCH_KINDS = ['chats', 'messages', 'contacts'] as const
 export type SearchKind = (typeof SEARCH_KINDS)[number]
 
 /** A matching message with the contact of its chat. */
-export const messageResultSchema = messageSchema.extend({ contact: contactSchema })
+const messageResultSchema = messageSchema.extend({ contact: contactSchema })
 export type MessageResult = z.infer<typeof messageResultSchema>
 
 /** The response of `GET /search`. With a `kind`, the other two groups are empty. */

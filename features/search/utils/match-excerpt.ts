@@ -1,4 +1,5 @@
 import { findMatchRanges, type SearchQuery } from '@/lib/text-search'
+import { truncateText } from '@/lib/truncate-text'
 
 /** About half of a row on a narrow phone. */
 const MAX_PREFIX_LENGTH = 16
@@ -7,9 +8,9 @@ const MAX_EXCERPT_LENGTH = 160
 /** Returns the part of the single-line `text` that keeps its first match visible in a row, starting at a word. */
 export function getMatchExcerpt(text: string, query: SearchQuery): string {
   const matchIndex = findMatchRanges(text, query)[0]?.start ?? 0
-  if (matchIndex <= MAX_PREFIX_LENGTH) return text.slice(0, MAX_EXCERPT_LENGTH)
+  if (matchIndex <= MAX_PREFIX_LENGTH) return truncateText(text, MAX_EXCERPT_LENGTH)
 
   const wordIndex = text.indexOf(' ', matchIndex - MAX_PREFIX_LENGTH) + 1
   const startIndex = wordIndex > 0 && wordIndex < matchIndex ? wordIndex : matchIndex
-  return `…${text.slice(startIndex, startIndex + MAX_EXCERPT_LENGTH)}`
+  return `…${truncateText(text.slice(startIndex), MAX_EXCERPT_LENGTH)}`
 }

@@ -13,7 +13,7 @@ export type SearchResult = { key: string; contact: Contact } & (
   { type: 'chats'; chat: Chat } | { type: 'messages'; message: MessageResult } | { type: 'contacts' }
 )
 
-export interface GroupHeading {
+interface GroupHeading {
   type: 'heading'
   key: string
   kind: SearchKind
