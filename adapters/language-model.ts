@@ -24,7 +24,7 @@ export interface LanguageModel {
   getDeviceCapabilities: () => Promise<DeviceCapabilities>
   getStatus: () => Promise<ModelStatus>
   downloadModel: () => Promise<void>
-  /** Accepts one request at a time. A known failure rejects with one of the `code` values in `toAiError`. */
+  /** Accepts one request at a time. A known failure rejects with one of the `code` values in `convertToAiError`. */
   generateText: (request: GenerationRequest) => Promise<string>
   /** Lists the objects and text in an image. Resolves to null where `generateText` accepts the image itself. */
   recognizeImage: (imageUri: string) => Promise<ImageContent | null>

@@ -13,6 +13,12 @@ html [dir='auto'] {
   unicode-bidi: plaintext;
 }
 
+/* On a phone, text and inputs shrink in a row only when a class says so. */
+:where([dir='auto'], input, textarea) {
+  flex-shrink: 0;
+  min-width: 0;
+}
+
 /* A phone draws no focus ring around a text input. */
 input:focus,
 textarea:focus {
