@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises'
 
 import { expect, test } from './helpers/fixtures'
-import { chooseFiles, getFixturePath, holdMicrophone, pressAttachmentAction } from './helpers/media'
+import { chooseFiles, getFixturePath, holdMicrophone, locateMicrophone, pressAttachmentAction } from './helpers/media'
 
 async function getLastMessage(site) {
   return (await site.getMessages('chat-2')).at(-1)
@@ -50,6 +50,20 @@ test('sends a voice note when the microphone is released', async ({ app, page, s
   await page.mouse.up()
 
   await expect.poll(() => getLastMessage(site)).toMatchObject({ type: 'audio', direction: 'out' })
+})
+
+test('starts no recording on a double tap on Send', async ({ app, page }) => {
+  await page.getByRole('textbox', { name: 'Message' }).fill('Thursday works')
+  await app.locateButton('Send').hover()
+  await page.mouse.down()
+  await page.mouse.up()
+  await app.locateButton('Record voice note').waitFor()
+
+  await page.mouse.down()
+  await page.mouse.up()
+
+  await expect(locateMicrophone(app, page)).toBeVisible()
+  await expect(page.getByRole('timer')).toBeHidden()
 })
 
 test('discards a voice note on a slide towards the field', async ({ app, page }) => {

@@ -23,9 +23,14 @@ export async function pressAttachmentAction(app: AppDriver, origin: 'image' | 'c
   await app.pressButton(app.getText(`media:panel.${origin}`))
 }
 
+/** Matches the microphone once it accepts touches. */
+export function locateMicrophone(app: AppDriver, page: Page) {
+  return app.locateButton(app.getText('media:voice.record')).and(page.locator('[aria-busy="false"]'))
+}
+
 /** Holds the microphone until one second is recorded. Returns a function that slides the finger by an offset. */
 export async function holdMicrophone(app: AppDriver, page: Page) {
-  const microphone = app.locateButton(app.getText('media:voice.record'))
+  const microphone = locateMicrophone(app, page)
   await microphone.hover()
   const { x, y, width, height } = await microphone.evaluate((element) => element.getBoundingClientRect().toJSON())
   await page.mouse.down()

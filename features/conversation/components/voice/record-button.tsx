@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Gesture, GestureDetector, type PanGesture, State } from 'react-native-gesture-handler'
@@ -16,6 +16,8 @@ const HELD_BUTTON_SIZE_DP = 48
 const CANCEL_DISTANCE_DP = 100
 const LOCK_DISTANCE_DP = 64
 const MAX_TAP_DURATION_MS = 300
+/** The microphone replaces Send under the finger, so the second half of a double tap must not start a recording. */
+const ENABLE_DELAY_MS = 400
 
 function createHoldGesture(recording: VoiceRecording, isRtl: boolean): PanGesture {
   const isHeld = (): boolean => recording.store.getState().status === 'held'
@@ -64,7 +66,13 @@ interface RecordButtonProps {
 
 export function RecordButton({ recording, isHeld }: RecordButtonProps): ReactElement {
   const { t } = useTranslation('media')
-  const holdGesture = createHoldGesture(recording, useIsRtl())
+  const [isEnabled, setIsEnabled] = useState(false)
+  const holdGesture = createHoldGesture(recording, useIsRtl()).enabled(isEnabled)
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsEnabled(true), ENABLE_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [])
 
   function recordHandsFree(): void {
     recording.startRecording()
@@ -77,6 +85,7 @@ export function RecordButton({ recording, isHeld }: RecordButtonProps): ReactEle
         accessible
         role='button'
         aria-label={t('voice.record')}
+        aria-busy={!isEnabled}
         accessibilityHint={t('voice.recordHint')}
         accessibilityActions={[{ name: 'activate' }]}
         onAccessibilityAction={recordHandsFree}
