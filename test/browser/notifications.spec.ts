@@ -11,6 +11,19 @@ test('a message on the inactive site raises a card that opens its chat', async (
   await expect(app.locateText(/Peach it is/)).toBeVisible()
 })
 
+test('an upward swipe closes the card without opening its chat', async ({ app, page, site }) => {
+  await signInToBothSites(app)
+  await site.addInboundMessage({ chatId: 'chat-7', body: 'Peach it is' })
+  await app.locateText('Peach it is').hover()
+
+  await page.mouse.down()
+  await page.mouse.move(200, 0, { steps: 3 })
+  await page.mouse.up()
+
+  await expect(app.locateText('Peach it is')).toBeHidden({ timeout: 3000 })
+  await expect(app.locateText('Henry Adams')).toBeVisible()
+})
+
 test('a swipe deletes a reminder', async ({ app, page }) => {
   await app.signIn('Admin')
   await app.openTab('More')

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo, View } from 'react-native'
-import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler'
+import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -15,6 +15,7 @@ import { MENU_DURATION_MS, SCRIM_DURATION_MS } from '@/constants/motion'
 import { playHaptic } from '@/lib/haptics'
 
 const CARD_DURATION_MS = 6000
+const SWIPE_DISTANCE_DP = 12
 
 interface NotificationCardProps {
   notification: LocalNotification
@@ -28,7 +29,8 @@ export function NotificationCard({ notification, onPress, onClose }: Notificatio
   const insets = useSafeAreaInsets()
   const { kind, sourceId, accountLabel, title, body } = notification
   const label = t('card.label', { accountLabel, title, body })
-  const swipeUp = Gesture.Fling().direction(Directions.UP).runOnJS(true).onStart(onClose)
+  // A pan, because a swipe that is too slow for a fling would end as a press and open the chat.
+  const swipeUp = Gesture.Pan().activeOffsetY(-SWIPE_DISTANCE_DP).runOnJS(true).onStart(onClose)
   const closeCard = useEffectEvent(onClose)
 
   // Once per appearance, so that a burst of messages does not vibrate for each.
