@@ -1,5 +1,5 @@
 import type { BackgroundTasks } from '@/adapters/background-tasks'
-import type { LocalNotification, Notifier } from '@/adapters/notifier'
+import type { LocalNotification, Notifier, NotifierStatus } from '@/adapters/notifier'
 
 import { createFakeBackgroundTasks } from '../fakes/background-tasks'
 import { createFakeNotifier } from '../fakes/notifier'
@@ -7,8 +7,8 @@ import { showSystemBanner } from './system-banner'
 
 const TRIGGER_CHECK_INTERVAL_MS = 1000
 
-/** `?notifications=denied,batteryOptimized,inexactAlarms,ios` in the preview's URL simulates those phone states. */
-function isSimulated(condition: 'denied' | 'batteryOptimized' | 'inexactAlarms' | 'ios'): boolean {
+/** `?notifications=denied,muted,batteryOptimized,inexactAlarms,ios` in the preview's URL simulates those phone states. */
+function isSimulated(condition: 'denied' | 'muted' | 'batteryOptimized' | 'inexactAlarms' | 'ios'): boolean {
   return (new URLSearchParams(location.search).get('notifications') ?? '').split(',').includes(condition)
 }
 
@@ -30,7 +30,13 @@ export function createPreviewNotifier(): Notifier {
     dueNotifications.forEach((notification) => void displayNotification(notification))
   }, TRIGGER_CHECK_INTERVAL_MS)
 
-  return { ...notifier, display: displayNotification }
+  async function getStatus(): Promise<NotifierStatus> {
+    const activeAccountId: string | null = JSON.parse(localStorage.getItem('selection:account') ?? 'null')
+    const blockedAccountIds = isSimulated('muted') && activeAccountId !== null ? [activeAccountId] : []
+    return { ...(await notifier.getStatus()), blockedAccountIds }
+  }
+
+  return { ...notifier, getStatus, display: displayNotification }
 }
 
 export function createPreviewBackgroundTasks(): BackgroundTasks {

@@ -1,4 +1,10 @@
-import { chooseFiles, getFixturePath, holdMicrophone, pressAttachmentAction } from '../browser/helpers/media'
+import {
+  chooseFiles,
+  getFixturePath,
+  holdMicrophone,
+  locateMicrophone,
+  pressAttachmentAction
+} from '../browser/helpers/media'
 import { expect, test } from './helpers/fixtures'
 
 const ATTACHMENT_PATHS = ['bouquet-coral.jpg', 'wedding-quote.pdf', 'care-voice-note.m4a'].map(getFixturePath)
@@ -34,6 +40,7 @@ test('attachments', async ({ app, page, site, captureScreen }) => {
 
   await chooseFiles(page, () => app.pressButton('File'), [
     { name: 'Workshop tour, the long version.mp4', mimeType: 'video/mp4', buffer: Buffer.alloc(17_500_000) },
+    { name: 'IMG_0412.mov', mimeType: 'video/quicktime', buffer: Buffer.from('hvcC') },
     { name: 'notes.txt', mimeType: 'text/plain', buffer: Buffer.alloc(0) }
   ])
   await expect(app.locateText('This file is empty.')).toBeVisible()
@@ -72,7 +79,7 @@ test('camera', async ({ app, page, captureScreen }) => {
   await pressAttachmentAction(app, 'camera')
   await captureScreen('camera-denied')
   await app.pressButton('Close')
-  await app.pressButton('Record voice note')
+  await locateMicrophone(app, page).click()
   await captureScreen('microphone-denied')
 })
 
@@ -115,6 +122,39 @@ test('unavailable media', async ({ app, site, captureScreen }) => {
   await app.pressText('Daniel Rosen')
   await app.pressButton('Play voice note')
   await captureScreen('unavailable')
+})
+
+test('sticker and offline photo @arabic', async ({ app, page, context, site, captureScreen }) => {
+  await site.addInboundMessage({ chatId: 'chat-2', type: 'sticker', mediaId: 'flower-sticker' })
+  await site.addInboundMessage({ chatId: 'chat-2', type: 'image', mediaId: 'bouquet-coral' })
+  await site.addFault({ method: 'GET', pathSubstring: 'bouquet-coral', delayMs: 60_000 })
+  await app.signIn()
+  await app.pressText('Daniel Rosen')
+  await captureScreen('sticker')
+  await app.pressButton(app.getText('actions.back'))
+  await context.setOffline(true)
+  await app.pressText('Daniel Rosen')
+  await expect(app.locateText(app.getText('media:image.offline'))).toBeVisible()
+  await captureScreen('photo-offline')
+  await context.setOffline(false)
+  await expect(app.locateButton(app.getText('media:types.image')).locator(page.locator('img'))).toBeVisible()
+  await captureScreen('photo-reconnected')
+})
+
+test('library paging', async ({ app, page, site, captureScreen }) => {
+  const { items } = await site.requestAsAdmin('GET', '/media?type=image')
+  const { nextCursor } = await site.requestAsAdmin('GET', '/media?limit=1')
+  const firstPageItems = Array.from({ length: 60 }, (_, index) => ({ ...items[0], id: `photo-${index}` }))
+  await site.addFault({ pathSubstring: '/media?', body: { items: firstPageItems, nextCursor } })
+  await site.addFault({ pathSubstring: '/media?', statusCode: 400 })
+  await openLibrary(app)
+  const scrollToEnd = () => page.getByTestId('media-grid').evaluate((grid) => (grid.scrollTop = grid.scrollHeight))
+  await expect.poll(() => scrollToEnd().then(() => app.locateButton('Retry').count())).toBe(1)
+  await scrollToEnd()
+  await captureScreen('library-page-error')
+  await app.pressButton('Retry')
+  await expect.poll(() => scrollToEnd().then(() => app.locateButton(/flower-sticker/).count())).toBe(1)
+  await captureScreen('library-second-page')
 })
 
 test('library @arabic', async ({ app, page, captureScreen }) => {

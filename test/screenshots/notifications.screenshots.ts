@@ -70,4 +70,10 @@ test('phone settings @arabic', async ({ app, page, captureScreen }) => {
   }
   await app.pressText('Fern & Field Florist')
   await captureScreen('ios-account')
+
+  await page.goto(`${previewUrl}&notifications=muted`)
+  await app.openTab('More')
+  await app.pressText(app.getText('settings:menu.Settings'))
+  await app.pressText('Fern & Field Florist')
+  await captureScreen('muted')
 })
