@@ -12,8 +12,6 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 )
 
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }))
-
 // Jest has no layout engine, so FlashList is given a viewport that holds 30 rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewportLayout = { x: 0, y: 0, width: 390, height: 900 }
