@@ -1,6 +1,5 @@
-import { useScrollToTop } from '@react-navigation/native'
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { useEffect, useRef, useState, type ReactElement } from 'react'
+import { FlashList } from '@shopify/flash-list'
+import { useState, type ReactElement } from 'react'
 
 import { GroupGap } from '@/components/ui/separator'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
@@ -10,6 +9,7 @@ import { useRefreshControl } from '@/hooks/use-refresh-control'
 
 import { useChatList } from '../hooks/use-chat-list'
 import { useChatsDueToday } from '../hooks/use-due-today'
+import { useListScroll } from '../hooks/use-list-scroll'
 import { useInbox } from '../store/inbox-store'
 import { ChatListFooter, EmptyChatList } from './chat-list-states'
 import { ChatRow } from './chat-row'
@@ -23,8 +23,9 @@ function getItemType(item: ListItem): string {
   return 'dueChat' in item ? 'due' : 'chat'
 }
 
-function getItemKey(item: ListItem): string {
-  return 'dueChat' in item ? `due:${item.dueChat.id}` : `chat:${item.id}`
+/** The scroll position follows a key, so a chat gets a new one when it moves to the top or to another list. */
+function getItemKey(listName: string, item: ListItem): string {
+  return 'dueChat' in item ? `${listName}:due:${item.dueChat.id}` : `${listName}:${item.lastMessageAt}:${item.id}`
 }
 
 function renderItem({ item }: { item: ListItem }): ReactElement {
@@ -38,30 +39,27 @@ function renderItem({ item }: { item: ListItem }): ReactElement {
 }
 
 export function ChatList(): ReactElement {
-  const listRef = useRef<FlashListRef<ListItem>>(null)
   const listParams = useInbox((state) => state.listParams)
   const { chats, paging } = useChatList(listParams)
   const chatsDueToday = useChatsDueToday()
   const [isDueExpanded, setIsDueExpanded] = useState(false)
   const refreshControl = useRefreshControl(useSync().synchronize)
 
-  useScrollToTop(listRef)
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [listParams])
-
   const hasDueSection = listParams.topic === null && ['all', 'follow_ups'].includes(listParams.filter)
   const dueChats = hasDueSection ? chatsDueToday.slice(0, isDueExpanded ? undefined : COLLAPSED_DUE_COUNT) : []
   const dueItems = dueChats.map((dueChat, index) => ({ dueChat, isLast: index === dueChats.length - 1 }))
+  const items = [...dueItems, ...chats]
+  const listName = listParams.topic ?? listParams.filter
+  const scrollProps = useListScroll<ListItem>(listName, items)
 
   return (
     <FlashList<ListItem>
-      ref={listRef}
       testID='chat-list'
-      data={[...dueItems, ...chats]}
+      data={items}
       renderItem={renderItem}
-      keyExtractor={getItemKey}
+      keyExtractor={(item) => getItemKey(listName, item)}
       getItemType={getItemType}
-      // Chats change position, and following one would scroll the list.
-      maintainVisibleContentPosition={{ disabled: true }}
+      {...scrollProps}
       contentContainerStyle={{ flexGrow: 1 }}
       onEndReached={paging.hasMore ? paging.loadMore : undefined}
       onEndReachedThreshold={2}

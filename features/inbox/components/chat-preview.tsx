@@ -45,7 +45,7 @@ export function ChatPreview({ chat }: { chat: Chat }): ReactElement {
   const replyDraft = useDraft(chat.id, 'reply').text.trim()
   const noteDraft = useDraft(chat.id, 'note').text.trim()
 
-  if (message?.isFailed) {
+  if (message?.status === 'failed' && !message.isDismissed) {
     const icon = <Icon name='alert-circle' size={16} color='dangerText' />
     return <PreviewLine icon={icon} prefix={{ text: t('row.notSent'), color: 'dangerText' }} text={messageText} />
   }
@@ -56,6 +56,7 @@ export function ChatPreview({ chat }: { chat: Chat }): ReactElement {
     return <PreviewLine prefix={prefix} text={(replyDraft || noteDraft).replace(/\s+/g, ' ')} />
   }
   if (!message) return <PreviewLine text={t('row.noMessages')} />
+  if (message.isDismissed) return <PreviewLine text={t('row.deleted')} />
 
   const hasStatus = message.direction === 'out' && message.type !== 'note'
   return (

@@ -7,8 +7,8 @@ import { useChatEntries, useOutbox } from '@/features/outbox/hooks/use-outbox'
 import { convertEntryToMessage } from '@/features/outbox/utils/timeline'
 
 interface RowMessage extends MessagePreview {
-  /** Whether it failed and the user has neither retried nor deleted it. */
-  isFailed: boolean
+  /** Whether it failed and the user has since retried or deleted it. */
+  isDismissed: boolean
 }
 
 /** Returns the message that a chat's row shows: a failed one, else the newest pending one, else the site's last. */
@@ -21,6 +21,6 @@ export function useRowMessage({ id, lastMessage }: Chat): RowMessage | null {
   )
 
   const entry = entries.find(({ failureReason }) => failureReason !== null) ?? entries.at(-1)
-  if (entry) return { ...convertEntryToMessage(entry, userId), isFailed: entry.failureReason !== null }
-  return lastMessage && { ...lastMessage, isFailed: lastMessage.status === 'failed' && !isDismissed }
+  if (entry) return { ...convertEntryToMessage(entry, userId), isDismissed: false }
+  return lastMessage && { ...lastMessage, isDismissed: lastMessage.status === 'failed' && isDismissed }
 }
