@@ -7,7 +7,7 @@ import { useChatEntries, useOutbox } from '@/features/outbox/hooks/use-outbox'
 import { convertEntryToMessage } from '@/features/outbox/utils/timeline'
 
 interface RowMessage extends MessagePreview {
-  /** Whether it failed and the user has since retried or deleted it. */
+  /** Whether it failed and the user has since deleted it. */
   isDismissed: boolean
 }
 

@@ -32,6 +32,8 @@ export const outboxEntrySchema = z.object({
 export type OutboxEntry = z.infer<typeof outboxEntrySchema>
 
 export interface OutgoingMessage {
+  /** By default, a new one. */
+  clientMessageId?: string
   content: OutboxEntry['content']
   attachment?: LocalFile | null
   preview?: OutboxEntry['preview']

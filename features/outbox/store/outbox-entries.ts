@@ -58,9 +58,9 @@ export function createOutboxEntries(client: AccountClient, files: AccountFiles):
   async function storeEntries(chatId: string, messages: OutgoingMessage[], draftId: string | null): Promise<void> {
     const newEntries: OutboxEntry[] = []
     try {
-      for (const { content, preview = {}, attachment: file } of messages) {
+      for (const { clientMessageId: id = createId(), content, preview = {}, attachment: file } of messages) {
         const attachment = file ? await files.importFile(file) : null
-        newEntries.push({ id: createId(), chatId, content, preview, attachment, draftId, ...createQueuePosition() })
+        newEntries.push({ id, chatId, content, preview, attachment, draftId, ...createQueuePosition() })
       }
       for (const entry of newEntries) await records.write(entry.id, entry)
     } catch (error) {

@@ -20,7 +20,7 @@ import {
   type OutgoingMessage,
   type UnsentText
 } from '../schemas/outbox.schema'
-import { convertToOutgoingMessage } from '../utils/timeline'
+import { createResendMessage } from '../utils/timeline'
 import { createDrafts, EMPTY_DRAFT, type Drafts } from './drafts'
 import { createOutboxEntries } from './outbox-entries'
 import { createOutboxSender, type OutboxSender } from './outbox-sender'
@@ -28,7 +28,7 @@ import { createOutboxSender, type OutboxSender } from './outbox-sender'
 export interface Outbox extends Pick<OutboxSender, 'uploadProgress' | 'skipBackoff' | 'onSendFailed'> {
   entries: StoreApi<ReadonlyMap<string, OutboxEntry>>
   drafts: Drafts
-  /** Undelivered messages that the user has retried or deleted. The site keeps them; the app hides them. */
+  /** Undelivered messages that the user has deleted. The site keeps them; the app hides them. */
   dismissedMessageIds: StoreApi<ReadonlyMap<string, true>>
   unsentTexts: RecordCollection<UnsentText>
   /** Reads the stored queue and resumes sending it. */
@@ -70,19 +70,6 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
     sender.sendChatEntries(chatId)
   }
 
-  /** The site would answer the old `clientMessageId` with the undelivered message, so this queues a new one. */
-  async function resendUndeliveredMessage(message: TimelineMessage): Promise<void> {
-    if (dismissals.getRecord(message.id)) return
-    dismissals.setInMemory(message.id, true)
-    try {
-      await enqueueMessages(message.chatId, [convertToOutgoingMessage(message)])
-    } catch (error) {
-      dismissals.setInMemory(message.id, undefined)
-      throw error
-    }
-    await dismissals.setRecord(message.id, true)
-  }
-
   async function moveUnsentText({ chatId, chat }: RemovedChat): Promise<void> {
     const chatEntries = entries.getChatEntries(chatId)
     const draftKinds = DRAFT_KINDS.filter((kind) => drafts.getDraft(chatId, kind) !== EMPTY_DRAFT)
@@ -115,7 +102,7 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
       entries.getAllEntries().forEach((entry) => sender.sendChatEntries(entry.chatId))
     },
     async retryMessage(message) {
-      if (message.outboxEntryId === null) return resendUndeliveredMessage(message)
+      if (message.outboxEntryId === null) return enqueueMessages(message.chatId, [createResendMessage(message)])
       await entries.requeueEntry(message.outboxEntryId).finally(() => sender.sendChatEntries(message.chatId))
     },
     async discardMessage({ id, outboxEntryId }) {

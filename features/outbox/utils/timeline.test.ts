@@ -1,7 +1,7 @@
 import { createMessage, createTimestamp } from '@/test/helpers/records'
 
 import type { OutboxEntry } from '../schemas/outbox.schema'
-import { buildTimeline } from './timeline'
+import { buildTimeline, createResendMessage } from './timeline'
 
 function createEntry(id: string, minute: number, fields: Partial<OutboxEntry> = {}): OutboxEntry {
   const content = { type: 'text', body: id } as const
@@ -37,4 +37,13 @@ it('puts a later message between a failed entry and a pending one', () => {
   const keys = getTimelineKeys([createMessage({ id: 'inbound', createdAt: createTimestamp(5) })], entries)
 
   expect(keys).toEqual(['failed', 'inbound', 'pending'])
+})
+
+it('hides an undelivered message that a teammate has sent again', () => {
+  const undelivered = createMessage({ direction: 'out', status: 'failed' })
+  const { clientMessageId } = createResendMessage(undelivered)
+
+  const keys = getTimelineKeys([undelivered, createMessage({ id: 'message-2', clientMessageId })], [])
+
+  expect(keys).toEqual(['resend-message-1'])
 })

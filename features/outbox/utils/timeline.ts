@@ -34,10 +34,16 @@ export function convertEntryToMessage(entry: OutboxEntry, userId: string): Timel
   }
 }
 
-export function convertToOutgoingMessage(message: Message): OutgoingMessage {
+/** Every teammate's app derives the same ID, so the site sends a message once however many of them retry it. */
+function getResendId(undeliveredMessageId: string): string {
+  return `resend-${undeliveredMessageId}`
+}
+
+/** Returns the new message that replaces one which the site accepted but could not deliver. */
+export function createResendMessage(message: Message): OutgoingMessage {
   const { media, replyTo, template } = message
   const content = messageContentSchema.parse({ ...message, template: template?.parameters })
-  return { content, preview: { media, replyTo, template } }
+  return { clientMessageId: getResendId(message.id), content, preview: { media, replyTo, template } }
 }
 
 interface TimelineSources {
@@ -52,8 +58,11 @@ interface TimelineSources {
 /** Returns one item per bubble, oldest first. Failed entries keep their time; pending ones come last. */
 export function buildTimeline({ messages, entries, dismissedMessageIds, userId }: TimelineSources): TimelineMessage[] {
   const acceptedIds = new Set(messages.map((message) => message.clientMessageId))
+  const outgoingIds = new Set([...acceptedIds, ...entries.map(({ id }) => id)])
   const siteMessages = messages
-    .filter(({ id, status }) => status !== 'failed' || !dismissedMessageIds.has(id))
+    .filter(
+      ({ id, status }) => status !== 'failed' || !(dismissedMessageIds.has(id) || outgoingIds.has(getResendId(id)))
+    )
     .map(getTimelineMessage)
 
   const queuedMessages = entries
