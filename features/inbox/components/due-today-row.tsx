@@ -31,7 +31,7 @@ export function DueTodayRow({ chat }: { chat: FollowUpChat }): ReactElement {
     >
       <Pressable
         onPress={() => navigation.navigate('Chat', { chatId: chat.id })}
-        className='min-h-14 flex-1 flex-row items-center gap-5 py-1.5 ps-6'
+        className='min-h-14 min-w-48 flex-1 flex-row items-center gap-5 py-1.5 ps-6'
       >
         <ContactAvatar contact={chat.contact} size={36} />
         <View className='flex-1'>
@@ -46,7 +46,7 @@ export function DueTodayRow({ chat }: { chat: FollowUpChat }): ReactElement {
       <Pressable
         aria-label={t(isOverdue ? 'row.followUpOverdue' : 'row.followUp', { time })}
         onPress={() => setChatSheet({ type: 'followUp', chat })}
-        className='max-w-[50%] flex-row items-center gap-1 pe-4 ps-2'
+        className='max-w-[50%] shrink flex-row items-center gap-1 pe-4 ps-2'
       >
         <Icon name={isOverdue ? 'alarm' : 'alarm-outline'} size={15} color={timeColor} />
         <Text variant='label' color={timeColor} className='shrink'>

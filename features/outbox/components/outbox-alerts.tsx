@@ -58,6 +58,7 @@ export function OutboxAlerts(): ReactElement | null {
       }),
     [outbox, t]
   )
+  useEffect(() => outbox.onLateCancellation(() => showToast({ message: t('lateCancellation') })), [outbox, t])
 
   return unsentText ? <UnsentTextDialog {...unsentText} /> : null
 }

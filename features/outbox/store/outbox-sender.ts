@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import type { LocalFile } from '@/features/media/schemas/media.schema'
@@ -29,6 +30,8 @@ export interface OutboxSender {
   sendChatEntries(chatId: string): void
   /** Ends every backoff delay, because the connection has probably returned. */
   skipBackoff(): void
+  /** Whether a request for the pending entry has left the device, so that the site may have its message. */
+  wasPosted(entry: OutboxEntry): boolean
   /** Aborts the entry's request, if any, and deletes it. */
   discardEntry(entry: OutboxEntry): Promise<void>
   /** Deletes an entry whose message is in the message cache. */
@@ -46,6 +49,7 @@ interface SenderDependencies {
 export function createOutboxSender({ client, entries, files, messageCache }: SenderDependencies): OutboxSender {
   const uploadProgress = createStore<Record<string, number | undefined>>(() => ({}))
   const deliveriesByChatId = new Map<string, { entryId: string; controller: AbortController }>()
+  const lastPostedIdsByChatId = new Map<string, string>()
   const backoffInterrupts = createEmitter()
   const failures = createEmitter<SendFailure>()
   client.signal.addEventListener('abort', () => deliveriesByChatId.forEach(({ controller }) => controller.abort()))
@@ -87,6 +91,7 @@ export function createOutboxSender({ client, entries, files, messageCache }: Sen
     const { id, chatId, attachment } = entry
     const content =
       attachment && isUploadRequired(entry) ? await uploadAttachment(entry, attachment, signal) : entry.content
+    if (onlineManager.isOnline()) lastPostedIdsByChatId.set(chatId, id)
     const message = await postMessage(client, chatId, { ...content, clientMessageId: id }, signal)
     // The site has the message now, so a cache error must not mark it as failed.
     await messageCache.addMessage(message).catch(reportError)
@@ -142,6 +147,7 @@ export function createOutboxSender({ client, entries, files, messageCache }: Sen
     sendChatEntries,
     discardEntry,
     completeEntry,
+    wasPosted: ({ id, chatId }) => lastPostedIdsByChatId.get(chatId) === id,
     skipBackoff: backoffInterrupts.emit,
     onSendFailed: failures.subscribe
   }

@@ -6,6 +6,7 @@ import type { AccountFiles } from '@/features/media/store/account-files'
 import type { MessageCache } from '@/features/messages/store/message-cache'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 import type { AccountClient } from '@/lib/account-client'
+import { createEmitter, type Subscribe } from '@/lib/emitter'
 import { reportError } from '@/lib/error-reporter'
 import { createId } from '@/lib/id'
 import { subscribeToResume } from '@/lib/resume-events'
@@ -38,6 +39,8 @@ export interface Outbox extends Pick<OutboxSender, 'uploadProgress' | 'skipBacko
   retryMessage(message: TimelineMessage): Promise<void>
   /** Cancels a pending message or deletes a failed one. */
   discardMessage(message: TimelineMessage): Promise<void>
+  /** Reports the cancellation of a message that the site may already have. */
+  onLateCancellation: Subscribe<void>
   /** Returns the chats that have a draft or an entry. */
   getUnsentChatIds(): string[]
   /** Moves the text of an inaccessible chat's drafts and entries to `unsentTexts`. */
@@ -51,6 +54,7 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
   const sender = createOutboxSender({ client, entries, files, messageCache })
   const dismissals = createRecordCollection(storage.openUserData('dismissed-messages', z.literal(true)))
   const unsentTexts = createRecordCollection(storage.openUserData('unsent-texts', unsentTextSchema))
+  const lateCancellations = createEmitter()
   // An event and a sync can both report one removal.
   const enqueueRecovery = createTaskQueue()
 
@@ -95,6 +99,7 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
     uploadProgress: sender.uploadProgress,
     skipBackoff: sender.skipBackoff,
     onSendFailed: sender.onSendFailed,
+    onLateCancellation: lateCancellations.subscribe,
     recoverUnsentText: (removedChat) => enqueueRecovery(() => moveUnsentText(removedChat)),
     async restore() {
       await Promise.all([entries.restore(), dismissals.restore(), unsentTexts.restore()])
@@ -108,7 +113,9 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
     async discardMessage({ id, outboxEntryId }) {
       if (outboxEntryId === null) return dismissals.setRecord(id, true)
       const entry = entries.getEntry(outboxEntryId)
-      if (entry) await sender.discardEntry(entry)
+      if (!entry) return
+      if (entry.failureReason === null && sender.wasPosted(entry)) lateCancellations.emit()
+      await sender.discardEntry(entry)
     },
     getUnsentChatIds() {
       const unsentItems = [...entries.getAllEntries(), ...drafts.state.getState().values()]
