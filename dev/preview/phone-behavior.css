@@ -34,3 +34,8 @@ textarea {
 [data-testid='message-list'] * {
   touch-action: pan-y !important;
 }
+
+/* A browser scrolls a clipped view to an input that takes the focus while its sheet slides in; a phone does not. */
+[style*='overflow: hidden'] {
+  overflow: clip !important;
+}
