@@ -126,6 +126,17 @@ describe('unsent messages', () => {
   })
 })
 
+it('keeps a voice recording when the window expires', async () => {
+  const { site, chatId } = await renderChatScreen()
+  fireEvent(screen.getByLabelText('Record voice note'), 'accessibilityAction')
+  await screen.findByLabelText('Send voice note')
+
+  await site.updateChat(chatId, { lastInboundAt: new Date(0).toISOString() })
+
+  await screen.findByText('Expired')
+  expect(screen.getByLabelText('Send voice note')).toBeOnTheScreen()
+})
+
 describe('collisions', () => {
   it('keeps the draft when the user cancels after a teammate’s reply', async () => {
     const { addMessage } = await renderChatScreen()

@@ -27,11 +27,13 @@ export function Conversation({ chat, timeline }: { chat: Chat; timeline: Timelin
   useMarkAsRead(chat, timeline.messages, isOnScreen)
   useChatOnScreen(chat.id, isOnScreen)
 
+  const header = <ChatHeader chat={chat} onAddNote={controls.isRecording ? null : controls.openNote} />
+
   return (
     // The keyboard covers the footer's safe-area padding, so the offset subtracts it.
     <KeyboardAvoidingView behavior='padding' keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
       <ChatAiProvider chat={chat} messages={timeline.messages}>
-        <Screen background='chatBackground' header={<ChatHeader chat={chat} onAddNote={controls.openNote} />}>
+        <Screen background='chatBackground' header={header}>
           <View className='flex-1 overflow-hidden'>
             <ChatStrip chat={chat} />
             <MessageHistory

@@ -12,6 +12,9 @@ export interface ComposerControls {
   quoteMessage: (message: Message) => void
   openNote: () => void
   closeNote: () => void
+  /** Whether the reply composer holds a voice recording, which replacing that composer would discard. */
+  isRecording: boolean
+  setIsRecording: (isRecording: boolean) => void
 }
 
 /** The composer's mode and focus. It does not subscribe to the drafts, so a keystroke does not render its caller. */
@@ -19,6 +22,7 @@ export function useComposerControls(chatId: string, isWindowExpired: boolean): C
   const drafts = useDrafts()
   const inputRef = useRef<TextInput>(null)
   const [focusRequestCount, setFocusRequestCount] = useState(0)
+  const [isRecording, setIsRecording] = useState(false)
   const [mode, setMode] = useState<DraftKind>(() => {
     const hasOnlyNoteDraft = drafts.getDraft(chatId, 'note').text !== '' && drafts.getDraft(chatId, 'reply').text === ''
     return hasOnlyNoteDraft && !isWindowExpired ? 'note' : 'reply'
@@ -44,5 +48,14 @@ export function useComposerControls(chatId: string, isWindowExpired: boolean): C
     focusInput()
   }
 
-  return { mode, inputRef, focusInput, quoteMessage, openNote, closeNote: () => setMode('reply') }
+  return {
+    mode,
+    inputRef,
+    focusInput,
+    quoteMessage,
+    openNote,
+    closeNote: () => setMode('reply'),
+    isRecording,
+    setIsRecording
+  }
 }

@@ -22,14 +22,15 @@ interface ChatFooterProps {
 
 /** The reply composer, the note composer or the expired-window bar. */
 export function ChatFooter({ chat, messages, isWindowExpired, controls }: ChatFooterProps): ReactElement {
-  const { mode, inputRef, closeNote } = controls
+  const { mode, inputRef, closeNote, isRecording } = controls
   const insets = useSafeAreaInsets()
   const [heightDp, setHeightDp] = useState(0)
   useToastOffset(heightDp)
   // Unlike the draft, selected files are not stored. They are held here so that writing a note keeps them.
   const selection = useAttachmentSelection()
-  const [isRecording, setIsRecording] = useState(false)
   const { discardDialog } = useDiscardGuard(isRecording || selection.attachments.length > 0)
+  // A recording outlives the window. Sending it then yields a failed message, which keeps the audio for a retry.
+  const canReply = !isWindowExpired || isRecording
 
   return (
     <View
@@ -40,16 +41,9 @@ export function ChatFooter({ chat, messages, isWindowExpired, controls }: ChatFo
       onLayout={({ nativeEvent }) => setHeightDp(nativeEvent.layout.height - insets.bottom)}
     >
       {mode === 'note' && <NoteComposer chatId={chat.id} inputRef={inputRef} onClose={closeNote} />}
-      {mode === 'reply' && isWindowExpired && <ExpiredWindowBar chat={chat} />}
-      {mode === 'reply' && !isWindowExpired && (
-        <ReplyComposer
-          chat={chat}
-          messages={messages}
-          controls={controls}
-          selection={selection}
-          isRecording={isRecording}
-          onRecordingChange={setIsRecording}
-        />
+      {mode === 'reply' && !canReply && <ExpiredWindowBar chat={chat} />}
+      {mode === 'reply' && canReply && (
+        <ReplyComposer chat={chat} messages={messages} controls={controls} selection={selection} />
       )}
       {discardDialog}
     </View>

@@ -18,7 +18,7 @@ export function ComposerField({ accessory, className, onChangeText, ...inputProp
       <TextInput
         multiline
         textAlignVertical='center'
-        className='my-1.5 max-h-28 min-h-7 flex-1 px-3.5 py-1'
+        className='-my-0.5 max-h-32 min-h-11 flex-1 px-3.5 py-3'
         onChangeText={(text) => onChangeText(replaceTabs(text))}
         {...inputProps}
       />

@@ -22,19 +22,10 @@ interface ReplyComposerProps {
   messages: TimelineMessage[]
   controls: ComposerControls
   selection: AttachmentSelection
-  isRecording: boolean
-  onRecordingChange: (isRecording: boolean) => void
 }
 
-export function ReplyComposer({
-  chat,
-  messages,
-  controls,
-  selection,
-  isRecording,
-  onRecordingChange
-}: ReplyComposerProps): ReactElement {
-  const { inputRef, focusInput, openNote } = controls
+export function ReplyComposer({ chat, messages, controls, selection }: ReplyComposerProps): ReactElement {
+  const { inputRef, focusInput, openNote, isRecording, setIsRecording } = controls
   const drafts = useDrafts()
   const { text, replyTo } = useDraft(chat.id, 'reply')
   const { sendDraft, sendRecording, sendSuggestion, collision } = useReplySender(chat, messages, selection)
@@ -64,7 +55,7 @@ export function ReplyComposer({
         onPanelChange={setIsPanelOpen}
         onSend={sendDraft}
         isRecording={isRecording}
-        recorder={<VoiceRecorder onRecorded={sendRecording} onActiveChange={onRecordingChange} />}
+        recorder={<VoiceRecorder onRecorded={sendRecording} onActiveChange={setIsRecording} />}
       />
       <ComposerPanel
         chat={chat}

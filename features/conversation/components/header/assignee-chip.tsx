@@ -32,12 +32,14 @@ export function AssigneeChip({ chat }: { chat: Chat }): ReactElement {
         onPress={canAssign ? () => setIsSheetOpen(true) : undefined}
         className='max-w-56'
       />
-      <AssignSheet
-        isOpen={isSheetOpen && canAssign}
-        assigneeId={chat.assigneeId}
-        onSelect={(assigneeId) => updateChat({ chatId: chat.id, patch: { assigneeId } })}
-        onClose={() => setIsSheetOpen(false)}
-      />
+      {isSheetOpen && canAssign && (
+        <AssignSheet
+          isOpen
+          assigneeId={chat.assigneeId}
+          onSelect={(assigneeId) => updateChat({ chatId: chat.id, patch: { assigneeId } })}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </>
   )
 }

@@ -6,13 +6,12 @@ import { View } from 'react-native'
 import { Header } from '@/components/common/header'
 import { Pressable } from '@/components/ui/pressable'
 import { Text } from '@/components/ui/text'
-import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { ContactAvatar } from '@/features/contacts/components/contact-avatar'
 import { getContactName, getContactSubtitle } from '@/features/contacts/utils/contact-name'
 
-import { ChatMenu } from './chat-menu'
+import { ChatMenu, type ChatMenuProps } from './chat-menu'
 
-export function ChatHeader({ chat, onAddNote }: { chat: Chat; onAddNote: () => void }): ReactElement {
+export function ChatHeader({ chat, onAddNote }: ChatMenuProps): ReactElement {
   const { t } = useTranslation('conversation')
   const navigation = useNavigation()
   const subtitle = getContactSubtitle(chat.contact)

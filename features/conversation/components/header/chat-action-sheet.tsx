@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet'
+import { useMarkChatUnread } from '@/features/chats/queries/use-mutations'
+import type { Chat } from '@/features/chats/schemas/chat.schema'
+import { useClock } from '@/hooks/use-clock'
+import { useFormatter } from '@/hooks/use-formatter'
+
+import { useChatAi } from '../ai/chat-ai-context'
+
+interface ChatActionSheetProps {
+  chat: Chat
+  onAddNote: (() => void) | null
+  onOpenSheet: (sheetName: 'followUp' | 'topic') => void
+  onClose: () => void
+}
+
+export function ChatActionSheet({ chat, onAddNote, onOpenSheet, onClose }: ChatActionSheetProps): ReactElement {
+  const { t } = useTranslation(['conversation', 'chats', 'ai', 'common'])
+  const navigation = useNavigation()
+  const { formatDateTime } = useFormatter()
+  const { mutate: markChatUnread } = useMarkChatUnread()
+  const chatAi = useChatAi()
+
+  const { id: chatId, contactId, followUpAt, topic } = chat
+  const followUpTime = useClock((nowMs) => followUpAt && formatDateTime(followUpAt, nowMs))
+
+  // The chat would be marked read again if it stayed on screen.
+  function leaveAsUnread(): void {
+    navigation.goBack()
+    markChatUnread({ chatId })
+  }
+
+  const actions: SheetAction[] = [
+    {
+      icon: 'person-outline',
+      label: t('menu.viewContact'),
+      onPress: () => navigation.navigate('ContactDetail', { contactId })
+    },
+    {
+      icon: 'alarm-outline',
+      label: t('chats:followUp.title'),
+      subtitle: followUpTime ?? undefined,
+      onPress: () => onOpenSheet('followUp')
+    },
+    {
+      icon: 'pricetag-outline',
+      label: t('menu.setTopic'),
+      subtitle: topic ? t(`common:topics.${topic}`) : undefined,
+      onPress: () => onOpenSheet('topic')
+    },
+    {
+      icon: 'notifications-outline',
+      label: t('menu.addReminder'),
+      onPress: () => navigation.navigate('ReminderForm', { chatId })
+    },
+    { icon: 'mail-unread-outline', label: t('menu.markUnread'), onPress: leaveAsUnread }
+  ]
+  if (onAddNote) {
+    actions.push({ icon: 'eye-off-outline', iconTone: 'note', label: t('menu.addNote'), onPress: onAddNote })
+  }
+  if (chatAi) {
+    const translationLabel = t(chatAi.isTranslating ? 'ai:translation.hide' : 'ai:translation.show')
+    actions.push(
+      { icon: 'sparkles-outline', iconTone: 'ai', label: t('ai:summary.title'), onPress: chatAi.openSummary },
+      { icon: 'language-outline', iconTone: 'ai', label: translationLabel, onPress: chatAi.toggleTranslation }
+    )
+  }
+
+  return <ActionSheet isOpen actions={actions} onClose={onClose} />
+}
