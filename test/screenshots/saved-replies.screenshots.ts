@@ -15,6 +15,21 @@ test('list and form @arabic', async ({ app, captureScreen }) => {
   await captureScreen('invalid')
 })
 
+test('editing', async ({ app, page, captureScreen }) => {
+  await app.signIn()
+  await app.openTab('More')
+  await app.pressText('Saved replies')
+  await app.pressText('/care')
+  await page.getByLabel('Shortcut').fill('/Thanks')
+  await app.pressButton('Save')
+  await app.locateText(/already uses this shortcut/).waitFor()
+  await captureScreen('duplicate-shortcut')
+  await page.getByLabel('Shortcut').fill('Care tips')
+  await app.pressButton('Save')
+  await app.locateText('/care-tips').waitFor()
+  await captureScreen('saved')
+})
+
 test('in a chat', async ({ app, page, captureScreen }) => {
   await app.signIn()
   await app.pressText('Maya Collins')

@@ -1,3 +1,4 @@
+import { chooseFiles, getFixturePath } from '../browser/helpers/media'
 import { test } from './helpers/fixtures'
 
 test('picker and form @arabic', async ({ app, page, captureScreen }) => {
@@ -43,6 +44,33 @@ test('other kinds of template', async ({ app, page, captureScreen }) => {
   await page.getByLabel(/^Field 1/).fill('12 Mill Lane\nSpringfield')
   await page.getByLabel(/^Link ending/).fill('4512')
   await captureScreen('form-line-break')
+})
+
+test('video header', async ({ app, page, captureScreen }) => {
+  await app.signIn()
+  await app.pressText('Tom Becker')
+  await app.pressButton('Send template')
+  await page.getByLabel('Search templates').fill('care')
+  await app.pressText('Care guide')
+  await app.pressButton('Header video')
+  await captureScreen('media-source')
+  const openGallery = () => app.pressText(app.getText('media:picker.origin.video'))
+  await chooseFiles(page, openGallery, getFixturePath('bouquet-close-up.mp4'))
+  await app.locateText('Change').waitFor()
+  await captureScreen('form-video')
+  await app.pressButton('Send')
+  await captureScreen('sent-video')
+})
+
+test('template removed from the site', async ({ app, site, captureScreen }) => {
+  await app.signIn()
+  await app.pressText('Tom Becker')
+  await app.pressButton('Send template')
+  await app.locateText('Order ready').waitFor()
+  await site.addFault({ pathSubstring: '/templates', delayMs: 1500, statusCode: 200, body: { items: [] } })
+  await app.pressText('Order ready')
+  await app.locateButton('Choose another').waitFor()
+  await captureScreen('unavailable')
 })
 
 test('no templates', async ({ app, site, captureScreen }) => {

@@ -6,10 +6,12 @@ import { EmptyState } from '@/components/common/empty-state'
 import { ErrorState } from '@/components/common/error-state'
 import type { ChatResult } from '@/features/chats/queries/use-queries'
 
-import { HistorySkeleton } from './message-list/history-skeleton'
+interface ChatPlaceholderProps extends Omit<ChatResult, 'chat'> {
+  skeleton: ReactElement
+}
 
-/** The screen's content while it has no chat to show. */
-export function ChatPlaceholder({ error, isAccessLost, refetch }: Omit<ChatResult, 'chat'>): ReactElement {
+/** A screen's content while it has no chat to show. */
+export function ChatPlaceholder({ error, isAccessLost, refetch, skeleton }: ChatPlaceholderProps): ReactElement {
   const { t } = useTranslation('conversation')
   const navigation = useNavigation()
 
@@ -27,5 +29,5 @@ export function ChatPlaceholder({ error, isAccessLost, refetch }: Omit<ChatResul
       />
     )
   }
-  return error ? <ErrorState error={error} onRetry={refetch} /> : <HistorySkeleton />
+  return error ? <ErrorState error={error} onRetry={refetch} /> : skeleton
 }

@@ -9,6 +9,7 @@ import type { RootScreenProps } from '@/types/navigation'
 
 import { ChatPlaceholder } from '../components/chat-placeholder'
 import { Conversation } from '../components/conversation'
+import { HistorySkeleton } from '../components/message-list/history-skeleton'
 
 export function ChatScreen({ route }: RootScreenProps<'Chat'>): ReactElement {
   const { t } = useTranslation('conversation')
@@ -19,7 +20,7 @@ export function ChatScreen({ route }: RootScreenProps<'Chat'>): ReactElement {
   if (chat) return <Conversation key={chatId} chat={chat} timeline={timeline} />
   return (
     <Screen background='chatBackground' header={<Header hasBackButton title={t('title')} />}>
-      <ChatPlaceholder {...chatStatus} />
+      <ChatPlaceholder {...chatStatus} skeleton={<HistorySkeleton />} />
     </Screen>
   )
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { EmptyState } from '@/components/common/empty-state'
-import { ErrorState } from '@/components/common/error-state'
 import { QueryFallback } from '@/components/common/query-content'
 import { Screen } from '@/components/common/screen'
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton'
@@ -11,6 +10,7 @@ import { useTemplates } from '@/features/templates/queries/use-queries'
 import { formatIdentifier } from '@/features/templates/utils/format-identifier'
 import type { RootScreenProps } from '@/types/navigation'
 
+import { ChatPlaceholder } from '../components/chat-placeholder'
 import { TemplateForm } from '../components/templates/template-form'
 import { TemplateStepHeader } from '../components/templates/template-step-header'
 
@@ -26,14 +26,14 @@ function FormSkeleton(): ReactElement {
 
 export function TemplateFormScreen({ navigation, route }: RootScreenProps<'TemplateForm'>): ReactElement {
   const { t } = useTranslation('templates')
-  const { chat, error: chatError, refetch: refetchChat } = useChat(route.params.chatId)
+  const { chat, ...chatStatus } = useChat(route.params.chatId)
   const templatesQuery = useTemplates()
   const template = templatesQuery.data?.find(({ id }) => id === route.params.templateId)
 
   function renderContent(): ReactElement {
     if (chat && template) return <TemplateForm chat={chat} template={template} />
-    if (chatError) return <ErrorState error={chatError} onRetry={refetchChat} />
-    if (!chat || !templatesQuery.data) return <QueryFallback query={templatesQuery} skeleton={<FormSkeleton />} />
+    if (!chat) return <ChatPlaceholder {...chatStatus} skeleton={<FormSkeleton />} />
+    if (!templatesQuery.data) return <QueryFallback query={templatesQuery} skeleton={<FormSkeleton />} />
     return (
       <EmptyState
         icon='reader-outline'
@@ -45,9 +45,6 @@ export function TemplateFormScreen({ navigation, route }: RootScreenProps<'Templ
     )
   }
 
-  return (
-    <Screen header={<TemplateStepHeader title={formatIdentifier(template?.name ?? '')} step={2} />}>
-      {renderContent()}
-    </Screen>
-  )
+  const title = template ? formatIdentifier(template.name) : t('picker.title')
+  return <Screen header={<TemplateStepHeader title={title} step={2} />}>{renderContent()}</Screen>
 }

@@ -17,7 +17,7 @@ import type { Template } from '@/features/templates/schemas/template.schema'
 import { reportError } from '@/lib/error-reporter'
 
 import { TemplateDetails } from './template-details'
-import { createTemplateMessage } from './template-message'
+import { createTemplateMessage } from '../../utils/template-message'
 import { TemplatePreview } from './template-preview'
 import { TemplateSendBar } from './template-send-bar'
 
@@ -36,6 +36,7 @@ export function TemplateForm({ chat, template }: { chat: Chat; template: Templat
   const [media, texts] = useWatch({ control: form.control, name: ['media', 'texts'] })
   const issues = schema.safeParse({ media, texts }).error?.issues ?? []
   const errors = new Map(issues.map((issue) => [issue.path.at(-1), issue.message]))
+  const hasEmptyField = (errors.has('media') && media === null) || Object.values(texts).some((text) => !text.trim())
 
   async function sendTemplate(values: TemplateFormValues): Promise<void> {
     if (hasEnqueuedRef.current) return
@@ -54,6 +55,7 @@ export function TemplateForm({ chat, template }: { chat: Chat; template: Templat
     <TemplateSendBar
       recipient={chat.contact}
       invalidFieldCount={errors.size}
+      hasEmptyField={hasEmptyField}
       isSending={isSubmitting}
       onSend={() => void form.handleSubmit(sendTemplate)()}
     />

@@ -18,7 +18,7 @@ import { getHeaderMediaType, type HeaderMediaType } from '@/features/templates/u
 import { useClock } from '@/hooks/use-clock'
 import { mergeClassNames } from '@/lib/class-names'
 
-import { splitMediaSource } from './template-message'
+import { splitMediaSource } from '../../utils/template-message'
 
 function HeaderMedia({ type, source }: { type: HeaderMediaType; source: MediaSource | null }): ReactElement {
   const className = mergeClassNames('rounded-xl', type === 'file' ? 'h-16' : 'h-36')

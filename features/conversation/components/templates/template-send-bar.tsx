@@ -10,7 +10,9 @@ import { isolateHandle } from '@/i18n/bidi'
 
 interface TemplateSendBarProps {
   recipient: Contact
+  /** Includes the empty fields. */
   invalidFieldCount: number
+  hasEmptyField: boolean
   isSending: boolean
   onSend: () => void
 }
@@ -18,17 +20,29 @@ interface TemplateSendBarProps {
 export function TemplateSendBar({
   recipient,
   invalidFieldCount,
+  hasEmptyField,
   isSending,
   onSend
 }: TemplateSendBarProps): ReactElement {
   const { t } = useTranslation(['templates', 'common'])
+  const hasOnlyWrongValues = invalidFieldCount > 0 && !hasEmptyField
+
+  function getStatusText(): string {
+    if (hasOnlyWrongValues) return t('form.fixDetails')
+    if (invalidFieldCount > 0) return t('form.fieldsLeft', { count: invalidFieldCount })
+    return t('form.recipient', { name: isolateHandle(getContactName(recipient)) })
+  }
 
   return (
     <View className='flex-row items-center gap-3'>
-      <Text variant='preview' color='textMuted' aria-live='polite' numberOfLines={2} className='flex-1'>
-        {invalidFieldCount > 0
-          ? t('form.fieldsLeft', { count: invalidFieldCount })
-          : t('form.recipient', { name: isolateHandle(getContactName(recipient)) })}
+      <Text
+        variant='preview'
+        color={hasOnlyWrongValues ? 'dangerText' : 'textMuted'}
+        aria-live='polite'
+        numberOfLines={2}
+        className='flex-1'
+      >
+        {getStatusText()}
       </Text>
       <Button
         icon='send'
