@@ -31,9 +31,14 @@ export function FailureNotice({ message, isWindowExpired }: FailureNoticeProps):
 
   const text = getCopyableText(message)
   const canRetry = !isWindowExpired || !requiresOpenWindow(message)
-  const shouldOfferTemplate = canSendTemplates && (!canRetry || message.failureReason === 'window_expired')
-  // The text for `rate_limited` asks for a retry, which a closed window rules out.
-  const reason = !canRetry && message.failureReason === 'rate_limited' ? 'window_expired' : message.failureReason
+
+  /** The window may have closed or reopened since the failure, which makes the text of two reasons wrong. */
+  function getReasonText(): string {
+    const reason = message.failureReason ?? 'unknown'
+    if (reason === 'window_expired' && canRetry) return t('window.endedBeforeSending')
+    if (reason === 'rate_limited' && !canRetry) return t('outbox:failure.window_expired')
+    return t(`outbox:failure.${reason}`)
+  }
 
   function deleteMessage(): void {
     setIsDeleteDialogOpen(false)
@@ -43,10 +48,10 @@ export function FailureNotice({ message, isWindowExpired }: FailureNoticeProps):
   return (
     <View className='items-end pt-1'>
       <Text variant='label' color='dangerText' className='text-right font-normal'>
-        {t(`outbox:failure.${reason ?? 'unknown'}`)}
+        {getReasonText()}
       </Text>
       <View className='flex-row flex-wrap justify-end gap-1.5 py-1.5'>
-        {shouldOfferTemplate && (
+        {!canRetry && canSendTemplates && (
           <Chip
             size='medium'
             tone='actionFill'
