@@ -21,3 +21,13 @@ test('downloads the system model from Settings', async ({ app, page }) => {
 
   await expect(app.locateText('Ready')).toBeVisible()
 })
+
+test('focuses the composer after Edit on a suggestion', async ({ app, page }) => {
+  await app.signIn()
+  await app.pressText('Maya Collins')
+  await app.pressText('See you Friday!')
+
+  await app.pressButton('Edit')
+
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeFocused()
+})

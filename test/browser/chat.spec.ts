@@ -58,3 +58,13 @@ test('quotes a message on a swipe', async ({ app, page }) => {
 
   await expect(app.locateButton('Remove quote')).toBeVisible()
 })
+
+test('opens at the first unread message when it is on an older page', async ({ app, site }) => {
+  for (let index = 0; index < 60; index += 1) await site.addInboundMessage({ chatId: 'chat-11', body: `Item ${index}` })
+  await app.signIn()
+
+  await app.pressText('Clara Dubois')
+
+  await expect(app.locateText('60 unread messages')).toBeInViewport()
+  await expect(app.locateText('Item 0')).toBeInViewport()
+})

@@ -4,7 +4,7 @@ import { AiError } from '@/features/ai/utils/ai-error'
 
 import { CANNED_TEXT } from '../fakes/local-ai'
 import { openChatWithAi } from '../helpers/ai'
-import { typeDraft } from '../helpers/chat-screen'
+import { pressMessageAction, typeDraft } from '../helpers/chat-screen'
 import { pressButton, pressText } from '../helpers/render-app'
 
 it('shows an order-number chip when the customer answers with only the number', async () => {
@@ -36,6 +36,18 @@ it('puts the reply in the customer’s language into the draft', async () => {
   await pressButton('Use')
 
   expect(await screen.findByDisplayValue('Yes in es')).toBeOnTheScreen()
+})
+
+it('sends a suggestion with the draft’s quote', async () => {
+  const { site, chatId } = await openChatWithAi({ body: 'Do you have roses?' })
+  await pressMessageAction('Do you have roses?', 'Reply')
+  await pressText(CANNED_TEXT.suggestion)
+
+  await pressButton('Send')
+
+  await screen.findByLabelText('Sent')
+  const [question, reply] = await site.getMessages(chatId)
+  expect(reply).toMatchObject({ body: CANNED_TEXT.suggestion, replyToId: question.id })
 })
 
 it('shows the summary after a failed attempt is retried', async () => {

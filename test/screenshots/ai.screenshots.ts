@@ -74,6 +74,12 @@ for (const mode of ['slow', 'failing']) {
     await app.pressButton('Discard')
     await app.pressButton('Catch me up')
     await captureScreen(`${mode}-summary`)
+    await app.pressButton('Close')
+    await app.pressButton('Attach')
+    await app.pressButton('Template')
+    await app.pressText('Delivery update')
+    await app.pressButton('Fill from chat')
+    await captureScreen(`${mode}-fill`)
   })
 }
 

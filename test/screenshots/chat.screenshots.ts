@@ -131,3 +131,15 @@ test('empty chat', async ({ app, site, captureScreen }) => {
   await openChat(app, 'Arjun Kapoor')
   await captureScreen('empty')
 })
+
+test('many unread messages', async ({ app, site, captureScreen }) => {
+  await site.addInboundMessage({ chatId: 'chat-11', body: 'Are you there?' })
+  await site.updateChat('chat-11', { unreadCount: 40 })
+  await site.addFault({ pathSubstring: '/chat-11/messages?cursor', statusCode: 500, requestCount: 2 })
+  await openChat(app, 'Clara Dubois')
+  await app.locateButton(/Couldn’t load messages/).waitFor()
+  await captureScreen('page-failed')
+  await app.pressButton(/Couldn’t load messages/)
+  await app.locateText('40 unread messages').waitFor()
+  await captureScreen('first-unread')
+})

@@ -60,7 +60,7 @@ export function AiSheetContent({ title, subtitle, progressLabel, result, onClose
       </View>
       <View className='flex-row items-center justify-center gap-1'>
         <Icon name='phone-portrait-outline' size={14} color='textMuted' />
-        <Text variant='caption' color='textMuted'>
+        <Text variant='caption' color='textMuted' className='shrink'>
           {t('madeOnThisPhone')}
         </Text>
       </View>

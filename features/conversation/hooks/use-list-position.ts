@@ -6,6 +6,7 @@ const AT_END_DISTANCE_DP = 24
 const NEAR_END_DISTANCE_DP = 240
 
 interface ListPositionOptions {
+  itemCount: number
   /** The item to centre; -1 for none. */
   targetIndex: number
   /** While more pages follow, the last item is not the end. */
@@ -25,13 +26,14 @@ interface ListPosition {
  */
 export function useListPosition<Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
-  { targetIndex, hasNewer }: ListPositionOptions
+  { itemCount, targetIndex, hasNewer }: ListPositionOptions
 ): ListPosition {
   const [isNearEnd, setIsNearEnd] = useState(true)
   const isAtEndRef = useRef(false)
   const offsetRef = useRef(0)
   const viewportHeightRef = useRef(0)
   const contentHeightRef = useRef(0)
+  const itemCountRef = useRef(itemCount)
 
   useEffect(() => {
     // Before the first layout, the list's `initialScrollIndex` applies.
@@ -64,7 +66,9 @@ export function useListPosition<Item>(
   }
 
   function handleContentSizeChange(_widthDp: number, heightDp: number): void {
-    followEnd({ animated: true })
+    // When existing rows are resized, FlashList corrects the offset, which would stop an animation before the end.
+    followEnd({ animated: itemCount > itemCountRef.current })
+    itemCountRef.current = itemCount
     contentHeightRef.current = heightDp
   }
 

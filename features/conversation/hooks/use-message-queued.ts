@@ -11,8 +11,9 @@ export function useMessageQueued(chatId: string, onQueued: () => void): void {
     () =>
       entries.subscribe((currentEntries, previousEntries) => {
         const addedEntries = [...currentEntries].filter(([key]) => !previousEntries.has(key))
-        if (addedEntries.some(([, entry]) => entry.chatId === chatId && entry.content.type !== 'reaction'))
+        if (addedEntries.some(([, entry]) => entry.chatId === chatId && entry.content.type !== 'reaction')) {
           handleQueued()
+        }
       }),
     [chatId, entries]
   )

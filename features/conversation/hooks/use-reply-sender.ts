@@ -20,7 +20,7 @@ export interface Collision {
 interface ReplySender {
   sendDraft: () => void
   sendRecording: (recording: LocalFile) => void
-  /** Sends `body` and leaves the draft as it is. */
+  /** Sends `body` as the text of the empty draft, with that draft's quote and attachments. */
   sendSuggestion: (body: string) => void
   /** Set while a reply waits for confirmation, because a teammate has just answered. */
   collision: Collision | null
@@ -50,10 +50,10 @@ export function useReplySender(chat: Chat, messages: TimelineMessage[], selectio
     })
   }
 
-  async function queueDraft(attachments: MediaSource[]): Promise<void> {
+  async function queueDraft(attachments: MediaSource[], suggestedText?: string): Promise<void> {
     const { text, replyTo } = outbox.drafts.getDraft(chat.id, 'reply')
     // Without attachments, this yields one text message.
-    const outgoingMessages = createAttachmentMessages(attachments, { caption: text, replyTo })
+    const outgoingMessages = createAttachmentMessages(attachments, { caption: suggestedText ?? text, replyTo })
     selection.clearAttachments()
     try {
       await outbox.enqueueMessages(chat.id, outgoingMessages, 'reply')
@@ -65,14 +65,10 @@ export function useReplySender(chat: Chat, messages: TimelineMessage[], selectio
     await Promise.all(attachments.filter(isLocalFile).map((file) => files.deleteFile(file)))
   }
 
-  function queueText(body: string): Promise<void> {
-    return outbox.enqueueMessages(chat.id, [{ content: { type: 'text', body } }])
-  }
-
   return {
     collision,
     sendDraft: () => sendWithConfirmation(() => queueDraft(selection.attachments)),
-    sendSuggestion: (body) => sendWithConfirmation(() => queueText(body)),
+    sendSuggestion: (body) => sendWithConfirmation(() => queueDraft(selection.attachments, body)),
     // A recording that is not confirmed becomes an attachment, so it is not lost.
     sendRecording: (recording) =>
       sendWithConfirmation(

@@ -9,6 +9,11 @@ export function requiresOpenWindow({ type }: TimelineMessage): boolean {
   return type !== 'note' && type !== 'template'
 }
 
+/** Returns the text that Translate applies to; null for a note and for a message without letters. */
+export function getTranslatableText({ type, body }: TimelineMessage): string | null {
+  return type !== 'note' && body !== null && /\p{L}/u.test(body) ? body : null
+}
+
 /** Returns the text that Copy writes, with its formatting markers; empty if the message has no text. */
 export function getCopyableText({ body, contactCard, location }: TimelineMessage): string {
   const coordinates = location && `${location.latitude}, ${location.longitude}`

@@ -18,7 +18,8 @@ interface BubbleCardProps extends MessageContentProps {
 }
 
 /** The tinted row of a location or contact message. */
-export function BubbleCard({ message, onLongPress, icon, title, subtitle, action }: BubbleCardProps): ReactElement {
+export function BubbleCard({ icon, title, subtitle, action, ...contentProps }: BubbleCardProps): ReactElement {
+  const { message, onLongPress } = contentProps
   return (
     <>
       <Pressable
@@ -44,7 +45,7 @@ export function BubbleCard({ message, onLongPress, icon, title, subtitle, action
         </View>
         {action && <Icon name={action.icon} size={20} color='bubbleLink' />}
       </Pressable>
-      <BubbleCaption message={message} onLongPress={onLongPress} />
+      <BubbleCaption {...contentProps} />
     </>
   )
 }

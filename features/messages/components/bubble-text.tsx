@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { FormattedText, type FormattedTextProps } from '@/components/common/formatted-text'
@@ -10,17 +10,19 @@ import { type BubbleMetadata, MessageMetadata, MetadataSpacer } from './message-
 
 interface BubbleTextProps extends Pick<FormattedTextProps, 'text' | 'renderText' | 'onLinkLongPress' | 'className'> {
   metadata: BubbleMetadata
+  translation?: ReactNode
 }
 
 /** A bubble's text, with the time on its last line where it fits. The caller sets the top padding. */
-export function BubbleText({ metadata, className, ...textProps }: BubbleTextProps): ReactElement {
+export function BubbleText({ metadata, translation, className, ...textProps }: BubbleTextProps): ReactElement {
   const layoutDirection = useIsRtl() ? 'rtl' : 'ltr'
   // Text in the opposite direction starts at the metadata's edge, so the two cannot share a line.
-  const canShareLine = getTextDirection(textProps.text) === layoutDirection
+  const canShareLine = !translation && getTextDirection(textProps.text) === layoutDirection
 
   return (
     <View className={mergeClassNames('px-3 pb-2', className)}>
       <FormattedText {...textProps}>{canShareLine && <MetadataSpacer {...metadata} />}</FormattedText>
+      {translation}
       <MessageMetadata {...metadata} className={canShareLine ? 'absolute bottom-1.5 end-2.5' : 'self-end'} />
     </View>
   )

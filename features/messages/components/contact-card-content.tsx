@@ -8,19 +8,19 @@ import { BubbleCard } from './bubble-card'
 import type { MessageContentProps } from './message-content-props'
 import { UnsupportedContent } from './unsupported-content'
 
-export function ContactCardContent({ message, onLongPress }: MessageContentProps): ReactElement {
+export function ContactCardContent(props: MessageContentProps): ReactElement {
   const { t } = useTranslation('messages')
-  if (message.contactCard === null) return <UnsupportedContent message={message} />
+  const { message } = props
+  if (message.contactCard === null) return <UnsupportedContent {...props} />
 
   const { name, phone } = message.contactCard
   return (
     <BubbleCard
-      message={message}
+      {...props}
       icon='person'
       title={name || t('types.contact')}
       subtitle={phone ? formatPhoneNumber(phone) : null}
       action={phone ? { icon: 'copy-outline', label: t('copyNumber'), onPress: () => void copyText(phone) } : null}
-      onLongPress={onLongPress}
     />
   )
 }

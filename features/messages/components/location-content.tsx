@@ -11,9 +11,10 @@ import { UnsupportedContent } from './unsupported-content'
 /** Four decimal digits locate a point within about 11 metres. */
 const COORDINATE_DIGIT_COUNT = 4
 
-export function LocationContent({ message, onLongPress }: MessageContentProps): ReactElement {
+export function LocationContent(props: MessageContentProps): ReactElement {
   const { t } = useTranslation('messages')
-  if (message.location === null) return <UnsupportedContent message={message} />
+  const { message } = props
+  if (message.location === null) return <UnsupportedContent {...props} />
 
   const { latitude, longitude, name } = message.location
   const title = name || t('types.location')
@@ -29,12 +30,11 @@ export function LocationContent({ message, onLongPress }: MessageContentProps): 
 
   return (
     <BubbleCard
-      message={message}
+      {...props}
       icon='location'
       title={title}
       subtitle={`${latitude.toFixed(COORDINATE_DIGIT_COUNT)}, ${longitude.toFixed(COORDINATE_DIGIT_COUNT)}`}
       action={{ icon: 'map-outline', label: t('openMap'), onPress: openMap }}
-      onLongPress={onLongPress}
     />
   )
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 
 import { useAccountClient } from '@/context/account-client-context'
 
@@ -20,15 +20,12 @@ interface MessageBubbleProps extends MessageContentProps {
   /** The first bubble of a teammate's group shows their name. */
   isFirstInGroup?: boolean
   onQuotePress?: (messageId: string) => void
-  /** Shown inside the bubble, under its content. */
-  children?: ReactNode
 }
 
 export function MessageBubble({
   contactName,
   isFirstInGroup = true,
   onQuotePress,
-  children,
   ...contentProps
 }: MessageBubbleProps): ReactElement {
   const { userId } = useAccountClient()
@@ -53,13 +50,12 @@ export function MessageBubble({
         />
       )}
       <BubbleContent {...contentProps} hasHeading={hasHeading} />
-      {children}
     </BubbleShell>
   )
 }
 
 function BubbleContent({ hasHeading, ...props }: MessageContentProps & { hasHeading: boolean }): ReactElement {
-  const { message, onLongPress } = props
+  const { message, translation, onLongPress } = props
   switch (message.type) {
     case 'text':
       if (!message.body) return <UnsupportedContent {...props} />
@@ -67,6 +63,7 @@ function BubbleContent({ hasHeading, ...props }: MessageContentProps & { hasHead
         <BubbleText
           text={message.body}
           metadata={getBubbleMetadata(message)}
+          translation={translation}
           onLinkLongPress={onLongPress}
           className={hasHeading ? 'pt-0.5' : 'pt-2'}
         />

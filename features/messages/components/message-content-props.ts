@@ -1,7 +1,11 @@
+import type { ReactNode } from 'react'
+
 import type { TimelineMessage } from '../utils/timeline-message'
 
 export interface MessageContentProps {
   message: TimelineMessage
+  /** Shown between the message's text and its time. */
+  translation?: ReactNode
   /** The uploaded fraction of a pending message's attachment. */
   uploadProgress?: number | null
   onCancelUpload?: () => void

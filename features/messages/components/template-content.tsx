@@ -10,7 +10,7 @@ import type { MessageContentProps } from './message-content-props'
 import { getBubbleMetadata } from './message-metadata'
 
 export function TemplateContent(props: MessageContentProps): ReactElement {
-  const { message, onLongPress } = props
+  const { message, translation, onLongPress } = props
   const headerFile = message.media ?? message.attachment
 
   return (
@@ -18,7 +18,12 @@ export function TemplateContent(props: MessageContentProps): ReactElement {
       {headerFile && <BubbleMedia {...props} type={getMediaType(headerFile.mime)} />}
       {message.template ? (
         <TemplateMessageContent template={message.template} onLongPress={onLongPress}>
-          <BubbleText text={message.body ?? ''} metadata={getBubbleMetadata(message)} onLinkLongPress={onLongPress} />
+          <BubbleText
+            text={message.body ?? ''}
+            metadata={getBubbleMetadata(message)}
+            translation={translation}
+            onLinkLongPress={onLongPress}
+          />
         </TemplateMessageContent>
       ) : (
         <BubbleCaption {...props} />

@@ -9,7 +9,7 @@ import { BubbleCaption } from './bubble-caption'
 import type { MessageContentProps } from './message-content-props'
 
 /** The placeholder for an unknown message type, or a known type whose content is invalid. */
-export function UnsupportedContent({ message, onLongPress }: MessageContentProps): ReactElement {
+export function UnsupportedContent(props: MessageContentProps): ReactElement {
   const { t } = useTranslation('messages')
   return (
     <>
@@ -19,7 +19,7 @@ export function UnsupportedContent({ message, onLongPress }: MessageContentProps
           {t('unsupported')}
         </Text>
       </View>
-      <BubbleCaption message={message} onLongPress={onLongPress} />
+      <BubbleCaption {...props} />
     </>
   )
 }

@@ -48,8 +48,9 @@ function EnabledAiBar({ chatAi, onSendText, onFocusInput }: AiBarProps & { chatA
   }
 
   if (revision) return <RevisionCard chatId={chat.id} revision={revision} onUse={replaceDraft} onDiscard={closeCard} />
-  if (suggestion)
+  if (suggestion) {
     return <SuggestionCard text={suggestion} onSend={sendSuggestion} onEdit={replaceDraft} onDiscard={closeCard} />
+  }
   return (
     <View role='toolbar' aria-label={t('tools')}>
       <ChipRow key={String(hasDraft)} contentClassName='px-3 py-1.5'>
@@ -63,7 +64,7 @@ function EnabledAiBar({ chatAi, onSendText, onFocusInput }: AiBarProps & { chatA
           isSelected={isTranslating}
           onPress={toggleTranslation}
         />
-        {canSuggest && <SuggestionChips chat={chat} onSelect={setSuggestion} />}
+        {canSuggest && <SuggestionChips chat={chat} messages={messages} onSelect={setSuggestion} />}
       </ChipRow>
     </View>
   )

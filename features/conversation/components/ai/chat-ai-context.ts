@@ -5,7 +5,7 @@ import type { TimelineMessage } from '@/features/messages/utils/timeline-message
 
 export interface ChatAi {
   chat: Chat
-  /** The displayed messages, oldest first. */
+  /** The chat's latest messages, oldest first, also while the list shows older ones. */
   messages: TimelineMessage[]
   isTranslating: boolean
   toggleTranslation: () => void

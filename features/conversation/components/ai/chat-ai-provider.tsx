@@ -4,7 +4,7 @@ import { Sheet } from '@/components/ui/sheet'
 
 import { type ChatAi, ChatAiContext } from './chat-ai-context'
 import { ChatSummary } from './chat-summary'
-import { useIsChatAiEnabled } from './use-is-chat-ai-enabled'
+import { useIsChatAiEnabled } from '../../hooks/use-is-chat-ai-enabled'
 
 interface ChatAiProviderProps extends Pick<ChatAi, 'chat' | 'messages'> {
   children: ReactNode

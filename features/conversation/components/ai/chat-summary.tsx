@@ -5,7 +5,7 @@ import { AiSheetContent } from '@/features/ai/components/ai-sheet-content'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { getContactName } from '@/features/contacts/utils/contact-name'
 
-import { useChatSummary } from './use-chat-summary'
+import { useChatSummary } from '../../hooks/use-chat-summary'
 
 interface ChatSummaryProps {
   chat: Chat

@@ -9,7 +9,7 @@ import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import type { Message } from '@/features/messages/schemas/message.schema'
 
 import { MessageChip } from './message-chip'
-import { useEntityActions } from './use-entity-actions'
+import { useEntityActions } from '../../hooks/use-entity-actions'
 
 const ENTITY_ICONS: Record<Entity['type'], IconName> = {
   name: 'person-outline',

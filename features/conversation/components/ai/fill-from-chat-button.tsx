@@ -13,7 +13,7 @@ import { useChat } from '@/features/chats/queries/use-queries'
 import { toTranscript } from '@/features/messages/utils/transcript'
 import { useTimeline } from '@/features/outbox/hooks/use-timeline'
 
-import { useIsChatAiEnabled } from './use-is-chat-ai-enabled'
+import { useIsChatAiEnabled } from '../../hooks/use-is-chat-ai-enabled'
 
 interface FillFromChatButtonProps {
   chatId: string

@@ -28,7 +28,7 @@ function ChipList({ chat, message, previousText }: ChipListProps): ReactElement 
   if (entities.length === 0 && !image) return null
 
   return (
-    <View className='my-1 flex-row flex-wrap gap-1.5'>
+    <View className='my-1 flex-row flex-wrap gap-x-1.5 gap-y-3'>
       {image && <ImageDescription chatId={chat.id} media={image} />}
       {entities.length > 0 && <EntityChips entities={entities} message={message} contact={chat.contact} />}
     </View>

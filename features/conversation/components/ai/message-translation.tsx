@@ -7,11 +7,9 @@ import { Icon } from '@/components/ui/icon'
 import { AiResultContent } from '@/features/ai/components/ai-result-content'
 import { aiKeys } from '@/features/ai/queries/keys'
 import { useAiResult } from '@/features/ai/queries/use-ai-result'
-import type { Message } from '@/features/messages/schemas/message.schema'
 
-import { useChatAi } from './chat-ai-context'
-
-function Translation({ chatId, text }: { chatId: string; text: string }): ReactElement {
+/** `text` in the app's language. */
+export function MessageTranslation({ chatId, text }: { chatId: string; text: string }): ReactElement {
   const { t, i18n } = useTranslation('ai')
   const input = { text, target: { language: i18n.language } }
   const result = useAiResult(aiKeys.chatResult(chatId, 'translate', input), (localAI, signal) =>
@@ -36,15 +34,8 @@ function Translation({ chatId, text }: { chatId: string; text: string }): ReactE
   }
 
   return (
-    <View className='mx-3 border-t border-control-border/30 py-2'>
+    <View className='mt-2 border-t border-control-border/30 pt-2'>
       <AiResultContent result={result} progressLabel={t('translation.progress')} renderData={renderTranslation} />
     </View>
   )
-}
-
-/** The message in the user's language, while Translate is on. */
-export function MessageTranslation({ message: { type, body } }: { message: Message }): ReactElement | null {
-  const chatAi = useChatAi()
-  if (!chatAi?.isTranslating || type === 'note' || !body || !/\p{L}/u.test(body)) return null
-  return <Translation chatId={chatAi.chat.id} text={body} />
 }

@@ -6,8 +6,8 @@ import { AiProgress } from '@/features/ai/components/ai-progress'
 import { aiKeys } from '@/features/ai/queries/keys'
 import { useAiResult } from '@/features/ai/queries/use-ai-result'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
+import type { Message } from '@/features/messages/schemas/message.schema'
 import { toTranscript } from '@/features/messages/utils/transcript'
-import { useTimeline } from '@/features/outbox/hooks/use-timeline'
 
 const CONTEXT_MESSAGE_COUNT = 12
 const CHIP_APPEARANCE = {
@@ -19,19 +19,15 @@ const CHIP_APPEARANCE = {
 
 interface SuggestionChipsProps {
   chat: Chat
+  messages: Message[]
   onSelect: (text: string) => void
 }
 
-export function SuggestionChips({ chat, onSelect }: SuggestionChipsProps): ReactElement {
+export function SuggestionChips({ chat, messages, onSelect }: SuggestionChipsProps): ReactElement {
   const { t } = useTranslation('ai')
-  // After a jump from search the displayed messages are old ones, and a reply must answer the newest.
-  const { messages } = useTimeline(chat.id)
   const input = { transcript: toTranscript(messages.slice(-CONTEXT_MESSAGE_COUNT)), language: chat.language }
-  const {
-    data: suggestions,
-    error,
-    retry
-  } = useAiResult(aiKeys.chatResult(chat.id, 'suggest', input), (localAI, signal) => localAI.suggest(input, signal))
+  const queryKey = aiKeys.chatResult(chat.id, 'suggest', input)
+  const { data: suggestions, error, retry } = useAiResult(queryKey, (localAI, signal) => localAI.suggest(input, signal))
 
   if (error) return <Chip {...CHIP_APPEARANCE} label={t('suggestions.retry')} icon='refresh' onPress={retry} />
   if (!suggestions) return <AiProgress label={t('suggestions.progress')} />

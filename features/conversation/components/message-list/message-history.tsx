@@ -12,13 +12,17 @@ import { playHaptic } from '@/lib/haptics'
 
 import { useMessageJump } from '../../hooks/use-message-jump'
 import { useMessageQueued } from '../../hooks/use-message-queued'
+import { useUnreadDivider } from '../../hooks/use-unread-divider'
 import type { MessageRowData } from '../../utils/message-rows'
-import { findFirstUnreadMessage } from '../../utils/unread-messages'
+import { useChatAi } from '../ai/chat-ai-context'
 import { MessageActionSheet } from '../message-actions/message-action-sheet'
 import { HistoryPlaceholder } from './history-placeholder'
 import { HistoryStatus } from './history-status'
 import { MessageList } from './message-list'
 import { ScrollToLatestButton } from './scroll-to-latest-button'
+
+/** A list at its end already shows about this many unread messages. */
+const VISIBLE_UNREAD_COUNT = 3
 
 interface MessageHistoryProps {
   chat: Chat
@@ -31,12 +35,15 @@ export function MessageHistory({ chat, latestTimeline, isWindowExpired, onReply 
   const listRef = useRef<FlashListRef<MessageRowData>>(null)
   const jump = useMessageJump(chat.id, latestTimeline)
   const { timeline } = jump
-  // Opening the chat marks it read, so the divider uses the unread state from before that.
-  const [unreadState, setUnreadState] = useState({ unreadCount: chat.unreadCount, lastInboundAt: chat.lastInboundAt })
+  const divider = useUnreadDivider(chat, latestTimeline)
+  const [hasManyUnread] = useState(divider.count > VISIBLE_UNREAD_COUNT)
+  const isTranslating = useChatAi()?.isTranslating ?? false
   const [selectedMessageKey, setSelectedMessageKey] = useState<string | null>(null)
 
   const contactName = getContactName(chat.contact)
   const selectedMessage = timeline.messages.find(({ key }) => key === selectedMessageKey)
+  // The list takes its position when it mounts, and the first unread message may be loaded after that.
+  const listKey = jump.aroundMessageId ?? (hasManyUnread ? divider.messageId : undefined)
 
   function openActions(message: TimelineMessage): void {
     playHaptic('impact')
@@ -53,7 +60,7 @@ export function MessageHistory({ chat, latestTimeline, isWindowExpired, onReply 
   }
 
   useMessageQueued(chat.id, () => {
-    setUnreadState({ ...unreadState, unreadCount: 0 })
+    divider.hideDivider()
     scrollToLatest()
   })
 
@@ -63,18 +70,19 @@ export function MessageHistory({ chat, latestTimeline, isWindowExpired, onReply 
     <View className='flex-1'>
       <MediaViewerProvider getSources={getMediaSources}>
         <MessageList
-          key={jump.aroundMessageId}
+          key={listKey}
           listRef={listRef}
           timeline={timeline}
           rowProps={{
             contactName,
             isWindowExpired,
+            isTranslating,
             onReply,
             onOpenActions: openActions,
             onQuotePress: jump.jumpToMessage
           }}
-          firstUnreadMessageId={findFirstUnreadMessage(latestTimeline.messages, unreadState)?.id}
-          unreadCount={unreadState.unreadCount}
+          firstUnreadMessageId={divider.count > 0 ? divider.messageId : undefined}
+          unreadCount={divider.count}
           targetMessageId={jump.targetMessageId}
           selectedMessageKey={selectedMessageKey}
           scrollButton={<ScrollToLatestButton latestMessages={latestTimeline.messages} onPress={scrollToLatest} />}

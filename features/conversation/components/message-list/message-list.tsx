@@ -4,6 +4,7 @@ import { Keyboard, View } from 'react-native'
 
 import type { Timeline } from '@/features/outbox/hooks/use-timeline'
 
+import { useDrawDistance } from '../../hooks/use-draw-distance'
 import { useListPosition } from '../../hooks/use-list-position'
 import { createMessageRows, type MessageRowData } from '../../utils/message-rows'
 import { MessageRow, type SharedRowProps } from './message-row'
@@ -38,7 +39,8 @@ export function MessageList({
   const { messages, hasOlder, hasNewer } = timeline
   const rows = createMessageRows(messages, hasOlder)
   const targetIndex = messages.findIndex(({ id }) => id === targetMessageId)
-  const position = useListPosition(listRef, { targetIndex, hasNewer })
+  const position = useListPosition(listRef, { itemCount: rows.length, targetIndex, hasNewer })
+  const drawDistanceDp = useDrawDistance()
   const [initialIndex] = useState(() =>
     messages.findIndex(({ id }) => id === (targetMessageId ?? firstUnreadMessageId))
   )
@@ -70,6 +72,7 @@ export function MessageList({
         renderItem={renderRow}
         keyExtractor={(row) => row.message.key}
         getItemType={(row) => row.message.type}
+        drawDistance={drawDistanceDp}
         initialScrollIndex={initialIndex === -1 ? undefined : initialIndex}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,

@@ -5,12 +5,12 @@ import { type AccessibilityProps, Pressable, View } from 'react-native'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 import { findWebLinks } from '@/lib/web-links'
 
-import { useChatAi } from '../ai/chat-ai-context'
-
 const LONG_PRESS_DELAY_MS = 350
 
 interface MessagePressableProps {
   message: TimelineMessage
+  /** A translation that fails shows a Retry button. */
+  hasTranslation: boolean
   onOpenActions: () => void
   children: ReactNode
 }
@@ -20,9 +20,13 @@ function hasNestedControls({ type, replyTo, body }: TimelineMessage): boolean {
 }
 
 /** Opens a message's actions on a long press, and on a tap while the message can still be cancelled. */
-export function MessagePressable({ message, onOpenActions, children }: MessagePressableProps): ReactElement {
+export function MessagePressable({
+  message,
+  hasTranslation,
+  onOpenActions,
+  children
+}: MessagePressableProps): ReactElement {
   const { t } = useTranslation('conversation')
-  const isTranslating = useChatAi()?.isTranslating
   const label = t('actions.title')
   const actionProps: AccessibilityProps = {
     accessible: true,
@@ -30,7 +34,7 @@ export function MessagePressable({ message, onOpenActions, children }: MessagePr
     onAccessibilityAction: onOpenActions
   }
   // VoiceOver cannot reach controls inside an accessible view, so such a bubble gets a separate element for its actions.
-  const isGrouped = !hasNestedControls(message) && !isTranslating
+  const isGrouped = !hasNestedControls(message) && !hasTranslation
 
   return (
     <Pressable
@@ -41,7 +45,9 @@ export function MessagePressable({ message, onOpenActions, children }: MessagePr
       className='active:opacity-80'
     >
       {children}
-      {!isGrouped && <View {...actionProps} aria-label={label} className='absolute bottom-0 h-1 w-full' />}
+      {!isGrouped && (
+        <View {...actionProps} role='button' aria-label={label} className='absolute bottom-0 h-1 w-full' />
+      )}
     </Pressable>
   )
 }

@@ -7,7 +7,7 @@ import type { TimelineMessage } from '@/features/messages/utils/timeline-message
 import { useOutbox, useUploadProgress } from '@/features/outbox/hooks/use-outbox'
 import { reportError } from '@/lib/error-reporter'
 
-import { isQuotable } from '../../utils/message-actions'
+import { getTranslatableText, isQuotable } from '../../utils/message-actions'
 import type { MessageRowData } from '../../utils/message-rows'
 import { MessageAiChips } from '../ai/message-ai-chips'
 import { MessageTranslation } from '../ai/message-translation'
@@ -22,6 +22,7 @@ import { UnreadDivider } from './unread-divider'
 export interface SharedRowProps {
   contactName: string
   isWindowExpired: boolean
+  isTranslating: boolean
   onOpenActions: (message: TimelineMessage) => void
   onReply: (message: TimelineMessage) => void
   onQuotePress: (messageId: string) => void
@@ -46,12 +47,15 @@ export function MessageRow({
   isSelected,
   contactName,
   isWindowExpired,
+  isTranslating,
   onOpenActions,
   onReply,
   onQuotePress
 }: MessageRowProps): ReactElement {
   const outbox = useOutbox()
   const uploadProgress = useUploadProgress(message.outboxEntryId)
+  const textToTranslate = isTranslating ? getTranslatableText(message) : null
+  const hasTranslation = textToTranslate !== null
 
   function openActions(): void {
     onOpenActions(message)
@@ -67,7 +71,7 @@ export function MessageRow({
         )}
         <SwipeToReply isEnabled={!isWindowExpired && isQuotable(message)} onReply={() => onReply(message)}>
           <BubbleColumn message={message}>
-            <MessagePressable message={message} onOpenActions={openActions}>
+            <MessagePressable message={message} hasTranslation={hasTranslation} onOpenActions={openActions}>
               <MessageBubble
                 message={message}
                 contactName={contactName}
@@ -76,9 +80,8 @@ export function MessageRow({
                 onCancelUpload={() => void outbox.discardMessage(message).catch(reportError)}
                 onLongPress={openActions}
                 onQuotePress={onQuotePress}
-              >
-                <MessageTranslation message={message} />
-              </MessageBubble>
+                translation={hasTranslation && <MessageTranslation chatId={message.chatId} text={textToTranslate} />}
+              />
             </MessagePressable>
             {message.reactions.length > 0 && <ReactionPill reactions={message.reactions} />}
           </BubbleColumn>
