@@ -70,6 +70,11 @@ export function useListPosition<Item>(
     followEnd({ animated: itemCount > itemCountRef.current })
     itemCountRef.current = itemCount
     contentHeightRef.current = heightDp
+
+    // Content that grows below the viewport moves the end away without a scroll event.
+    const list = listRef.current
+    if (list === null || isAtEndRef.current) return
+    setIsNearEnd(heightDp - list.getAbsoluteLastScrollOffset() - list.getWindowSize().height < NEAR_END_DISTANCE_DP)
   }
 
   return { isNearEnd, handleScroll, handleContainerLayout, handleContentSizeChange }
