@@ -27,7 +27,7 @@ export function AssigneeChip({ chat }: { chat: Chat }): ReactElement {
         size='small'
         label={label}
         accessibilityLabel={t('strip.assignee', { name: label })}
-        leading={<Avatar name={assignee?.name ?? null} size={20} />}
+        leading={assignee && <Avatar name={assignee.name} size={20} />}
         hasMenu={canAssign}
         onPress={canAssign ? () => setIsSheetOpen(true) : undefined}
         className='max-w-56'

@@ -12,7 +12,7 @@ import { StatusChip } from './status-chip'
 export function ChatStrip({ chat }: { chat: Chat }): ReactElement {
   return (
     <View className='border-b border-separator bg-surface'>
-      <ChipRow>
+      <ChipRow contentClassName='gap-1.5 px-3'>
         <WindowTag variant='chip' lastInboundAt={chat.lastInboundAt} />
         <AssigneeChip chat={chat} />
         <View className='grow items-end'>
