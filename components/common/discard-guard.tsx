@@ -20,6 +20,9 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null)
   const isLeavingAllowedRef = useRef(false)
 
+  // A save that finishes while the dialog is open leaves nothing to discard.
+  if (!hasChanges && blockedAction !== null) setBlockedAction(null)
+
   usePreventRemove(hasChanges, ({ data }) => {
     if (isLeavingAllowedRef.current) navigation.dispatch(data.action)
     else setBlockedAction(data.action)
