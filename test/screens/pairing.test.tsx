@@ -124,4 +124,15 @@ describe('without camera permission', () => {
     expect(await screen.findByText('Code expired, create a new one')).toBeOnTheScreen()
     expect(screen.getByLabelText('Site address')).toHaveDisplayValue(site.siteUrl)
   })
+
+  it("removes the site's refusal when the next address is invalid", async () => {
+    const { site } = await openScanner(DENIED_CAMERA)
+    await submitPairingForm(site.siteUrl, 'UNKNOWN')
+    await screen.findByText('Code expired, create a new one')
+
+    await submitPairingForm('my shop', 'UNKNOWN')
+
+    await screen.findByText(/^This isn’t a web address/)
+    expect(screen.queryByText('Code expired, create a new one')).toBeNull()
+  })
 })

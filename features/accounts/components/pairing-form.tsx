@@ -21,7 +21,7 @@ interface PairingFormProps {
 export function PairingForm({ introduction }: PairingFormProps): ReactElement {
   const { t } = useTranslation('accounts')
   const { isHttpAllowed } = useAppConfig()
-  const { state, submitRequest } = usePairing()
+  const { state, submitRequest, clearFailure } = usePairing()
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(createPairingRequestSchema(isHttpAllowed)),
     defaultValues: { siteUrl: '', pairingCode: '' }
@@ -30,7 +30,7 @@ export function PairingForm({ introduction }: PairingFormProps): ReactElement {
   const submitForm = handleSubmit((request) => {
     Keyboard.dismiss()
     return submitRequest(request)
-  })
+  }, clearFailure)
 
   function translateError(message: string): string {
     return t(`manual.errors.${message as PairingInputError}`)

@@ -66,5 +66,9 @@ export function usePairing(): Pairing {
     else reportFailure({ reason: error })
   }
 
-  return { state, submitRequest, submitQrCode, clearFailure: () => enterState({ status: 'idle' }) }
+  function clearFailure(): void {
+    if (statusRef.current === 'failed') enterState({ status: 'idle' })
+  }
+
+  return { state, submitRequest, submitQrCode, clearFailure }
 }
