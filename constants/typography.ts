@@ -12,3 +12,6 @@ export const FONT_SIZES = {
 } satisfies Record<string, [fontSize: string, lineHeight: string]>
 
 export const MAX_FONT_SCALE = 2
+
+/** For a headline or a label in a narrow column, where a larger scale would split words. */
+export const LIMITED_FONT_SCALE = 1.3

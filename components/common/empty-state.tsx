@@ -28,7 +28,7 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
       <Text variant='title' role='heading' className='mt-6 text-center'>
         {title}
       </Text>
-      <Text variant='preview' color='textMuted' className='mt-2 max-w-64 text-center'>
+      <Text variant='preview' color='textMuted' className='mt-2 max-w-72 text-center'>
         {message}
       </Text>
       {action && <Button className='mt-6 min-w-32' {...action} />}

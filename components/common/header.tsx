@@ -45,7 +45,7 @@ export function Header({ title, hasBackButton = false, leading, actions, childre
         )}
       >
         {start}
-        <View className='flex-1 justify-center'>
+        <View className='flex-1 justify-center py-1'>
           {title !== undefined && (
             <Text variant='title' color='onHeader' role='heading' numberOfLines={1}>
               {title}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 
 import type { Tone } from '@/constants/tones'
+import { LIMITED_FONT_SCALE } from '@/constants/typography'
 import { mergeClassNames } from '@/lib/class-names'
 
 import type { IconName } from './icon'
@@ -25,7 +26,7 @@ export function RoundAction({ icon, label, onPress, tone, className }: RoundActi
       className={mergeClassNames('w-1/4 items-center gap-1.5 px-1 py-2', className)}
     >
       <IconCircle icon={icon} tone={tone} size={56} iconSize={26} />
-      <Text variant='caption' className='text-center'>
+      <Text variant='caption' maxFontSizeMultiplier={LIMITED_FONT_SCALE} className='text-center'>
         {label}
       </Text>
     </Pressable>

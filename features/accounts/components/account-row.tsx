@@ -47,7 +47,7 @@ export function AccountRow({ account, isActive, onPress, onOptionsPress }: Accou
             {account.status === 'revoked' ? (
               <Tag tone='danger' label={t('reconnect.tag')} className='ms-1' />
             ) : (
-              <Text variant='preview' color='textMuted' className='shrink-0'>
+              <Text variant='preview' color='textMuted'>
                 {`· ${t(`common:roles.${account.role}`)}`}
               </Text>
             )}

@@ -61,7 +61,7 @@ export function ScannerControls({
           {t('scanner.title')}
         </Text>
       </View>
-      <View className='mt-auto min-h-[28%] items-center justify-evenly px-4'>
+      <View className='mt-auto min-h-[28%] items-center justify-evenly gap-2 px-4'>
         <View
           aria-live='polite'
           className='min-h-10 flex-row items-center gap-2 rounded-3xl border border-on-fill/20 bg-scrim/40 px-4 py-2'

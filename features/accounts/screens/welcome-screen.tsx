@@ -8,6 +8,7 @@ import { Logo } from '@/components/common/logo'
 import { Button } from '@/components/ui/button'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
+import { LIMITED_FONT_SCALE } from '@/constants/typography'
 import type { RootScreenProps } from '@/types/navigation'
 
 import { WelcomeSteps } from '../components/welcome-steps'
@@ -18,7 +19,8 @@ const MIN_WINDOW_HEIGHT_FOR_LOGO_DP = 660
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation(['accounts', 'common'])
   const insets = useSafeAreaInsets()
-  const hasLogo = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_LOGO_DP
+  const { height, fontScale } = useWindowDimensions()
+  const hasLogo = height / fontScale >= MIN_WINDOW_HEIGHT_FOR_LOGO_DP
 
   return (
     <View className='flex-1' style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
@@ -32,7 +34,13 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
             </Text>
           </View>
         )}
-        <Text variant='display' color='onHeader' role='heading' className='pb-8 text-center'>
+        <Text
+          variant='display'
+          color='onHeader'
+          role='heading'
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          className='pb-8 text-center'
+        >
           {t('welcome.headline')}
         </Text>
         <WelcomeSteps />
