@@ -1,9 +1,16 @@
 import type { Message } from '@/features/messages/schemas/message.schema'
+import { timestampSchema } from '@/lib/schemas'
 
 import type { SiteState } from '../site'
 import { insertItem, type SortOrder } from './sorting'
 
-export const MESSAGE_ORDER: SortOrder<Message> = { getKey: (message) => message.createdAt, isDescending: true }
+/** A control call may store a `createdAt` that has a UTC offset or is invalid. */
+function getSortKey({ createdAt }: Message): string {
+  const text = String(createdAt)
+  return text.endsWith('Z') ? text : (timestampSchema.safeParse(text).data ?? text)
+}
+
+export const MESSAGE_ORDER: SortOrder<Message> = { getKey: getSortKey, isDescending: true }
 
 export type MessageIndexes = Pick<SiteState, 'messagesByBody' | 'messagesByMediaId'>
 

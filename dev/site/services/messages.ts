@@ -25,7 +25,8 @@ export function getChatMessage(site: Site, chatId: string, messageId: string): M
 }
 
 function applyReaction(site: Site, { chatId, replyToId, direction, reactionEmoji }: Message): void {
-  const target = getChatMessage(site, chatId, replyToId ?? '')
+  const target = getChatMessages(site, chatId).find(({ id }) => id === replyToId)
+  if (!target) return
   target.reactions = target.reactions.filter((reaction) => reaction.direction !== direction)
   if (reactionEmoji) target.reactions.push({ direction, emoji: reactionEmoji })
 }
