@@ -77,6 +77,11 @@ test('automations', async ({ app, site, captureScreen }) => {
   await captureScreen('automation-invalid')
   await app.pressButton('When')
   await captureScreen('automation-triggers')
+  await app.pressText('A chat is closed')
+  await app.pressButton('Then')
+  await app.pressText('Assign the chat')
+  await app.pressButton('Team member')
+  await captureScreen('automation-team')
 })
 
 test('business profile', async ({ app, page, site, context, captureScreen }) => {

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list'
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { loadNextPage, PagingFooter } from '@/components/common/paging-footer'
+import { VirtualList } from '@/components/common/virtual-list'
 import { GroupLabel } from '@/components/ui/section-heading'
 import { useClock } from '@/hooks/use-clock'
 import { useFormatter } from '@/hooks/use-formatter'
@@ -34,7 +34,7 @@ export function ActivityList({ events, query }: ActivityListProps): ReactElement
   const rows = createActivityRows(events)
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       renderItem={renderRow}
       keyExtractor={({ type, event }) => `${type}:${event.id}`}

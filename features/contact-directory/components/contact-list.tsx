@@ -1,7 +1,8 @@
-import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list'
-import { useRef, type ReactElement } from 'react'
+import type { FlashListProps, FlashListRef, ListRenderItemInfo } from '@shopify/flash-list'
+import { useLayoutEffect, useRef, type ReactElement } from 'react'
 import { View } from 'react-native'
 
+import { VirtualList } from '@/components/common/virtual-list'
 import { GroupLabel } from '@/components/ui/section-heading'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
@@ -49,6 +50,11 @@ export function ContactList({
   const startIndex = startLetter && findSectionIndex(items, startLetter, { hasPreviousPage: false, hasNextPage })
   const query = parseSearchQuery(searchText)
 
+  // Each search starts at the top. Scrolling there recycles the rows, where a new `key` would mount them again.
+  useLayoutEffect(() => {
+    if (startLetter === '') listRef.current?.scrollToTop({ animated: false })
+  }, [searchText, startLetter])
+
   function jumpToLetter(letter: string): void {
     const index = findSectionIndex(items, letter, { hasPreviousPage, hasNextPage })
     if (index === null || isPlaceholder) onLoadLetter?.(letter)
@@ -71,8 +77,8 @@ export function ContactList({
 
   return (
     <View className='flex-1 overflow-hidden'>
-      <FlashList
-        key={`${startLetter}:${searchText}`}
+      <VirtualList
+        key={startLetter}
         ref={listRef}
         data={items}
         initialScrollIndex={startIndex || undefined}

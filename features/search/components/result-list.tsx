@@ -1,8 +1,9 @@
-import { FlashList, type FlashListProps, type ListRenderItemInfo } from '@shopify/flash-list'
-import type { ReactElement } from 'react'
+import type { FlashListProps, FlashListRef, ListRenderItemInfo } from '@shopify/flash-list'
+import { useLayoutEffect, useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { NoResultsState } from '@/components/common/empty-state'
+import { VirtualList } from '@/components/common/virtual-list'
 import { SectionHeading } from '@/components/ui/section-heading'
 import { GroupGap } from '@/components/ui/separator'
 import { TextButton } from '@/components/ui/text-button'
@@ -33,8 +34,13 @@ export function ResultList({
   ...pagingProps
 }: ResultListProps): ReactElement {
   const { t } = useTranslation(['search', 'common'])
+  const listRef = useRef<FlashListRef<ResultItem>>(null)
   const items = createResultItems(pages, tab)
   const query = parseSearchQuery(searchText)
+
+  useLayoutEffect(() => {
+    listRef.current?.scrollToTop({ animated: false })
+  }, [searchText, tab])
 
   function renderItem({ item, index }: ListRenderItemInfo<ResultItem>): ReactElement {
     if (item.type !== 'heading') {
@@ -68,13 +74,14 @@ export function ResultList({
   }
 
   return (
-    <FlashList
-      // Each search starts at the top.
-      key={`${tab}:${searchText}`}
+    <VirtualList
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
+      // One type for every kind of result, so a change of tab recycles the rows.
+      getItemType={(item) => (item.type === 'heading' ? 'heading' : 'result')}
+      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode='on-drag'
       keyboardShouldPersistTaps='handled'
       {...pagingProps}
