@@ -1,4 +1,4 @@
-export interface PlaybackProgress {
+interface PlaybackProgress {
   isPlaying: boolean
   positionMs: number
   /** 0 until the player has read the file's metadata. */

@@ -1,4 +1,4 @@
-export interface ConnectionServiceLabels {
+interface ConnectionServiceLabels {
   channel: string
   title: string
   body: string

@@ -1,7 +1,7 @@
 export type ModelStatus =
   'available' | 'downloadable' | 'downloading' | 'disabled' | 'unsupportedOs' | 'unsupportedDevice'
 
-export interface DeviceCapabilities {
+interface DeviceCapabilities {
   isPhysicalDevice: boolean
   totalMemoryBytes: number
 }

@@ -1,6 +1,6 @@
 /** `message` offers Reply, `reminder` offers Mark done, `notice` offers no action. */
 export const NOTIFICATION_KINDS = ['message', 'reminder', 'notice'] as const
-export type NotificationKind = (typeof NOTIFICATION_KINDS)[number]
+type NotificationKind = (typeof NOTIFICATION_KINDS)[number]
 
 /** The fields that the system returns for a displayed or pressed notification. */
 export interface NotificationReference {

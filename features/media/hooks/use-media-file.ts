@@ -11,7 +11,7 @@ import { getVideoFrameUri } from '../store/video-frame'
 import type { MediaVariant } from '../utils/storage-paths'
 import { useAccountFiles } from './use-account-files'
 
-export type MediaFileStatus = 'loading' | 'ready' | 'offline' | 'broken' | 'deleted'
+type MediaFileStatus = 'loading' | 'ready' | 'offline' | 'broken' | 'deleted'
 
 export interface MediaFile {
   /** Null unless `status` is `ready`. */

@@ -4,7 +4,6 @@ import type { AccountClient } from '@/lib/account-client'
 import { downloadMedia, type TransferOptions, uploadMedia } from '../api/transfer.api'
 import { mediaKeys } from '../queries/keys'
 import { isLocalFile, type LocalFile, localFileSchema, type Media, type MediaSource } from '../schemas/media.schema'
-import { getSafeFileName } from '../utils/file-name'
 import type { IdentifiedFile } from '../utils/prepare-file'
 import {
   createLocalFilePath,

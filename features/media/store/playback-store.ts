@@ -12,12 +12,12 @@ export interface ClipState {
   durationMs: number
 }
 
-export interface PlaybackState extends ClipState {
+interface PlaybackState extends ClipState {
   clipKey: string | null
   rate: PlaybackRate
 }
 
-export interface PlaybackStore extends StoreApi<PlaybackState> {
+interface PlaybackStore extends StoreApi<PlaybackState> {
   /** Stops any other clip. Rejects if `loadClip` does. */
   playClip(clipKey: string, loadClip: (listener: PlaybackListener) => Promise<AudioClip>): Promise<void>
   pauseClip(): void

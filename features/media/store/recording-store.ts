@@ -18,7 +18,7 @@ const MIN_RECORDING_MS = 700
 export const MAX_RECORDING_MS =
   ((MAX_SIZE_BYTES.audio * USABLE_SIZE_FRACTION * BITS_PER_BYTE) / RECORDING_BITS_PER_SECOND) * millisecondsInSecond
 
-export interface RecordingState {
+interface RecordingState {
   /** `held` ends on release. `locked` continues hands-free. `stopped` awaits the choice to send or delete. */
   status: 'idle' | 'held' | 'locked' | 'stopped'
   durationMs: number

@@ -2,7 +2,7 @@ import { startOfMonth } from 'date-fns/startOfMonth'
 
 import type { Media } from '../schemas/media.schema'
 
-export const GRID_COLUMN_COUNT = 3
+const GRID_COLUMN_COUNT = 3
 export const GRID_GAP_DP = 2
 
 export type GridRow =

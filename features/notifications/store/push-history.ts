@@ -13,7 +13,7 @@ const MAX_STORED_ID_COUNT = 4 * PUSH_COUNT_PER_CURSOR_UPDATE
 const pushHistorySchema = z.object({ pushIds: z.array(idSchema), lastReceivedAt: timestampSchema })
 
 /** The pushes that one account has already handled. */
-export interface PushHistory {
+interface PushHistory {
   lastReceivedAt: StoreApi<string | null>
   restore(): Promise<void>
   hasPush(pushId: string): boolean

@@ -1,6 +1,6 @@
 import type { Outbox } from '@/features/outbox/store/outbox'
 
-export type SendResult = 'sent' | 'failed' | 'pending'
+type SendResult = 'sent' | 'failed' | 'pending'
 
 function getSendResult(outbox: Outbox, entryId: string): SendResult {
   const entry = outbox.entries.getState().get(entryId)

@@ -6,7 +6,7 @@ import type { Reminder } from '../schemas/reminder.schema'
 /** Android keeps 50 scheduled notifications per app and iOS 64. */
 export const MAX_SCHEDULED_COUNT = 40
 
-export interface AccountReminders {
+interface AccountReminders {
   accountLabel: string
   /** A reminder's text may quote a customer's message, so it follows the "Hide message text" setting. */
   isTextHidden: boolean

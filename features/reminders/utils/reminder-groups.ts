@@ -5,7 +5,7 @@ import { compareTimestamps } from '@/lib/timestamps'
 import type { Reminder } from '../schemas/reminder.schema'
 
 const REMINDER_GROUP_NAMES = ['overdue', 'today', 'upcoming', 'done'] as const
-export type ReminderGroupName = (typeof REMINDER_GROUP_NAMES)[number]
+type ReminderGroupName = (typeof REMINDER_GROUP_NAMES)[number]
 
 export interface ReminderGroup {
   name: ReminderGroupName
