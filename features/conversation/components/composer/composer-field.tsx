@@ -2,8 +2,11 @@ import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { TextInput, type TextInputProps } from '@/components/ui/text-input'
+import { getHitSlop } from '@/constants/layout'
 import { mergeClassNames } from '@/lib/class-names'
 import { replaceTabs } from '@/lib/text-direction'
+
+const MIN_HEIGHT_DP = 40
 
 interface ComposerFieldProps extends TextInputProps {
   /** Shown inside the field, at its end. */
@@ -18,7 +21,8 @@ export function ComposerField({ accessory, className, onChangeText, ...inputProp
       <TextInput
         multiline
         textAlignVertical='center'
-        className='-my-0.5 max-h-32 min-h-11 flex-1 px-3.5 py-3'
+        hitSlop={getHitSlop(MIN_HEIGHT_DP)}
+        className='max-h-32 min-h-10 flex-1 px-3.5 py-2.5'
         onChangeText={(text) => onChangeText(replaceTabs(text))}
         {...inputProps}
       />
