@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 
 import * as messageRow from '@/features/conversation/components/message-list/message-row'
 import * as messageBubble from '@/features/messages/components/message-bubble'
@@ -148,6 +148,21 @@ describe('collisions', () => {
     await pressButton('Cancel')
 
     expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Let me check')
+  })
+
+  it('warns about a reply that arrived while the template form was open', async () => {
+    const { addMessage } = await renderChatScreen()
+    await pressButton('Choose a template')
+    fireEvent.changeText(await screen.findByLabelText('Search templates'), 'check')
+    await pressText('Check in')
+    await screen.findByText('This template has nothing to fill in.')
+    await addMessage(TEAMMATE_REPLY)
+    const messageList = within(screen.getByTestId('message-list', { includeHiddenElements: true }))
+    await messageList.findByText(TEAMMATE_REPLY.body, { includeHiddenElements: true })
+
+    await pressButton('Send')
+
+    expect(await screen.findByText('Sam Ortiz has already replied')).toBeOnTheScreen()
   })
 
   it('warns about a reply that arrived while the chat with the draft was closed', async () => {

@@ -1,54 +1,25 @@
-import { useState } from 'react'
-
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { useAccountFiles } from '@/features/media/hooks/use-account-files'
 import { isLocalFile, type LocalFile, type MediaSource } from '@/features/media/schemas/media.schema'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 import { useOutbox } from '@/features/outbox/hooks/use-outbox'
-import { reportError } from '@/lib/error-reporter'
 
 import { createAttachmentMessages } from '../components/attachments/attachment-messages'
 import type { AttachmentSelection } from './use-attachment-selection'
-import { useCollidingReply } from './use-colliding-reply'
-
-export interface Collision {
-  teammateReply: TimelineMessage
-  onConfirm: () => void
-  onCancel: () => void
-}
+import { type Collision, useCollisionGuard } from './use-collision-guard'
 
 interface ReplySender {
   sendDraft: () => void
   sendRecording: (recording: LocalFile) => void
   /** Sends `body` as the text of the empty draft, with that draft's quote and attachments. */
   sendSuggestion: (body: string) => void
-  /** Set while a reply waits for confirmation, because a teammate has just answered. */
   collision: Collision | null
 }
 
 export function useReplySender(chat: Chat, messages: TimelineMessage[], selection: AttachmentSelection): ReplySender {
   const outbox = useOutbox()
   const files = useAccountFiles()
-  const teammateReply = useCollidingReply(chat, messages)
-  const [collision, setCollision] = useState<Collision | null>(null)
-
-  function sendWithConfirmation(queueReply: () => Promise<void>, keepReply?: () => void): void {
-    if (teammateReply === null) {
-      queueReply().catch(reportError)
-      return
-    }
-    setCollision({
-      teammateReply,
-      onConfirm: () => {
-        setCollision(null)
-        queueReply().catch(reportError)
-      },
-      onCancel: () => {
-        setCollision(null)
-        keepReply?.()
-      }
-    })
-  }
+  const { collision, sendWithConfirmation } = useCollisionGuard(chat, messages)
 
   async function queueDraft(attachments: MediaSource[], suggestedText?: string): Promise<void> {
     const { text, replyTo } = outbox.drafts.getDraft(chat.id, 'reply')

@@ -2,9 +2,9 @@ import { type ReactElement, type ReactNode, useState } from 'react'
 
 import { Sheet } from '@/components/ui/sheet'
 
+import { useIsChatAiEnabled } from '../../hooks/use-is-chat-ai-enabled'
 import { type ChatAi, ChatAiContext } from './chat-ai-context'
 import { ChatSummary } from './chat-summary'
-import { useIsChatAiEnabled } from '../../hooks/use-is-chat-ai-enabled'
 
 interface ChatAiProviderProps extends Pick<ChatAi, 'chat' | 'messages'> {
   children: ReactNode

@@ -8,8 +8,8 @@ import { capitalizeName } from '@/features/ai/utils/capitalize-name'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import type { Message } from '@/features/messages/schemas/message.schema'
 
-import { MessageChip } from './message-chip'
 import { useEntityActions } from '../../hooks/use-entity-actions'
+import { MessageChip } from './message-chip'
 
 const ENTITY_ICONS: Record<Entity['type'], IconName> = {
   name: 'person-outline',

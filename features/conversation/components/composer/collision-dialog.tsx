@@ -8,7 +8,7 @@ import { getBubbleMetadata } from '@/features/messages/components/message-metada
 import { useAuthorName } from '@/features/messages/hooks/use-author-name'
 import { useMessagePreview } from '@/features/messages/hooks/use-message-preview'
 
-import type { Collision } from '../../hooks/use-reply-sender'
+import type { Collision } from '../../hooks/use-collision-guard'
 
 export function CollisionDialog({ teammateReply, ...dialogProps }: Collision): ReactElement {
   const { t } = useTranslation('conversation')

@@ -8,6 +8,7 @@ import { useDiscardGuard } from '@/components/common/discard-guard'
 import { FormScrollView } from '@/components/common/form-scroll-view'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { useOutbox } from '@/features/outbox/hooks/use-outbox'
+import { useTimeline } from '@/features/outbox/hooks/use-timeline'
 import {
   createEmptyFormValues,
   createTemplateFormSchema,
@@ -16,8 +17,10 @@ import {
 import type { Template } from '@/features/templates/schemas/template.schema'
 import { reportError } from '@/lib/error-reporter'
 
-import { TemplateDetails } from './template-details'
+import { useCollisionGuard } from '../../hooks/use-collision-guard'
 import { createTemplateMessage } from '../../utils/template-message'
+import { CollisionDialog } from '../composer/collision-dialog'
+import { TemplateDetails } from './template-details'
 import { TemplatePreview } from './template-preview'
 import { TemplateSendBar } from './template-send-bar'
 
@@ -25,6 +28,8 @@ export function TemplateForm({ chat, template }: { chat: Chat; template: Templat
   const { t } = useTranslation('templates')
   const navigation = useNavigation()
   const outbox = useOutbox()
+  const { messages } = useTimeline(chat.id)
+  const { collision, sendWithConfirmation } = useCollisionGuard(chat, messages)
   const schema = createTemplateFormSchema(template, t)
   const form = useForm({ resolver: zodResolver(schema), defaultValues: createEmptyFormValues(template) })
   const { isDirty, isSubmitting } = useFormState({ control: form.control })
@@ -57,7 +62,7 @@ export function TemplateForm({ chat, template }: { chat: Chat; template: Templat
       invalidFieldCount={errors.size}
       hasEmptyField={hasEmptyField}
       isSending={isSubmitting}
-      onSend={() => void form.handleSubmit(sendTemplate)()}
+      onSend={() => sendWithConfirmation(form.handleSubmit(sendTemplate))}
     />
   )
 
@@ -66,6 +71,7 @@ export function TemplateForm({ chat, template }: { chat: Chat; template: Templat
       <TemplatePreview template={template} values={{ media, texts }} />
       <TemplateDetails chatId={chat.id} template={template} form={form} errors={errors} />
       {discardDialog}
+      {collision && <CollisionDialog {...collision} />}
     </FormScrollView>
   )
 }
