@@ -21,10 +21,9 @@ const UNCOMPILED_PACKAGES = [
 function createProject(platform) {
   // Metro passes the same caller, so tests run the React Compiler's output, as phones do.
   const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true }
-  const babelTransformer = ['<rootDir>/test/setup/babel-transformer.js', { caller }]
+  const babelTransformer = ['babel-jest', { caller }]
 
   return {
-    id: `shopbell-${platform}`,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: TEST_PATTERNS[platform],

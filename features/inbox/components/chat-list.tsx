@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list'
 import { useState, type ReactElement } from 'react'
 
+import { VirtualList } from '@/components/common/virtual-list'
 import { GroupGap } from '@/components/ui/separator'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { FollowUpChat } from '@/features/chats/utils/follow-ups'
@@ -53,7 +53,7 @@ export function ChatList(): ReactElement {
   const scrollProps = useListScroll<ListItem>(listName, items)
 
   return (
-    <FlashList<ListItem>
+    <VirtualList<ListItem>
       testID='chat-list'
       data={items}
       renderItem={renderItem}

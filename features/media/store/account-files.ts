@@ -40,10 +40,6 @@ export function createAccountFiles(client: AccountClient, fileStorage: FileStora
   const { accountId, queryClient } = client
   const directories = getAccountDirectories(accountId)
 
-  async function deleteCacheDirectories(): Promise<void> {
-    for (const path of [directories.cache, ...fileStorage.temporaryDirectories]) await fileStorage.deleteDirectory(path)
-  }
-
   async function getStoredUri(path: string): Promise<string> {
     const uri = await fileStorage.findFileUri(path)
     if (uri === null) throw new Error(`No file exists at path ${path}`)
@@ -100,13 +96,13 @@ export function createAccountFiles(client: AccountClient, fileStorage: FileStora
     },
 
     async clearDownloads() {
-      await deleteCacheDirectories()
+      await fileStorage.deleteDirectory(directories.downloads)
       void queryClient.resetQueries({ queryKey: mediaKeys.files })
     },
 
     async deleteAllFiles() {
-      await deleteCacheDirectories()
-      await fileStorage.deleteDirectory(directories.outbox)
+      const paths = [directories.cache, directories.outbox, ...fileStorage.temporaryDirectories]
+      for (const path of paths) await fileStorage.deleteDirectory(path)
     },
 
     async getUsedBytes() {

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { EmptyState } from '@/components/common/empty-state'
+import { VirtualList } from '@/components/common/virtual-list'
 import { ListRow } from '@/components/ui/list-row'
 import { SearchField } from '@/components/ui/search-field'
 import { useCachedChats } from '@/features/chats/queries/use-queries'
@@ -45,7 +45,7 @@ export function ChatChooser({ selectedChatId, onSelect }: ChatChooserProps): Rea
           message={t('form.olderChatsHint')}
         />
       ) : (
-        <FlashList
+        <VirtualList
           data={matches}
           keyExtractor={({ chat }) => chat.id}
           keyboardShouldPersistTaps='handled'

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list'
 import { startOfMinute } from 'date-fns/startOfMinute'
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { VirtualList } from '@/components/common/virtual-list'
 import { GroupGap, Separator } from '@/components/ui/separator'
 import { useClock } from '@/hooks/use-clock'
 
@@ -40,7 +40,7 @@ export function ReminderList({ reminders }: { reminders: Reminder[] }): ReactEle
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={items}
         renderItem={renderItem}
         keyExtractor={({ group, reminder }) => reminder?.id ?? group.name}

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list'
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 
 import { loadNextPage, PagingFooter } from '@/components/common/paging-footer'
 import { QueryFallback } from '@/components/common/query-content'
+import { VirtualList } from '@/components/common/virtual-list'
 import { SectionHeading } from '@/components/ui/section-heading'
 import { useFormatter } from '@/hooks/use-formatter'
 import { useRefreshControl } from '@/hooks/use-refresh-control'
@@ -57,7 +57,7 @@ export function MediaGrid({
   if (query.data.length === 0 && !query.hasNextPage) return emptyState
 
   return (
-    <FlashList
+    <VirtualList
       testID='media-grid'
       data={createGridRows(query.data)}
       keyExtractor={(row) => row.key}
