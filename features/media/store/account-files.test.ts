@@ -105,13 +105,15 @@ describe('getFileUri', () => {
 })
 
 describe('deletion', () => {
-  it('keeps a queued attachment when the cache is cleared', async () => {
+  it('keeps only unsent files when the cache is cleared', async () => {
     const { files, fileStorage, storeFile } = await startFiles()
-    const attachment = await files.importFile(await storeFile('quote'))
+    const pickedFile = await storeFile('quote')
+    const attachment = await files.importFile(pickedFile)
+    await files.uploadFile(attachment)
 
     await files.clearDownloads()
 
-    expect(fileStorage.listPaths()).toEqual([attachment.uri])
+    expect(fileStorage.listPaths()).toEqual([pickedFile.uri, attachment.uri])
   })
 
   it('leaves only the files of other accounts when an account is removed', async () => {
