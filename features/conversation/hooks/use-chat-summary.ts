@@ -9,7 +9,7 @@ import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { getSavedName } from '@/features/contacts/utils/contact-name'
 import { fetchMessagePage } from '@/features/messages/api/messages.api'
 import type { Message } from '@/features/messages/schemas/message.schema'
-import { toTranscript } from '@/features/messages/utils/transcript'
+import { createTranscript } from '@/features/messages/utils/transcript'
 import { useTimeline } from '@/features/outbox/hooks/use-timeline'
 import { useIsOffline } from '@/hooks/use-is-offline'
 import type { AccountClient } from '@/lib/account-client'
@@ -53,7 +53,7 @@ export function useChatSummary(chat: Chat): AiResult<ChatSummary> {
   const queryKey = aiKeys.chatResult(chat.id, 'summarize', [messages.at(-1)?.key, language, shouldFetch])
   return useAiResult(queryKey, async (localAI, signal) => {
     const history = shouldFetch ? await fetchHistory(client, chat.id, signal) : loadedHistory
-    const transcript = toTranscript(history.messages, getAuthorName)
+    const transcript = createTranscript(history.messages, getAuthorName)
     const summary = await localAI.summarize({ transcript, language }, signal)
     return { ...summary, coversWholeChat: !history.hasOlder && summary.messageCount === transcript.length }
   })

@@ -8,7 +8,7 @@ import { type Classification, useAiStore } from '@/features/ai/store/ai-store'
 import { isArabicChat } from '@/features/ai/utils/arabic-text'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { fetchMessagePage } from '@/features/messages/api/messages.api'
-import { getInboundTexts, toTranscript } from '@/features/messages/utils/transcript'
+import { getInboundTexts, createTranscript } from '@/features/messages/utils/transcript'
 import { useIsOffline } from '@/hooks/use-is-offline'
 
 /** Each label costs a request and a run of the model, so old chats are left unlabelled. */
@@ -45,7 +45,7 @@ export function useTopicClassification(chats: Chat[]): void {
         const isArabic = isArabicChat(language, getInboundTexts(messages))
         const topic = isArabic
           ? null
-          : await localAI.classify(toTranscript(messages).slice(-CONTEXT_MESSAGE_COUNT), signal)
+          : await localAI.classify(createTranscript(messages).slice(-CONTEXT_MESSAGE_COUNT), signal)
         if (!signal.aborted) aiStore.saveClassification(chatId, { topic, lastInboundAt })
       })
       .catch(() => {

@@ -1,23 +1,23 @@
 import { createMessage } from '@/test/helpers/records'
 
-import { getPrecedingTeamText, toTranscript } from './transcript'
+import { getPrecedingTeamText, createTranscript } from './transcript'
 
 function createTextMessage(direction, body, fields = {}) {
   return createMessage({ id: body, direction, body, ...fields })
 }
 
 it('marks a photo and keeps its caption', () => {
-  expect(toTranscript([createTextMessage('in', 'This one?', { type: 'image' })])).toMatchObject([
+  expect(createTranscript([createTextMessage('in', 'This one?', { type: 'image' })])).toMatchObject([
     { role: 'customer', text: '[image] This one?' }
   ])
 })
 
 it('gives a private note its own role', () => {
-  expect(toTranscript([createTextMessage('out', 'Pays late', { type: 'note' })])).toMatchObject([{ role: 'note' }])
+  expect(createTranscript([createTextMessage('out', 'Pays late', { type: 'note' })])).toMatchObject([{ role: 'note' }])
 })
 
 it('leaves a failed message out of the transcript', () => {
-  expect(toTranscript([createTextMessage('out', 'Refund sent', { status: 'failed' })])).toEqual([])
+  expect(createTranscript([createTextMessage('out', 'Refund sent', { status: 'failed' })])).toEqual([])
 })
 
 describe('getPrecedingTeamText', () => {

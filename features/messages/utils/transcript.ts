@@ -14,7 +14,7 @@ function getText({ type, body }: Message): string {
 }
 
 /** Converts messages to the input of the AI tools. A failed message is left out, because the customer never saw it. */
-export function toTranscript(messages: Message[], getAuthorName?: (message: Message) => string | null): Transcript {
+export function createTranscript(messages: Message[], getAuthorName?: (message: Message) => string | null): Transcript {
   return messages
     .filter((message) => message.type !== 'reaction' && message.status !== 'failed')
     .map((message) => ({

@@ -10,7 +10,7 @@ import { useAdapters } from '@/context/adapters-context'
 import { AiProgress } from '@/features/ai/components/ai-progress'
 import { useAiErrorMessage } from '@/features/ai/hooks/use-ai-error-message'
 import { useChat } from '@/features/chats/queries/use-queries'
-import { toTranscript } from '@/features/messages/utils/transcript'
+import { createTranscript } from '@/features/messages/utils/transcript'
 import { useTimeline } from '@/features/outbox/hooks/use-timeline'
 
 import { useIsChatAiEnabled } from '../../hooks/use-is-chat-ai-enabled'
@@ -35,7 +35,7 @@ export function FillFromChatButton({ chatId, getEmptyFields, onFill }: FillFromC
   const fill = useMutation({
     mutationFn(fields: FillField[]) {
       controller.current = new AbortController()
-      const input = { transcript: toTranscript(messages), contactName: chat?.contact.name ?? null, fields }
+      const input = { transcript: createTranscript(messages), contactName: chat?.contact.name ?? null, fields }
       return localAI.fill(input, controller.current.signal)
     },
     meta: { hasInlineError: true }

@@ -7,7 +7,7 @@ import { aiKeys } from '@/features/ai/queries/keys'
 import { useAiResult } from '@/features/ai/queries/use-ai-result'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { Message } from '@/features/messages/schemas/message.schema'
-import { toTranscript } from '@/features/messages/utils/transcript'
+import { createTranscript } from '@/features/messages/utils/transcript'
 
 const CONTEXT_MESSAGE_COUNT = 12
 const CHIP_APPEARANCE = {
@@ -25,7 +25,7 @@ interface SuggestionChipsProps {
 
 export function SuggestionChips({ chat, messages, onSelect }: SuggestionChipsProps): ReactElement {
   const { t } = useTranslation('ai')
-  const input = { transcript: toTranscript(messages.slice(-CONTEXT_MESSAGE_COUNT)), language: chat.language }
+  const input = { transcript: createTranscript(messages.slice(-CONTEXT_MESSAGE_COUNT)), language: chat.language }
   const queryKey = aiKeys.chatResult(chat.id, 'suggest', input)
   const { data: suggestions, error, retry } = useAiResult(queryKey, (localAI, signal) => localAI.suggest(input, signal))
 
