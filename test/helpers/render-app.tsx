@@ -5,8 +5,6 @@ import { App } from '@/app/app'
 import { registerCleanup } from './cleanup'
 import { startServices, type StartOptions } from './services'
 
-export type RunningApp = Awaited<ReturnType<typeof renderApp>>
-
 /** Real responses and socket events update the app at any moment, so React must not expect `act` around them. */
 function disableActWarnings() {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })

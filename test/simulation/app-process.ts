@@ -20,8 +20,6 @@ const ACCOUNT: Account = {
   status: 'connected'
 }
 
-export type AppProcess = Awaited<ReturnType<typeof startAppProcess>>
-
 /** One run of the app's real session (outbox, sync and caches) with a chat open, on storage that outlives it. */
 export async function startAppProcess(adapters: FakeAdapters, network: Network) {
   const storage = adapters.keyValueStorage

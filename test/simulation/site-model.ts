@@ -27,8 +27,6 @@ interface SiteMessage {
   clientMessageId?: string
 }
 
-export type SiteModel = ReturnType<typeof createSiteModel>
-
 /** The part of the site's contract that sending and sync use. Every result is a snapshot, so it can arrive late. */
 export function createSiteModel(emitEvent: (event: SiteEvent) => void) {
   const chatRevisions = new Map(CHAT_IDS.map((chatId) => [chatId, 1]))
