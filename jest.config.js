@@ -1,7 +1,7 @@
-/** Only rendering and the native adapters differ by platform, so the other tests run once. */
+/** Only the shared components and native adapters differ by platform. They and the acceptance tests run on both. */
 const TEST_PATTERNS = {
   ios: ['**/*.test.ts?(x)'],
-  android: ['**/*.test.tsx', '<rootDir>/adapters/**/*.test.ts']
+  android: ['<rootDir>/{adapters,components,test/acceptance}/**/*.test.ts?(x)']
 }
 
 /** Name prefixes of the packages that publish JSX, Flow, TypeScript or ES modules only. */
