@@ -1,6 +1,7 @@
 import * as z from 'zod'
 
-export const idSchema = z.string().min(1)
+/** IDs are opaque, so any string is one. */
+export const idSchema = z.string()
 
 const NORMALIZED_TIMESTAMP_LENGTH = '2000-01-01T00:00:00.000Z'.length
 

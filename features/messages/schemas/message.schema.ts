@@ -42,7 +42,8 @@ const contactCardSchema = z.object({ name: allowMissing(z.string()), phone: allo
 export const messageSchema = quotedMessageSchema.extend({
   chatId: idSchema,
   createdAt: timestampSchema,
-  clientMessageId: allowMissing(idSchema),
+  /** It serves as a list key, so an empty one parses as null. */
+  clientMessageId: allowMissing(idSchema.min(1)).catch(null),
   errorCode: errorCodeSchema,
   mediaId: allowMissing(idSchema),
   replyToId: allowMissing(idSchema),
@@ -69,7 +70,7 @@ export const messageContentSchema = z.object({
 })
 export type MessageContent = z.infer<typeof messageContentSchema>
 
-export const sendMessageRequestSchema = messageContentSchema.extend({ clientMessageId: idSchema })
+export const sendMessageRequestSchema = messageContentSchema.extend({ clientMessageId: idSchema.min(1) })
 export type SendMessageRequest = z.infer<typeof sendMessageRequestSchema>
 
 /** The payload of the `message.status` event. */
