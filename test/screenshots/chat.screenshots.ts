@@ -13,7 +13,7 @@ const TEAMMATE_REPLY = {
 
 async function openChat(app: AppDriver, contactName: string | RegExp, login: TestLogin = 'Admin') {
   await app.signIn(login)
-  await app.pressText(contactName)
+  await app.openChat(contactName)
 }
 
 function locateComposer(page: Page) {

@@ -3,7 +3,7 @@ import { test } from './helpers/fixtures'
 
 test('picker and form @arabic', async ({ app, page, captureScreen }) => {
   await app.signIn()
-  await app.pressText('Tom Becker')
+  await app.openChat('Tom Becker')
   await app.pressButton(app.getText('conversation:composer.sendTemplate'))
   await app.locateText('Order ready').waitFor()
   await captureScreen('picker')
@@ -26,7 +26,7 @@ test('picker and form @arabic', async ({ app, page, captureScreen }) => {
 
 test('other kinds of template', async ({ app, page, captureScreen }) => {
   await app.signIn()
-  await app.pressText('Tom Becker')
+  await app.openChat('Tom Becker')
   await app.pressButton('Send template')
   for (const name of ['Check in', 'Seasonal offer', 'Quote ready']) {
     await page.getByLabel('Search templates').fill(name)
@@ -48,7 +48,7 @@ test('other kinds of template', async ({ app, page, captureScreen }) => {
 
 test('video header', async ({ app, page, captureScreen }) => {
   await app.signIn()
-  await app.pressText('Tom Becker')
+  await app.openChat('Tom Becker')
   await app.pressButton('Send template')
   await page.getByLabel('Search templates').fill('care')
   await app.pressText('Care guide')
@@ -64,7 +64,7 @@ test('video header', async ({ app, page, captureScreen }) => {
 
 test('template removed from the site', async ({ app, site, captureScreen }) => {
   await app.signIn()
-  await app.pressText('Tom Becker')
+  await app.openChat('Tom Becker')
   await app.pressButton('Send template')
   await app.locateText('Order ready').waitFor()
   await site.addFault({ pathSubstring: '/templates', delayMs: 1500, statusCode: 200, body: { items: [] } })
@@ -76,7 +76,7 @@ test('template removed from the site', async ({ app, site, captureScreen }) => {
 test('no templates', async ({ app, site, captureScreen }) => {
   await site.addFault({ pathSubstring: '/templates', statusCode: 200, body: { items: [] }, requestCount: 10 })
   await app.signIn()
-  await app.pressText('Tom Becker')
+  await app.openChat('Tom Becker')
   await app.pressButton('Send template')
   await captureScreen('picker-empty')
 })

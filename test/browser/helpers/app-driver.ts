@@ -1,8 +1,11 @@
-import type { Page } from '@playwright/test'
+import { expect, type Page } from '@playwright/test'
 
 import type { TabParamList } from '@/types/navigation'
 
 import type { GetText } from './translations'
+
+const SCROLL_STEP_PX = 200
+const SCROLL_TIMEOUT_MS = 500
 
 /** The buttons of the preview's scanner stand-in. */
 export type TestLogin = 'Admin' | 'Manager' | 'Agent' | 'Support' | 'Second site'
@@ -33,12 +36,24 @@ export function createAppDriver(page: Page, previewUrl: string, getText: GetText
     await page.goto(previewUrl)
   }
 
+  /** Scrolls down to the chat's row, because the list mounts only the rows near its viewport. */
+  async function openChat(contactName: string | RegExp) {
+    const row = page.getByTestId('chat-row').getByText(contactName).first()
+    await page.getByTestId('chat-row').first().hover()
+    await expect(async () => {
+      if (!(await row.isVisible())) await page.mouse.wheel(0, SCROLL_STEP_PX)
+      await expect(row).toBeVisible({ timeout: SCROLL_TIMEOUT_MS })
+    }).toPass()
+    await row.click()
+  }
+
   return {
     getText,
     locateText,
     locateButton,
     locateTab,
     openApp,
+    openChat,
     pressText: (text: string | RegExp) => locateText(text).click(),
     pressButton: (name: string | RegExp) => locateButton(name).click(),
     openTab: (name: TabName) => locateTab(name).click(),
