@@ -1,7 +1,6 @@
-import type { UseQueryResult } from '@tanstack/react-query'
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 
 import { useAccountClient } from '@/context/account-client-context'
-import { usePersistedQuery } from '@/hooks/use-persisted-query'
 
 import { fetchAutomations } from '../api/automations.api'
 import { type Automation, automationSchema } from '../schemas/automation.schema'
@@ -11,8 +10,9 @@ const automationsSchema = automationSchema.array()
 
 export function useAutomations(): UseQueryResult<Automation[]> {
   const client = useAccountClient()
-  return usePersistedQuery(
-    { queryKey: automationKeys.list, queryFn: ({ signal }) => fetchAutomations(client, signal) },
-    automationsSchema
-  )
+  return useQuery({
+    queryKey: automationKeys.list,
+    queryFn: ({ signal }) => fetchAutomations(client, signal),
+    ...client.queryPersister.getOptions(automationKeys.list, automationsSchema)
+  })
 }

@@ -1,7 +1,6 @@
-import type { UseQueryResult } from '@tanstack/react-query'
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 
 import { useAccountClient } from '@/context/account-client-context'
-import { usePersistedQuery } from '@/hooks/use-persisted-query'
 
 import { fetchBusinessProfile } from '../api/business-profile.api'
 import { type BusinessProfile, businessProfileSchema } from '../schemas/business-profile.schema'
@@ -9,8 +8,9 @@ import { businessProfileKeys } from './keys'
 
 export function useBusinessProfile(): UseQueryResult<BusinessProfile> {
   const client = useAccountClient()
-  return usePersistedQuery(
-    { queryKey: businessProfileKeys.profile, queryFn: ({ signal }) => fetchBusinessProfile(client, signal) },
-    businessProfileSchema
-  )
+  return useQuery({
+    queryKey: businessProfileKeys.profile,
+    queryFn: ({ signal }) => fetchBusinessProfile(client, signal),
+    ...client.queryPersister.getOptions(businessProfileKeys.profile, businessProfileSchema)
+  })
 }
