@@ -16,9 +16,6 @@ export function loadNextPage(query: UseInfiniteQueryResult<unknown>): void {
 
 /** The end of a paged list: a spinner while the next page loads, or its error with Retry. */
 export function PagingFooter({ query }: { query: UseInfiniteQueryResult<unknown> }): ReactElement | null {
-  const { t } = useTranslation()
-  const getErrorMessage = useErrorMessage()
-
   if (query.isFetchingNextPage) {
     return (
       <View className='items-center p-4'>
@@ -27,13 +24,19 @@ export function PagingFooter({ query }: { query: UseInfiniteQueryResult<unknown>
     )
   }
   if (!query.isFetchNextPageError) return null
+  return <PagingError error={query.error} onRetry={() => void query.fetchNextPage()} />
+}
+
+export function PagingError({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
+  const { t } = useTranslation()
+  const getErrorMessage = useErrorMessage()
 
   return (
     <View className='items-center px-4 pt-4'>
       <Text variant='footnote' color='textMuted' role='alert' className='text-center'>
-        {getErrorMessage(query.error)}
+        {getErrorMessage(error)}
       </Text>
-      <TextButton label={t('actions.retry')} onPress={() => void query.fetchNextPage()} />
+      <TextButton label={t('actions.retry')} onPress={onRetry} />
     </View>
   )
 }

@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import { EmptyState } from '@/components/common/empty-state'
 import { ErrorState } from '@/components/common/error-state'
+import { PagingError } from '@/components/common/paging-footer'
 import { ListSkeleton } from '@/components/ui/skeleton'
-import { Text } from '@/components/ui/text'
-import { TextButton } from '@/components/ui/text-button'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import type { ChatPaging } from '@/features/chats/queries/use-chat-paging'
-import { useErrorMessage } from '@/hooks/use-error-message'
 import { isApiError } from '@/lib/api-error'
 
 import { useInbox } from '../store/inbox-store'
@@ -45,20 +42,9 @@ export function EmptyChatList({ paging }: { paging: ChatPaging }): ReactElement 
 }
 
 export function ChatListFooter({ paging }: { paging: ChatPaging }): ReactElement | null {
-  const { t } = useTranslation()
-  const getErrorMessage = useErrorMessage()
-
   if (!paging.error)
     return paging.hasMore || paging.isPending ? <ListSkeleton rowCount={1} avatarSize={52} hasTags /> : null
   // The offline banner already explains this one.
   if (isApiError(paging.error, 'offline')) return null
-
-  return (
-    <View className='items-center px-8 py-4'>
-      <Text variant='footnote' color='textMuted' className='text-center'>
-        {getErrorMessage(paging.error)}
-      </Text>
-      <TextButton label={t('actions.retry')} onPress={paging.loadMore} />
-    </View>
-  )
+  return <PagingError error={paging.error} onRetry={paging.loadMore} />
 }
