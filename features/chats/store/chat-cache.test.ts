@@ -6,6 +6,14 @@ import { createChat, createMessage, createTimestamp, getIds } from '@/test/helpe
 
 import { createChatCache } from './chat-cache'
 
+const DELIVERED_UPDATE = {
+  chatId: 'chat-1',
+  messageId: 'message-1',
+  status: 'delivered',
+  clientMessageId: null,
+  errorCode: null
+} as const
+
 function createCache(role: Role = 'admin') {
   const keyValueStorage = createFakeKeyValueStorage()
   const client = createAccountClient({
@@ -81,15 +89,24 @@ it('does not lower the status of the last message', () => {
   const { cache } = createCache()
   cache.upsertChats([createChat({ lastMessage: createMessage({ status: 'read' }) })])
 
-  cache.applyMessageStatus({
-    chatId: 'chat-1',
-    messageId: 'message-1',
-    status: 'delivered',
-    clientMessageId: null,
-    errorCode: null
-  })
+  cache.applyMessageStatus(DELIVERED_UPDATE)
 
   expect(cache.getChat('chat-1')?.lastMessage?.status).toBe('read')
+})
+
+it.each([
+  ['sent', 1],
+  ['delivered', 0],
+  ['read', 0]
+] as const)('for a delivered event and a %s last message, reports %i changes', (status, expectedCount) => {
+  const { cache } = createCache()
+  cache.upsertChats([createChat({ lastMessage: createMessage({ status }) })])
+  const onChatChanged = jest.fn()
+  cache.onChatChanged(onChatChanged)
+
+  cache.applyMessageStatus(DELIVERED_UPDATE)
+
+  expect(onChatChanged).toHaveBeenCalledTimes(expectedCount)
 })
 
 it('stores only the newest 1,000 chats', async () => {

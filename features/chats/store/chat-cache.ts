@@ -161,7 +161,9 @@ export function createChatCache(client: AccountClient, getViewer: () => Viewer):
     },
     applyMessageStatus({ chatId, messageId, status }) {
       const chat = chatsById.get(chatId)
-      if (chat?.lastMessage?.id === messageId) saveChats([raiseLastMessageStatus(chat, { id: messageId, status })])
+      if (!chat) return
+      const updatedChat = raiseLastMessageStatus(chat, { id: messageId, status })
+      if (updatedChat !== chat) saveChats([updatedChat])
     }
   }
 }
