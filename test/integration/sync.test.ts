@@ -53,6 +53,22 @@ describe('incremental sync', () => {
     await waitUntil(async () => expect((await messageCache.readMessages(CHAT_ID)).at(-1)?.body).toBe('Any news?'))
   })
 
+  it('does not refetch an open chat whose changes all arrived as events', async () => {
+    const { app, site, chat } = await startWithOpenChat()
+    const { client, sync } = app.getSession()
+    await waitForSocket(app)
+    await sync.synchronize()
+    await site.addInboundMessage({ chatId: CHAT_ID, body: 'Any news?' })
+    await waitForBubble(chat, 'Any news?')
+    const requestSpy = jest.spyOn(client, 'request')
+
+    await sync.synchronize()
+
+    const paths = requestSpy.mock.calls.map(([{ path }]) => path)
+    expect(paths).toContain('/chats/changes')
+    expect(paths).not.toContain(`/chats/${CHAT_ID}/messages`)
+  })
+
   it('applies changes although the request for the role fails', async () => {
     const { app, site } = await startWithoutSocket()
     await site.updateChat('chat-1', { status: 'closed' })

@@ -1,6 +1,7 @@
 import fc from 'fast-check'
 
 import { runSimulation } from './simulation'
+import { CHAT_IDS } from './site-model'
 import { stepsArbitrary } from './steps'
 
 const SEQUENCE_COUNT = Number(process.env.SEQUENCE_COUNT ?? 150)
@@ -26,3 +27,21 @@ it(
   },
   SEQUENCE_COUNT * TIMEOUT_PER_SEQUENCE_MS
 )
+
+it('recovers a message whose event is overtaken before a sync and lost after it', async () => {
+  const [chatId] = CHAT_IDS
+  const answerRequests = { type: 'answer-all-requests', outcome: 'success' } as const
+
+  const simulation = runSimulation([
+    { type: 'deliver-everything' },
+    { type: 'receive', chatId },
+    { type: 'receive', chatId },
+    { type: 'deliver-event', index: 1 },
+    { type: 'synchronize' },
+    answerRequests,
+    answerRequests,
+    { type: 'drop-socket' }
+  ])
+
+  await expect(simulation).resolves.toBeUndefined()
+})

@@ -90,6 +90,8 @@ export async function runSimulation(steps: Step[]) {
         return
       case 'advance-time':
         return jest.advanceTimersByTimeAsync(step.durationMs)
+      case 'synchronize':
+        return void Promise.allSettled([app.session.sync.synchronize()])
       case 'drop-socket':
         return network.dropSocket()
       case 'go-offline':

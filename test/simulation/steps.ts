@@ -30,6 +30,7 @@ const stepArbitrary = fc.oneof(
   defineStep('answer-all-requests', 6, { outcome }),
   defineStep('deliver-everything', 2, {}),
   defineStep('advance-time', 5, { durationMs }),
+  defineStep('synchronize', 3, {}),
   defineStep('drop-socket', 1, {}),
   defineStep('go-offline', 1, {}),
   defineStep('go-online', 3, {}),

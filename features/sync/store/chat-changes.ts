@@ -1,27 +1,51 @@
 import { fetchChatChanges } from '@/features/chats/api/chats.api'
-import type { Chat } from '@/features/chats/schemas/chat.schema'
+import type { Chat, ChatChanges } from '@/features/chats/schemas/chat.schema'
 import type { ChatCache } from '@/features/chats/store/chat-cache'
 import type { MessageCache } from '@/features/messages/store/message-cache'
 import type { AccountClient } from '@/lib/account-client'
 import { ApiError } from '@/lib/api-error'
 import { reportBackgroundError } from '@/lib/error-reporter'
 
-/** Applies every change since the sync cursor, and refetches the messages of open chats that changed. */
-export async function pullChatChanges(
+/** `hasEventGap` is whether a socket event may have been lost since the previous pull started. */
+type PullChatChanges = (options: { hasEventGap: boolean }) => Promise<void>
+
+/** Returns a function that applies every change since the sync cursor and fetches the messages that events missed. */
+export function createChatChangePuller(
   client: AccountClient,
   chatCache: ChatCache,
   messageCache: MessageCache
-): Promise<void> {
-  let hasMore = true
-  while (hasMore) {
-    const cursor = await chatCache.syncCursor.ensureCursor()
-    const changes = await fetchChatChanges(client, cursor)
-    chatCache.upsertChats(changes.items)
-    changes.removals.forEach(chatCache.removeChat)
-    await messageCache.refetchOpenChats(new Set(changes.items.map(({ id }) => id)))
-    fetchMissedMessages(messageCache, changes.items).catch(reportBackgroundError)
-    await chatCache.syncCursor.advanceCursor(changes.cursor)
-    hasMore = changes.hasMore && changes.cursor !== cursor
+): PullChatChanges {
+  /**
+   * Changed chats whose messages were left to the socket. A known revision does not prove that the events before it
+   * have arrived, so these chats are fetched after all once the socket has had a gap.
+   */
+  const deferredChatIds = new Set<string>()
+
+  function isRevisionKnown({ id, revision }: Chat): boolean {
+    return revision <= (chatCache.getChat(id)?.revision ?? -Infinity)
+  }
+
+  async function applyChanges({ items, removals }: ChatChanges, hasEventGap: boolean): Promise<void> {
+    const staleChats = hasEventGap ? items : items.filter((chat) => !isRevisionKnown(chat))
+    chatCache.upsertChats(items)
+    removals.forEach(chatCache.removeChat)
+
+    items.forEach(({ id }) => deferredChatIds.add(id))
+    const staleChatIds = new Set(hasEventGap ? deferredChatIds : staleChats.map(({ id }) => id))
+    staleChatIds.forEach((chatId) => deferredChatIds.delete(chatId))
+    await messageCache.refetchOpenChats(staleChatIds)
+    fetchMissedMessages(messageCache, staleChats).catch(reportBackgroundError)
+  }
+
+  return async ({ hasEventGap }) => {
+    let hasMore = true
+    while (hasMore) {
+      const cursor = await chatCache.syncCursor.ensureCursor()
+      const changes = await fetchChatChanges(client, cursor)
+      await applyChanges(changes, hasEventGap)
+      await chatCache.syncCursor.advanceCursor(changes.cursor)
+      hasMore = changes.hasMore && changes.cursor !== cursor
+    }
   }
 }
 

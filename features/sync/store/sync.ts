@@ -11,7 +11,7 @@ import { subscribeToResume } from '@/lib/resume-events'
 import { keepSocketConnected } from '@/lib/socket-connection'
 import { createCoalescedTask } from '@/lib/task-queue'
 
-import { isCursorExpiredError, pullChatChanges } from './chat-changes'
+import { createChatChangePuller, isCursorExpiredError } from './chat-changes'
 import { applySiteEvent } from './site-events'
 import { createTypingStore, TYPING_INTERVAL_MS, type TypingStore } from './typing-store'
 
@@ -41,15 +41,20 @@ export function createSync(dependencies: SyncDependencies): Sync {
   const { client, chatCache, messageCache, outbox } = dependencies
   const typing = createTypingStore(client.signal)
   const eventTargets = { userId: client.userId, chatCache, messageCache, typing }
+  const pullChatChanges = createChatChangePuller(client, chatCache, messageCache)
   let socket: Socket | null = null
   let cleanups: (() => void)[] = []
   let hasSyncFailed = false
+  let mayHaveMissedEvents = true
   let lastTyping = { chatId: '', sentAtMs: 0 }
 
   async function pullChanges(): Promise<void> {
+    const hasEventGap = mayHaveMissedEvents || !socket?.connected
+    mayHaveMissedEvents = false
     try {
-      await pullChatChanges(client, chatCache, messageCache)
+      await pullChatChanges({ hasEventGap })
     } catch (error) {
+      mayHaveMissedEvents = true
       if (!isCursorExpiredError(error)) throw error
       await dependencies.resetCache()
     }
@@ -76,6 +81,11 @@ export function createSync(dependencies: SyncDependencies): Sync {
     synchronize().catch(handleSyncError)
   }
 
+  function recoverMissedEvents(): void {
+    mayHaveMissedEvents = true
+    requestSync()
+  }
+
   function pollIfStale(): void {
     const mayBeStale = !socket?.connected || hasSyncFailed || client.siteState.getState().isUnreachable
     if (mayBeStale && focusManager.isFocused()) requestSync()
@@ -84,9 +94,11 @@ export function createSync(dependencies: SyncDependencies): Sync {
   function openSocket(): Socket {
     const newSocket = client.createSocket('/')
     // Sync fetches whatever a malformed event was about, and the complete chat after an assignment.
-    newSocket.onAny((name: string, payload: unknown) => applySiteEvent(eventTargets, name, payload).catch(requestSync))
+    newSocket.onAny((name: string, payload: unknown) =>
+      applySiteEvent(eventTargets, name, payload).catch(recoverMissedEvents)
+    )
     newSocket.on('chat.assigned', requestSync)
-    newSocket.on('connect', requestSync)
+    newSocket.on('connect', recoverMissedEvents)
     newSocket.on('connect', outbox.skipBackoff)
     // A socket is inactive when the site itself refused it, which may mean that the token is revoked.
     newSocket.on('connect_error', () => {
