@@ -25,7 +25,6 @@ export interface UploadRequest extends TransferRequest {
 
 export interface UploadResponse {
   statusCode: number
-  /** Header names are in lower case. */
   headers: Record<string, string>
   body: string
 }
@@ -47,6 +46,6 @@ export interface FileStorage {
   getDirectorySizeBytes(path: string): Promise<number>
   /** Follows no redirect, and writes `path` only for a complete 2xx response. Rejects if no response arrives. */
   downloadFile(request: TransferRequest): Promise<{ statusCode: number }>
-  /** Streams `path` as a multipart POST. Resolves for every status code and rejects if no response arrives. */
+  /** Streams `path` as a multipart POST, unless `url` redirects. Rejects only if no response arrives. */
   uploadFile(request: UploadRequest): Promise<UploadResponse>
 }

@@ -1,9 +1,10 @@
-import { Directory, File, Paths, UploadType } from 'expo-file-system'
+import { Directory, File, Paths } from 'expo-file-system'
 
 import { createId } from '@/lib/id'
 
 import type { FileStorage, TransferRequest, UploadRequest, UploadResponse } from '../file-storage'
 import { streamDownload } from './file-download'
+import { streamUpload } from './file-upload'
 
 const PARTIAL_DOWNLOAD_DIRECTORY = 'cache/partial-downloads'
 
@@ -71,19 +72,7 @@ async function downloadFile(request: TransferRequest): Promise<{ statusCode: num
 }
 
 async function uploadFile(request: UploadRequest): Promise<UploadResponse> {
-  const result = await new File(resolvePath(request.path)).upload(request.url, {
-    uploadType: UploadType.MULTIPART,
-    fieldName: request.fieldName,
-    mimeType: request.mime,
-    parameters: request.textFields,
-    headers: request.headers,
-    signal: request.signal,
-    onProgress: ({ bytesSent }) => request.onProgress(bytesSent),
-    // An iOS background session never reports a lost connection, and its result is lost when the process ends.
-    sessionType: 'foreground'
-  })
-  const headerEntries = Object.entries(result.headers).map(([name, value]) => [name.toLowerCase(), value])
-  return { statusCode: result.status, headers: Object.fromEntries(headerEntries), body: result.body }
+  return streamUpload(request, new File(resolvePath(request.path)))
 }
 
 export const nativeFileStorage: FileStorage = {

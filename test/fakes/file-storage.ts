@@ -59,6 +59,7 @@ export function createFakeFileStorage() {
       const response = await axios.post(url, body, {
         headers: { ...headers, 'Content-Type': `multipart/form-data; boundary=${BOUNDARY}` },
         signal,
+        maxRedirects: 0,
         responseType: 'text',
         validateStatus: null
       })

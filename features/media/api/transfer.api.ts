@@ -51,7 +51,7 @@ async function checkStatus(client: AccountClient, response: ErrorResponse): Prom
   const error = createStatusError(response)
   if (error.kind !== 'unauthorized') throw error
 
-  // An upload follows redirects, which drop the token. This rejects only if the token itself is revoked.
+  // An upload may have followed a redirect, which drops the token. This rejects only if the token is revoked.
   await client.confirmAuthorization()
   throw new ApiError('redirected', { response })
 }
