@@ -4,14 +4,14 @@ import { IDLE_TIMEOUT_MS, streamDownload } from './file-download'
 
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }))
 
-function startDownload({ status = 200, chunks = [], isComplete = true }) {
+function startDownload({ status = 200, headers = {}, chunks = [], isComplete = true }) {
   const body = new ReadableStream({
     start(controller) {
       chunks.forEach((chunk) => controller.enqueue(Uint8Array.from(chunk)))
       if (isComplete) controller.close()
     }
   })
-  fetch.mockResolvedValue({ status, ok: status === 200, body })
+  fetch.mockResolvedValue({ status, ok: status === 200, headers: new Headers(headers), body })
   const writtenBytes = []
   const request = { url: 'https://shop.example/a', headers: {}, signal: new AbortController().signal, onProgress() {} }
   const result = streamDownload(request, { writeBytes: (chunk) => writtenBytes.push(...chunk) })
@@ -34,6 +34,18 @@ describe('streamDownload', () => {
 
     expect(await result).toBe(302)
     expect(fetch).toHaveBeenLastCalledWith(expect.any(String), expect.objectContaining({ redirect: 'manual' }))
+  })
+
+  it('rejects a body that is shorter than its Content-Length', async () => {
+    const { result } = startDownload({ headers: { 'Content-Length': '3' }, chunks: [[1, 2]] })
+
+    await expect(result).rejects.toThrow('expected 3 bytes, received 2')
+  })
+
+  it('ignores the Content-Length of a compressed body', async () => {
+    const { result } = startDownload({ headers: { 'Content-Length': '22', 'Content-Encoding': 'gzip' }, chunks: [[1]] })
+
+    expect(await result).toBe(200)
   })
 
   it('rejects when the body stalls', async () => {

@@ -9,6 +9,14 @@ const PROGRESS_INTERVAL_MS = 100
 /** Android's `fetch` has no timeout of its own. */
 export const IDLE_TIMEOUT_MS = 30_000
 
+/** Android's `fetch` reports a truncated body as complete if the connection breaks before the first read. */
+function checkContentLength(headers: Headers, byteCount: number): void {
+  const expectedByteCount = Number(headers.get('content-length'))
+  if (!headers.has('content-encoding') && byteCount < expectedByteCount) {
+    throw new Error(`Incomplete download: expected ${expectedByteCount} bytes, received ${byteCount}`)
+  }
+}
+
 /**
  * Streams the body of a 2xx response into `fileHandle` and resolves with the status code. The downloader of
  * expo-file-system is not used, because it follows redirects to any host.
@@ -37,7 +45,9 @@ export async function streamDownload(request: TransferRequest, fileHandle: FileH
   try {
     const { url, headers } = request
     const response = await fetch(url, { headers, signal, redirect: 'manual', credentials: 'omit' })
-    if (response.ok) await response.body?.pipeTo(new WritableStream({ write: writeChunk }), { signal })
+    if (!response.ok) return response.status
+    await response.body?.pipeTo(new WritableStream({ write: writeChunk }), { signal })
+    checkContentLength(response.headers, byteCount)
     return response.status
   } finally {
     clearTimeout(idleTimer)
