@@ -101,8 +101,8 @@ export function createAccountFiles(client: AccountClient, fileStorage: FileStora
     },
 
     async deleteAllFiles() {
-      const paths = [directories.cache, directories.outbox, ...fileStorage.temporaryDirectories]
-      for (const path of paths) await fileStorage.deleteDirectory(path)
+      await fileStorage.deleteDirectory(directories.cache)
+      await fileStorage.deleteDirectory(directories.outbox)
     },
 
     async getUsedBytes() {
