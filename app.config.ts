@@ -67,7 +67,8 @@ const config: ExpoConfig = {
     'expo-image-picker',
     ['expo-audio', { enableBackgroundPlayback: false }],
     ['expo-media-library', { granularPermissions: [] }],
-    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    // A transfer to a new phone ignores `allowBackup`. This plugin's rules keep databases and files out of it.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
     ['expo-localization', { supportedLocales: LANGUAGES }],
     [
       'expo-build-properties',
