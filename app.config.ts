@@ -72,8 +72,13 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: LANGUAGES }],
     [
       'expo-build-properties',
-      { android: { minSdkVersion: 26, extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } }
+      {
+        android: { minSdkVersion: 26, extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] },
+        // Without scenes, an app that is built with Xcode 27 crashes at launch.
+        ios: { enableSceneSupport: true }
+      }
     ],
+    './plugins/with-background-launch.ts',
     'expo-background-task',
     ['./plugins/with-notifications.ts', { icon: './assets/notification-icon.png' }],
     '@react-native-community/datetimepicker',
