@@ -73,7 +73,8 @@ export function createAccountSession(
   const chatActions = createChatActions(client, chatCache)
   const messageCache = createMessageCache(client, chatCache.syncCursor.ensureCursor)
   const outbox = createOutbox(client, files, messageCache)
-  const sync = createSync({ client, chatCache, messageCache, outbox, refreshRole, resetCache })
+  const { readMarks } = chatActions
+  const sync = createSync({ client, chatCache, messageCache, outbox, readMarks, refreshRole, resetCache })
   const aiStore = createAiStore(client)
   const reminders = createReminderStore(client, chatCache)
   const notifications = createAccountNotifications({

@@ -126,6 +126,20 @@ describe('unsent messages', () => {
   })
 })
 
+it('marks a chat that was opened offline as read once the connection returns', async () => {
+  const { site, chatId, adapters, addMessage } = await renderChatScreen()
+  await pressButton('Back')
+  await addMessage({ body: 'Any news?' })
+  await screen.findByText('Any news?')
+  act(() => adapters.connectivity.setOnline(false))
+  await openChat(CUSTOMER.name)
+  await pressButton('Back')
+
+  act(() => adapters.connectivity.setOnline(true))
+
+  await waitFor(async () => expect((await site.getChat(chatId)).unreadCount).toBe(0))
+})
+
 it('keeps a voice recording when the window expires', async () => {
   const { site, chatId } = await renderChatScreen()
   fireEvent(screen.getByLabelText('Record voice note'), 'accessibilityAction')

@@ -12,15 +12,6 @@ export function useUpdateChat(): UseMutationResult<void, Error, { chatId: string
   return useMutation({ mutationFn: ({ chatId, patch }) => actions.updateChat(chatId, patch) })
 }
 
-export function useMarkChatRead(): UseMutationResult<void, Error, { chatId: string; lastMessageId: string }> {
-  const actions = useChatActions()
-  return useMutation({
-    mutationFn: ({ chatId, lastMessageId }) => actions.markRead(chatId, lastMessageId),
-    // Opening a chat marks it read. If that fails, the chat's unread badge is the only sign needed.
-    meta: { hasInlineError: true }
-  })
-}
-
 export function useMarkChatUnread(): UseMutationResult<void, Error, { chatId: string }> {
   const actions = useChatActions()
   return useMutation({ mutationFn: ({ chatId }) => actions.markUnread(chatId) })

@@ -6,17 +6,21 @@ import { markChatRead, markChatUnread, patchChat } from '../api/chats.api'
 import type { Chat, ChatPatch } from '../schemas/chat.schema'
 import type { PendingChange } from '../utils/pending-changes'
 import type { ChatCache } from './chat-cache'
+import { createReadMarks, type ReadMarks } from './read-marks'
 
 /** Each action shows its change at once, and undoes it and rejects if the site refuses. */
 export interface ChatActions {
   updateChat(chatId: string, patch: ChatPatch): Promise<void>
   markRead(chatId: string, lastMessageId: string): Promise<void>
   markUnread(chatId: string): Promise<void>
+  /** For a chat that is read by opening it, which also works offline. */
+  readMarks: ReadMarks
 }
 
 export const [ChatActionsContext, useChatActions] = createRequiredContext<ChatActions>('ChatActions')
 
-export function createChatActions(client: AccountClient, { pendingChanges, upsertChats }: ChatCache): ChatActions {
+export function createChatActions(client: AccountClient, chatCache: ChatCache): ChatActions {
+  const { pendingChanges, upsertChats } = chatCache
   // Requests for one chat run in order, so that an Undo cannot overtake the change that it reverts.
   const queuesByChatId = new Map<string, EnqueueTask>()
 
@@ -32,10 +36,19 @@ export function createChatActions(client: AccountClient, { pendingChanges, upser
     }
   }
 
+  function markRead(chatId: string, lastMessageId: string): Promise<void> {
+    return applyChange({ chatId, fields: { unreadCount: 0 } }, () => markChatRead(client, chatId, lastMessageId))
+  }
+
+  const readMarks = createReadMarks(client, chatCache, markRead)
+
   return {
+    markRead,
+    readMarks,
     updateChat: (chatId, patch) => applyChange({ chatId, fields: patch }, () => patchChat(client, chatId, patch)),
-    markRead: (chatId, lastMessageId) =>
-      applyChange({ chatId, fields: { unreadCount: 0 } }, () => markChatRead(client, chatId, lastMessageId)),
-    markUnread: (chatId) => applyChange({ chatId, fields: { unreadCount: 1 } }, () => markChatUnread(client, chatId))
+    async markUnread(chatId) {
+      await applyChange({ chatId, fields: { unreadCount: 1 } }, () => markChatUnread(client, chatId))
+      await readMarks.deleteStoredMark(chatId)
+    }
   }
 }

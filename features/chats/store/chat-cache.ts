@@ -42,6 +42,8 @@ export interface ChatCache {
   removeChat(removal: ChatRemoval): void
   applyAssignment(assignment: ChatAssignment): void
   applyMessageStatus(update: StatusUpdate): void
+  /** Clears the unread count if `lastMessageId` is the chat's last message. */
+  applyReadMark(chatId: string, lastMessageId: string): void
   onChatChanged: Subscribe<Chat>
   /** Reports a chat that the user can no longer access. */
   onChatRemoved: Subscribe<RemovedChat>
@@ -153,7 +155,7 @@ export function createChatCache(client: AccountClient, getViewer: () => Viewer):
       if (!chat) throw createAccessLostError()
       return chat
     },
-    // The next two carry only part of a chat, so they leave its revision for the complete chat to raise.
+    // The next three carry only part of a chat, so they leave its revision for the complete chat to raise.
     applyAssignment({ chatId, assigneeId, revision }) {
       if (!canViewChat(getViewer(), assigneeId)) return removeChat({ id: chatId, revision })
       const chat = chatsById.get(chatId)
@@ -164,6 +166,10 @@ export function createChatCache(client: AccountClient, getViewer: () => Viewer):
       if (!chat) return
       const updatedChat = raiseLastMessageStatus(chat, { id: messageId, status })
       if (updatedChat !== chat) saveChats([updatedChat])
+    },
+    applyReadMark(chatId, lastMessageId) {
+      const chat = chatsById.get(chatId)
+      if (chat?.lastMessage?.id === lastMessageId) saveChats([{ ...chat, unreadCount: 0 }])
     }
   }
 }

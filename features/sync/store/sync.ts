@@ -2,6 +2,7 @@ import { focusManager } from '@tanstack/react-query'
 import type { Socket } from 'socket.io-client'
 
 import type { ChatCache } from '@/features/chats/store/chat-cache'
+import type { ReadMarks } from '@/features/chats/store/read-marks'
 import type { MessageCache } from '@/features/messages/store/message-cache'
 import type { Outbox } from '@/features/outbox/store/outbox'
 import type { AccountClient } from '@/lib/account-client'
@@ -33,6 +34,7 @@ interface SyncDependencies {
   chatCache: ChatCache
   messageCache: MessageCache
   outbox: Outbox
+  readMarks: ReadMarks
   refreshRole(): Promise<void>
   resetCache(): Promise<void>
 }
@@ -64,6 +66,7 @@ export function createSync(dependencies: SyncDependencies): Sync {
     // The role comes first because a change of it resets the cache, but its failure must not hold back messages.
     await dependencies.refreshRole().finally(pullChanges)
     hasSyncFailed = false
+    dependencies.readMarks.sendStoredMarks()
     // The site answers again, so screens that could not reach it recover without a tap.
     void client.queryClient.refetchQueries({
       type: 'active',
