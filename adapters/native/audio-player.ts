@@ -31,9 +31,10 @@ async function loadClip(uri: string, listener: PlaybackListener): Promise<AudioC
     pause: () => player.pause(),
     seekTo: (positionMs) => player.seekTo(positionMs / millisecondsInSecond),
     setRate: (rate) => player.setPlaybackRate(rate, 'high'),
+    // Releasing stops the player. pause() would deactivate the iOS audio session 100 ms later, which ends a recording
+    // that has started since.
     release: () => {
       subscription.remove()
-      player.pause()
       player.remove()
       player.release()
     }
