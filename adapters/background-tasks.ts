@@ -1,4 +1,4 @@
-interface ConnectionServiceLabels {
+export interface ConnectionServiceLabels {
   channel: string
   title: string
   body: string

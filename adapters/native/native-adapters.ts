@@ -8,22 +8,25 @@ import { createNativeBackgroundTasks } from './background-tasks'
 import { nativeConnectivity } from './connectivity'
 import { NativeDatePicker } from './date-picker'
 import { nativeLanguageModel } from './language-model'
-import { nativeLayoutDirection } from './layout-direction'
+import { createNativeLayoutDirection } from './layout-direction'
 import { nativeMediaAdapters } from './media'
+import { createConnectionService } from './notifee/connection-service'
 import { createNativeNotifier } from './notifier'
 import { nativeQrScanner } from './qr-scanner'
 import { nativeSecureStorage } from './secure-storage'
+
+const connectionService = createConnectionService()
 
 export const nativeAdapters: Adapters = {
   keyValueStorage: AsyncStorage,
   secureStorage: nativeSecureStorage,
   connectivity: nativeConnectivity,
-  layoutDirection: nativeLayoutDirection,
+  layoutDirection: createNativeLayoutDirection(connectionService),
   qrScanner: nativeQrScanner,
   DatePicker: NativeDatePicker,
   media: nativeMediaAdapters,
   notifier: createNativeNotifier(),
-  backgroundTasks: createNativeBackgroundTasks(),
+  backgroundTasks: createNativeBackgroundTasks(connectionService),
   pushGateway: createSitePushGateway(),
   localAI: createLocalAI(nativeLanguageModel)
 }
