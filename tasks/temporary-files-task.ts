@@ -1,18 +1,22 @@
 import type { Services } from '@/app/services'
+import { getAccountDirectories } from '@/features/media/utils/storage-paths'
 import { reportError } from '@/lib/error-reporter'
 
-/**
- * Empties the temporary directories whenever no session is open: at launch, and after the last account is removed or
- * revoked. At any other time they may hold an account's recording or transfer.
- */
+/** Deletes temporary files at the moments when nothing can be using them. Call it before any session opens. */
 export function watchTemporaryFiles({ adapters, sessions }: Services): void {
   const { fileStorage } = adapters.media
 
-  function deleteUnusedFiles(): void {
-    if (sessions.getSessions().length > 0) return
-    for (const path of fileStorage.temporaryDirectories) fileStorage.deleteDirectory(path).catch(reportError)
+  function deleteDirectory(path: string): void {
+    fileStorage.deleteDirectory(path).catch(reportError)
   }
 
-  deleteUnusedFiles()
-  sessions.state.subscribe(deleteUnusedFiles)
+  fileStorage.temporaryDirectories.forEach(deleteDirectory)
+  sessions.state.subscribe((openSessions, previousSessions) => {
+    // All accounts share these directories, so any open session may have a recording or a transfer in them.
+    if (openSessions.size === 0) fileStorage.temporaryDirectories.forEach(deleteDirectory)
+    // A selection is held in memory, so no record refers to the files that an earlier session picked.
+    for (const accountId of openSessions.keys()) {
+      if (!previousSessions.has(accountId)) deleteDirectory(getAccountDirectories(accountId).selected)
+    }
+  })
 }
