@@ -1,6 +1,6 @@
 import type { BackgroundTasks } from '@/adapters/background-tasks'
 
-export interface FakeBackgroundTasks extends BackgroundTasks {
+interface FakeBackgroundTasks extends BackgroundTasks {
   state: { isPolling: boolean; isServiceRunning: boolean; isBatteryOptimized: boolean }
   /** Runs the polling task, as the system does. */
   runPollingTask(): Promise<void>

@@ -1,6 +1,6 @@
 import type { LocalNotification, NotificationEvent, Notifier, NotifierStatus } from '@/adapters/notifier'
 
-export interface FakeNotifier extends Notifier {
+interface FakeNotifier extends Notifier {
   /** What the system would hold. */
   state: NotifierStatus & {
     displayed: LocalNotification[]

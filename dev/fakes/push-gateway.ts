@@ -1,7 +1,7 @@
 import type { PushAccount, PushGateway, PushHandler } from '@/adapters/push-gateway'
 import type { PushPayload } from '@/features/notifications/schemas/push.schema'
 
-export interface FakePushGateway extends PushGateway {
+interface FakePushGateway extends PushGateway {
   /** By account ID. */
   registeredAccounts: Map<string, PushAccount>
   /** Resolves once every handler has finished. */

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '@/adapters/key-value-storage'
 
-export interface FakeKeyValueStorage extends KeyValueStorage {
+interface FakeKeyValueStorage extends KeyValueStorage {
   values: Map<string, string>
   /** A write fails if the total length of the values would exceed this. */
   capacity: number

@@ -140,7 +140,7 @@ describe('voice notes', () => {
 })
 
 describe('viewing', () => {
-  it('opens the own invoice.pdf of each of two customers', async () => {
+  it('opens each customer’s own file when two files have the same name', async () => {
     const prepare = async ({ site }) => {
       await site.addInboundMessage({ chatId: 'chat-1', type: 'file', mediaId: 'invoice-2041' })
       await site.addInboundMessage({ chatId: 'chat-2', type: 'file', mediaId: 'invoice-2057' })

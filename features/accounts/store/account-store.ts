@@ -11,7 +11,7 @@ import { accountSchema, type Account } from '../schemas/account.schema'
 
 const ACCOUNT_PREFIX = 'account:'
 
-export interface AccountsState {
+interface AccountsState {
   /** Oldest first, without the accounts that are being removed. */
   accounts: Account[]
   selectedAccountId: string | null

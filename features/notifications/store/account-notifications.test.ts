@@ -21,7 +21,7 @@ async function startAccount(options) {
 }
 
 describe('display', () => {
-  it('shows a system notification with the account’s label in the background', async () => {
+  it('shows the system’s banner instead of the card in the background', async () => {
     const app = await startAccount()
     setAppState('background')
 
