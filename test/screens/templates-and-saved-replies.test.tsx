@@ -1,9 +1,24 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
+import { getAccountDirectories } from '@/features/media/utils/storage-paths'
+
 import { CANNED_TEXT } from '../fakes/local-ai'
 import { CUSTOMER, openChat, renderChatScreen, typeDraft } from '../helpers/chat-screen'
 import { renderTemplatePicker, typeInField } from '../helpers/directory'
 import { pressButton, pressText } from '../helpers/render-app'
+
+async function sendQuoteTemplate() {
+  const app = await renderTemplatePicker()
+  app.adapters.media.filePicker.selectFiles([{ fileName: 'quote.pdf', mime: 'application/pdf' }])
+  await pressText('Quote ready')
+  await pressButton('Header document')
+  await pressText('Browse files')
+  await screen.findByText('Change')
+  await typeInField(/^Field 1/, 'Maya')
+  await pressButton('Send')
+  await screen.findByLabelText('Sent')
+  return app
+}
 
 describe('templates', () => {
   it('does not list a template that awaits approval', async () => {
@@ -37,20 +52,19 @@ describe('templates', () => {
   })
 
   it('uploads a header document from the phone', async () => {
-    const { site, chatId, adapters } = await renderTemplatePicker()
-    adapters.media.filePicker.selectFiles([{ fileName: 'quote.pdf', mime: 'application/pdf' }])
-    await pressText('Quote ready')
-    await typeInField(/^Field 1/, 'Maya')
-
-    await pressButton('Header document')
-    await pressText('Browse files')
-    await pressButton('Send')
-    await screen.findByLabelText('Sent')
+    const { site, chatId } = await sendQuoteTemplate()
 
     expect((await site.getMessages(chatId)).at(-1)).toMatchObject({
       type: 'template',
       media: { fileName: 'quote.pdf' }
     })
+  })
+
+  it('deletes the picked copy of a header document after sending', async () => {
+    const { adapters, getSession } = await sendQuoteTemplate()
+    const pickedDirectory = getAccountDirectories(getSession().client.accountId).selected
+
+    await waitFor(() => expect(adapters.media.fileStorage.listPaths().join()).not.toContain(pickedDirectory))
   })
 
   it('fills only the empty fields from the chat', async () => {

@@ -1,4 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query'
+import { useEffect, useState } from 'react'
 import { useStore } from 'zustand'
 
 import { useAccountClient } from '@/context/account-client-context'
@@ -26,11 +27,26 @@ export interface ChatResult {
   refetch(): void
 }
 
+/** Returns the chat as it was before the latest cache reset, if there has been one since the caller mounted. */
+function useChatBeforeReset(chatId: string): Chat | undefined {
+  const chatCache = useChatCache()
+  const [chat, setChat] = useState<Chat>()
+  useEffect(
+    () =>
+      chatCache.onBeforeClear(() => {
+        const cachedChat = chatCache.getChat(chatId)
+        if (cachedChat) setChat(cachedChat)
+      }),
+    [chatCache, chatId]
+  )
+  return chat?.id === chatId ? chat : undefined
+}
+
 /** Returns a chat from the cache, and fetches it if it is not there. */
 export function useChat(chatId: string): ChatResult {
   const chatCache = useChatCache()
   const changes = useStore(chatCache.pendingChanges)
-  const { data: chat } = useQuery({
+  const { data: cachedChat } = useQuery({
     queryKey: chatKeys.all,
     queryFn: skipToken,
     select: (chats: Chat[]) => chats.find(({ id }) => id === chatId)
@@ -38,9 +54,12 @@ export function useChat(chatId: string): ChatResult {
   const lookup = useQuery({
     queryKey: chatKeys.lookup(chatId),
     queryFn: () => chatCache.loadChat(chatId),
-    enabled: chat === undefined,
+    enabled: cachedChat === undefined,
     gcTime: 0
   })
+  // A screen that lost its chat until the lookup answers would discard its picked files and form values.
+  const chatBeforeReset = useChatBeforeReset(chatId)
+  const chat = cachedChat ?? (isAccessLostError(lookup.error) ? undefined : chatBeforeReset)
   const error = chat ? null : lookup.error
 
   return {

@@ -44,6 +44,8 @@ export interface ChatCache {
   applyMessageStatus(update: StatusUpdate): void
   /** Clears the unread count if `lastMessageId` is the chat's last message. */
   applyReadMark(chatId: string, lastMessageId: string): void
+  /** Fires at the start of `clear`, while the chats can still be read. */
+  onBeforeClear: Subscribe<void>
   onChatChanged: Subscribe<Chat>
   /** Reports a chat that the user can no longer access. */
   onChatRemoved: Subscribe<RemovedChat>
@@ -54,6 +56,7 @@ export const [ChatCacheContext, useChatCache] = createRequiredContext<ChatCache>
 export function createChatCache(client: AccountClient, getViewer: () => Viewer): ChatCache {
   const records = createChatRecords(client.storage)
   const syncCursor = createSyncCursor(client)
+  const clearings = createEmitter()
   const changes = createEmitter<Chat>()
   const removals = createEmitter<RemovedChat>()
   const chatsById = new Map<string, Chat>()
@@ -129,6 +132,7 @@ export function createChatCache(client: AccountClient, getViewer: () => Viewer):
     pendingChanges: createStore<PendingChange[]>(() => []),
     getChat: (chatId) => chatsById.get(chatId),
     getChats: () => sortedChats,
+    onBeforeClear: clearings.subscribe,
     onChatChanged: changes.subscribe,
     onChatRemoved: removals.subscribe,
     async restore() {
@@ -138,6 +142,7 @@ export function createChatCache(client: AccountClient, getViewer: () => Viewer):
       else chats.forEach((chat) => records.removeChat(chat.id))
     },
     clear() {
+      clearings.emit()
       syncCursor.clear()
       chatsById.clear()
       removalRevisions.clear()

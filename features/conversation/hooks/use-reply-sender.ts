@@ -1,10 +1,11 @@
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { useAccountFiles } from '@/features/media/hooks/use-account-files'
-import { isLocalFile, type LocalFile, type MediaSource } from '@/features/media/schemas/media.schema'
+import type { LocalFile, MediaSource } from '@/features/media/schemas/media.schema'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 import { useOutbox } from '@/features/outbox/hooks/use-outbox'
 
 import { createAttachmentMessages } from '../components/attachments/attachment-messages'
+import { deletePickedFiles } from '../components/attachments/picked-files'
 import type { AttachmentSelection } from './use-attachment-selection'
 import { type Collision, useCollisionGuard } from './use-collision-guard'
 
@@ -25,7 +26,8 @@ export function useReplySender(chat: Chat, messages: TimelineMessage[], selectio
     const { text, replyTo } = outbox.drafts.getDraft(chat.id, 'reply')
     // Without attachments, this yields one text message.
     const outgoingMessages = createAttachmentMessages(attachments, { caption: suggestedText ?? text, replyTo })
-    selection.clearAttachments()
+    // A file whose preparation finished during a recording or a confirmation stays selected.
+    selection.removeAttachments(attachments)
     try {
       await outbox.enqueueMessages(chat.id, outgoingMessages, 'reply')
     } catch (error) {
@@ -33,7 +35,7 @@ export function useReplySender(chat: Chat, messages: TimelineMessage[], selectio
       throw error
     }
     // The outbox has its own copies now.
-    await Promise.all(attachments.filter(isLocalFile).map((file) => files.deleteFile(file)))
+    deletePickedFiles(files, attachments)
   }
 
   return {

@@ -6,11 +6,9 @@ import { Icon } from '@/components/ui/icon'
 import { Pressable } from '@/components/ui/pressable'
 import { MediaThumbnail } from '@/features/media/components/media-thumbnail'
 import { VideoBadge } from '@/features/media/components/video-badge'
-import { useAccountFiles } from '@/features/media/hooks/use-account-files'
-import { getSourceKey, isLocalFile, type MediaSource } from '@/features/media/schemas/media.schema'
+import { getSourceKey, type MediaSource } from '@/features/media/schemas/media.schema'
 import { getFileName } from '@/features/media/utils/file-name'
 import { getMediaType } from '@/features/media/utils/media-type'
-import { reportError } from '@/lib/error-reporter'
 
 const TILE_SIZE_DP = 64
 
@@ -21,13 +19,7 @@ interface SelectedAttachmentStripProps {
 
 export function SelectedAttachmentStrip({ attachments, onRemove }: SelectedAttachmentStripProps): ReactElement | null {
   const { t } = useTranslation('media')
-  const files = useAccountFiles()
   if (attachments.length === 0) return null
-
-  function removeAttachment(attachment: MediaSource): void {
-    onRemove(attachment)
-    if (isLocalFile(attachment)) files.deleteFile(attachment).catch(reportError)
-  }
 
   return (
     <View>
@@ -43,7 +35,7 @@ export function SelectedAttachmentStrip({ attachments, onRemove }: SelectedAttac
             {getMediaType(attachment.mime) === 'video' && <VideoBadge source={attachment} />}
             <Pressable
               aria-label={t('removeFile', { fileName: getFileName(attachment) })}
-              onPress={() => removeAttachment(attachment)}
+              onPress={() => onRemove(attachment)}
               className='absolute end-0 top-0 h-11 w-11 items-end'
             >
               <View className='h-6 w-6 items-center justify-center rounded-full border-2 border-surface bg-surface-inverse'>

@@ -46,7 +46,7 @@ export function ReplyComposer({ chat, messages, controls, selection }: ReplyComp
       <SavedReplyDropdown draftText={text} contact={chat.contact} onSelect={replaceText} />
       {hasAiBar && <AiBar onSendText={sendSuggestion} onFocusInput={focusInput} />}
       {replyTo && <DraftQuote chat={chat} message={replyTo} />}
-      <SelectedAttachmentStrip attachments={selection.attachments} onRemove={selection.removeAttachment} />
+      <SelectedAttachmentStrip attachments={selection.attachments} onRemove={selection.discardAttachment} />
       <ReplyInputRow
         chatId={chat.id}
         inputRef={inputRef}

@@ -19,6 +19,7 @@ import { reportError } from '@/lib/error-reporter'
 
 import { useCollisionGuard } from '../../hooks/use-collision-guard'
 import { createTemplateMessage } from '../../utils/template-message'
+import { usePickedFileCleanup } from '../attachments/picked-files'
 import { CollisionDialog } from '../composer/collision-dialog'
 import { TemplateDetails } from './template-details'
 import { TemplatePreview } from './template-preview'
@@ -42,6 +43,7 @@ export function TemplateForm({ chat, template }: { chat: Chat; template: Templat
   const issues = schema.safeParse({ media, texts }).error?.issues ?? []
   const errors = new Map(issues.map((issue) => [issue.path.at(-1), issue.message]))
   const hasEmptyField = (errors.has('media') && media === null) || Object.values(texts).some((text) => !text.trim())
+  usePickedFileCleanup(media ? [media] : [])
 
   async function sendTemplate(values: TemplateFormValues): Promise<void> {
     if (hasEnqueuedRef.current) return
