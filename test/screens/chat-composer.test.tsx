@@ -15,6 +15,7 @@ import {
 import { pressButton, pressText } from '../helpers/render-app'
 
 const TEAMMATE_REPLY = { direction: 'out', authorId: 'agent', body: 'It arrives at noon' }
+const FAILED_REPLY = { direction: 'out', authorId: 'admin', body: 'Refund sent', status: 'failed' }
 const MENU_FILE = { fileName: 'menu.pdf', mime: 'application/pdf' }
 
 afterEach(() => jest.restoreAllMocks())
@@ -149,6 +150,25 @@ describe('unsent messages', () => {
     await pressButton('Retry')
 
     expect(await screen.findByLabelText('Sent')).toBeOnTheScreen()
+  })
+
+  it.each([
+    [131026, 1],
+    [130429, 0]
+  ])('offers Retry after delivery error %i, with %i warnings', async (errorCode, expectedWarningCount) => {
+    await renderChatScreen({ messages: [{ body: CUSTOMER_QUESTION }, { ...FAILED_REPLY, errorCode }] })
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen()
+    expect(screen.queryAllByText('Retrying now is unlikely to help.').length).toBe(expectedWarningCount)
+  })
+
+  it('opens the template picker from a paused template', async () => {
+    const pausedTemplate = { ...FAILED_REPLY, type: 'template', errorCode: 132015 }
+    await renderChatScreen({ messages: [{ body: CUSTOMER_QUESTION }, pausedTemplate] })
+
+    await pressButton('Send template')
+
+    expect(await screen.findByLabelText('Search templates')).toBeOnTheScreen()
   })
 
   it('deletes a failed message after confirmation', async () => {

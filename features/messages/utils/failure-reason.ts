@@ -42,3 +42,23 @@ const REASONS_BY_ERROR_CODE = new Map<string, FailureReason>([
 export function getReasonForErrorCode(errorCode: string | number | null): FailureReason | undefined {
   return REASONS_BY_ERROR_CODE.get(String(errorCode))
 }
+
+const TRANSIENT_REASONS: FailureReason[] = [
+  'window_expired',
+  'rate_limited',
+  'site_error',
+  'invalid_response',
+  'upload_failed',
+  'timed_out',
+  'unknown'
+]
+
+/** Whether the same message would fail again unless someone removes the cause. */
+export function isPermanentFailure(reason: FailureReason): boolean {
+  return !TRANSIENT_REASONS.includes(reason)
+}
+
+/** Whether another template, or other values for it, would be accepted. */
+export function isTemplateFailure(reason: FailureReason): boolean {
+  return reason.startsWith('template_')
+}

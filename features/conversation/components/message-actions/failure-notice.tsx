@@ -9,11 +9,15 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { Text } from '@/components/ui/text'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import { useMessagePreview } from '@/features/messages/hooks/use-message-preview'
+import { isPermanentFailure, isTemplateFailure } from '@/features/messages/utils/failure-reason'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 import { useOutbox } from '@/features/outbox/hooks/use-outbox'
 import { reportError } from '@/lib/error-reporter'
 
 import { getCopyableText, requiresOpenWindow } from '../../utils/message-actions'
+
+const PRIMARY_CHIP = { size: 'medium', tone: 'actionFill' } as const
+const SECONDARY_CHIP = { size: 'medium', appearance: 'outlined', className: 'border-control-border/50' } as const
 
 interface FailureNoticeProps {
   message: TimelineMessage
@@ -31,10 +35,13 @@ export function FailureNotice({ message, isWindowExpired }: FailureNoticeProps):
 
   const text = getCopyableText(message)
   const canRetry = !isWindowExpired || !requiresOpenWindow(message)
+  const reason = message.failureReason ?? 'unknown'
+  // Retry stays available after a permanent failure, because its cause can be removed outside the app.
+  const isPermanent = isPermanentFailure(reason)
+  const shouldOfferTemplate = canSendTemplates && (!canRetry || isTemplateFailure(reason))
 
   /** The window may have closed or reopened since the failure, which makes the text of two reasons wrong. */
   function getReasonText(): string {
-    const reason = message.failureReason ?? 'unknown'
     if (reason === 'window_expired' && canRetry) return t('window.endedBeforeSending')
     if (reason === 'rate_limited' && !canRetry) return t('outbox:failure.window_expired')
     return t(`outbox:failure.${reason}`)
@@ -50,11 +57,15 @@ export function FailureNotice({ message, isWindowExpired }: FailureNoticeProps):
       <Text variant='label' color='dangerText' className='text-right font-normal'>
         {getReasonText()}
       </Text>
+      {canRetry && isPermanent && (
+        <Text variant='label' color='textMuted' className='text-right font-normal'>
+          {t('actions.retryUnlikely')}
+        </Text>
+      )}
       <View className='flex-row flex-wrap justify-end gap-1.5 py-1.5'>
-        {!canRetry && canSendTemplates && (
+        {shouldOfferTemplate && (
           <Chip
-            size='medium'
-            tone='actionFill'
+            {...PRIMARY_CHIP}
             icon='reader-outline'
             label={t('composer.sendTemplate')}
             onPress={() => navigation.navigate('TemplatePicker', { chatId: message.chatId })}
@@ -62,21 +73,14 @@ export function FailureNotice({ message, isWindowExpired }: FailureNoticeProps):
         )}
         {canRetry && (
           <Chip
-            size='medium'
-            tone='actionFill'
+            {...(isPermanent ? SECONDARY_CHIP : PRIMARY_CHIP)}
             icon='refresh'
             label={t('common:actions.retry')}
             onPress={() => void outbox.retryMessage(message).catch(reportError)}
           />
         )}
         {text !== '' && (
-          <Chip
-            size='medium'
-            appearance='outlined'
-            className='border-control-border/50'
-            label={t('common:actions.copy')}
-            onPress={() => void copyText(text)}
-          />
+          <Chip {...SECONDARY_CHIP} label={t('common:actions.copy')} onPress={() => void copyText(text)} />
         )}
         <Chip
           size='medium'
