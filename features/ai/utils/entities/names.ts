@@ -1,3 +1,5 @@
+import { hasUppercaseLetter } from '@/lib/letters'
+
 import { type EntityMatch, maskPattern } from './entity-match'
 import { startsWithCommonFirstName } from './first-names'
 import {
@@ -36,7 +38,7 @@ interface Candidate {
 }
 
 function isCapitalized(word: string): boolean {
-  return /^\p{Lu}/u.test(word)
+  return hasUppercaseLetter(word.charAt(0))
 }
 
 /** Returns the leading words that can form a name. A name that starts capitalised ends where the capitals do. */
