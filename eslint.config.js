@@ -24,8 +24,9 @@ const MISSING_HERMES_APIS = [
   { object: 'Intl', property: 'Segmenter' }
 ]
 
-// Metro does not tree-shake, so each of these entry points adds its whole package to the bundle.
-const BARREL_IMPORTS = [
+// Each of these entry points adds unused code to the bundle.
+const OVERSIZED_IMPORTS = [
+  { name: '@hookform/resolvers/zod', message: "Import '@/lib/form-resolver'." },
   { name: 'date-fns', message: "Import one function, as in 'date-fns/addDays'.", allowTypeImports: true },
   { name: 'date-fns/locale', message: "Import one locale, as in 'date-fns/locale/es'.", allowTypeImports: true },
   { name: '@expo/vector-icons', message: "Import '@expo/vector-icons/Ionicons'.", allowTypeImports: true }
@@ -78,7 +79,7 @@ module.exports = defineConfig([
     rules: {
       'no-console': 'error',
       'no-restricted-properties': ['error', ...MISSING_HERMES_APIS.map((api) => ({ ...api, message: HERMES_MESSAGE }))],
-      '@typescript-eslint/no-restricted-imports': ['error', { paths: BARREL_IMPORTS }]
+      '@typescript-eslint/no-restricted-imports': ['error', { paths: OVERSIZED_IMPORTS }]
     }
   }
 ])

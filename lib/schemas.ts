@@ -1,5 +1,7 @@
 import * as z from 'zod'
 
+import { countCharacters } from './text-length'
+
 /** IDs are opaque, so any string is one. */
 export const idSchema = z.string()
 
@@ -13,6 +15,11 @@ function normalizeTimestamp(timestamp: string): string {
 
 /** Accepts any UTC offset and yields `Date.toISOString()` form, so timestamps compare and sort as strings. */
 export const timestampSchema = z.iso.datetime({ offset: true }).transform(normalizeTimestamp)
+
+/** Limits a string to `maxLength` code points. zod's `max` counts UTF-16 code units. */
+export function limitCharacters(maxLength: number, message?: string): z.core.$ZodCheck<string> {
+  return z.refine((text) => countCharacters(text) <= maxLength, message ?? `Expected at most ${maxLength} characters`)
+}
 
 /** A field that the site may omit or set to null; both parse as null. */
 export function allowMissing<Schema extends z.ZodType>(schema: Schema): z.ZodDefault<z.ZodNullable<Schema>> {

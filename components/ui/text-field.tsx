@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 
 import { mergeClassNames } from '@/lib/class-names'
+import { countCharacters } from '@/lib/text-length'
 
 import { CharacterCounter } from './character-counter'
 import { Field, type FieldProps } from './field'
@@ -20,7 +21,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const counter = characterLimit !== undefined && (
-    <CharacterCounter count={Array.from(inputProps.value ?? '').length} limit={characterLimit} />
+    <CharacterCounter count={countCharacters(inputProps.value ?? '')} limit={characterLimit} />
   )
 
   return (

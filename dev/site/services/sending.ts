@@ -7,6 +7,7 @@ import {
   type Message,
   type SendMessageRequest
 } from '@/features/messages/schemas/message.schema'
+import { countCharacters } from '@/lib/text-length'
 
 import { assertPermission } from '../http/authorization'
 import { SiteError } from '../http/site-error'
@@ -18,7 +19,7 @@ import { addMessage, getChatMessage } from './messages'
 import { renderTemplateMessage } from './templates'
 
 function assertBodyLength({ body }: SendMessageRequest, minLength: number, maxLength: number): void {
-  const length = Array.from(body ?? '').length
+  const length = countCharacters(body ?? '')
   if (length < minLength || length > maxLength) {
     throw new SiteError(422, 'invalid_request', `Expected ${minLength} to ${maxLength} characters, received ${length}`)
   }

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import type { ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -13,6 +12,7 @@ import { FieldError } from '@/components/ui/field'
 import { GroupGap } from '@/components/ui/separator'
 import { showToast } from '@/components/ui/toast'
 import { useErrorMessage } from '@/hooks/use-error-message'
+import { createFormResolver } from '@/lib/form-resolver'
 
 import { useSaveAutomation } from '../queries/use-mutations'
 import type { Automation, AutomationRule } from '../schemas/automation.schema'
@@ -32,7 +32,10 @@ export function AutomationForm({ automation, defaultValues }: AutomationFormProp
   const { t } = useTranslation(['automations', 'common'])
   const getErrorMessage = useErrorMessage()
   const mutation = useSaveAutomation(automation?.id)
-  const { control, handleSubmit, formState } = useForm({ defaultValues, resolver: zodResolver(automationFormSchema) })
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues,
+    resolver: createFormResolver(automationFormSchema)
+  })
   const { discardDialog, leaveScreen } = useDiscardGuard(formState.isDirty)
 
   function saveRule(rule: AutomationRule): void {

@@ -3,6 +3,7 @@ import * as z from 'zod'
 
 import { REPLY_WINDOW_MS } from '@/features/chats/utils/reply-window'
 import { MAX_TEXT_LENGTH } from '@/features/messages/schemas/message.schema'
+import { countCharacters } from '@/lib/text-length'
 
 import { DEFAULT_OPENING_HOURS, parseOpeningHours, serializeOpeningHours } from '../utils/opening-hours'
 import { AUTOMATION_ACTIONS, AUTOMATION_TRIGGERS, type AutomationRule } from './automation.schema'
@@ -42,7 +43,7 @@ export const NEW_AUTOMATION_VALUES: AutomationFormValues = {
 
 function validateText(text: string, maxLength: number): AutomationFormError | null {
   if (text === '') return 'required'
-  return Array.from(text).length > maxLength ? 'tooLong' : null
+  return countCharacters(text) > maxLength ? 'tooLong' : null
 }
 
 function validateTriggerValue({ trigger, triggerValues }: AutomationFormValues): AutomationFormError | null {

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import type { ReactElement } from 'react'
 import { useForm, useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -10,6 +9,7 @@ import { FormTextField } from '@/components/ui/form-text-field'
 import { showToast } from '@/components/ui/toast'
 import { useUpdateContact } from '@/features/contacts/queries/use-mutations'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
+import { createFormResolver } from '@/lib/form-resolver'
 
 import { createNameFormSchema } from '../schemas/contact-form.schema'
 import { NAME_INPUT_PROPS } from './name-input-props'
@@ -19,7 +19,7 @@ export function ContactNameForm({ contact }: { contact: Contact }): ReactElement
   const { t: translateCommon } = useTranslation()
   const update = useUpdateContact()
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(createNameFormSchema(t)),
+    resolver: createFormResolver(createNameFormSchema(t)),
     defaultValues: { name: contact.name ?? '' }
   })
   const { isDirty } = useFormState({ control })

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import { StackActions, useNavigation } from '@react-navigation/native'
 import { getLocales } from 'expo-localization'
 import type { ReactElement } from 'react'
@@ -17,6 +16,7 @@ import { useCreateContact } from '@/features/contacts/queries/use-mutations'
 import type { NewContact } from '@/features/contacts/schemas/contact.schema'
 import { formatPhoneNumber, normalizePhoneNumber } from '@/features/contacts/utils/phone-number'
 import { isolateHandle } from '@/i18n/bidi'
+import { createFormResolver } from '@/lib/form-resolver'
 
 import { useOpenContact } from '../hooks/use-open-contact'
 import { createNewContactFormSchema } from '../schemas/contact-form.schema'
@@ -30,7 +30,7 @@ export function NewContactForm(): ReactElement {
   const creation = useCreateContact()
   const defaultCountry = getLocales()[0].regionCode
   const { control, handleSubmit, setError, setFocus } = useForm({
-    resolver: zodResolver(createNewContactFormSchema(t, defaultCountry)),
+    resolver: createFormResolver(createNewContactFormSchema(t, defaultCountry)),
     defaultValues: { name: '', phone: '' }
   })
   const phone = normalizePhoneNumber(useWatch({ control, name: 'phone' }), defaultCountry)

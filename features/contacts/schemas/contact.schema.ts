@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { allowMissing, createPageSchema, idSchema } from '@/lib/schemas'
+import { allowMissing, createPageSchema, idSchema, limitCharacters } from '@/lib/schemas'
 
 export const contactSchema = z.object({
   id: idSchema,
@@ -22,7 +22,7 @@ export const MAX_CONTACT_NAME_LENGTH = 100
 export const contactNameSchema = z
   .string()
   .overwrite((name) => name.replace(/\s+/g, ' ').trim())
-  .max(MAX_CONTACT_NAME_LENGTH)
+  .check(limitCharacters(MAX_CONTACT_NAME_LENGTH))
   .transform((name) => name || null)
 
 /** The body of `PATCH /contacts/:id`. */

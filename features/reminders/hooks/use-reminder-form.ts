@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import { useState } from 'react'
 import { useForm, type UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -8,6 +7,7 @@ import { useMessagePreview } from '@/features/messages/hooks/use-message-preview
 import { useCachedMessage } from '@/features/messages/queries/use-queries'
 import { useFormatter } from '@/hooks/use-formatter'
 import { getDefaultDueTime } from '@/lib/due-time-presets'
+import { createFormResolver } from '@/lib/form-resolver'
 import { truncateText } from '@/lib/truncate-text'
 import type { RootStackParamList } from '@/types/navigation'
 
@@ -36,7 +36,10 @@ export function useReminderForm(params: RootStackParamList['ReminderForm']): Rem
     chatId: savedReminder?.chatId ?? chatId,
     dueAt: savedReminder?.dueAt ?? getDefaultDueTime(Date.now()).toISOString()
   }))
-  const form = useForm({ defaultValues, resolver: zodResolver(createReminderFormSchema(t, savedReminder?.dueAt)) })
+  const form = useForm({
+    defaultValues,
+    resolver: createFormResolver(createReminderFormSchema(t, savedReminder?.dueAt))
+  })
 
   async function saveReminder(input: ReminderInput): Promise<void> {
     const hasNewTime = input.dueAt !== savedReminder?.dueAt

@@ -1,6 +1,8 @@
 import type { TFunction } from 'i18next'
 import * as z from 'zod'
 
+import { limitCharacters } from '@/lib/schemas'
+
 import type { SavedReplyInput } from './saved-reply.schema'
 
 const MAX_SHORTCUT_LENGTH = 30
@@ -23,11 +25,11 @@ export function createSavedReplyFormSchema(t: TFunction<'saved-replies'>): z.Zod
       .string()
       .overwrite(normalizeShortcut)
       .min(1, t('errors.shortcutRequired'))
-      .max(MAX_SHORTCUT_LENGTH, t('errors.tooLong', { maxLength: MAX_SHORTCUT_LENGTH })),
+      .check(limitCharacters(MAX_SHORTCUT_LENGTH, t('errors.tooLong', { maxLength: MAX_SHORTCUT_LENGTH }))),
     text: z
       .string()
       .trim()
       .min(1, t('errors.textRequired'))
-      .max(MAX_SAVED_REPLY_LENGTH, t('errors.tooLong', { maxLength: MAX_SAVED_REPLY_LENGTH }))
+      .check(limitCharacters(MAX_SAVED_REPLY_LENGTH, t('errors.tooLong', { maxLength: MAX_SAVED_REPLY_LENGTH })))
   })
 }

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import { StackActions, useNavigation } from '@react-navigation/native'
 import { useRef, type ReactElement } from 'react'
 import { useForm, useFormState, useWatch } from 'react-hook-form'
@@ -16,6 +15,7 @@ import {
 } from '@/features/templates/schemas/template-form.schema'
 import type { Template } from '@/features/templates/schemas/template.schema'
 import { reportError } from '@/lib/error-reporter'
+import { createFormResolver } from '@/lib/form-resolver'
 
 import { useCollisionGuard } from '../../hooks/use-collision-guard'
 import { createTemplateMessage } from '../../utils/template-message'
@@ -32,7 +32,7 @@ export function TemplateForm({ chat, template }: { chat: Chat; template: Templat
   const { messages } = useTimeline(chat.id)
   const { collision, sendWithConfirmation } = useCollisionGuard(chat, messages)
   const schema = createTemplateFormSchema(template, t)
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: createEmptyFormValues(template) })
+  const form = useForm({ resolver: createFormResolver(schema), defaultValues: createEmptyFormValues(template) })
   const { isDirty, isSubmitting } = useFormState({ control: form.control })
   const { discardDialog, allowLeaving } = useDiscardGuard(isDirty)
   // Send stays pressable during the closing transition, and a second tap would send the template twice.
