@@ -7,6 +7,12 @@ export const idSchema = z.string()
 
 const NORMALIZED_TIMESTAMP_LENGTH = '2000-01-01T00:00:00.000Z'.length
 
+/** Rewrites the offsets `+0100` and `+01`, which PHP and PostgreSQL produce, as `+01:00`. */
+function expandUtcOffset(timestamp: string): string {
+  if (timestamp.endsWith('Z')) return timestamp
+  return timestamp.replace(/([+-]\d\d)(\d\d)?$/, (_offset, hours, minutes = '00') => `${hours}:${minutes}`)
+}
+
 function normalizeTimestamp(timestamp: string): string {
   // Start-up parses thousands of stored timestamps, which are already normalised.
   const isNormalized = timestamp.length === NORMALIZED_TIMESTAMP_LENGTH && timestamp.endsWith('Z')
@@ -14,7 +20,11 @@ function normalizeTimestamp(timestamp: string): string {
 }
 
 /** Accepts any UTC offset and yields `Date.toISOString()` form, so timestamps compare and sort as strings. */
-export const timestampSchema = z.iso.datetime({ offset: true }).transform(normalizeTimestamp)
+export const timestampSchema = z
+  .string()
+  .overwrite(expandUtcOffset)
+  .check(z.iso.datetime({ offset: true, abort: true }))
+  .overwrite(normalizeTimestamp)
 
 /** Limits a string to `maxLength` code points. zod's `max` counts UTF-16 code units. */
 export function limitCharacters(maxLength: number, message?: string): z.core.$ZodCheck<string> {
