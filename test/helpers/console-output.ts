@@ -1,11 +1,9 @@
 import { format } from 'node:util'
 
 const CONSOLE_METHODS = ['log', 'info', 'debug', 'warn', 'error'] as const
-/** The bottom sheet prints this because the test renderer gives its scroll view no native handle. */
-const MISSING_NATIVE_HANDLE_PATTERN = /Couldn't find the scrollable node handle id/
 
 const unexpectedLines: string[] = []
-let allowedPatterns = [MISSING_NATIVE_HANDLE_PATTERN]
+let allowedPatterns: RegExp[] = []
 
 /** Lets the current test print console output that matches `pattern`. */
 export function allowConsoleOutput(pattern: RegExp) {
@@ -22,7 +20,7 @@ export function captureConsoleOutput() {
 }
 
 export function assertNoConsoleOutput() {
-  allowedPatterns = [MISSING_NATIVE_HANDLE_PATTERN]
+  allowedPatterns = []
   const lines = unexpectedLines.splice(0)
   if (lines.length > 0) throw new Error(`Unexpected console output:\n${lines.join('\n')}`)
 }
