@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
 import { Button } from '@/components/ui/button'
 import { IconButton } from '@/components/ui/icon-button'
@@ -14,20 +14,28 @@ import { mergeClassNames } from '@/lib/class-names'
 
 import { useMessageContact } from '../hooks/use-message-contact'
 
+/** The average width of a character in the `display` text variant. */
+const DISPLAY_CHARACTER_WIDTH_DP = 15
+/** The gutter and the edit button's width, on both sides of the name. */
+const NAME_MARGINS_DP = 120
+
 export function ContactSummary({ contact }: { contact: Contact }): ReactElement {
   const { t } = useTranslation('contact-directory')
   const navigation = useNavigation()
   const canEditContacts = usePermission('editContacts')
   const canStartChats = usePermission('startChats')
   const { messageContact, pendingContactId } = useMessageContact()
+  const { width, fontScale } = useWindowDimensions()
+  const name = getContactName(contact)
+  const isLongName = name.length * DISPLAY_CHARACTER_WIDTH_DP * fontScale > width - NAME_MARGINS_DP
 
   return (
     <View className='items-center gap-3 bg-surface px-4 pb-4 pt-6'>
       <ContactAvatar contact={contact} size={96} />
       {/* The start padding equals the edit button's width, which keeps the name centred. */}
       <View className={mergeClassNames('max-w-full flex-row items-center', canEditContacts && 'ps-11')}>
-        <Text variant='display' role='heading' className='shrink text-center'>
-          {getContactName(contact)}
+        <Text variant={isLongName ? 'title' : 'display'} role='heading' className='shrink text-center'>
+          {name}
         </Text>
         {canEditContacts && (
           <IconButton
