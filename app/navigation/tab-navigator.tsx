@@ -48,7 +48,8 @@ export function TabNavigator(): ReactElement {
   const unreadOptions: BottomTabNavigationOptions = {
     tabBarAccessibilityLabel: t('inbox:tabLabel', { count: unreadCount }),
     tabBarBadge: formatBadgeCount(unreadCount),
-    tabBarBadgeStyle: { end: -12, fontSize: 11, fontWeight: '600', color: colors.onFill }
+    // Without an inset the badge aligns to the icon's end edge, and the margin moves it outwards.
+    tabBarBadgeStyle: { end: undefined, marginHorizontal: -12, fontSize: 11, fontWeight: '600', color: colors.onFill }
   }
 
   return (
