@@ -3,20 +3,18 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import type { Media } from '@/features/media/schemas/media.schema'
 import type { Page } from '@/lib/schemas'
 import { CANNED_TEXT, createFakeLocalAI } from '@/test/fakes/local-ai'
+import { typeInField } from '@/test/helpers/directory'
 import { openTab, pressButton, pressText, renderApp } from '@/test/helpers/render-app'
 import type { StartOptions } from '@/test/helpers/services'
 
 const SERVER_ERROR_TEXT = /Your site had a problem/
+const INVALID_FORM_TEXT = 'Fix the marked fields to save'
 
 async function openMoreItem(title: string, options: StartOptions = {}) {
   const app = await renderApp({ siteData: { chatCount: 1 }, ...options })
   await openTab('More')
   await pressText(title)
   return app
-}
-
-async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text)
 }
 
 describe('Insights', () => {
@@ -92,6 +90,27 @@ describe('Automations', () => {
     expect(await screen.findByRole('button', { name: 'Template' })).toBeOnTheScreen()
   })
 
+  it('explains beside Save that a field is invalid', async () => {
+    await openMoreItem('Automations')
+    await pressButton('New rule')
+
+    await pressButton('Save')
+
+    expect(await screen.findByRole('alert', { name: INVALID_FORM_TEXT })).toBeOnTheScreen()
+  })
+
+  it('removes the explanation beside Save once every field is valid', async () => {
+    await openMoreItem('Automations')
+    await pressButton('New rule')
+    await pressButton('Save')
+    await screen.findByText(INVALID_FORM_TEXT)
+
+    await typeInField('Name', 'Greeting')
+    await typeInField('Message', 'Hello')
+
+    await waitFor(() => expect(screen.queryAllByText(INVALID_FORM_TEXT).length).toBe(0))
+  })
+
   it('shows an Agent no control that changes a rule', async () => {
     await openMoreItem('Automations', { role: 'agent' })
 
@@ -126,7 +145,7 @@ describe('Business profile', () => {
   it('keeps the edits after a failed save', async () => {
     const { site } = await openMoreItem('Business profile')
     await site.addFault({ method: 'PUT', pathSubstring: '/business-profile', statusCode: 500 })
-    await fillField('About', 'Fresh every morning')
+    await typeInField('About', 'Fresh every morning')
 
     await pressButton('Save')
 
@@ -136,7 +155,7 @@ describe('Business profile', () => {
 
   it('keeps an edit when a refetch changes another field', async () => {
     const { site, getSession } = await openMoreItem('Business profile')
-    await fillField('About', 'Fresh every morning')
+    await typeInField('About', 'Fresh every morning')
     const profile = await site.requestAsAdmin<object>('GET', '/business-profile')
 
     await site.requestAsAdmin('PUT', '/business-profile', { ...profile, email: 'orders@shop.example' })
@@ -170,7 +189,7 @@ describe('Business profile', () => {
 
   it('asks before leaving with changes', async () => {
     await openMoreItem('Business profile')
-    await fillField('About', 'Fresh every morning')
+    await typeInField('About', 'Fresh every morning')
     await screen.findByText('Save')
 
     await pressButton('Back')

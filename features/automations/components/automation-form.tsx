@@ -37,6 +37,7 @@ export function AutomationForm({ automation, defaultValues }: AutomationFormProp
     resolver: createFormResolver(automationFormSchema)
   })
   const { discardDialog, leaveScreen } = useDiscardGuard(formState.isDirty)
+  const hasInvalidField = Object.keys(formState.errors).length > 0
 
   function saveRule(rule: AutomationRule): void {
     mutation.mutate(rule, {
@@ -50,6 +51,8 @@ export function AutomationForm({ automation, defaultValues }: AutomationFormProp
   const deleteButton = automation && <DeleteAutomationButton automation={automation} onDeleted={leaveScreen} />
   const footer = (
     <View className='gap-3'>
+      {/* On a small phone the invalid field may be scrolled out of view. */}
+      {hasInvalidField && <FieldError message={t('form.invalid')} />}
       {mutation.isError && <FieldError message={getErrorMessage(mutation.error)} />}
       <Button
         label={t('common:actions.save')}
