@@ -18,7 +18,9 @@ export function DelayedSpinner(): ReactElement | null {
   if (!isVisible) return null
   return (
     <View className='pointer-events-none absolute inset-0 items-center bg-surface/70 pt-16'>
-      <Spinner size='large' />
+      <View className='rounded-full border border-separator bg-surface-elevated p-3'>
+        <Spinner />
+      </View>
     </View>
   )
 }

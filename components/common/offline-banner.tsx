@@ -16,7 +16,7 @@ function Banner({ message }: { message: string }): ReactElement {
       className='min-h-8 flex-row items-center justify-center gap-1.5 bg-surface-inverse px-3 py-1'
     >
       <Icon name='cloud-offline-outline' size={16} color='onInverse' />
-      <Text variant='label' color='onInverse' className='shrink'>
+      <Text variant='caption' color='onInverse' className='shrink'>
         {message}
       </Text>
     </View>
