@@ -23,7 +23,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
     <Screen background='surfaceGrouped' header={<Header hasBackButton title={t('menu.Settings')} />}>
       <ScreenScrollView>
         <NotificationSection />
-        <ListGroup title={t('appearance')}>
+        <ListGroup title={t('appearance')} separatorClassName='ms-4'>
           <ThemePicker />
           <LanguageRow />
         </ListGroup>
