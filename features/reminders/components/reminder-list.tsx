@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { VirtualList } from '@/components/common/virtual-list'
 import { GroupGap, Separator } from '@/components/ui/separator'
 import { useClock } from '@/hooks/use-clock'
+import { playHaptic } from '@/lib/haptics'
 
 import type { Reminder } from '../schemas/reminder.schema'
 import { groupReminders, type ReminderGroup } from '../utils/reminder-groups'
@@ -28,11 +29,16 @@ export function ReminderList({ reminders }: { reminders: Reminder[] }): ReactEle
     [null, ...group.reminders].map((reminder): ListItem => ({ group, reminder }))
   )
 
+  function openMenu(reminder: Reminder): void {
+    playHaptic('impact')
+    setMenuReminder(reminder)
+  }
+
   function renderItem({ item: { group, reminder } }: { item: ListItem }): ReactElement {
     if (!reminder) return <ReminderGroupHeading group={group} />
     return (
       <View className='bg-surface'>
-        <ReminderRow reminder={reminder} isOverdue={group.name === 'overdue'} onOpenMenu={setMenuReminder} />
+        <ReminderRow reminder={reminder} isOverdue={group.name === 'overdue'} onOpenMenu={openMenu} />
         {reminder === group.reminders.at(-1) ? <GroupGap /> : <Separator className='ms-[52px]' />}
       </View>
     )
