@@ -6,30 +6,21 @@ import { mergeClassNames } from '@/lib/class-names'
 
 import { Text } from './text'
 
-const TONE_CLASSES = { action: 'bg-action-fill', danger: 'bg-danger-fill' }
-
 interface CountBadgeProps {
   count: number
   accessibilityLabel?: string
-  tone?: keyof typeof TONE_CLASSES
   className?: string
 }
 
 /** Renders nothing when `count` is 0. */
-export function CountBadge({
-  count,
-  accessibilityLabel,
-  tone = 'action',
-  className
-}: CountBadgeProps): ReactElement | null {
+export function CountBadge({ count, accessibilityLabel, className }: CountBadgeProps): ReactElement | null {
   const { formatBadgeCount } = useFormatter()
   if (count <= 0) return null
 
   return (
     <View
       className={mergeClassNames(
-        'min-h-5 min-w-5 items-center justify-center rounded-full px-1.5',
-        TONE_CLASSES[tone],
+        'min-h-5 min-w-5 items-center justify-center rounded-full bg-action-fill px-1.5',
         className
       )}
     >

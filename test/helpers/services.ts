@@ -8,7 +8,7 @@ import { createFakeAdapters, type FakeAdapters } from '../fakes/fake-adapters'
 import { registerCleanup } from './cleanup'
 import { startSites, type SiteControl } from './site'
 
-export const TEST_CONFIG: AppConfig = { isHttpAllowed: true, httpOptions: { adapter: 'http' } }
+const TEST_CONFIG: AppConfig = { isHttpAllowed: true, httpOptions: { adapter: 'http' } }
 
 export interface StartOptions {
   /** The florist's user to pair as. Null leaves the app without an account, like a fresh install. */

@@ -7,7 +7,7 @@ export const MAX_ABOUT_LENGTH = 139
 export const MAX_DESCRIPTION_LENGTH = 512
 export const MAX_EMAIL_LENGTH = 128
 export const MAX_WEBSITE_LENGTH = 256
-export const MAX_WEBSITE_COUNT = 2
+const MAX_WEBSITE_COUNT = 2
 
 const optionalTextSchema = allowMissing(z.string()).transform((text) => text ?? '')
 

@@ -15,8 +15,7 @@ import { createNameFormSchema } from '../schemas/contact-form.schema'
 import { NAME_INPUT_PROPS } from './name-input-props'
 
 export function ContactNameForm({ contact }: { contact: Contact }): ReactElement {
-  const { t } = useTranslation('contact-directory')
-  const { t: translateCommon } = useTranslation()
+  const { t } = useTranslation(['contact-directory', 'common'])
   const update = useUpdateContact()
   const { control, handleSubmit } = useForm({
     resolver: createFormResolver(createNameFormSchema(t)),
@@ -26,7 +25,7 @@ export function ContactNameForm({ contact }: { contact: Contact }): ReactElement
   const { discardDialog, leaveScreen } = useDiscardGuard(isDirty)
 
   function finishSave(): void {
-    showToast({ message: translateCommon('saved') })
+    showToast({ message: t('common:saved') })
     leaveScreen()
   }
 
@@ -35,12 +34,7 @@ export function ContactNameForm({ contact }: { contact: Contact }): ReactElement
   }
 
   const saveButton = (
-    <Button
-      label={translateCommon('actions.save')}
-      isDisabled={!isDirty}
-      isLoading={update.isPending}
-      onPress={saveName}
-    />
+    <Button label={t('common:actions.save')} isDisabled={!isDirty} isLoading={update.isPending} onPress={saveName} />
   )
 
   return (

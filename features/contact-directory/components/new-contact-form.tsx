@@ -23,8 +23,7 @@ import { createNewContactFormSchema } from '../schemas/contact-form.schema'
 import { NAME_INPUT_PROPS } from './name-input-props'
 
 export function NewContactForm(): ReactElement {
-  const { t } = useTranslation('contact-directory')
-  const { t: translateCommon } = useTranslation()
+  const { t } = useTranslation(['contact-directory', 'common'])
   const navigation = useNavigation()
   const openContact = useOpenContact()
   const creation = useCreateContact()
@@ -52,7 +51,7 @@ export function NewContactForm(): ReactElement {
 
   const saveButton = (
     <Button
-      label={translateCommon('actions.save')}
+      label={t('common:actions.save')}
       isLoading={creation.isPending}
       onPress={() => void handleSubmit(saveContact)()}
     />
