@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import { setAppState } from '../helpers/app-state'
+import { typeInField } from '../helpers/directory'
 import { createPush } from '../helpers/pushes'
 import { openTab, pressButton, pressText, renderApp } from '../helpers/render-app'
 
@@ -84,7 +85,7 @@ describe('a push for the inactive account', () => {
     await openTab('More')
     await pressText('Reminders')
     await pressButton('New reminder')
-    fireEvent.changeText(await screen.findByLabelText('Remind me to'), 'Call')
+    await typeInField('Remind me to', 'Call')
     await screen.findByText('4/500')
     await app.emitDentalPush()
     await pressButton('Harbor Dental, Tara Singh: Hello')

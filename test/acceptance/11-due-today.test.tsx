@@ -1,12 +1,12 @@
 import { fireEvent, screen, within } from '@testing-library/react-native'
 
-import { registerCleanup } from '../helpers/cleanup'
+import { installFakeClock } from '../helpers/fake-clock'
 import { pressButton, renderApp } from '../helpers/render-app'
 
 beforeEach(() => {
+  installFakeClock()
   // At local noon, the rest of the day is long enough to choose a time in it.
-  jest.useFakeTimers({ now: new Date(2026, 4, 4, 12), advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] })
-  registerCleanup(() => jest.useRealTimers())
+  jest.setSystemTime(new Date(2026, 4, 4, 12))
 })
 
 it('lists a chat under Due today once it has a follow-up for today', async () => {

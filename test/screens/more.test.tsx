@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import { applyLanguage } from '@/i18n/i18n'
 import type { Role } from '@/lib/permissions'
 
 import { scanQrCode } from '../fakes/qr-scanner'
+import { typeInField } from '../helpers/directory'
 import { openTab, pressButton, pressText, renderApp } from '../helpers/render-app'
 
 async function openMore(role: Role = 'admin') {
@@ -30,7 +31,7 @@ describe('Accounts', () => {
     await pressText('Accounts')
     await pressButton('Options for Fern & Field Florist')
     await pressButton('Rename')
-    fireEvent.changeText(await screen.findByLabelText('Account name'), label)
+    await typeInField('Account name', label)
     await pressButton('Save')
   }
 

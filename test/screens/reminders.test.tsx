@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays'
 
 import { pickDate } from '../fakes/date-picker'
 import { pressMessageAction } from '../helpers/chat-screen'
+import { typeInField } from '../helpers/directory'
 import { openTab, pressButton, pressText, renderApp } from '../helpers/render-app'
 
 const CUSTOMER_MESSAGE = { contact: { name: 'Maya Collins', phone: '+12025550123' }, body: 'Call me back' }
@@ -11,11 +12,11 @@ function renderWithOneChat() {
   return renderApp({ siteData: { chatCount: 0 }, prepare: ({ site }) => site.addInboundMessage(CUSTOMER_MESSAGE) })
 }
 
-async function renderReminders({ dueInDays = null } = {}) {
+async function renderReminders({ dueInDays }: { dueInDays?: number } = {}) {
   const app = await renderWithOneChat()
   await screen.findByText('Maya Collins')
   const { reminders, chatCache } = app.getSession()
-  if (dueInDays !== null) {
+  if (dueInDays !== undefined) {
     const dueAt = addDays(Date.now(), dueInDays).toISOString()
     await reminders.createReminder({ chatId: chatCache.getChats()[0].id, text: 'Send the quote', dueAt })
   }
@@ -24,15 +25,11 @@ async function renderReminders({ dueInDays = null } = {}) {
   return app
 }
 
-async function typeReminderText(text) {
-  fireEvent.changeText(await screen.findByLabelText('Remind me to'), text)
-}
-
 describe('Reminders', () => {
   it('schedules a notification for a new reminder', async () => {
     const app = await renderReminders()
     await pressButton('Set a reminder')
-    await typeReminderText('Order ribbon')
+    await typeInField('Remind me to', 'Order ribbon')
     await pressButton('Chat')
     fireEvent.press(await screen.findByRole('radio', { name: /Maya Collins/ }))
 
@@ -73,7 +70,7 @@ describe('Reminders', () => {
   it('lists an edited reminder after a restart', async () => {
     const app = await renderReminders({ dueInDays: -1 })
     await pressButton(/^Edit reminder/)
-    await typeReminderText('Send the invoice')
+    await typeInField('Remind me to', 'Send the invoice')
     await pressButton('Save')
     await screen.findByText('Reminder saved')
 
