@@ -14,8 +14,7 @@ test('summarises the pages of a long chat that are not on screen', async ({ app,
 test('downloads the system model from Settings', async ({ app, page }) => {
   await app.signIn()
   await page.goto(new URL('?ai=downloadable', page.url()).href)
-  await app.openTab('More')
-  await app.pressText('Settings')
+  await app.openMoreItem('Settings')
 
   await app.pressButton('Download')
 

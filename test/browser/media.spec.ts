@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises'
 
+import type { SiteControl } from '../helpers/site'
 import { expect, test } from './helpers/fixtures'
 import { chooseFiles, getFixturePath, holdMicrophone, locateMicrophone, pressAttachmentAction } from './helpers/media'
 
-async function getLastMessage(site) {
+async function getLastMessage(site: SiteControl) {
   return (await site.getMessages('chat-2')).at(-1)
 }
 

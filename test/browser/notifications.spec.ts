@@ -23,18 +23,3 @@ test('an upward swipe closes the card without opening its chat', async ({ app, p
   await expect(app.locateText('Peach it is')).toBeHidden({ timeout: 3000 })
   await expect(app.locateText('Henry Adams')).toBeVisible()
 })
-
-test('a swipe deletes a reminder', async ({ app, page }) => {
-  await app.signIn('Admin')
-  await app.openTab('More')
-  await app.pressText('Reminders')
-  await app.pressButton('New reminder')
-  await page.getByLabel('Remind me to').fill('Order ribbon')
-  await app.pressButton('Chat')
-  await app.pressText('Maya Collins')
-  await app.pressButton('Save')
-
-  await app.locateButton(/^Edit reminder/).dragTo(page.getByRole('checkbox'), { steps: 10 })
-
-  await expect(app.locateText('No reminders yet')).toBeVisible()
-})

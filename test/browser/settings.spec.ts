@@ -2,8 +2,7 @@ import { expect, test } from './helpers/fixtures'
 
 test.beforeEach(async ({ app }) => {
   await app.signIn()
-  await app.openTab('More')
-  await app.pressText('Settings')
+  await app.openMoreItem('Settings')
 })
 
 test('keeps the dark theme after a restart', async ({ app, page }) => {

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test'
+import { expect, type Locator, type Page } from '@playwright/test'
 
 import type { TabParamList } from '@/types/navigation'
 
@@ -6,6 +6,9 @@ import type { GetText } from './translations'
 
 const SCROLL_STEP_PX = 200
 const SCROLL_TIMEOUT_MS = 500
+const LONG_PRESS_DURATION_MS = 800
+/** A sheet may cover the centre of its scrim, but never this corner. */
+const SCRIM_PRESS_POSITION = { x: 10, y: 10 }
 
 /** The buttons of the preview's scanner stand-in. */
 export type TestLogin = 'Admin' | 'Manager' | 'Agent' | 'Support' | 'Second site'
@@ -56,7 +59,13 @@ export function createAppDriver(page: Page, previewUrl: string, getText: GetText
     openChat,
     pressText: (text: string | RegExp) => locateText(text).click(),
     pressButton: (name: string | RegExp) => locateButton(name).click(),
+    longPress: (target: Locator) => target.click({ delay: LONG_PRESS_DURATION_MS }),
+    dismissSheet: () => locateButton(getText('actions.dismiss')).click({ position: SCRIM_PRESS_POSITION }),
     openTab: (name: TabName) => locateTab(name).click(),
+    async openMoreItem(title: string) {
+      await locateTab('More').click()
+      await locateText(title).click()
+    },
     /** Opens the app, pairs through the scanner and waits for the tabs. */
     async signIn(login: TestLogin = 'Admin') {
       await openApp()
