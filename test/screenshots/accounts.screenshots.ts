@@ -18,8 +18,7 @@ test('accounts', async ({ app, site, captureScreen }) => {
 
   await app.pressButton('Cancel')
   await app.pressText('Fern & Field Florist')
-  await app.openTab('More')
-  await app.pressText('Accounts')
+  await app.openMoreItem('Accounts')
   await captureScreen('list')
 
   await app.pressButton('Options for Harbor Dental')

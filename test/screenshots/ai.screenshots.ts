@@ -1,7 +1,9 @@
+import type { Page } from '@playwright/test'
+
 import { test } from './helpers/fixtures'
 
 /** Restarts the preview with its sample model in `mode`. */
-function setAiMode(page, mode) {
+function setAiMode(page: Page, mode: string) {
   return page.goto(new URL(`?ai=${mode}`, page.url()).href)
 }
 
@@ -87,8 +89,7 @@ test('settings', async ({ app, page, captureScreen }) => {
   await app.signIn()
   for (const mode of ['available', 'downloadable', 'disabled', 'unsupportedDevice']) {
     await setAiMode(page, mode)
-    await app.openTab('More')
-    await app.pressText('Settings')
+    await app.openMoreItem('Settings')
     await app.locateText('Privacy').scrollIntoViewIfNeeded()
     await captureScreen(`settings-${mode}`)
   }

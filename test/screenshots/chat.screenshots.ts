@@ -3,7 +3,6 @@ import type { Page } from '@playwright/test'
 import type { AppDriver, TestLogin } from '../browser/helpers/app-driver'
 import { expect, test } from './helpers/fixtures'
 
-const LONG_PRESS = { delay: 700 }
 const TEAMMATE_REPLY = {
   chatId: 'chat-1',
   direction: 'out',
@@ -23,7 +22,7 @@ function locateComposer(page: Page) {
 test('bubbles, actions and menus @arabic', async ({ app, page, captureScreen }) => {
   await openChat(app, 'Maya Collins')
   await captureScreen('chat')
-  await app.locateText(/Add it to order/).click(LONG_PRESS)
+  await app.longPress(app.locateText(/Add it to order/))
   await captureScreen('long-press')
   await app.pressButton(app.getText('conversation:actions.reply'))
   await locateComposer(page).fill('Lovely, adding it now.')
@@ -61,6 +60,9 @@ test('teamwork', async ({ app, page, site, captureScreen }) => {
 test('unsent messages', async ({ app, page, site, context, captureScreen }) => {
   await openChat(app, 'Daniel Rosen')
   await captureScreen('failed')
+  await app.pressButton('Delete')
+  await captureScreen('delete-unsent')
+  await app.pressButton('Cancel')
   await locateComposer(page).fill('We are so sorry about the roses. '.repeat(125))
   await captureScreen('too-long')
   await context.setOffline(true)
@@ -69,7 +71,7 @@ test('unsent messages', async ({ app, page, site, context, captureScreen }) => {
   await captureScreen('offline')
   await app.pressText('A fresh dozen is on its way.')
   await captureScreen('pending-actions')
-  await app.locateButton('Dismiss').click({ position: { x: 10, y: 10 } })
+  await app.dismissSheet()
   await site.updateChat('chat-2', { lastInboundAt: new Date(0).toISOString() })
   await context.setOffline(false)
   await expect(app.locateText('The 24-hour reply window has ended.')).toBeVisible()
@@ -122,7 +124,7 @@ test('loading and error', async ({ app, site, captureScreen }) => {
 
 test('long press on a photo', async ({ app, captureScreen }) => {
   await openChat(app, 'Maya Collins')
-  await app.locateButton('Photo').click(LONG_PRESS)
+  await app.longPress(app.locateButton('Photo'))
   await captureScreen('long-press-photo')
 })
 
@@ -142,4 +144,12 @@ test('many unread messages', async ({ app, site, captureScreen }) => {
   await app.pressButton(/Couldn’t load messages/)
   await app.locateText('40 unread messages').waitFor()
   await captureScreen('first-unread')
+})
+
+test('a draft in a chat that is reassigned', async ({ app, page, site, captureScreen }) => {
+  await openChat(app, 'José Álvarez', 'Agent')
+  await locateComposer(page).fill('Yes, we can deliver on Saturday.')
+  await site.updateChat('chat-8', { assigneeId: 'manager' })
+  await app.locateButton('Copy text').waitFor()
+  await captureScreen('unsent-text')
 })

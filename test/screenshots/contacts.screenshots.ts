@@ -36,6 +36,9 @@ test('new contact', async ({ app, page, captureScreen }) => {
   await app.pressButton('Back')
   await page.getByRole('searchbox').fill('al')
   await captureScreen('search')
+  await page.getByRole('searchbox').fill('zzz')
+  await app.locateText('No results').waitFor()
+  await captureScreen('no-results')
 })
 
 test('Support', async ({ app, page, captureScreen }) => {
@@ -66,4 +69,23 @@ test('loading, error and empty', async ({ app, site, captureScreen }) => {
   await site.removeFaults()
   await app.pressButton('Retry')
   await captureScreen('empty')
+})
+
+test('without a name', async ({ app, page, captureScreen }) => {
+  await app.signIn()
+  await app.openTab('Contacts')
+  await page.getByRole('searchbox').fill('0163')
+  await app.pressText('+1 202 555 0163')
+  await captureScreen('detail-unnamed')
+})
+
+test('a last chat that fails to load', async ({ app, page, site, captureScreen }) => {
+  await site.addFault({ pathSubstring: '/chats/chat-1', statusCode: 500, delayMs: 1500, requestCount: 10 })
+  await app.signIn('Agent')
+  await app.openTab('Contacts')
+  await page.getByRole('searchbox').fill('maya')
+  await app.pressText('Maya Collins')
+  await captureScreen('last-chat-loading')
+  await app.locateButton('Retry').waitFor()
+  await captureScreen('last-chat-error')
 })

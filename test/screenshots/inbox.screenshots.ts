@@ -1,13 +1,13 @@
-import { expect, test } from './helpers/fixtures'
+import { subDays } from 'date-fns/subDays'
 
-const LONG_PRESS = { delay: 700 }
+import { expect, test } from './helpers/fixtures'
 
 test('chats @arabic', async ({ app, captureScreen }) => {
   await app.signIn()
   await expect(app.locateText('Maya Collins')).toBeVisible()
   await captureScreen('chats')
 
-  await app.locateText('Maya Collins').click(LONG_PRESS)
+  await app.longPress(app.locateText('Maya Collins'))
   await captureScreen('menu')
 
   await app.pressButton(app.getText('inbox:actions.followUp'))
@@ -16,7 +16,7 @@ test('chats @arabic', async ({ app, captureScreen }) => {
 
 test('selection', async ({ app, site, captureScreen }) => {
   await app.signIn()
-  await app.locateText('Maya Collins').click(LONG_PRESS)
+  await app.longPress(app.locateText('Maya Collins'))
   await app.pressButton('Select')
   await app.pressText('Daniel Rosen')
   await captureScreen('selection')
@@ -58,4 +58,24 @@ test('connection states', async ({ app, site, context, captureScreen }) => {
   await expect(app.locateText('Sam is replying…')).toBeVisible()
   await context.setOffline(true)
   await captureScreen('offline-long-name')
+})
+
+test('many follow-ups', async ({ app, site, captureScreen }) => {
+  const followUpAt = subDays(Date.now(), 1).toISOString()
+  for (const chatId of ['chat-1', 'chat-4']) await site.updateChat(chatId, { followUpAt })
+  await app.signIn()
+  await app.locateButton('Show all').waitFor()
+  await captureScreen('due-today')
+})
+
+test('swipes @arabic', async ({ app, page, captureScreen }) => {
+  await app.signIn()
+  const row = page.getByTestId('chat-row').first()
+  await row.hover()
+  const { x, y, width, height } = await row.evaluate((element) => element.getBoundingClientRect().toJSON())
+  await page.mouse.down()
+  await page.mouse.move(x + width - 1, y + height / 2, { steps: 10 })
+  await captureScreen('swipe-right')
+  await page.mouse.move(x, y + height / 2, { steps: 10 })
+  await captureScreen('swipe-left')
 })

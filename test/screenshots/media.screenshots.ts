@@ -1,3 +1,6 @@
+import { writeFile } from 'node:fs/promises'
+
+import type { AppDriver } from '../browser/helpers/app-driver'
 import {
   chooseFiles,
   getFixturePath,
@@ -5,18 +8,18 @@ import {
   locateMicrophone,
   pressAttachmentAction
 } from '../browser/helpers/media'
+import type { SiteControl } from '../helpers/site'
 import { expect, test } from './helpers/fixtures'
 
 const ATTACHMENT_PATHS = ['bouquet-coral.jpg', 'wedding-quote.pdf', 'care-voice-note.m4a'].map(getFixturePath)
 const STALLED_UPLOAD = { method: 'POST', pathSubstring: '/media', delayMs: 60_000 }
 
-async function openLibrary(app) {
+async function openLibrary(app: AppDriver) {
   await app.signIn()
-  await app.openTab('More')
-  await app.pressText(app.getText('media:library.title'))
+  await app.openMoreItem(app.getText('media:library.title'))
 }
 
-async function addMediaMessages(site) {
+async function addMediaMessages(site: SiteControl) {
   const mediaIdsByType = {
     image: 'bouquet-lilac',
     video: 'bouquet-close-up',
@@ -26,6 +29,13 @@ async function addMediaMessages(site) {
   for (const [type, mediaId] of Object.entries(mediaIdsByType)) {
     await site.addInboundMessage({ chatId: 'chat-2', type, mediaId })
   }
+}
+
+/** The browser reads a file on disk at once, whereas Playwright takes seconds to transfer a large buffer. */
+async function writeTemporaryFile(fileName: string, content: Buffer | string) {
+  const filePath = test.info().outputPath(fileName)
+  await writeFile(filePath, content)
+  return filePath
 }
 
 test('attachments', async ({ app, page, site, captureScreen }) => {
@@ -38,11 +48,12 @@ test('attachments', async ({ app, page, site, captureScreen }) => {
   await captureScreen('library-picker')
   await app.pressButton('Cancel')
 
-  await chooseFiles(page, () => app.pressButton('File'), [
-    { name: 'Workshop tour, the long version.mp4', mimeType: 'video/mp4', buffer: Buffer.alloc(17_500_000) },
-    { name: 'IMG_0412.mov', mimeType: 'video/quicktime', buffer: Buffer.from('hvcC') },
-    { name: 'notes.txt', mimeType: 'text/plain', buffer: Buffer.alloc(0) }
+  const refusedPaths = await Promise.all([
+    writeTemporaryFile('Workshop tour, the long version.mp4', Buffer.alloc(17_500_000)),
+    writeTemporaryFile('IMG_0412.mov', 'hvcC'),
+    writeTemporaryFile('notes.txt', '')
   ])
+  await chooseFiles(page, () => app.pressButton('File'), refusedPaths)
   await expect(app.locateText('This file is empty.')).toBeVisible()
   await captureScreen('refusal')
   await app.pressButton('Close')
@@ -115,6 +126,8 @@ test('viewing', async ({ app, site, captureScreen }) => {
 test('unavailable media', async ({ app, site, captureScreen }) => {
   await site.addInboundMessage({ chatId: 'chat-2', type: 'image', mediaId: 'bouquet-coral' })
   await addMediaMessages(site)
+  // With unread messages, the chat would open above the voice note.
+  await site.updateChat('chat-2', { unreadCount: 0 })
   for (const mediaId of ['bouquet-close-up', 'wedding-quote']) await site.requestAsAdmin('DELETE', `/media/${mediaId}`)
   await site.addFault({ method: 'GET', pathSubstring: 'bouquet-coral', delayMs: 60_000, requestCount: 9 })
   await site.addFault({ method: 'GET', pathSubstring: '/content', statusCode: 200, body: 'damaged', requestCount: 9 })
@@ -162,7 +175,7 @@ test('library @arabic', async ({ app, page, captureScreen }) => {
   await captureScreen('library')
   await app.pressButton(/Wedding quote/)
   await captureScreen('library-file')
-  await app.locateButton(app.getText('actions.dismiss')).click({ position: { x: 20, y: 80 } })
+  await app.dismissSheet()
   await app.pressButton(app.getText('media:library.selectItems'))
   await page.getByRole('checkbox', { name: /blush-bouquet/ }).click()
   await captureScreen('library-selection')
@@ -179,7 +192,7 @@ test('library uploads', async ({ app, page, site, captureScreen }) => {
   await chooseFiles(
     page,
     () => app.pressText('Browse files'),
-    ['aftercare.pdf', 'bouquet-coral.jpg'].map(getFixturePath)
+    ['aftercare.pdf', 'bouquet-coral.jpg', 'wedding-quote.pdf'].map(getFixturePath)
   )
   await captureScreen('library-uploading')
 })
@@ -200,4 +213,13 @@ test('library states', async ({ app, site, captureScreen }) => {
   await app.pressButton('Audio')
   await expect(app.locateButton('Retry')).toBeVisible()
   await captureScreen('library-error')
+})
+
+test('viewer offline @arabic', async ({ app, context, captureScreen }) => {
+  await openLibrary(app)
+  await app.locateButton(/bouquet-close-up/).waitFor()
+  await context.setOffline(true)
+  await app.pressButton(/bouquet-close-up/)
+  await app.locateText(app.getText('media:viewer.offline')).waitFor()
+  await captureScreen('viewer-offline')
 })

@@ -25,8 +25,7 @@ test('cards and settings', async ({ app, page, context, site, secondSite, captur
   await expect(app.locateText('Not sent to Henry Adams')).toBeVisible()
   await captureScreen('card-not-sent')
 
-  await app.openTab('More')
-  await app.pressText('Settings')
+  await app.openMoreItem('Settings')
   await expect(app.locateButton('Dismiss notification')).toBeHidden()
   await captureScreen('section')
 
@@ -64,16 +63,14 @@ test('phone settings @arabic', async ({ app, page, captureScreen }) => {
   const previewUrl = page.url()
   for (const condition of ['denied', 'batteryOptimized', 'ios']) {
     await page.goto(`${previewUrl}&notifications=${condition}`)
-    await app.openTab('More')
-    await app.pressText(app.getText('settings:menu.Settings'))
+    await app.openMoreItem(app.getText('settings:menu.Settings'))
     await captureScreen(condition)
   }
   await app.pressText('Fern & Field Florist')
   await captureScreen('ios-account')
 
   await page.goto(`${previewUrl}&notifications=muted`)
-  await app.openTab('More')
-  await app.pressText(app.getText('settings:menu.Settings'))
+  await app.openMoreItem(app.getText('settings:menu.Settings'))
   await app.pressText('Fern & Field Florist')
   await captureScreen('muted')
 })

@@ -23,10 +23,7 @@ const REMINDERS = [
 
 test('list and form @arabic', async ({ app, page, captureScreen }) => {
   const getText = (key: string) => app.getText(`reminders:${key}`)
-  async function openReminders() {
-    await app.openTab('More')
-    await app.pressText(getText('title'))
-  }
+  const openReminders = () => app.openMoreItem(getText('title'))
 
   await page.clock.setSystemTime(getTime(0, 9, 41))
   await app.signIn('Admin')
@@ -51,10 +48,12 @@ test('list and form @arabic', async ({ app, page, captureScreen }) => {
     }
   }, REMINDERS)
   await page.reload()
+  await app.openTab('More')
+  await captureScreen('more-overdue')
   await openReminders()
   await captureScreen('list')
 
-  await app.locateText('Check the roses arrived').click({ delay: 800 })
+  await app.longPress(app.locateText('Check the roses arrived'))
   await captureScreen('menu')
 
   await app.pressButton(getText('edit'))
@@ -66,4 +65,13 @@ test('list and form @arabic', async ({ app, page, captureScreen }) => {
   await page.goto(`${page.url()}&notifications=inexactAlarms`)
   await openReminders()
   await captureScreen('inexact-alarms')
+})
+
+test('no chats', async ({ app, site, captureScreen }) => {
+  await site.resetData({ chatCount: 0 })
+  await app.signIn()
+  await app.openMoreItem('Reminders')
+  await app.pressButton('New reminder')
+  await app.pressButton('Chat')
+  await captureScreen('chat-chooser-empty')
 })

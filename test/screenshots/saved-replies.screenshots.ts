@@ -2,8 +2,7 @@ import { test } from './helpers/fixtures'
 
 test('list and form @arabic', async ({ app, captureScreen }) => {
   await app.signIn()
-  await app.openTab('More')
-  await app.pressText(app.getText('saved-replies:title'))
+  await app.openMoreItem(app.getText('saved-replies:title'))
   await captureScreen('list')
   await app.pressText('/thanks')
   await captureScreen('edit')
@@ -17,8 +16,7 @@ test('list and form @arabic', async ({ app, captureScreen }) => {
 
 test('editing', async ({ app, page, captureScreen }) => {
   await app.signIn()
-  await app.openTab('More')
-  await app.pressText('Saved replies')
+  await app.openMoreItem('Saved replies')
   await app.pressText('/care')
   await page.getByLabel('Shortcut').fill('/Thanks')
   await app.pressButton('Save')
@@ -43,8 +41,7 @@ test('in a chat', async ({ app, page, captureScreen }) => {
 
 test('read-only', async ({ app, captureScreen }) => {
   await app.signIn('Agent')
-  await app.openTab('More')
-  await app.pressText('Saved replies')
+  await app.openMoreItem('Saved replies')
   await app.pressText('/care')
   await captureScreen('read-only')
 })
@@ -52,7 +49,15 @@ test('read-only', async ({ app, captureScreen }) => {
 test('empty', async ({ app, site, captureScreen }) => {
   await site.addFault({ pathSubstring: '/saved-replies', statusCode: 200, body: { items: [] }, requestCount: 10 })
   await app.signIn()
-  await app.openTab('More')
-  await app.pressText('Saved replies')
+  await app.openMoreItem('Saved replies')
   await captureScreen('empty')
+})
+
+test('loading and error', async ({ app, site, captureScreen }) => {
+  await site.addFault({ pathSubstring: '/saved-replies', statusCode: 500, delayMs: 2500, requestCount: 10 })
+  await app.signIn()
+  await app.openMoreItem('Saved replies')
+  await captureScreen('loading')
+  await app.locateButton('Retry').waitFor()
+  await captureScreen('error')
 })

@@ -80,3 +80,13 @@ test('no templates', async ({ app, site, captureScreen }) => {
   await app.pressButton('Send template')
   await captureScreen('picker-empty')
 })
+
+test('loading and error', async ({ app, site, captureScreen }) => {
+  await site.addFault({ pathSubstring: '/templates', statusCode: 500, delayMs: 2500, requestCount: 10 })
+  await app.signIn()
+  await app.openChat('Tom Becker')
+  await app.pressButton('Send template')
+  await captureScreen('picker-loading')
+  await app.locateButton('Retry').waitFor()
+  await captureScreen('picker-error')
+})
