@@ -51,6 +51,15 @@ describe('templates', () => {
     expect(await screen.findByText(/can’t contain line breaks/)).toBeOnTheScreen()
   })
 
+  it('names the correction beside Send while another field is still empty', async () => {
+    await renderTemplatePicker()
+    await pressText('Delivery update')
+
+    await typeInField(/^Field 2/, 'at 12 Mill Lane\nSpringfield')
+
+    expect(await screen.findByText('Remove the line break')).toBeOnTheScreen()
+  })
+
   it('uploads a header document from the phone', async () => {
     const { site, chatId } = await sendQuoteTemplate()
 

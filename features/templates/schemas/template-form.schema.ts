@@ -4,7 +4,7 @@ import * as z from 'zod'
 import type { MediaSource } from '@/features/media/schemas/media.schema'
 
 import { getTemplateTextFields, type TemplateTextField } from '../utils/template-fields'
-import { validateTemplateParameters } from '../utils/template-validation'
+import { validateTemplateParameters, type TemplateIssue } from '../utils/template-validation'
 import type { Template, TemplateParameters } from './template.schema'
 
 export interface TemplateFormValues {
@@ -31,18 +31,24 @@ export function createTemplateParameters(template: Template, texts: TemplateForm
   }
 }
 
-/** The path of each issue ends with the key of its field. */
+export function validateFormValues(template: Template, { media, texts }: TemplateFormValues): TemplateIssue[] {
+  return validateTemplateParameters(template, createTemplateParameters(template, texts), media?.mime ?? null)
+}
+
+export function formatIssue(issue: TemplateIssue, t: TFunction<'templates'>): string {
+  return t(`issues.${issue.code}`, issue)
+}
+
 export function createTemplateFormSchema(
   template: Template,
   t: TFunction<'templates'>
 ): z.ZodType<TemplateFormValues, TemplateFormValues> {
   return z
     .object({ media: z.custom<MediaSource | null>(), texts: z.record(z.string(), z.string()) })
-    .superRefine(({ media, texts }, context) => {
-      const parameters = createTemplateParameters(template, texts)
-      for (const issue of validateTemplateParameters(template, parameters, media?.mime ?? null)) {
+    .superRefine((values, context) => {
+      for (const issue of validateFormValues(template, values)) {
         const path = issue.fieldKey === 'media' ? ['media'] : ['texts', issue.fieldKey]
-        context.addIssue({ code: 'custom', path, message: t(`issues.${issue.code}`, issue) })
+        context.addIssue({ code: 'custom', path, message: formatIssue(issue, t) })
       }
     })
 }

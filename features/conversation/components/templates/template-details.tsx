@@ -18,7 +18,7 @@ interface TemplateDetailsProps {
   template: Template
   form: UseFormReturn<TemplateFormValues>
   /** By field key. */
-  errors: ReadonlyMap<unknown, string>
+  errors: ReadonlyMap<string, string>
 }
 
 export function TemplateDetails({ chatId, template, form, errors }: TemplateDetailsProps): ReactElement {

@@ -11,6 +11,8 @@ import { useTimeline } from '@/features/outbox/hooks/use-timeline'
 import {
   createEmptyFormValues,
   createTemplateFormSchema,
+  formatIssue,
+  validateFormValues,
   type TemplateFormValues
 } from '@/features/templates/schemas/template-form.schema'
 import type { Template } from '@/features/templates/schemas/template.schema'
@@ -40,9 +42,8 @@ export function TemplateForm({ chat, template }: { chat: Chat; template: Templat
 
   // The form state holds errors only for edited fields; Send and its count depend on all of them.
   const [media, texts] = useWatch({ control: form.control, name: ['media', 'texts'] })
-  const issues = schema.safeParse({ media, texts }).error?.issues ?? []
-  const errors = new Map(issues.map((issue) => [issue.path.at(-1), issue.message]))
-  const hasEmptyField = (errors.has('media') && media === null) || Object.values(texts).some((text) => !text.trim())
+  const issues = validateFormValues(template, { media, texts })
+  const errors = new Map(issues.map((issue) => [issue.fieldKey, formatIssue(issue, t)]))
   usePickedFileCleanup(media ? [media] : [])
 
   async function sendTemplate(values: TemplateFormValues): Promise<void> {
@@ -61,8 +62,7 @@ export function TemplateForm({ chat, template }: { chat: Chat; template: Templat
   const sendBar = (
     <TemplateSendBar
       recipient={chat.contact}
-      invalidFieldCount={errors.size}
-      hasEmptyField={hasEmptyField}
+      issues={issues}
       isSending={isSubmitting}
       onSend={() => sendWithConfirmation(form.handleSubmit(sendTemplate))}
     />

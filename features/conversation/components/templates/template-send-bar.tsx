@@ -6,30 +6,37 @@ import { Button } from '@/components/ui/button'
 import { Text } from '@/components/ui/text'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import { getContactName } from '@/features/contacts/utils/contact-name'
+import type { TemplateIssue } from '@/features/templates/utils/template-validation'
 import { isolateHandle } from '@/i18n/bidi'
+
+/** Null for an empty field, which is counted instead. */
+const CORRECTIONS_BY_ISSUE_CODE = {
+  required: null,
+  mediaRequired: null,
+  mediaType: 'changeFile',
+  lineBreak: 'removeLineBreak',
+  tab: 'removeTab',
+  consecutiveSpaces: 'removeSpaces',
+  headerTooLong: 'shortenText',
+  bodyTooLong: 'shortenText',
+  valueTooLong: 'shortenText'
+} as const
 
 interface TemplateSendBarProps {
   recipient: Contact
-  /** Includes the empty fields. */
-  invalidFieldCount: number
-  hasEmptyField: boolean
+  issues: TemplateIssue[]
   isSending: boolean
   onSend: () => void
 }
 
-export function TemplateSendBar({
-  recipient,
-  invalidFieldCount,
-  hasEmptyField,
-  isSending,
-  onSend
-}: TemplateSendBarProps): ReactElement {
+export function TemplateSendBar({ recipient, issues, isSending, onSend }: TemplateSendBarProps): ReactElement {
   const { t } = useTranslation(['templates', 'common'])
-  const hasOnlyWrongValues = invalidFieldCount > 0 && !hasEmptyField
+  // A field's own error can be scrolled out of view, whereas this bar is always visible.
+  const [correction] = issues.flatMap(({ code }) => CORRECTIONS_BY_ISSUE_CODE[code] ?? [])
 
   function getStatusText(): string {
-    if (hasOnlyWrongValues) return t('form.fixDetails')
-    if (invalidFieldCount > 0) return t('form.fieldsLeft', { count: invalidFieldCount })
+    if (correction) return t(`corrections.${correction}`)
+    if (issues.length > 0) return t('form.fieldsLeft', { count: issues.length })
     return t('form.recipient', { name: isolateHandle(getContactName(recipient)) })
   }
 
@@ -37,7 +44,7 @@ export function TemplateSendBar({
     <View className='flex-row items-center gap-3'>
       <Text
         variant='preview'
-        color={hasOnlyWrongValues ? 'dangerText' : 'textMuted'}
+        color={correction ? 'dangerText' : 'textMuted'}
         aria-live='polite'
         numberOfLines={2}
         className='flex-1'
@@ -47,7 +54,7 @@ export function TemplateSendBar({
       <Button
         icon='send'
         label={t('common:actions.send')}
-        isDisabled={invalidFieldCount > 0}
+        isDisabled={issues.length > 0}
         isLoading={isSending}
         onPress={onSend}
         className='w-1/2'
