@@ -89,6 +89,10 @@ describe('validateTemplateParameters', () => {
     expect(getIssues(overrides, { header: { 1: 'x'.repeat(55) } })).toMatchObject([{ code: 'headerTooLong' }])
   })
 
+  it('counts an emoji as one character', () => {
+    expect(getIssues({ bodyText: '{{1}}' }, { body: { 1: '💐'.repeat(1024) } })).toEqual([])
+  })
+
   it('reports a copy code over 20 characters', () => {
     const overrides = { bodyText: 'Hi', buttons: [{ type: 'copy_code', text: 'Copy', hasParam: true }] }
 

@@ -27,6 +27,7 @@ function validateWhitespace(value: string): FieldIssue | null {
   return / {5}/.test(value) ? { code: 'consecutiveSpaces' } : null
 }
 
+/** Counts code points, as the site does. */
 function validateLength(
   template: Template,
   field: TemplateTextField,
@@ -36,13 +37,14 @@ function validateLength(
   const button = getFieldButton(template, field)
   if (button) {
     const maxLength = button.type === 'copy_code' ? MAX_COPY_CODE_LENGTH : MAX_BUTTON_PARAMETER_LENGTH
-    return value.length > maxLength ? { code: 'valueTooLong', length: value.length, maxLength } : null
+    const { length } = Array.from(value)
+    return length > maxLength ? { code: 'valueTooLong', length, maxLength } : null
   }
 
   // The header and body limits apply to the filled text; the issue is reported on the section's longest value.
   if (Object.values(values).some((otherValue) => otherValue.trim().length > value.length)) return null
   const isHeader = field.section === 'header'
-  const { length } = fillPlaceholders(isHeader ? (template.headerText ?? '') : template.bodyText, values)
+  const { length } = Array.from(fillPlaceholders(isHeader ? (template.headerText ?? '') : template.bodyText, values))
   const maxLength = isHeader ? MAX_HEADER_LENGTH : MAX_BODY_LENGTH
   return length > maxLength ? { code: isHeader ? 'headerTooLong' : 'bodyTooLong', length, maxLength } : null
 }
