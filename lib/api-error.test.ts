@@ -21,3 +21,9 @@ it.each([
     expectedMs
   )
 })
+
+it('measures a Retry-After date from the site’s clock', () => {
+  const headers = { 'retry-after': 'Mon, 04 May 2020 10:00:30 GMT', date: 'Mon, 04 May 2020 10:00:00 GMT' }
+
+  expect(createStatusError({ statusCode: 503, headers, body: null }).retryAfterMs).toBe(30_000)
+})

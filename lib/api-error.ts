@@ -48,7 +48,7 @@ export class ApiError extends Error {
     this.statusCode = response?.statusCode ?? null
     this.code = errorBodySchema.safeParse(response?.body).data?.code ?? null
     this.body = response?.body
-    this.retryAfterMs = response ? parseRetryAfterMs(getHeader(response, 'retry-after')) : null
+    this.retryAfterMs = response ? parseRetryAfterMs(response) : null
   }
 }
 
@@ -74,8 +74,10 @@ function getHeader({ headers }: ErrorResponse, lowerCaseName: string): string {
   return header ? String(header[1]) : ''
 }
 
-/** `Retry-After` holds either seconds or an HTTP date. */
-function parseRetryAfterMs(header: string): number | null {
-  const delayMs = /^\d+$/.test(header) ? Number(header) * millisecondsInSecond : Date.parse(header) - Date.now()
+/** `Retry-After` holds either seconds or an HTTP date by the site's clock. */
+function parseRetryAfterMs(response: ErrorResponse): number | null {
+  const header = getHeader(response, 'retry-after')
+  const siteTimeMs = Date.parse(getHeader(response, 'date')) || Date.now()
+  const delayMs = /^\d+$/.test(header) ? Number(header) * millisecondsInSecond : Date.parse(header) - siteTimeMs
   return Number.isNaN(delayMs) ? null : Math.max(0, delayMs)
 }
