@@ -1,6 +1,7 @@
 import type * as z from 'zod'
 
 import type { AccountClient, ApiRequest } from './account-client'
+import { ApiError } from './api-error'
 import { createPageSchema, type Page } from './schemas'
 
 const PAGE_SIZE = 100
@@ -23,6 +24,8 @@ export async function fetchAllPages<Item>(
       params: { ...params, cursor, limit: PAGE_SIZE },
       schema
     })
+    // A page cache that ignores the query string answers every cursor with the same page.
+    if (cursor !== null && page.nextCursor === cursor) throw new ApiError('invalid_response')
     items.push(...page.items)
     cursor = page.nextCursor
   } while (cursor !== null)

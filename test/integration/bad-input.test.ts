@@ -1,3 +1,5 @@
+import { fetchSavedReplies } from '@/features/saved-replies/api/saved-replies.api'
+
 import { loadChatList, observeChat } from '../helpers/chat-observer'
 import { createChat, getIds } from '../helpers/records'
 import { startServices } from '../helpers/services'
@@ -77,6 +79,13 @@ describe('a page', () => {
     await loadChatList(getSession())
 
     expect(getIds(getSession().chatCache.getChats())).toEqual(['a', 'c'])
+  })
+
+  it('fails a whole-list request instead of looping when its cursor repeats', async () => {
+    const { site, getSession } = await startServices()
+    await site.addFault({ pathSubstring: '/saved-replies', body: { items: [], nextCursor: '1' }, requestCount: 10 })
+
+    await expect(fetchSavedReplies(getSession().client)).rejects.toMatchObject({ kind: 'invalid_response' })
   })
 
   it('keeps the messages around an invalid one', async () => {
