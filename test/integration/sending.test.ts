@@ -192,6 +192,18 @@ describe('delivery statuses', () => {
     expect(chat.findBubbles('Refund sent')).toMatchObject([{ status: 'read' }])
   })
 
+  it('does not bring an undelivered message back when its failed retry is deleted', async () => {
+    const { app, site, chat } = await startWithOpenChat()
+    const { outbox } = app.getSession()
+    await site.addInboundMessage({ chatId: CHAT_ID, direction: 'out', body: 'Refund sent', status: 'failed' })
+    await site.addFault({ ...SEND_REQUEST, statusCode: 403 })
+    await outbox.retryMessage(await waitForBubble(chat, 'Refund sent'))
+
+    await outbox.discardMessage(await waitForBubble(chat, 'Refund sent', { failureReason: 'not_allowed' }))
+
+    expect(chat.findBubbles('Refund sent')).toEqual([])
+  })
+
   it('replaces an undelivered message with one new bubble on retry', async () => {
     const { app, site, chat } = await startWithOpenChat()
     await chat.sendText('Refund sent')

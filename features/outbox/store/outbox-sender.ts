@@ -95,6 +95,7 @@ export function createOutboxSender({ client, entries, files, messageCache }: Sen
     const message = await postMessage(client, chatId, { ...content, clientMessageId: id }, signal)
     // The site has the message now, so a cache error must not mark it as failed.
     await messageCache.addMessage(message).catch(reportError)
+    // The outbox's cache listener also starts this, but only this call holds back the chat's next entry until it ends.
     await completeEntry(entry)
   }
 

@@ -21,7 +21,7 @@ import {
   type OutgoingMessage,
   type UnsentText
 } from '../schemas/outbox.schema'
-import { createResendMessage } from '../utils/timeline'
+import { createResendMessage, getUndeliveredMessageId } from '../utils/timeline'
 import { createDrafts, EMPTY_DRAFT, type Drafts } from './drafts'
 import { createOutboxEntries } from './outbox-entries'
 import { createOutboxSender, type OutboxSender } from './outbox-sender'
@@ -74,6 +74,19 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
     sender.sendChatEntries(chatId)
   }
 
+  async function discardMessage({ id, outboxEntryId }: TimelineMessage): Promise<void> {
+    if (outboxEntryId === null) return dismissals.setRecord(id, true)
+    const entry = entries.getEntry(outboxEntryId)
+    if (!entry) return
+
+    const isPending = entry.failureReason === null
+    if (isPending && sender.wasPosted(entry)) lateCancellations.emit()
+    // Cancelling a retry shows the undelivered message again, whereas deleting a failed retry deletes both.
+    const undeliveredMessageId = isPending ? null : getUndeliveredMessageId(entry)
+    if (undeliveredMessageId !== null) await dismissals.setRecord(undeliveredMessageId, true)
+    await sender.discardEntry(entry)
+  }
+
   async function moveUnsentText({ chatId, chat }: RemovedChat): Promise<void> {
     const chatEntries = entries.getChatEntries(chatId)
     const draftKinds = DRAFT_KINDS.filter((kind) => drafts.getDraft(chatId, kind) !== EMPTY_DRAFT)
@@ -94,6 +107,7 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
     drafts,
     unsentTexts,
     enqueueMessages,
+    discardMessage,
     entries: entries.state,
     dismissedMessageIds: dismissals.state,
     uploadProgress: sender.uploadProgress,
@@ -109,13 +123,6 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
     async retryMessage(message) {
       if (message.outboxEntryId === null) return enqueueMessages(message.chatId, [createResendMessage(message)])
       await entries.requeueEntry(message.outboxEntryId).finally(() => sender.sendChatEntries(message.chatId))
-    },
-    async discardMessage({ id, outboxEntryId }) {
-      if (outboxEntryId === null) return dismissals.setRecord(id, true)
-      const entry = entries.getEntry(outboxEntryId)
-      if (!entry) return
-      if (entry.failureReason === null && sender.wasPosted(entry)) lateCancellations.emit()
-      await sender.discardEntry(entry)
     },
     getUnsentChatIds() {
       const unsentItems = [...entries.getAllEntries(), ...drafts.state.getState().values()]

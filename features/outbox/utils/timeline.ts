@@ -5,6 +5,8 @@ import { getTimelineMessage, type TimelineMessage } from '@/features/messages/ut
 
 import type { OutboxEntry, OutgoingMessage } from '../schemas/outbox.schema'
 
+const RESEND_ID_PREFIX = 'resend-'
+
 export function convertEntryToMessage(entry: OutboxEntry, userId: string): TimelineMessage {
   const { id, content, preview, failureReason } = entry
   return {
@@ -36,7 +38,12 @@ export function convertEntryToMessage(entry: OutboxEntry, userId: string): Timel
 
 /** Every teammate's app derives the same ID, so the site sends a message once however many of them retry it. */
 function getResendId(undeliveredMessageId: string): string {
-  return `resend-${undeliveredMessageId}`
+  return RESEND_ID_PREFIX + undeliveredMessageId
+}
+
+/** Returns the ID of the undelivered message that `entry` sends again; null for any other entry. */
+export function getUndeliveredMessageId({ id }: OutboxEntry): string | null {
+  return id.startsWith(RESEND_ID_PREFIX) ? id.slice(RESEND_ID_PREFIX.length) : null
 }
 
 /** Returns the new message that replaces one which the site accepted but could not deliver. */
