@@ -111,6 +111,8 @@ export function createAccountSession(
   async function resetCache(): Promise<void> {
     // Clearing is synchronous, so no response can slip in between the steps.
     const storageCleared = client.storage.clearCache()
+    // The offset is otherwise written only when it changes.
+    client.siteClock.storeOffset()
     chatCache.clear()
     messageCache.clear()
     aiStore.clear()

@@ -11,6 +11,7 @@ export interface SiteClock {
   /** The site's clock minus the device's clock. It is stored, so it also holds for a start without a network. */
   offsetMs: StoreApi<number>
   restore(): Promise<void>
+  storeOffset(): void
   applyDateHeader(dateHeader: unknown): void
 }
 
@@ -18,15 +19,20 @@ export function createSiteClock(storage: AccountStorage): SiteClock {
   const records = storage.openCache('clock', z.number())
   const offsetMs = createStore(() => 0)
 
+  function storeOffset(): void {
+    records.write(RECORD_ID, offsetMs.getState())
+  }
+
   return {
     offsetMs,
+    storeOffset,
     restore: async () => offsetMs.setState((await records.read(RECORD_ID)) ?? 0),
     applyDateHeader(dateHeader) {
       const measuredOffsetMs = Date.parse(String(dateHeader)) - Date.now()
       const hasChanged = Math.abs(measuredOffsetMs - offsetMs.getState()) > TOLERANCE_MS
       if (!hasChanged) return
       offsetMs.setState(measuredOffsetMs)
-      records.write(RECORD_ID, measuredOffsetMs)
+      storeOffset()
     }
   }
 }

@@ -1,6 +1,7 @@
 import { fetchChatChanges } from '@/features/chats/api/chats.api'
 import type { Chat, ChatChanges } from '@/features/chats/schemas/chat.schema'
 import type { ChatCache } from '@/features/chats/store/chat-cache'
+import type { Message } from '@/features/messages/schemas/message.schema'
 import type { MessageCache } from '@/features/messages/store/message-cache'
 import type { AccountClient } from '@/lib/account-client'
 import { ApiError } from '@/lib/api-error'
@@ -49,12 +50,19 @@ export function createChatChangePuller(
   }
 }
 
+/** The last message alone is not enough: a queued reply can be stored after an unread message that was missed. */
+function hasNewestMessages({ lastMessage, lastInboundAt, unreadCount }: Chat, messages: Message[]): boolean {
+  const hasLastMessage = lastMessage === null || messages.some(({ id }) => id === lastMessage.id)
+  const hasLastUnread = unreadCount === 0 || messages.some(({ createdAt }) => createdAt === lastInboundAt)
+  return hasLastMessage && hasLastUnread
+}
+
 /** Updates the stored messages of closed chats, where the next live message would otherwise hide a gap. */
 async function fetchMissedMessages(messageCache: MessageCache, chats: Chat[]): Promise<void> {
-  for (const { id, lastMessage } of chats) {
-    if (!lastMessage || !messageCache.isChatCached(id)) continue
-    const messages = await messageCache.readMessages(id)
-    if (!messages.some((message) => message.id === lastMessage.id)) await messageCache.fetchPage(id, {})
+  for (const chat of chats) {
+    if (!messageCache.isChatCached(chat.id)) continue
+    if (hasNewestMessages(chat, await messageCache.readMessages(chat.id))) continue
+    await messageCache.fetchPage(chat.id, {}).catch(reportBackgroundError)
   }
 }
 
