@@ -194,6 +194,21 @@ describe('collisions', () => {
     expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Let me check')
   })
 
+  it('keeps a voice note whose confirmation is closed by the end of the window', async () => {
+    const { site, chatId, addMessage } = await renderChatScreen()
+    fireEvent(screen.getByLabelText('Record voice note'), 'accessibilityAction')
+    await addMessage(TEAMMATE_REPLY)
+    await screen.findByText(TEAMMATE_REPLY.body)
+    await pressButton('Send voice note')
+    await screen.findByText('Sam Ortiz has already replied')
+
+    await site.updateChat(chatId, { lastInboundAt: new Date(0).toISOString() })
+    await screen.findByText('The 24-hour reply window has ended')
+    await addMessage({ body: 'Any news?' })
+
+    expect(await screen.findByLabelText('Remove voice-note.m4a')).toBeOnTheScreen()
+  })
+
   it('warns about a reply that arrived while the template form was open', async () => {
     const { addMessage } = await renderChatScreen()
     await pressButton('Choose a template')

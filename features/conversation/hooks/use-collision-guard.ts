@@ -17,8 +17,8 @@ export interface Collision {
 interface CollisionGuard {
   /** Set while a reply waits for confirmation, because a teammate has just answered. */
   collision: Collision | null
-  /** Calls `queueReply` at once, or after that confirmation. `keepReply` is called if the user cancels. */
-  sendWithConfirmation: (queueReply: () => Promise<void>, keepReply?: () => void) => void
+  /** Calls `queueReply` at once, or after that confirmation. */
+  sendWithConfirmation: (queueReply: () => Promise<void>) => void
 }
 
 export function useCollisionGuard(chat: Chat, messages: TimelineMessage[]): CollisionGuard {
@@ -35,7 +35,7 @@ export function useCollisionGuard(chat: Chat, messages: TimelineMessage[]): Coll
     if (isNewDraft) drafts.updateDraft(chatId, 'reply', { lastSeenMessageAt: lastMessageAt })
   }, [chatId, drafts, isNewDraft, lastMessageAt])
 
-  function sendWithConfirmation(queueReply: () => Promise<void>, keepReply?: () => void): void {
+  function sendWithConfirmation(queueReply: () => Promise<void>): void {
     const criteria = { userId, lastMessageAtOnOpen, lastMessageAtOnDraft: draft.lastSeenMessageAt }
     const teammateReply = findCollidingReply(messages, criteria)
     if (teammateReply === null) {
@@ -48,10 +48,7 @@ export function useCollisionGuard(chat: Chat, messages: TimelineMessage[]): Coll
         setCollision(null)
         queueReply().catch(reportError)
       },
-      onCancel: () => {
-        setCollision(null)
-        keepReply?.()
-      }
+      onCancel: () => setCollision(null)
     })
   }
 

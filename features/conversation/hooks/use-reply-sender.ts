@@ -42,11 +42,10 @@ export function useReplySender(chat: Chat, messages: TimelineMessage[], selectio
     collision,
     sendDraft: () => sendWithConfirmation(() => queueDraft(selection.attachments)),
     sendSuggestion: (body) => sendWithConfirmation(() => queueDraft(selection.attachments, body)),
-    // A recording that is not confirmed becomes an attachment, so it is not lost.
-    sendRecording: (recording) =>
-      sendWithConfirmation(
-        () => queueDraft([recording]),
-        () => selection.addAttachments([recording])
-      )
+    sendRecording: (recording) => {
+      // As an attachment, the recording is kept if the confirmation is cancelled or never answered.
+      selection.addAttachments([recording])
+      sendWithConfirmation(() => queueDraft([recording]))
+    }
   }
 }
