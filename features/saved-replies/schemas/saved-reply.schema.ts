@@ -6,5 +6,4 @@ export const savedReplySchema = z.object({ id: idSchema, shortcut: z.string().mi
 export type SavedReply = z.infer<typeof savedReplySchema>
 
 /** The body of `POST /saved-replies`. `PATCH` takes any subset of it. */
-export const savedReplyInputSchema = savedReplySchema.omit({ id: true })
-export type SavedReplyInput = z.infer<typeof savedReplyInputSchema>
+export type SavedReplyInput = Omit<SavedReply, 'id'>

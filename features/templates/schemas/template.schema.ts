@@ -2,7 +2,7 @@ import * as z from 'zod'
 
 import { allowMissing, idSchema } from '@/lib/schemas'
 
-export const templateButtonSchema = z.object({
+const templateButtonSchema = z.object({
   type: z.enum(['quick_reply', 'url', 'phone', 'copy_code']).catch('quick_reply'),
   text: z.string(),
   hasParam: z.boolean().default(false),

@@ -7,7 +7,8 @@ import { getHitSlop } from '@/constants/layout'
 import type { DraftKind } from '@/features/outbox/schemas/outbox.schema'
 import { mergeClassNames } from '@/lib/class-names'
 
-const BUTTON_SIZE_DP = 40
+/** Shared with the microphone, which takes this button's position. */
+export const BUTTON_SIZE_DP = 40
 
 interface SendButtonProps {
   kind: DraftKind

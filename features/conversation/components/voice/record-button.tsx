@@ -9,9 +9,9 @@ import { getHitSlop } from '@/constants/layout'
 import { useIsRtl } from '@/hooks/use-is-rtl'
 import { playHaptic } from '@/lib/haptics'
 
+import { BUTTON_SIZE_DP } from '../composer/send-button'
 import type { VoiceRecording } from './use-voice-recording'
 
-export const BUTTON_SIZE_DP = 40
 const HELD_BUTTON_SIZE_DP = 48
 const CANCEL_DISTANCE_DP = 100
 const LOCK_DISTANCE_DP = 64

@@ -11,7 +11,8 @@ import { useCurrentUser } from '@/features/accounts/queries/use-queries'
 import type { LocalFile } from '@/features/media/schemas/media.schema'
 import { normalizeMime } from '@/features/media/utils/media-type'
 
-import { BUTTON_SIZE_DP, RecordButton } from './record-button'
+import { BUTTON_SIZE_DP } from '../composer/send-button'
+import { RecordButton } from './record-button'
 import { RecordingBar } from './recording-bar'
 import { useVoiceRecording } from './use-voice-recording'
 
@@ -21,7 +22,7 @@ const AAC_MIMES = ['audio/aac', RECORDING_MIME]
 interface VoiceRecorderProps {
   onRecorded: (file: LocalFile) => void
   /** Reports whether a recording exists, which unmounting would discard. */
-  onActiveChange?: (isActive: boolean) => void
+  onActiveChange: (isActive: boolean) => void
 }
 
 /** A site that lists no types, or whose list is not known yet, is assumed to accept AAC. */
@@ -39,8 +40,8 @@ export function VoiceRecorder({ onRecorded, onActiveChange }: VoiceRecorderProps
 
   useEffect(() => {
     if (!isActive) return
-    onActiveChange?.(true)
-    return () => onActiveChange?.(false)
+    onActiveChange(true)
+    return () => onActiveChange(false)
   }, [isActive, onActiveChange])
 
   if (!isActive && !isAacAccepted(acceptedAudioTypes)) {
