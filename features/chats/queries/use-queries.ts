@@ -27,7 +27,7 @@ export interface ChatResult {
   refetch(): void
 }
 
-/** Returns the chat as it was before the latest cache reset, if there has been one since the caller mounted. */
+/** Returns the chat as it was before a cache reset; undefined without a reset, or once the user has lost the chat. */
 function useChatBeforeReset(chatId: string): Chat | undefined {
   const chatCache = useChatCache()
   const [chat, setChat] = useState<Chat>()
@@ -36,6 +36,13 @@ function useChatBeforeReset(chatId: string): Chat | undefined {
       chatCache.onBeforeClear(() => {
         const cachedChat = chatCache.getChat(chatId)
         if (cachedChat) setChat(cachedChat)
+      }),
+    [chatCache, chatId]
+  )
+  useEffect(
+    () =>
+      chatCache.onChatRemoved((removedChat) => {
+        if (removedChat.chatId === chatId) setChat(undefined)
       }),
     [chatCache, chatId]
   )
@@ -59,7 +66,7 @@ export function useChat(chatId: string): ChatResult {
   })
   // A screen that lost its chat until the lookup answers would discard its picked files and form values.
   const chatBeforeReset = useChatBeforeReset(chatId)
-  const chat = cachedChat ?? (isAccessLostError(lookup.error) ? undefined : chatBeforeReset)
+  const chat = cachedChat ?? chatBeforeReset
   const error = chat ? null : lookup.error
 
   return {
