@@ -65,7 +65,7 @@ export function LetterIndex({ onSelect }: { onSelect: (letter: string) => void }
         onResponderMove={continueDrag}
         onResponderRelease={() => setIsDragging(false)}
         onResponderTerminate={() => setIsDragging(false)}
-        className='h-full w-6 select-none'
+        className='h-full w-11 select-none ps-5'
         style={{ maxHeight: MAX_LETTER_HEIGHT_DP * INDEX_LETTERS.length }}
       >
         {INDEX_LETTERS.map((letter, index) => (

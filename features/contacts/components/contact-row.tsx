@@ -47,7 +47,7 @@ export function ContactRow({
       <Pressable
         feedback='highlight'
         onPress={() => onPress()}
-        className={mergeClassNames('min-h-16 flex-row items-center gap-3 py-2 ps-4', control ? 'pe-[72px]' : 'pe-4')}
+        className={mergeClassNames('min-h-16 flex-row items-center gap-3 py-2 ps-4', control ? 'pe-[88px]' : 'pe-4')}
       >
         <ContactAvatar contact={contact} />
         <View className='flex-1 gap-0.5'>
@@ -69,7 +69,7 @@ export function ContactRow({
         </View>
         {hasChevron && <Icon name='chevron-forward' size={18} color='controlBorder' />}
       </Pressable>
-      {control ? <View className='absolute inset-y-0 end-6 w-11 justify-center'>{control}</View> : null}
+      {control ? <View className='absolute inset-y-0 end-11 w-11 justify-center'>{control}</View> : null}
       {hasSeparator && (
         <Separator className={mergeClassNames('absolute end-0 start-[72px] top-0', separatorClassName)} />
       )}

@@ -6,6 +6,8 @@ import type { TimelineMessage } from '@/features/messages/utils/timeline-message
 import { findWebLinks } from '@/lib/web-links'
 
 const LONG_PRESS_DELAY_MS = 350
+/** Extends a one-line bubble to a 44 dp target. */
+const HIT_SLOP = { top: 3, bottom: 3 }
 
 interface MessagePressableProps {
   message: TimelineMessage
@@ -39,6 +41,7 @@ export function MessagePressable({
   return (
     <Pressable
       {...(isGrouped ? actionProps : { accessible: false })}
+      hitSlop={HIT_SLOP}
       delayLongPress={LONG_PRESS_DELAY_MS}
       onPress={message.status === 'pending' ? onOpenActions : undefined}
       onLongPress={onOpenActions}
