@@ -26,6 +26,9 @@ import { useOfflinePrefetch } from '../use-offline-prefetch'
 import { PAIRING_SCREENS, Stack } from './stack'
 import { TabNavigator } from './tab-navigator'
 
+/** For screens with horizontal drags of their own, which the full-width back swipe of iOS would take. */
+const EDGE_BACK_SWIPE = { fullScreenGestureEnabled: false }
+
 /** A screen that the role may not use is not registered, so it cannot be reached, and closes if the role changes. */
 export function AccountNavigator(): ReactElement {
   const { role } = useActiveAccount()
@@ -34,8 +37,7 @@ export function AccountNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name='Tabs' component={TabNavigator} />
-      {/* The full-width back swipe of iOS would take the swipe that quotes a message. */}
-      <Stack.Screen name='Chat' component={ChatScreen} options={{ fullScreenGestureEnabled: false }} />
+      <Stack.Screen name='Chat' component={ChatScreen} options={EDGE_BACK_SWIPE} />
       <Stack.Screen name='ContactDetail' component={ContactDetailScreen} />
       <Stack.Screen name='Reminders' component={RemindersScreen} />
       <Stack.Screen name='ReminderForm' component={ReminderFormScreen} />
@@ -51,7 +53,9 @@ export function AccountNavigator(): ReactElement {
       {hasPermission(role, 'editSavedReplies') && (
         <Stack.Screen name='SavedReplyForm' component={SavedReplyFormScreen} />
       )}
-      {hasPermission(role, 'viewInsights') && <Stack.Screen name='Insights' component={InsightsScreen} />}
+      {hasPermission(role, 'viewInsights') && (
+        <Stack.Screen name='Insights' component={InsightsScreen} options={EDGE_BACK_SWIPE} />
+      )}
       {hasPermission(role, 'viewAutomations') && <Stack.Screen name='Automations' component={AutomationsScreen} />}
       {hasPermission(role, 'editAutomations') && (
         <Stack.Screen name='AutomationForm' component={AutomationFormScreen} />
