@@ -35,11 +35,12 @@ export function useMessageJump(chatId: string, latestTimeline: Timeline): Messag
   const isTargetLoaded = timeline.messages.some(({ id }) => id === targetMessageId)
   const isLoadingTarget = targetMessageId !== undefined && !isTargetLoaded
   const isTargetRequested = requestedMessageId === targetMessageId
-  const isTargetMissing = isLoadingTarget && isTargetRequested && (isFetched || error !== null)
+  // Offline, the request fails before the stored messages have been read.
+  const isTargetMissing = isLoadingTarget && isTargetRequested && (isFetched || error !== null) && !timeline.isLoading
 
-  if (isLoadingTarget && !isTargetRequested && !timeline.isLoading) setRequestedMessageId(targetMessageId)
-  // A request that outlived its target is dropped, or its late response would move the list.
-  if (targetMessageId === undefined && !isTargetRequested && !isFetched) setRequestedMessageId(undefined)
+  if (isLoadingTarget && !isTargetRequested) setRequestedMessageId(targetMessageId)
+  // A request that is no longer needed is dropped, or its late response would move the list.
+  if (!isLoadingTarget && requestedMessageId !== undefined && !isFetched) setRequestedMessageId(undefined)
 
   function clearTarget(): void {
     navigation.setParams({ messageId: undefined })
