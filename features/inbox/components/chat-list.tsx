@@ -55,6 +55,7 @@ export function ChatList(): ReactElement {
   return (
     <VirtualList<ListItem>
       testID='chat-list'
+      contentKey={listName}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => getItemKey(listName, item)}

@@ -1,8 +1,9 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list'
+import type { FlashListProps } from '@shopify/flash-list'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { EmptyState, NoResultsState } from '@/components/common/empty-state'
+import { VirtualList } from '@/components/common/virtual-list'
 import { SearchField } from '@/components/ui/search-field'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import { MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text-search'
@@ -55,7 +56,7 @@ export function SavedReplyList({
       {replies.length === 0 ? (
         <NoResultsState query={input.trim()} />
       ) : (
-        <FlashList
+        <VirtualList
           data={replies}
           keyExtractor={(reply) => reply.id}
           renderItem={({ item }) => (

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { RefreshControlProps } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { NoResultsState } from '@/components/common/empty-state'
+import { VirtualList } from '@/components/common/virtual-list'
 import { Chip } from '@/components/ui/chip'
 import { ChipRow } from '@/components/ui/chip-row'
 import { SearchField } from '@/components/ui/search-field'
@@ -61,7 +61,7 @@ export function TemplateList({ templates, chatLanguage, refreshControl, onSelect
       {matchingTemplates.length === 0 ? (
         <NoResultsState query={input.trim()} action={language === null ? undefined : allLanguagesAction} />
       ) : (
-        <FlashList
+        <VirtualList
           data={matchingTemplates}
           keyExtractor={(template) => template.id}
           renderItem={({ item }) => (

@@ -1,10 +1,10 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list'
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list'
 import { type ReactElement, type ReactNode, type RefObject, useState } from 'react'
 import { Keyboard, View } from 'react-native'
 
+import { VirtualList } from '@/components/common/virtual-list'
 import type { Timeline } from '@/features/outbox/hooks/use-timeline'
 
-import { useDrawDistance } from '../../hooks/use-draw-distance'
 import { useListPosition } from '../../hooks/use-list-position'
 import { createMessageRows, type MessageRowData } from '../../utils/message-rows'
 import { MessageRow, type SharedRowProps } from './message-row'
@@ -40,7 +40,8 @@ export function MessageList({
   const rows = createMessageRows(messages, hasOlder)
   const targetIndex = messages.findIndex(({ id }) => id === targetMessageId)
   const position = useListPosition(listRef, { itemCount: rows.length, targetIndex, hasNewer })
-  const drawDistanceDp = useDrawDistance()
+  // Finding names and dates takes longer than rendering the bubbles, so it waits for their first frame.
+  const [isPainted, setIsPainted] = useState(false)
   const [initialIndex] = useState(() =>
     messages.findIndex(({ id }) => id === (targetMessageId ?? firstUnreadMessageId))
   )
@@ -56,6 +57,7 @@ export function MessageList({
         {...item}
         {...rowProps}
         unreadCount={item.message.id === firstUnreadMessageId ? unreadCount : 0}
+        hasAiChips={isPainted}
         isLast={index === rows.length - 1}
         isSelected={item.message.key === selectedMessageKey}
         isHighlighted={item.message.id === targetMessageId}
@@ -65,14 +67,13 @@ export function MessageList({
 
   return (
     <View className='flex-1' onLayout={position.handleContainerLayout}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         testID='message-list'
         data={rows}
         renderItem={renderRow}
         keyExtractor={(row) => row.message.key}
         getItemType={(row) => row.message.type}
-        drawDistance={drawDistanceDp}
         initialScrollIndex={initialIndex === -1 ? undefined : initialIndex}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
@@ -82,6 +83,7 @@ export function MessageList({
         onStartReachedThreshold={PAGING_THRESHOLD}
         onEndReached={hasNewer && !isJumping ? timeline.loadNewer : undefined}
         onEndReachedThreshold={PAGING_THRESHOLD}
+        onLoad={() => setIsPainted(true)}
         onScroll={position.handleScroll}
         onContentSizeChange={position.handleContentSizeChange}
         onScrollBeginDrag={Keyboard.dismiss}

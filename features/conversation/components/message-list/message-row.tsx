@@ -31,6 +31,7 @@ export interface SharedRowProps {
 interface MessageRowProps extends MessageRowData, SharedRowProps {
   /** The count on the unread divider above this message; 0 for no divider. */
   unreadCount: number
+  hasAiChips: boolean
   isLast: boolean
   isHighlighted: boolean
   /** The long-press overlay shows a copy of the bubble, so the original is hidden. */
@@ -42,6 +43,7 @@ export function MessageRow({
   isFirstOfDay,
   isFirstInGroup,
   unreadCount,
+  hasAiChips,
   isLast,
   isHighlighted,
   isSelected,
@@ -87,7 +89,7 @@ export function MessageRow({
           </BubbleColumn>
         </SwipeToReply>
       </View>
-      <MessageAiChips message={message} />
+      {hasAiChips && <MessageAiChips message={message} />}
       {message.status === 'failed' && (
         <FailureNotice key={message.key} message={message} isWindowExpired={isWindowExpired} />
       )}
