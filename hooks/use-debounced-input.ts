@@ -1,10 +1,10 @@
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 
 const DEBOUNCE_DELAY_MS = 200
 
 export interface DebouncedInput {
   text: string
-  /** The trimmed text, once typing pauses. Pasting or clearing the text changes it at once. */
+  /** The trimmed text, once typing pauses. Pasting, clearing and the first key after a pause change it at once. */
   debouncedText: string
   changeText(text: string): void
   /** Sets both values without the delay. */
@@ -14,6 +14,7 @@ export interface DebouncedInput {
 export function useDebouncedInput(): DebouncedInput {
   const [text, setText] = useState('')
   const [debouncedText, setDebouncedText] = useState('')
+  const lastChangeTimeMsRef = useRef(0)
 
   useEffect(() => {
     if (text.trim() === debouncedText) return
@@ -28,7 +29,9 @@ export function useDebouncedInput(): DebouncedInput {
 
   function changeText(nextText: string): void {
     const isPasted = nextText.length > text.length + 1
-    if (isPasted || nextText.trim() === '') submitText(nextText)
+    const isAfterPause = Date.now() - lastChangeTimeMsRef.current >= DEBOUNCE_DELAY_MS
+    lastChangeTimeMsRef.current = Date.now()
+    if (isPasted || isAfterPause || nextText.trim() === '') submitText(nextText)
     else setText(nextText)
   }
 

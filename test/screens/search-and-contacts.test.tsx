@@ -4,6 +4,7 @@ import { typeInField } from '../helpers/directory'
 import { openTab, pressButton, pressText, renderApp } from '../helpers/render-app'
 
 const SEARCH_LABEL = 'Search chats and contacts'
+const SLOW_RESPONSE = { delayMs: 60_000, requestCount: 10 }
 const JOSE = { name: 'José Álvarez', phone: '+12025550123' }
 
 async function renderTab(tabName) {
@@ -34,6 +35,33 @@ describe('Search', () => {
     await submitSearch('+1 202-555-0123')
 
     expect(await screen.findByRole('heading', { name: 'Contacts' })).toBeOnTheScreen()
+  })
+
+  it('narrows the results before the site answers the next letter', async () => {
+    const { site } = await renderTab('Search')
+    await site.addInboundMessage({ contact: { name: 'Ivy', phone: '+12025550100' }, body: 'See you on Tuesday' })
+    await submitSearch('tu')
+    await screen.findByText('See you on Tuesday')
+    await site.addFault({ pathSubstring: '/search', ...SLOW_RESPONSE })
+
+    await typeInField(SEARCH_LABEL, 'tul')
+
+    expect(await screen.findByText('tul')).toBeOnTheScreen()
+    expect(screen.queryByText('See you on Tuesday')).not.toBeOnTheScreen()
+  })
+
+  it('opens a stored message while offline', async () => {
+    const { adapters, restartApp } = await renderTab('Chats')
+    await pressText(JOSE.name)
+    await screen.findByTestId('message-list')
+    adapters.connectivity.setOnline(false)
+    await restartApp()
+    await openTab('Search')
+    await submitSearch('tulips')
+
+    await pressText('Do you have tulips?')
+
+    expect(await screen.findByTestId('message-highlight')).toBeOnTheScreen()
   })
 
   it('searches the cache while offline and says so', async () => {
@@ -83,6 +111,18 @@ describe('Search', () => {
 })
 
 describe('Contacts', () => {
+  it('narrows the loaded contacts before the site answers', async () => {
+    const { site } = await renderApp()
+    await openTab('Contacts')
+    await screen.findByText('Ana Ribeiro')
+    await site.addFault({ pathSubstring: '/contacts', ...SLOW_RESPONSE })
+
+    await typeInField('Search contacts', 'arjun')
+
+    expect(await screen.findByText('Arjun')).toBeOnTheScreen()
+    expect(screen.queryByText('Ana Ribeiro')).not.toBeOnTheScreen()
+  })
+
   it('shows a field error for an invalid number', async () => {
     await renderTab('Contacts')
 

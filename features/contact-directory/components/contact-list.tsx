@@ -80,6 +80,7 @@ export function ContactList({
       <VirtualList
         key={startLetter}
         ref={listRef}
+        contentKey={searchText}
         data={items}
         initialScrollIndex={startIndex || undefined}
         renderItem={renderItem}

@@ -10,12 +10,21 @@ import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus'
 import { useRefreshControl } from '@/hooks/use-refresh-control'
 import { isApiError } from '@/lib/api-error'
 import { reportError } from '@/lib/error-reporter'
+import { parseSearchQuery } from '@/lib/text-search'
 
+import { matchesContact } from '../utils/cached-contacts'
 import { CachedContactList } from './cached-contact-list'
 import { ContactList } from './contact-list'
 import { ContactsEmptyState } from './contacts-empty-state'
 
-export function PagedContactList({ searchText }: { searchText: string }): ReactElement {
+interface PagedContactListProps {
+  /** The trimmed text in the field. */
+  inputText: string
+  /** The text that the site is asked for. It follows `inputText` after the debounce delay. */
+  searchText: string
+}
+
+export function PagedContactList({ inputText, searchText }: PagedContactListProps): ReactElement {
   const [startLetter, setStartLetter] = useState<string>()
   const params = searchText === '' ? { startLetter } : { query: searchText }
   const contactsQuery = useContacts(params)
@@ -32,24 +41,29 @@ export function PagedContactList({ searchText }: { searchText: string }): ReactE
     return <CachedContactList searchText={searchText} startLetter={params.startLetter} onRetry={() => void refetch()} />
   }
   if (data === undefined) return <QueryFallback query={contactsQuery} skeleton={skeleton} />
-  if (data.contacts.length === 0) return isPlaceholderData ? skeleton : <ContactsEmptyState searchText={searchText} />
+
+  // Until the site answers `inputText`, the list shows the matches among the loaded contacts.
+  const isPartial = (data.params.query ?? '') !== inputText
+  const query = parseSearchQuery(inputText)
+  const contacts = isPartial ? data.contacts.filter((contact) => matchesContact(contact, query)) : data.contacts
+  if (contacts.length === 0) return isPartial ? skeleton : <ContactsEmptyState searchText={inputText} />
 
   return (
     <View className='flex-1'>
       <ContactList
-        contacts={data.contacts}
-        searchText={data.params.query ?? ''}
-        startLetter={data.params.startLetter}
+        contacts={contacts}
+        searchText={inputText}
+        startLetter={isPartial ? undefined : data.params.startLetter}
         hasPreviousPage={hasPreviousPage}
         hasNextPage={hasNextPage}
         isPlaceholder={isPlaceholderData}
         onLoadLetter={setStartLetter}
-        onStartReached={loadPreviousPage}
-        onEndReached={() => loadNextPage(contactsQuery)}
+        onStartReached={isPartial ? undefined : loadPreviousPage}
+        onEndReached={isPartial ? undefined : () => loadNextPage(contactsQuery)}
         refreshControl={refreshControl}
-        ListFooterComponent={<PagingFooter query={contactsQuery} />}
+        ListFooterComponent={isPartial ? <ListSkeleton rowCount={2} /> : <PagingFooter query={contactsQuery} />}
       />
-      {isPlaceholderData && <DelayedSpinner />}
+      {isPlaceholderData && !isPartial && <DelayedSpinner />}
     </View>
   )
 }

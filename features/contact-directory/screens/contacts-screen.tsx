@@ -41,7 +41,7 @@ export function ContactsScreen(): ReactElement {
 
   return (
     <Screen header={header}>
-      <PagedContactList searchText={debouncedText} />
+      <PagedContactList inputText={text.trim()} searchText={debouncedText} />
     </Screen>
   )
 }

@@ -21,8 +21,12 @@ function getIndexEntry(contact: Contact): IndexEntry {
   return entry
 }
 
+export function matchesContact(contact: Contact, query: SearchQuery): boolean {
+  return matchesSearchQuery(getIndexEntry(contact).searchText, query)
+}
+
 export function filterChatsByContact(chats: Chat[], query: SearchQuery): Chat[] {
-  return chats.filter((chat) => matchesSearchQuery(getIndexEntry(chat.contact).searchText, query))
+  return chats.filter((chat) => matchesContact(chat.contact, query))
 }
 
 /** Returns the distinct contacts of `chats` in the order of the contact list. */

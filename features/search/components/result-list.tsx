@@ -6,6 +6,7 @@ import { NoResultsState } from '@/components/common/empty-state'
 import { VirtualList } from '@/components/common/virtual-list'
 import { SectionHeading } from '@/components/ui/section-heading'
 import { GroupGap } from '@/components/ui/separator'
+import { ListSkeleton } from '@/components/ui/skeleton'
 import { TextButton } from '@/components/ui/text-button'
 import { parseSearchQuery } from '@/lib/text-search'
 
@@ -23,10 +24,13 @@ export interface ResultsProps {
 interface ResultListProps
   extends ResultsProps, Pick<FlashListProps<ResultItem>, 'onEndReached' | 'ListFooterComponent'> {
   pages: SearchResults[]
+  /** Whether the site has yet to answer, so that more results may follow and their count is unknown. */
+  isPartial?: boolean
 }
 
 export function ResultList({
   pages,
+  isPartial = false,
   searchText,
   tab,
   onSelectTab,
@@ -63,11 +67,16 @@ export function ResultList({
     return (
       <>
         {index > 0 && <GroupGap />}
-        <SectionHeading title={t(`tabs.${item.kind}`)} count={item.totalCount} action={seeAllButton} />
+        <SectionHeading
+          title={t(`tabs.${item.kind}`)}
+          count={isPartial ? undefined : item.totalCount}
+          action={seeAllButton}
+        />
       </>
     )
   }
 
+  if (items.length === 0 && isPartial) return <ListSkeleton />
   if (items.length === 0) {
     const action = tab === 'all' ? undefined : { label: t('searchEverything'), onPress: () => onSelectTab('all') }
     return <NoResultsState query={searchText} action={action} />
@@ -76,6 +85,7 @@ export function ResultList({
   return (
     <VirtualList
       ref={listRef}
+      contentKey={`${tab}:${searchText}`}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
@@ -84,6 +94,7 @@ export function ResultList({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode='on-drag'
       keyboardShouldPersistTaps='handled'
+      ListFooterComponent={isPartial ? <ListSkeleton rowCount={2} /> : null}
       {...pagingProps}
     />
   )

@@ -1,25 +1,26 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 
-import { DelayedSpinner } from '@/components/common/delayed-spinner'
 import { loadNextPage, PagingFooter } from '@/components/common/paging-footer'
 import { QueryContent } from '@/components/common/query-content'
+import { useChatCache } from '@/features/chats/store/chat-cache'
 import { useIsOffline } from '@/hooks/use-is-offline'
 import { useIsSiteUnreachable } from '@/hooks/use-is-site-unreachable'
 import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus'
+import { parseSearchQuery } from '@/lib/text-search'
 
 import { useSiteSearch } from '../queries/use-queries'
+import { findPartialResults } from '../utils/cache-search'
 import { CachedResults } from './cached-results'
-import { PendingResults } from './pending-results'
 import { ResultList, type ResultsProps } from './result-list'
 
 interface SiteResultsProps extends ResultsProps {
-  /** The text in the field. `searchText` follows it after the debounce delay, and starts empty. */
+  /** The trimmed text in the field. `searchText` follows it after the debounce delay, and starts empty. */
   inputText: string
 }
 
-/** The site's results. The cache answers instead while the site cannot be reached. */
+/** The site's results. Loaded records answer until the site does, and the cache while it cannot be reached. */
 export function SiteResults({ inputText, ...props }: SiteResultsProps): ReactElement {
+  const chatCache = useChatCache()
   const searchQuery = useSiteSearch(props.searchText, props.tab)
   const isOffline = useIsOffline()
   const isSiteUnreachable = useIsSiteUnreachable()
@@ -29,20 +30,25 @@ export function SiteResults({ inputText, ...props }: SiteResultsProps): ReactEle
     return <CachedResults {...props} onRetry={() => void searchQuery.refetch()} />
   }
 
+  const firstPage = searchQuery.data?.pages[0]
+  const partialResults = findPartialResults(chatCache.getChats(), firstPage, parseSearchQuery(inputText))
+  const partialList = <ResultList {...props} searchText={inputText} pages={[partialResults]} isPartial />
+
   return (
-    <QueryContent query={searchQuery} skeleton={<PendingResults {...props} searchText={inputText} />}>
-      {({ pages }) => (
-        <View className='flex-1'>
+    <QueryContent query={searchQuery} skeleton={partialList}>
+      {({ pages }) =>
+        firstPage?.searchText === inputText ? (
           <ResultList
             {...props}
+            searchText={inputText}
             pages={pages}
-            searchText={pages[0]?.searchText ?? ''}
             onEndReached={() => loadNextPage(searchQuery)}
             ListFooterComponent={<PagingFooter query={searchQuery} />}
           />
-          {pages[0]?.searchText !== props.searchText && <DelayedSpinner />}
-        </View>
-      )}
+        ) : (
+          partialList
+        )
+      }
     </QueryContent>
   )
 }

@@ -11,7 +11,7 @@ import { useMessageCache } from '@/features/messages/store/message-cache'
 import { getPagedStaleTimeMs } from '@/lib/paged-stale-time'
 
 import { fetchSearchResults } from '../api/search.api'
-import { SEARCH_KINDS, type SearchResults } from '../schemas/search.schema'
+import type { SearchResults } from '../schemas/search.schema'
 import { createMessageIndex, type IndexedMessage } from '../utils/cache-search'
 import type { SearchTab } from '../utils/result-items'
 import { searchKeys } from './keys'
@@ -22,10 +22,6 @@ interface SearchPage extends SearchResults {
 }
 
 type SearchPages = InfiniteData<SearchPage, string | null>
-
-function hasResults(data: SearchPages | undefined): boolean {
-  return SEARCH_KINDS.some((kind) => (data?.pages[0]?.[kind].totalCount ?? 0) > 0)
-}
 
 /** Searches the site. A change of `searchText` or `tab` aborts the request in flight. */
 export function useSiteSearch(searchText: string, tab: SearchTab): UseInfiniteQueryResult<InfiniteData<SearchPage>> {
@@ -45,7 +41,7 @@ export function useSiteSearch(searchText: string, tab: SearchTab): UseInfiniteQu
     // The All tab holds the first page of every other tab. While typing, a tab keeps its previous results.
     placeholderData: (previousData, previousQuery) =>
       client.queryClient.getQueryData<SearchPages>(searchKeys.results(searchText, 'all')) ??
-      (previousQuery?.queryKey.at(-1) === tab && hasResults(previousData) ? previousData : undefined)
+      (previousQuery?.queryKey.at(-1) === tab ? previousData : undefined)
   })
 }
 

@@ -72,7 +72,7 @@ export function SearchScreen(): ReactElement {
     <Screen header={header}>
       <SearchTabs selectedTab={tab} onSelect={setTab} />
       <SiteResults
-        inputText={text}
+        inputText={text.trim()}
         searchText={debouncedText}
         tab={tab}
         onSelectTab={setTab}

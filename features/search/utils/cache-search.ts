@@ -1,11 +1,18 @@
 import type { Chat } from '@/features/chats/schemas/chat.schema'
-import { filterChatsByContact, getSortedContacts } from '@/features/contact-directory/utils/cached-contacts'
+import {
+  filterChatsByContact,
+  getSortedContacts,
+  matchesContact
+} from '@/features/contact-directory/utils/cached-contacts'
 import type { Message } from '@/features/messages/schemas/message.schema'
 import type { Page } from '@/lib/schemas'
 import { matchesSearchQuery, normalizeSearchText, type SearchQuery } from '@/lib/text-search'
 import { compareTimestamps } from '@/lib/timestamps'
 
 import type { SearchResults } from '../schemas/search.schema'
+
+/** Bounds the work of one keystroke, however many chats are loaded. */
+const MAX_PARTIAL_SEARCH_CHAT_COUNT = 300
 
 export interface IndexedMessage {
   message: Message
@@ -36,5 +43,23 @@ export function searchCache(chats: Chat[], messageIndex: IndexedMessage[], query
     chats: createGroup(matchingChats),
     messages: createGroup(messages),
     contacts: createGroup(getSortedContacts(matchingChats))
+  }
+}
+
+/** Returns the matches that are known before the site answers: those among the newest `chats` and `previousResults`. */
+export function findPartialResults(
+  chats: Chat[],
+  previousResults: SearchResults | undefined,
+  query: SearchQuery
+): SearchResults {
+  const knownChats = [...chats.slice(0, MAX_PARTIAL_SEARCH_CHAT_COUNT), ...(previousResults?.chats.items ?? [])]
+  const chatsById = new Map(filterChatsByContact(knownChats, query).map((chat) => [chat.id, chat]))
+  const messages = previousResults?.messages.items ?? []
+  const contacts = previousResults?.contacts.items ?? []
+
+  return {
+    chats: createGroup([...chatsById.values()]),
+    messages: createGroup(messages.filter(({ body }) => matchesSearchQuery(normalizeSearchText(body ?? ''), query))),
+    contacts: createGroup(contacts.filter((contact) => matchesContact(contact, query)))
   }
 }

@@ -7,7 +7,7 @@ export const SEARCH_TABS = ['all', ...SEARCH_KINDS] as const
 export type SearchTab = (typeof SEARCH_TABS)[number]
 
 /** The number of results that each group shows on the All tab. */
-export const GROUP_PREVIEW_COUNT = 3
+const GROUP_PREVIEW_COUNT = 3
 
 export type SearchResult = { key: string; contact: Contact } & (
   { type: 'chats'; chat: Chat } | { type: 'messages'; message: MessageResult } | { type: 'contacts' }
@@ -23,14 +23,10 @@ interface GroupHeading {
 
 export type ResultItem = GroupHeading | SearchResult
 
-export function createChatResult(chat: Chat): SearchResult {
-  return { type: 'chats', key: `chat:${chat.id}`, contact: chat.contact, chat }
-}
-
 function getResults(page: SearchResults, type: SearchKind): SearchResult[] {
   switch (type) {
     case 'chats':
-      return page.chats.items.map(createChatResult)
+      return page.chats.items.map((chat) => ({ type, key: `chat:${chat.id}`, contact: chat.contact, chat }))
     case 'messages':
       return page.messages.items.map((message) => ({
         type,
