@@ -1,3 +1,4 @@
+import './preview/animation-driver'
 import './preview/covered-screens.css'
 
 import { startApp } from '@/app/start-app'

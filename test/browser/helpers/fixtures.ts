@@ -7,12 +7,8 @@ import { createAppDriver, type AppDriver } from './app-driver'
 import { startPreviewServer } from './preview-server'
 import { createTextLookup } from './translations'
 
-const EXPECTED_LOG_PATTERNS = [
-  // Chromium itself logs every refused or failed request, and tests cause those on purpose.
-  /^(Failed to load resource|WebSocket connection to)/,
-  // FlashList's sticky headers ask for the native animation driver, which a browser lacks.
-  /^Animated: `useNativeDriver` is not supported/
-]
+/** Chromium itself logs every refused or failed request, and tests cause those on purpose. */
+const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/
 
 export interface PhoneOptions {
   safeAreaInsets: { top: number; bottom: number }
@@ -26,8 +22,7 @@ interface TestFixtures extends PhoneOptions {
 }
 
 function isAppWarning(message: ConsoleMessage) {
-  const isExpected = EXPECTED_LOG_PATTERNS.some((pattern) => pattern.test(message.text()))
-  return ['error', 'warning'].includes(message.type()) && !isExpected
+  return ['error', 'warning'].includes(message.type()) && !NETWORK_LOG_PATTERN.test(message.text())
 }
 
 export const test = baseTest.extend<TestFixtures, { previewOrigin: string }>({
