@@ -41,7 +41,6 @@ function createProject(platform) {
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
       '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
-      '^react-native-gesture-handler/(ReanimatedSwipeable)$': 'react-native-gesture-handler/src/components/$1',
       // Jest does not resolve this package's per-locale export patterns.
       '^chrono-node/(\\w+)$': '<rootDir>/node_modules/chrono-node/dist/cjs/locales/$1',
       '\\.css$': '<rootDir>/test/setup/empty-stylesheet.js',

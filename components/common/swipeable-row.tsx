@@ -1,13 +1,14 @@
-import { useRecyclingState } from '@shopify/flash-list'
-import { useRef, type ReactElement, type ReactNode } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
-import Swipeable, { SwipeDirection, type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
 
+import { useIsRtl } from '@/hooks/use-is-rtl'
 import { mergeClassNames } from '@/lib/class-names'
-import { playHaptic } from '@/lib/haptics'
 
 import { Icon, type IconName } from '../ui/icon'
 import { Text } from '../ui/text'
+import { SwipeArea, type SwipeDirection } from './swipe-area'
+
+const PANEL_WIDTH_DP = 128
 
 export interface SwipeAction {
   icon: IconName
@@ -17,61 +18,57 @@ export interface SwipeAction {
   onSwipe: () => void
 }
 
-/** The icon and label are left out until the first drag, which keeps scrolling cheap. */
-function SwipePanel({ action, isRevealed }: { action: SwipeAction; isRevealed: boolean }): ReactElement {
+function SwipePanel({ action, screenEdge }: { action: SwipeAction; screenEdge: SwipeDirection }): ReactElement {
+  const startEdge = useIsRtl() ? 'right' : 'left'
+
   return (
-    <View aria-hidden className={mergeClassNames('w-32 items-center justify-center gap-1', action.className)}>
-      {isRevealed && (
-        <>
-          <Icon name={action.icon} color='onFill' />
-          <Text variant='label' color='onFill'>
-            {action.label}
-          </Text>
-        </>
+    <View
+      aria-hidden
+      className={mergeClassNames(
+        'absolute inset-y-0 items-center justify-center gap-1',
+        screenEdge === startEdge ? 'start-0' : 'end-0',
+        action.className
       )}
+      style={{ width: PANEL_WIDTH_DP }}
+    >
+      <Icon name={action.icon} color='onFill' />
+      <Text variant='label' color='onFill'>
+        {action.label}
+      </Text>
     </View>
   )
 }
 
 interface SwipeableRowProps {
-  /** Resets the row when the list recycles it for another item. */
-  itemId: string
   isEnabled?: boolean
+  swipeLeftAction: SwipeAction
   swipeRightAction?: SwipeAction
-  swipeLeftAction?: SwipeAction
+  /** Must be opaque, because it covers the panels. */
   children: ReactNode
 }
 
 /** A list row that runs an action when swiped, and then closes. */
 export function SwipeableRow({
-  itemId,
   isEnabled = true,
-  swipeRightAction,
   swipeLeftAction,
+  swipeRightAction,
   children
 }: SwipeableRowProps): ReactElement {
-  const swipeableRef = useRef<SwipeableMethods>(null)
-  const [isRevealed, setIsRevealed] = useRecyclingState(false, [itemId])
-
-  function handleSwipe(direction: SwipeDirection): void {
-    swipeableRef.current?.close()
-    playHaptic('impact')
-    const action = direction === SwipeDirection.RIGHT ? swipeRightAction : swipeLeftAction
-    action?.onSwipe()
-  }
-
   return (
-    <Swipeable
-      ref={swipeableRef}
-      enabled={isEnabled}
-      overshootLeft={false}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
-      onSwipeableWillOpen={handleSwipe}
-      renderLeftActions={swipeRightAction && (() => <SwipePanel action={swipeRightAction} isRevealed={isRevealed} />)}
-      renderRightActions={swipeLeftAction && (() => <SwipePanel action={swipeLeftAction} isRevealed={isRevealed} />)}
+    <SwipeArea
+      direction={swipeRightAction ? 'both' : 'left'}
+      isEnabled={isEnabled}
+      triggerDistanceDp={PANEL_WIDTH_DP / 2}
+      maxDistanceDp={PANEL_WIDTH_DP}
+      onSwipe={(direction) => (direction === 'left' ? swipeLeftAction : swipeRightAction)?.onSwipe()}
+      renderBackground={() => (
+        <>
+          {swipeRightAction && <SwipePanel action={swipeRightAction} screenEdge='left' />}
+          <SwipePanel action={swipeLeftAction} screenEdge='right' />
+        </>
+      )}
     >
       {children}
-    </Swipeable>
+    </SwipeArea>
   )
 }

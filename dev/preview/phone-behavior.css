@@ -30,11 +30,6 @@ textarea {
   field-sizing: content;
 }
 
-/* A phone scrolls the list from a swipeable bubble; a browser's touch emulation needs this to do the same. */
-[data-testid='message-list'] * {
-  touch-action: pan-y !important;
-}
-
 /* A browser scrolls a clipped view to an input that takes the focus while its sheet slides in; a phone does not. */
 [style*='overflow: hidden'] {
   overflow: clip !important;

@@ -2,12 +2,12 @@ import type { Page } from '@playwright/test'
 
 import { expect, test } from './helpers/fixtures'
 
-async function swipeFirstRow(page: Page, startX: number, endX: number) {
+async function swipeFirstRow(page: Page, startX: number, ...targetXs: number[]) {
   const row = page.getByTestId('chat-row').first()
   await row.hover({ position: { x: startX, y: 40 } })
   const rowTop = await row.evaluate((element) => element.getBoundingClientRect().top)
   await page.mouse.down()
-  await page.mouse.move(endX, rowTop + 40, { steps: 10 })
+  for (const targetX of targetXs) await page.mouse.move(targetX, rowTop + 40, { steps: 10 })
   await page.mouse.up()
 }
 
@@ -25,6 +25,16 @@ test('a swipe to the right opens the follow-up sheet', async ({ app, page }) => 
   await swipeFirstRow(page, 60, 300)
 
   await expect(app.locateButton('Set follow-up')).toBeVisible()
+})
+
+test('a swipe that returns to its start neither closes nor opens the chat', async ({ app, page, site }) => {
+  await app.signIn()
+
+  await swipeFirstRow(page, 340, 100, 340)
+
+  await expect(page.getByText('Close', { exact: true })).toBeHidden()
+  await expect(app.locateTab('Chats')).toBeVisible()
+  expect((await site.getChat('chat-1')).status).toBe('open')
 })
 
 test('scrolling loads the pages after the first', async ({ app, page, site }) => {

@@ -47,12 +47,7 @@ export function ChatRow({ chat }: { chat: Chat }): ReactElement {
   }
 
   return (
-    <SwipeableRow
-      itemId={chat.id}
-      isEnabled={!isSelecting}
-      swipeRightAction={followUpSwipe}
-      swipeLeftAction={statusSwipe}
-    >
+    <SwipeableRow isEnabled={!isSelecting} swipeRightAction={followUpSwipe} swipeLeftAction={statusSwipe}>
       <Pressable
         testID='chat-row'
         feedback='highlight'
