@@ -20,7 +20,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
   return (
     <ScrollView
-      alwaysBounceVertical={false}
+      keyboardDismissMode='on-drag'
       keyboardShouldPersistTaps='handled'
       contentContainerClassName='grow items-center justify-center px-8 pb-12 pt-8'
     >

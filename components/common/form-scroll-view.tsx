@@ -8,8 +8,8 @@ import { mergeClassNames } from '@/lib/class-names'
 import { Separator } from '../ui/separator'
 import { useToastOffset } from '../ui/toast'
 
-/** Leaves room under the focused input for its error text. */
-const FOCUSED_INPUT_MARGIN_DP = 48
+/** Leaves room under the focused input for two lines of error text. */
+const FOCUSED_INPUT_MARGIN_DP = 72
 
 interface FormScrollViewProps {
   /** Fixed at the bottom, and above the keyboard while it is open. */

@@ -49,7 +49,7 @@ export function DueTodayRow({ chat }: { chat: FollowUpChat }): ReactElement {
         className='max-w-[50%] shrink flex-row items-center gap-1 pe-4 ps-2'
       >
         <Icon name={isOverdue ? 'alarm' : 'alarm-outline'} size={15} color={timeColor} />
-        <Text variant='label' color={timeColor} className='shrink'>
+        <Text variant='label' color={timeColor} className='shrink text-right'>
           {isOverdue ? t('dueToday.overdue', { time }) : time}
         </Text>
       </Pressable>

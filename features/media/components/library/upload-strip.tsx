@@ -12,8 +12,9 @@ import { Text } from '@/components/ui/text'
 import { useLibraryUploads } from '../../hooks/use-library-uploads'
 import type { LibraryUpload } from '../../store/library-uploads'
 import { getTileSize, GRID_GAP_DP } from '../../utils/grid-rows'
+import { getPreviewVariant } from '../../utils/preview'
 import { MediaThumbnail } from '../media-thumbnail'
-import { UploadCover } from '../transfer-progress'
+import { TransferProgress, UploadCover } from '../transfer-progress'
 
 function UploadTile({ upload, size }: { upload: LibraryUpload; size: number }): ReactElement {
   const { t } = useTranslation(['media', 'common'])
@@ -21,6 +22,19 @@ function UploadTile({ upload, size }: { upload: LibraryUpload; size: number }): 
   const { fileName } = upload.file
   const cancelUpload = (): void => uploads.cancelUpload(upload)
 
+  if (!upload.hasFailed && getPreviewVariant(upload.file) === null) {
+    return (
+      <View
+        className='items-center justify-center gap-1 bg-action-container px-1.5'
+        style={{ width: size, height: size }}
+      >
+        <TransferProgress direction='upload' progress={upload.progress} onCancel={cancelUpload} />
+        <Text variant='caption' numberOfLines={1} className='max-w-full'>
+          {fileName}
+        </Text>
+      </View>
+    )
+  }
   if (!upload.hasFailed) {
     return (
       <View>
