@@ -1,5 +1,6 @@
 import './preview/animation-driver'
 import './preview/covered-screens.css'
+import './preview/drag-cancels-press'
 
 import { startApp } from '@/app/start-app'
 

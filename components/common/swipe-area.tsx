@@ -79,7 +79,7 @@ export function SwipeArea({
     <GestureDetector gesture={panGesture} touchAction='pan-y'>
       <View collapsable={false}>
         {isSwiping && renderBackground(offsetDp)}
-        <Animated.View style={[contentStyle, { pointerEvents: isSwiping ? 'none' : 'auto' }]}>{children}</Animated.View>
+        <Animated.View style={contentStyle}>{children}</Animated.View>
       </View>
     </GestureDetector>
   )
