@@ -14,8 +14,7 @@ const UNCOMPILED_PACKAGES = [
   'standard-navigation',
   'nativewind',
   '@shopify/flash-list',
-  '@gorhom',
-  'd3-'
+  '@gorhom'
 ]
 
 function createProject(platform) {

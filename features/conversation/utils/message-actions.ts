@@ -1,4 +1,5 @@
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
+import { hasLetter } from '@/lib/letters'
 
 /** The customer sees a quote, so only a message that they have too can be quoted. */
 export function isQuotable({ type, status }: TimelineMessage): boolean {
@@ -11,7 +12,7 @@ export function requiresOpenWindow({ type }: TimelineMessage): boolean {
 
 /** Returns the text that Translate applies to; null for a note and for a message without letters. */
 export function getTranslatableText({ type, body }: TimelineMessage): string | null {
-  return type !== 'note' && body !== null && /\p{L}/u.test(body) ? body : null
+  return type !== 'note' && body !== null && hasLetter(body) ? body : null
 }
 
 /** Returns the text that Copy writes, with its formatting markers; empty if the message has no text. */

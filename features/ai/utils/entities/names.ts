@@ -15,7 +15,7 @@ import { STOP_WORDS } from './stop-words'
 
 /** Skips a title such as "Mrs", then captures up to six words or initials. */
 const WORD_SEQUENCE_PATTERN =
-  /^[ "*_]*(?:(?:mrs?|ms|miss|dr)\.? )?((?:\p{L}\. |\p{L}[\p{L}\p{M}'-]*(?![\p{L}\p{M}\d_:]) ?){1,6})/iu
+  /^[ "*_]*(?:(?:mrs?|ms|miss|dr)\.? )?((?:\p{L}(?:\. |[\p{L}\p{M}'-]*(?![\p{L}\p{M}\d_:]) ?)){1,6})/iu
 const PARTICLE_PATTERN = /^(?:al|bin|da|das|de|del|den|der|di|dos|du|la|le|van|von)$/
 /** Text after a complete name: no further word, or a word that starts the next piece of information. */
 const PHRASE_END_PATTERN =
