@@ -66,8 +66,12 @@ export function SwipeArea({
     .onUpdate(({ translationX }) => offsetDp.set(clamp(translationX, minOffsetDp, maxOffsetDp)))
     .onEnd(({ velocityX }, isCompleted) => {
       const offsetSign = Math.sign(offsetDp.get())
-      const distanceDp = (offsetDp.get() + velocityX * PROJECTION_SECONDS) * offsetSign
-      if (isCompleted && distanceDp >= triggerDistanceDp) scheduleOnRN(completeSwipe, offsetSign > 0 ? 'right' : 'left')
+      const distanceDp = Math.abs(offsetDp.get())
+      // At most doubling the distance keeps a quick move back past the start from running the opposite action.
+      const projectionDp = Math.min(velocityX * offsetSign * PROJECTION_SECONDS, distanceDp)
+      if (isCompleted && distanceDp + projectionDp >= triggerDistanceDp) {
+        scheduleOnRN(completeSwipe, offsetSign > 0 ? 'right' : 'left')
+      }
       offsetDp.set(
         withSpring(0, SHEET_SPRING, (isFinished) => {
           if (isFinished) scheduleOnRN(setIsSwiping, false)

@@ -35,7 +35,7 @@ function SheetHeader(): ReactElement {
   return (
     <>
       {accessory}
-      <View className='-mb-px rounded-t-3xl bg-surface-elevated px-4 py-2'>
+      <View testID='sheet-header' className='-mb-px rounded-t-3xl bg-surface-elevated px-4 py-2'>
         <View className='h-[5px] w-10 self-center rounded-full bg-control-border/30' />
         {title !== undefined && (
           <Text variant='title' role='heading' numberOfLines={2} className='pb-1 pt-4'>
