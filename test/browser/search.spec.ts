@@ -10,6 +10,28 @@ test('a message result opens its chat at that message', async ({ app, page }) =>
   await expect(page.getByTestId('message-list').getByText(/^Week 17 for the café/)).toBeInViewport()
 })
 
+/** Only the recent one is on the chat's newest page. */
+const ORDER_NUMBERS = { old: '4108', recent: '4228' }
+const SLOW_PAGES = { newest: '/messages?limit', surrounding: 'aroundMessageId' }
+
+for (const [pageName, pathSubstring] of Object.entries(SLOW_PAGES)) {
+  for (const [age, orderNumber] of Object.entries(ORDER_NUMBERS)) {
+    test(`the ${age} result stays in view after a slow ${pageName} page`, async ({ app, page, site }) => {
+      const text = new RegExp(`^Booked as order ${orderNumber}`)
+      await app.signIn()
+      await app.openTab('Search')
+      await page.getByRole('searchbox').fill(orderNumber)
+      await site.addFault({ pathSubstring, delayMs: 300 })
+
+      await app.pressText(text)
+      await page.getByTestId('message-highlight').waitFor()
+      await page.getByTestId('message-highlight').waitFor({ state: 'detached' })
+
+      await expect(page.getByTestId('message-list').getByText(text)).toBeInViewport()
+    })
+  }
+}
+
 test('the Messages tab loads results beyond its first page', async ({ app, page, site }) => {
   for (let number = 1; number <= 45; number += 1) {
     await site.addInboundMessage({ chatId: 'chat-1', body: `Cactus ${number}` })

@@ -30,13 +30,15 @@ export function useMessageJump(chatId: string, latestTimeline: Timeline): Messag
   const [requestedMessageId, setRequestedMessageId] = useState<string>()
   const requestedTimeline = useTimeline(chatId, requestedMessageId)
 
-  const { isFetched, error } = requestedTimeline
+  // Both pages load at once. The newest can add messages above the target, so the list waits for it too.
+  const isLatestSettled = latestTimeline.isFetched || latestTimeline.error !== null
+  const isFetched = isLatestSettled && requestedTimeline.isFetched
+  const error = isLatestSettled ? requestedTimeline.error : null
   const timeline = isFetched ? requestedTimeline : latestTimeline
   const isTargetLoaded = timeline.messages.some(({ id }) => id === targetMessageId)
   const isLoadingTarget = targetMessageId !== undefined && !isTargetLoaded
   const isTargetRequested = requestedMessageId === targetMessageId
-  // Offline, the request fails before the stored messages have been read.
-  const isTargetMissing = isLoadingTarget && isTargetRequested && (isFetched || error !== null) && !timeline.isLoading
+  const isTargetMissing = isLoadingTarget && isTargetRequested && (isFetched || error !== null)
 
   if (isLoadingTarget && !isTargetRequested) setRequestedMessageId(targetMessageId)
   // A request that is no longer needed is dropped, or its late response would move the list.
