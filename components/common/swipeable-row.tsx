@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react'
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode, type RefObject } from 'react'
 import { View } from 'react-native'
 
 import { useIsRtl } from '@/hooks/use-is-rtl'
@@ -39,7 +39,23 @@ function SwipePanel({ action, screenEdge }: { action: SwipeAction; screenEdge: S
   )
 }
 
+/** Mounted during a swipe. Sets `isRecycledRef` while `itemId` differs from the one that the swipe started on. */
+function RecycleDetector({ itemId, isRecycledRef }: { itemId: string; isRecycledRef: RefObject<boolean> }): null {
+  const [swipedItemId] = useState(itemId)
+
+  useLayoutEffect(() => {
+    isRecycledRef.current = itemId !== swipedItemId
+    return () => {
+      isRecycledRef.current = false
+    }
+  }, [itemId, swipedItemId, isRecycledRef])
+
+  return null
+}
+
 interface SwipeableRowProps {
+  /** A swipe runs no action if the list recycles the row for another item before the release. */
+  itemId: string
   isEnabled?: boolean
   swipeLeftAction: SwipeAction
   swipeRightAction?: SwipeAction
@@ -49,22 +65,31 @@ interface SwipeableRowProps {
 
 /** A list row that runs an action when swiped, and then closes. */
 export function SwipeableRow({
+  itemId,
   isEnabled = true,
   swipeLeftAction,
   swipeRightAction,
   children
 }: SwipeableRowProps): ReactElement {
+  const isRecycledRef = useRef(false)
+
+  function runAction(direction: SwipeDirection): void {
+    const action = direction === 'left' ? swipeLeftAction : swipeRightAction
+    if (!isRecycledRef.current) action?.onSwipe()
+  }
+
   return (
     <SwipeArea
       direction={swipeRightAction ? 'both' : 'left'}
       isEnabled={isEnabled}
       triggerDistanceDp={PANEL_WIDTH_DP / 2}
       maxDistanceDp={PANEL_WIDTH_DP}
-      onSwipe={(direction) => (direction === 'left' ? swipeLeftAction : swipeRightAction)?.onSwipe()}
+      onSwipe={runAction}
       renderBackground={() => (
         <>
           {swipeRightAction && <SwipePanel action={swipeRightAction} screenEdge='left' />}
           <SwipePanel action={swipeLeftAction} screenEdge='right' />
+          <RecycleDetector itemId={itemId} isRecycledRef={isRecycledRef} />
         </>
       )}
     >

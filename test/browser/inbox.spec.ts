@@ -2,12 +2,16 @@ import type { Page } from '@playwright/test'
 
 import { expect, test } from './helpers/fixtures'
 
-async function swipeFirstRow(page: Page, startX: number, ...targetXs: number[]) {
+async function dragFirstRow(page: Page, startX: number, ...targetXs: number[]) {
   const row = page.getByTestId('chat-row').first()
   await row.hover({ position: { x: startX, y: 40 } })
   const rowTop = await row.evaluate((element) => element.getBoundingClientRect().top)
   await page.mouse.down()
   for (const targetX of targetXs) await page.mouse.move(targetX, rowTop + 40, { steps: 10 })
+}
+
+async function swipeFirstRow(page: Page, startX: number, ...targetXs: number[]) {
+  await dragFirstRow(page, startX, ...targetXs)
   await page.mouse.up()
 }
 
@@ -32,9 +36,24 @@ test('a swipe that returns to its start neither closes nor opens the chat', asyn
 
   await swipeFirstRow(page, 340, 100, 340)
 
-  await expect(page.getByText('Close', { exact: true })).toBeHidden()
+  await expect(page.getByText('Close chat')).toBeHidden()
   await expect(app.locateTab('Chats')).toBeVisible()
   expect((await site.getChat('chat-1')).status).toBe('open')
+})
+
+test('a swipe closes no other chat after its own has left the list', async ({ app, page, site }) => {
+  await site.resetData({ chatCount: 60 })
+  await app.signIn()
+  await app.pressText('Open')
+  await dragFirstRow(page, 340, 100)
+  await site.updateChat('chat-1', { status: 'closed' })
+  const expectedCounts = await site.requestAsAdmin<{ open: number }>('GET', '/chats/counts')
+  await app.locateButton(new RegExp(`^Open\\s*${expectedCounts.open}$`)).waitFor()
+
+  await page.mouse.up()
+
+  await expect(page.getByText('Close chat')).toBeHidden()
+  expect(await site.requestAsAdmin('GET', '/chats/counts')).toEqual(expectedCounts)
 })
 
 test('scrolling loads the pages after the first', async ({ app, page, site }) => {

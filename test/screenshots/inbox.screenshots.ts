@@ -68,7 +68,7 @@ test('many follow-ups', async ({ app, site, captureScreen }) => {
   await captureScreen('due-today')
 })
 
-test('swipes', async ({ app, page, captureScreen }) => {
+test('swipes @arabic', async ({ app, page, captureScreen }) => {
   await app.signIn()
   const row = page.getByTestId('chat-row').first()
   await row.hover()

@@ -47,7 +47,12 @@ export function ChatRow({ chat }: { chat: Chat }): ReactElement {
   }
 
   return (
-    <SwipeableRow isEnabled={!isSelecting} swipeRightAction={followUpSwipe} swipeLeftAction={statusSwipe}>
+    <SwipeableRow
+      itemId={chat.id}
+      isEnabled={!isSelecting}
+      swipeRightAction={followUpSwipe}
+      swipeLeftAction={statusSwipe}
+    >
       <Pressable
         testID='chat-row'
         feedback='highlight'

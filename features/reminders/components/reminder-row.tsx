@@ -40,7 +40,7 @@ export function ReminderRow({ reminder, isOverdue, onOpenMenu }: ReminderRowProp
   }
 
   return (
-    <SwipeableRow swipeLeftAction={deleteAction}>
+    <SwipeableRow itemId={id} swipeLeftAction={deleteAction}>
       <View testID='reminder-row' className='min-h-[68px] flex-row bg-surface'>
         <Pressable
           accessibilityRole='checkbox'
