@@ -22,6 +22,12 @@ async function submitSearch(text) {
   fireEvent(await screen.findByDisplayValue(text), 'submitEditing')
 }
 
+/** Enters one character after another with no pause, so only the first one passes the debounce. */
+async function typeQuickly(label, text) {
+  const field = await screen.findByLabelText(label)
+  for (let length = 1; length <= text.length; length += 1) fireEvent.changeText(field, text.slice(0, length))
+}
+
 async function addContact(phone) {
   await pressButton('Add contact')
   await typeInField('Phone number', phone)
@@ -48,6 +54,39 @@ describe('Search', () => {
 
     expect(await screen.findByText('tul')).toBeOnTheScreen()
     expect(screen.queryByText('See you on Tuesday')).not.toBeOnTheScreen()
+  })
+
+  it('keeps “No results” until the site answers the next letter', async () => {
+    const { site } = await renderTab('Search')
+    await submitSearch('zz')
+    await screen.findByText('No results')
+    await site.addFault({ pathSubstring: '/search', ...SLOW_RESPONSE })
+
+    await typeInField(SEARCH_LABEL, 'zzz')
+
+    expect(screen.getByText('No results')).toBeOnTheScreen()
+  })
+
+  it('removes “No results” as soon as a letter is deleted', async () => {
+    const { site } = await renderTab('Search')
+    await submitSearch('tulipz')
+    await screen.findByText('No results')
+    await site.addFault({ pathSubstring: '/search', ...SLOW_RESPONSE })
+
+    await typeInField(SEARCH_LABEL, 'tulip')
+
+    expect(screen.queryByText('No results')).not.toBeOnTheScreen()
+  })
+
+  it('follows every keystroke while offline', async () => {
+    const { adapters } = await renderTab('Search')
+    adapters.connectivity.setOnline(false)
+    await submitSearch('zz')
+    await screen.findByText('No results')
+
+    await typeQuickly(SEARCH_LABEL, 'joz')
+
+    expect(screen.getByText(/Nothing matches “joz”/)).toBeOnTheScreen()
   })
 
   it('opens a stored message while offline', async () => {
@@ -121,6 +160,29 @@ describe('Contacts', () => {
 
     expect(await screen.findByText('Arjun')).toBeOnTheScreen()
     expect(screen.queryByText('Ana Ribeiro')).not.toBeOnTheScreen()
+  })
+
+  it('keeps “No results” until the site answers the next letter', async () => {
+    const { site } = await renderTab('Contacts')
+    await typeInField('Search contacts', 'zz')
+    await screen.findByText('No results')
+    await site.addFault({ pathSubstring: '/contacts', ...SLOW_RESPONSE })
+
+    await typeInField('Search contacts', 'zzz')
+
+    expect(screen.getByText('No results')).toBeOnTheScreen()
+  })
+
+  it('finds a loaded contact who has no chat while offline', async () => {
+    const { adapters } = await renderApp()
+    await openTab('Contacts')
+    await screen.findByText('Arjun Kapoor')
+    adapters.connectivity.setOnline(false)
+
+    await typeQuickly('Search contacts', 'arjun')
+
+    expect(screen.getByText(/only the contacts loaded so far/)).toBeOnTheScreen()
+    expect(await screen.findByText('Arjun')).toBeOnTheScreen()
   })
 
   it('shows a field error for an invalid number', async () => {

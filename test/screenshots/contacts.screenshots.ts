@@ -19,6 +19,15 @@ test('list and detail @arabic', async ({ app, page, captureScreen }) => {
   await captureScreen('edit-name')
 })
 
+test('narrowed before the site answers @arabic', async ({ app, page, site, captureScreen }) => {
+  await app.signIn()
+  await app.openTab('Contacts')
+  await app.locateText('Arjun Kapoor').waitFor()
+  await site.addFault({ pathSubstring: 'query=', delayMs: 10_000 })
+  await page.getByRole('searchbox').fill('rose')
+  await captureScreen('narrowed')
+})
+
 test('new contact', async ({ app, page, captureScreen }) => {
   await app.signIn()
   await app.openTab('Contacts')

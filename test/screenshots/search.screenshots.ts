@@ -27,6 +27,16 @@ test('results and recent searches @arabic', async ({ app, page, captureScreen })
   await captureScreen('recent')
 })
 
+test('narrowed before the site answers @arabic', async ({ app, page, site, captureScreen }) => {
+  await app.signIn()
+  await app.openTab('Search')
+  await page.getByRole('searchbox').fill('rose')
+  await app.locateButton(app.getText('search:seeAll.messages')).waitFor()
+  await site.addFault({ pathSubstring: '/search', delayMs: 10_000 })
+  await page.getByRole('searchbox').fill('rosen')
+  await captureScreen('narrowed')
+})
+
 test('states', async ({ app, page, site, context, captureScreen }) => {
   const searchField = page.getByRole('searchbox')
   await app.signIn()

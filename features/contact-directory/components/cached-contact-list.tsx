@@ -2,9 +2,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useCachedChats } from '@/features/chats/queries/use-queries'
+import { useLoadedContacts } from '@/features/contacts/queries/use-queries'
 import { parseSearchQuery } from '@/lib/text-search'
 
-import { filterChatsByContact, getSortedContacts } from '../utils/cached-contacts'
+import { getSortedContacts, matchesContact } from '../utils/cached-contacts'
 import { CacheNotice } from './cache-notice'
 import { ContactList } from './contact-list'
 import { ContactsEmptyState } from './contacts-empty-state'
@@ -15,10 +16,14 @@ interface CachedContactListProps {
   onRetry: () => void
 }
 
-/** The contacts of the cached chats, for when the site cannot be reached. */
+/** The loaded contacts and those of the cached chats, for when the site cannot be reached. */
 export function CachedContactList({ searchText, startLetter, onRetry }: CachedContactListProps): ReactElement {
   const { t } = useTranslation('contact-directory')
-  const contacts = getSortedContacts(filterChatsByContact(useCachedChats(), parseSearchQuery(searchText)))
+  const loadedContacts = useLoadedContacts()
+  const chatContacts = useCachedChats().map((chat) => chat.contact)
+  const cachedContacts = getSortedContacts([...loadedContacts, ...chatContacts])
+  const query = parseSearchQuery(searchText)
+  const contacts = cachedContacts.filter((contact) => matchesContact(contact, query))
 
   return (
     <>

@@ -6,6 +6,8 @@ import { loadNextPage, PagingFooter } from '@/components/common/paging-footer'
 import { QueryFallback } from '@/components/common/query-content'
 import { ListSkeleton } from '@/components/ui/skeleton'
 import { useContacts } from '@/features/contacts/queries/use-queries'
+import { useIsOffline } from '@/hooks/use-is-offline'
+import { useIsSiteUnreachable } from '@/hooks/use-is-site-unreachable'
 import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus'
 import { useRefreshControl } from '@/hooks/use-refresh-control'
 import { isApiError } from '@/lib/api-error'
@@ -30,23 +32,32 @@ export function PagedContactList({ inputText, searchText }: PagedContactListProp
   const contactsQuery = useContacts(params)
   const { data, error, hasPreviousPage, hasNextPage, isPlaceholderData, refetch, fetchPreviousPage } = contactsQuery
   const refreshControl = useRefreshControl(() => refetch({ throwOnError: true }))
+  const isOffline = useIsOffline()
+  const isSiteUnreachable = useIsSiteUnreachable()
   useRefetchOnFocus(refetch, contactsQuery.isStale)
 
   function loadPreviousPage(): void {
     if (hasPreviousPage) fetchPreviousPage({ throwOnError: true }).catch(reportError)
   }
 
+  const answeredText = data?.params.query ?? ''
+  // Until the site answers `inputText`, the list shows the matches among the loaded contacts.
+  const isPartial = answeredText !== inputText
+  const hasConnectionError = data === undefined && isApiError(error, 'offline', 'unreachable')
   const skeleton = <ListSkeleton rowCount={12} />
-  if (data === undefined && isApiError(error, 'offline', 'unreachable')) {
-    return <CachedContactList searchText={searchText} startLetter={params.startLetter} onRetry={() => void refetch()} />
+  if (hasConnectionError || (isPartial && (isOffline || isSiteUnreachable))) {
+    return <CachedContactList searchText={inputText} startLetter={params.startLetter} onRetry={() => void refetch()} />
   }
   if (data === undefined) return <QueryFallback query={contactsQuery} skeleton={skeleton} />
 
-  // Until the site answers `inputText`, the list shows the matches among the loaded contacts.
-  const isPartial = (data.params.query ?? '') !== inputText
+  // An empty answer stays while the user types on, so it does not alternate with the skeleton.
+  if (data.contacts.length === 0 && inputText.startsWith(answeredText)) {
+    return <ContactsEmptyState searchText={answeredText} />
+  }
+
   const query = parseSearchQuery(inputText)
   const contacts = isPartial ? data.contacts.filter((contact) => matchesContact(contact, query)) : data.contacts
-  if (contacts.length === 0) return isPartial ? skeleton : <ContactsEmptyState searchText={inputText} />
+  if (contacts.length === 0) return skeleton
 
   return (
     <View className='flex-1'>

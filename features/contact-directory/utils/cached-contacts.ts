@@ -29,8 +29,10 @@ export function filterChatsByContact(chats: Chat[], query: SearchQuery): Chat[] 
   return chats.filter((chat) => matchesContact(chat.contact, query))
 }
 
-/** Returns the distinct contacts of `chats` in the order of the contact list. */
-export function getSortedContacts(chats: Chat[]): Contact[] {
-  const contacts = [...new Map(chats.map((chat) => [chat.contactId, chat.contact])).values()]
-  return contacts.sort((first, second) => (getIndexEntry(first).sortKey < getIndexEntry(second).sortKey ? -1 : 1))
+/** Returns `contacts` in the order of the contact list. Of several with the same ID, the last is kept. */
+export function getSortedContacts(contacts: Contact[]): Contact[] {
+  const distinctContacts = [...new Map(contacts.map((contact) => [contact.id, contact])).values()]
+  return distinctContacts.sort((first, second) =>
+    getIndexEntry(first).sortKey < getIndexEntry(second).sortKey ? -1 : 1
+  )
 }

@@ -10,11 +10,12 @@ import { parseSearchQuery } from '@/lib/text-search'
 
 import { useSiteSearch } from '../queries/use-queries'
 import { findPartialResults } from '../utils/cache-search'
+import { hasResults } from '../utils/result-items'
 import { CachedResults } from './cached-results'
 import { ResultList, type ResultsProps } from './result-list'
 
 interface SiteResultsProps extends ResultsProps {
-  /** The trimmed text in the field. `searchText` follows it after the debounce delay, and starts empty. */
+  /** The trimmed text in the field. `searchText` follows it after the debounce delay. */
   inputText: string
 }
 
@@ -26,21 +27,24 @@ export function SiteResults({ inputText, ...props }: SiteResultsProps): ReactEle
   const isSiteUnreachable = useIsSiteUnreachable()
   useRefetchOnFocus(searchQuery.refetch, searchQuery.isStale)
 
-  if (props.searchText !== '' && (isOffline || isSiteUnreachable)) {
-    return <CachedResults {...props} onRetry={() => void searchQuery.refetch()} />
+  if (isOffline || isSiteUnreachable) {
+    return <CachedResults {...props} searchText={inputText} onRetry={() => void searchQuery.refetch()} />
   }
 
   const firstPage = searchQuery.data?.pages[0]
   const partialResults = findPartialResults(chatCache.getChats(), firstPage, parseSearchQuery(inputText))
   const partialList = <ResultList {...props} searchText={inputText} pages={[partialResults]} isPartial />
+  // An empty answer stays while the user types on, so it does not alternate with the skeleton.
+  const isStillEmpty =
+    firstPage && inputText.startsWith(firstPage.searchText) && !hasResults([firstPage, partialResults], props.tab)
 
   return (
     <QueryContent query={searchQuery} skeleton={partialList}>
       {({ pages }) =>
-        firstPage?.searchText === inputText ? (
+        isStillEmpty || firstPage?.searchText === inputText ? (
           <ResultList
             {...props}
-            searchText={inputText}
+            searchText={firstPage.searchText}
             pages={pages}
             onEndReached={() => loadNextPage(searchQuery)}
             ListFooterComponent={<PagingFooter query={searchQuery} />}

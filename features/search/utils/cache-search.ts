@@ -42,7 +42,7 @@ export function searchCache(chats: Chat[], messageIndex: IndexedMessage[], query
   return {
     chats: createGroup(matchingChats),
     messages: createGroup(messages),
-    contacts: createGroup(getSortedContacts(matchingChats))
+    contacts: createGroup(getSortedContacts(matchingChats.map((chat) => chat.contact)))
   }
 }
 

@@ -54,3 +54,7 @@ export function createResultItems(pages: SearchResults[], tab: SearchTab): Resul
   if (tab !== 'all') return createGroupItems(pages, tab, Infinity)
   return SEARCH_KINDS.flatMap((kind) => createGroupItems(pages, kind, GROUP_PREVIEW_COUNT))
 }
+
+export function hasResults(pages: SearchResults[], tab: SearchTab): boolean {
+  return createResultItems(pages, tab).length > 0
+}
