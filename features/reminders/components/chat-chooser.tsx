@@ -7,9 +7,9 @@ import { ListRow } from '@/components/ui/list-row'
 import { SearchField } from '@/components/ui/search-field'
 import { useCachedChats } from '@/features/chats/queries/use-queries'
 import { ContactAvatar } from '@/features/contacts/components/contact-avatar'
+import { matchesContact } from '@/features/contacts/utils/contact-index'
 import { getContactName, getContactSubtitle } from '@/features/contacts/utils/contact-name'
-import { getContactSearchText } from '@/features/contacts/utils/contact-search'
-import { matchesSearchQuery, MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text-search'
+import { MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text-search'
 
 interface ChatChooserProps {
   selectedChatId: string
@@ -20,14 +20,13 @@ interface ChatChooserProps {
 export function ChatChooser({ selectedChatId, onSelect }: ChatChooserProps): ReactElement {
   const { t } = useTranslation(['reminders', 'common'])
   const [queryText, setQueryText] = useState('')
-  const entries = useCachedChats().map((chat) => ({ chat, searchText: getContactSearchText(chat.contact) }))
-  if (entries.length === 0) {
+  const chats = useCachedChats()
+  if (chats.length === 0) {
     return <EmptyState icon='chatbubbles-outline' title={t('form.noChatsTitle')} message={t('form.noChatsMessage')} />
   }
 
   const query = parseSearchQuery(queryText)
-  const matches =
-    query.length === 0 ? entries : entries.filter(({ searchText }) => matchesSearchQuery(searchText, query))
+  const matches = chats.filter((chat) => matchesContact(chat.contact, query))
 
   return (
     <>
@@ -47,10 +46,10 @@ export function ChatChooser({ selectedChatId, onSelect }: ChatChooserProps): Rea
       ) : (
         <VirtualList
           data={matches}
-          keyExtractor={({ chat }) => chat.id}
+          keyExtractor={(chat) => chat.id}
           keyboardShouldPersistTaps='handled'
           maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item: { chat } }) => (
+          renderItem={({ item: chat }) => (
             <ListRow
               title={getContactName(chat.contact)}
               subtitle={getContactSubtitle(chat.contact)}

@@ -1,9 +1,5 @@
 import type { Chat } from '@/features/chats/schemas/chat.schema'
-import {
-  filterChatsByContact,
-  getSortedContacts,
-  matchesContact
-} from '@/features/contact-directory/utils/cached-contacts'
+import { getSortedContacts, matchesContact } from '@/features/contacts/utils/contact-index'
 import type { Message } from '@/features/messages/schemas/message.schema'
 import type { Page } from '@/lib/schemas'
 import { matchesSearchQuery, normalizeSearchText, type SearchQuery } from '@/lib/text-search'
@@ -24,6 +20,10 @@ export function createMessageIndex(messages: Message[]): IndexedMessage[] {
   return messages
     .flatMap((message) => (message.body ? { message, normalizedBody: normalizeSearchText(message.body) } : []))
     .sort((first, second) => compareTimestamps(second.message.createdAt, first.message.createdAt))
+}
+
+function filterChatsByContact(chats: Chat[], query: SearchQuery): Chat[] {
+  return chats.filter((chat) => matchesContact(chat.contact, query))
 }
 
 function createGroup<Item>(items: Item[]): Page<Item> & { totalCount: number } {

@@ -1,8 +1,8 @@
-import type { Chat } from '@/features/chats/schemas/chat.schema'
-import type { Contact } from '@/features/contacts/schemas/contact.schema'
-import { getContactSortKey } from '@/features/contacts/utils/contact-order'
-import { getContactSearchText } from '@/features/contacts/utils/contact-search'
 import { matchesSearchQuery, type SearchQuery } from '@/lib/text-search'
+
+import type { Contact } from '../schemas/contact.schema'
+import { getContactSortKey } from './contact-order'
+import { getContactSearchText } from './contact-search'
 
 interface IndexEntry {
   searchText: string
@@ -23,10 +23,6 @@ function getIndexEntry(contact: Contact): IndexEntry {
 
 export function matchesContact(contact: Contact, query: SearchQuery): boolean {
   return matchesSearchQuery(getIndexEntry(contact).searchText, query)
-}
-
-export function filterChatsByContact(chats: Chat[], query: SearchQuery): Chat[] {
-  return chats.filter((chat) => matchesContact(chat.contact, query))
 }
 
 /** Returns `contacts` in the order of the contact list. Of several with the same ID, the last is kept. */
