@@ -15,6 +15,8 @@ import { mergeClassNames } from '@/lib/class-names'
 import { useFollowUpTime } from '../hooks/use-follow-up-time'
 import { useInbox } from '../store/inbox-store'
 
+const NO_BREAK_SPACE = '\u00a0'
+
 /** The row opens the chat, and its time opens the follow-up. */
 export function DueTodayRow({ chat }: { chat: FollowUpChat }): ReactElement {
   const { t } = useTranslation('inbox')
@@ -50,7 +52,7 @@ export function DueTodayRow({ chat }: { chat: FollowUpChat }): ReactElement {
       >
         <Icon name={isOverdue ? 'alarm' : 'alarm-outline'} size={15} color={timeColor} />
         <Text variant='label' color={timeColor} className='shrink text-right'>
-          {isOverdue ? t('dueToday.overdue', { time }) : time}
+          {isOverdue ? t('dueToday.overdue', { time: time.replace(' ', NO_BREAK_SPACE) }) : time}
         </Text>
       </Pressable>
     </View>
