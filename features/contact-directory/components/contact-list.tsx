@@ -81,6 +81,7 @@ export function ContactList({
         key={startLetter}
         ref={listRef}
         contentKey={searchText}
+        hasStaticRows
         data={items}
         initialScrollIndex={startIndex || undefined}
         renderItem={renderItem}

@@ -45,6 +45,7 @@ export function ChatChooser({ selectedChatId, onSelect }: ChatChooserProps): Rea
         />
       ) : (
         <VirtualList
+          hasStaticRows
           data={matches}
           keyExtractor={(chat) => chat.id}
           keyboardShouldPersistTaps='handled'

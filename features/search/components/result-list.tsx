@@ -86,6 +86,7 @@ export function ResultList({
     <VirtualList
       ref={listRef}
       contentKey={`${tab}:${searchText}`}
+      hasStaticRows
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
