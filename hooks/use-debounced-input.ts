@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react'
 
 const DEBOUNCE_DELAY_MS = 200
 
-export interface DebouncedInput {
+interface DebouncedInput {
   text: string
   /** The trimmed text, once typing pauses. Pasting, clearing and the first key after a pause change it at once. */
   debouncedText: string

@@ -6,7 +6,7 @@ export type SearchQuery = RegExp[]
 export const EMPTY_QUERY: SearchQuery = []
 
 /** UTF-16 indexes; `end` is exclusive. */
-export interface TextRange {
+interface TextRange {
   start: number
   end: number
 }

@@ -11,7 +11,7 @@ export function formatUsername(username: string): string {
 }
 
 /** Returns the formatted phone number, else `@username`, else null. */
-export function getContactHandle(contact: Contact): string | null {
+function getContactHandle(contact: Contact): string | null {
   if (contact.phone) return formatPhoneNumber(contact.phone)
   return contact.username ? formatUsername(contact.username) : null
 }

@@ -6,12 +6,12 @@ import { createRequiredContext } from '@/lib/required-context'
 
 import type { TriageFailure } from '../utils/triage'
 
-export interface ChatSheet {
+interface ChatSheet {
   type: 'menu' | 'followUp' | 'assign' | 'topic'
   chat: Chat
 }
 
-export interface InboxState {
+interface InboxState {
   listParams: ChatListParams
   /** Empty outside selection mode. */
   selectedChatIds: string[]
