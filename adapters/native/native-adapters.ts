@@ -1,5 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
-
 import { createLocalAI } from '@/features/ai/tools/create-local-ai'
 import { createSitePushGateway } from '@/features/notifications/push/site-push-gateway'
 
@@ -7,6 +5,7 @@ import type { Adapters } from '../adapters'
 import { createNativeBackgroundTasks } from './background-tasks'
 import { nativeConnectivity } from './connectivity'
 import { NativeDatePicker } from './date-picker'
+import { nativeKeyValueStorage } from './key-value-storage'
 import { nativeLanguageModel } from './language-model'
 import { createNativeLayoutDirection } from './layout-direction'
 import { nativeMediaAdapters } from './media'
@@ -18,7 +17,7 @@ import { nativeSecureStorage } from './secure-storage'
 const connectionService = createConnectionService()
 
 export const nativeAdapters: Adapters = {
-  keyValueStorage: AsyncStorage,
+  keyValueStorage: nativeKeyValueStorage,
   secureStorage: nativeSecureStorage,
   connectivity: nativeConnectivity,
   layoutDirection: createNativeLayoutDirection(connectionService),
