@@ -81,7 +81,6 @@ export function ContactList({
         key={startLetter}
         ref={listRef}
         contentKey={searchText}
-        hasStaticRows
         data={items}
         initialScrollIndex={startIndex || undefined}
         renderItem={renderItem}

@@ -45,7 +45,6 @@ export function ChatChooser({ selectedChatId, onSelect }: ChatChooserProps): Rea
         />
       ) : (
         <VirtualList
-          hasStaticRows
           data={matches}
           keyExtractor={(chat) => chat.id}
           keyboardShouldPersistTaps='handled'

@@ -86,7 +86,6 @@ export function ResultList({
     <VirtualList
       ref={listRef}
       contentKey={`${tab}:${searchText}`}
-      hasStaticRows
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
