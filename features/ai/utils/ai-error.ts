@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-export type AiErrorReason =
+type AiErrorReason =
   'timeout' | 'busy' | 'refused' | 'unsupportedLanguage' | 'tooLong' | 'unrecognizedImage' | 'invalidOutput' | 'failed'
 
 export class AiError extends Error {

@@ -117,6 +117,12 @@ describe('dates', () => {
   it.each([
     ['en', 'order 12 on Friday', '2027-05-14 09:00'],
     ['en', 'Saturday at 3', '2027-05-15 15:00'],
+    ['en', 'Saturday at 06:30', '2027-05-15 06:30'],
+    ['en', 'tomorrow morning at 7', '2027-05-12 07:00'],
+    ['en', 'Good morning! Saturday at 3?', '2027-05-15 15:00'],
+    ['es', 'el viernes a las 7 de la mañana', '2027-05-14 07:00'],
+    ['pt', 'sexta às 7 da manhã', '2027-05-14 07:00'],
+    ['pt', 'amanhã às 3', '2027-05-12 15:00'],
     ['en', 'tmrw 10am', '2027-05-12 10:00'],
     ['en', 'tommorow at 5', '2027-05-12 17:00'],
     ['en', 'May 11', '2027-05-11 09:00'],

@@ -1,4 +1,4 @@
-import type { ParsedComponents, ParsedResult } from 'chrono-node'
+import type { ParsedResult } from 'chrono-node'
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { setHours } from 'date-fns/setHours'
 import { startOfDay } from 'date-fns/startOfDay'
@@ -9,6 +9,10 @@ import { type EntityMatch, maskPattern } from './entity-match'
 const DEFAULT_HOUR = 9
 /** "Friday at 3" means 15:00: an hour before this one, given without am or pm, is in the afternoon. */
 const OPENING_HOUR = 8
+/** The exceptions to that rule: a 24-hour time such as 07:30, and a word for the morning. */
+const MORNING_PATTERN = /\b0\d[:h]|morning|la mañana|\bmanhã|matin|morgens/i
+/** chrono-node leaves a phrase such as " por la mañana" out of the result that it follows. */
+const MORNING_PHRASE_LENGTH = 14
 /** A date without a year that would be further ahead than this refers to the recent past. */
 const MAX_IMPLIED_DAY_COUNT = 300
 
@@ -43,19 +47,20 @@ function isUpcomingDay({ start, text, index }: ParsedResult, message: string, se
   return dayCount >= 0 && (start.isCertain('year') || dayCount <= MAX_IMPLIED_DAY_COUNT)
 }
 
-function resolveDate(components: ParsedComponents): Date {
+function resolveDate({ start: components, index, text }: ParsedResult, message: string): Date {
   const date = components.date()
   if (!components.isCertain('hour')) return setHours(startOfDay(date), DEFAULT_HOUR)
   const hour = date.getHours()
-  const isAfternoon = !components.isCertain('meridiem') && hour > 0 && hour < OPENING_HOUR
+  const isMorning = MORNING_PATTERN.test(message.slice(index, index + text.length + MORNING_PHRASE_LENGTH))
+  const isAfternoon = !isMorning && !components.isCertain('meridiem') && hour > 0 && hour < OPENING_HOUR
   return isAfternoon ? setHours(date, hour + 12) : date
 }
 
-function createDateMatch(result: ParsedResult): EntityMatch {
+function createDateMatch(result: ParsedResult, message: string): EntityMatch {
   const text = result.text.replace(/^[ ,(]*(?:on |am )?|[ ,.)]+$/gi, '')
   return {
     index: result.index + result.text.indexOf(text),
-    entity: { type: 'date', text, date: resolveDate(result.start) }
+    entity: { type: 'date', text, date: resolveDate(result, message) }
   }
 }
 
@@ -67,7 +72,7 @@ export function findDates(message: string, sentAt: Date, language: string | null
     const results = parser
       .parse(text, startOfDay(sentAt), { forwardDate: true })
       .filter((result) => isUpcomingDay(result, text, sentAt))
-    if (results.length > 0) return results.map(createDateMatch)
+    if (results.length > 0) return results.map((result) => createDateMatch(result, message))
   }
   return []
 }
