@@ -3,9 +3,12 @@ import { setStringAsync } from 'expo-clipboard'
 
 import { setAppState } from '../helpers/app-state'
 import { CUSTOMER_QUESTION, pressMessageAction, renderChatScreen } from '../helpers/chat-screen'
+import { installFakeClock } from '../helpers/fake-clock'
 import { pressButton, pressText } from '../helpers/render-app'
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }))
+
+const RETRY_INTERVAL_MS = 15_000
 
 describe('bubbles', () => {
   it('shows a bubble for text, an unknown type, a location and text', async () => {
@@ -93,6 +96,21 @@ describe('unread messages', () => {
     await addMessage({ body: 'Still there?' })
 
     act(() => setAppState('active'))
+
+    expect(await screen.findByText('Still there?')).toBeOnTheScreen()
+  })
+
+  it('shows a missed message without a tap once the site recovers from a server error', async () => {
+    installFakeClock()
+    const { site, chatId, addMessage } = await renderChatScreen()
+    act(() => setAppState('background'))
+    await addMessage({ body: 'Still there?' })
+    await site.addFault({ pathSubstring: `${chatId}/messages`, statusCode: 503, requestCount: 100 })
+    act(() => setAppState('active'))
+    await screen.findByRole('button', { name: /Couldn’t load/ })
+    await site.removeFaults()
+
+    act(() => jest.advanceTimersByTime(RETRY_INTERVAL_MS))
 
     expect(await screen.findByText('Still there?')).toBeOnTheScreen()
   })

@@ -1,4 +1,5 @@
 import type { AccountClient } from '@/lib/account-client'
+import { ApiError } from '@/lib/api-error'
 import { encodePath } from '@/lib/url-path'
 
 import {
@@ -29,6 +30,8 @@ export async function fetchMessagePage(
     schema: messagePageSchema,
     signal
   })
+  // Paging on with a repeated cursor would never end.
+  if (page.nextCursor === params.cursor) throw new ApiError('invalid_response')
   // Each message carries its current reactions, so a reaction in a page is at best redundant.
   return { ...page, items: page.items.filter((message) => message.type !== 'reaction') }
 }

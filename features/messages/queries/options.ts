@@ -1,9 +1,13 @@
 import type { InfiniteData, QueryKey, UseInfiniteQueryOptions } from '@tanstack/react-query'
 
+import { isApiError } from '@/lib/api-error'
+
 import type { MessagePageParams } from '../api/messages.api'
 import type { MessagePage } from '../schemas/message.schema'
 import type { MessageCache } from '../store/message-cache'
 import { messageKeys } from './keys'
+
+const RETRY_INTERVAL_MS = 15_000
 
 /** Pages run newest first, so the next page is older and the previous page is newer. */
 export function getMessageHistoryOptions(
@@ -20,6 +24,8 @@ export function getMessageHistoryOptions(
     // Sync invalidates an open chat that changed. A closed chat's pages are dropped, so opening it fetches again.
     staleTime: Infinity,
     gcTime: 0,
+    // Sync reports each change once, and repeats only the fetches that could not reach the site.
+    refetchInterval: ({ state }) => isApiError(state.error, 'server', 'rate_limited') && RETRY_INTERVAL_MS,
     // Structural sharing compares by index, so one new message would copy every other.
     structuralSharing: false
   }

@@ -9,7 +9,7 @@ import { messageSchema, type Message } from '../schemas/message.schema'
 const MAX_STORED_CHAT_COUNT = 200
 const messageListSchema = createLenientArraySchema(messageSchema)
 
-export interface MessageRecords {
+interface MessageRecords {
   restoreIndex(): Promise<void>
   clearIndex(): void
   hasMessages(chatId: string): boolean
