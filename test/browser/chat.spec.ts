@@ -3,6 +3,7 @@ import { expect, test } from './helpers/fixtures'
 
 const UNASSIGNED_CONTACT = '+1 202 555 0163'
 const OLDEST_MESSAGE = /^Week 1 for the café/
+const NEWEST_PAGE_PATH = 'chat-11/messages?limit'
 
 test('warns the second of two users who answer one chat', async ({ app, page, browser, site }) => {
   await app.signIn('Admin')
@@ -37,6 +38,23 @@ test('jumps to a quoted message outside the loaded pages and back', async ({ app
   await expect(app.locateText('The same again?')).toBeInViewport()
 })
 
+test('stays at a search result when the failed newest page is fetched again', async ({ app, page, context, site }) => {
+  await app.signIn()
+  await app.openTab('Search')
+  await page.getByRole('searchbox').fill('4108')
+  await site.addFault({ pathSubstring: NEWEST_PAGE_PATH, statusCode: 500, requestCount: 2 })
+  await app.pressText(/^Booked as order 4108/)
+  await page.getByTestId('message-highlight').waitFor()
+  await page.getByTestId('message-highlight').waitFor({ state: 'detached' })
+
+  const newestPage = page.waitForResponse((response) => response.url().includes(NEWEST_PAGE_PATH))
+  await context.setOffline(true)
+  await context.setOffline(false)
+  await newestPage
+
+  await expect(page.getByTestId('message-list').getByText(/^Booked as order 4108/)).toBeInViewport()
+})
+
 test('loads older pages while scrolling up', async ({ app, page, site }) => {
   await site.addInboundMessage({ chatId: 'chat-11', body: 'Good morning' })
   await app.signIn()
@@ -67,4 +85,39 @@ test('opens at the first unread message when it is on an older page', async ({ a
 
   await expect(app.locateText('60 unread messages')).toBeInViewport()
   await expect(app.locateText('Item 0')).toBeInViewport()
+})
+
+test('scrolls to the messages that a stored page was missing', async ({ app, page, context, site }) => {
+  await page.setViewportSize({ width: 320, height: 568 })
+  await site.addInboundMessage({ chatId: 'chat-11', body: 'Good morning' })
+  await site.setSocketBlocked(true)
+  await app.signIn()
+  await app.pressText('Clara Dubois')
+  await expect.poll(async () => (await site.getChat('chat-11')).unreadCount).toBe(0)
+  await app.pressButton('Back')
+  await page.getByTestId('message-list').waitFor({ state: 'detached' })
+  for (const orderNumber of [9001, 9002, 9003]) {
+    const body = `Add it to order ${orderNumber} on Friday. My name is Clara Dubois.`
+    await site.addInboundMessage({ chatId: 'chat-11', body })
+  }
+  await site.addFault({ pathSubstring: NEWEST_PAGE_PATH, delayMs: 2000, requestCount: 3 })
+  await context.setOffline(true)
+  await context.setOffline(false)
+
+  await app.pressText(/^Add it to order 9003/)
+
+  await expect(app.locateButton('Order number: 9003')).toBeInViewport()
+})
+
+test('returns from a jump to the latest message, not to the unread divider', async ({ app, page, site }) => {
+  await site.addInboundMessage({ chatId: 'chat-11', body: 'The same again?', replyToId: 'message-11-1' })
+  for (let index = 0; index < 30; index += 1) await site.addInboundMessage({ chatId: 'chat-11', body: `Item ${index}` })
+  await app.signIn()
+  await app.pressText('Clara Dubois')
+  await app.pressText(OLDEST_MESSAGE)
+  await page.getByTestId('message-highlight').waitFor()
+
+  await app.pressButton('Go to the latest message')
+
+  await expect(app.locateText('Item 29')).toBeInViewport()
 })

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list'
-import { type RefObject, useEffect, useRef, useState } from 'react'
+import { type RefObject, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react'
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native'
 
 const AT_END_DISTANCE_DP = 24
@@ -7,6 +7,7 @@ const NEAR_END_DISTANCE_DP = 240
 
 interface ListPositionOptions {
   itemCount: number
+  firstItemKey: string | undefined
   /** The item to centre; -1 for none. */
   targetIndex: number
   /** While more pages follow, the last item is not the end. */
@@ -26,7 +27,7 @@ interface ListPosition {
  */
 export function useListPosition<Item>(
   listRef: RefObject<FlashListRef<Item> | null>,
-  { itemCount, targetIndex, hasNewer }: ListPositionOptions
+  { itemCount, firstItemKey, targetIndex, hasNewer }: ListPositionOptions
 ): ListPosition {
   const [isNearEnd, setIsNearEnd] = useState(true)
   const isAtEndRef = useRef(false)
@@ -59,6 +60,10 @@ export function useListPosition<Item>(
     }
     if (isAtEndRef.current) listRef.current?.scrollToEnd(options)
   }
+
+  // A fetched page drops the oldest stored items, and FlashList's offset correction then looks like an upward scroll.
+  const restoreEndPosition = useEffectEvent(() => followEnd({ animated: false }))
+  useLayoutEffect(() => restoreEndPosition(), [firstItemKey])
 
   function handleContainerLayout({ nativeEvent }: LayoutChangeEvent): void {
     followEnd({ animated: false })

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { showToast } from '@/components/ui/toast'
+import { useSurroundingPage } from '@/features/messages/queries/use-queries'
 import { type Timeline, useTimeline } from '@/features/outbox/hooks/use-timeline'
 import { useErrorMessage } from '@/hooks/use-error-message'
 import { isApiError } from '@/lib/api-error'
@@ -11,9 +12,9 @@ import type { RootScreenProps } from '@/types/navigation'
 const HIGHLIGHT_DURATION_MS = 1800
 
 interface MessageJump {
-  /** `latestTimeline`, or the pages around a target that it does not contain. */
+  /** The latest pages, or the pages around a target that they do not contain. */
   timeline: Timeline
-  /** The message that `timeline` was loaded around; undefined while it is `latestTimeline`. */
+  /** The message that `timeline` was loaded around; undefined for the latest pages. */
   aroundMessageId: string | undefined
   targetMessageId: string | undefined
   isLoadingTarget: boolean
@@ -27,22 +28,21 @@ export function useMessageJump(chatId: string, latestTimeline: Timeline): Messag
   const getErrorMessage = useErrorMessage()
   const navigation = useNavigation<RootScreenProps<'Chat'>['navigation']>()
   const targetMessageId = useRoute<RootScreenProps<'Chat'>['route']>().params.messageId
-  const [requestedMessageId, setRequestedMessageId] = useState<string>()
-  const requestedTimeline = useTimeline(chatId, requestedMessageId)
-
-  // Both pages load at once. The newest can add messages above the target, so the list waits for it too.
-  const isLatestSettled = latestTimeline.isFetched || latestTimeline.error !== null
-  const isFetched = isLatestSettled && requestedTimeline.isFetched
-  const error = isLatestSettled ? requestedTimeline.error : null
-  const timeline = isFetched ? requestedTimeline : latestTimeline
+  const [aroundMessageId, setAroundMessageId] = useState<string>()
+  const timeline = useTimeline(chatId, aroundMessageId)
   const isTargetLoaded = timeline.messages.some(({ id }) => id === targetMessageId)
   const isLoadingTarget = targetMessageId !== undefined && !isTargetLoaded
-  const isTargetRequested = requestedMessageId === targetMessageId
-  const isTargetMissing = isLoadingTarget && isTargetRequested && (isFetched || error !== null)
 
-  if (isLoadingTarget && !isTargetRequested) setRequestedMessageId(targetMessageId)
-  // A request that is no longer needed is dropped, or its late response would move the list.
-  if (!isLoadingTarget && requestedMessageId !== undefined && !isFetched) setRequestedMessageId(undefined)
+  // The list keeps its pages until the target's page has arrived, so a slow or failed jump does not move it.
+  const { isFetched, error } = useSurroundingPage(chatId, isLoadingTarget ? targetMessageId : undefined)
+  // The newest page loads in parallel and may contain the target, so the jump waits for it too.
+  const isLatestSettled = latestTimeline.isFetched || latestTimeline.error !== null
+  const needsSurroundingPage = isLoadingTarget && isLatestSettled
+  const isTargetMissing = needsSurroundingPage && (error !== null || aroundMessageId === targetMessageId)
+
+  if (needsSurroundingPage && isFetched && !isTargetMissing) setAroundMessageId(targetMessageId)
+  // A cache reset deletes the pages.
+  if (aroundMessageId !== undefined && !timeline.isFetched) setAroundMessageId(undefined)
 
   function clearTarget(): void {
     navigation.setParams({ messageId: undefined })
@@ -66,12 +66,12 @@ export function useMessageJump(chatId: string, latestTimeline: Timeline): Messag
 
   function showLatestTimeline(): void {
     if (targetMessageId !== undefined) clearTarget()
-    setRequestedMessageId(undefined)
+    setAroundMessageId(undefined)
   }
 
   return {
     timeline,
-    aroundMessageId: isFetched ? requestedMessageId : undefined,
+    aroundMessageId,
     targetMessageId,
     isLoadingTarget,
     jumpToMessage: (messageId) => navigation.setParams({ messageId }),

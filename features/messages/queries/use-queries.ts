@@ -1,5 +1,6 @@
 import { useInfiniteQuery, useQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query'
 
+import { MESSAGE_PAGE_SIZE } from '../api/messages.api'
 import type { Message, MessagePage } from '../schemas/message.schema'
 import { useMessageCache } from '../store/message-cache'
 import { combineMessages } from '../utils/recent-messages'
@@ -31,7 +32,10 @@ export function useMessages(chatId: string, aroundMessageId?: string): MessageLi
   const { data: recent } = useQuery(messageCache.getRecentOptions(chatId))
   const history = useInfiniteQuery(getMessageHistoryOptions(messageCache, chatId, aroundMessageId))
   const pages = history.data?.pages
-  const messages = recent ? combineMessages(pages ?? [], recent) : []
+  const knownMessages = recent ? combineMessages(pages ?? [], recent) : []
+  // A longer list would shrink when the newest page arrives, and FlashList throws if that happens during a layout:
+  // https://github.com/Shopify/flash-list/issues/2291
+  const messages = pages ? knownMessages : knownMessages.slice(-MESSAGE_PAGE_SIZE)
   const loadOlder = (): void => void history.fetchNextPage({ cancelRefetch: false })
   const loadNewer = (): void => void history.fetchPreviousPage({ cancelRefetch: false })
 
@@ -54,6 +58,17 @@ export function useMessages(chatId: string, aroundMessageId?: string): MessageLi
     loadNewer,
     refetch: refetchMessages
   }
+}
+
+/** Fetches the page around `messageId` ahead of `useMessages`. Without a `messageId` it makes no request. */
+export function useSurroundingPage(
+  chatId: string,
+  messageId: string | undefined
+): Pick<MessageList<Message>, 'isFetched' | 'error'> {
+  const isEnabled = messageId !== undefined
+  const options = getMessageHistoryOptions(useMessageCache(), chatId, messageId)
+  const { data, error } = useInfiniteQuery({ ...options, enabled: isEnabled })
+  return isEnabled ? { isFetched: data !== undefined, error } : { isFetched: false, error: null }
 }
 
 /** Finds a message among those already loaded or stored, without a request. */

@@ -5,7 +5,7 @@ import type { TimelineMessage } from '@/features/messages/utils/timeline-message
 
 export interface ChatAi {
   chat: Chat
-  /** The chat's latest messages, oldest first, also while the list shows older ones. */
+  /** Oldest first. Inside the message list, the messages that it shows; elsewhere, the chat's latest. */
   messages: TimelineMessage[]
   isTranslating: boolean
   toggleTranslation: () => void

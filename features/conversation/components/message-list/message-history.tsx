@@ -14,7 +14,7 @@ import { useMessageJump } from '../../hooks/use-message-jump'
 import { useMessageQueued } from '../../hooks/use-message-queued'
 import { useUnreadDivider } from '../../hooks/use-unread-divider'
 import type { MessageRowData } from '../../utils/message-rows'
-import { useChatAi } from '../ai/chat-ai-context'
+import { ChatAiContext, useChatAi } from '../ai/chat-ai-context'
 import { MessageActionSheet } from '../message-actions/message-action-sheet'
 import { HistoryPlaceholder } from './history-placeholder'
 import { HistoryStatus } from './history-status'
@@ -37,7 +37,8 @@ export function MessageHistory({ chat, latestTimeline, isWindowExpired, onReply 
   const { timeline } = jump
   const divider = useUnreadDivider(chat, latestTimeline)
   const [hasManyUnread] = useState(divider.count > VISIBLE_UNREAD_COUNT)
-  const isTranslating = useChatAi()?.isTranslating ?? false
+  const [shouldStartAtUnread, setShouldStartAtUnread] = useState(true)
+  const chatAi = useChatAi()
   const [selectedMessageKey, setSelectedMessageKey] = useState<string | null>(null)
 
   const contactName = getContactName(chat.contact)
@@ -55,6 +56,7 @@ export function MessageHistory({ chat, latestTimeline, isWindowExpired, onReply 
   }
 
   function scrollToLatest(): void {
+    setShouldStartAtUnread(false)
     jump.showLatestTimeline()
     if (jump.aroundMessageId === undefined) listRef.current?.scrollToEnd({ animated: true })
   }
@@ -69,24 +71,27 @@ export function MessageHistory({ chat, latestTimeline, isWindowExpired, onReply 
   return (
     <View className='flex-1'>
       <MediaViewerProvider getSources={getMediaSources}>
-        <MessageList
-          key={listKey}
-          listRef={listRef}
-          timeline={timeline}
-          rowProps={{
-            contactName,
-            isWindowExpired,
-            isTranslating,
-            onReply,
-            onOpenActions: openActions,
-            onQuotePress: jump.jumpToMessage
-          }}
-          firstUnreadMessageId={divider.count > 0 ? divider.messageId : undefined}
-          unreadCount={divider.count}
-          targetMessageId={jump.targetMessageId}
-          selectedMessageKey={selectedMessageKey}
-          scrollButton={<ScrollToLatestButton latestMessages={latestTimeline.messages} onPress={scrollToLatest} />}
-        />
+        <ChatAiContext value={chatAi && { ...chatAi, messages: timeline.messages }}>
+          <MessageList
+            key={listKey}
+            listRef={listRef}
+            timeline={timeline}
+            rowProps={{
+              contactName,
+              isWindowExpired,
+              isTranslating: chatAi?.isTranslating ?? false,
+              onReply,
+              onOpenActions: openActions,
+              onQuotePress: jump.jumpToMessage
+            }}
+            firstUnreadMessageId={divider.count > 0 ? divider.messageId : undefined}
+            unreadCount={divider.count}
+            shouldStartAtUnread={shouldStartAtUnread}
+            targetMessageId={jump.targetMessageId}
+            selectedMessageKey={selectedMessageKey}
+            scrollButton={<ScrollToLatestButton latestMessages={latestTimeline.messages} onPress={scrollToLatest} />}
+          />
+        </ChatAiContext>
       </MediaViewerProvider>
       <HistoryStatus timeline={timeline} isLoadingTarget={jump.isLoadingTarget} />
       {selectedMessage && (

@@ -19,6 +19,8 @@ interface MessageListProps {
   rowProps: SharedRowProps
   firstUnreadMessageId: string | undefined
   unreadCount: number
+  /** Whether a list that mounts without a target starts at the first unread message instead of its end. */
+  shouldStartAtUnread: boolean
   /** The message to scroll to and highlight. */
   targetMessageId: string | undefined
   selectedMessageKey: string | null
@@ -32,6 +34,7 @@ export function MessageList({
   rowProps,
   firstUnreadMessageId,
   unreadCount,
+  shouldStartAtUnread,
   targetMessageId,
   selectedMessageKey,
   scrollButton
@@ -39,12 +42,16 @@ export function MessageList({
   const { messages, hasOlder, hasNewer } = timeline
   const rows = createMessageRows(messages, hasOlder)
   const targetIndex = messages.findIndex(({ id }) => id === targetMessageId)
-  const position = useListPosition(listRef, { itemCount: rows.length, targetIndex, hasNewer })
+  const unreadIndex = shouldStartAtUnread ? messages.findIndex(({ id }) => id === firstUnreadMessageId) : -1
+  const position = useListPosition(listRef, {
+    itemCount: rows.length,
+    firstItemKey: messages[0]?.key,
+    targetIndex,
+    hasNewer
+  })
   // Finding names and dates takes longer than rendering the bubbles, so it waits for their first frame.
   const [isPainted, setIsPainted] = useState(false)
-  const [initialIndex] = useState(() =>
-    messages.findIndex(({ id }) => id === (targetMessageId ?? firstUnreadMessageId))
-  )
+  const [initialIndex] = useState(targetMessageId === undefined ? unreadIndex : targetIndex)
 
   // FlashList loses its position if a page is added while it scrolls to an index.
   const isJumping = targetMessageId !== undefined
