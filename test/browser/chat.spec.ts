@@ -88,23 +88,25 @@ test('opens at the first unread message when it is on an older page', async ({ a
 })
 
 test('scrolls to the messages that a stored page was missing', async ({ app, page, context, site }) => {
+  function addOrderMessage(orderNumber: number) {
+    const body = `Add it to order ${orderNumber} on Friday. My name is Clara Dubois.`
+    return site.addInboundMessage({ chatId: 'chat-11', body })
+  }
   await page.setViewportSize({ width: 320, height: 568 })
-  await site.addInboundMessage({ chatId: 'chat-11', body: 'Good morning' })
+  await addOrderMessage(9000)
   await site.setSocketBlocked(true)
   await app.signIn()
   await app.pressText('Clara Dubois')
-  await expect.poll(async () => (await site.getChat('chat-11')).unreadCount).toBe(0)
+  await app.locateButton('Order number: 9000').waitFor()
   await app.pressButton('Back')
   await page.getByTestId('message-list').waitFor({ state: 'detached' })
-  for (const orderNumber of [9001, 9002, 9003]) {
-    const body = `Add it to order ${orderNumber} on Friday. My name is Clara Dubois.`
-    await site.addInboundMessage({ chatId: 'chat-11', body })
-  }
   await site.addFault({ pathSubstring: NEWEST_PAGE_PATH, delayMs: 2000, requestCount: 3 })
   await context.setOffline(true)
+  for (const orderNumber of [9001, 9002, 9003]) await addOrderMessage(orderNumber)
   await context.setOffline(false)
 
   await app.pressText(/^Add it to order 9003/)
+  await app.locateText('3 unread messages').waitFor()
 
   await expect(app.locateButton('Order number: 9003')).toBeInViewport()
 })
