@@ -33,8 +33,7 @@ export function useMessages(chatId: string, aroundMessageId?: string): MessageLi
   const history = useInfiniteQuery(getMessageHistoryOptions(messageCache, chatId, aroundMessageId))
   const pages = history.data?.pages
   const knownMessages = recent ? combineMessages(pages ?? [], recent) : []
-  // A longer list would shrink when the newest page arrives, and FlashList throws if that happens during a layout:
-  // https://github.com/Shopify/flash-list/issues/2291
+  // A longer list would shrink when the newest page arrives, which shifts its scroll position.
   const messages = pages ? knownMessages : knownMessages.slice(-MESSAGE_PAGE_SIZE)
   const loadOlder = (): void => void history.fetchNextPage({ cancelRefetch: false })
   const loadNewer = (): void => void history.fetchPreviousPage({ cancelRefetch: false })
