@@ -3,6 +3,9 @@ import { Text } from 'react-native'
 
 import { VirtualList } from './virtual-list'
 
+beforeEach(() => jest.useFakeTimers())
+afterEach(() => jest.useRealTimers())
+
 function NameList({ names }) {
   return <VirtualList data={names} renderItem={({ item }) => <Text>{item}</Text>} />
 }
@@ -11,9 +14,9 @@ function findLayoutHandler(element) {
   return element.props.onLayout ?? findLayoutHandler(element.parent)
 }
 
-it('ignores the layout event of a row that has since been removed', async () => {
+it('ignores the layout event of a row that has since been removed', () => {
   render(<NameList names={['Ana', 'Ben']} />)
-  const handleLayout = findLayoutHandler(await screen.findByText('Ben'))
+  const handleLayout = findLayoutHandler(screen.getByText('Ben'))
 
   screen.rerender(<NameList names={['Ana']} />)
 
