@@ -89,6 +89,16 @@ describe('Search', () => {
     expect(screen.getByText(/Nothing matches “joz”/)).toBeOnTheScreen()
   })
 
+  it('shows a message result in its chat before the history has loaded', async () => {
+    const { site } = await renderTab('Search')
+    await submitSearch('tulips')
+    await site.addFault({ pathSubstring: '/messages', ...SLOW_RESPONSE })
+
+    await pressText('Do you have tulips?')
+
+    expect(await screen.findByTestId('target-preview')).toHaveTextContent(/Do you have tulips\?/)
+  })
+
   it('opens a stored message while offline', async () => {
     const { adapters, restartApp } = await renderTab('Chats')
     await pressText(JOSE.name)

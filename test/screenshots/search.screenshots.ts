@@ -37,6 +37,15 @@ test('narrowed before the site answers @arabic', async ({ app, page, site, captu
   await captureScreen('narrowed')
 })
 
+test('a message before its chat has loaded', async ({ app, page, site, captureScreen }) => {
+  await app.signIn()
+  await app.openTab('Search')
+  await page.getByRole('searchbox').fill('wilted')
+  await site.addFault({ pathSubstring: '/messages', delayMs: 10_000, requestCount: 2 })
+  await app.pressText('wilted')
+  await captureScreen('message-loading')
+})
+
 test('states', async ({ app, page, site, context, captureScreen }) => {
   const searchField = page.getByRole('searchbox')
   await app.signIn()

@@ -1,9 +1,12 @@
 import { useNavigation, useRoute } from '@react-navigation/native'
+import { useQueryClient } from '@tanstack/react-query'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { showToast } from '@/components/ui/toast'
+import { messageKeys } from '@/features/messages/queries/keys'
 import { useSurroundingPage } from '@/features/messages/queries/use-queries'
+import type { Message } from '@/features/messages/schemas/message.schema'
 import { type Timeline, useTimeline } from '@/features/outbox/hooks/use-timeline'
 import { useErrorMessage } from '@/hooks/use-error-message'
 import { isApiError } from '@/lib/api-error'
@@ -17,6 +20,8 @@ interface MessageJump {
   /** The message that `timeline` was loaded around; undefined for the latest pages. */
   aroundMessageId: string | undefined
   targetMessageId: string | undefined
+  /** The target as Search found it, which is known before its page has loaded. */
+  targetPreview: Message | undefined
   isLoadingTarget: boolean
   jumpToMessage: (messageId: string) => void
   showLatestTimeline: () => void
@@ -28,6 +33,7 @@ export function useMessageJump(chatId: string, latestTimeline: Timeline): Messag
   const getErrorMessage = useErrorMessage()
   const navigation = useNavigation<RootScreenProps<'Chat'>['navigation']>()
   const targetMessageId = useRoute<RootScreenProps<'Chat'>['route']>().params.messageId
+  const targetPreview = useQueryClient().getQueryData<Message>(messageKeys.jumpTarget(chatId, targetMessageId))
   const [aroundMessageId, setAroundMessageId] = useState<string>()
   const timeline = useTimeline(chatId, aroundMessageId)
   const isTargetLoaded = timeline.messages.some(({ id }) => id === targetMessageId)
@@ -73,6 +79,7 @@ export function useMessageJump(chatId: string, latestTimeline: Timeline): Messag
     timeline,
     aroundMessageId,
     targetMessageId,
+    targetPreview,
     isLoadingTarget,
     jumpToMessage: (messageId) => navigation.setParams({ messageId }),
     showLatestTimeline

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import { useQueryClient } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -6,6 +7,8 @@ import { Header } from '@/components/common/header'
 import { Screen } from '@/components/common/screen'
 import { SearchField } from '@/components/ui/search-field'
 import { useOpenContact } from '@/features/contact-directory/hooks/use-open-contact'
+import { messageKeys } from '@/features/messages/queries/keys'
+import type { Message } from '@/features/messages/schemas/message.schema'
 import { useDebouncedInput } from '@/hooks/use-debounced-input'
 import { MAX_QUERY_LENGTH } from '@/lib/text-search'
 
@@ -19,6 +22,7 @@ import type { SearchResult, SearchTab } from '../utils/result-items'
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation('search')
   const navigation = useNavigation()
+  const queryClient = useQueryClient()
   const openContact = useOpenContact()
   const { recents, updateRecents } = useRecentSearches()
   const { text, debouncedText, changeText, submitText } = useDebouncedInput()
@@ -34,11 +38,17 @@ export function SearchScreen(): ReactElement {
     updateRecents((current) => addRecentSearch(current, nextText.trim()))
   }
 
+  function openMessage(message: Message): void {
+    // The chat shows the message while the pages around it load.
+    queryClient.setQueryData(messageKeys.jumpTarget(message.chatId, message.id), message)
+    navigation.navigate('Chat', { chatId: message.chatId, messageId: message.id })
+  }
+
   function openResult(result: SearchResult): void {
     updateRecents((current) => addRecentSearch(current, text.trim(), result.contact))
     if (result.type === 'contacts') openContact(result.contact)
     else if (result.type === 'chats') navigation.navigate('Chat', { chatId: result.chat.id })
-    else navigation.navigate('Chat', { chatId: result.message.chatId, messageId: result.message.id })
+    else openMessage(result.message)
   }
 
   const header = (

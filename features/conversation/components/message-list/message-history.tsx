@@ -20,6 +20,7 @@ import { HistoryPlaceholder } from './history-placeholder'
 import { HistoryStatus } from './history-status'
 import { MessageList } from './message-list'
 import { ScrollToLatestButton } from './scroll-to-latest-button'
+import { TargetPreview } from './target-preview'
 
 /** A list at its end already shows about this many unread messages. */
 const VISIBLE_UNREAD_COUNT = 3
@@ -66,6 +67,8 @@ export function MessageHistory({ chat, latestTimeline, isWindowExpired, onReply 
     scrollToLatest()
   })
 
+  if (timeline.isLoading && jump.targetPreview)
+    return <TargetPreview message={jump.targetPreview} contactName={contactName} />
   if (timeline.messages.length === 0) return <HistoryPlaceholder timeline={timeline} contactName={contactName} />
 
   return (
