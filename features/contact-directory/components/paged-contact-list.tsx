@@ -5,8 +5,8 @@ import { DelayedSpinner } from '@/components/common/delayed-spinner'
 import { loadNextPage, PagingFooter } from '@/components/common/paging-footer'
 import { QueryFallback } from '@/components/common/query-content'
 import { ListSkeleton } from '@/components/ui/skeleton'
+import { useChatCache } from '@/features/chats/store/chat-cache'
 import { useContacts } from '@/features/contacts/queries/use-queries'
-import { matchesContact } from '@/features/contacts/utils/contact-index'
 import { useIsOffline } from '@/hooks/use-is-offline'
 import { useIsSiteUnreachable } from '@/hooks/use-is-site-unreachable'
 import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus'
@@ -15,6 +15,7 @@ import { isApiError } from '@/lib/api-error'
 import { reportError } from '@/lib/error-reporter'
 import { parseSearchQuery } from '@/lib/text-search'
 
+import { findPartialContacts } from '../utils/partial-contacts'
 import { CachedContactList } from './cached-contact-list'
 import { ContactList } from './contact-list'
 import { ContactsEmptyState } from './contacts-empty-state'
@@ -32,6 +33,7 @@ export function PagedContactList({ inputText, searchText }: PagedContactListProp
   const contactsQuery = useContacts(params)
   const { data, error, hasPreviousPage, hasNextPage, isPlaceholderData, refetch, fetchPreviousPage } = contactsQuery
   const refreshControl = useRefreshControl(() => refetch({ throwOnError: true }))
+  const chatCache = useChatCache()
   const isOffline = useIsOffline()
   const isSiteUnreachable = useIsSiteUnreachable()
   useRefetchOnFocus(refetch, contactsQuery.isStale)
@@ -56,7 +58,7 @@ export function PagedContactList({ inputText, searchText }: PagedContactListProp
   }
 
   const query = parseSearchQuery(inputText)
-  const contacts = isPartial ? data.contacts.filter((contact) => matchesContact(contact, query)) : data.contacts
+  const contacts = isPartial ? findPartialContacts(data.contacts, chatCache.getChats(), query) : data.contacts
   if (contacts.length === 0) return skeleton
 
   return (

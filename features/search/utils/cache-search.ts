@@ -1,4 +1,5 @@
 import type { Chat } from '@/features/chats/schemas/chat.schema'
+import { MAX_PARTIAL_SEARCH_CHAT_COUNT } from '@/features/contact-directory/utils/partial-contacts'
 import { getSortedContacts, matchesContact } from '@/features/contacts/utils/contact-index'
 import type { Message } from '@/features/messages/schemas/message.schema'
 import type { Page } from '@/lib/schemas'
@@ -6,9 +7,6 @@ import { matchesSearchQuery, normalizeSearchText, type SearchQuery } from '@/lib
 import { compareTimestamps } from '@/lib/timestamps'
 
 import type { SearchResults } from '../schemas/search.schema'
-
-/** Bounds the work of one keystroke, however many chats are loaded. */
-const MAX_PARTIAL_SEARCH_CHAT_COUNT = 300
 
 export interface IndexedMessage {
   message: Message
