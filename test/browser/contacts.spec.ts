@@ -17,6 +17,18 @@ test('the letter index jumps to a page that is not loaded, and earlier contacts 
   await expect(page.getByRole('heading', { name: 'M', exact: true }).first()).toBeInViewport()
 })
 
+test('the first index letter returns to the start of the list', async ({ app, page, site }) => {
+  await site.resetData({ chatCount: 3, contactCount: 2000 })
+  await app.signIn()
+  await app.openTab('Contacts')
+  await page.getByRole('slider').getByText('M').click({ force: true })
+  await app.locateText(/^Maya/).waitFor()
+
+  await page.getByRole('slider').getByText('A').click({ force: true })
+
+  await expect(app.locateText('Aisha Adams')).toBeInViewport()
+})
+
 test('one tap on a contact without a chat leads through the template picker to a new chat', async ({ app }) => {
   await app.signIn('Agent')
   await app.openTab('Contacts')

@@ -58,7 +58,7 @@ export function ContactList({
   function jumpToLetter(letter: string): void {
     const index = findSectionIndex(items, letter, { hasPreviousPage, hasNextPage })
     if (index === null || isPlaceholder) onLoadLetter?.(letter)
-    else void listRef.current?.scrollToIndex({ index, animated: false })
+    if (index !== null) void listRef.current?.scrollToIndex({ index, animated: false })
   }
 
   function renderItem({ item }: ListRenderItemInfo<ContactListItem>): ReactElement {

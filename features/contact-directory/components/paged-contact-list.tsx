@@ -7,6 +7,7 @@ import { QueryFallback } from '@/components/common/query-content'
 import { ListSkeleton } from '@/components/ui/skeleton'
 import { useChatCache } from '@/features/chats/store/chat-cache'
 import { useContacts } from '@/features/contacts/queries/use-queries'
+import { INDEX_LETTERS } from '@/features/contacts/utils/contact-order'
 import { useIsOffline } from '@/hooks/use-is-offline'
 import { useIsSiteUnreachable } from '@/hooks/use-is-site-unreachable'
 import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus'
@@ -37,6 +38,11 @@ export function PagedContactList({ inputText, searchText }: PagedContactListProp
   const isOffline = useIsOffline()
   const isSiteUnreachable = useIsSiteUnreachable()
   useRefetchOnFocus(refetch, contactsQuery.isStale)
+
+  function loadLetter(letter: string): void {
+    // The list without a start letter begins at the first one, and is already cached.
+    setStartLetter(letter === INDEX_LETTERS[0] ? undefined : letter)
+  }
 
   function loadPreviousPage(): void {
     if (hasPreviousPage) fetchPreviousPage({ throwOnError: true }).catch(reportError)
@@ -70,7 +76,7 @@ export function PagedContactList({ inputText, searchText }: PagedContactListProp
         hasPreviousPage={hasPreviousPage}
         hasNextPage={hasNextPage}
         isPlaceholder={isPlaceholderData}
-        onLoadLetter={setStartLetter}
+        onLoadLetter={loadLetter}
         onStartReached={isPartial ? undefined : loadPreviousPage}
         onEndReached={isPartial ? undefined : () => loadNextPage(contactsQuery)}
         refreshControl={refreshControl}
