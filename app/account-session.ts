@@ -16,10 +16,10 @@ import type { Presenter } from '@/features/notifications/store/presenter'
 import { createOutbox, type Outbox } from '@/features/outbox/store/outbox'
 import { createReminderStore, type ReminderStore } from '@/features/reminders/store/reminder-store'
 import { createSync, type Sync } from '@/features/sync/store/sync'
-import { createAccountClient, type AccountClient } from '@/lib/account-client'
+import { createCoalescedTask } from '@/lib/async/task-queue'
 import { reportBackgroundError, reportError } from '@/lib/error-reporter'
 import { createId } from '@/lib/id'
-import { createCoalescedTask } from '@/lib/task-queue'
+import { createAccountClient, type AccountClient } from '@/lib/network/account-client'
 import type { AppConfig } from '@/types/app-config'
 
 /** The services of one account. Every connected account has a session, so inactive accounts keep sending. */

@@ -1,4 +1,4 @@
-import type { AccountClient } from '@/lib/account-client'
-import { createRequiredContext } from '@/lib/required-context'
+import type { AccountClient } from '@/lib/network/account-client'
+import { createRequiredContext } from '@/lib/ui/required-context'
 
 export const [AccountClientContext, useAccountClient] = createRequiredContext<AccountClient>('AccountClient')

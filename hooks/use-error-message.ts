@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { ApiError } from '@/lib/api-error'
+import { ApiError } from '@/lib/network/api-error'
 import { StorageError } from '@/lib/storage/storage-error'
 
 /** Returns the one mapping from an error to its user text. */

@@ -1,7 +1,7 @@
 import { CancelledError } from '@tanstack/react-query'
 
-import { isApiError } from './api-error'
-import { createEmitter } from './emitter'
+import { createEmitter } from './async/emitter'
+import { isApiError } from './network/api-error'
 
 const reportedErrors = createEmitter<unknown>()
 

@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { countCharacters } from './text-length'
+import { countCharacters } from './text/text-length'
 
 /** IDs are opaque, so any string is one. */
 export const idSchema = z.string()

@@ -1,7 +1,7 @@
 import { fetch } from 'expo/fetch'
 import type { FileHandle } from 'expo-file-system'
 
-import { createThrottledTask } from '@/lib/throttle'
+import { createThrottledTask } from '@/lib/async/throttle'
 
 import type { TransferRequest } from '../file-storage'
 

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { useFormatter } from '@/hooks/use-formatter'
-import { mergeClassNames } from '@/lib/class-names'
-import { type DueTimePreset, getDueTimePresets } from '@/lib/due-time-presets'
-import { playHaptic } from '@/lib/haptics'
+import { type DueTimePreset, getDueTimePresets } from '@/lib/time/due-time-presets'
+import { mergeClassNames } from '@/lib/ui/class-names'
+import { playHaptic } from '@/lib/ui/haptics'
 
 import { Pressable } from '../ui/pressable'
 import { Text } from '../ui/text'

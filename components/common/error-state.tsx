@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useErrorMessage } from '@/hooks/use-error-message'
-import { isApiError } from '@/lib/api-error'
+import { isApiError } from '@/lib/network/api-error'
 
 import { EmptyState, NotAllowedState } from './empty-state'
 

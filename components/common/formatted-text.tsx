@@ -2,9 +2,9 @@ import { Fragment, type ReactElement, type ReactNode } from 'react'
 import { Platform, type TextStyle } from 'react-native'
 
 import { useIsRtl } from '@/hooks/use-is-rtl'
-import { mergeClassNames } from '@/lib/class-names'
-import { getTextDirection } from '@/lib/text-direction'
-import { parseFormattedText, type SpanStyle } from '@/lib/text-formatting'
+import { getTextDirection } from '@/lib/text/text-direction'
+import { parseFormattedText, type SpanStyle } from '@/lib/text/text-formatting'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { Text, type TextProps, TextSpan } from '../ui/text'
 import { openLink } from './open-link'

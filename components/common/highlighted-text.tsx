@@ -2,7 +2,7 @@ import { Fragment, type ReactElement, type ReactNode } from 'react'
 
 import { useIsRtl } from '@/hooks/use-is-rtl'
 import { isolateHandle } from '@/i18n/bidi'
-import { findMatchRanges, type SearchQuery } from '@/lib/text-search'
+import { findMatchRanges, type SearchQuery } from '@/lib/text/text-search'
 
 import { Text, TextSpan, type TextProps } from '../ui/text'
 

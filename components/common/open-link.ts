@@ -1,7 +1,7 @@
 import { openBrowserAsync } from 'expo-web-browser'
 
 import { i18n } from '@/i18n/i18n'
-import { isWebUrl } from '@/lib/web-links'
+import { isWebUrl } from '@/lib/text/web-links'
 
 import { showToast } from '../ui/toast'
 

@@ -11,7 +11,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets'
 
 import { SHEET_SPRING } from '@/constants/motion'
-import { playHaptic } from '@/lib/haptics'
+import { playHaptic } from '@/lib/ui/haptics'
 
 const ACTIVATION_DISTANCE_DP = 14
 /** A release counts as if the finger had moved on for this long, so a short flick is a swipe too. */

@@ -2,7 +2,7 @@ import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode, t
 import { View } from 'react-native'
 
 import { useIsRtl } from '@/hooks/use-is-rtl'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { Icon, type IconName } from '../ui/icon'
 import { Text } from '../ui/text'

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { useThemeColors } from '@/context/theme-context'
-import { getAvatarFill, getInitials } from '@/lib/avatar-appearance'
-import { mergeClassNames } from '@/lib/class-names'
+import { getAvatarFill, getInitials } from '@/lib/ui/avatar-appearance'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { Icon } from './icon'
 import { Text } from './text'

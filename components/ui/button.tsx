@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 
 import type { ColorToken } from '@/constants/colors'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { Icon, type IconName } from './icon'
 import { Pressable } from './pressable'

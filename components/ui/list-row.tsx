@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import type { ColorToken } from '@/constants/colors'
 import type { Tone } from '@/constants/tones'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { Icon, type IconName } from './icon'
 import { IconCircle } from './icon-circle'

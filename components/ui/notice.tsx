@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import { type Tone, TONES } from '@/constants/tones'
 import { useThemeColors } from '@/context/theme-context'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { Icon, type IconName } from './icon'
 import { Text } from './text'

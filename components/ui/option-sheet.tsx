@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 
-import { playHaptic } from '@/lib/haptics'
+import { playHaptic } from '@/lib/ui/haptics'
 
 import { ListRow, type ListRowProps } from './list-row'
 import { Sheet, type SheetProps } from './sheet'

@@ -8,7 +8,7 @@ import { create } from 'zustand'
 
 import { MENU_DURATION_MS, SCRIM_DURATION_MS } from '@/constants/motion'
 import { useAndroidBack } from '@/hooks/use-android-back'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 /** The IDs of the mounted overlays, topmost last. */
 const useOverlayIds = create<string[]>(() => [])

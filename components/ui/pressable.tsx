@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react'
 import { Pressable as NativePressable, type PressableProps as NativePressableProps, type View } from 'react-native'
 
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 const FEEDBACK_CLASSES = { opacity: 'active:opacity-60', highlight: 'active:bg-surface-muted' }
 

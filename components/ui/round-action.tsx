@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 
 import type { Tone } from '@/constants/tones'
 import { LIMITED_FONT_SCALE } from '@/constants/typography'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import type { IconName } from './icon'
 import { IconCircle } from './icon-circle'

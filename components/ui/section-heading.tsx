@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import type { ColorToken } from '@/constants/colors'
 import { useFormatter } from '@/hooks/use-formatter'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { Text } from './text'
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { Field, type FieldProps } from './field'
 import { Icon, type IconName } from './icon'

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 /** A hairline. Inset it with an `ms-*` class. */
 export function Separator({ className }: { className?: string }): ReactElement {

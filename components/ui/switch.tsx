@@ -4,8 +4,8 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { MENU_DURATION_MS } from '@/constants/motion'
 import { useIsRtl } from '@/hooks/use-is-rtl'
-import { mergeClassNames } from '@/lib/class-names'
-import { playHaptic } from '@/lib/haptics'
+import { mergeClassNames } from '@/lib/ui/class-names'
+import { playHaptic } from '@/lib/ui/haptics'
 
 import { Pressable } from './pressable'
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 
-import { mergeClassNames } from '@/lib/class-names'
-import { countCharacters } from '@/lib/text-length'
+import { countCharacters } from '@/lib/text/text-length'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { CharacterCounter } from './character-counter'
 import { Field, type FieldProps } from './field'

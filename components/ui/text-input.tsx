@@ -5,7 +5,7 @@ import type { ColorToken } from '@/constants/colors'
 import { MAX_FONT_SCALE } from '@/constants/typography'
 import { useThemeColors } from '@/context/theme-context'
 import { useIsRtl } from '@/hooks/use-is-rtl'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 export interface TextInputProps extends NativeTextInputProps {
   color?: ColorToken

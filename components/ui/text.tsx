@@ -7,8 +7,8 @@ import { MAX_FONT_SCALE } from '@/constants/typography'
 import { useThemeColors } from '@/context/theme-context'
 import { useIsRtl } from '@/hooks/use-is-rtl'
 import { isolateHandle } from '@/i18n/bidi'
-import { mergeClassNames } from '@/lib/class-names'
-import { replaceTabs } from '@/lib/text-direction'
+import { replaceTabs } from '@/lib/text/text-direction'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 const TABULAR_DIGITS_STYLE: TextStyle = { fontVariant: ['tabular-nums'] }
 

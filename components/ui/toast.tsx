@@ -7,7 +7,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { create } from 'zustand'
 
 import { TAB_BAR_HEIGHT_DP } from '@/constants/layout'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { Pressable } from './pressable'
 import { Text } from './text'

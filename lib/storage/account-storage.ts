@@ -2,8 +2,8 @@ import type * as z from 'zod'
 
 import type { KeyValueStorage } from '@/adapters/key-value-storage'
 
-import { ApiError } from '../api-error'
-import { createTaskQueue } from '../task-queue'
+import { createTaskQueue } from '../async/task-queue'
+import { ApiError } from '../network/api-error'
 import { createCacheWriter, type CacheWriter } from './cache-writer'
 import { createRecordStore, removeKeysWithPrefix, type RecordStore } from './record-store'
 

@@ -2,8 +2,8 @@ import type * as z from 'zod'
 
 import type { KeyValueStorage } from '@/adapters/key-value-storage'
 
-import { createTaskQueue } from '../task-queue'
-import { createThrottledTask } from '../throttle'
+import { createTaskQueue } from '../async/task-queue'
+import { createThrottledTask } from '../async/throttle'
 import { createRecordStore, removeKeysWithPrefix, type RecordStore } from './record-store'
 
 const FLUSH_DELAY_MS = 1000

@@ -1,5 +1,5 @@
 import type { Connectivity } from '@/adapters/connectivity'
-import { createEmitter } from '@/lib/emitter'
+import { createEmitter } from '@/lib/async/emitter'
 
 export function createFakeConnectivity(): Connectivity & { setOnline(isOnline: boolean): void } {
   const stateChanges = createEmitter<boolean>()

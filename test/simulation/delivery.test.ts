@@ -11,7 +11,7 @@ const TIMEOUT_PER_SEQUENCE_MS = 1000
 jest.mock('socket.io-client', () => ({ io: jest.fn() }))
 
 // Without its random jitter, a seed always produces the same run.
-jest.mock('@/lib/backoff', () => ({ getBackoffDelayMs: () => 1000 }))
+jest.mock('@/lib/async/backoff', () => ({ getBackoffDelayMs: () => 1000 }))
 
 beforeEach(() => jest.useFakeTimers())
 afterEach(() => jest.useRealTimers())

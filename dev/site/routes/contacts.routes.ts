@@ -11,7 +11,7 @@ import {
 import { getContactName } from '@/features/contacts/utils/contact-name'
 import { getLetterSortKey, INDEX_LETTERS } from '@/features/contacts/utils/contact-order'
 import { limitCharacters } from '@/lib/schemas'
-import { MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text-search'
+import { MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text/text-search'
 
 import { authorizeUser } from '../http/authorization'
 import { pageQuerySchema } from '../http/pagination'

@@ -3,7 +3,7 @@ import * as z from 'zod'
 
 import { SEARCH_KINDS } from '@/features/search/schemas/search.schema'
 import { limitCharacters } from '@/lib/schemas'
-import { MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text-search'
+import { MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text/text-search'
 
 import { authorizeUser } from '../http/authorization'
 import { pageQuerySchema } from '../http/pagination'

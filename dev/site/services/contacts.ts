@@ -1,11 +1,11 @@
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import { getContactSortKey } from '@/features/contacts/utils/contact-order'
 import { getContactSearchText } from '@/features/contacts/utils/contact-search'
-import { matchesSearchQuery, type SearchQuery } from '@/lib/text-search'
+import { matchesSearchQuery, type SearchQuery } from '@/lib/text/text-search'
 
 import { createStartCursor, getPage, type PageQuery, type TwoWayPage } from '../http/pagination'
-import { insertItem, sortItems, type SortOrder } from './sorting'
 import type { ContactIndexEntry, Site } from '../site'
+import { insertItem, sortItems, type SortOrder } from './sorting'
 
 const INDEX_ORDER: SortOrder<ContactIndexEntry> = { getKey: (entry) => entry.sortKey, isDescending: false }
 

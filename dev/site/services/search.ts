@@ -3,7 +3,7 @@ import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { Message } from '@/features/messages/schemas/message.schema'
 import type { SearchResults } from '@/features/search/schemas/search.schema'
 import { hasPermission } from '@/lib/permissions'
-import { matchesSearchQuery, normalizeSearchText, type SearchQuery } from '@/lib/text-search'
+import { matchesSearchQuery, normalizeSearchText, type SearchQuery } from '@/lib/text/text-search'
 
 import { getPage, type PageQuery, paginateItems } from '../http/pagination'
 import { getRecord } from '../http/site-error'

@@ -7,7 +7,7 @@ import {
   type Message,
   type SendMessageRequest
 } from '@/features/messages/schemas/message.schema'
-import { countCharacters } from '@/lib/text-length'
+import { countCharacters } from '@/lib/text/text-length'
 
 import { assertPermission } from '../http/authorization'
 import { SiteError } from '../http/site-error'

@@ -1,7 +1,7 @@
 import * as z from 'zod'
 
-import type { AccountClient } from '@/lib/account-client'
-import { fetchAllPages } from '@/lib/paging'
+import type { AccountClient } from '@/lib/network/account-client'
+import { fetchAllPages } from '@/lib/network/paging'
 
 import { currentUserSchema, teamMemberSchema, type CurrentUser, type TeamMember } from '../schemas/team.schema'
 

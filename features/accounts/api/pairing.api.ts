@@ -1,5 +1,5 @@
-import { ApiError } from '@/lib/api-error'
-import { createHttpClient, parseResponse } from '@/lib/http'
+import { ApiError } from '@/lib/network/api-error'
+import { createHttpClient, parseResponse } from '@/lib/network/http'
 import type { AppConfig } from '@/types/app-config'
 
 import {

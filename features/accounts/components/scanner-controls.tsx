@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/icon-button'
 import { Pressable, type PressableProps } from '@/components/ui/pressable'
 import { Spinner } from '@/components/ui/spinner'
 import { Text } from '@/components/ui/text'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 interface ScannerButtonProps extends PressableProps {
   icon: IconName

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand'
 
-import type { AccountClient } from '@/lib/account-client'
+import type { AccountClient } from '@/lib/network/account-client'
 import { hasPermission, type Permission } from '@/lib/permissions'
-import { createRequiredContext } from '@/lib/required-context'
+import { createRequiredContext } from '@/lib/ui/required-context'
 
 import type { Account, PairingRequest } from '../schemas/account.schema'
 import type { AccountStore } from '../store/account-store'

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo } from 'react-native'
 
 import { useAppConfig } from '@/context/config-context'
-import { playHaptic } from '@/lib/haptics'
+import { playHaptic } from '@/lib/ui/haptics'
 
 import type { PairingRequest } from '../schemas/account.schema'
 import { PairingError, type PairingFailureReason } from '../utils/pairing-error'

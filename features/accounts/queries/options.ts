@@ -1,7 +1,7 @@
 import type { UseQueryOptions } from '@tanstack/react-query'
 import { millisecondsInMinute } from 'date-fns/constants'
 
-import type { AccountClient } from '@/lib/account-client'
+import type { AccountClient } from '@/lib/network/account-client'
 
 import { fetchCurrentUser, fetchTeam } from '../api/accounts.api'
 import { currentUserSchema, teamMemberSchema, type CurrentUser, type TeamMember } from '../schemas/team.schema'

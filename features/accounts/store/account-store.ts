@@ -2,10 +2,10 @@ import * as z from 'zod'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import type { KeyValueStorage } from '@/adapters/key-value-storage'
+import { createTaskQueue } from '@/lib/async/task-queue'
 import { evictCacheWhenFull } from '@/lib/storage/account-storage'
 import { createRecordStore, getKeysWithPrefix } from '@/lib/storage/record-store'
-import { createTaskQueue } from '@/lib/task-queue'
-import { compareTimestamps } from '@/lib/timestamps'
+import { compareTimestamps } from '@/lib/time/timestamps'
 
 import { accountSchema, type Account } from '../schemas/account.schema'
 

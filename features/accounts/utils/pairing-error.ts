@@ -1,4 +1,4 @@
-import type { ApiError } from '@/lib/api-error'
+import type { ApiError } from '@/lib/network/api-error'
 
 export type PairingFailureReason =
   | 'code_expired'

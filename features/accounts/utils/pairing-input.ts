@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { parseWebAddress, trimInput } from '@/lib/user-input'
+import { parseWebAddress, trimInput } from '@/lib/text/user-input'
 
 import type { PairingRequest } from '../schemas/account.schema'
 

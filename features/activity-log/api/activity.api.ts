@@ -1,4 +1,4 @@
-import type { AccountClient } from '@/lib/account-client'
+import type { AccountClient } from '@/lib/network/account-client'
 import { createPageSchema, type Page } from '@/lib/schemas'
 
 import { type ActivityEvent, activityEventSchema } from '../schemas/activity-event.schema'

@@ -1,7 +1,7 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query'
 
 import { useAccountClient } from '@/context/account-client-context'
-import { getPagedStaleTimeMs } from '@/lib/paged-stale-time'
+import { getPagedStaleTimeMs } from '@/lib/network/paged-stale-time'
 
 import { fetchActivityPage } from '../api/activity.api'
 import type { ActivityEvent } from '../schemas/activity-event.schema'

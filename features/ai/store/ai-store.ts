@@ -1,8 +1,8 @@
 import * as z from 'zod'
 import { createStore, type StoreApi } from 'zustand'
 
-import type { AccountClient } from '@/lib/account-client'
-import { createRequiredContext } from '@/lib/required-context'
+import type { AccountClient } from '@/lib/network/account-client'
+import { createRequiredContext } from '@/lib/ui/required-context'
 import { TOPICS } from '@/types/topic'
 
 import { aiKeys } from '../queries/keys'

@@ -1,5 +1,5 @@
 import type { FillInput } from '@/adapters/local-ai'
-import { hasLetter } from '@/lib/letters'
+import { hasLetter } from '@/lib/text/letters'
 
 import { textOutputSchema } from '../schemas/output.schema'
 import type { GenerateText } from '../utils/generation-queue'

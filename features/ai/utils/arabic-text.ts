@@ -1,5 +1,5 @@
-import { getBaseLanguage } from '@/lib/language-tag'
-import { hasLetter } from '@/lib/letters'
+import { getBaseLanguage } from '@/lib/text/language-tag'
+import { hasLetter } from '@/lib/text/letters'
 
 const ARABIC_SCRIPT_PATTERN = /\p{Script=Arabic}/u
 /** Product names and links are often in Latin letters, so Arabic script need not be the majority. */

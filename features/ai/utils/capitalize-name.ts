@@ -1,4 +1,4 @@
-import { hasUppercaseLetter } from '@/lib/letters'
+import { hasUppercaseLetter } from '@/lib/text/letters'
 
 /** Gives title case to a name typed without it. A name with deliberate capitals, such as "Ana de la Cruz", is kept. */
 export function capitalizeName(name: string): string {

@@ -1,5 +1,5 @@
 import type { Entity, EntityInput } from '@/adapters/local-ai'
-import { removeFormatCharacters } from '@/lib/text-search'
+import { removeFormatCharacters } from '@/lib/text/text-search'
 
 import { findDates } from './entities/dates'
 import { maskMatches, maskPattern } from './entities/entity-match'

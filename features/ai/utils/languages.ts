@@ -1,4 +1,4 @@
-import { getBaseLanguage } from '@/lib/language-tag'
+import { getBaseLanguage } from '@/lib/text/language-tag'
 
 /** A model follows a language's English name more reliably than its tag. Hermes has no `Intl.DisplayNames`. */
 // prettier-ignore

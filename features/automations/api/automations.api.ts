@@ -1,8 +1,8 @@
 import * as z from 'zod'
 
-import type { AccountClient } from '@/lib/account-client'
-import { fetchAllPages } from '@/lib/paging'
-import { encodePath } from '@/lib/url-path'
+import type { AccountClient } from '@/lib/network/account-client'
+import { fetchAllPages } from '@/lib/network/paging'
+import { encodePath } from '@/lib/network/url-path'
 
 import { type Automation, type AutomationInput, automationSchema } from '../schemas/automation.schema'
 

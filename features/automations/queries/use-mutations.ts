@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 
 import { useAccountClient } from '@/context/account-client-context'
-import type { AccountClient } from '@/lib/account-client'
+import type { AccountClient } from '@/lib/network/account-client'
 
 import { createAutomation, deleteAutomation, updateAutomation } from '../api/automations.api'
 import type { Automation, AutomationRule } from '../schemas/automation.schema'

@@ -3,7 +3,7 @@ import * as z from 'zod'
 
 import { REPLY_WINDOW_MS } from '@/features/chats/utils/reply-window'
 import { MAX_TEXT_LENGTH } from '@/features/messages/schemas/message.schema'
-import { countCharacters } from '@/lib/text-length'
+import { countCharacters } from '@/lib/text/text-length'
 
 import { DEFAULT_OPENING_HOURS, parseOpeningHours, serializeOpeningHours } from '../utils/opening-hours'
 import { AUTOMATION_ACTIONS, AUTOMATION_TRIGGERS, type AutomationRule } from './automation.schema'

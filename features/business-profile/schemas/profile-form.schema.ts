@@ -1,7 +1,7 @@
 import * as z from 'zod'
 
 import { limitCharacters } from '@/lib/schemas'
-import { parseWebAddress, trimInput } from '@/lib/user-input'
+import { parseWebAddress, trimInput } from '@/lib/text/user-input'
 
 import {
   type BusinessProfile,

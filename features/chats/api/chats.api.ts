@@ -1,6 +1,6 @@
-import type { AccountClient } from '@/lib/account-client'
+import type { AccountClient } from '@/lib/network/account-client'
+import { encodePath } from '@/lib/network/url-path'
 import { createPageSchema, type Page } from '@/lib/schemas'
-import { encodePath } from '@/lib/url-path'
 import type { Topic } from '@/types/topic'
 
 import {

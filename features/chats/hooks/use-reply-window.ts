@@ -4,7 +4,7 @@ import { useStore } from 'zustand'
 
 import { useAccountClient } from '@/context/account-client-context'
 import { useClock } from '@/hooks/use-clock'
-import { tickClock } from '@/lib/clock'
+import { tickClock } from '@/lib/time/clock'
 
 import { getRemainingWindowMs, getReplyWindowState, type ReplyWindowState } from '../utils/reply-window'
 

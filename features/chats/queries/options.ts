@@ -1,6 +1,6 @@
 import type { InfiniteData, QueryKey, UseInfiniteQueryOptions, UseQueryOptions } from '@tanstack/react-query'
 
-import type { AccountClient } from '@/lib/account-client'
+import type { AccountClient } from '@/lib/network/account-client'
 
 import { fetchChatCounts, fetchChatPage, type ChatListParams } from '../api/chats.api'
 import { chatCountsSchema, type ChatCounts } from '../schemas/chat.schema'

@@ -2,7 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
 
 import { useAccountClient } from '@/context/account-client-context'
-import { isApiError } from '@/lib/api-error'
+import { isApiError } from '@/lib/network/api-error'
 
 import type { ChatListParams } from '../api/chats.api'
 import type { ChatFilter } from '../schemas/chat.schema'

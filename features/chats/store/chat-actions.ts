@@ -1,6 +1,6 @@
-import type { AccountClient } from '@/lib/account-client'
-import { createRequiredContext } from '@/lib/required-context'
-import { createTaskQueue, type EnqueueTask } from '@/lib/task-queue'
+import { createTaskQueue, type EnqueueTask } from '@/lib/async/task-queue'
+import type { AccountClient } from '@/lib/network/account-client'
+import { createRequiredContext } from '@/lib/ui/required-context'
 
 import { markChatRead, markChatUnread, patchChat } from '../api/chats.api'
 import type { Chat, ChatPatch } from '../schemas/chat.schema'

@@ -1,4 +1,4 @@
-import { createAccountClient } from '@/lib/account-client'
+import { createAccountClient } from '@/lib/network/account-client'
 import type { Role } from '@/lib/permissions'
 import { createFakeKeyValueStorage } from '@/test/fakes/key-value-storage'
 import { registerCleanup } from '@/test/helpers/cleanup'

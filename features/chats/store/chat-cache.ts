@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import type { StatusUpdate } from '@/features/messages/schemas/message.schema'
-import type { AccountClient } from '@/lib/account-client'
-import { createEmitter, type Subscribe } from '@/lib/emitter'
+import { createEmitter, type Subscribe } from '@/lib/async/emitter'
+import { createThrottledTask } from '@/lib/async/throttle'
+import type { AccountClient } from '@/lib/network/account-client'
 import { canViewChat, type Viewer } from '@/lib/permissions'
-import { createRequiredContext } from '@/lib/required-context'
-import { createThrottledTask } from '@/lib/throttle'
+import { createRequiredContext } from '@/lib/ui/required-context'
 
 import { fetchChat } from '../api/chats.api'
 import { chatKeys } from '../queries/keys'

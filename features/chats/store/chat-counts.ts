@@ -1,9 +1,9 @@
 import { QueryObserver } from '@tanstack/react-query'
 import { millisecondsInMinute } from 'date-fns/constants'
 
-import type { AccountClient } from '@/lib/account-client'
-import { createCoalescedTask } from '@/lib/task-queue'
-import { createThrottledTask } from '@/lib/throttle'
+import { createCoalescedTask } from '@/lib/async/task-queue'
+import { createThrottledTask } from '@/lib/async/throttle'
+import type { AccountClient } from '@/lib/network/account-client'
 
 import { getChatCountsOptions } from '../queries/options'
 import type { ChatCache } from './chat-cache'

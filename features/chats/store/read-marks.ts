@@ -1,9 +1,9 @@
-import type { AccountClient } from '@/lib/account-client'
-import { isApiError } from '@/lib/api-error'
+import { createTaskQueue } from '@/lib/async/task-queue'
 import { reportBackgroundError } from '@/lib/error-reporter'
-import { subscribeToResume } from '@/lib/resume-events'
+import type { AccountClient } from '@/lib/network/account-client'
+import { isApiError } from '@/lib/network/api-error'
+import { subscribeToResume } from '@/lib/network/resume-events'
 import { idSchema } from '@/lib/schemas'
-import { createTaskQueue } from '@/lib/task-queue'
 
 import type { ChatCache } from './chat-cache'
 

@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import type { AccountClient } from '@/lib/account-client'
+import type { AccountClient } from '@/lib/network/account-client'
 
 import { fetchChatChanges } from '../api/chats.api'
 

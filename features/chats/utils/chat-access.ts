@@ -1,4 +1,4 @@
-import { ApiError, createStatusError, isApiError } from '@/lib/api-error'
+import { ApiError, createStatusError, isApiError } from '@/lib/network/api-error'
 
 /** Only the plugin's own error body has a `code`. A 403 or 404 page from a host or firewall says nothing about a chat. */
 export function isAccessLostError(error: unknown): boolean {

@@ -1,6 +1,6 @@
 import { endOfDay } from 'date-fns/endOfDay'
 
-import { compareTimestamps } from '@/lib/timestamps'
+import { compareTimestamps } from '@/lib/time/timestamps'
 
 import type { Chat } from '../schemas/chat.schema'
 

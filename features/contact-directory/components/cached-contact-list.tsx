@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useCachedChats } from '@/features/chats/queries/use-queries'
 import { useLoadedContacts } from '@/features/contacts/queries/use-queries'
 import { getSortedContacts, matchesContact } from '@/features/contacts/utils/contact-index'
-import { parseSearchQuery } from '@/lib/text-search'
+import { parseSearchQuery } from '@/lib/text/text-search'
 
 import { CacheNotice } from './cache-notice'
 import { ContactList } from './contact-list'

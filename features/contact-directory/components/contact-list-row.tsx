@@ -6,7 +6,7 @@ import { Spinner } from '@/components/ui/spinner'
 import { ContactRow } from '@/features/contacts/components/contact-row'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import { getContactName } from '@/features/contacts/utils/contact-name'
-import type { SearchQuery } from '@/lib/text-search'
+import type { SearchQuery } from '@/lib/text/text-search'
 
 interface ContactListRowProps {
   contact: Contact

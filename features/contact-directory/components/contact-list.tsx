@@ -6,7 +6,7 @@ import { VirtualList } from '@/components/common/virtual-list'
 import { GroupLabel } from '@/components/ui/section-heading'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
-import { parseSearchQuery } from '@/lib/text-search'
+import { parseSearchQuery } from '@/lib/text/text-search'
 
 import { useMessageContact } from '../hooks/use-message-contact'
 import { useOpenContact } from '../hooks/use-open-contact'

@@ -10,7 +10,7 @@ import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import { ContactAvatar } from '@/features/contacts/components/contact-avatar'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import { getContactName, getSavedName } from '@/features/contacts/utils/contact-name'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { useMessageContact } from '../hooks/use-message-contact'
 

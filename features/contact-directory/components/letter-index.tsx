@@ -4,7 +4,7 @@ import { View, type AccessibilityActionEvent, type GestureResponderEvent } from 
 
 import { Text } from '@/components/ui/text'
 import { INDEX_LETTERS } from '@/features/contacts/utils/contact-order'
-import { playHaptic } from '@/lib/haptics'
+import { playHaptic } from '@/lib/ui/haptics'
 
 const MAX_LETTER_HEIGHT_DP = 16
 const MIN_LETTER_HEIGHT_DP = 11

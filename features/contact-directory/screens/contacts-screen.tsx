@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/icon-button'
 import { SearchField } from '@/components/ui/search-field'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import { useDebouncedInput } from '@/hooks/use-debounced-input'
-import { MAX_QUERY_LENGTH } from '@/lib/text-search'
+import { MAX_QUERY_LENGTH } from '@/lib/text/text-search'
 
 import { PagedContactList } from '../components/paged-contact-list'
 

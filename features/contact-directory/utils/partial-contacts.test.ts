@@ -1,4 +1,4 @@
-import { parseSearchQuery } from '@/lib/text-search'
+import { parseSearchQuery } from '@/lib/text/text-search'
 import { createChat } from '@/test/helpers/records'
 
 import { findPartialContacts } from './partial-contacts'

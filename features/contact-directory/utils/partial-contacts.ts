@@ -1,7 +1,7 @@
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import { getSortedContacts, matchesContact } from '@/features/contacts/utils/contact-index'
-import type { SearchQuery } from '@/lib/text-search'
+import type { SearchQuery } from '@/lib/text/text-search'
 
 /** Bounds the work of one keystroke, however many chats are loaded. */
 export const MAX_PARTIAL_SEARCH_CHAT_COUNT = 300

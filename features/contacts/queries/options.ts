@@ -1,7 +1,7 @@
 import type { InfiniteData, QueryKey, UseInfiniteQueryOptions, UseQueryOptions } from '@tanstack/react-query'
 
-import type { AccountClient } from '@/lib/account-client'
-import { getPagedStaleTimeMs } from '@/lib/paged-stale-time'
+import type { AccountClient } from '@/lib/network/account-client'
+import { getPagedStaleTimeMs } from '@/lib/network/paged-stale-time'
 
 import { fetchContact, fetchContacts, type ContactListParams } from '../api/contacts.api'
 import type { Contact, ContactPage } from '../schemas/contact.schema'

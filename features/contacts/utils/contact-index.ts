@@ -1,4 +1,4 @@
-import { matchesSearchQuery, type SearchQuery } from '@/lib/text-search'
+import { matchesSearchQuery, type SearchQuery } from '@/lib/text/text-search'
 
 import type { Contact } from '../schemas/contact.schema'
 import { getContactSortKey } from './contact-order'

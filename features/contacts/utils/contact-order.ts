@@ -1,5 +1,5 @@
-import { findFirstLetter } from '@/lib/letters'
-import { normalizeSearchText } from '@/lib/text-search'
+import { findFirstLetter } from '@/lib/text/letters'
+import { normalizeSearchText } from '@/lib/text/text-search'
 
 import type { Contact } from '../schemas/contact.schema'
 

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@/lib/text-search'
+import { normalizeSearchText } from '@/lib/text/text-search'
 
 import type { Contact } from '../schemas/contact.schema'
 

@@ -1,6 +1,6 @@
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min'
 
-import { removeFormatCharacters } from '@/lib/text-search'
+import { removeFormatCharacters } from '@/lib/text/text-search'
 
 /**
  * Returns `input` in E.164 form, or null if it is not a valid number.

@@ -12,7 +12,7 @@ import type { Message } from '@/features/messages/schemas/message.schema'
 import { createTranscript } from '@/features/messages/utils/transcript'
 import { useTimeline } from '@/features/outbox/hooks/use-timeline'
 import { useIsOffline } from '@/hooks/use-is-offline'
-import type { AccountClient } from '@/lib/account-client'
+import type { AccountClient } from '@/lib/network/account-client'
 
 const MAX_MESSAGE_COUNT = 300
 

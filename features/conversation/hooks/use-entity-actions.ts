@@ -7,15 +7,15 @@ import type { SheetAction } from '@/components/ui/action-sheet'
 import { showToast } from '@/components/ui/toast'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import { getReminderTime } from '@/features/ai/utils/reminder-time'
-import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import { useUpdateContact } from '@/features/contacts/queries/use-mutations'
+import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import { getSavedName } from '@/features/contacts/utils/contact-name'
 import type { Message } from '@/features/messages/schemas/message.schema'
 import { useCreateReminder } from '@/features/reminders/hooks/use-reminders'
 import { MAX_REMINDER_LENGTH } from '@/features/reminders/schemas/reminder.schema'
 import { useFormatter } from '@/hooks/use-formatter'
 import { reportError } from '@/lib/error-reporter'
-import { truncateText } from '@/lib/truncate-text'
+import { truncateText } from '@/lib/text/truncate-text'
 
 /** Returns a function that lists the menu actions for an entity of `message`, as of the time of the call. */
 export function useEntityActions(message: Message, contact: Contact): (entity: Entity) => SheetAction[] {

@@ -9,7 +9,7 @@ import { useSurroundingPage } from '@/features/messages/queries/use-queries'
 import type { Message } from '@/features/messages/schemas/message.schema'
 import { type Timeline, useTimeline } from '@/features/outbox/hooks/use-timeline'
 import { useErrorMessage } from '@/hooks/use-error-message'
-import { isApiError } from '@/lib/api-error'
+import { isApiError } from '@/lib/network/api-error'
 import type { RootScreenProps } from '@/types/navigation'
 
 const HIGHLIGHT_DURATION_MS = 1800

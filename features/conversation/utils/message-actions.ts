@@ -1,5 +1,5 @@
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
-import { hasLetter } from '@/lib/letters'
+import { hasLetter } from '@/lib/text/letters'
 
 /** The customer sees a quote, so only a message that they have too can be quoted. */
 export function isQuotable({ type, status }: TimelineMessage): boolean {

@@ -8,7 +8,7 @@ import { PagingError } from '@/components/common/paging-footer'
 import { ListSkeleton } from '@/components/ui/skeleton'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import type { ChatPaging } from '@/features/chats/queries/use-chat-paging'
-import { isApiError } from '@/lib/api-error'
+import { isApiError } from '@/lib/network/api-error'
 
 import { useInbox } from '../store/inbox-store'
 

@@ -6,7 +6,7 @@ import { SwipeableRow, type SwipeAction } from '@/components/common/swipeable-ro
 import { Pressable } from '@/components/ui/pressable'
 import { Separator } from '@/components/ui/separator'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
-import { playHaptic } from '@/lib/haptics'
+import { playHaptic } from '@/lib/ui/haptics'
 
 import { useTriage } from '../hooks/use-triage'
 import { useInbox, useIsSelecting } from '../store/inbox-store'

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { ContactAvatar } from '@/features/contacts/components/contact-avatar'
 import { getContactName } from '@/features/contacts/utils/contact-name'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { ChatPreview } from './chat-preview'
 import { ChatTags } from './chat-tags'

@@ -10,7 +10,7 @@ import type { FollowUpChat } from '@/features/chats/utils/follow-ups'
 import { ContactAvatar } from '@/features/contacts/components/contact-avatar'
 import { getContactName } from '@/features/contacts/utils/contact-name'
 import { useMessagePreview } from '@/features/messages/hooks/use-message-preview'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { useFollowUpTime } from '../hooks/use-follow-up-time'
 import { useInbox } from '../store/inbox-store'

@@ -2,7 +2,7 @@ import { createStore, useStore, type StoreApi } from 'zustand'
 
 import type { ChatListParams } from '@/features/chats/api/chats.api'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
-import { createRequiredContext } from '@/lib/required-context'
+import { createRequiredContext } from '@/lib/ui/required-context'
 
 import type { TriageFailure } from '../utils/triage'
 

@@ -2,7 +2,7 @@ import type { ChatListParams } from '@/features/chats/api/chats.api'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { CHAT_FILTER_PREDICATES } from '@/features/chats/utils/chat-filters'
 import { getRemainingWindowMs } from '@/features/chats/utils/reply-window'
-import { compareTimestamps } from '@/lib/timestamps'
+import { compareTimestamps } from '@/lib/time/timestamps'
 import type { Topic } from '@/types/topic'
 
 export interface ChatListCriteria extends ChatListParams {

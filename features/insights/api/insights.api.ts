@@ -1,4 +1,4 @@
-import type { AccountClient } from '@/lib/account-client'
+import type { AccountClient } from '@/lib/network/account-client'
 
 import { type Insights, insightsSchema } from '../schemas/insights.schema'
 

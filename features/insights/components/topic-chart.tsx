@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native'
 
 import { Text } from '@/components/ui/text'
 import { useFormatter } from '@/hooks/use-formatter'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 import type { Topic } from '@/types/topic'
 
 import type { TopicVolume } from '../schemas/insights.schema'

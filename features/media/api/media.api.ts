@@ -1,9 +1,9 @@
 import * as z from 'zod'
 
-import type { AccountClient } from '@/lib/account-client'
-import { isApiError } from '@/lib/api-error'
+import type { AccountClient } from '@/lib/network/account-client'
+import { isApiError } from '@/lib/network/api-error'
+import { encodePath } from '@/lib/network/url-path'
 import type { Page } from '@/lib/schemas'
-import { encodePath } from '@/lib/url-path'
 
 import { type Media, mediaPageSchema } from '../schemas/media.schema'
 import type { MediaType } from '../utils/media-type'

@@ -1,9 +1,9 @@
 import { onlineManager } from '@tanstack/react-query'
 
 import type { FileStorage, TransferRequest } from '@/adapters/file-storage'
-import type { AccountClient } from '@/lib/account-client'
-import { ApiError, createStatusError, type ErrorResponse } from '@/lib/api-error'
-import { isUrlUnderSite } from '@/lib/url-path'
+import type { AccountClient } from '@/lib/network/account-client'
+import { ApiError, createStatusError, type ErrorResponse } from '@/lib/network/api-error'
+import { isUrlUnderSite } from '@/lib/network/url-path'
 
 import { type LocalFile, type Media, mediaSchema } from '../schemas/media.schema'
 import { getLocalFileId } from '../utils/storage-paths'

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { View, type ViewProps } from 'react-native'
 
 import { Icon } from '@/components/ui/icon'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { useMediaFile } from '../hooks/use-media-file'
 import type { MediaSource } from '../schemas/media.schema'

@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import type { MediaSource } from '../schemas/media.schema'
 import { getFileName } from '../utils/file-name'

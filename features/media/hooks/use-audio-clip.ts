@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query'
 import { useStore } from 'zustand'
 
 import { useAdapters } from '@/context/adapters-context'
-import { isApiError } from '@/lib/api-error'
 import { reportError } from '@/lib/error-reporter'
+import { isApiError } from '@/lib/network/api-error'
 
 import { getSourceKey, type MediaSource } from '../schemas/media.schema'
 import { type ClipState, INITIAL_CLIP_STATE, playbackStore } from '../store/playback-store'

@@ -1,5 +1,5 @@
 import { useAccountClient } from '@/context/account-client-context'
-import type { AccountClient } from '@/lib/account-client'
+import type { AccountClient } from '@/lib/network/account-client'
 
 import type { AccountFiles } from '../store/account-files'
 import { createLibraryUploads, type LibraryUploads } from '../store/library-uploads'

@@ -2,8 +2,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 
 import { useAccountClient } from '@/context/account-client-context'
 import { useAdapters } from '@/context/adapters-context'
-import { isApiError } from '@/lib/api-error'
 import { reportError } from '@/lib/error-reporter'
+import { isApiError } from '@/lib/network/api-error'
 
 import { mediaKeys } from '../queries/keys'
 import { getSourceKey, type MediaSource } from '../schemas/media.schema'

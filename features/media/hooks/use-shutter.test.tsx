@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query'
 import { act, renderHook, waitFor } from '@testing-library/react-native'
 
 import { AdaptersContext } from '@/context/adapters-context'
-import { createQueryClient } from '@/lib/react-query'
+import { createQueryClient } from '@/lib/network/react-query'
 import { createFakeFileStorage } from '@/test/fakes/file-storage'
 
 import { useShutter } from './use-shutter'

@@ -6,7 +6,7 @@ import type { CameraHandle, ViewfinderProps } from '@/adapters/camera'
 import type { TemporaryFile } from '@/adapters/file-storage'
 import { showToast } from '@/components/ui/toast'
 import { useAdapters } from '@/context/adapters-context'
-import { playHaptic } from '@/lib/haptics'
+import { playHaptic } from '@/lib/ui/haptics'
 
 import { BYTES_PER_MEGABYTE, MAX_SIZE_BYTES } from '../utils/media-type'
 

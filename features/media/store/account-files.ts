@@ -1,5 +1,5 @@
 import type { FileStorage } from '@/adapters/file-storage'
-import type { AccountClient } from '@/lib/account-client'
+import type { AccountClient } from '@/lib/network/account-client'
 
 import { downloadMedia, type TransferOptions, uploadMedia } from '../api/transfer.api'
 import { mediaKeys } from '../queries/keys'

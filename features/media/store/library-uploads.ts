@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand'
 
-import type { AccountClient } from '@/lib/account-client'
+import { createTaskQueue } from '@/lib/async/task-queue'
 import { reportError } from '@/lib/error-reporter'
-import { createTaskQueue } from '@/lib/task-queue'
+import type { AccountClient } from '@/lib/network/account-client'
 
 import { mediaKeys } from '../queries/keys'
 import type { LocalFile } from '../schemas/media.schema'

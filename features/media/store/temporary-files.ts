@@ -1,6 +1,6 @@
 import type { FileStorage } from '@/adapters/file-storage'
-import type { AccountClient } from '@/lib/account-client'
-import { ApiError } from '@/lib/api-error'
+import type { AccountClient } from '@/lib/network/account-client'
+import { ApiError } from '@/lib/network/api-error'
 
 /** Deletes the file and rejects if `client` is disposed, so a slow conversion leaves no file of a removed account. */
 export async function moveIntoAccount(

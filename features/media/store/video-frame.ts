@@ -1,7 +1,7 @@
 import type { JpegOptions } from '@/adapters/image-converter'
 import type { MediaAdapters } from '@/adapters/media'
-import type { AccountClient } from '@/lib/account-client'
-import { createTaskQueue } from '@/lib/task-queue'
+import { createTaskQueue } from '@/lib/async/task-queue'
+import type { AccountClient } from '@/lib/network/account-client'
 
 import { isLocalFile, type MediaSource } from '../schemas/media.schema'
 import { getDownloadPath, getParentDirectory } from '../utils/storage-paths'

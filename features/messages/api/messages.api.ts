@@ -1,6 +1,6 @@
-import type { AccountClient } from '@/lib/account-client'
-import { ApiError } from '@/lib/api-error'
-import { encodePath } from '@/lib/url-path'
+import type { AccountClient } from '@/lib/network/account-client'
+import { ApiError } from '@/lib/network/api-error'
+import { encodePath } from '@/lib/network/url-path'
 
 import {
   messagePageSchema,

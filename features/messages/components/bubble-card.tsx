@@ -5,7 +5,7 @@ import { Icon, type IconName } from '@/components/ui/icon'
 import { IconCircle } from '@/components/ui/icon-circle'
 import { Pressable } from '@/components/ui/pressable'
 import { Text } from '@/components/ui/text'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { BubbleCaption } from './bubble-caption'
 import type { MessageContentProps } from './message-content-props'

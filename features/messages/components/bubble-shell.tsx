@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import type { Message } from '../schemas/message.schema'
 

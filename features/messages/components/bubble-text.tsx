@@ -3,8 +3,8 @@ import { View } from 'react-native'
 
 import { FormattedText, type FormattedTextProps } from '@/components/common/formatted-text'
 import { useIsRtl } from '@/hooks/use-is-rtl'
-import { mergeClassNames } from '@/lib/class-names'
-import { getTextDirection } from '@/lib/text-direction'
+import { getTextDirection } from '@/lib/text/text-direction'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { type BubbleMetadata, MessageMetadata, MetadataSpacer } from './message-metadata'
 

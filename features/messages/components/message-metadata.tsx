@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native'
 import { Text } from '@/components/ui/text'
 import { MAX_FONT_SCALE } from '@/constants/typography'
 import { useFormatter } from '@/hooks/use-formatter'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import type { Message, MessageStatus } from '../schemas/message.schema'
 import { DeliveryStatusIcon } from './delivery-status-icon'

@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import { Text } from '@/components/ui/text'
 import { MediaThumbnail } from '@/features/media/components/media-thumbnail'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { useAuthorName } from '../hooks/use-author-name'
 import { useMessagePreview } from '../hooks/use-message-preview'

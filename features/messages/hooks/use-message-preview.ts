@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { stripFormatting } from '@/lib/text-formatting'
+import { stripFormatting } from '@/lib/text/text-formatting'
 
 import type { MessagePreview } from '../schemas/message.schema'
 

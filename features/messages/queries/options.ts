@@ -1,6 +1,6 @@
 import type { InfiniteData, QueryKey, UseInfiniteQueryOptions } from '@tanstack/react-query'
 
-import { isApiError } from '@/lib/api-error'
+import { isApiError } from '@/lib/network/api-error'
 
 import type { MessagePageParams } from '../api/messages.api'
 import type { MessagePage } from '../schemas/message.schema'

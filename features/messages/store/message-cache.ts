@@ -1,8 +1,8 @@
 import { replaceEqualDeep, type Query, type UseQueryOptions } from '@tanstack/react-query'
 
-import type { AccountClient } from '@/lib/account-client'
-import { createEmitter, type Subscribe } from '@/lib/emitter'
-import { createRequiredContext } from '@/lib/required-context'
+import { createEmitter, type Subscribe } from '@/lib/async/emitter'
+import type { AccountClient } from '@/lib/network/account-client'
+import { createRequiredContext } from '@/lib/ui/required-context'
 
 import { fetchMessagePage, type MessagePageParams } from '../api/messages.api'
 import { messageKeys } from '../queries/keys'

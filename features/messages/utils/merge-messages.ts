@@ -1,4 +1,4 @@
-import { compareTimestamps } from '@/lib/timestamps'
+import { compareTimestamps } from '@/lib/time/timestamps'
 
 import type { Message, MessageStatus } from '../schemas/message.schema'
 

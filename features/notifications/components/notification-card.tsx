@@ -12,7 +12,7 @@ import { IconCircle } from '@/components/ui/icon-circle'
 import { Pressable } from '@/components/ui/pressable'
 import { Text } from '@/components/ui/text'
 import { MENU_DURATION_MS, SCRIM_DURATION_MS } from '@/constants/motion'
-import { playHaptic } from '@/lib/haptics'
+import { playHaptic } from '@/lib/ui/haptics'
 
 const CARD_DURATION_MS = 6000
 const SWIPE_DISTANCE_DP = 12

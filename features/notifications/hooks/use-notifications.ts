@@ -3,7 +3,7 @@ import { useStore, type StoreApi } from 'zustand'
 
 import type { NotificationReference } from '@/adapters/notifier'
 import { useAccountClient } from '@/context/account-client-context'
-import { createRequiredContext } from '@/lib/required-context'
+import { createRequiredContext } from '@/lib/ui/required-context'
 
 import type { AccountNotifications } from '../store/account-notifications'
 import type { Presenter } from '../store/presenter'

@@ -2,10 +2,10 @@ import * as z from 'zod'
 
 import type { PushAccount, PushHandler, PushStatus } from '@/adapters/push-gateway'
 import { isCursorExpiredError } from '@/features/sync/store/chat-changes'
-import type { AccountClient } from '@/lib/account-client'
-import { keepSocketConnected } from '@/lib/socket-connection'
+import { createCoalescedTask } from '@/lib/async/task-queue'
+import type { AccountClient } from '@/lib/network/account-client'
+import { keepSocketConnected } from '@/lib/network/socket-connection'
 import type { RecordStore } from '@/lib/storage/record-store'
-import { createCoalescedTask } from '@/lib/task-queue'
 
 import { fetchMissedPushes } from '../api/push.api'
 import { pushPayloadSchema, type MissedPushes, type PushPayload } from '../schemas/push.schema'

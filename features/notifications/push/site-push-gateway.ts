@@ -1,5 +1,5 @@
 import type { PushAccount, PushGateway, PushHandler } from '@/adapters/push-gateway'
-import type { AccountClient } from '@/lib/account-client'
+import type { AccountClient } from '@/lib/network/account-client'
 
 import { deletePushRegistration, putPushRegistration } from '../api/push.api'
 import type { PushPayload } from '../schemas/push.schema'

@@ -2,10 +2,10 @@ import type { LocalNotification, NotificationReference, Notifier } from '@/adapt
 import { chatKeys } from '@/features/chats/queries/keys'
 import type { ChatCache } from '@/features/chats/store/chat-cache'
 import type { Sync } from '@/features/sync/store/sync'
-import type { AccountClient } from '@/lib/account-client'
+import { createThrottledTask } from '@/lib/async/throttle'
 import { reportBackgroundError, reportError } from '@/lib/error-reporter'
-import { subscribeToResume } from '@/lib/resume-events'
-import { createThrottledTask } from '@/lib/throttle'
+import type { AccountClient } from '@/lib/network/account-client'
+import { subscribeToResume } from '@/lib/network/resume-events'
 
 import type { NotificationPredicate, Presenter } from './presenter'
 

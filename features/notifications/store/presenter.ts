@@ -2,7 +2,7 @@ import { AppState } from 'react-native'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import type { LocalNotification, NotificationReference, Notifier } from '@/adapters/notifier'
-import { createTaskQueue } from '@/lib/task-queue'
+import { createTaskQueue } from '@/lib/async/task-queue'
 
 /** Android drops an app's new notifications once it has 25 or 50, depending on the version. */
 export const MAX_MESSAGE_THREAD_COUNT = 20

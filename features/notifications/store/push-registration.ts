@@ -2,10 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import type { PushGateway, PushStatus } from '@/adapters/push-gateway'
 import type { AccountStore } from '@/features/accounts/store/account-store'
-import type { AccountClient } from '@/lib/account-client'
-import { getBackoffDelayMs } from '@/lib/backoff'
-import { subscribeToResume } from '@/lib/resume-events'
-import { createCoalescedTask } from '@/lib/task-queue'
+import { getBackoffDelayMs } from '@/lib/async/backoff'
+import { createCoalescedTask } from '@/lib/async/task-queue'
+import type { AccountClient } from '@/lib/network/account-client'
+import { subscribeToResume } from '@/lib/network/resume-events'
 
 import type { SettingsStore } from './settings-store'
 

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
 
-import { createRequiredContext } from '@/lib/required-context'
+import { createRequiredContext } from '@/lib/ui/required-context'
 
 import type { OutboxEntry } from '../schemas/outbox.schema'
 import type { Outbox } from '../store/outbox'

@@ -1,10 +1,10 @@
 import type { StoreApi } from 'zustand/vanilla'
 
 import type { AccountFiles } from '@/features/media/store/account-files'
-import type { AccountClient } from '@/lib/account-client'
+import { createTaskQueue } from '@/lib/async/task-queue'
 import { createId } from '@/lib/id'
+import type { AccountClient } from '@/lib/network/account-client'
 import { createRecordCollection } from '@/lib/storage/record-collection'
-import { createTaskQueue } from '@/lib/task-queue'
 
 import { outboxEntrySchema, type OutboxEntry, type OutgoingMessage } from '../schemas/outbox.schema'
 

@@ -5,13 +5,13 @@ import type { RemovedChat } from '@/features/chats/store/chat-cache'
 import type { AccountFiles } from '@/features/media/store/account-files'
 import type { MessageCache } from '@/features/messages/store/message-cache'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
-import type { AccountClient } from '@/lib/account-client'
-import { createEmitter, type Subscribe } from '@/lib/emitter'
+import { createEmitter, type Subscribe } from '@/lib/async/emitter'
+import { createTaskQueue } from '@/lib/async/task-queue'
 import { reportError } from '@/lib/error-reporter'
 import { createId } from '@/lib/id'
-import { subscribeToResume } from '@/lib/resume-events'
+import type { AccountClient } from '@/lib/network/account-client'
+import { subscribeToResume } from '@/lib/network/resume-events'
 import { createRecordCollection, type RecordCollection } from '@/lib/storage/record-collection'
-import { createTaskQueue } from '@/lib/task-queue'
 
 import {
   DRAFT_KINDS,

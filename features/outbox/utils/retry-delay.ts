@@ -1,4 +1,4 @@
-import type { Subscribe } from '@/lib/emitter'
+import type { Subscribe } from '@/lib/async/emitter'
 
 /** Resolves after `delayMs`, or earlier if `signal` aborts or `subscribeToInterrupt` fires. */
 export function waitForRetry(

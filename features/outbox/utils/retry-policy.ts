@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants'
 
 import { getReasonForErrorCode, type FailureReason } from '@/features/messages/utils/failure-reason'
-import { ApiError, isApiError, type ApiErrorKind } from '@/lib/api-error'
+import { ApiError, isApiError, type ApiErrorKind } from '@/lib/network/api-error'
 
 import type { OutboxEntry } from '../schemas/outbox.schema'
 

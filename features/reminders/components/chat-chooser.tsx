@@ -9,7 +9,7 @@ import { useCachedChats } from '@/features/chats/queries/use-queries'
 import { ContactAvatar } from '@/features/contacts/components/contact-avatar'
 import { matchesContact } from '@/features/contacts/utils/contact-index'
 import { getContactName, getContactSubtitle } from '@/features/contacts/utils/contact-name'
-import { MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text-search'
+import { MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text/text-search'
 
 interface ChatChooserProps {
   selectedChatId: string

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { VirtualList } from '@/components/common/virtual-list'
 import { GroupGap, Separator } from '@/components/ui/separator'
 import { useClock } from '@/hooks/use-clock'
-import { playHaptic } from '@/lib/haptics'
+import { playHaptic } from '@/lib/ui/haptics'
 
 import type { Reminder } from '../schemas/reminder.schema'
 import { groupReminders, type ReminderGroup } from '../utils/reminder-groups'

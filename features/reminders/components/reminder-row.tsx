@@ -10,7 +10,7 @@ import { Pressable } from '@/components/ui/pressable'
 import { Text } from '@/components/ui/text'
 import { useClock } from '@/hooks/use-clock'
 import { useFormatter } from '@/hooks/use-formatter'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { useCachedChatName } from '../hooks/use-cached-chat-name'
 import { useReminderActions } from '../hooks/use-reminder-actions'

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { showToast } from '@/components/ui/toast'
 import { reportError } from '@/lib/error-reporter'
-import { playHaptic } from '@/lib/haptics'
+import { playHaptic } from '@/lib/ui/haptics'
 
 import type { Reminder } from '../schemas/reminder.schema'
 import { useReminderStore } from '../store/reminder-store'

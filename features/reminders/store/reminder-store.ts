@@ -2,11 +2,11 @@ import type { StoreApi } from 'zustand/vanilla'
 
 import type { ChatCache } from '@/features/chats/store/chat-cache'
 import { getContactName } from '@/features/contacts/utils/contact-name'
-import type { AccountClient } from '@/lib/account-client'
+import { createTaskQueue } from '@/lib/async/task-queue'
 import { createId } from '@/lib/id'
-import { createRequiredContext } from '@/lib/required-context'
+import type { AccountClient } from '@/lib/network/account-client'
 import { createRecordCollection } from '@/lib/storage/record-collection'
-import { createTaskQueue } from '@/lib/task-queue'
+import { createRequiredContext } from '@/lib/ui/required-context'
 
 import { reminderSchema, type Reminder, type ReminderInput } from '../schemas/reminder.schema'
 

@@ -1,6 +1,6 @@
 import { isSameDay } from 'date-fns/isSameDay'
 
-import { compareTimestamps } from '@/lib/timestamps'
+import { compareTimestamps } from '@/lib/time/timestamps'
 
 import type { Reminder } from '../schemas/reminder.schema'
 

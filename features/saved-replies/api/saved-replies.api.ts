@@ -1,9 +1,9 @@
 import * as z from 'zod'
 
-import type { AccountClient } from '@/lib/account-client'
-import { ApiError } from '@/lib/api-error'
-import { fetchAllPages } from '@/lib/paging'
-import { encodePath } from '@/lib/url-path'
+import type { AccountClient } from '@/lib/network/account-client'
+import { ApiError } from '@/lib/network/api-error'
+import { fetchAllPages } from '@/lib/network/paging'
+import { encodePath } from '@/lib/network/url-path'
 
 import { savedReplySchema, type SavedReply, type SavedReplyInput } from '../schemas/saved-reply.schema'
 

@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native'
 import { GroupLabel } from '@/components/ui/section-heading'
 import { Separator } from '@/components/ui/separator'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
-import { parseSearchQuery } from '@/lib/text-search'
+import { parseSearchQuery } from '@/lib/text/text-search'
 
 import { useSavedReplies } from '../queries/use-queries'
 import { fillSavedReplies } from '../utils/fill-saved-reply'

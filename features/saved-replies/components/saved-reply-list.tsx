@@ -6,7 +6,7 @@ import { EmptyState, NoResultsState } from '@/components/common/empty-state'
 import { VirtualList } from '@/components/common/virtual-list'
 import { SearchField } from '@/components/ui/search-field'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
-import { MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text-search'
+import { MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text/text-search'
 
 import type { SavedReply } from '../schemas/saved-reply.schema'
 import { searchSavedReplies } from '../utils/saved-reply-search'

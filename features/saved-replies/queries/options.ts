@@ -1,6 +1,6 @@
 import type { UseQueryOptions } from '@tanstack/react-query'
 
-import type { AccountClient } from '@/lib/account-client'
+import type { AccountClient } from '@/lib/network/account-client'
 
 import { fetchSavedReplies } from '../api/saved-replies.api'
 import { savedReplySchema, type SavedReply } from '../schemas/saved-reply.schema'

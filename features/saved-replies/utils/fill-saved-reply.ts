@@ -1,4 +1,4 @@
-import { getFirstName } from '@/lib/first-name'
+import { getFirstName } from '@/lib/text/first-name'
 
 import type { SavedReply } from '../schemas/saved-reply.schema'
 

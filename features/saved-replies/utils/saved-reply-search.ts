@@ -1,4 +1,4 @@
-import { matchesSearchQuery, normalizeSearchText, parseSearchQuery } from '@/lib/text-search'
+import { matchesSearchQuery, normalizeSearchText, parseSearchQuery } from '@/lib/text/text-search'
 
 import type { SavedReply } from '../schemas/saved-reply.schema'
 

@@ -1,4 +1,4 @@
-import type { AccountClient } from '@/lib/account-client'
+import type { AccountClient } from '@/lib/network/account-client'
 
 import { searchResultsSchema, type SearchKind, type SearchResults } from '../schemas/search.schema'
 

@@ -5,7 +5,7 @@ import { QueryContent } from '@/components/common/query-content'
 import { ListSkeleton } from '@/components/ui/skeleton'
 import { useCachedChats } from '@/features/chats/queries/use-queries'
 import { CacheNotice } from '@/features/contact-directory/components/cache-notice'
-import { parseSearchQuery } from '@/lib/text-search'
+import { parseSearchQuery } from '@/lib/text/text-search'
 
 import { useMessageIndex } from '../queries/use-queries'
 import { searchCache } from '../utils/cache-search'

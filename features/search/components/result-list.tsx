@@ -8,7 +8,7 @@ import { SectionHeading } from '@/components/ui/section-heading'
 import { GroupGap } from '@/components/ui/separator'
 import { ListSkeleton } from '@/components/ui/skeleton'
 import { TextButton } from '@/components/ui/text-button'
-import { parseSearchQuery } from '@/lib/text-search'
+import { parseSearchQuery } from '@/lib/text/text-search'
 
 import type { SearchResults } from '../schemas/search.schema'
 import { createResultItems, type ResultItem, type SearchResult, type SearchTab } from '../utils/result-items'

@@ -6,7 +6,7 @@ import { ContactRow } from '@/features/contacts/components/contact-row'
 import { getContactName } from '@/features/contacts/utils/contact-name'
 import { useMessagePreview } from '@/features/messages/hooks/use-message-preview'
 import type { MessagePreview } from '@/features/messages/schemas/message.schema'
-import { EMPTY_QUERY, findMatchRanges, type SearchQuery } from '@/lib/text-search'
+import { EMPTY_QUERY, findMatchRanges, type SearchQuery } from '@/lib/text/text-search'
 
 import { getMatchExcerpt } from '../utils/match-excerpt'
 import type { SearchResult } from '../utils/result-items'

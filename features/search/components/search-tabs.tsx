@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native'
 import { Pressable } from '@/components/ui/pressable'
 import { Separator } from '@/components/ui/separator'
 import { Text } from '@/components/ui/text'
-import { playHaptic } from '@/lib/haptics'
+import { playHaptic } from '@/lib/ui/haptics'
 
 import { SEARCH_TABS, type SearchTab } from '../utils/result-items'
 

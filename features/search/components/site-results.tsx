@@ -6,7 +6,7 @@ import { useChatCache } from '@/features/chats/store/chat-cache'
 import { useIsOffline } from '@/hooks/use-is-offline'
 import { useIsSiteUnreachable } from '@/hooks/use-is-site-unreachable'
 import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus'
-import { parseSearchQuery } from '@/lib/text-search'
+import { parseSearchQuery } from '@/lib/text/text-search'
 
 import { useSiteSearch } from '../queries/use-queries'
 import { findPartialResults } from '../utils/cache-search'

@@ -8,7 +8,7 @@ import {
 
 import { useAccountClient } from '@/context/account-client-context'
 import { useMessageCache } from '@/features/messages/store/message-cache'
-import { getPagedStaleTimeMs } from '@/lib/paged-stale-time'
+import { getPagedStaleTimeMs } from '@/lib/network/paged-stale-time'
 
 import { fetchSearchResults } from '../api/search.api'
 import type { SearchResults } from '../schemas/search.schema'

@@ -10,7 +10,7 @@ import { useOpenContact } from '@/features/contact-directory/hooks/use-open-cont
 import { messageKeys } from '@/features/messages/queries/keys'
 import type { Message } from '@/features/messages/schemas/message.schema'
 import { useDebouncedInput } from '@/hooks/use-debounced-input'
-import { MAX_QUERY_LENGTH } from '@/lib/text-search'
+import { MAX_QUERY_LENGTH } from '@/lib/text/text-search'
 
 import { SearchHistory } from '../components/search-history'
 import { SearchTabs } from '../components/search-tabs'

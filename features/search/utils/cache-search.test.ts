@@ -1,4 +1,4 @@
-import { parseSearchQuery } from '@/lib/text-search'
+import { parseSearchQuery } from '@/lib/text/text-search'
 import { createChat, createMessage, createTimestamp, getIds } from '@/test/helpers/records'
 
 import { createMessageIndex, findPartialResults, searchCache } from './cache-search'

@@ -3,8 +3,8 @@ import { MAX_PARTIAL_SEARCH_CHAT_COUNT } from '@/features/contact-directory/util
 import { getSortedContacts, matchesContact } from '@/features/contacts/utils/contact-index'
 import type { Message } from '@/features/messages/schemas/message.schema'
 import type { Page } from '@/lib/schemas'
-import { matchesSearchQuery, normalizeSearchText, type SearchQuery } from '@/lib/text-search'
-import { compareTimestamps } from '@/lib/timestamps'
+import { matchesSearchQuery, normalizeSearchText, type SearchQuery } from '@/lib/text/text-search'
+import { compareTimestamps } from '@/lib/time/timestamps'
 
 import type { SearchResults } from '../schemas/search.schema'
 

@@ -1,4 +1,4 @@
-import { parseSearchQuery } from '@/lib/text-search'
+import { parseSearchQuery } from '@/lib/text/text-search'
 
 import { getMatchExcerpt } from './match-excerpt'
 

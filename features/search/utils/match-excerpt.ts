@@ -1,5 +1,5 @@
-import { findMatchRanges, type SearchQuery } from '@/lib/text-search'
-import { truncateText } from '@/lib/truncate-text'
+import { findMatchRanges, type SearchQuery } from '@/lib/text/text-search'
+import { truncateText } from '@/lib/text/truncate-text'
 
 /** About half of a row on a narrow phone. */
 const MAX_PREFIX_LENGTH = 16

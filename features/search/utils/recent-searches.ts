@@ -1,5 +1,5 @@
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
-import { normalizeSearchText } from '@/lib/text-search'
+import { normalizeSearchText } from '@/lib/text/text-search'
 
 import type { RecentSearches } from '../schemas/recent-searches.schema'
 

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand'
 
-import { createRequiredContext } from '@/lib/required-context'
+import { createRequiredContext } from '@/lib/ui/required-context'
 
 import type { Preferences, PreferencesStore } from '../store/preferences-store'
 

@@ -7,8 +7,8 @@ import type { LayoutDirection } from '@/adapters/layout-direction'
 import { THEME_MODES } from '@/constants/colors'
 import { applyLanguage } from '@/i18n/i18n'
 import { findDeviceLanguage, isRtlLanguage, type Language, LANGUAGES } from '@/i18n/languages'
+import { createTaskQueue } from '@/lib/async/task-queue'
 import { createRecordStore } from '@/lib/storage/record-store'
-import { createTaskQueue } from '@/lib/task-queue'
 
 const RECORD_ID = 'preferences'
 

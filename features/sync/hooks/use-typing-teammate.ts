@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { useTeamMember } from '@/features/accounts/queries/use-queries'
-import { getFirstName } from '@/lib/first-name'
+import { getFirstName } from '@/lib/text/first-name'
 
 import { useTypingUserId } from './use-sync'
 

@@ -3,9 +3,9 @@ import type { Chat, ChatChanges } from '@/features/chats/schemas/chat.schema'
 import type { ChatCache } from '@/features/chats/store/chat-cache'
 import type { Message } from '@/features/messages/schemas/message.schema'
 import type { MessageCache } from '@/features/messages/store/message-cache'
-import type { AccountClient } from '@/lib/account-client'
-import { ApiError } from '@/lib/api-error'
 import { reportBackgroundError } from '@/lib/error-reporter'
+import type { AccountClient } from '@/lib/network/account-client'
+import { ApiError } from '@/lib/network/api-error'
 
 /** `hasEventGap` is whether a socket event may have been lost since the previous pull started. */
 type PullChatChanges = (options: { hasEventGap: boolean }) => Promise<void>

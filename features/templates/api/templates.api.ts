@@ -1,5 +1,5 @@
-import type { AccountClient } from '@/lib/account-client'
-import { fetchAllPages } from '@/lib/paging'
+import type { AccountClient } from '@/lib/network/account-client'
+import { fetchAllPages } from '@/lib/network/paging'
 
 import { templateSchema, type Template } from '../schemas/template.schema'
 

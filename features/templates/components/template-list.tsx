@@ -9,7 +9,7 @@ import { Chip } from '@/components/ui/chip'
 import { ChipRow } from '@/components/ui/chip-row'
 import { SearchField } from '@/components/ui/search-field'
 import { Separator } from '@/components/ui/separator'
-import { EMPTY_QUERY, MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text-search'
+import { EMPTY_QUERY, MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text/text-search'
 
 import type { Template } from '../schemas/template.schema'
 import { formatLanguageTag } from '../utils/language-names'

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text'
 import { MediaSourceSheet } from '@/features/media/components/media-source-sheet'
 import { MediaThumbnail } from '@/features/media/components/media-thumbnail'
 import { getFileName } from '@/features/media/utils/file-name'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import type { TemplateFormValues } from '../schemas/template-form.schema'
 import type { HeaderMediaType } from '../utils/template-fields'

@@ -1,6 +1,6 @@
 import type { UseQueryOptions } from '@tanstack/react-query'
 
-import type { AccountClient } from '@/lib/account-client'
+import type { AccountClient } from '@/lib/network/account-client'
 
 import { fetchApprovedTemplates } from '../api/templates.api'
 import { templateSchema, type Template } from '../schemas/template.schema'

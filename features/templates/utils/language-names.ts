@@ -1,4 +1,4 @@
-import { getBaseLanguage } from '@/lib/language-tag'
+import { getBaseLanguage } from '@/lib/text/language-tag'
 
 /** Each language's name for itself. Hermes has no `Intl.DisplayNames`. */
 // prettier-ignore

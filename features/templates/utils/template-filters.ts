@@ -1,5 +1,5 @@
-import { getBaseLanguage } from '@/lib/language-tag'
-import { matchesSearchQuery, normalizeSearchText, type SearchQuery } from '@/lib/text-search'
+import { getBaseLanguage } from '@/lib/text/language-tag'
+import { matchesSearchQuery, normalizeSearchText, type SearchQuery } from '@/lib/text/text-search'
 
 import type { Template } from '../schemas/template.schema'
 

@@ -7,7 +7,7 @@ import { casual as portuguese } from 'chrono-node/pt'
 import { addDays } from 'date-fns/addDays'
 import { addMonths } from 'date-fns/addMonths'
 
-import { getBaseLanguage } from '@/lib/language-tag'
+import { getBaseLanguage } from '@/lib/text/language-tag'
 
 function getDateComponents(date: Date): { year: number; month: number; day: number } {
   return { year: date.getFullYear(), month: date.getMonth() + 1, day: date.getDate() }

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@/lib/text-search'
+import { normalizeSearchText } from '@/lib/text/text-search'
 
 /** Without accents. Names that are also everyday words (Rose, Will, May) are left out. */
 const FIRST_NAME_LIST = `

@@ -1,4 +1,4 @@
-import { hasUppercaseLetter } from '@/lib/letters'
+import { hasUppercaseLetter } from '@/lib/text/letters'
 
 import { type EntityMatch, maskPattern } from './entity-match'
 import { startsWithCommonFirstName } from './first-names'

@@ -8,7 +8,7 @@ import { Chip } from '@/components/ui/chip'
 import type { IconName } from '@/components/ui/icon'
 import { getEnglishLanguageName } from '@/features/ai/utils/languages'
 import { getInboundTexts } from '@/features/messages/utils/transcript'
-import { getBaseLanguage } from '@/lib/language-tag'
+import { getBaseLanguage } from '@/lib/text/language-tag'
 
 import type { ChatAi } from './chat-ai-context'
 import type { Revision } from './revision-card'

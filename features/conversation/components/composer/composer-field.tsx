@@ -3,8 +3,8 @@ import { View } from 'react-native'
 
 import { TextInput, type TextInputProps } from '@/components/ui/text-input'
 import { getHitSlop } from '@/constants/layout'
-import { mergeClassNames } from '@/lib/class-names'
-import { replaceTabs } from '@/lib/text-direction'
+import { replaceTabs } from '@/lib/text/text-direction'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 const MIN_HEIGHT_DP = 40
 

@@ -9,7 +9,7 @@ import { MAX_TEXT_LENGTH } from '@/features/messages/schemas/message.schema'
 import { useDraft } from '@/features/outbox/hooks/use-draft'
 import { useOutbox } from '@/features/outbox/hooks/use-outbox'
 import { reportError } from '@/lib/error-reporter'
-import { countCharacters } from '@/lib/text-length'
+import { countCharacters } from '@/lib/text/text-length'
 
 import { ComposerField } from './composer-field'
 import { LengthNotice } from './length-notice'

@@ -8,7 +8,7 @@ import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import { MAX_CAPTION_LENGTH, MAX_TEXT_LENGTH } from '@/features/messages/schemas/message.schema'
 import { useDraft, useDrafts } from '@/features/outbox/hooks/use-draft'
 import { useSync } from '@/features/sync/hooks/use-sync'
-import { countCharacters } from '@/lib/text-length'
+import { countCharacters } from '@/lib/text/text-length'
 
 import { ComposerField } from './composer-field'
 import { LengthNotice } from './length-notice'

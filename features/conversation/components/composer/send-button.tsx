@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/icon'
 import { Pressable } from '@/components/ui/pressable'
 import { getHitSlop } from '@/constants/layout'
 import type { DraftKind } from '@/features/outbox/schemas/outbox.schema'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 /** Shared with the microphone, which takes this button's position. */
 export const BUTTON_SIZE_DP = 40

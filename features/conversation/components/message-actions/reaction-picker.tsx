@@ -6,9 +6,9 @@ import { Pressable } from '@/components/ui/pressable'
 import { Text } from '@/components/ui/text'
 import type { Message } from '@/features/messages/schemas/message.schema'
 import { useOutbox } from '@/features/outbox/hooks/use-outbox'
-import { mergeClassNames } from '@/lib/class-names'
 import { reportError } from '@/lib/error-reporter'
-import { playHaptic } from '@/lib/haptics'
+import { mergeClassNames } from '@/lib/ui/class-names'
+import { playHaptic } from '@/lib/ui/haptics'
 
 const REACTION_EMOJIS = ['❤️', '👍', '😂', '😮', '😢', '🙏']
 

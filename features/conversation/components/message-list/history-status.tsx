@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { Chip } from '@/components/ui/chip'
 import { Spinner } from '@/components/ui/spinner'
 import type { Timeline } from '@/features/outbox/hooks/use-timeline'
-import { isApiError } from '@/lib/api-error'
+import { isApiError } from '@/lib/network/api-error'
 
 interface HistoryStatusProps {
   timeline: Timeline

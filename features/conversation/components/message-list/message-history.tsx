@@ -8,7 +8,7 @@ import { MediaViewerProvider } from '@/features/media/components/viewer/media-vi
 import type { MediaSource } from '@/features/media/schemas/media.schema'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 import type { Timeline } from '@/features/outbox/hooks/use-timeline'
-import { playHaptic } from '@/lib/haptics'
+import { playHaptic } from '@/lib/ui/haptics'
 
 import { useMessageJump } from '../../hooks/use-message-jump'
 import { useMessageQueued } from '../../hooks/use-message-queued'

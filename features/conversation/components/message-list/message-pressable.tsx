@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { type AccessibilityProps, Pressable, View } from 'react-native'
 
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
-import { findWebLinks } from '@/lib/web-links'
+import { findWebLinks } from '@/lib/text/web-links'
 
 const LONG_PRESS_DELAY_MS = 350
 /** Extends a one-line bubble to a 44 dp target. */

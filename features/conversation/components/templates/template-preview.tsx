@@ -16,7 +16,7 @@ import type { Template } from '@/features/templates/schemas/template.schema'
 import { renderTemplate } from '@/features/templates/utils/render-template'
 import { getHeaderMediaType, type HeaderMediaType } from '@/features/templates/utils/template-fields'
 import { useClock } from '@/hooks/use-clock'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { splitMediaSource } from '../../utils/template-message'
 

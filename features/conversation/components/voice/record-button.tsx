@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon'
 import { IconCircle } from '@/components/ui/icon-circle'
 import { getHitSlop } from '@/constants/layout'
 import { useIsRtl } from '@/hooks/use-is-rtl'
-import { playHaptic } from '@/lib/haptics'
+import { playHaptic } from '@/lib/ui/haptics'
 
 import { BUTTON_SIZE_DP } from '../composer/send-button'
 import type { VoiceRecording } from './use-voice-recording'

@@ -10,7 +10,7 @@ import { showToast } from '@/components/ui/toast'
 import { MAX_RECORDING_MS } from '@/features/media/store/recording-store'
 import { MAX_SIZE_BYTES } from '@/features/media/utils/media-type'
 import { useFormatter } from '@/hooks/use-formatter'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import type { VoiceRecording } from './use-voice-recording'
 

@@ -12,7 +12,7 @@ import { playbackStore } from '@/features/media/store/playback-store'
 import { createRecordingStore, type RecordingStore } from '@/features/media/store/recording-store'
 import { showPermissionToast } from '@/features/media/utils/permission-toast'
 import { reportError } from '@/lib/error-reporter'
-import { playHaptic } from '@/lib/haptics'
+import { playHaptic } from '@/lib/ui/haptics'
 
 const VOICE_NOTE_FILE_NAME = 'voice-note.m4a'
 

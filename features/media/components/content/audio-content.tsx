@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text'
 import { TextButton } from '@/components/ui/text-button'
 import { getHitSlop } from '@/constants/layout'
 import { useFormatter } from '@/hooks/use-formatter'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { type AudioClipControls, useAudioClip } from '../../hooks/use-audio-clip'
 import { useShareMedia } from '../../hooks/use-export-media'

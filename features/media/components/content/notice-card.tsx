@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import { Icon, type IconName } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { CARD_CLASSES } from './content-props'
 

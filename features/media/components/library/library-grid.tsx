@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { EmptyState } from '@/components/common/empty-state'
-import { playHaptic } from '@/lib/haptics'
+import { playHaptic } from '@/lib/ui/haptics'
 
 import { useMediaLibrary } from '../../queries/use-queries'
 import type { Media } from '../../schemas/media.schema'

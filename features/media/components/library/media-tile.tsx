@@ -4,7 +4,7 @@ import { View } from 'react-native'
 
 import { Icon } from '@/components/ui/icon'
 import { Pressable } from '@/components/ui/pressable'
-import { mergeClassNames } from '@/lib/class-names'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import type { Media } from '../../schemas/media.schema'
 import { getFileName } from '../../utils/file-name'

@@ -1,8 +1,8 @@
 import type * as z from 'zod'
 
+import { createPageSchema, type Page } from '../schemas'
 import type { AccountClient, ApiRequest } from './account-client'
 import { ApiError } from './api-error'
-import { createPageSchema, type Page } from './schemas'
 
 const PAGE_SIZE = 100
 

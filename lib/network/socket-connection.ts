@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query'
 import type { Socket } from 'socket.io-client'
 
-import { getBackoffDelayMs } from './backoff'
+import { getBackoffDelayMs } from '../async/backoff'
 
 /**
  * Connects `socket` and reconnects it with backoff until the returned function is called. The reconnection built into

@@ -1,8 +1,8 @@
 import { createFakeKeyValueStorage } from '@/test/fakes/key-value-storage'
 import { registerCleanup } from '@/test/helpers/cleanup'
 
+import { createAccountStorage } from '../storage/account-storage'
 import { createSiteClock } from './site-clock'
-import { createAccountStorage } from './storage/account-storage'
 
 const HOUR_MS = 3_600_000
 

@@ -1,7 +1,7 @@
 import * as z from 'zod'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-import type { AccountStorage } from './storage/account-storage'
+import type { AccountStorage } from '../storage/account-storage'
 
 const RECORD_ID = 'offset-ms'
 /** The `Date` header has a resolution of one second and arrives late, so smaller changes of the offset are noise. */

@@ -1,8 +1,8 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query'
 
+import { getBackoffDelayMs } from '../async/backoff'
+import { reportError } from '../error-reporter'
 import { isApiError } from './api-error'
-import { getBackoffDelayMs } from './backoff'
-import { reportError } from './error-reporter'
 
 const MAX_QUERY_RETRY_COUNT = 1
 

@@ -6,12 +6,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { KeyValueStorage } from '@/adapters/key-value-storage'
 import type { AppConfig } from '@/types/app-config'
 
+import { createAccountStorage, type AccountStorage } from '../storage/account-storage'
+import { createQueryPersister, type QueryPersister } from '../storage/query-persister'
+import { createSiteClock, type SiteClock } from '../time/site-clock'
 import { ApiError, isApiError } from './api-error'
 import { createHttpClient, parseResponse } from './http'
-import { createQueryPersister, type QueryPersister } from './query-persister'
 import { createQueryClient } from './react-query'
-import { createSiteClock, type SiteClock } from './site-clock'
-import { createAccountStorage, type AccountStorage } from './storage/account-storage'
 import { isUrlUnderSite, resolveSiteUrl } from './url-path'
 
 export interface ApiRequest<Body> {

@@ -1,6 +1,6 @@
 import { AVATAR_FILLS } from '@/constants/colors'
 
-import { findFirstLetter } from './letters'
+import { findFirstLetter } from '../text/letters'
 
 const HASH_MULTIPLIER = 19_993
 const HASH_MODULUS = 65_521

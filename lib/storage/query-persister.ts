@@ -1,7 +1,7 @@
 import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query'
 import * as z from 'zod'
 
-import type { AccountStorage } from './storage/account-storage'
+import type { AccountStorage } from './account-storage'
 
 interface PersistenceOptions<Data> {
   initialData: () => Data | undefined
