@@ -9,8 +9,6 @@ import { BusinessProfileScreen } from '@/features/business-profile/screens/busin
 import { ContactDetailScreen } from '@/features/contact-directory/screens/contact-detail-screen'
 import { ContactFormScreen } from '@/features/contact-directory/screens/contact-form-screen'
 import { ChatScreen } from '@/features/conversation/screens/chat-screen'
-import { TemplateFormScreen } from '@/features/conversation/screens/template-form-screen'
-import { TemplatePickerScreen } from '@/features/conversation/screens/template-picker-screen'
 import { InsightsScreen } from '@/features/insights/screens/insights-screen'
 import { MediaLibraryScreen } from '@/features/media/screens/media-library-screen'
 import { NotificationSettingsScreen } from '@/features/notifications/screens/notification-settings-screen'
@@ -20,6 +18,8 @@ import { SavedRepliesScreen } from '@/features/saved-replies/screens/saved-repli
 import { SavedReplyFormScreen } from '@/features/saved-replies/screens/saved-reply-form-screen'
 import { PrivacyScreen } from '@/features/settings/screens/privacy-screen'
 import { SettingsScreen } from '@/features/settings/screens/settings-screen'
+import { TemplateFormScreen } from '@/features/template-form/screens/template-form-screen'
+import { TemplatePickerScreen } from '@/features/template-form/screens/template-picker-screen'
 import { hasPermission } from '@/lib/permissions'
 
 import { useOfflinePrefetch } from '../use-offline-prefetch'

@@ -4,6 +4,7 @@ import ai from '@/features/ai/i18n/locales/es.json'
 import automations from '@/features/automations/i18n/locales/es.json'
 import businessProfile from '@/features/business-profile/i18n/locales/es.json'
 import chats from '@/features/chats/i18n/locales/es.json'
+import composer from '@/features/composer/i18n/locales/es.json'
 import contactDirectory from '@/features/contact-directory/i18n/locales/es.json'
 import conversation from '@/features/conversation/i18n/locales/es.json'
 import inbox from '@/features/inbox/i18n/locales/es.json'
@@ -30,6 +31,7 @@ export const spanishResources = {
   automations,
   'business-profile': businessProfile,
   chats,
+  composer,
   'contact-directory': contactDirectory,
   conversation,
   inbox,

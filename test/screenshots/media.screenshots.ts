@@ -41,7 +41,7 @@ async function writeTemporaryFile(fileName: string, content: Buffer | string) {
 test('attachments', async ({ app, page, site, captureScreen }) => {
   await app.signIn()
   await app.pressText('Priya Nair')
-  await app.pressButton(app.getText('conversation:composer.openAttachments'))
+  await app.pressButton(app.getText('composer:openAttachments'))
   await captureScreen('panel')
   await app.pressButton('Library')
   await page.getByRole('checkbox', { name: /bouquet-lilac/ }).click()

@@ -4,7 +4,7 @@ import { test } from './helpers/fixtures'
 test('picker and form @arabic', async ({ app, page, captureScreen }) => {
   await app.signIn()
   await app.openChat('Tom Becker')
-  await app.pressButton(app.getText('conversation:composer.sendTemplate'))
+  await app.pressButton(app.getText('composer:sendTemplate'))
   await app.locateText('Order ready').waitFor()
   await captureScreen('picker')
   await app.pressText('Order ready')

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next'
 
 import { Header } from '@/components/common/header'
 import { Screen } from '@/components/common/screen'
+import { ChatPlaceholder } from '@/features/chats/components/chat-placeholder'
 import { useChat } from '@/features/chats/queries/use-queries'
 import { useTimeline } from '@/features/outbox/hooks/use-timeline'
 import type { RootScreenProps } from '@/types/navigation'
 
-import { ChatPlaceholder } from '../components/chat-placeholder'
 import { Conversation } from '../components/conversation'
 import { HistorySkeleton } from '../components/message-list/history-skeleton'
 

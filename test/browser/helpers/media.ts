@@ -19,7 +19,7 @@ export async function chooseFiles(
 }
 
 export async function pressAttachmentAction(app: AppDriver, origin: 'image' | 'camera' | 'video' | 'file' | 'library') {
-  await app.pressButton(app.getText('conversation:composer.openAttachments'))
+  await app.pressButton(app.getText('composer:openAttachments'))
   await app.pressButton(app.getText(`media:panel.${origin}`))
 }
 

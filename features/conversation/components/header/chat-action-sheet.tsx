@@ -3,12 +3,11 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet'
+import { useChatAi } from '@/features/chat-ai/components/chat-ai-context'
 import { useMarkChatUnread } from '@/features/chats/queries/use-mutations'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { useClock } from '@/hooks/use-clock'
 import { useFormatter } from '@/hooks/use-formatter'
-
-import { useChatAi } from '../ai/chat-ai-context'
 
 interface ChatActionSheetProps {
   chat: Chat

@@ -26,7 +26,7 @@ interface FailureNoticeProps {
 
 /** The reason and the actions under a failed message. */
 export function FailureNotice({ message, isWindowExpired }: FailureNoticeProps): ReactElement {
-  const { t } = useTranslation(['conversation', 'outbox', 'common'])
+  const { t } = useTranslation(['conversation', 'composer', 'outbox', 'common'])
   const navigation = useNavigation()
   const outbox = useOutbox()
   const canSendTemplates = usePermission('sendTemplates')
@@ -42,7 +42,7 @@ export function FailureNotice({ message, isWindowExpired }: FailureNoticeProps):
 
   /** The window may have closed or reopened since the failure, which makes the text of two reasons wrong. */
   function getReasonText(): string {
-    if (reason === 'window_expired' && canRetry) return t('window.endedBeforeSending')
+    if (reason === 'window_expired' && canRetry) return t('actions.windowWasClosed')
     if (reason === 'rate_limited' && !canRetry) return t('outbox:failure.window_expired')
     return t(`outbox:failure.${reason}`)
   }
@@ -67,7 +67,7 @@ export function FailureNotice({ message, isWindowExpired }: FailureNoticeProps):
           <Chip
             {...PRIMARY_CHIP}
             icon='reader-outline'
-            label={t('composer.sendTemplate')}
+            label={t('composer:sendTemplate')}
             onPress={() => navigation.navigate('TemplatePicker', { chatId: message.chatId })}
           />
         )}

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
+import { MessageAiChips } from '@/features/chat-ai/components/message-ai-chips'
+import { MessageTranslation } from '@/features/chat-ai/components/message-translation'
 import { MessageBubble } from '@/features/messages/components/message-bubble'
 import { ReactionPill } from '@/features/messages/components/reaction-pill'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
@@ -9,8 +11,6 @@ import { reportError } from '@/lib/error-reporter'
 
 import { getTranslatableText, isQuotable } from '../../utils/message-actions'
 import type { MessageRowData } from '../../utils/message-rows'
-import { MessageAiChips } from '../ai/message-ai-chips'
-import { MessageTranslation } from '../ai/message-translation'
 import { FailureNotice } from '../message-actions/failure-notice'
 import { BubbleColumn } from './bubble-column'
 import { DaySeparator } from './day-separator'

@@ -1,0 +1,51 @@
+import { type ReactElement, useState } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { useDiscardGuard } from '@/components/common/discard-guard'
+import { useToastOffset } from '@/components/ui/toast'
+import type { Chat } from '@/features/chats/schemas/chat.schema'
+import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
+
+import { useAttachmentSelection } from '../hooks/use-attachment-selection'
+import type { ComposerControls } from '../hooks/use-composer-controls'
+import { ExpiredWindowBar } from './expired-window-bar'
+import { NoteComposer } from './note-composer'
+import { ReplyComposer } from './reply-composer'
+
+interface ChatFooterProps {
+  chat: Chat
+  messages: TimelineMessage[]
+  isWindowExpired: boolean
+  controls: ComposerControls
+}
+
+/** The reply composer, the note composer or the expired-window bar. */
+export function ChatFooter({ chat, messages, isWindowExpired, controls }: ChatFooterProps): ReactElement {
+  const { mode, inputRef, closeNote, isRecording } = controls
+  const insets = useSafeAreaInsets()
+  const [heightDp, setHeightDp] = useState(0)
+  useToastOffset(heightDp)
+  // Unlike the draft, selected files are not stored. They are held here so that writing a note keeps them.
+  const selection = useAttachmentSelection()
+  const { discardDialog } = useDiscardGuard(isRecording || selection.attachments.length > 0)
+  // A recording outlives the window. Sending it then yields a failed message, which keeps the audio for a retry.
+  const canReply = !isWindowExpired || isRecording
+
+  return (
+    <View
+      className={
+        mode === 'note' ? 'border-t border-note-accent/30 bg-note-container' : 'border-t border-separator bg-surface'
+      }
+      style={{ paddingBottom: insets.bottom }}
+      onLayout={({ nativeEvent }) => setHeightDp(nativeEvent.layout.height - insets.bottom)}
+    >
+      {mode === 'note' && <NoteComposer chatId={chat.id} inputRef={inputRef} onClose={closeNote} />}
+      {mode === 'reply' && !canReply && <ExpiredWindowBar chat={chat} />}
+      {mode === 'reply' && canReply && (
+        <ReplyComposer chat={chat} messages={messages} controls={controls} selection={selection} />
+      )}
+      {discardDialog}
+    </View>
+  )
+}
