@@ -10,7 +10,6 @@ import { reportError } from '@/lib/error-reporter'
 import { wrapStorageErrors } from '@/lib/storage/storage-error'
 import { checkStorageVersion } from '@/lib/storage/storage-version'
 import { tickClock } from '@/lib/time/clock'
-import { registerTasks } from '@/tasks/register-tasks'
 import type { AppConfig } from '@/types/app-config'
 
 import { createAccountLifecycle } from './account-lifecycle'
@@ -77,7 +76,7 @@ export function createServices(entryAdapters: Adapters, config: AppConfig): Serv
   const unsubscribeFocus = focusManager.subscribe(handleFocusChange)
   const unsubscribeConnectivity = adapters.connectivity.subscribe((isOnline) => onlineManager.setOnline(isOnline))
 
-  const services: Services = {
+  return {
     adapters,
     config,
     accountStore,
@@ -94,6 +93,4 @@ export function createServices(entryAdapters: Adapters, config: AppConfig): Serv
       sessions.getSessions().forEach(({ client }) => client.dispose())
     }
   }
-  registerTasks(services)
-  return services
 }

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react'
 
 import type { Adapters } from '@/adapters/adapters'
 import { reportError } from '@/lib/error-reporter'
+import { registerTasks } from '@/tasks/register-tasks'
 import type { AppConfig } from '@/types/app-config'
 
 import { App } from './app'
@@ -18,6 +19,7 @@ export function startApp(adapters: Adapters, config: AppConfig): void {
   // Otherwise each icon of the first screen mounts empty, loads the font and renders again.
   Ionicons.loadFont().catch(reportError)
   const services = createServices(adapters, config)
+  registerTasks(services)
 
   function RootComponent(): ReactElement {
     return <App services={services} />

@@ -2,6 +2,7 @@ import { createServices } from '@/app/services'
 import type { ResetOptions } from '@/dev/site/control/control.schema'
 import { getActiveAccount } from '@/features/accounts/store/account-store'
 import type { Role } from '@/lib/permissions'
+import { registerTasks } from '@/tasks/register-tasks'
 import type { AppConfig } from '@/types/app-config'
 
 import { createFakeAdapters, type FakeAdapters } from '../fakes/fake-adapters'
@@ -34,6 +35,7 @@ export async function startServices({ role = 'admin', siteData, config, prepare 
 
   async function launchServices() {
     const newServices = createServices(adapters, { ...TEST_CONFIG, ...config })
+    registerTasks(newServices)
     await newServices.startup.waitUntilReady()
     return newServices
   }

@@ -49,14 +49,8 @@ export function ComposerPanel({
   return (
     <>
       <AttachmentPanel isOpen={isOpen} onSelect={attachFiles}>
-        {canSendTemplates && (
-          <RoundAction icon='reader-outline' label={t('template')} onPress={openTemplatePicker} />
-        )}
-        <RoundAction
-          icon='flash-outline'
-          label={t('savedReply')}
-          onPress={() => setIsSavedReplySheetOpen(true)}
-        />
+        {canSendTemplates && <RoundAction icon='reader-outline' label={t('template')} onPress={openTemplatePicker} />}
+        <RoundAction icon='flash-outline' label={t('savedReply')} onPress={() => setIsSavedReplySheetOpen(true)} />
         <RoundAction icon='eye-off-outline' tone='note' label={t('note')} onPress={onAddNote} />
       </AttachmentPanel>
       <SavedReplySheet
