@@ -2,6 +2,7 @@ import type { BackgroundTasks } from './background-tasks'
 import type { Connectivity } from './connectivity'
 import type { DatePicker } from './date-picker'
 import type { KeyValueStorage } from './key-value-storage'
+import type { LanguageModel } from './language-model'
 import type { LayoutDirection } from './layout-direction'
 import type { LocalAI } from './local-ai'
 import type { MediaAdapters } from './media'
@@ -23,4 +24,9 @@ export interface Adapters {
   backgroundTasks: BackgroundTasks
   pushGateway: PushGateway
   localAI: LocalAI
+}
+
+/** What a phone itself provides. `composeAdapters` builds the push gateway and the AI tools on top. */
+export interface DeviceAdapters extends Omit<Adapters, 'pushGateway' | 'localAI'> {
+  languageModel: LanguageModel
 }

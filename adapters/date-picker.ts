@@ -5,6 +5,10 @@ export interface DatePickerProps {
   mode: 'date' | 'time'
   value: Date
   minimumDate?: Date
+  locale: string
+  /** Null if the phone does not report its clock format. */
+  uses24HourClock: boolean | null
+  colorScheme: 'light' | 'dark'
   onChange: (date: Date) => void
   /** Called when the picker closes itself, as Android's dialog does. */
   onClose: () => void

@@ -1,5 +1,6 @@
-import type { PushPayload, PushScope } from '@/features/notifications/schemas/push.schema'
 import type { AccountClient } from '@/lib/network/account-client'
+
+import type { PushPayload, PushScope } from './push.schema'
 
 /** `delayed` means that pushes arrive by polling, because the socket cannot connect. */
 export type PushStatus = 'connecting' | 'working' | 'delayed' | 'failed'

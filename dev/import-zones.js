@@ -1,6 +1,6 @@
 /** A layer imports only from itself and the layers before it. */
 const LAYERS = [
-  ['lib', 'constants', 'types'],
+  ['adapters', 'lib', 'constants', 'types'],
   ['context', 'hooks'],
   ['components'],
   ['features'],
@@ -48,7 +48,7 @@ module.exports = [
     'A feature imports only from the features listed before it in dev/import-zones.js.'
   ),
   {
-    target: ['adapters', 'i18n', 'modules', 'plugins'],
+    target: ['i18n', 'modules', 'plugins'],
     from: ['app', 'tasks', 'dev', 'test', 'bench'],
     message: 'Entry points and development code are not importable from here.'
   },

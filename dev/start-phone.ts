@@ -1,4 +1,5 @@
 import { nativeAdapters } from '@/adapters/native/native-adapters'
+import { composeAdapters } from '@/app/compose-adapters'
 import { startApp } from '@/app/start-app'
 
-startApp(nativeAdapters, { isHttpAllowed: true, httpOptions: { adapter: 'fetch' } })
+startApp(composeAdapters(nativeAdapters), { isHttpAllowed: true, httpOptions: { adapter: 'fetch' } })

@@ -2,15 +2,9 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { type ReactElement, useEffect, useEffectEvent } from 'react'
 import { Platform } from 'react-native'
 
-import { useActiveColorScheme } from '@/context/theme-context'
-import { useFormatter } from '@/hooks/use-formatter'
-
 import type { DatePicker, DatePickerProps } from '../date-picker'
 
-function IosDatePicker({ mode, value, minimumDate, onChange }: DatePickerProps): ReactElement {
-  const { locale } = useFormatter()
-  const colorScheme = useActiveColorScheme()
-
+function IosDatePicker({ mode, value, minimumDate, locale, colorScheme, onChange }: DatePickerProps): ReactElement {
   return (
     <DateTimePicker
       mode={mode}
@@ -26,9 +20,7 @@ function IosDatePicker({ mode, value, minimumDate, onChange }: DatePickerProps):
 }
 
 // The library's Android component resets the open dialog whenever its props change, so this opens it once instead.
-function AndroidDatePicker({ mode, value, minimumDate, onChange, onClose }: DatePickerProps): null {
-  const { uses24HourClock } = useFormatter()
-
+function AndroidDatePicker({ mode, value, minimumDate, uses24HourClock, onChange, onClose }: DatePickerProps): null {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode,

@@ -1,7 +1,4 @@
-import { createLocalAI } from '@/features/ai/tools/create-local-ai'
-import { createSitePushGateway } from '@/features/notifications/push/site-push-gateway'
-
-import type { Adapters } from '../adapters'
+import type { DeviceAdapters } from '../adapters'
 import { createNativeBackgroundTasks } from './background-tasks'
 import { nativeConnectivity } from './connectivity'
 import { NativeDatePicker } from './date-picker'
@@ -16,7 +13,7 @@ import { nativeSecureStorage } from './secure-storage'
 
 const connectionService = createConnectionService()
 
-export const nativeAdapters: Adapters = {
+export const nativeAdapters: DeviceAdapters = {
   keyValueStorage: nativeKeyValueStorage,
   secureStorage: nativeSecureStorage,
   connectivity: nativeConnectivity,
@@ -26,6 +23,5 @@ export const nativeAdapters: Adapters = {
   media: nativeMediaAdapters,
   notifier: createNativeNotifier(),
   backgroundTasks: createNativeBackgroundTasks(connectionService),
-  pushGateway: createSitePushGateway(),
-  localAI: createLocalAI(nativeLanguageModel)
+  languageModel: nativeLanguageModel
 }

@@ -3,11 +3,12 @@ import { Keyboard, View } from 'react-native'
 
 import type { DatePickerProps } from '@/adapters/date-picker'
 import { useAdapters } from '@/context/adapters-context'
+import { useActiveColorScheme } from '@/context/theme-context'
 import { useFormatter } from '@/hooks/use-formatter'
 
 import { SelectField } from '../ui/select-field'
 
-interface DateTimeFieldProps extends Omit<DatePickerProps, 'onClose'> {
+interface DateTimeFieldProps extends Pick<DatePickerProps, 'mode' | 'value' | 'minimumDate' | 'onChange'> {
   label: string
   error?: string
 }
@@ -15,7 +16,8 @@ interface DateTimeFieldProps extends Omit<DatePickerProps, 'onClose'> {
 /** A field for the date or the time of `value`; pressing it opens the system's picker. */
 export function DateTimeField({ label, error, ...pickerProps }: DateTimeFieldProps): ReactElement {
   const { DatePicker } = useAdapters()
-  const { formatFullDate, formatTime } = useFormatter()
+  const { formatFullDate, formatTime, locale, uses24HourClock } = useFormatter()
+  const colorScheme = useActiveColorScheme()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const isDateMode = pickerProps.mode === 'date'
 
@@ -34,7 +36,7 @@ export function DateTimeField({ label, error, ...pickerProps }: DateTimeFieldPro
         isExpanded={isPickerOpen}
         onPress={togglePicker}
       />
-      {isPickerOpen && <DatePicker {...pickerProps} onClose={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && <DatePicker {...pickerProps} locale={locale} uses24HourClock={uses24HourClock} colorScheme={colorScheme} onClose={() => setIsPickerOpen(false)} />}
     </View>
   )
 }

@@ -1,5 +1,5 @@
 import type { PushAccount, PushGateway, PushHandler } from '@/adapters/push-gateway'
-import type { PushPayload } from '@/features/notifications/schemas/push.schema'
+import type { PushPayload } from '@/adapters/push.schema'
 
 interface FakePushGateway extends PushGateway {
   /** By account ID. */

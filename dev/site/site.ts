@@ -1,5 +1,6 @@
 import type { Server } from 'socket.io'
 
+import type { PushPayload, PushRegistration } from '@/adapters/push.schema'
 import type { TeamMember } from '@/features/accounts/schemas/team.schema'
 import type { ActivityEvent } from '@/features/activity-log/schemas/activity-event.schema'
 import type { Automation } from '@/features/automations/schemas/automation.schema'
@@ -9,7 +10,6 @@ import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import type { Metrics } from '@/features/insights/schemas/insights.schema'
 import type { Media } from '@/features/media/schemas/media.schema'
 import type { Message } from '@/features/messages/schemas/message.schema'
-import type { PushPayload, PushRegistration } from '@/features/notifications/schemas/push.schema'
 import type { SavedReply } from '@/features/saved-replies/schemas/saved-reply.schema'
 import type { Template } from '@/features/templates/schemas/template.schema'
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
+import type { PushPayload } from '@/adapters/push.schema'
 import type { Account } from '@/features/accounts/schemas/account.schema'
-import type { PushPayload } from '@/features/notifications/schemas/push.schema'
 
 import type { FakeAdapters } from '../fakes/fake-adapters'
 

@@ -1,6 +1,6 @@
 import { Router } from 'express'
 
-import { pushRegistrationSchema } from '@/features/notifications/schemas/push.schema'
+import { pushRegistrationSchema } from '@/adapters/push.schema'
 
 import { authenticateDevice } from '../http/authorization'
 import { sendPush } from '../services/pushes'

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto'
 
+import type { PushPayload, PushScope } from '@/adapters/push.schema'
 import type { TeamMember } from '@/features/accounts/schemas/team.schema'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { getContactName } from '@/features/contacts/utils/contact-name'
 import type { Message, MessageType } from '@/features/messages/schemas/message.schema'
-import type { PushPayload, PushScope } from '@/features/notifications/schemas/push.schema'
 
 import { SiteError } from '../http/site-error'
 import type { Device, Site } from '../site'

@@ -1,8 +1,7 @@
 import * as z from 'zod'
 
+import { missedPushesSchema, type MissedPushes, type PushRegistration } from '@/adapters/push.schema'
 import type { AccountClient } from '@/lib/network/account-client'
-
-import { missedPushesSchema, type MissedPushes, type PushRegistration } from '../schemas/push.schema'
 
 export async function putPushRegistration(client: AccountClient, registration: PushRegistration): Promise<void> {
   await client.request({ method: 'PUT', path: '/me/push', body: registration, schema: z.unknown() })

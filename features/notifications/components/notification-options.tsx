@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 
+import { PUSH_SCOPES } from '@/adapters/push.schema'
 import { ListGroup } from '@/components/ui/list-group'
 import { ListRow } from '@/components/ui/list-row'
 import { Switch } from '@/components/ui/switch'
@@ -9,7 +10,6 @@ import { reportError } from '@/lib/error-reporter'
 import { hasPermission, type Role } from '@/lib/permissions'
 
 import type { NotificationSettings } from '../schemas/notification-settings.schema'
-import { PUSH_SCOPES } from '../schemas/push.schema'
 import type { SettingsStore } from '../store/settings-store'
 import { QuietHoursFields } from './quiet-hours-fields'
 

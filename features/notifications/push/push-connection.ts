@@ -1,6 +1,7 @@
 import * as z from 'zod'
 
 import type { PushAccount, PushHandler, PushStatus } from '@/adapters/push-gateway'
+import { pushPayloadSchema, type MissedPushes, type PushPayload } from '@/adapters/push.schema'
 import { isCursorExpiredError } from '@/features/sync/store/chat-changes'
 import { createCoalescedTask } from '@/lib/async/task-queue'
 import type { AccountClient } from '@/lib/network/account-client'
@@ -8,7 +9,6 @@ import { keepSocketConnected } from '@/lib/network/socket-connection'
 import type { RecordStore } from '@/lib/storage/record-store'
 
 import { fetchMissedPushes } from '../api/push.api'
-import { pushPayloadSchema, type MissedPushes, type PushPayload } from '../schemas/push.schema'
 
 const CURSOR_ID = 'cursor'
 /** Socket events carry no cursor. Advancing it this often limits how many pushes a later request repeats. */

@@ -1,8 +1,8 @@
 import type { PushAccount, PushGateway, PushHandler } from '@/adapters/push-gateway'
+import type { PushPayload } from '@/adapters/push.schema'
 import type { AccountClient } from '@/lib/network/account-client'
 
 import { deletePushRegistration, putPushRegistration } from '../api/push.api'
-import type { PushPayload } from '../schemas/push.schema'
 import { createPushConnection, deletePushCursor, type PushConnection } from './push-connection'
 
 /** The production gateway. It connects to each account's site directly, with no push vendor in between. */

@@ -1,7 +1,7 @@
 import { minutesInDay, minutesInHour } from 'date-fns/constants'
 import * as z from 'zod'
 
-import { PUSH_SCOPES } from './push.schema'
+import { PUSH_SCOPES } from '@/adapters/push.schema'
 
 const minuteOfDaySchema = z.int().min(0).lt(minutesInDay)
 

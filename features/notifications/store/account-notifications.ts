@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla'
 
 import type { PushGateway, PushStatus } from '@/adapters/push-gateway'
+import type { PushPayload } from '@/adapters/push.schema'
 import type { AccountStore } from '@/features/accounts/store/account-store'
 import { i18n } from '@/i18n/i18n'
 import { createTaskQueue } from '@/lib/async/task-queue'
@@ -9,7 +10,6 @@ import { stripFormatting } from '@/lib/text/text-formatting'
 import { truncateText } from '@/lib/text/truncate-text'
 
 import { requestTestPush } from '../api/push.api'
-import type { PushPayload } from '../schemas/push.schema'
 import { createLocalNotification } from '../utils/local-notification'
 import { isWithinQuietHours } from '../utils/quiet-hours'
 import {
