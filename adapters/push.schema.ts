@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { allowMissing, createLenientArraySchema, idSchema } from '@/lib/schemas'
+import { createNullableSchema, createLenientArraySchema, idSchema } from '@/lib/schemas'
 
 export const PUSH_SCOPES = ['mine', 'mine_and_unassigned', 'all'] as const
 export type PushScope = (typeof PUSH_SCOPES)[number]
@@ -19,7 +19,7 @@ export const pushPayloadSchema = z.object({
   accountId: idSchema,
   accountLabel: z.string(),
   /** Null in a test payload. */
-  chatId: allowMissing(idSchema),
+  chatId: createNullableSchema(idSchema),
   title: z.string(),
   body: z.string()
 })

@@ -109,7 +109,7 @@ export function createAccountSession(
   }
 
   async function resetCache(): Promise<void> {
-    // Clearing is synchronous, so no response can slip in between the steps.
+    // Clearing is synchronous, so no response handler can interleave with these steps.
     const storageCleared = client.storage.clearCache()
     // The offset is otherwise written only when it changes.
     client.siteClock.storeOffset()

@@ -32,7 +32,7 @@ export function limitCharacters(maxLength: number, message?: string): z.core.$Zo
 }
 
 /** A field that the site may omit or set to null; both parse as null. */
-export function allowMissing<Schema extends z.ZodType>(schema: Schema): z.ZodDefault<z.ZodNullable<Schema>> {
+export function createNullableSchema<Schema extends z.ZodType>(schema: Schema): z.ZodDefault<z.ZodNullable<Schema>> {
   return schema.nullable().default(null)
 }
 
@@ -54,5 +54,5 @@ export interface Page<Item> {
 type PageSchema<Item> = z.ZodObject<{ items: z.ZodType<Item[]>; nextCursor: z.ZodType<string | null> }>
 
 export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): PageSchema<Item> {
-  return z.object({ items: createLenientArraySchema(itemSchema), nextCursor: allowMissing(z.string()) })
+  return z.object({ items: createLenientArraySchema(itemSchema), nextCursor: createNullableSchema(z.string()) })
 }

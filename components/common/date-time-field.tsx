@@ -36,7 +36,15 @@ export function DateTimeField({ label, error, ...pickerProps }: DateTimeFieldPro
         isExpanded={isPickerOpen}
         onPress={togglePicker}
       />
-      {isPickerOpen && <DatePicker {...pickerProps} locale={locale} uses24HourClock={uses24HourClock} colorScheme={colorScheme} onClose={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && (
+        <DatePicker
+          {...pickerProps}
+          locale={locale}
+          uses24HourClock={uses24HourClock}
+          colorScheme={colorScheme}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
     </View>
   )
 }

@@ -1,7 +1,7 @@
 import type { Notification } from '@notifee/react-native'
 import * as z from 'zod'
 
-import { allowMissing, idSchema } from '@/lib/schemas'
+import { createNullableSchema, idSchema } from '@/lib/schemas'
 
 import { NOTIFICATION_KINDS, type NotificationReference } from '../../notifier'
 
@@ -9,7 +9,7 @@ const notificationDataSchema = z.object({
   threadId: idSchema,
   kind: z.enum(NOTIFICATION_KINDS),
   accountId: idSchema,
-  chatId: allowMissing(idSchema),
+  chatId: createNullableSchema(idSchema),
   sourceId: idSchema,
   timestampMs: z.coerce.number()
 })

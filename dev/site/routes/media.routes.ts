@@ -6,7 +6,7 @@ import * as z from 'zod'
 
 import type { Media } from '@/features/media/schemas/media.schema'
 import { getMediaType, MAX_SIZE_BYTES, MEDIA_TYPES } from '@/features/media/utils/media-type'
-import { allowMissing } from '@/lib/schemas'
+import { createNullableSchema } from '@/lib/schemas'
 
 import { authorizeUser } from '../http/authorization'
 import { paginateItems } from '../http/pagination'
@@ -29,9 +29,9 @@ const mediaQuerySchema = z.object({ type: z.enum(MEDIA_TYPES).optional() })
 const uploadFieldsSchema = z.object({
   clientUploadId: z.string().optional(),
   fileName: z.string().optional(),
-  width: allowMissing(z.coerce.number()),
-  height: allowMissing(z.coerce.number()),
-  durationMs: allowMissing(z.coerce.number())
+  width: createNullableSchema(z.coerce.number()),
+  height: createNullableSchema(z.coerce.number()),
+  durationMs: createNullableSchema(z.coerce.number())
 })
 
 /** Honours `Range`, which audio and video players need in order to seek. */

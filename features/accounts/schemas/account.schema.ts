@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { allowMissing, idSchema, timestampSchema } from '@/lib/schemas'
+import { createNullableSchema, idSchema, timestampSchema } from '@/lib/schemas'
 
 import { roleSchema } from './team.schema'
 
@@ -25,7 +25,7 @@ export const pairingResponseSchema = z.object({
   role: roleSchema,
   userId: idSchema,
   apiVersion: z.coerce.number().default(SITE_API_VERSION),
-  siteName: allowMissing(z.string())
+  siteName: createNullableSchema(z.string())
 })
 export type PairingResponse = z.infer<typeof pairingResponseSchema>
 

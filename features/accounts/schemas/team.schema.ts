@@ -1,7 +1,7 @@
 import * as z from 'zod'
 
 import { ROLES } from '@/lib/permissions'
-import { allowMissing, idSchema } from '@/lib/schemas'
+import { createNullableSchema, idSchema } from '@/lib/schemas'
 
 /** An unknown role gets the fewest permissions. */
 export const roleSchema = z.string().pipe(z.enum(ROLES).catch('support'))
@@ -13,7 +13,7 @@ export const currentUserSchema = z.object({
   userId: idSchema,
   name: z.string(),
   role: roleSchema,
-  siteName: allowMissing(z.string()),
+  siteName: createNullableSchema(z.string()),
   acceptedAudioTypes: z.array(z.string()).default([])
 })
 export type CurrentUser = z.infer<typeof currentUserSchema>

@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { allowMissing, idSchema, timestampSchema } from '@/lib/schemas'
+import { createNullableSchema, idSchema, timestampSchema } from '@/lib/schemas'
 
 export const activityActionSchema = z.enum([
   'chat_started',
@@ -34,16 +34,16 @@ export type ActivityAction = z.infer<typeof activityActionSchema>
 
 export const activityEventSchema = z.object({
   id: idSchema,
-  actorId: allowMissing(idSchema),
+  actorId: createNullableSchema(idSchema),
   actorName: z.string(),
   /** An `ActivityAction`, or any other text, which is shown as the site sent it. */
   action: z.string(),
-  targetId: allowMissing(z.string()),
-  targetName: allowMissing(z.string()),
+  targetId: createNullableSchema(z.string()),
+  targetName: createNullableSchema(z.string()),
   /** The assignee's name for `chat_assigned`, the template's name for `template_sent`. */
-  detail: allowMissing(z.string()),
+  detail: createNullableSchema(z.string()),
   /** The chat that the event's row opens. */
-  chatId: allowMissing(idSchema),
+  chatId: createNullableSchema(idSchema),
   at: timestampSchema
 })
 export type ActivityEvent = z.infer<typeof activityEventSchema>

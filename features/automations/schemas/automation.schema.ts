@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { allowMissing, idSchema } from '@/lib/schemas'
+import { createNullableSchema, idSchema } from '@/lib/schemas'
 
 export const AUTOMATION_TRIGGERS = ['new_chat', 'keyword', 'outside_hours', 'no_reply', 'chat_closed'] as const
 export type AutomationTrigger = (typeof AUTOMATION_TRIGGERS)[number]
@@ -14,10 +14,10 @@ export const automationSchema = z.object({
   name: z.string(),
   trigger: z.string(),
   /** The keyword, the opening hours as `09:00-18:00`, or the number of hours without a reply. */
-  triggerValue: allowMissing(z.coerce.string()),
+  triggerValue: createNullableSchema(z.coerce.string()),
   action: z.string(),
   /** The message text, the template ID, the user ID or the topic. */
-  actionValue: allowMissing(z.coerce.string()),
+  actionValue: createNullableSchema(z.coerce.string()),
   enabled: z.boolean()
 })
 export type Automation = z.infer<typeof automationSchema>

@@ -1,7 +1,7 @@
 import * as z from 'zod'
 
 import { mediaSchema } from '@/features/media/schemas/media.schema'
-import { allowMissing, idSchema, limitCharacters } from '@/lib/schemas'
+import { createNullableSchema, idSchema, limitCharacters } from '@/lib/schemas'
 
 export const MAX_ABOUT_LENGTH = 139
 export const MAX_DESCRIPTION_LENGTH = 512
@@ -9,15 +9,15 @@ export const MAX_EMAIL_LENGTH = 128
 export const MAX_WEBSITE_LENGTH = 256
 const MAX_WEBSITE_COUNT = 2
 
-const optionalTextSchema = allowMissing(z.string()).transform((text) => text ?? '')
+const optionalTextSchema = createNullableSchema(z.string()).transform((text) => text ?? '')
 
 export const businessProfileSchema = z.object({
   about: optionalTextSchema,
   description: optionalTextSchema,
   email: optionalTextSchema,
-  websites: allowMissing(z.array(z.string())).transform((websites) => websites ?? []),
-  photoMediaId: allowMissing(z.string()),
-  photo: allowMissing(mediaSchema).catch(null)
+  websites: createNullableSchema(z.array(z.string())).transform((websites) => websites ?? []),
+  photoMediaId: createNullableSchema(z.string()),
+  photo: createNullableSchema(mediaSchema).catch(null)
 })
 export type BusinessProfile = z.infer<typeof businessProfileSchema>
 

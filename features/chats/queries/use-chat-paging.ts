@@ -11,8 +11,8 @@ import { getRemainingWindowMs } from '../utils/reply-window'
 import { getChatPagingOptions } from './options'
 
 export interface ChatPaging {
-  /** Cached chats older than this may have unloaded neighbours, so the list holds them back. Null holds none back. */
-  boundary: string | null
+  /** Cached chats older than this may have unloaded neighbours, so the list holds them back. Null disables the cutoff. */
+  oldestLoadedMessageAt: string | null
   isPending: boolean
   error: Error | null
   hasMore: boolean
@@ -21,7 +21,7 @@ export interface ChatPaging {
 }
 
 /** The site sorts by last message. A list with another order is correct only once the relevant pages are loaded. */
-function shouldLoadAhead(filter: ChatFilter, oldestMessageAt: string | null, siteTimeMs: number): boolean {
+function shouldPrefetchNextPage(filter: ChatFilter, oldestMessageAt: string | null, siteTimeMs: number): boolean {
   if (filter === 'needs_reply') return getRemainingWindowMs(oldestMessageAt, siteTimeMs) > 0
   return filter === 'follow_ups'
 }
@@ -34,7 +34,7 @@ export function useChatPaging(params: ChatListParams): ChatPaging {
   const lastPage = data?.pages.at(-1)
 
   useEffect(() => {
-    if (!lastPage?.nextCursor || !shouldLoadAhead(params.filter, lastPage.oldestMessageAt, client.getSiteTimeMs()))
+    if (!lastPage?.nextCursor || !shouldPrefetchNextPage(params.filter, lastPage.oldestMessageAt, client.getSiteTimeMs()))
       return
     void fetchNextPage({ cancelRefetch: false })
   }, [client, params.filter, lastPage, fetchNextPage])
@@ -42,7 +42,7 @@ export function useChatPaging(params: ChatListParams): ChatPaging {
   // Without a connection, the cached chats are all that can be shown.
   const isPartial = hasNextPage && !isApiError(error, 'offline', 'unreachable')
   return {
-    boundary: isPartial ? (lastPage?.oldestMessageAt ?? null) : null,
+    oldestLoadedMessageAt: isPartial ? (lastPage?.oldestMessageAt ?? null) : null,
     isPending,
     error,
     hasMore: hasNextPage,

@@ -2,7 +2,7 @@ import * as z from 'zod'
 
 import { contactSchema } from '@/features/contacts/schemas/contact.schema'
 import { messagePreviewSchema } from '@/features/messages/schemas/message.schema'
-import { allowMissing, createLenientArraySchema, idSchema, timestampSchema } from '@/lib/schemas'
+import { createNullableSchema, createLenientArraySchema, idSchema, timestampSchema } from '@/lib/schemas'
 import { TOPICS } from '@/types/topic'
 
 export const chatSchema = z.object({
@@ -11,15 +11,15 @@ export const chatSchema = z.object({
   contactId: idSchema,
   contact: contactSchema,
   status: z.enum(['open', 'closed']).catch('open'),
-  assigneeId: allowMissing(idSchema),
+  assigneeId: createNullableSchema(idSchema),
   unreadCount: z.number(),
   needsReply: z.boolean().default(false),
-  lastMessage: allowMissing(messagePreviewSchema).catch(null),
+  lastMessage: createNullableSchema(messagePreviewSchema).catch(null),
   lastMessageAt: timestampSchema,
-  lastInboundAt: allowMissing(timestampSchema),
-  topic: allowMissing(z.enum(TOPICS).catch('other')),
-  followUpAt: allowMissing(timestampSchema),
-  language: allowMissing(z.string())
+  lastInboundAt: createNullableSchema(timestampSchema),
+  topic: createNullableSchema(z.enum(TOPICS).catch('other')),
+  followUpAt: createNullableSchema(timestampSchema),
+  language: createNullableSchema(z.string())
 })
 export type Chat = z.infer<typeof chatSchema>
 

@@ -12,7 +12,7 @@ import { chatKeys } from '../queries/keys'
 import type { Chat, ChatAssignment, ChatRemoval } from '../schemas/chat.schema'
 import { createAccessLostError, isAccessLostError } from '../utils/chat-access'
 import { findSortedIndex } from '../utils/chat-order'
-import { raiseLastMessageStatus } from '../utils/last-message'
+import { mergeLastMessageStatus } from '../utils/last-message'
 import type { PendingChange } from '../utils/pending-changes'
 import { createChatRecords } from './chat-records'
 import { createSyncCursor, type SyncCursor } from './sync-cursor'
@@ -56,7 +56,7 @@ export const [ChatCacheContext, useChatCache] = createRequiredContext<ChatCache>
 export function createChatCache(client: AccountClient, getViewer: () => Viewer): ChatCache {
   const records = createChatRecords(client.storage)
   const syncCursor = createSyncCursor(client)
-  const clearings = createEmitter()
+  const clearEmitter = createEmitter()
   const changes = createEmitter<Chat>()
   const removals = createEmitter<RemovedChat>()
   const chatsById = new Map<string, Chat>()
@@ -120,7 +120,7 @@ export function createChatCache(client: AccountClient, getViewer: () => Viewer):
     const newerChats = chats
       .filter((chat) => chat.revision > getKnownRevision(chat.id))
       // A status event can overtake a chat that was sent before it.
-      .map((chat) => raiseLastMessageStatus(chat, chatsById.get(chat.id)?.lastMessage))
+      .map((chat) => mergeLastMessageStatus(chat, chatsById.get(chat.id)?.lastMessage))
     saveChats(newerChats.filter((chat) => canViewChat(viewer, chat.assigneeId)))
     newerChats.filter((chat) => !canViewChat(viewer, chat.assigneeId)).forEach(removeChat)
   }
@@ -132,7 +132,7 @@ export function createChatCache(client: AccountClient, getViewer: () => Viewer):
     pendingChanges: createStore<PendingChange[]>(() => []),
     getChat: (chatId) => chatsById.get(chatId),
     getChats: () => sortedChats,
-    onBeforeClear: clearings.subscribe,
+    onBeforeClear: clearEmitter.subscribe,
     onChatChanged: changes.subscribe,
     onChatRemoved: removals.subscribe,
     async restore() {
@@ -142,7 +142,7 @@ export function createChatCache(client: AccountClient, getViewer: () => Viewer):
       else chats.forEach((chat) => records.removeChat(chat.id))
     },
     clear() {
-      clearings.emit()
+      clearEmitter.emit()
       syncCursor.clear()
       chatsById.clear()
       removalRevisions.clear()
@@ -169,7 +169,7 @@ export function createChatCache(client: AccountClient, getViewer: () => Viewer):
     applyMessageStatus({ chatId, messageId, status }) {
       const chat = chatsById.get(chatId)
       if (!chat) return
-      const updatedChat = raiseLastMessageStatus(chat, { id: messageId, status })
+      const updatedChat = mergeLastMessageStatus(chat, { id: messageId, status })
       if (updatedChat !== chat) saveChats([updatedChat])
     },
     applyReadMark(chatId, lastMessageId) {

@@ -48,9 +48,9 @@ export function PagedContactList({ inputText, searchText }: PagedContactListProp
     if (hasPreviousPage) fetchPreviousPage({ throwOnError: true }).catch(reportError)
   }
 
-  const answeredText = data?.params.query ?? ''
+  const responseQuery = data?.params.query ?? ''
   // Until the site answers `inputText`, the list shows the matches among the loaded contacts.
-  const isPartial = answeredText !== inputText
+  const isPartial = responseQuery !== inputText
   const hasConnectionError = data === undefined && isApiError(error, 'offline', 'unreachable')
   const skeleton = <ListSkeleton rowCount={12} />
   if (hasConnectionError || (isPartial && (isOffline || isSiteUnreachable))) {
@@ -59,8 +59,8 @@ export function PagedContactList({ inputText, searchText }: PagedContactListProp
   if (data === undefined) return <QueryFallback query={contactsQuery} skeleton={skeleton} />
 
   // An empty answer stays while the user types on, so it does not alternate with the skeleton.
-  if (data.contacts.length === 0 && inputText.startsWith(answeredText)) {
-    return <ContactsEmptyState searchText={answeredText} />
+  if (data.contacts.length === 0 && inputText.startsWith(responseQuery)) {
+    return <ContactsEmptyState searchText={responseQuery} />
   }
 
   const query = parseSearchQuery(inputText)

@@ -1,19 +1,19 @@
 import * as z from 'zod'
 
-import { allowMissing, createPageSchema, idSchema, limitCharacters } from '@/lib/schemas'
+import { createNullableSchema, createPageSchema, idSchema, limitCharacters } from '@/lib/schemas'
 
 export const contactSchema = z.object({
   id: idSchema,
-  name: allowMissing(z.string()),
+  name: createNullableSchema(z.string()),
   /** E.164. Null only for a contact that has a `username`. */
-  phone: allowMissing(z.string()),
-  username: allowMissing(z.string()),
-  lastChatId: allowMissing(idSchema)
+  phone: createNullableSchema(z.string()),
+  username: createNullableSchema(z.string()),
+  lastChatId: createNullableSchema(idSchema)
 })
 export type Contact = z.infer<typeof contactSchema>
 
 /** `previousCursor` leads to the contacts before a page that `startLetter` selected. */
-export const contactPageSchema = createPageSchema(contactSchema).extend({ previousCursor: allowMissing(z.string()) })
+export const contactPageSchema = createPageSchema(contactSchema).extend({ previousCursor: createNullableSchema(z.string()) })
 export type ContactPage = z.infer<typeof contactPageSchema>
 
 export const MAX_CONTACT_NAME_LENGTH = 100

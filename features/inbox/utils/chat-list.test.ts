@@ -2,7 +2,7 @@ import { createChat, createTimestamp, getIds } from '@/test/helpers/records'
 
 import { countTopics, filterChats, sortByWindowTime, type ChatListCriteria } from './chat-list'
 
-const ALL_CHATS: ChatListCriteria = { filter: 'all', topic: null, userId: 'me', boundary: null, aiTopics: {} }
+const ALL_CHATS: ChatListCriteria = { filter: 'all', topic: null, userId: 'me', oldestLoadedMessageAt: null, aiTopics: {} }
 
 describe('filterChats', () => {
   const chats = [
@@ -32,7 +32,7 @@ describe('filterChats', () => {
   it('leaves out chats beyond the paging boundary', () => {
     const newChat = createChat({ id: 'new', lastMessageAt: createTimestamp(5) })
 
-    expect(getIds(filterChats([newChat, ...chats], { ...ALL_CHATS, boundary: createTimestamp(5) }))).toEqual(['new'])
+    expect(getIds(filterChats([newChat, ...chats], { ...ALL_CHATS, oldestLoadedMessageAt: createTimestamp(5) }))).toEqual(['new'])
   })
 })
 

@@ -8,19 +8,19 @@ import type { Topic } from '@/types/topic'
 export interface ChatListCriteria extends ChatListParams {
   userId: string
   /** Chats whose last message is older are left out. */
-  boundary: string | null
+  oldestLoadedMessageAt: string | null
   /** Topics from the on-device model by chat ID. The site's topic wins. */
   aiTopics: Record<string, Topic | undefined>
 }
 
 /** Returns the matching chats in their given order. */
-export function filterChats(chats: Chat[], { filter, topic, userId, boundary, aiTopics }: ChatListCriteria): Chat[] {
+export function filterChats(chats: Chat[], { filter, topic, userId, oldestLoadedMessageAt, aiTopics }: ChatListCriteria): Chat[] {
   const matchesFilter = CHAT_FILTER_PREDICATES[filter]
   return chats.filter(
     (chat) =>
       matchesFilter(chat, userId) &&
       (topic === null || (chat.topic ?? aiTopics[chat.id]) === topic) &&
-      (boundary === null || chat.lastMessageAt >= boundary)
+      (oldestLoadedMessageAt === null || chat.lastMessageAt >= oldestLoadedMessageAt)
   )
 }
 

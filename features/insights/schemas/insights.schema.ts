@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { allowMissing, createLenientArraySchema } from '@/lib/schemas'
+import { createNullableSchema, createLenientArraySchema } from '@/lib/schemas'
 import { TOPICS } from '@/types/topic'
 
 const countSchema = z.number().nonnegative()
@@ -8,7 +8,7 @@ const countSchema = z.number().nonnegative()
 export const metricsSchema = z.object({
   chatCount: countSchema,
   /** The mean time to the team's first reply. Null when no chat was answered. */
-  responseSeconds: allowMissing(z.number().nonnegative())
+  responseSeconds: createNullableSchema(z.number().nonnegative())
 })
 export type Metrics = z.infer<typeof metricsSchema>
 
@@ -21,7 +21,7 @@ export type TopicVolume = z.infer<typeof topicVolumeSchema>
 /** The response of `GET /insights`. `days` is oldest first and ends today in the requested time zone. */
 export const insightsSchema = z.object({
   current: metricsSchema,
-  previous: allowMissing(metricsSchema),
+  previous: createNullableSchema(metricsSchema),
   days: createLenientArraySchema(dailyMetricsSchema),
   topics: createLenientArraySchema(topicVolumeSchema)
 })

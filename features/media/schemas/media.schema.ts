@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { allowMissing, createPageSchema, idSchema, timestampSchema } from '@/lib/schemas'
+import { createNullableSchema, createPageSchema, idSchema, timestampSchema } from '@/lib/schemas'
 
 export const mediaSchema = z.object({
   id: idSchema,
@@ -8,11 +8,11 @@ export const mediaSchema = z.object({
   sizeBytes: z.number(),
   url: z.string(),
   createdAt: timestampSchema,
-  fileName: allowMissing(z.string()),
-  width: allowMissing(z.number()),
-  height: allowMissing(z.number()),
-  durationMs: allowMissing(z.number()),
-  thumbnailUrl: allowMissing(z.string())
+  fileName: createNullableSchema(z.string()),
+  width: createNullableSchema(z.number()),
+  height: createNullableSchema(z.number()),
+  durationMs: createNullableSchema(z.number()),
+  thumbnailUrl: createNullableSchema(z.string())
 })
 export type Media = z.infer<typeof mediaSchema>
 

@@ -2,7 +2,7 @@ import * as z from 'zod'
 
 import { mediaSchema } from '@/features/media/schemas/media.schema'
 import { renderedTemplateSchema, templateParametersSchema } from '@/features/templates/schemas/template.schema'
-import { allowMissing, createLenientArraySchema, createPageSchema, idSchema, timestampSchema } from '@/lib/schemas'
+import { createNullableSchema, createLenientArraySchema, createPageSchema, idSchema, timestampSchema } from '@/lib/schemas'
 
 export const MAX_TEXT_LENGTH = 4096
 export const MAX_CAPTION_LENGTH = 1024
@@ -16,7 +16,7 @@ const messageStatusSchema = z.enum(['pending', 'sent', 'failed', 'delivered', 'r
 export type MessageStatus = z.infer<typeof messageStatusSchema>
 
 const directionSchema = z.enum(['in', 'out'])
-const errorCodeSchema = allowMissing(z.coerce.number()).catch(null)
+const errorCodeSchema = createNullableSchema(z.coerce.number()).catch(null)
 
 const reactionSchema = z.object({ direction: directionSchema, emoji: z.string().min(1) })
 export type Reaction = z.infer<typeof reactionSchema>
@@ -26,37 +26,37 @@ export const messagePreviewSchema = z.object({
   id: idSchema,
   direction: directionSchema,
   type: messageTypeSchema,
-  body: allowMissing(z.string()),
+  body: createNullableSchema(z.string()),
   status: messageStatusSchema.catch('sent'),
-  authorId: allowMissing(idSchema)
+  authorId: createNullableSchema(idSchema)
 })
 export type MessagePreview = z.infer<typeof messagePreviewSchema>
 
-export const quotedMessageSchema = messagePreviewSchema.extend({ media: allowMissing(mediaSchema).catch(null) })
+export const quotedMessageSchema = messagePreviewSchema.extend({ media: createNullableSchema(mediaSchema).catch(null) })
 export type QuotedMessage = z.infer<typeof quotedMessageSchema>
 
-const locationSchema = z.object({ latitude: z.number(), longitude: z.number(), name: allowMissing(z.string()) })
-const contactCardSchema = z.object({ name: allowMissing(z.string()), phone: allowMissing(z.string()) })
+const locationSchema = z.object({ latitude: z.number(), longitude: z.number(), name: createNullableSchema(z.string()) })
+const contactCardSchema = z.object({ name: createNullableSchema(z.string()), phone: createNullableSchema(z.string()) })
 
 /** An invalid nested record parses as null, so the message still has a bubble. */
 export const messageSchema = quotedMessageSchema.extend({
   chatId: idSchema,
   createdAt: timestampSchema,
   /** It serves as a list key, so an empty one parses as null. */
-  clientMessageId: allowMissing(idSchema.min(1)).catch(null),
+  clientMessageId: createNullableSchema(idSchema.min(1)).catch(null),
   errorCode: errorCodeSchema,
-  mediaId: allowMissing(idSchema),
-  replyToId: allowMissing(idSchema),
-  replyTo: allowMissing(quotedMessageSchema).catch(null),
-  reactionEmoji: allowMissing(z.string()),
+  mediaId: createNullableSchema(idSchema),
+  replyToId: createNullableSchema(idSchema),
+  replyTo: createNullableSchema(quotedMessageSchema).catch(null),
+  reactionEmoji: createNullableSchema(z.string()),
   reactions: createLenientArraySchema(reactionSchema).default([]).catch([]),
-  template: allowMissing(renderedTemplateSchema).catch(null),
-  location: allowMissing(locationSchema).catch(null),
-  contactCard: allowMissing(contactCardSchema).catch(null)
+  template: createNullableSchema(renderedTemplateSchema).catch(null),
+  location: createNullableSchema(locationSchema).catch(null),
+  contactCard: createNullableSchema(contactCardSchema).catch(null)
 })
 export type Message = z.infer<typeof messageSchema>
 
-export const messagePageSchema = createPageSchema(messageSchema).extend({ previousCursor: allowMissing(z.string()) })
+export const messagePageSchema = createPageSchema(messageSchema).extend({ previousCursor: createNullableSchema(z.string()) })
 export type MessagePage = z.infer<typeof messagePageSchema>
 
 /** The body of `POST /chats/:id/messages`, without its `clientMessageId`. */
@@ -77,7 +77,7 @@ export type SendMessageRequest = z.infer<typeof sendMessageRequestSchema>
 export const statusUpdateSchema = z.object({
   chatId: idSchema,
   messageId: idSchema,
-  clientMessageId: allowMissing(idSchema),
+  clientMessageId: createNullableSchema(idSchema),
   status: messageStatusSchema,
   errorCode: errorCodeSchema
 })

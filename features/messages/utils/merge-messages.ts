@@ -12,7 +12,7 @@ export function isHigherStatus(candidate: MessageStatus, current: MessageStatus)
 }
 
 /** Returns `current` itself unless `update` has a higher status. */
-export function raiseStatus<State extends DeliveryState>(current: State, update: DeliveryState | undefined): State {
+export function mergeDeliveryStatus<State extends DeliveryState>(current: State, update: DeliveryState | undefined): State {
   if (!update || !isHigherStatus(update.status, current.status)) return current
   return { ...current, status: update.status, errorCode: update.errorCode }
 }
@@ -29,7 +29,7 @@ export function mergeMessages(preferred: Message[], others: Message[]): Message[
   const messagesById = new Map(preferred.map((message) => [message.id, message]))
   for (const message of others) {
     const existing = messagesById.get(message.id)
-    messagesById.set(message.id, existing ? raiseStatus(existing, message) : message)
+    messagesById.set(message.id, existing ? mergeDeliveryStatus(existing, message) : message)
   }
   return [...messagesById.values()].sort(compareByCreation)
 }

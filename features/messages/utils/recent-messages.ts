@@ -1,5 +1,5 @@
 import type { Message, MessagePage, StatusUpdate } from '../schemas/message.schema'
-import { mergeMessages, raiseStatus } from './merge-messages'
+import { mergeMessages, mergeDeliveryStatus } from './merge-messages'
 
 /**
  * A chat's newest page plus everything that has arrived since. It is kept apart from the fetched pages, so a fetch
@@ -13,12 +13,12 @@ export interface RecentMessages {
 }
 
 export function addStatusUpdate(recent: RecentMessages, update: StatusUpdate): RecentMessages {
-  const highestUpdate = raiseStatus(update, recent.statusUpdates.get(update.messageId))
+  const highestUpdate = mergeDeliveryStatus(update, recent.statusUpdates.get(update.messageId))
   return { ...recent, statusUpdates: new Map(recent.statusUpdates).set(update.messageId, highestUpdate) }
 }
 
 export function applyStatusUpdates({ messages, statusUpdates }: RecentMessages): Message[] {
-  return messages.map((message) => raiseStatus(message, statusUpdates.get(message.id)))
+  return messages.map((message) => mergeDeliveryStatus(message, statusUpdates.get(message.id)))
 }
 
 /** Replaces the messages known before the request (`staleIds`) with `page`, since a gap may separate the two. */

@@ -1,12 +1,12 @@
 import * as z from 'zod'
 
-import { allowMissing, idSchema } from '@/lib/schemas'
+import { createNullableSchema, idSchema } from '@/lib/schemas'
 
 const templateButtonSchema = z.object({
   type: z.enum(['quick_reply', 'url', 'phone', 'copy_code']).catch('quick_reply'),
   text: z.string(),
   hasParam: z.boolean().default(false),
-  url: allowMissing(z.string())
+  url: createNullableSchema(z.string())
 })
 export type TemplateButton = z.infer<typeof templateButtonSchema>
 
@@ -17,9 +17,9 @@ export const templateSchema = z.object({
   category: z.string(),
   status: z.enum(['approved', 'pending', 'rejected']).catch('pending'),
   headerType: z.enum(['none', 'text', 'image', 'video', 'document']),
-  headerText: allowMissing(z.string()),
+  headerText: createNullableSchema(z.string()),
   bodyText: z.string(),
-  footerText: allowMissing(z.string()),
+  footerText: createNullableSchema(z.string()),
   variableCount: z.number(),
   buttons: z.array(templateButtonSchema).default([])
 })
@@ -38,11 +38,11 @@ export type TemplateParameters = z.infer<typeof templateParametersSchema>
 
 /** The `template` of a message. The filled body is the message's `body`, and header media is its `media`. */
 export const renderedTemplateSchema = z.object({
-  name: allowMissing(z.string()),
-  headerText: allowMissing(z.string()),
-  footerText: allowMissing(z.string()),
+  name: createNullableSchema(z.string()),
+  headerText: createNullableSchema(z.string()),
+  footerText: createNullableSchema(z.string()),
   buttons: z.array(templateButtonSchema).default([]),
   /** Lets the app send the template again after a delivery failure. */
-  parameters: allowMissing(templateParametersSchema)
+  parameters: createNullableSchema(templateParametersSchema)
 })
 export type RenderedTemplate = z.infer<typeof renderedTemplateSchema>

@@ -50,7 +50,7 @@ export function MessageList({
     hasNewer
   })
   // Finding names and dates takes longer than rendering the bubbles, so it waits for their first frame.
-  const [isPainted, setIsPainted] = useState(false)
+  const [hasInitialLayout, setHasInitialLayout] = useState(false)
   const [initialIndex] = useState(targetMessageId === undefined ? unreadIndex : targetIndex)
 
   // FlashList loses its position if a page is added while it scrolls to an index.
@@ -64,7 +64,7 @@ export function MessageList({
         {...item}
         {...rowProps}
         unreadCount={item.message.id === firstUnreadMessageId ? unreadCount : 0}
-        hasAiChips={isPainted}
+        hasAiChips={hasInitialLayout}
         isLast={index === rows.length - 1}
         isSelected={item.message.key === selectedMessageKey}
         isHighlighted={item.message.id === targetMessageId}
@@ -90,7 +90,7 @@ export function MessageList({
         onStartReachedThreshold={PAGING_THRESHOLD}
         onEndReached={hasNewer && !isJumping ? timeline.loadNewer : undefined}
         onEndReachedThreshold={PAGING_THRESHOLD}
-        onLoad={() => setIsPainted(true)}
+        onLoad={() => setHasInitialLayout(true)}
         onScroll={position.handleScroll}
         onContentSizeChange={position.handleContentSizeChange}
         onScrollBeginDrag={Keyboard.dismiss}
