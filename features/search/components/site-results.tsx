@@ -19,7 +19,7 @@ interface SiteResultsProps extends ResultsProps {
   inputText: string
 }
 
-/** The site's results. Loaded records answer until the site does, and the cache while it cannot be reached. */
+/** The site's results. Shows cached matches while the request is pending or the site is unreachable. */
 export function SiteResults({ inputText, ...props }: SiteResultsProps): ReactElement {
   const chatCache = useChatCache()
   const searchQuery = useSiteSearch(props.searchText, props.tab)
