@@ -34,7 +34,10 @@ export function useChatPaging(params: ChatListParams): ChatPaging {
   const lastPage = data?.pages.at(-1)
 
   useEffect(() => {
-    if (!lastPage?.nextCursor || !shouldPrefetchNextPage(params.filter, lastPage.oldestMessageAt, client.getSiteTimeMs()))
+    if (
+      !lastPage?.nextCursor ||
+      !shouldPrefetchNextPage(params.filter, lastPage.oldestMessageAt, client.getSiteTimeMs())
+    )
       return
     void fetchNextPage({ cancelRefetch: false })
   }, [client, params.filter, lastPage, fetchNextPage])

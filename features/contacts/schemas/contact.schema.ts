@@ -13,7 +13,9 @@ export const contactSchema = z.object({
 export type Contact = z.infer<typeof contactSchema>
 
 /** `previousCursor` leads to the contacts before a page that `startLetter` selected. */
-export const contactPageSchema = createPageSchema(contactSchema).extend({ previousCursor: createNullableSchema(z.string()) })
+export const contactPageSchema = createPageSchema(contactSchema).extend({
+  previousCursor: createNullableSchema(z.string())
+})
 export type ContactPage = z.infer<typeof contactPageSchema>
 
 export const MAX_CONTACT_NAME_LENGTH = 100

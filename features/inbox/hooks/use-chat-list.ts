@@ -22,6 +22,11 @@ export function useChatList(params: ChatListParams): { chats: Chat[]; paging: Ch
   // Only Needs reply depends on the time, so no other list renders again on a minute tick.
   const sortTimeMs = useClock((nowMs) => (params.filter === 'needs_reply' ? startOfMinute(nowMs).getTime() : null))
 
-  const chats = filterChats(cachedChats, { ...params, userId, aiTopics, oldestLoadedMessageAt: paging.oldestLoadedMessageAt })
+  const chats = filterChats(cachedChats, {
+    ...params,
+    userId,
+    aiTopics,
+    oldestLoadedMessageAt: paging.oldestLoadedMessageAt
+  })
   return { paging, chats: sortTimeMs === null ? chats : sortByWindowTime(chats, sortTimeMs + clockOffsetMs) }
 }

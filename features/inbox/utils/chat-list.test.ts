@@ -2,7 +2,13 @@ import { createChat, createTimestamp, getIds } from '@/test/helpers/records'
 
 import { countTopics, filterChats, sortByWindowTime, type ChatListCriteria } from './chat-list'
 
-const ALL_CHATS: ChatListCriteria = { filter: 'all', topic: null, userId: 'me', oldestLoadedMessageAt: null, aiTopics: {} }
+const ALL_CHATS: ChatListCriteria = {
+  filter: 'all',
+  topic: null,
+  userId: 'me',
+  oldestLoadedMessageAt: null,
+  aiTopics: {}
+}
 
 describe('filterChats', () => {
   const chats = [
@@ -32,7 +38,9 @@ describe('filterChats', () => {
   it('leaves out chats beyond the paging boundary', () => {
     const newChat = createChat({ id: 'new', lastMessageAt: createTimestamp(5) })
 
-    expect(getIds(filterChats([newChat, ...chats], { ...ALL_CHATS, oldestLoadedMessageAt: createTimestamp(5) }))).toEqual(['new'])
+    expect(
+      getIds(filterChats([newChat, ...chats], { ...ALL_CHATS, oldestLoadedMessageAt: createTimestamp(5) }))
+    ).toEqual(['new'])
   })
 })
 

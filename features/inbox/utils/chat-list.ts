@@ -14,7 +14,10 @@ export interface ChatListCriteria extends ChatListParams {
 }
 
 /** Returns the matching chats in their given order. */
-export function filterChats(chats: Chat[], { filter, topic, userId, oldestLoadedMessageAt, aiTopics }: ChatListCriteria): Chat[] {
+export function filterChats(
+  chats: Chat[],
+  { filter, topic, userId, oldestLoadedMessageAt, aiTopics }: ChatListCriteria
+): Chat[] {
   const matchesFilter = CHAT_FILTER_PREDICATES[filter]
   return chats.filter(
     (chat) =>

@@ -2,7 +2,13 @@ import * as z from 'zod'
 
 import { mediaSchema } from '@/features/media/schemas/media.schema'
 import { renderedTemplateSchema, templateParametersSchema } from '@/features/templates/schemas/template.schema'
-import { createNullableSchema, createLenientArraySchema, createPageSchema, idSchema, timestampSchema } from '@/lib/schemas'
+import {
+  createNullableSchema,
+  createLenientArraySchema,
+  createPageSchema,
+  idSchema,
+  timestampSchema
+} from '@/lib/schemas'
 
 export const MAX_TEXT_LENGTH = 4096
 export const MAX_CAPTION_LENGTH = 1024
@@ -56,7 +62,9 @@ export const messageSchema = quotedMessageSchema.extend({
 })
 export type Message = z.infer<typeof messageSchema>
 
-export const messagePageSchema = createPageSchema(messageSchema).extend({ previousCursor: createNullableSchema(z.string()) })
+export const messagePageSchema = createPageSchema(messageSchema).extend({
+  previousCursor: createNullableSchema(z.string())
+})
 export type MessagePage = z.infer<typeof messagePageSchema>
 
 /** The body of `POST /chats/:id/messages`, without its `clientMessageId`. */

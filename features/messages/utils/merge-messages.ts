@@ -12,7 +12,10 @@ export function isHigherStatus(candidate: MessageStatus, current: MessageStatus)
 }
 
 /** Returns `current` itself unless `update` has a higher status. */
-export function mergeDeliveryStatus<State extends DeliveryState>(current: State, update: DeliveryState | undefined): State {
+export function mergeDeliveryStatus<State extends DeliveryState>(
+  current: State,
+  update: DeliveryState | undefined
+): State {
   if (!update || !isHigherStatus(update.status, current.status)) return current
   return { ...current, status: update.status, errorCode: update.errorCode }
 }
