@@ -1,25 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
-import {
-  createContext,
-  type ReactElement,
-  type RefAttributes,
-  useContext,
-  useEffect,
-  useLayoutEffect,
-  useRef,
-  useState
-} from 'react'
+import { createContext, type ReactElement, type RefAttributes, useContext, useLayoutEffect, useRef } from 'react'
 import { type LayoutChangeEvent, View, type ViewProps } from 'react-native'
 
-/** FlashList's default on phones. */
-const DRAW_DISTANCE_DP = 250
-/** The length of a screen transition, which mounting more rows would make stutter. */
-const OFFSCREEN_ROW_DELAY_MS = 400
-
-interface VirtualListProps<Item> extends FlashListProps<Item>, RefAttributes<FlashListRef<Item>> {
-  /** Changes when `data` is replaced as a whole, for example by another filter. */
-  contentKey?: string
-}
+type VirtualListProps<Item> = FlashListProps<Item> & RefAttributes<FlashListRef<Item>>
 
 const ItemCountContext = createContext({ current: 0 })
 
@@ -44,9 +27,7 @@ function Cell({
   )
 }
 
-/** A `FlashList` that paints its visible rows before it mounts the rows outside the viewport. */
-export function VirtualList<Item>({ contentKey = '', ...props }: VirtualListProps<Item>): ReactElement {
-  const [paintedContentKey, setPaintedContentKey] = useState<string | null>(null)
+export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {
   const itemCount = props.data?.length ?? 0
   const itemCountRef = useRef(itemCount)
 
@@ -54,18 +35,9 @@ export function VirtualList<Item>({ contentKey = '', ...props }: VirtualListProp
     itemCountRef.current = itemCount
   }, [itemCount])
 
-  useEffect(() => {
-    const timer = setTimeout(() => setPaintedContentKey(contentKey), OFFSCREEN_ROW_DELAY_MS)
-    return () => clearTimeout(timer)
-  }, [contentKey])
-
   return (
     <ItemCountContext value={itemCountRef}>
-      <FlashList
-        drawDistance={paintedContentKey === contentKey ? DRAW_DISTANCE_DP : 0}
-        CellRendererComponent={Cell}
-        {...props}
-      />
+      <FlashList CellRendererComponent={Cell} {...props} />
     </ItemCountContext>
   )
 }

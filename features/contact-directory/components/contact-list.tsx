@@ -80,7 +80,6 @@ export function ContactList({
       <VirtualList
         key={startLetter}
         ref={listRef}
-        contentKey={searchText}
         data={items}
         initialScrollIndex={startIndex || undefined}
         renderItem={renderItem}

@@ -55,7 +55,6 @@ export function ChatList(): ReactElement {
   return (
     <VirtualList<ListItem>
       testID='chat-list'
-      contentKey={listName}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => getItemKey(listName, item)}

@@ -85,7 +85,6 @@ export function ResultList({
   return (
     <VirtualList
       ref={listRef}
-      contentKey={`${tab}:${searchText}`}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
