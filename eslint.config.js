@@ -24,14 +24,6 @@ const MISSING_HERMES_APIS = [
   { object: 'Intl', property: 'Segmenter' }
 ]
 
-// Each of these entry points adds unused code to the bundle.
-const OVERSIZED_IMPORTS = [
-  { name: '@hookform/resolvers/zod', message: "Import '@/lib/form-resolver'." },
-  { name: 'date-fns', message: "Import one function, as in 'date-fns/addDays'.", allowTypeImports: true },
-  { name: 'date-fns/locale', message: "Import one locale, as in 'date-fns/locale/es'.", allowTypeImports: true },
-  { name: '@expo/vector-icons', message: "Import '@expo/vector-icons/Ionicons'.", allowTypeImports: true }
-]
-
 module.exports = defineConfig([
   globalIgnores(['dist', 'android', 'ios', '**/.expo', 'test-results', 'playwright-report']),
   expoConfig,
@@ -74,12 +66,16 @@ module.exports = defineConfig([
     }
   },
   {
+    // `queryOptions()` infers the return type, and tags the query key with the type of its data.
+    files: ['features/*/queries/options.ts'],
+    rules: { '@typescript-eslint/explicit-function-return-type': 'off' }
+  },
+  {
     files: TYPESCRIPT_FILES,
     ignores: [...TEST_FILES, ...NODE_FILES],
     rules: {
       'no-console': 'error',
-      'no-restricted-properties': ['error', ...MISSING_HERMES_APIS.map((api) => ({ ...api, message: HERMES_MESSAGE }))],
-      '@typescript-eslint/no-restricted-imports': ['error', { paths: OVERSIZED_IMPORTS }]
+      'no-restricted-properties': ['error', ...MISSING_HERMES_APIS.map((api) => ({ ...api, message: HERMES_MESSAGE }))]
     }
   }
 ])

@@ -1,7 +1,5 @@
 import * as z from 'zod'
 
-import { countCharacters } from './text/text-length'
-
 /** IDs are opaque, so any string is one. */
 export const idSchema = z.string()
 
@@ -11,6 +9,11 @@ const NORMALIZED_TIMESTAMP_LENGTH = '2000-01-01T00:00:00.000Z'.length
 function expandUtcOffset(timestamp: string): string {
   if (timestamp.endsWith('Z')) return timestamp
   return timestamp.replace(/([+-]\d\d)(\d\d)?$/, (_offset, hours, minutes = '00') => `${hours}:${minutes}`)
+}
+
+/** ISO 8601 allows a time without seconds, but zod requires them. */
+function addMissingSeconds(timestamp: string): string {
+  return timestamp.replace(/T\d\d:\d\d(?!:)/, '$&:00')
 }
 
 function normalizeTimestamp(timestamp: string): string {
@@ -23,13 +26,9 @@ function normalizeTimestamp(timestamp: string): string {
 export const timestampSchema = z
   .string()
   .overwrite(expandUtcOffset)
+  .overwrite(addMissingSeconds)
   .check(z.iso.datetime({ offset: true, abort: true }))
   .overwrite(normalizeTimestamp)
-
-/** Limits a string to `maxLength` code points. zod's `max` counts UTF-16 code units. */
-export function limitCharacters(maxLength: number, message?: string): z.core.$ZodCheck<string> {
-  return z.refine((text) => countCharacters(text) <= maxLength, message ?? `Expected at most ${maxLength} characters`)
-}
 
 /** A field that the site may omit or set to null; both parse as null. */
 export function createNullableSchema<Schema extends z.ZodType>(schema: Schema): z.ZodDefault<z.ZodNullable<Schema>> {

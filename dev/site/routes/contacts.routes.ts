@@ -10,7 +10,6 @@ import {
 } from '@/features/contacts/schemas/contact.schema'
 import { getContactName } from '@/features/contacts/utils/contact-name'
 import { getLetterSortKey, INDEX_LETTERS } from '@/features/contacts/utils/contact-order'
-import { limitCharacters } from '@/lib/schemas'
 import { MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text/text-search'
 
 import { authorizeUser } from '../http/authorization'
@@ -23,7 +22,7 @@ import { createContactRecord } from '../services/records'
 import type { Site } from '../site'
 
 const contactsQuerySchema = pageQuerySchema.extend({
-  query: z.string().check(limitCharacters(MAX_QUERY_LENGTH)).default(''),
+  query: z.string().max(MAX_QUERY_LENGTH).default(''),
   startLetter: z.enum(INDEX_LETTERS).optional()
 })
 

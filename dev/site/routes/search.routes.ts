@@ -2,7 +2,6 @@ import { Router } from 'express'
 import * as z from 'zod'
 
 import { SEARCH_KINDS } from '@/features/search/schemas/search.schema'
-import { limitCharacters } from '@/lib/schemas'
 import { MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text/text-search'
 
 import { authorizeUser } from '../http/authorization'
@@ -14,7 +13,7 @@ import type { Site } from '../site'
 const EMPTY_GROUP = { items: [], nextCursor: null, totalCount: 0 }
 
 const searchQuerySchema = pageQuerySchema.extend({
-  query: z.string().check(limitCharacters(MAX_QUERY_LENGTH)),
+  query: z.string().max(MAX_QUERY_LENGTH),
   kind: z.enum(SEARCH_KINDS).optional()
 })
 

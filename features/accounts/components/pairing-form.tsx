@@ -1,3 +1,4 @@
+import { zodResolver } from '@hookform/resolvers/zod'
 import type { ReactElement, ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -8,7 +9,6 @@ import { Button } from '@/components/ui/button'
 import { FormTextField } from '@/components/ui/form-text-field'
 import { Notice } from '@/components/ui/notice'
 import { useAppConfig } from '@/context/config-context'
-import { createFormResolver } from '@/lib/form-resolver'
 
 import { usePairing } from '../hooks/use-pairing'
 import { createPairingRequestSchema, type PairingInputError } from '../utils/pairing-input'
@@ -23,7 +23,7 @@ export function PairingForm({ introduction }: PairingFormProps): ReactElement {
   const { isHttpAllowed } = useAppConfig()
   const { state, submitRequest, clearFailure } = usePairing()
   const { control, handleSubmit, setFocus } = useForm({
-    resolver: createFormResolver(createPairingRequestSchema(isHttpAllowed)),
+    resolver: zodResolver(createPairingRequestSchema(isHttpAllowed)),
     defaultValues: { siteUrl: '', pairingCode: '' }
   })
 

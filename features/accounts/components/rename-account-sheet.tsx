@@ -1,3 +1,4 @@
+import { zodResolver } from '@hookform/resolvers/zod'
 import type { ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -8,8 +9,6 @@ import { Button } from '@/components/ui/button'
 import { FormTextField } from '@/components/ui/form-text-field'
 import { Sheet } from '@/components/ui/sheet'
 import { reportError } from '@/lib/error-reporter'
-import { createFormResolver } from '@/lib/form-resolver'
-import { limitCharacters } from '@/lib/schemas'
 
 import { useAccountActions } from '../hooks/use-accounts'
 import type { Account } from '../schemas/account.schema'
@@ -28,9 +27,9 @@ function RenameAccountForm({ account, onClose }: RenameAccountProps): ReactEleme
     .string()
     .trim()
     .min(1, t('rename.missing'))
-    .check(limitCharacters(MAX_LABEL_LENGTH, t('rename.tooLong', { limit: MAX_LABEL_LENGTH })))
+    .max(MAX_LABEL_LENGTH, t('rename.tooLong', { limit: MAX_LABEL_LENGTH }))
   const { control, handleSubmit } = useForm({
-    resolver: createFormResolver(z.object({ label: labelSchema })),
+    resolver: zodResolver(z.object({ label: labelSchema })),
     defaultValues: { label: account.label }
   })
   const submitForm = handleSubmit(({ label }) => renameAccount(account.id, label).then(onClose, reportError))

@@ -1,3 +1,4 @@
+import { zodResolver } from '@hookform/resolvers/zod'
 import type { ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -12,7 +13,6 @@ import { FieldError } from '@/components/ui/field'
 import { GroupGap } from '@/components/ui/separator'
 import { showToast } from '@/components/ui/toast'
 import { useErrorMessage } from '@/hooks/use-error-message'
-import { createFormResolver } from '@/lib/form-resolver'
 
 import { useSaveAutomation } from '../queries/use-mutations'
 import type { Automation, AutomationRule } from '../schemas/automation.schema'
@@ -34,7 +34,7 @@ export function AutomationForm({ automation, defaultValues }: AutomationFormProp
   const mutation = useSaveAutomation(automation?.id)
   const { control, handleSubmit, formState } = useForm({
     defaultValues,
-    resolver: createFormResolver(automationFormSchema)
+    resolver: zodResolver(automationFormSchema)
   })
   const { discardDialog, leaveScreen } = useDiscardGuard(formState.isDirty)
   const hasInvalidField = Object.keys(formState.errors).length > 0

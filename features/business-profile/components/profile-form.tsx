@@ -1,3 +1,4 @@
+import { zodResolver } from '@hookform/resolvers/zod'
 import { type ReactElement, useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -11,7 +12,6 @@ import { TextButton } from '@/components/ui/text-button'
 import { showToast } from '@/components/ui/toast'
 import { useUploadMedia } from '@/features/media/queries/use-mutations'
 import type { MediaSource } from '@/features/media/schemas/media.schema'
-import { createFormResolver } from '@/lib/form-resolver'
 
 import { useSaveBusinessProfile } from '../queries/use-mutations'
 import type { BusinessProfile, BusinessProfileInput } from '../schemas/business-profile.schema'
@@ -31,7 +31,7 @@ export function ProfileForm({ profile }: { profile: BusinessProfile }): ReactEle
   const { control, handleSubmit, reset, formState } = useForm({
     values: getProfileFormValues(profile),
     resetOptions: { keepDirtyValues: true, keepErrors: true },
-    resolver: createFormResolver(profileFormSchema),
+    resolver: zodResolver(profileFormSchema),
     mode: 'onChange',
     delayError: ERROR_DELAY_MS
   })

@@ -1,7 +1,7 @@
 import * as z from 'zod'
 
 import { mediaSchema } from '@/features/media/schemas/media.schema'
-import { createNullableSchema, idSchema, limitCharacters } from '@/lib/schemas'
+import { createNullableSchema, idSchema } from '@/lib/schemas'
 
 export const MAX_ABOUT_LENGTH = 139
 export const MAX_DESCRIPTION_LENGTH = 512
@@ -23,10 +23,10 @@ export type BusinessProfile = z.infer<typeof businessProfileSchema>
 
 /** The body of `PUT /business-profile`. */
 export const businessProfileInputSchema = z.object({
-  about: z.string().min(1).check(limitCharacters(MAX_ABOUT_LENGTH)),
-  description: z.string().check(limitCharacters(MAX_DESCRIPTION_LENGTH)),
-  email: z.string().check(limitCharacters(MAX_EMAIL_LENGTH)),
-  websites: z.array(z.url({ protocol: /^https?$/ }).check(limitCharacters(MAX_WEBSITE_LENGTH))).max(MAX_WEBSITE_COUNT),
+  about: z.string().min(1).max(MAX_ABOUT_LENGTH),
+  description: z.string().max(MAX_DESCRIPTION_LENGTH),
+  email: z.string().max(MAX_EMAIL_LENGTH),
+  websites: z.array(z.url({ protocol: /^https?$/ }).max(MAX_WEBSITE_LENGTH)).max(MAX_WEBSITE_COUNT),
   photoMediaId: idSchema.nullable()
 })
 export type BusinessProfileInput = z.infer<typeof businessProfileInputSchema>

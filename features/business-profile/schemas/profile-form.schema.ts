@@ -1,6 +1,5 @@
 import * as z from 'zod'
 
-import { limitCharacters } from '@/lib/schemas'
 import { parseWebAddress, trimInput } from '@/lib/text/user-input'
 
 import {
@@ -28,16 +27,16 @@ function normalizeWebsite(text: string): string | null {
 const websiteSchema = z
   .string()
   .transform(normalizeWebsite)
-  .pipe(z.string('invalidWebsite').check(limitCharacters(MAX_WEBSITE_LENGTH, 'tooLong')))
+  .pipe(z.string('invalidWebsite').max(MAX_WEBSITE_LENGTH, 'tooLong'))
 
 export const profileFormSchema = z
   .object({
-    about: z.string().trim().min(1, 'required').check(limitCharacters(MAX_ABOUT_LENGTH, 'tooLong')),
-    description: z.string().trim().check(limitCharacters(MAX_DESCRIPTION_LENGTH, 'tooLong')),
+    about: z.string().trim().min(1, 'required').max(MAX_ABOUT_LENGTH, 'tooLong'),
+    description: z.string().trim().max(MAX_DESCRIPTION_LENGTH, 'tooLong'),
     email: z
       .string()
       .overwrite((text) => trimInput(text).replace(/^mailto:/i, ''))
-      .check(limitCharacters(MAX_EMAIL_LENGTH, 'tooLong'))
+      .max(MAX_EMAIL_LENGTH, 'tooLong')
       .refine((email) => email === '' || emailAddressSchema.safeParse(email).success, 'invalidEmail'),
     website: websiteSchema,
     secondWebsite: websiteSchema

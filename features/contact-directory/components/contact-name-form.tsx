@@ -1,3 +1,4 @@
+import { zodResolver } from '@hookform/resolvers/zod'
 import type { ReactElement } from 'react'
 import { useForm, useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -9,7 +10,6 @@ import { FormTextField } from '@/components/ui/form-text-field'
 import { showToast } from '@/components/ui/toast'
 import { useUpdateContact } from '@/features/contacts/queries/use-mutations'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
-import { createFormResolver } from '@/lib/form-resolver'
 
 import { createNameFormSchema } from '../schemas/contact-form.schema'
 import { NAME_INPUT_PROPS } from './name-input-props'
@@ -18,7 +18,7 @@ export function ContactNameForm({ contact }: { contact: Contact }): ReactElement
   const { t } = useTranslation(['contact-directory', 'common'])
   const update = useUpdateContact()
   const { control, handleSubmit } = useForm({
-    resolver: createFormResolver(createNameFormSchema(t)),
+    resolver: zodResolver(createNameFormSchema(t)),
     defaultValues: { name: contact.name ?? '' }
   })
   const { isDirty } = useFormState({ control })

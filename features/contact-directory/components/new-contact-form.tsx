@@ -1,3 +1,4 @@
+import { zodResolver } from '@hookform/resolvers/zod'
 import { StackActions, useNavigation } from '@react-navigation/native'
 import { getLocales } from 'expo-localization'
 import type { ReactElement } from 'react'
@@ -16,7 +17,6 @@ import { useCreateContact } from '@/features/contacts/queries/use-mutations'
 import type { NewContact } from '@/features/contacts/schemas/contact.schema'
 import { formatPhoneNumber, normalizePhoneNumber } from '@/features/contacts/utils/phone-number'
 import { isolateHandle } from '@/i18n/bidi'
-import { createFormResolver } from '@/lib/form-resolver'
 
 import { useOpenContact } from '../hooks/use-open-contact'
 import { createNewContactFormSchema } from '../schemas/contact-form.schema'
@@ -29,7 +29,7 @@ export function NewContactForm(): ReactElement {
   const creation = useCreateContact()
   const defaultCountry = getLocales()[0].regionCode
   const { control, handleSubmit, setError, setFocus } = useForm({
-    resolver: createFormResolver(createNewContactFormSchema(t, defaultCountry)),
+    resolver: zodResolver(createNewContactFormSchema(t, defaultCountry)),
     defaultValues: { name: '', phone: '' }
   })
   const phone = normalizePhoneNumber(useWatch({ control, name: 'phone' }), defaultCountry)

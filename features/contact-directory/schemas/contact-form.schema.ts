@@ -8,13 +8,12 @@ import {
   type NewContact
 } from '@/features/contacts/schemas/contact.schema'
 import { normalizePhoneNumber } from '@/features/contacts/utils/phone-number'
-import { limitCharacters } from '@/lib/schemas'
 
 type Translate = TFunction<'contact-directory'>
 
 function createNameSchema(t: Translate): z.ZodType<string | null, string> {
   const message = t('form.nameTooLong', { maxLength: MAX_CONTACT_NAME_LENGTH })
-  return z.string().trim().check(limitCharacters(MAX_CONTACT_NAME_LENGTH, message)).pipe(contactNameSchema)
+  return z.string().trim().max(MAX_CONTACT_NAME_LENGTH, message).pipe(contactNameSchema)
 }
 
 export function createNameFormSchema(t: Translate): z.ZodType<ContactPatch, { name: string }> {

@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { createNullableSchema, createPageSchema, idSchema, limitCharacters } from '@/lib/schemas'
+import { createNullableSchema, createPageSchema, idSchema } from '@/lib/schemas'
 
 export const contactSchema = z.object({
   id: idSchema,
@@ -24,7 +24,7 @@ export const MAX_CONTACT_NAME_LENGTH = 100
 export const contactNameSchema = z
   .string()
   .overwrite((name) => name.replace(/\s+/g, ' ').trim())
-  .check(limitCharacters(MAX_CONTACT_NAME_LENGTH))
+  .max(MAX_CONTACT_NAME_LENGTH)
   .transform((name) => name || null)
 
 /** The body of `PATCH /contacts/:id`. */

@@ -1,3 +1,4 @@
+import { zodResolver } from '@hookform/resolvers/zod'
 import { useState } from 'react'
 import { useForm, type UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -6,7 +7,6 @@ import { showToast } from '@/components/ui/toast'
 import { useMessagePreview } from '@/features/messages/hooks/use-message-preview'
 import { useCachedMessage } from '@/features/messages/queries/use-queries'
 import { useFormatter } from '@/hooks/use-formatter'
-import { createFormResolver } from '@/lib/form-resolver'
 import { truncateText } from '@/lib/text/truncate-text'
 import { getDefaultDueTime } from '@/lib/time/due-time-presets'
 import type { RootStackParamList } from '@/types/navigation'
@@ -38,7 +38,7 @@ export function useReminderForm(params: RootStackParamList['ReminderForm']): Rem
   }))
   const form = useForm({
     defaultValues,
-    resolver: createFormResolver(createReminderFormSchema(t, savedReminder?.dueAt))
+    resolver: zodResolver(createReminderFormSchema(t, savedReminder?.dueAt))
   })
 
   async function saveReminder(input: ReminderInput): Promise<void> {

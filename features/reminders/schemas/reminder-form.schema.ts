@@ -1,8 +1,6 @@
 import type { TFunction } from 'i18next'
 import * as z from 'zod'
 
-import { limitCharacters } from '@/lib/schemas'
-
 import { MAX_REMINDER_LENGTH, type ReminderInput } from './reminder.schema'
 
 /** `savedDueAt` stays valid after it has passed, so the text of an overdue reminder can be edited on its own. */
@@ -15,7 +13,7 @@ export function createReminderFormSchema(
       .string()
       .trim()
       .min(1, t('errors.textRequired'))
-      .check(limitCharacters(MAX_REMINDER_LENGTH, t('errors.textTooLong', { limit: MAX_REMINDER_LENGTH }))),
+      .max(MAX_REMINDER_LENGTH, t('errors.textTooLong', { limit: MAX_REMINDER_LENGTH })),
     chatId: z.string().min(1, t('errors.chatRequired')),
     dueAt: z.string().refine((dueAt) => dueAt === savedDueAt || Date.parse(dueAt) > Date.now(), t('errors.timeInPast'))
   })

@@ -1,8 +1,6 @@
 import type { TFunction } from 'i18next'
 import * as z from 'zod'
 
-import { limitCharacters } from '@/lib/schemas'
-
 import type { SavedReplyInput } from './saved-reply.schema'
 
 const MAX_SHORTCUT_LENGTH = 30
@@ -25,11 +23,11 @@ export function createSavedReplyFormSchema(t: TFunction<'saved-replies'>): z.Zod
       .string()
       .overwrite(normalizeShortcut)
       .min(1, t('errors.shortcutRequired'))
-      .check(limitCharacters(MAX_SHORTCUT_LENGTH, t('errors.tooLong', { maxLength: MAX_SHORTCUT_LENGTH }))),
+      .max(MAX_SHORTCUT_LENGTH, t('errors.tooLong', { maxLength: MAX_SHORTCUT_LENGTH })),
     text: z
       .string()
       .trim()
       .min(1, t('errors.textRequired'))
-      .check(limitCharacters(MAX_SAVED_REPLY_LENGTH, t('errors.tooLong', { maxLength: MAX_SAVED_REPLY_LENGTH })))
+      .max(MAX_SAVED_REPLY_LENGTH, t('errors.tooLong', { maxLength: MAX_SAVED_REPLY_LENGTH }))
   })
 }

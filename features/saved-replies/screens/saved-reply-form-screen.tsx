@@ -1,3 +1,4 @@
+import { zodResolver } from '@hookform/resolvers/zod'
 import type { ReactElement } from 'react'
 import { useForm, useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -9,7 +10,6 @@ import { Screen } from '@/components/common/screen'
 import { Button } from '@/components/ui/button'
 import { FormTextField } from '@/components/ui/form-text-field'
 import { showToast } from '@/components/ui/toast'
-import { createFormResolver } from '@/lib/form-resolver'
 import type { RootScreenProps } from '@/types/navigation'
 
 import { isDuplicateShortcutError } from '../api/saved-replies.api'
@@ -27,7 +27,7 @@ export function SavedReplyFormScreen({ route }: RootScreenProps<'SavedReplyForm'
   // If a teammate deletes the reply meanwhile, the form keeps its text and saves it as a new reply.
   const reply = useSavedReplies().data?.find(({ id }) => id === savedReplyId)
   const { control, handleSubmit, setError } = useForm({
-    resolver: createFormResolver(createSavedReplyFormSchema(t)),
+    resolver: zodResolver(createSavedReplyFormSchema(t)),
     defaultValues: { shortcut: reply?.shortcut ?? '', text: reply?.text ?? '' }
   })
   const { discardDialog, leaveScreen } = useDiscardGuard(useFormState({ control }).isDirty)

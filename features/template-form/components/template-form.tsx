@@ -1,3 +1,4 @@
+import { zodResolver } from '@hookform/resolvers/zod'
 import { StackActions, useNavigation } from '@react-navigation/native'
 import { useRef, type ReactElement } from 'react'
 import { useForm, useFormState, useWatch } from 'react-hook-form'
@@ -20,7 +21,6 @@ import {
 } from '@/features/templates/schemas/template-form.schema'
 import type { Template } from '@/features/templates/schemas/template.schema'
 import { reportError } from '@/lib/error-reporter'
-import { createFormResolver } from '@/lib/form-resolver'
 
 import { createTemplateMessage } from '../utils/template-message'
 import { TemplateDetails } from './template-details'
@@ -34,7 +34,7 @@ export function TemplateForm({ chat, template }: { chat: Chat; template: Templat
   const { messages } = useTimeline(chat.id)
   const { collision, sendWithConfirmation } = useCollisionGuard(chat, messages)
   const schema = createTemplateFormSchema(template, t)
-  const form = useForm({ resolver: createFormResolver(schema), defaultValues: createEmptyFormValues(template) })
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: createEmptyFormValues(template) })
   const { isDirty, isSubmitting } = useFormState({ control: form.control })
   const { discardDialog, allowLeaving } = useDiscardGuard(isDirty)
   // Send stays pressable during the closing transition, and a second tap would send the template twice.
