@@ -14,7 +14,10 @@ const UNCOMPILED_PACKAGES = [
   'standard-navigation',
   'nativewind',
   '@shopify/flash-list',
-  '@gorhom'
+  '@gorhom',
+  'd3-',
+  'p-limit',
+  'yocto-queue'
 ]
 
 function createProject(platform) {

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit'
+
 import type { Adapters } from '@/adapters/adapters'
 import { revokeDeviceToken } from '@/features/accounts/api/accounts.api'
 import { requestPairing } from '@/features/accounts/api/pairing.api'
@@ -7,7 +9,6 @@ import type { AccountStore } from '@/features/accounts/store/account-store'
 import { createTokenStore } from '@/features/accounts/store/token-store'
 import { createPairedAccount } from '@/features/accounts/utils/paired-account'
 import { PairingError } from '@/features/accounts/utils/pairing-error'
-import { createTaskQueue } from '@/lib/async/task-queue'
 import { reportError } from '@/lib/error-reporter'
 import type { AccountClient } from '@/lib/network/account-client'
 import { writeStorageVersion } from '@/lib/storage/storage-version'
@@ -39,7 +40,7 @@ export function createAccountLifecycle(dependencies: LifecycleDependencies): Acc
   const { keyValueStorage } = adapters
   const tokens = createTokenStore(adapters.secureStorage)
   // Pairing again invalidates the old token, so that token's 401 must wait until the pairing has finished.
-  const enqueueTask = createTaskQueue()
+  const enqueueTask = pLimit(1)
 
   async function pairAccount(request: PairingRequest): Promise<Account> {
     const response = await requestPairing(request, config)

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit'
+
 export type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>
 
 /** Returns a function that runs tasks one at a time, in call order. A rejection reaches only that task's caller. */
@@ -12,7 +14,7 @@ export function createTaskQueue(): EnqueueTask {
 
 /** Returns a function that runs `task`, never concurrently. Calls made during a run share the one run after it. */
 export function createCoalescedTask(task: () => Promise<void>): () => Promise<void> {
-  const enqueueTask = createTaskQueue()
+  const enqueueTask = pLimit(1)
   let nextRun: Promise<void> | null = null
   return () => {
     nextRun ??= enqueueTask(() => {

@@ -1,8 +1,8 @@
+import pLimit from 'p-limit'
 import type * as z from 'zod'
 
 import type { KeyValueStorage } from '@/adapters/key-value-storage'
 
-import { createTaskQueue } from '../async/task-queue'
 import { ApiError } from '../network/api-error'
 import { createCacheWriter, type CacheWriter } from './cache-writer'
 import { createRecordStore, removeKeysWithPrefix, type RecordStore } from './record-store'
@@ -36,7 +36,7 @@ export function evictCacheWhenFull(storage: KeyValueStorage): KeyValueStorage {
 export function createAccountStorage(storage: KeyValueStorage, accountId: string, signal: AbortSignal): AccountStorage {
   const cachePrefix = `${CACHE_PREFIX}${accountId}:`
   const userDataPrefix = `${USER_DATA_PREFIX}${accountId}:`
-  const enqueueTask = createTaskQueue()
+  const enqueueTask = pLimit(1)
 
   async function enqueueWrite(write: () => Promise<void>): Promise<void> {
     if (signal.aborted) throw new ApiError('cancelled')

@@ -1,8 +1,8 @@
+import pLimit from 'p-limit'
 import type * as z from 'zod'
 
 import type { KeyValueStorage } from '@/adapters/key-value-storage'
 
-import { createTaskQueue } from '../async/task-queue'
 import { createThrottledTask } from '../async/throttle'
 import { createRecordStore, removeKeysWithPrefix, type RecordStore } from './record-store'
 
@@ -24,7 +24,7 @@ export interface CacheWriter {
 export function createCacheWriter(storage: KeyValueStorage, prefix: string, signal: AbortSignal): CacheWriter {
   /** Unwritten values by key. Null is a removal. */
   const buffer = new Map<string, unknown>()
-  const enqueueTask = createTaskQueue()
+  const enqueueTask = pLimit(1)
   const scheduleFlush = createThrottledTask(() => void flushCache(), FLUSH_DELAY_MS, signal)
 
   const bufferedStorage: KeyValueStorage = {

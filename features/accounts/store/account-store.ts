@@ -1,8 +1,8 @@
+import pLimit from 'p-limit'
 import * as z from 'zod'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import type { KeyValueStorage } from '@/adapters/key-value-storage'
-import { createTaskQueue } from '@/lib/async/task-queue'
 import { evictCacheWhenFull } from '@/lib/storage/account-storage'
 import { createRecordStore, getKeysWithPrefix } from '@/lib/storage/record-store'
 import { compareTimestamps } from '@/lib/time/timestamps'
@@ -41,7 +41,7 @@ export function createAccountStore(storage: KeyValueStorage): AccountStore {
   const accountRecords = createRecordStore(evictCacheWhenFull(storage), ACCOUNT_PREFIX, accountSchema)
   const selectionRecords = createRecordStore(storage, 'selection:', z.string())
   const state = createStore<AccountsState>(() => ({ accounts: [], selectedAccountId: null, unreadCounts: {} }))
-  const enqueueTask = createTaskQueue()
+  const enqueueTask = pLimit(1)
 
   function getAccount(accountId: string): Account | undefined {
     return state.getState().accounts.find((account) => account.id === accountId)

@@ -1,4 +1,5 @@
-import { createTaskQueue, type EnqueueTask } from '@/lib/async/task-queue'
+import pLimit, { type LimitFunction } from 'p-limit'
+
 import type { AccountClient } from '@/lib/network/account-client'
 import { createRequiredContext } from '@/lib/ui/required-context'
 
@@ -22,10 +23,10 @@ export const [ChatActionsContext, useChatActions] = createRequiredContext<ChatAc
 export function createChatActions(client: AccountClient, chatCache: ChatCache): ChatActions {
   const { pendingChanges, upsertChats } = chatCache
   // Requests for one chat run in order, so that an Undo cannot overtake the change that it reverts.
-  const queuesByChatId = new Map<string, EnqueueTask>()
+  const queuesByChatId = new Map<string, LimitFunction>()
 
   async function applyChange(change: PendingChange, sendRequest: () => Promise<Chat>): Promise<void> {
-    const enqueueTask = queuesByChatId.get(change.chatId) ?? createTaskQueue()
+    const enqueueTask = queuesByChatId.get(change.chatId) ?? pLimit(1)
     queuesByChatId.set(change.chatId, enqueueTask)
 
     pendingChanges.setState((changes) => [...changes, change], true)

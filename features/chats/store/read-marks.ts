@@ -1,4 +1,5 @@
-import { createTaskQueue } from '@/lib/async/task-queue'
+import pLimit from 'p-limit'
+
 import { reportBackgroundError } from '@/lib/error-reporter'
 import type { AccountClient } from '@/lib/network/account-client'
 import { isApiError } from '@/lib/network/api-error'
@@ -21,7 +22,7 @@ export function createReadMarks(
 ): ReadMarks {
   const records = client.storage.openUserData('read-marks', idSchema)
   // Keeps the deletion of a sent mark from removing a newer mark of the same chat.
-  const enqueueTask = createTaskQueue()
+  const enqueueTask = pLimit(1)
   let mayHaveStoredMarks = true
 
   /** A refused mark is not reported: the user did not ask for it, and sync removes a chat that they have lost. */

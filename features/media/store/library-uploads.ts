@@ -1,6 +1,6 @@
+import pLimit from 'p-limit'
 import { createStore, type StoreApi } from 'zustand'
 
-import { createTaskQueue } from '@/lib/async/task-queue'
 import { reportError } from '@/lib/error-reporter'
 import type { AccountClient } from '@/lib/network/account-client'
 
@@ -26,7 +26,7 @@ export interface LibraryUploads {
 /** Uploads files to the media library, one at a time. Unlike the outbox, the queue does not survive a restart. */
 export function createLibraryUploads(client: AccountClient, files: AccountFiles): LibraryUploads {
   const store = createStore<{ uploads: LibraryUpload[] }>(() => ({ uploads: [] }))
-  const enqueueTask = createTaskQueue()
+  const enqueueTask = pLimit(1)
 
   function updateUpload(file: LocalFile, changes: Partial<LibraryUpload>): void {
     store.setState(({ uploads }) => ({

@@ -1,6 +1,7 @@
+import pLimit from 'p-limit'
+
 import type { JpegOptions } from '@/adapters/image-converter'
 import type { MediaAdapters } from '@/adapters/media'
-import { createTaskQueue } from '@/lib/async/task-queue'
 import type { AccountClient } from '@/lib/network/account-client'
 
 import { isLocalFile, type MediaSource } from '../schemas/media.schema'
@@ -10,7 +11,7 @@ import { moveIntoAccount } from './temporary-files'
 const FRAME_OPTIONS: JpegOptions = { maxSidePixels: 720, quality: 0.7 }
 
 /** Phones have only a few video decoders. */
-const enqueueDecoding = createTaskQueue()
+const enqueueDecoding = pLimit(1)
 
 function getPaths(accountId: string, video: MediaSource): { videoPath: string; framePath: string } {
   if (isLocalFile(video)) return { videoPath: video.uri, framePath: `${getParentDirectory(video.uri)}/frame.jpg` }

@@ -1,8 +1,8 @@
+import pLimit from 'p-limit'
 import { AppState } from 'react-native'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import type { LocalNotification, NotificationReference, Notifier } from '@/adapters/notifier'
-import { createTaskQueue } from '@/lib/async/task-queue'
 
 /** Android drops an app's new notifications once it has 25 or 50, depending on the version. */
 export const MAX_MESSAGE_THREAD_COUNT = 20
@@ -20,7 +20,7 @@ export interface Presenter {
 export function createPresenter(notifier: Notifier): Presenter {
   const card = createStore<LocalNotification | null>(() => null)
   // Both operations read the system's list before they change it, so they must not interleave.
-  const enqueueTask = createTaskQueue()
+  const enqueueTask = pLimit(1)
 
   async function dismissOldestThreads(): Promise<void> {
     const messages = (await notifier.getDisplayed()).filter(({ kind }) => kind === 'message')

@@ -1,7 +1,7 @@
+import pLimit from 'p-limit'
 import type { StoreApi } from 'zustand/vanilla'
 
 import type { AccountFiles } from '@/features/media/store/account-files'
-import { createTaskQueue } from '@/lib/async/task-queue'
 import { createId } from '@/lib/id'
 import type { AccountClient } from '@/lib/network/account-client'
 import { createRecordCollection } from '@/lib/storage/record-collection'
@@ -37,7 +37,7 @@ export function createOutboxEntries(client: AccountClient, files: AccountFiles):
   const records = client.storage.openUserData('outbox', outboxEntrySchema)
   const entries = createRecordCollection(records)
   // Copying an attachment takes time, and a text sent meanwhile must not overtake it.
-  const enqueueTask = createTaskQueue()
+  const enqueueTask = pLimit(1)
   let lastSequence = 0
 
   function createQueuePosition(): Pick<OutboxEntry, 'sequence' | 'queuedAt' | 'failureReason'> {

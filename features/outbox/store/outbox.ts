@@ -1,3 +1,4 @@
+import pLimit from 'p-limit'
 import type { StoreApi } from 'zustand/vanilla'
 import * as z from 'zod'
 
@@ -6,7 +7,6 @@ import type { AccountFiles } from '@/features/media/store/account-files'
 import type { MessageCache } from '@/features/messages/store/message-cache'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 import { createEmitter, type Subscribe } from '@/lib/async/emitter'
-import { createTaskQueue } from '@/lib/async/task-queue'
 import { reportError } from '@/lib/error-reporter'
 import { createId } from '@/lib/id'
 import type { AccountClient } from '@/lib/network/account-client'
@@ -56,7 +56,7 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
   const unsentTexts = createRecordCollection(storage.openUserData('unsent-texts', unsentTextSchema))
   const lateCancellations = createEmitter()
   // An event and a sync can both report one removal.
-  const enqueueRecovery = createTaskQueue()
+  const enqueueRecovery = pLimit(1)
 
   client.signal.addEventListener('abort', subscribeToResume(sender.skipBackoff))
 

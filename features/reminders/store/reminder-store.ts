@@ -1,8 +1,8 @@
+import pLimit from 'p-limit'
 import type { StoreApi } from 'zustand/vanilla'
 
 import type { ChatCache } from '@/features/chats/store/chat-cache'
 import { getContactName } from '@/features/contacts/utils/contact-name'
-import { createTaskQueue } from '@/lib/async/task-queue'
 import { createId } from '@/lib/id'
 import type { AccountClient } from '@/lib/network/account-client'
 import { createRecordCollection } from '@/lib/storage/record-collection'
@@ -28,7 +28,7 @@ export const [ReminderStoreContext, useReminderStore] = createRequiredContext<Re
 export function createReminderStore(client: AccountClient, chatCache: ChatCache): ReminderStore {
   const records = client.storage.openUserData('reminders', reminderSchema)
   const reminders = createRecordCollection(records)
-  const enqueueTask = createTaskQueue()
+  const enqueueTask = pLimit(1)
 
   async function writeReminder(fields: Reminder): Promise<Reminder> {
     const chat = chatCache.getChat(fields.chatId)

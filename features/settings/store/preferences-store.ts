@@ -1,4 +1,5 @@
 import { getLocales } from 'expo-localization'
+import pLimit from 'p-limit'
 import * as z from 'zod'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
@@ -7,7 +8,6 @@ import type { LayoutDirection } from '@/adapters/layout-direction'
 import { THEME_MODES } from '@/constants/colors'
 import { applyLanguage } from '@/i18n/i18n'
 import { findDeviceLanguage, isRtlLanguage, type Language, LANGUAGES } from '@/i18n/languages'
-import { createTaskQueue } from '@/lib/async/task-queue'
 import { createRecordStore } from '@/lib/storage/record-store'
 
 const RECORD_ID = 'preferences'
@@ -33,7 +33,7 @@ export interface PreferencesStore {
 export function createPreferencesStore(storage: KeyValueStorage, layoutDirection: LayoutDirection): PreferencesStore {
   const records = createRecordStore(storage, 'settings:', preferencesSchema)
   const state = createStore(() => preferencesSchema.parse({}))
-  const enqueueTask = createTaskQueue()
+  const enqueueTask = pLimit(1)
 
   function resolveLanguage(): Language {
     const { language } = state.getState()
