@@ -16,6 +16,8 @@ export default {
       transparent: 'transparent',
       ...Object.fromEntries(colorNames.map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`]))
     },
-    fontSize: FONT_SIZES
+    fontSize: Object.fromEntries(
+      Object.entries(FONT_SIZES).map(([name, size]) => [name, [`${size.fontSize}px`, `${size.lineHeight}px`]])
+    )
   }
 } satisfies Config

@@ -1,15 +1,15 @@
-/** Font size and line height of each `text-*` class. */
+/** Font size and line height of each `text-*` class, in dp. */
 export const FONT_SIZES = {
-  display: ['28px', '34px'],
-  title: ['18px', '24px'],
-  row: ['17px', '22px'],
-  body: ['16px', '22px'],
-  preview: ['15px', '20px'],
-  footnote: ['14px', '19px'],
-  label: ['13px', '18px'],
-  caption: ['12px', '16px'],
-  tab: ['11px', '14px']
-} satisfies Record<string, [fontSize: string, lineHeight: string]>
+  display: { fontSize: 28, lineHeight: 34 },
+  title: { fontSize: 18, lineHeight: 24 },
+  row: { fontSize: 17, lineHeight: 22 },
+  body: { fontSize: 16, lineHeight: 22 },
+  preview: { fontSize: 15, lineHeight: 20 },
+  footnote: { fontSize: 14, lineHeight: 19 },
+  label: { fontSize: 13, lineHeight: 18 },
+  caption: { fontSize: 12, lineHeight: 16 },
+  tab: { fontSize: 11, lineHeight: 14 }
+}
 
 export const MAX_FONT_SCALE = 2
 

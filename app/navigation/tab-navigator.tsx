@@ -43,6 +43,8 @@ export function TabNavigator(): ReactElement {
   const screenOptions: BottomTabNavigationOptions = {
     headerShown: false,
     tabBarLabelPosition: 'below-icon',
+    // Applies only to the badge, whose fixed height would clip a scaled number.
+    tabBarAllowFontScaling: false,
     tabBarStyle: { height: TAB_BAR_HEIGHT_DP + insets.bottom }
   }
   const unreadOptions: BottomTabNavigationOptions = {

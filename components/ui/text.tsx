@@ -1,9 +1,15 @@
-import { cva, type VariantProps } from 'class-variance-authority'
 import type { ReactElement } from 'react'
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native'
+import {
+  Platform,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+  useWindowDimensions
+} from 'react-native'
 
 import type { ColorToken } from '@/constants/colors'
-import { MAX_FONT_SCALE } from '@/constants/typography'
+import { FONT_SIZES, MAX_FONT_SCALE } from '@/constants/typography'
 import { useThemeColors } from '@/context/theme-context'
 import { useIsRtl } from '@/hooks/use-is-rtl'
 import { isolateHandle } from '@/i18n/bidi'
@@ -12,38 +18,44 @@ import { mergeClassNames } from '@/lib/ui/class-names'
 
 const TABULAR_DIGITS_STYLE: TextStyle = { fontVariant: ['tabular-nums'] }
 
-// React Native aligns `text-left` to the start edge, so it is mirrored in right-to-left layouts.
-const getTextClasses = cva('text-left', {
-  variants: {
-    variant: {
-      display: 'text-display font-bold',
-      title: 'text-title font-semibold',
-      row: 'text-row font-medium',
-      body: 'text-body font-normal',
-      heading: 'text-preview font-semibold',
-      preview: 'text-preview font-normal',
-      footnote: 'text-footnote font-normal',
-      label: 'text-label font-medium',
-      caption: 'text-caption font-medium',
-      tab: 'text-tab font-medium'
-    }
-  }
-})
+const VARIANTS = {
+  display: { className: 'text-display font-bold', size: FONT_SIZES.display },
+  title: { className: 'text-title font-semibold', size: FONT_SIZES.title },
+  row: { className: 'text-row font-medium', size: FONT_SIZES.row },
+  body: { className: 'text-body font-normal', size: FONT_SIZES.body },
+  heading: { className: 'text-preview font-semibold', size: FONT_SIZES.preview },
+  preview: { className: 'text-preview font-normal', size: FONT_SIZES.preview },
+  footnote: { className: 'text-footnote font-normal', size: FONT_SIZES.footnote },
+  label: { className: 'text-label font-medium', size: FONT_SIZES.label },
+  caption: { className: 'text-caption font-medium', size: FONT_SIZES.caption },
+  tab: { className: 'text-tab font-medium', size: FONT_SIZES.tab }
+}
+
+type TextVariant = keyof typeof VARIANTS
+
+function getScaledSize(variant: TextVariant, scale: number): TextStyle {
+  const { fontSize, lineHeight } = VARIANTS[variant].size
+  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale }
+}
 
 function prepareText(text: string, isRtl: boolean): string {
   return replaceTabs(isRtl ? isolateHandle(text) : text)
 }
 
-export interface TextProps extends NativeTextProps, VariantProps<typeof getTextClasses> {
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant
   color?: ColorToken
   /** Gives every digit the same width, so a running timer does not shift. */
   hasTabularDigits?: boolean
+  maxFontSizeMultiplier?: number
 }
 
 export function Text({
   variant = 'body',
   color = 'text',
   hasTabularDigits = false,
+  allowFontScaling = true,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   className,
   style,
   children,
@@ -51,13 +63,23 @@ export function Text({
 }: TextProps): ReactElement {
   const colors = useThemeColors()
   const isRtl = useIsRtl()
+  const { fontScale } = useWindowDimensions()
+  // Android applies `maxFontSizeMultiplier` to the font size but not to the line height, so above it both are set here.
+  const isScaledManually = Platform.OS === 'android' && allowFontScaling && fontScale > maxFontSizeMultiplier
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={mergeClassNames(getTextClasses({ variant }), className)}
+      allowFontScaling={allowFontScaling && !isScaledManually}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      // React Native aligns `text-left` to the start edge, so it is mirrored in right-to-left layouts.
+      className={mergeClassNames('text-left', VARIANTS[variant].className, className)}
       // Flattened, because NativeWind appends classes to a style array in place and a memoised array would keep them.
-      style={StyleSheet.flatten([{ color: colors[color] }, hasTabularDigits && TABULAR_DIGITS_STYLE, style])}
+      style={StyleSheet.flatten([
+        { color: colors[color] },
+        hasTabularDigits && TABULAR_DIGITS_STYLE,
+        isScaledManually && getScaledSize(variant, maxFontSizeMultiplier),
+        style
+      ])}
       {...props}
     >
       {typeof children === 'string' ? prepareText(children, isRtl) : children}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { Platform, useWindowDimensions, View } from 'react-native'
 
 import { Text } from '@/components/ui/text'
 import { MAX_FONT_SCALE } from '@/constants/typography'
@@ -12,6 +12,7 @@ import { DeliveryStatusIcon } from './delivery-status-icon'
 const CHARACTER_WIDTH_DP = 6.5
 const STATUS_WIDTH_DP = 20
 const LEADING_GAP_DP = 10
+const ANDROID_14_API_LEVEL = 34
 
 export interface BubbleMetadata {
   createdAt: string
@@ -40,10 +41,19 @@ export function MessageMetadata({
   )
 }
 
+/**
+ * Returns the factor that the platform applies to the width of a view inside a text. Android scales it like a font size.
+ * From Android 14 that scaling is nonlinear, and leaves a value as large as the spacer's width almost unchanged.
+ */
+function getInlineViewScale(fontScale: number): number {
+  return Platform.OS === 'android' && Platform.Version < ANDROID_14_API_LEVEL ? fontScale : 1
+}
+
 /** Reserves the metadata's width at the end of a text. The width is estimated, because measuring costs a second layout. */
 export function MetadataSpacer({ createdAt, status }: BubbleMetadata): ReactElement {
   const { formatTime } = useFormatter()
   const { fontScale } = useWindowDimensions()
   const timeWidthDp = formatTime(createdAt).length * CHARACTER_WIDTH_DP * Math.min(fontScale, MAX_FONT_SCALE)
-  return <View style={{ height: 1, width: LEADING_GAP_DP + timeWidthDp + (status === null ? 0 : STATUS_WIDTH_DP) }} />
+  const widthDp = LEADING_GAP_DP + timeWidthDp + (status === null ? 0 : STATUS_WIDTH_DP)
+  return <View style={{ height: 1, width: widthDp / getInlineViewScale(fontScale) }} />
 }

@@ -1,0 +1,28 @@
+import { render, screen } from '@testing-library/react-native'
+import { Dimensions, Platform, StyleSheet } from 'react-native'
+
+import { Text } from './text'
+
+function renderCappedText(platform, fontScale) {
+  jest.replaceProperty(Platform, 'OS', platform)
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } })
+  render(
+    <Text variant='caption' maxFontSizeMultiplier={1.5}>
+      Chats
+    </Text>
+  )
+  const { allowFontScaling, style } = screen.getByText('Chats').props
+  const { fontSize, lineHeight } = StyleSheet.flatten(style)
+  return { allowFontScaling, fontSize, lineHeight }
+}
+
+it('caps the line height with the font size on Android', () => {
+  expect(renderCappedText('android', 2)).toEqual({ allowFontScaling: false, fontSize: 18, lineHeight: 24 })
+})
+
+it.each([
+  ['android', 1.3],
+  ['ios', 2]
+])('leaves scaling to %s at font scale %d', (platform, fontScale) => {
+  expect(renderCappedText(platform, fontScale)).toEqual({ allowFontScaling: true })
+})
