@@ -1,5 +1,3 @@
-import { findFirstLetter } from './letters'
-
 export type TextDirection = 'ltr' | 'rtl'
 
 /** Hebrew, Arabic, Syriac, Thaana and N'Ko, with their presentation forms. */
@@ -7,7 +5,8 @@ const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/
 
 /** Returns the direction of the first letter in `text`; `ltr` if it has no letter. */
 export function getTextDirection(text: string): TextDirection {
-  return RIGHT_TO_LEFT_PATTERN.test(findFirstLetter(text) ?? '') ? 'rtl' : 'ltr'
+  const firstLetter = /\p{L}/u.exec(text)?.[0] ?? ''
+  return RIGHT_TO_LEFT_PATTERN.test(firstLetter) ? 'rtl' : 'ltr'
 }
 
 /** Replaces each tab with a space, because a tab in right-to-left text freezes text layout on iOS. */

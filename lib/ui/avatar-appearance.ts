@@ -1,13 +1,11 @@
 import { AVATAR_FILLS } from '@/constants/colors'
 
-import { findFirstLetter } from '../text/letters'
-
 const HASH_MULTIPLIER = 19_993
 const HASH_MODULUS = 65_521
 
 /** Returns the first letters of the first two words that contain a letter; empty if `name` has none. */
 export function getInitials(name: string): string {
-  const letters = name.split(/\s+/).flatMap((word) => findFirstLetter(word) ?? [])
+  const letters = name.split(/\s+/).flatMap((word) => /\p{L}/u.exec(word)?.[0] ?? [])
   const initials = letters.slice(0, 2).join('')
   const hasLetterCase = initials.toUpperCase() !== initials.toLowerCase()
   // In scripts without case, such as Arabic, two adjacent letters read as a word, so only one is shown.

@@ -1,5 +1,4 @@
 import type { FillInput } from '@/adapters/local-ai'
-import { hasLetter } from '@/lib/text/letters'
 
 import { textOutputSchema } from '../schemas/output.schema'
 import type { GenerateText } from '../utils/generation-queue'
@@ -18,7 +17,7 @@ function normalizeTokens(text: string): string {
 }
 
 function isQuotedFrom(value: string, sourceTexts: string[]): boolean {
-  if (value.length > MAX_VALUE_LENGTH || !(hasLetter(value) || /\d/.test(value))) return false
+  if (value.length > MAX_VALUE_LENGTH || !/[\p{L}\d]/u.test(value)) return false
   return sourceTexts.some((sourceText) => normalizeTokens(sourceText).includes(normalizeTokens(value)))
 }
 

@@ -1,5 +1,4 @@
 import { getBaseLanguage } from '@/lib/text/language-tag'
-import { hasLetter } from '@/lib/text/letters'
 
 const ARABIC_SCRIPT_PATTERN = /\p{Script=Arabic}/u
 /** Product names and links are often in Latin letters, so Arabic script need not be the majority. */
@@ -23,7 +22,7 @@ const EVIDENCE = [
 /** Whether `text` is in the Arabic language. Persian, Urdu, Pashto and Kurdish share its script and are not. */
 export function isArabicText(text: string): boolean {
   const normalizedText = text.normalize('NFKC')
-  const tokens = normalizedText.split(/\s+/).filter(hasLetter)
+  const tokens = normalizedText.split(/\s+/).filter((token) => /\p{L}/u.test(token))
   const arabicScriptCount = tokens.filter((token) => ARABIC_SCRIPT_PATTERN.test(token)).length
   if (arabicScriptCount === 0 || arabicScriptCount < tokens.length * MIN_ARABIC_SCRIPT_SHARE) return false
 

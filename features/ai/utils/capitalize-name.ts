@@ -1,8 +1,6 @@
-import { hasUppercaseLetter } from '@/lib/text/letters'
-
 /** Gives title case to a name typed without it. A name with deliberate capitals, such as "Ana de la Cruz", is kept. */
 export function capitalizeName(name: string): string {
-  const hasDeliberateCapitals = hasUppercaseLetter(name.slice(1)) && name !== name.toUpperCase()
+  const hasDeliberateCapitals = /\p{Lu}/u.test(name.slice(1)) && name !== name.toUpperCase()
   if (hasDeliberateCapitals) return name
-  return name.toLowerCase().replace(/(?:^|[ '-])[^ '-]/gu, (wordStart) => wordStart.toUpperCase())
+  return name.toLowerCase().replace(/(?:^|[ '-])\p{L}/gu, (wordStart) => wordStart.toUpperCase())
 }

@@ -1,4 +1,3 @@
-import { findFirstLetter } from '@/lib/text/letters'
 import { normalizeSearchText } from '@/lib/text/text-search'
 
 import type { Contact } from '../schemas/contact.schema'
@@ -10,14 +9,10 @@ export const OTHER_LETTER = '#'
 export const INDEX_LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ', OTHER_LETTER]
 
 const SORT_KEY_PREFIXES = { latin: '0', otherScript: '1', symbol: '2', unnamed: '3' }
+const INITIAL_LETTER_PATTERN = /^\p{L}/u
 
 function getNormalizedName(contact: Contact): string {
   return normalizeSearchText(contact.name ?? '').trim()
-}
-
-function findInitialLetter(name: string): string | null {
-  const [firstCharacter = ''] = name
-  return findFirstLetter(firstCharacter)
 }
 
 /** Returns a key whose code unit order (`<`) is the order of `GET /contacts`. It is unique per contact. */
@@ -26,7 +21,7 @@ export function getContactSortKey(contact: Contact): string {
   const key = `${name}\n${contact.phone ?? contact.username}\n${contact.id}`
   if (name === '') return SORT_KEY_PREFIXES.unnamed + key
   if (/^[a-z]/.test(name)) return SORT_KEY_PREFIXES.latin + key
-  return (findInitialLetter(name) ? SORT_KEY_PREFIXES.otherScript : SORT_KEY_PREFIXES.symbol) + key
+  return (INITIAL_LETTER_PATTERN.test(name) ? SORT_KEY_PREFIXES.otherScript : SORT_KEY_PREFIXES.symbol) + key
 }
 
 /** Returns the lower bound of the sort keys at and after `indexLetter`. */
@@ -37,5 +32,5 @@ export function getLetterSortKey(indexLetter: string): string {
 
 /** Returns the section heading of `contact`: the unaccented initial of its name in any script, else "#". */
 export function getSectionLetter(contact: Contact): string {
-  return findInitialLetter(getNormalizedName(contact))?.toUpperCase() ?? OTHER_LETTER
+  return INITIAL_LETTER_PATTERN.exec(getNormalizedName(contact))?.[0].toUpperCase() ?? OTHER_LETTER
 }

@@ -1,5 +1,4 @@
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
-import { hasLetter } from '@/lib/text/letters'
 
 /** The customer sees a quote, so only a message that they have too can be quoted. */
 export function isQuotable({ type, status }: TimelineMessage): boolean {
@@ -12,7 +11,7 @@ export function requiresOpenWindow({ type }: TimelineMessage): boolean {
 
 /** Returns the text that Translate applies to; null for a note and for a message without letters. */
 export function getTranslatableText({ type, body }: TimelineMessage): string | null {
-  return type !== 'note' && body !== null && hasLetter(body) ? body : null
+  return type !== 'note' && body !== null && /\p{L}/u.test(body) ? body : null
 }
 
 /** Returns the text that Copy writes, with its formatting markers; empty if the message has no text. */

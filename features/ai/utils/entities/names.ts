@@ -1,5 +1,3 @@
-import { hasUppercaseLetter } from '@/lib/text/letters'
-
 import { type EntityMatch, maskPattern } from './entity-match'
 import { startsWithCommonFirstName } from './first-names'
 import {
@@ -15,7 +13,7 @@ import { STOP_WORDS } from './stop-words'
 
 /** Skips a title such as "Mrs", then captures up to six words or initials. */
 const WORD_SEQUENCE_PATTERN =
-  /^[ "*_]*(?:(?:mrs?|ms|miss|dr)\.? )?((?:\p{L}(?:\. |[\p{L}\p{M}'-]*(?![\p{L}\p{M}\d_:]) ?)){1,6})/iu
+  /^[ "*_]*(?:(?:mrs?|ms|miss|dr)\.? )?((?:\p{L}\. |\p{L}[\p{L}\p{M}'-]*(?![\p{L}\p{M}\d_:]) ?){1,6})/iu
 const PARTICLE_PATTERN = /^(?:al|bin|da|das|de|del|den|der|di|dos|du|la|le|van|von)$/
 /** Text after a complete name: no further word, or a word that starts the next piece of information. */
 const PHRASE_END_PATTERN =
@@ -38,7 +36,7 @@ interface Candidate {
 }
 
 function isCapitalized(word: string): boolean {
-  return hasUppercaseLetter(word.charAt(0))
+  return /^\p{Lu}/u.test(word)
 }
 
 /** Returns the leading words that can form a name. A name that starts capitalised ends where the capitals do. */
