@@ -1,10 +1,10 @@
+import { area } from 'd3-shape'
 import type { ReactElement } from 'react'
 import { Circle, Path } from 'react-native-svg'
 
 import { useThemeColors } from '@/context/theme-context'
 
 import { getColumnCenterX, getValueY, type Plot } from '../utils/chart-scale'
-import { createLinePaths } from '../utils/line-paths'
 
 const BAR_WIDTH_RATIO = 0.66
 const MAX_BAR_WIDTH_DP = 22
@@ -43,7 +43,12 @@ export function BarMarks({ plot, values }: MarksProps): ReactElement {
 /** A day without a value leaves a gap in the line. */
 export function LineMarks({ plot, values, selectedIndex }: MarksProps): ReactElement {
   const colors = useThemeColors()
-  const { linePath, areaPath } = createLinePaths(plot, values)
+  const createAreaPath = area<number | null>()
+    .defined((value) => value !== null)
+    .x((_value, index) => getColumnCenterX(plot, index))
+    .y0(plot.heightDp)
+    .y1((value) => getValueY(plot, value ?? 0))
+  const createLinePath = createAreaPath.lineY1()
 
   function shouldDrawDot(index: number): boolean {
     const hasNeighbor = typeof values[index - 1] === 'number' || typeof values[index + 1] === 'number'
@@ -52,8 +57,14 @@ export function LineMarks({ plot, values, selectedIndex }: MarksProps): ReactEle
 
   return (
     <>
-      <Path d={areaPath} fill={colors.actionFill} fillOpacity={0.1} />
-      <Path d={linePath} fill='none' stroke={colors.actionFill} strokeWidth={LINE_WIDTH_DP} strokeLinecap='round' />
+      <Path d={createAreaPath(values) ?? ''} fill={colors.actionFill} fillOpacity={0.1} />
+      <Path
+        d={createLinePath(values) ?? ''}
+        fill='none'
+        stroke={colors.actionFill}
+        strokeWidth={LINE_WIDTH_DP}
+        strokeLinejoin='round'
+      />
       {values.map(
         (value, index) =>
           value !== null &&
