@@ -1,3 +1,3 @@
 export const MENU_DURATION_MS = 120
 export const SCRIM_DURATION_MS = 180
-export const SHEET_SPRING = { damping: 47, stiffness: 700, mass: 0.8, overshootClamping: true }
+export const SHEET_SPRING = { damping: 36, stiffness: 420, mass: 0.8, overshootClamping: true }
