@@ -1,10 +1,13 @@
-import { Component, type ReactElement, type ReactNode } from 'react'
+import type { ReactElement, ReactNode } from 'react'
+import { ErrorBoundary as ReactErrorBoundary, type FallbackProps } from 'react-error-boundary'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { reportRenderError } from '@/lib/render-errors'
+
 import { EmptyState } from './empty-state'
 
-function RenderErrorState({ onRetry }: { onRetry: () => void }): ReactElement {
+function RenderErrorState({ resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useTranslation()
 
   return (
@@ -14,29 +17,16 @@ function RenderErrorState({ onRetry }: { onRetry: () => void }): ReactElement {
         tone='danger'
         title={t('states.crashTitle')}
         message={t('states.crashMessage')}
-        action={{ label: t('actions.retry'), onPress: onRetry }}
+        action={{ label: t('actions.retry'), onPress: resetErrorBoundary }}
       />
     </View>
   )
 }
 
-interface ErrorBoundaryProps {
-  children: ReactNode
-}
-
-interface ErrorBoundaryState {
-  hasError: boolean
-}
-
-export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
-  state: ErrorBoundaryState = { hasError: false }
-
-  static getDerivedStateFromError(): ErrorBoundaryState {
-    return { hasError: true }
-  }
-
-  render(): ReactNode {
-    if (!this.state.hasError) return this.props.children
-    return <RenderErrorState onRetry={() => this.setState({ hasError: false })} />
-  }
+export function ErrorBoundary({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ReactErrorBoundary FallbackComponent={RenderErrorState} onError={reportRenderError}>
+      {children}
+    </ReactErrorBoundary>
+  )
 }
