@@ -1,10 +1,12 @@
-import { useEffect, useRef, useState } from 'react'
+import { useState } from 'react'
+import { useDebouncedCallback } from 'use-debounce'
 
-const DEBOUNCE_DELAY_MS = 200
+/** Longer than the interval between two keys typed with a thumb, which is about 250 ms. */
+const DEBOUNCE_DELAY_MS = 300
 
 interface DebouncedInput {
   text: string
-  /** The trimmed text, once typing pauses. Pasting, clearing and the first key after a pause change it at once. */
+  /** The trimmed text, once typing pauses. Clearing the text clears it at once. */
   debouncedText: string
   changeText(text: string): void
   /** Sets both values without the delay. */
@@ -14,25 +16,17 @@ interface DebouncedInput {
 export function useDebouncedInput(): DebouncedInput {
   const [text, setText] = useState('')
   const [debouncedText, setDebouncedText] = useState('')
-  const lastChangeTimeMsRef = useRef(0)
-
-  useEffect(() => {
-    if (text.trim() === debouncedText) return
-    const timer = setTimeout(() => setDebouncedText(text.trim()), DEBOUNCE_DELAY_MS)
-    return () => clearTimeout(timer)
-  }, [text, debouncedText])
-
-  function submitText(nextText: string): void {
-    setText(nextText)
-    setDebouncedText(nextText.trim())
-  }
+  const scheduleUpdate = useDebouncedCallback(setDebouncedText, DEBOUNCE_DELAY_MS)
 
   function changeText(nextText: string): void {
-    const isPasted = nextText.length > text.length + 1
-    const isAfterPause = Date.now() - lastChangeTimeMsRef.current >= DEBOUNCE_DELAY_MS
-    lastChangeTimeMsRef.current = Date.now()
-    if (isPasted || isAfterPause || nextText.trim() === '') submitText(nextText)
-    else setText(nextText)
+    setText(nextText)
+    scheduleUpdate(nextText.trim())
+    if (nextText.trim() === '') scheduleUpdate.flush()
+  }
+
+  function submitText(nextText: string): void {
+    changeText(nextText)
+    scheduleUpdate.flush()
   }
 
   return { text, debouncedText, changeText, submitText }

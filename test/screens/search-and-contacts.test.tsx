@@ -22,7 +22,7 @@ async function submitSearch(text) {
   fireEvent(await screen.findByDisplayValue(text), 'submitEditing')
 }
 
-/** Enters one character after another with no pause, so only the first one passes the debounce. */
+/** Enters one character after another with no pause, so the debounce delay does not elapse. */
 async function typeQuickly(label, text) {
   const field = await screen.findByLabelText(label)
   for (let length = 1; length <= text.length; length += 1) fireEvent.changeText(field, text.slice(0, length))
