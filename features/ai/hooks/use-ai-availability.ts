@@ -3,20 +3,11 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import type { AiAvailability } from '@/adapters/local-ai'
 import { useAdapters } from '@/context/adapters-context'
 
-import { aiKeys } from '../queries/keys'
+import { getAiAvailabilityOptions } from '../queries/options'
 
-const DOWNLOAD_POLL_INTERVAL_MS = 10_000
-
-/** Checked again on every return to the foreground, because the user can switch the model off in the system settings. */
 export function useAiAvailability(): UseQueryResult<AiAvailability> {
   const { localAI } = useAdapters()
-  return useQuery({
-    queryKey: aiKeys.availability,
-    queryFn: () => localAI.getAvailability(),
-    staleTime: Infinity,
-    refetchOnWindowFocus: 'always',
-    refetchInterval: (query) => query.state.data === 'downloading' && DOWNLOAD_POLL_INTERVAL_MS
-  })
+  return useQuery(getAiAvailabilityOptions(localAI))
 }
 
 export function useIsAiAvailable(): boolean {

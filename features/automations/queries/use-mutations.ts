@@ -6,9 +6,10 @@ import type { AccountClient } from '@/lib/network/account-client'
 import { createAutomation, deleteAutomation, updateAutomation } from '../api/automations.api'
 import type { Automation, AutomationRule } from '../schemas/automation.schema'
 import { automationKeys } from './keys'
+import { getAutomationsOptions } from './options'
 
-function updateCachedList({ queryClient }: AccountClient, updateList: (list: Automation[]) => Automation[]): void {
-  queryClient.setQueryData<Automation[]>(automationKeys.list, (list) => list && updateList(list))
+function updateCachedList(client: AccountClient, updateList: (list: Automation[]) => Automation[]): void {
+  client.queryClient.setQueryData(getAutomationsOptions(client).queryKey, (list) => list && updateList(list))
 }
 
 /**

@@ -1,4 +1,4 @@
-import type { InfiniteData, QueryKey, UseInfiniteQueryOptions, UseQueryOptions } from '@tanstack/react-query'
+import { infiniteQueryOptions, queryOptions, type InfiniteData } from '@tanstack/react-query'
 
 import type { AccountClient } from '@/lib/network/account-client'
 import { getPagedStaleTimeMs } from '@/lib/network/paged-stale-time'
@@ -23,23 +23,25 @@ function selectContacts({ pages, pageParams }: InfiniteData<ContactPage, PageReq
 }
 
 /** Pages in both directions from `params`. */
-export function getContactListOptions(
-  client: AccountClient,
-  params: ContactListParams = {}
-): UseInfiniteQueryOptions<ContactPage, Error, LoadedContacts, QueryKey, PageRequest> {
-  return {
+export function getContactListOptions(client: AccountClient, params: ContactListParams = {}) {
+  const initialPageParam: PageRequest = { params, cursor: null }
+
+  return infiniteQueryOptions({
     queryKey: contactKeys.list(params),
     queryFn: ({ pageParam, signal }) => fetchContacts(client, params, pageParam.cursor, signal),
-    initialPageParam: { params, cursor: null },
+    initialPageParam,
     getNextPageParam: ({ nextCursor }) => (nextCursor === null ? null : { params, cursor: nextCursor }),
     getPreviousPageParam: ({ previousCursor }) => (previousCursor === null ? null : { params, cursor: previousCursor }),
     select: selectContacts,
     staleTime: getPagedStaleTimeMs,
     // A list that starts at a letter grows upwards, so a cached copy would no longer start at that letter.
     gcTime: params.startLetter ? 0 : undefined
-  }
+  })
 }
 
-export function getContactOptions(client: AccountClient, contactId: string): UseQueryOptions<Contact> {
-  return { queryKey: contactKeys.detail(contactId), queryFn: ({ signal }) => fetchContact(client, contactId, signal) }
+export function getContactOptions(client: AccountClient, contactId: string) {
+  return queryOptions({
+    queryKey: contactKeys.detail(contactId),
+    queryFn: ({ signal }) => fetchContact(client, contactId, signal)
+  })
 }

@@ -2,13 +2,9 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 
 import { useAccountClient } from '@/context/account-client-context'
 
-import { fetchInsights } from '../api/insights.api'
 import type { Insights } from '../schemas/insights.schema'
+import { getInsightsOptions } from './options'
 
 export function useInsights(dayCount: number): UseQueryResult<Insights> {
-  const client = useAccountClient()
-  return useQuery({
-    queryKey: ['insights', dayCount],
-    queryFn: ({ signal }) => fetchInsights(client, dayCount, signal)
-  })
+  return useQuery(getInsightsOptions(useAccountClient(), dayCount))
 }

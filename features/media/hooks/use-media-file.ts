@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query'
 
 import { useAccountClient } from '@/context/account-client-context'
 import { useAdapters } from '@/context/adapters-context'
@@ -36,18 +36,18 @@ export function useMediaFile(source: MediaSource, variant: MediaVariant = 'origi
   const adapters = useAdapters().media
   const client = useAccountClient()
   const sourceKey = getSourceKey(source)
-  const queryKey = mediaKeys.fileVariant(sourceKey, variant)
-  const query = useQuery<string | null>({
-    queryKey,
+  const options = queryOptions({
+    queryKey: mediaKeys.fileVariant(sourceKey, variant),
     queryFn: ({ signal }) =>
       variant === 'frame' ? getVideoFrameUri(client, source, adapters) : files.getFileUri(source, { variant, signal }),
     staleTime: Infinity
   })
+  const query = useQuery(options)
 
   return {
     uri: query.data ?? null,
     status: getStatus(query),
-    markBroken: () => void client.queryClient.setQueryData(queryKey, null),
+    markBroken: () => void client.queryClient.setQueryData(options.queryKey, null),
     reloadFile: () => void files.deleteDownload(sourceKey).catch(reportError)
   }
 }

@@ -1,7 +1,8 @@
-import { useMutation, type QueryClient, type UseMutationResult } from '@tanstack/react-query'
+import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 
 import { useAccountClient } from '@/context/account-client-context'
 import { reportError } from '@/lib/error-reporter'
+import type { AccountClient } from '@/lib/network/account-client'
 
 import {
   createSavedReply,
@@ -10,15 +11,17 @@ import {
   updateSavedReply
 } from '../api/saved-replies.api'
 import type { SavedReply, SavedReplyInput } from '../schemas/saved-reply.schema'
-import { savedReplyKeys } from './keys'
+import { getSavedRepliesOptions } from './options'
 
-async function replaceCachedReply(queryClient: QueryClient, id: string, replacement: SavedReply | null): Promise<void> {
+async function replaceCachedReply(client: AccountClient, id: string, replacement: SavedReply | null): Promise<void> {
+  const { queryClient } = client
+  const { queryKey } = getSavedRepliesOptions(client)
   // A read that started before the change would otherwise overwrite it.
-  await queryClient.cancelQueries({ queryKey: savedReplyKeys.all })
-  queryClient.setQueryData<SavedReply[]>(savedReplyKeys.all, (replies = []) =>
+  await queryClient.cancelQueries({ queryKey })
+  queryClient.setQueryData(queryKey, (replies = []) =>
     replies.filter((reply) => reply.id !== id).concat(replacement ?? [])
   )
-  void queryClient.invalidateQueries({ queryKey: savedReplyKeys.all })
+  void queryClient.invalidateQueries({ queryKey })
 }
 
 /** Creates a reply, or updates `id`. Reports every failure except a duplicate shortcut, which is a field error. */
@@ -26,7 +29,7 @@ export function useUpsertSavedReply(): UseMutationResult<SavedReply, Error, { id
   const client = useAccountClient()
   return useMutation({
     mutationFn: ({ id, input }) => (id ? updateSavedReply(client, id, input) : createSavedReply(client, input)),
-    onSuccess: (reply) => replaceCachedReply(client.queryClient, reply.id, reply),
+    onSuccess: (reply) => replaceCachedReply(client, reply.id, reply),
     onError(error) {
       if (!isDuplicateShortcutError(error)) reportError(error)
     },
@@ -38,6 +41,6 @@ export function useDeleteSavedReply(): UseMutationResult<void, Error, { id: stri
   const client = useAccountClient()
   return useMutation({
     mutationFn: ({ id }) => deleteSavedReply(client, id),
-    onSuccess: (_result, { id }) => replaceCachedReply(client.queryClient, id, null)
+    onSuccess: (_result, { id }) => replaceCachedReply(client, id, null)
   })
 }
