@@ -80,6 +80,7 @@ const config: ExpoConfig = {
     ],
     './plugins/with-background-launch.ts',
     'expo-background-task',
+    './plugins/without-background-fetch.ts',
     ['./plugins/with-notifications.ts', { icon: './assets/notification-icon.png' }],
     '@react-native-community/datetimepicker',
     ['./plugins/with-async-storage-size.ts', { sizeMegabytes: 200 }]

@@ -29,12 +29,19 @@ export interface DateFormatter {
 
 type DateFormat = (date: DateInput) => string
 
+/**
+ * The regions whose default calendar is not Gregorian. Hermes on iOS ignores `calendar: 'gregory'`, because Foundation
+ * names that calendar `gregorian`, so their dates use the language without its region: `ar` for `ar-SA`.
+ */
+const NON_GREGORIAN_REGION_PATTERN = /-(AF|IR|SA|TH)\b/
+
 /** Constructing an `Intl.DateTimeFormat` is slow on Hermes, so each is created on first use and then reused. */
 function createDateFormat(locale: string, options: Intl.DateTimeFormatOptions): DateFormat {
+  const dateLocale = locale.replace(NON_GREGORIAN_REGION_PATTERN, '')
   let intlFormat: Intl.DateTimeFormat | undefined
   return (date) => {
     // Day and month grouping is Gregorian, so labels must be too, also where the locale's default calendar is not.
-    intlFormat = intlFormat ?? new Intl.DateTimeFormat(locale, { calendar: 'gregory', ...options })
+    intlFormat = intlFormat ?? new Intl.DateTimeFormat(dateLocale, { calendar: 'gregory', ...options })
     return intlFormat.format(new Date(date))
   }
 }
