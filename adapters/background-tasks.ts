@@ -15,6 +15,11 @@ export interface BackgroundTasks {
   /** Android allows this only while the app is in the foreground. Calling it again updates the labels. */
   startConnectionService(labels: ConnectionServiceLabels): Promise<void>
   stopConnectionService(): Promise<void>
+  /**
+   * Keeps the app running in the background until the returned function is called, or the system's time runs out.
+   * `onExpiring` is called a few seconds before the latter. Only iOS suspends apps at once, so Android does nothing.
+   */
+  delaySuspension(onExpiring: () => void): () => void
   isBatteryOptimized(): Promise<boolean>
   openBatterySettings(): Promise<void>
 }

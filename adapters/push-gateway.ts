@@ -14,7 +14,11 @@ export interface PushAccount {
   onStatusChange(status: PushStatus): void
 }
 
-export type PushHandler = (push: PushPayload) => Promise<void>
+/** `missed` pushes were fetched afterwards, so their chats may have been read since. */
+export type PushSource = 'live' | 'missed'
+
+/** `pushes` are oldest first. */
+export type PushHandler = (pushes: PushPayload[], source: PushSource) => Promise<void>
 
 /** Delivers pushes from each account's own site. A push may be delivered more than once. */
 export interface PushGateway {

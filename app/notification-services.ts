@@ -7,6 +7,7 @@ import type { AccountStore } from '@/features/accounts/store/account-store'
 import type { Notifications } from '@/features/notifications/hooks/use-notifications'
 import type { AccountNotifications } from '@/features/notifications/store/account-notifications'
 import { startBackgroundDelivery, stopBackgroundDelivery } from '@/features/notifications/store/background-delivery'
+import { watchPendingEntries } from '@/features/notifications/store/background-sending'
 import type { Presenter } from '@/features/notifications/store/presenter'
 import { createSystemStatus } from '@/features/notifications/store/system-status'
 import { scheduleReminders } from '@/features/reminders/store/reminder-scheduler'
@@ -80,7 +81,14 @@ export function createNotificationServices(dependencies: NotificationDependencie
     notifier.setLabels(i18n.t('notifications:systemLabels', { returnObjects: true })).then(requestUpdate, reportError)
   }
 
-  function handleSessionOpened({ notifications, reminders }: AccountSession): void {
+  function handleSessionOpened({ client, notifications, outbox, reminders }: AccountSession): void {
+    watchPendingEntries({
+      entries: outbox.entries,
+      backgroundTasks,
+      signal: client.signal,
+      onExpiring: notifications.presentInterruption,
+      onSettled: notifications.handleSendResult
+    })
     notifications.settings.state.subscribe(requestUpdate)
     reminders.state.subscribe(requestUpdate)
     // After start-up, only pairing opens a session.

@@ -4,6 +4,7 @@ import { defineTask } from 'expo-task-manager'
 import { Platform } from 'react-native'
 
 import type { BackgroundTasks } from '../background-tasks'
+import { delayIosSuspension } from './background-execution'
 import type { ConnectionService } from './notifee/connection-service'
 
 const POLLING_TASK_NAME = 'poll-pushes'
@@ -26,6 +27,7 @@ export function createNativeBackgroundTasks(connectionService: ConnectionService
     stopPolling: () => unregisterTaskAsync(POLLING_TASK_NAME),
     startConnectionService: connectionService.start,
     stopConnectionService: connectionService.stop,
+    delaySuspension: (onExpiring) => (Platform.OS === 'ios' ? delayIosSuspension(onExpiring) : () => {}),
     isBatteryOptimized: () => notifee.isBatteryOptimizationEnabled(),
     openBatterySettings: () => notifee.openBatteryOptimizationSettings()
   }

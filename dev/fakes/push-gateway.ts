@@ -26,7 +26,7 @@ export function createFakePushGateway(): FakePushGateway {
       return () => void handlers.delete(handler)
     },
     async emitPush(push) {
-      await Promise.all([...handlers].map((handlePush) => handlePush(push)))
+      await Promise.all([...handlers].map((handlePushes) => handlePushes([push], 'live')))
     }
   }
 }

@@ -1,16 +1,18 @@
-import { waitFor } from '@testing-library/react-native'
-
+import { setAppState } from '@/test/helpers/app-state'
+import { installFakeClock } from '@/test/helpers/fake-clock'
 import { createPush, getDisplayedBodies } from '@/test/helpers/pushes'
 import { startServices } from '@/test/helpers/services'
+import { waitUntil } from '@/test/helpers/wait-until'
 
+import { PUSH_POLL_INTERVAL_MS } from './push-connection'
 import { createSitePushGateway } from './site-push-gateway'
 
 function waitForStatus(app, expectedStatus) {
-  return waitFor(() => expect(app.getSession().notifications.pushStatus.getState()).toBe(expectedStatus))
+  return waitUntil(() => expect(app.getSession().notifications.pushStatus.getState()).toBe(expectedStatus))
 }
 
 function waitForBodies(app, expectedBodies) {
-  return waitFor(() => expect(getDisplayedBodies(app.adapters)).toEqual(expectedBodies))
+  return waitUntil(() => expect(getDisplayedBodies(app.adapters)).toEqual(expectedBodies))
 }
 
 function addMessage(site, body) {
@@ -36,7 +38,7 @@ async function updateSettings(app, patch) {
   const { settings } = app.getSession().notifications
   const gatewayCall = jest.spyOn(app.adapters.pushGateway, patch.isEnabled === false ? 'unregister' : 'register')
   await settings.updateSettings(patch)
-  await waitFor(() => expect(gatewayCall).toHaveBeenCalled())
+  await waitUntil(() => expect(gatewayCall).toHaveBeenCalled())
   await gatewayCall.mock.results[0].value
 }
 
@@ -47,7 +49,7 @@ describe('delivery', () => {
 
     await addMessage(app.site, 'Is it ready?')
 
-    await waitFor(() =>
+    await waitUntil(() =>
       expect(app.adapters.notifier.state.displayed).toMatchObject([
         { accountLabel: 'Fern & Field Florist', chatId: 'chat-1', title: 'Maya Collins', body: 'Is it ready?' }
       ])
@@ -98,10 +100,12 @@ describe('delivery', () => {
   })
 
   it('polls a site that refuses sockets', async () => {
+    installFakeClock()
     const app = await startWithSiteGateway((site) => site.setSocketBlocked(true))
     await waitForStatus(app, 'delayed')
 
     await addMessage(app.site, 'one')
+    jest.advanceTimersByTime(PUSH_POLL_INTERVAL_MS)
 
     await waitForBodies(app, ['one'])
   })
@@ -146,9 +150,93 @@ describe('delivery', () => {
 
     await app.getSession().notifications.requestTestPush()
 
-    await waitFor(() =>
+    await waitUntil(() =>
       expect(app.adapters.notifier.state.displayed).toMatchObject([{ title: 'Test notification', isSilent: false }])
     )
+  })
+})
+
+describe('a backlog', () => {
+  const CHAT_IDS = ['chat-1', 'chat-2', 'chat-3', 'chat-4']
+
+  async function missPushes(pushCount) {
+    const app = await startConnected()
+    setAppState('background')
+    app.getServices().dispose()
+    for (let index = 0; index < pushCount; index += 1) {
+      await app.site.addInboundMessage({ chatId: CHAT_IDS[index % CHAT_IDS.length], body: `message ${index}` })
+    }
+    return app
+  }
+
+  /** Returns every notification that the reconnection displays, including any that it dismisses again. */
+  async function reconnectApp(app) {
+    const display = jest.spyOn(app.adapters.notifier, 'display')
+    await app.restartServices()
+    await waitForStatus(app, 'working')
+    return display.mock.calls.map(([notification]) => notification)
+  }
+
+  it('raises nothing if teammates have read it', async () => {
+    const app = await missPushes(200)
+    for (const chatId of CHAT_IDS) await app.site.updateChat(chatId, { unreadCount: 0 })
+
+    expect(await reconnectApp(app)).toEqual([])
+  })
+
+  it('lists the newest message of each unread chat, and alerts once', async () => {
+    const app = await missPushes(60)
+    await app.site.updateChat('chat-4', { unreadCount: 0 })
+
+    expect(await reconnectApp(app)).toMatchObject([
+      { body: 'message 56', isSilent: true },
+      { body: 'message 57', isSilent: true },
+      { body: 'message 58', isSilent: false }
+    ])
+  })
+
+  it('stops paging when the site repeats a cursor', async () => {
+    const app = await missPushes(0)
+    const body = JSON.stringify({ items: [createPush(app.getAccounts()[0])], cursor: 'same', hasMore: true })
+    await app.site.addFault({ pathSubstring: '/me/pushes', statusCode: 200, body, requestCount: 100_000 })
+
+    expect(await reconnectApp(app)).toHaveLength(1)
+  })
+})
+
+describe('requests', () => {
+  function recordPaths(app) {
+    const request = jest.spyOn(app.getSession().client, 'request')
+    return () => request.mock.calls.map(([{ path }]) => path)
+  }
+
+  it('asks for missed pushes once at launch', async () => {
+    const app = await startConnected()
+    await app.restartServices()
+    const getPaths = recordPaths(app)
+
+    await waitForStatus(app, 'working')
+
+    expect(getPaths().filter((path) => path === '/me/pushes')).toHaveLength(1)
+  })
+
+  it.each([
+    ['active', 0],
+    ['background', 1]
+  ])('in the %s state, ten live pushes start %d syncs', async (appState, expectedCount) => {
+    installFakeClock()
+    const app = await startServices()
+    const { sync } = app.getSession()
+    await sync.synchronize()
+    setAppState(appState)
+    const synchronize = jest.spyOn(sync, 'synchronize')
+
+    for (let index = 0; index < 10; index += 1) {
+      await app.adapters.pushGateway.emitPush(createPush(app.getAccounts()[0]))
+    }
+    jest.advanceTimersByTime(PUSH_POLL_INTERVAL_MS)
+
+    expect(synchronize).toHaveBeenCalledTimes(expectedCount)
   })
 })
 
@@ -166,7 +254,7 @@ describe('registration', () => {
   it('retries a failed registration', async () => {
     const app = await startWithSiteGateway((site) => site.addFault(REGISTRATION_FAULT))
 
-    await waitFor(() => expect(app.getAccounts()[0].pushRegistered).toBe(true))
+    await waitUntil(() => expect(app.getAccounts()[0].pushRegistered).toBe(true))
   })
 
   it('sends a changed scope to the site', async () => {
@@ -196,6 +284,6 @@ describe('registration', () => {
 
     await app.site.revokeUser('admin')
 
-    await waitFor(() => expect(app.getAccounts()[0]).toMatchObject({ status: 'revoked', pushRegistered: false }))
+    await waitUntil(() => expect(app.getAccounts()[0]).toMatchObject({ status: 'revoked', pushRegistered: false }))
   })
 })

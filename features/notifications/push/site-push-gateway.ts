@@ -1,4 +1,4 @@
-import type { PushAccount, PushGateway, PushHandler } from '@/adapters/push-gateway'
+import type { PushAccount, PushGateway, PushHandler, PushSource } from '@/adapters/push-gateway'
 import type { PushPayload } from '@/adapters/push.schema'
 import type { AccountClient } from '@/lib/network/account-client'
 
@@ -10,8 +10,8 @@ export function createSitePushGateway(): PushGateway {
   const handlers = new Set<PushHandler>()
   const connections = new Map<AccountClient, PushConnection>()
 
-  async function dispatchPush(push: PushPayload): Promise<void> {
-    await Promise.all([...handlers].map((handlePush) => handlePush(push)))
+  async function dispatchPushes(pushes: PushPayload[], source: PushSource): Promise<void> {
+    await Promise.all([...handlers].map((handlePushes) => handlePushes(pushes, source)))
   }
 
   function closeConnection(client: AccountClient): void {
@@ -20,7 +20,7 @@ export function createSitePushGateway(): PushGateway {
   }
 
   function addConnection(account: PushAccount): PushConnection {
-    const connection = createPushConnection(account, dispatchPush)
+    const connection = createPushConnection(account, dispatchPushes)
     connections.set(account.client, connection)
     account.client.signal.addEventListener('abort', () => closeConnection(account.client))
     return connection
@@ -31,8 +31,8 @@ export function createSitePushGateway(): PushGateway {
       const { id, label, scope, client } = account
       await putPushRegistration(client, { accountId: id, accountLabel: label, scope })
       const connection = connections.get(client) ?? addConnection(account)
+      await connection.openSocket()
       await connection.pullMissedPushes()
-      connection.openSocket()
     },
     async unregister({ client }) {
       closeConnection(client)

@@ -159,11 +159,12 @@ describe('dismissal', () => {
     await waitFor(() => expect(app.system.displayed).toEqual([]))
   })
 
-  it('dismisses a late push for a chat that is already read', async () => {
+  it('dismisses a late push for a chat that is already read at the next poll', async () => {
     const app = await startAccount()
     await app.getSession().chatCache.loadChat('chat-2')
-
     await app.emitPush({ chatId: 'chat-2' })
+
+    await app.notifications.poll()
 
     await waitFor(() => expect(app.system.displayed).toEqual([]))
   })

@@ -1,8 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla'
 
-import type { PushGateway, PushStatus } from '@/adapters/push-gateway'
+import type { PushGateway, PushSource, PushStatus } from '@/adapters/push-gateway'
 import type { PushPayload } from '@/adapters/push.schema'
-import type { AccountStore } from '@/features/accounts/store/account-store'
 import { i18n } from '@/i18n/i18n'
 import { createTaskQueue } from '@/lib/async/task-queue'
 import { reportError } from '@/lib/error-reporter'
@@ -11,6 +10,7 @@ import { truncateText } from '@/lib/text/truncate-text'
 
 import { requestTestPush } from '../api/push.api'
 import { createLocalNotification } from '../utils/local-notification'
+import { collapsePushBacklog } from '../utils/push-backlog'
 import { isWithinQuietHours } from '../utils/quiet-hours'
 import {
   createChatNotifications,
@@ -18,6 +18,7 @@ import {
   type ChatNotifications
 } from './chat-notifications'
 import { createNotificationReplies, type NotificationReplies, type ReplyDependencies } from './notification-replies'
+import { MAX_MESSAGE_THREAD_COUNT } from './presenter'
 import { createPushHistory } from './push-history'
 import { createPushRegistration } from './push-registration'
 import { createSettingsStore, type SettingsStore } from './settings-store'
@@ -26,7 +27,7 @@ const MAX_BODY_LENGTH = 500
 
 /** One account's notifications. They run whether or not the account is active. */
 export interface AccountNotifications
-  extends Pick<ChatNotifications, 'markChatOnScreen'>, Pick<NotificationReplies, 'sendReply'> {
+  extends Pick<ChatNotifications, 'markChatOnScreen'>, Omit<NotificationReplies, 'start'> {
   settings: SettingsStore
   pushStatus: StoreApi<PushStatus>
   lastReceivedAt: StoreApi<string | null>
@@ -38,7 +39,6 @@ export interface AccountNotifications
 }
 
 interface AccountNotificationDependencies extends ChatNotificationDependencies, ReplyDependencies {
-  accountStore: AccountStore
   pushGateway: PushGateway
 }
 
@@ -57,13 +57,15 @@ export function createAccountNotifications(dependencies: AccountNotificationDepe
     return accountStore.getAccount(accountId)?.label ?? ''
   }
 
-  function showPush({ id, chatId, title, body }: PushPayload): Promise<void> {
+  /** A test push checks the system's banner and sound, so it skips the in-app card and quiet hours. */
+  function showTestPush({ id }: PushPayload): Promise<void> {
+    const source = { accountId, accountLabel: getAccountLabel(), chatId: null, sourceId: id }
+    const text = { title: i18n.t('notifications:test.title'), body: i18n.t('notifications:test.body') }
+    return notifier.display(createLocalNotification({ ...source, ...text, kind: 'notice' }))
+  }
+
+  function showMessagePush({ id, chatId, title, body }: PushPayload, shouldAlert: boolean): Promise<void> {
     const source = { accountId, accountLabel: getAccountLabel(), chatId, sourceId: id }
-    if (chatId === null) {
-      // A test push checks the system's banner and sound, so it skips the in-app card and quiet hours.
-      const text = { title: i18n.t('notifications:test.title'), body: i18n.t('notifications:test.body') }
-      return notifier.display(createLocalNotification({ ...source, ...text, kind: 'notice' }))
-    }
     const { isTextHidden, quietHours } = settings.state.getState()
     const previewText = isTextHidden ? '' : truncateText(stripFormatting(body).trim(), MAX_BODY_LENGTH)
     return chatNotifications.present(
@@ -72,15 +74,21 @@ export function createAccountNotifications(dependencies: AccountNotificationDepe
         kind: 'message',
         title: title.trim() || source.accountLabel,
         body: previewText || i18n.t('notifications:newMessage'),
-        isSilent: isWithinQuietHours(quietHours, new Date())
+        isSilent: !shouldAlert || isWithinQuietHours(quietHours, new Date())
       })
     )
   }
 
-  async function receivePush(push: PushPayload): Promise<void> {
-    if (!settings.state.getState().isEnabled || history.hasPush(push.id) || client.signal.aborted) return
-    await showPush(push)
-    await history.recordPush(push.id)
+  async function receivePushes(pushes: PushPayload[], source: PushSource): Promise<void> {
+    const newPushes = pushes.filter((push) => !history.hasPush(push.id))
+    if (!settings.state.getState().isEnabled || newPushes.length === 0 || client.signal.aborted) return
+
+    for (const push of newPushes) if (push.chatId === null) await showTestPush(push)
+    const messagePushes = newPushes.filter(({ chatId }) => chatId !== null)
+    const unreadPushes = source === 'missed' ? await chatNotifications.filterUnread(messagePushes) : messagePushes
+    const shownPushes = collapsePushBacklog(unreadPushes, MAX_MESSAGE_THREAD_COUNT)
+    for (const push of shownPushes) await showMessagePush(push, push === shownPushes.at(-1))
+    await history.recordPushes(newPushes.map(({ id }) => id))
   }
 
   return {
@@ -89,12 +97,15 @@ export function createAccountNotifications(dependencies: AccountNotificationDepe
     lastReceivedAt: history.lastReceivedAt,
     markChatOnScreen: chatNotifications.markChatOnScreen,
     sendReply: replies.sendReply,
+    presentInterruption: replies.presentInterruption,
+    handleSendResult: replies.handleSendResult,
     async restore() {
       replies.start()
       await Promise.all([settings.restore(), history.restore()])
       chatNotifications.start().catch(reportError)
-      const unsubscribe = pushGateway.onReceive(async (push) => {
-        if (push.accountId === accountId) await enqueueTask(() => receivePush(push))
+      const unsubscribe = pushGateway.onReceive(async (pushes, source) => {
+        const ownPushes = pushes.filter((push) => push.accountId === accountId)
+        if (ownPushes.length > 0) await enqueueTask(() => receivePushes(ownPushes, source))
       })
       client.signal.addEventListener('abort', unsubscribe)
       registration.start()

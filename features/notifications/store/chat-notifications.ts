@@ -1,4 +1,8 @@
+import { focusManager } from '@tanstack/react-query'
+
 import type { LocalNotification, NotificationReference, Notifier } from '@/adapters/notifier'
+import type { PushPayload } from '@/adapters/push.schema'
+import { getActiveAccount, type AccountStore } from '@/features/accounts/store/account-store'
 import { chatKeys } from '@/features/chats/queries/keys'
 import type { ChatCache } from '@/features/chats/store/chat-cache'
 import type { Sync } from '@/features/sync/store/sync'
@@ -7,14 +11,19 @@ import { reportBackgroundError, reportError } from '@/lib/error-reporter'
 import type { AccountClient } from '@/lib/network/account-client'
 import { subscribeToResume } from '@/lib/network/resume-events'
 
+import { fetchUnreadChatIds } from '../api/unread-chats.api'
 import type { NotificationPredicate, Presenter } from './presenter'
 
-const SYNC_DELAY_MS = 500
+/** One push reaches a whole team at once, so each phone waits for its own delay in this range before it syncs. */
+const MIN_SYNC_DELAY_MS = 8000
+const MAX_SYNC_DELAY_MS = 20_000
 
 /** Ties one account's notifications to its chats: none for the chat on screen, none once a chat is read or lost. */
 export interface ChatNotifications {
   start(): Promise<void>
   present(notification: LocalNotification): Promise<void>
+  /** Returns the `pushes` whose chats are still unread and not on screen. */
+  filterUnread(pushes: PushPayload[]): Promise<PushPayload[]>
   /** Dismisses and suppresses the chat's notifications until the returned function is called. */
   markChatOnScreen(chatId: string): () => void
   /** Fetches the chats' read states and the unread count, which an inactive account gets from no socket. */
@@ -23,6 +32,7 @@ export interface ChatNotifications {
 
 export interface ChatNotificationDependencies {
   client: AccountClient
+  accountStore: AccountStore
   chatCache: ChatCache
   sync: Sync
   notifier: Notifier
@@ -30,10 +40,19 @@ export interface ChatNotificationDependencies {
 }
 
 export function createChatNotifications(dependencies: ChatNotificationDependencies): ChatNotifications {
-  const { client, chatCache, sync, notifier, presenter } = dependencies
+  const { client, accountStore, chatCache, sync, notifier, presenter } = dependencies
   /** Lists the chats that may have a notification, so that other chats' changes cost no native call. */
   const notifiedAtMsByChatId = new Map<string, number>()
   const chatIdsOnScreen = new Set<string | null>()
+
+  /** Sync keeps the read states of the active account current in the foreground. */
+  function isSyncRunning(): boolean {
+    return focusManager.isFocused() && getActiveAccount(accountStore.state.getState())?.id === client.accountId
+  }
+
+  function isKnownUnread(chatId: string): boolean {
+    return isSyncRunning() && (chatCache.getChat(chatId)?.unreadCount ?? 0) > 0
+  }
 
   function trackNotification({ accountId, chatId, timestampMs }: NotificationReference): void {
     if (accountId === client.accountId && chatId !== null) notifiedAtMsByChatId.set(chatId, timestampMs)
@@ -53,17 +72,18 @@ export function createChatNotifications(dependencies: ChatNotificationDependenci
   async function syncReadStates(): Promise<void> {
     const startedAtMs = Date.now()
     await Promise.all([sync.synchronize(), client.queryClient.refetchQueries({ queryKey: chatKeys.counts })])
-    // A missed push can arrive after its chat was read, when no further change of that chat is reported.
+    // A push can arrive after its chat was read, when no further change of that chat is reported.
     for (const [chatId, notifiedAtMs] of notifiedAtMsByChatId) {
       if (notifiedAtMs <= startedAtMs && chatCache.getChat(chatId)?.unreadCount === 0) dismissMessages(chatId)
     }
   }
 
-  const scheduleSync = createThrottledTask(
-    () => void syncReadStates().catch(reportBackgroundError),
-    SYNC_DELAY_MS,
-    client.signal
-  )
+  function requestSync(): void {
+    if (!isSyncRunning() && notifiedAtMsByChatId.size > 0) syncReadStates().catch(reportBackgroundError)
+  }
+
+  const syncDelayMs = MIN_SYNC_DELAY_MS + Math.random() * (MAX_SYNC_DELAY_MS - MIN_SYNC_DELAY_MS)
+  const scheduleSync = createThrottledTask(requestSync, syncDelayMs, client.signal)
 
   return {
     syncReadStates,
@@ -72,10 +92,7 @@ export function createChatNotifications(dependencies: ChatNotificationDependenci
       chatCache.onChatChanged((chat) => {
         if (chat.unreadCount === 0) dismissMessages(chat.id)
       })
-      const unsubscribe = subscribeToResume(() => {
-        if (notifiedAtMsByChatId.size > 0) scheduleSync()
-      })
-      client.signal.addEventListener('abort', unsubscribe)
+      client.signal.addEventListener('abort', subscribeToResume(requestSync))
       for (const notification of await notifier.getDisplayed()) trackNotification(notification)
     },
     async present(notification) {
@@ -83,6 +100,11 @@ export function createChatNotifications(dependencies: ChatNotificationDependenci
       trackNotification(notification)
       scheduleSync()
       await presenter.present(notification)
+    },
+    async filterUnread(pushes) {
+      const chatIds = new Set(pushes.flatMap(({ chatId }) => chatId ?? []).filter((id) => !chatIdsOnScreen.has(id)))
+      const unreadChatIds = [...chatIds].every(isKnownUnread) ? chatIds : await fetchUnreadChatIds(client, chatIds)
+      return pushes.filter(({ chatId }) => chatId !== null && unreadChatIds.has(chatId))
     },
     markChatOnScreen(visibleChatId) {
       chatIdsOnScreen.add(visibleChatId)

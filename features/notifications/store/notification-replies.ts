@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query'
 
+import type { Notifier } from '@/adapters/notifier'
 import type { ChatActions } from '@/features/chats/store/chat-actions'
 import type { ChatCache } from '@/features/chats/store/chat-cache'
 import { getContactName } from '@/features/contacts/utils/contact-name'
@@ -11,7 +12,7 @@ import { reportBackgroundError, reportError } from '@/lib/error-reporter'
 import type { AccountClient } from '@/lib/network/account-client'
 
 import { createLocalNotification } from '../utils/local-notification'
-import { waitForSendResult } from '../utils/send-result'
+import { getSendResult, waitForSendResult } from '../utils/send-result'
 import type { ChatNotifications } from './chat-notifications'
 import type { Presenter } from './presenter'
 
@@ -23,6 +24,10 @@ export interface NotificationReplies {
   start(): void
   /** Resolves once `text` is sent, or the user has been told that it is not. Rejects if the text was not kept. */
   sendReply(chatId: string, text: string): Promise<void>
+  /** Tells the user that one chat's `pendingEntries` are not sent yet. */
+  presentInterruption(pendingEntries: OutboxEntry[]): Promise<void>
+  /** Dismisses the notice about a sent `entry`. Resolves once the entry's result would survive a suspension. */
+  handleSendResult(entry: OutboxEntry): Promise<void>
 }
 
 export interface ReplyDependencies {
@@ -31,10 +36,11 @@ export interface ReplyDependencies {
   chatActions: ChatActions
   outbox: Outbox
   presenter: Presenter
+  notifier: Notifier
 }
 
 export function createNotificationReplies(
-  { client, chatCache, chatActions, outbox, presenter }: ReplyDependencies,
+  { client, chatCache, chatActions, outbox, presenter, notifier }: ReplyDependencies,
   chatNotifications: ChatNotifications,
   getAccountLabel: () => string
 ): NotificationReplies {
@@ -49,22 +55,32 @@ export function createNotificationReplies(
     )
   }
 
+  async function presentInterruption(pendingEntries: OutboxEntry[]): Promise<void> {
+    const entry = pendingEntries.filter(({ content }) => content.type !== 'reaction').at(-1)
+    const isReported = (await notifier.getDisplayed()).some(({ sourceId }) => sourceId === entry?.id)
+    if (!entry || isReported || getSendResult(outbox, entry.id) !== 'pending') return
+    await presentNotice(entry, i18n.t('notifications:notSent.interrupted'))
+  }
+
+  async function handleSendResult({ id }: OutboxEntry): Promise<void> {
+    const isSent = getSendResult(outbox, id) === 'sent'
+    // For a failed entry, `dismiss` only waits: the presenter queues it behind the display of the failure's notice.
+    await Promise.all([presenter.dismiss(({ sourceId }) => isSent && sourceId === id), client.storage.flushCache()])
+  }
+
   async function markChatRead(chatId: string): Promise<void> {
     const { lastMessage, unreadCount } = await chatCache.loadChat(chatId)
     // An inbound last message arrived after the reply, so the user has not seen it.
     if (unreadCount > 0 && lastMessage?.direction === 'out') await chatActions.markRead(chatId, lastMessage.id)
   }
 
-  async function finishReply({ id, chatId }: OutboxEntry): Promise<void> {
-    await presenter.dismiss(({ sourceId }) => sourceId === id)
-    await markChatRead(chatId).catch(reportBackgroundError)
-  }
-
   async function finishDelayedReply(entry: OutboxEntry): Promise<void> {
-    if ((await waitForSendResult(outbox, entry.id, client.signal)) === 'sent') await finishReply(entry)
+    if ((await waitForSendResult(outbox, entry.id, client.signal)) === 'sent') await markChatRead(entry.chatId)
   }
 
   return {
+    presentInterruption,
+    handleSendResult,
     start() {
       outbox.onSendFailed(({ entry, reason }) => {
         if (entry.content.type === 'reaction') return
@@ -78,10 +94,10 @@ export function createNotificationReplies(
 
       const timeoutMs = onlineManager.isOnline() ? REPLY_TIMEOUT_MS : 0
       const result = await waitForSendResult(outbox, entry.id, client.signal, timeoutMs)
-      if (result === 'sent') return finishReply(entry).catch(reportError)
+      if (result === 'sent') return markChatRead(chatId).catch(reportBackgroundError)
       if (client.signal.aborted) throw new Error(`The session ended before a reply was sent: chatId=${chatId}`)
       if (result === 'failed') return
-      finishDelayedReply(entry).catch(reportError)
+      finishDelayedReply(entry).catch(reportBackgroundError)
       await presentNotice(entry, i18n.t('notifications:notSent.pending')).catch(reportError)
     }
   }

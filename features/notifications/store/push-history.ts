@@ -17,7 +17,7 @@ interface PushHistory {
   lastReceivedAt: StoreApi<string | null>
   restore(): Promise<void>
   hasPush(pushId: string): boolean
-  recordPush(pushId: string): Promise<void>
+  recordPushes(newPushIds: string[]): Promise<void>
 }
 
 export function createPushHistory(storage: AccountStorage): PushHistory {
@@ -33,9 +33,9 @@ export function createPushHistory(storage: AccountStorage): PushHistory {
       lastReceivedAt.setState(history?.lastReceivedAt ?? null)
     },
     hasPush: (pushId) => pushIds.has(pushId),
-    async recordPush(pushId) {
+    async recordPushes(newPushIds) {
       const receivedAt = new Date().toISOString()
-      pushIds.add(pushId)
+      newPushIds.forEach((pushId) => pushIds.add(pushId))
       lastReceivedAt.setState(receivedAt)
       await records.write(RECORD_ID, { pushIds: [...pushIds].slice(-MAX_STORED_ID_COUNT), lastReceivedAt: receivedAt })
     }

@@ -2,7 +2,7 @@ import type { Outbox } from '@/features/outbox/store/outbox'
 
 type SendResult = 'sent' | 'failed' | 'pending'
 
-function getSendResult(outbox: Outbox, entryId: string): SendResult {
+export function getSendResult(outbox: Outbox, entryId: string): SendResult {
   const entry = outbox.entries.getState().get(entryId)
   // An entry also leaves the outbox when it is discarded, which the app then reports itself.
   if (!entry) return 'sent'
