@@ -9,7 +9,7 @@ const expiredMessages = [{ body: 'Is it ready?', createdAt: subHours(new Date(),
 it('shows only "Send template" when the last inbound message is 25 hours old', async () => {
   await renderChatScreen({ role: 'agent', messages: expiredMessages })
 
-  expect(screen.getByRole('button', { name: 'Send template' })).toBeOnTheScreen()
+  expect(await screen.findByRole('button', { name: 'Send template' })).toBeOnTheScreen()
   expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: 'Attach' })).not.toBeOnTheScreen()
 })
@@ -17,7 +17,7 @@ it('shows only "Send template" when the last inbound message is 25 hours old', a
 it('shows Support only the explanation', async () => {
   await renderChatScreen({ role: 'support', messages: expiredMessages })
 
-  expect(screen.getByText('The 24-hour reply window has ended')).toBeOnTheScreen()
+  expect(await screen.findByText('The 24-hour reply window has ended')).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: 'Send template' })).not.toBeOnTheScreen()
 })
 

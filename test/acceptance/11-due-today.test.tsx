@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 
 import { installFakeClock } from '../helpers/fake-clock'
 import { pressButton, renderApp } from '../helpers/render-app'
@@ -18,6 +18,8 @@ it('lists a chat under Due today once it has a follow-up for today', async () =>
   await pressButton('Set follow-up')
   await screen.findByText(/^Follow-up set/)
 
-  const dueRows = screen.getAllByTestId('due-today-row')
-  expect(dueRows.filter((row) => within(row).queryByText('Maya Collins'))).toHaveLength(1)
+  await waitFor(() => {
+    const dueRows = screen.getAllByTestId('due-today-row')
+    expect(dueRows.filter((row) => within(row).queryByText('Maya Collins'))).toHaveLength(1)
+  })
 })

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native'
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 
 import { App } from '@/app/app'
 
@@ -29,14 +29,19 @@ export async function renderApp(options: StartOptions = {}) {
   }
 }
 
+/** Queries again after the wait, because a render can replace the element before the wait resolves. */
+async function pressElement(getElement: () => Parameters<typeof fireEvent.press>[0]) {
+  await waitFor(getElement)
+  fireEvent.press(getElement())
+}
+
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }))
+  await pressElement(() => screen.getByRole('button', { name, disabled: false }))
 }
 
 /** Presses the first element that shows `text`, such as the contact's name in a chat row. */
 export async function pressText(text: string | RegExp) {
-  const [element] = await screen.findAllByText(text)
-  fireEvent.press(element)
+  await pressElement(() => screen.getAllByText(text)[0])
 }
 
 export async function openTab(name: 'Chats' | 'Search' | 'Contacts' | 'More') {

@@ -11,7 +11,7 @@ async function cancelPendingMessage({ app, chat }) {
 
 it('warns when the cancelled message was already on its way', async () => {
   const context = await startWithOpenChat()
-  await context.site.addFault({ ...SEND_REQUEST, delayMs: 10_000 })
+  await context.site.addFault({ ...SEND_REQUEST, delayMs: 60_000 })
 
   expect(await cancelPendingMessage(context)).toHaveBeenCalledTimes(1)
 })

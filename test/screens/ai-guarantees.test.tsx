@@ -23,7 +23,7 @@ async function startPendingRewrite() {
     getDraftText: () => app.getSession().outbox.drafts.getDraft(app.chatId, 'reply').text,
     async finishRewrite() {
       resolveRewrite(CANNED_TEXT.rewrite)
-      await waitFor(() => expect(screen.queryByText('Rewriting')).toBeNull())
+      await waitFor(() => expect(screen.queryByText('Rewriting')).not.toBeOnTheScreen())
     }
   }
 }

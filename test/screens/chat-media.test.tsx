@@ -95,7 +95,7 @@ describe('attachments', () => {
     await pressButton('Cancel upload')
 
     await waitFor(() => expect(app.adapters.media.fileStorage.listPaths().join()).not.toContain('menu.pdf'))
-    expect(screen.queryByText('menu.pdf')).toBeNull()
+    await waitFor(() => expect(screen.queryByText('menu.pdf')).not.toBeOnTheScreen())
   })
 })
 

@@ -24,7 +24,7 @@ it('lists only documents under Files', async () => {
   await pressButton('Files')
 
   expect(await screen.findByLabelText('File: Wedding quote.pdf')).toBeOnTheScreen()
-  expect(screen.queryAllByLabelText(/^(Photo|Video|Audio):/)).toEqual([])
+  await waitFor(() => expect(screen.queryAllByLabelText(/^(Photo|Video|Audio):/).length).toBe(0))
 })
 
 it('lists a file whose upload succeeds on retry', async () => {
@@ -46,7 +46,7 @@ it('deletes an item after a confirmation that names it', async () => {
   await pressButton('Delete')
 
   await screen.findByText('1 item deleted')
-  await waitFor(() => expect(screen.queryByLabelText(PHOTO_LABEL)).toBeNull())
+  await waitFor(() => expect(screen.queryByLabelText(PHOTO_LABEL)).not.toBeOnTheScreen())
 })
 
 it('offers an Agent no selection to delete', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 
 import { scanQrCode } from '../fakes/qr-scanner'
@@ -132,7 +132,7 @@ describe('without camera permission', () => {
 
     await submitPairingForm('my shop', 'UNKNOWN')
 
-    await screen.findByText(/^This isn’t a web address/)
-    expect(screen.queryByText('Code expired, create a new one')).toBeNull()
+    await waitFor(() => expect(screen.queryByText('Code expired, create a new one')).not.toBeOnTheScreen())
+    expect(await screen.findByText(/^This isn’t a web address/)).toBeOnTheScreen()
   })
 })

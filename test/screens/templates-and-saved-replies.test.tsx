@@ -32,7 +32,7 @@ describe('templates', () => {
   it('sends a template without variables once, also on a double tap', async () => {
     const { site, chatId, getSession } = await renderTemplatePicker()
     await pressText('Check in')
-    const sendButton = await screen.findByRole('button', { name: 'Send' })
+    const sendButton = await screen.findByRole('button', { name: 'Send', disabled: false })
 
     fireEvent.press(sendButton)
     fireEvent.press(sendButton)
