@@ -23,9 +23,16 @@ export interface UploadRequest extends TransferRequest {
   textFields: Record<string, string>
 }
 
-export interface UploadResponse {
+export interface DownloadRequest extends TransferRequest {
+  shouldStoreBody: (response: TransferResponse) => boolean
+}
+
+export interface TransferResponse {
   statusCode: number
   headers: Record<string, string>
+}
+
+export interface UploadResponse extends TransferResponse {
   body: string
 }
 
@@ -44,8 +51,8 @@ export interface FileStorage {
   /** Does nothing if the directory does not exist. */
   deleteDirectory(path: string): Promise<void>
   getDirectorySizeBytes(path: string): Promise<number>
-  /** Follows no redirect, and writes `path` only for a complete 2xx response. Rejects if no response arrives. */
-  downloadFile(request: TransferRequest): Promise<{ statusCode: number }>
+  /** Follows no redirect, and writes `path` only with a complete, accepted body. Rejects if no response arrives. */
+  downloadFile(request: DownloadRequest): Promise<TransferResponse>
   /** Streams `path` as a multipart POST, unless `url` redirects. Rejects only if no response arrives. */
   uploadFile(request: UploadRequest): Promise<UploadResponse>
 }

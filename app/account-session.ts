@@ -1,6 +1,7 @@
 import type { Adapters } from '@/adapters/adapters'
 import { getCurrentUserOptions } from '@/features/accounts/queries/options'
 import type { Account } from '@/features/accounts/schemas/account.schema'
+import { watchAccountPause } from '@/features/accounts/store/account-pause'
 import type { AccountStore } from '@/features/accounts/store/account-store'
 import { createAiStore, type AiStore } from '@/features/ai/store/ai-store'
 import { createChatActions, type ChatActions } from '@/features/chats/store/chat-actions'
@@ -20,6 +21,7 @@ import { createCoalescedTask } from '@/lib/async/task-queue'
 import { reportBackgroundError, reportError } from '@/lib/error-reporter'
 import { createId } from '@/lib/id'
 import { createAccountClient, type AccountClient } from '@/lib/network/account-client'
+import type { SiteProfile } from '@/lib/network/site-profile'
 import type { AppConfig } from '@/types/app-config'
 
 /** The services of one account. Every connected account has a session, so inactive accounts keep sending. */
@@ -99,6 +101,10 @@ export function createAccountSession(
     return accountStore.getAccount(account.id) ?? account
   }
 
+  function storeSiteProfile(siteProfile: SiteProfile): void {
+    accountStore.updateAccount(account.id, { siteProfile }).catch(reportBackgroundError)
+  }
+
   async function applyCurrentRole(): Promise<void> {
     const { role } = await client.queryClient.query({ ...getCurrentUserOptions(client), staleTime: 0, retry: false })
     if (role === getAccount().role) return
@@ -135,6 +141,8 @@ export function createAccountSession(
     notifications,
     resetCache,
     async restore() {
+      client.siteProfile.subscribe(storeSiteProfile)
+      watchAccountPause(client, accountStore, () => onUnauthorized(session))
       await Promise.all([
         client.siteClock.restore(),
         client.queryPersister.restoreQueries(),

@@ -7,6 +7,8 @@ import { StorageError } from '@/lib/storage/storage-error'
 export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation('errors')
   return (error) => {
+    if (error instanceof ApiError && error.defect)
+      return t(`defect.${error.defect.type}`, { field: error.defect.field })
     if (error instanceof ApiError) return t(`api.${error.kind}`)
     if (error instanceof StorageError) return t(`storage.${error.kind}`)
     return t('unknown')

@@ -15,6 +15,6 @@ export function reportError(error: unknown): void {
 
 /** Like `reportError`, for work that the user did not start. The banner already shows connection errors. */
 export function reportBackgroundError(error: unknown): void {
-  if (isApiError(error, 'offline', 'unreachable', 'unauthorized')) return
+  if (isApiError(error, 'offline', 'unreachable', 'unauthorized', 'host_unauthorized')) return
   reportError(error)
 }

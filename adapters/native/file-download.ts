@@ -3,7 +3,7 @@ import type { FileHandle } from 'expo-file-system'
 
 import { createThrottledTask } from '@/lib/async/throttle'
 
-import type { TransferRequest } from '../file-storage'
+import type { DownloadRequest, TransferResponse } from '../file-storage'
 
 const PROGRESS_INTERVAL_MS = 100
 /** Android's `fetch` has no timeout of its own. */
@@ -18,10 +18,10 @@ function checkContentLength(headers: Headers, byteCount: number): void {
 }
 
 /**
- * Streams the body of a 2xx response into `fileHandle` and resolves with the status code. The downloader of
+ * Streams the response's body into `fileHandle`, if `request.shouldStoreBody` accepts it. The downloader of
  * expo-file-system is not used, because it follows redirects to any host.
  */
-export async function streamDownload(request: TransferRequest, fileHandle: FileHandle): Promise<number> {
+export async function streamDownload(request: DownloadRequest, fileHandle: FileHandle): Promise<TransferResponse> {
   const controller = new AbortController()
   const signal = AbortSignal.any([request.signal, controller.signal])
   const abortRequest = (): void => controller.abort()
@@ -45,10 +45,11 @@ export async function streamDownload(request: TransferRequest, fileHandle: FileH
   try {
     const { url, headers } = request
     const response = await fetch(url, { headers, signal, redirect: 'manual', credentials: 'omit' })
-    if (!response.ok) return response.status
+    const head = { statusCode: response.status, headers: Object.fromEntries(response.headers) }
+    if (!request.shouldStoreBody(head)) return head
     await response.body?.pipeTo(new WritableStream({ write: writeChunk }), { signal })
     checkContentLength(response.headers, byteCount)
-    return response.status
+    return head
   } finally {
     clearTimeout(idleTimer)
     // Ends the progress task, and the connection of a response whose body was not read.

@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system'
 
 import { createId } from '@/lib/id'
 
-import type { FileStorage, TransferRequest, UploadRequest, UploadResponse } from '../file-storage'
+import type { DownloadRequest, FileStorage, TransferResponse, UploadRequest, UploadResponse } from '../file-storage'
 import { streamDownload } from './file-download'
 import { streamUpload } from './file-upload'
 
@@ -58,14 +58,14 @@ async function getDirectorySizeBytes(path: string): Promise<number> {
   return directory.exists ? (directory.size ?? 0) : 0
 }
 
-async function downloadFile(request: TransferRequest): Promise<{ statusCode: number }> {
+async function downloadFile(request: DownloadRequest): Promise<TransferResponse> {
   const partialFile = prepareTargetFile(`${PARTIAL_DOWNLOAD_DIRECTORY}/${createId()}`)
   partialFile.create()
   try {
     const fileHandle = partialFile.open()
-    const statusCode = await streamDownload(request, fileHandle).finally(() => fileHandle.close())
-    if (statusCode < 300) await moveTemporaryFile(partialFile.uri, request.path)
-    return { statusCode }
+    const response = await streamDownload(request, fileHandle).finally(() => fileHandle.close())
+    if (request.shouldStoreBody(response)) await moveTemporaryFile(partialFile.uri, request.path)
+    return response
   } finally {
     await deleteTemporaryFile(partialFile.uri)
   }

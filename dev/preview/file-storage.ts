@@ -1,6 +1,12 @@
-import axios from 'axios'
+import axios, { type AxiosResponse } from 'axios'
 
-import type { FileStorage, TransferRequest, UploadRequest, UploadResponse } from '@/adapters/file-storage'
+import type {
+  DownloadRequest,
+  FileStorage,
+  TransferResponse,
+  UploadRequest,
+  UploadResponse
+} from '@/adapters/file-storage'
 
 /** Files are entries of the Cache API, so queued attachments survive a reload. URIs are object URLs. */
 const CACHE_NAME = 'files'
@@ -59,7 +65,12 @@ async function getDirectorySizeBytes(path: string): Promise<number> {
   return blobs.reduce((sum, blob) => sum + blob.size, 0)
 }
 
-async function downloadFile(request: TransferRequest): Promise<{ statusCode: number }> {
+function getResponseHead(response: AxiosResponse): TransferResponse {
+  const headerEntries = Object.entries(response.headers).map(([name, value]) => [name, String(value)])
+  return { statusCode: response.status, headers: Object.fromEntries(headerEntries) }
+}
+
+async function downloadFile(request: DownloadRequest): Promise<TransferResponse> {
   const response = await axios.get<Blob>(request.url, {
     headers: request.headers,
     signal: request.signal,
@@ -67,8 +78,9 @@ async function downloadFile(request: TransferRequest): Promise<{ statusCode: num
     validateStatus: null,
     onDownloadProgress: ({ loaded }) => request.onProgress(loaded)
   })
-  if (response.status === 200) await writeBlob(request.path, response.data)
-  return { statusCode: response.status }
+  const head = getResponseHead(response)
+  if (request.shouldStoreBody(head)) await writeBlob(request.path, response.data)
+  return head
 }
 
 async function uploadFile(request: UploadRequest): Promise<UploadResponse> {
@@ -81,8 +93,7 @@ async function uploadFile(request: UploadRequest): Promise<UploadResponse> {
     validateStatus: null,
     onUploadProgress: ({ loaded }) => request.onProgress(loaded)
   })
-  const headerEntries = Object.entries(response.headers).map(([name, value]) => [name, String(value)])
-  return { statusCode: response.status, headers: Object.fromEntries(headerEntries), body: response.data }
+  return { ...getResponseHead(response), body: response.data }
 }
 
 export const previewFileStorage: FileStorage = {

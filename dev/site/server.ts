@@ -7,6 +7,8 @@ import { secondsInHour } from 'date-fns/constants'
 import express from 'express'
 import { Server } from 'socket.io'
 
+import { API_HEADER } from '@/lib/network/site-response'
+
 import { startEventScript } from './control/event-script'
 import { renderSettingsPage } from './control/settings-page'
 import { DENTAL } from './fixtures/dental'
@@ -50,7 +52,7 @@ export async function startSiteServer(options: SiteServerOptions): Promise<SiteS
   const app = express().disable('etag')
   const httpServer = createServer(app)
 
-  app.use(cors({ exposedHeaders: ['Date', 'Retry-After', 'WWW-Authenticate'], maxAge: secondsInHour }))
+  app.use(cors({ exposedHeaders: ['Date', 'Retry-After', 'WWW-Authenticate', API_HEADER], maxAge: secondsInHour }))
   app.get('/', async (request, response) => response.send(await renderSettingsPage(sites, request)))
   for (const site of sites) {
     app.use(site.fixture.path, createSiteRouter(site))

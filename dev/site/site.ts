@@ -12,6 +12,7 @@ import type { Media } from '@/features/media/schemas/media.schema'
 import type { Message } from '@/features/messages/schemas/message.schema'
 import type { SavedReply } from '@/features/saved-replies/schemas/saved-reply.schema'
 import type { Template } from '@/features/templates/schemas/template.schema'
+import type { Capability } from '@/lib/network/site-profile'
 
 import type { Fault } from './control/control.schema'
 import type { SiteFixture } from './fixtures/site-fixture'
@@ -59,6 +60,12 @@ export interface SiteState {
   /** Indexed by the number of days before today. */
   dailyMetrics: Metrics[]
   acceptedAudioTypes: string[]
+  capabilities: Capability[]
+  maxUploadBytes: number
+  /** Whether the site behaves like a plugin that implements nothing optional. */
+  isBaseContract: boolean
+  /** Describes each request that used something which the site does not declare. */
+  unknownRequests: string[]
   faults: Fault[]
   isSocketBlocked: boolean
   clockOffsetMs: number

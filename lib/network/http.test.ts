@@ -7,7 +7,7 @@ it('tells fetch to follow no redirect and send no cookies', async () => {
   registerCleanup(() => fetchSpy.mockRestore())
   const http = createHttpClient('https://shop.example', { isHttpAllowed: false, httpOptions: { adapter: 'fetch' } })
 
-  await expect(http.get('/me')).rejects.toMatchObject({ kind: 'unreachable' })
+  await expect(http.sendRequest({ path: '/me' })).rejects.toMatchObject({ kind: 'unreachable' })
 
   expect(fetchSpy.mock.calls[0][1]).toMatchObject({ redirect: 'manual', credentials: 'omit' })
 })

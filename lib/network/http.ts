@@ -1,12 +1,33 @@
 import { onlineManager } from '@tanstack/react-query'
-import { create, isCancel, type AxiosInstance, type AxiosResponse } from 'axios'
-import type * as z from 'zod'
+import { create, isCancel } from 'axios'
 
 import type { AppConfig } from '@/types/app-config'
 
-import { ApiError, createStatusError } from './api-error'
+import { createId } from '../id'
+import { ApiError } from './api-error'
+import { parseJsonBody, type SiteResponse } from './site-response'
 
 const REQUEST_TIMEOUT_MS = 15_000
+
+/** Each GET has a new value of this parameter, because page caches often ignore `Cache-Control` and `Authorization`. */
+export const CACHE_BUSTING_PARAMETER = '_'
+export const METHOD_OVERRIDE_HEADER = 'X-HTTP-Method-Override'
+
+export type HttpMethod = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'
+
+export interface HttpRequest {
+  method?: HttpMethod
+  path: string
+  params?: Record<string, string | number | null | undefined>
+  headers?: Record<string, string>
+  body?: unknown
+  signal?: AbortSignal
+}
+
+export interface HttpClient {
+  /** Resolves for every status, and rejects with an `ApiError` when nothing answers. */
+  sendRequest(request: HttpRequest): Promise<SiteResponse>
+}
 
 /**
  * Follows no redirect: iOS drops the Authorization header on one, and the resulting 401 would look like a revoked token.
@@ -17,8 +38,14 @@ function fetchFromSite(input: URL | Request | string, init?: RequestInit): Promi
   return fetch(input, { ...init, redirect: 'manual', credentials: 'omit' })
 }
 
-/** Creates an axios instance that resolves for every status and rejects with an `ApiError` when nothing answers. */
-export function createHttpClient(siteUrl: string, config: AppConfig): AxiosInstance {
+/** Turns a PUT, PATCH or DELETE, which many hosts block, into a POST that names its method in a header. */
+export function overrideMethod(request: HttpRequest): HttpRequest {
+  const { method = 'GET', headers } = request
+  if (method === 'GET' || method === 'POST') return request
+  return { ...request, method: 'POST', headers: { ...headers, [METHOD_OVERRIDE_HEADER]: method } }
+}
+
+export function createHttpClient(siteUrl: string, config: AppConfig): HttpClient {
   const http = create({
     ...config.httpOptions,
     baseURL: siteUrl,
@@ -28,28 +55,26 @@ export function createHttpClient(siteUrl: string, config: AppConfig): AxiosInsta
     env: { fetch: fetchFromSite },
     // Android's HTTP client would otherwise keep responses on disk.
     headers: { 'Cache-Control': 'no-store' },
+    transformResponse: parseJsonBody,
     validateStatus: null
   })
 
-  http.interceptors.request.use((request) => {
-    if (!onlineManager.isOnline()) throw new ApiError('offline')
-    return request
-  })
-
-  http.interceptors.response.use(null, (error: unknown) => {
-    if (error instanceof ApiError) throw error
-    throw new ApiError(isCancel(error) ? 'cancelled' : 'unreachable', { cause: error })
-  })
-
-  return http
-}
-
-/** Returns the body parsed by `schema`. Throws an `ApiError` if the status is not 2xx or the body does not match. */
-export function parseResponse<Body>(response: AxiosResponse<unknown>, schema: z.ZodType<Body>): Body {
-  if (response.status < 200 || response.status >= 300) {
-    throw createStatusError({ statusCode: response.status, headers: { ...response.headers }, body: response.data })
+  return {
+    async sendRequest({ method = 'GET', path, params, headers, body, signal }) {
+      if (!onlineManager.isOnline()) throw new ApiError('offline')
+      try {
+        const response = await http.request<unknown>({
+          method,
+          url: path,
+          params: method === 'GET' ? { ...params, [CACHE_BUSTING_PARAMETER]: createId() } : params,
+          headers,
+          data: body,
+          signal
+        })
+        return { statusCode: response.status, headers: { ...response.headers }, body: response.data }
+      } catch (cause) {
+        throw new ApiError(isCancel(cause) ? 'cancelled' : 'unreachable', { cause })
+      }
+    }
   }
-  const result = schema.safeParse(response.data)
-  if (!result.success) throw new ApiError('invalid_response', { cause: result.error })
-  return result.data
 }

@@ -35,7 +35,7 @@ export function createFakeFileStorage() {
       files.delete(getPath(uri))
     },
 
-    async downloadFile({ path, url, headers, signal }) {
+    async downloadFile({ path, url, headers, signal, shouldStoreBody }) {
       const response = await axios.get(url, {
         headers,
         signal,
@@ -43,8 +43,9 @@ export function createFakeFileStorage() {
         responseType: 'arraybuffer',
         validateStatus: null
       })
-      if (response.status === 200) files.set(path, Buffer.from(response.data))
-      return { statusCode: response.status }
+      const head = { statusCode: response.status, headers: { ...response.headers } as Record<string, string> }
+      if (shouldStoreBody(head)) files.set(path, Buffer.from(response.data))
+      return head
     },
 
     async uploadFile({ path, url, headers, signal, fieldName, mime, textFields, onProgress }) {

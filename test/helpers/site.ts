@@ -5,6 +5,7 @@ import { startSiteServer } from '@/dev/site/server'
 import type { PairingRequest } from '@/features/accounts/schemas/account.schema'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { Message, MessageStatus } from '@/features/messages/schemas/message.schema'
+import type { Capability } from '@/lib/network/site-profile'
 import type { Role } from '@/lib/permissions'
 import type { Page } from '@/lib/schemas'
 
@@ -24,7 +25,8 @@ function createSiteControl(siteUrl: string) {
   }
 
   async function pairAdminDevice(): Promise<string> {
-    return (await http.post('/pair', await createPairingCode('admin'))).data.deviceToken
+    const { pairingCode } = await createPairingCode('admin')
+    return (await http.post('/pair', { pairingCode })).data.deviceToken
   }
 
   /** Calls the site's API from another device of the Admin. */
@@ -47,6 +49,12 @@ function createSiteControl(siteUrl: string) {
       sendControl('message-statuses', { messageId, status, errorCode }),
     updateChat: (chatId: string, fields: Partial<Chat>) => sendControl<Chat>('chat-updates', { chatId, ...fields }),
     setRole: (userId: string, role: Role) => sendControl('roles', { userId, role }),
+    setCapabilities: (capabilities: Capability[]) => sendControl('capabilities', { capabilities }),
+    setUploadLimit: (maxUploadBytes: number) => sendControl('upload-limits', { maxUploadBytes }),
+    /** Removes the header, the capabilities and the optional fields. */
+    limitToBaseContract: () => sendControl('base-contract'),
+    /** Describes each request that used something which the site does not declare. */
+    getUnknownRequests: () => sendControl<string[]>('unknown-requests'),
     revokeUser: (userId: string) => sendControl('revocations', { userId }),
     /** Applies to the next matching request, unless `fault.requestCount` is set. */
     addFault: (fault: Partial<Fault>) => sendControl('faults', { requestCount: 1, ...fault }),

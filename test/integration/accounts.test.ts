@@ -91,7 +91,12 @@ describe('a 401 response', () => {
 
   it('keeps the account and its queue when a proxy asks for Basic authentication', async () => {
     const { app, site, chat } = await startWithOpenChat()
-    await site.addFault({ ...SEND_REQUEST, statusCode: 401, headers: { 'WWW-Authenticate': 'Basic realm="Staging"' } })
+    await site.addFault({
+      ...SEND_REQUEST,
+      statusCode: 401,
+      body: 'Unauthorized',
+      headers: { 'WWW-Authenticate': 'Basic realm="Staging"' }
+    })
 
     await chat.sendText('Refund sent')
 

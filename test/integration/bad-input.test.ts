@@ -19,7 +19,7 @@ const JSON_HEADERS = { 'Content-Type': 'application/json' }
 
 describe.each([
   ['HTML', { body: '<!doctype html><h1>Briefly unavailable for maintenance</h1>' }],
-  ['truncated JSON', { body: '{"items":[{"id":"chat-1","revis', headers: JSON_HEADERS }],
+  ['JSON after a PHP warning', { body: '<b>Warning</b>: Undefined variable {"items":[]}' }],
   ['empty', { body: '', headers: JSON_HEADERS }]
 ])('a response that is %s', (_description, fault) => {
   it('fails a refresh and keeps the chats', async () => {

@@ -25,7 +25,8 @@ export function createAccountRouter(site: Site): Router {
 
   router.get('/me', (request, response) => {
     const { id, name, role } = authorizeUser(site, request)
-    response.json({ userId: id, name, role, siteName, acceptedAudioTypes: site.state.acceptedAudioTypes })
+    const { acceptedAudioTypes, capabilities, maxUploadBytes } = site.state
+    response.json({ userId: id, name, role, siteName, acceptedAudioTypes, capabilities, maxUploadBytes })
   })
 
   router.delete('/me/device', (request, response) => {

@@ -1,8 +1,12 @@
 import { json, Router } from 'express'
 
+import { createContractControlRouter } from '../control/contract-control.routes'
 import { createDataControlRouter } from '../control/data-control.routes'
 import { createFailureControlRouter } from '../control/failure-control.routes'
+import { createBaseRequestRouter } from '../http/base-requests'
 import { createFaultMiddleware } from '../http/faults'
+import { createMethodOverrideMiddleware } from '../http/method-override'
+import { createPluginResponseMiddleware } from '../http/plugin-response'
 import { sendErrorResponse, SiteError } from '../http/site-error'
 import { getSiteTimeMs } from '../services/clock'
 import type { Site } from '../site'
@@ -29,9 +33,12 @@ export function createSiteRouter(site: Site): Router {
     response.set('Date', new Date(getSiteTimeMs(site)).toUTCString())
     next()
   })
-  router.use('/dev', createDataControlRouter(site), createFailureControlRouter(site))
+  router.use('/dev', createDataControlRouter(site), createFailureControlRouter(site), createContractControlRouter(site))
   router.use(
+    createPluginResponseMiddleware(site),
+    createMethodOverrideMiddleware(site),
     createFaultMiddleware(site),
+    createBaseRequestRouter(site),
     createAccountRouter(site),
     createChatsRouter(site),
     createChatActionsRouter(site),

@@ -1,6 +1,8 @@
 import { secondsInMinute } from 'date-fns/constants'
 
 import type { Metrics } from '@/features/insights/schemas/insights.schema'
+import { MAX_SIZE_BYTES } from '@/features/media/utils/media-type'
+import { CAPABILITIES } from '@/lib/network/site-profile'
 import { ROLES } from '@/lib/permissions'
 
 import type { ResetOptions } from '../control/control.schema'
@@ -65,6 +67,10 @@ export function createSiteState(baseFixture: SiteFixture, revision: number, opti
     businessProfile: fixture.businessProfile,
     dailyMetrics: chats.length === 0 ? [] : seedDailyMetrics(fixture),
     acceptedAudioTypes: ACCEPTED_AUDIO_TYPES,
+    capabilities: [...CAPABILITIES],
+    maxUploadBytes: MAX_SIZE_BYTES.file,
+    isBaseContract: false,
+    unknownRequests: [],
     faults: [],
     isSocketBlocked: false,
     clockOffsetMs: 0

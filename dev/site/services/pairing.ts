@@ -20,7 +20,8 @@ export function createPairingCode(site: Site, userId: string, request: Request):
   return { siteUrl: new URL(site.fixture.path, `http://${request.host}`).href, pairingCode }
 }
 
-export function redeemPairingCode(site: Site, pairingCode: string): Device {
+export function redeemPairingCode(site: Site, typedCode: string): Device {
+  const pairingCode = typedCode.toUpperCase()
   const issuedCode = site.pairingCodes.get(pairingCode)
   site.pairingCodes.delete(pairingCode)
   if (!issuedCode || issuedCode.expiresAtMs < getSiteTimeMs(site)) {

@@ -6,6 +6,7 @@ import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { getContactName } from '@/features/contacts/utils/contact-name'
 import type { Message, MessageType } from '@/features/messages/schemas/message.schema'
 
+import { limitToContract } from '../http/base-records'
 import { SiteError } from '../http/site-error'
 import type { Device, Site } from '../site'
 import { incrementRevision } from './revisions'
@@ -38,7 +39,7 @@ export function sendPush(
   const payload = { id: randomUUID(), accountId, accountLabel, ...content }
   device.pushes.push({ revision: incrementRevision(site), payload })
   for (const connection of getConnections(site, '/push')) {
-    if (connection.device === device) connection.socket.emit('push', payload)
+    if (connection.device === device) connection.socket.emit('push', limitToContract(site, payload))
   }
   return payload
 }

@@ -3,6 +3,7 @@ import type { Socket } from 'socket.io'
 import type { TeamMember } from '@/features/accounts/schemas/team.schema'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 
+import { limitToContract } from '../http/base-records'
 import type { Device, Site } from '../site'
 import { getTeamMember, isChatVisible } from './team'
 
@@ -26,7 +27,7 @@ export function getChatConnections(site: Site, chat: Chat): Connection[] {
 }
 
 export function emitChatEvent(site: Site, chat: Chat, event: string, payload: unknown): void {
-  for (const { socket } of getChatConnections(site, chat)) socket.emit(event, payload)
+  for (const { socket } of getChatConnections(site, chat)) socket.emit(event, limitToContract(site, payload))
 }
 
 /** Closes the transport, as a network failure would, so clients reconnect by themselves. */

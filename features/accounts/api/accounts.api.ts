@@ -6,7 +6,7 @@ import { fetchAllPages } from '@/lib/network/paging'
 import { currentUserSchema, teamMemberSchema, type CurrentUser, type TeamMember } from '../schemas/team.schema'
 
 export function fetchCurrentUser(client: AccountClient): Promise<CurrentUser> {
-  return client.request({ path: '/me', schema: currentUserSchema })
+  return client.requestCurrentUser(currentUserSchema)
 }
 
 export function fetchTeam(client: AccountClient): Promise<TeamMember[]> {

@@ -25,7 +25,7 @@ export function PairingFailureSheet({ failure, onScanAgain }: PairingFailureShee
           {t(`pairingErrors.${failure.reason}.title`)}
         </Text>
         <Text variant='preview' color='textMuted' className='text-center'>
-          {t(`pairingErrors.${failure.reason}.message`, { host: failure.host })}
+          {t(`pairingErrors.${failure.reason}.message`, { host: failure.host, field: failure.field })}
         </Text>
         <Button label={t('scanner.scanAgain')} onPress={onScanAgain} className='mt-4 self-stretch' />
       </View>

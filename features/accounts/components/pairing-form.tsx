@@ -51,7 +51,7 @@ export function PairingForm({ introduction }: PairingFormProps): ReactElement {
           tone='danger'
           icon='alert-circle'
           title={t(`pairingErrors.${state.reason}.title`)}
-          message={t(`pairingErrors.${state.reason}.message`, { host: state.host })}
+          message={t(`pairingErrors.${state.reason}.message`, { host: state.host, field: state.field })}
         />
       ) : (
         introduction

@@ -14,6 +14,7 @@ import { useAccountActions } from './use-accounts'
 export interface PairingFailure {
   reason: PairingFailureReason | QrPayloadError
   host?: string
+  field?: string
 }
 
 type PairingState =
@@ -55,7 +56,8 @@ export function usePairing(): Pairing {
       await pairAccount(request)
       playHaptic('success')
     } catch (error) {
-      reportFailure({ reason: error instanceof PairingError ? error.reason : 'unreachable', host })
+      const { reason, field } = error instanceof PairingError ? error : new PairingError('unreachable', error)
+      reportFailure({ reason, field, host })
     }
   }
 

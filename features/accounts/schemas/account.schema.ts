@@ -1,5 +1,6 @@
 import * as z from 'zod'
 
+import { siteProfileSchema, type SiteProfile } from '@/lib/network/site-profile'
 import { createNullableSchema, idSchema, timestampSchema } from '@/lib/schemas'
 
 import { roleSchema } from './team.schema'
@@ -14,7 +15,11 @@ export const accountSchema = z.object({
   pushRegistered: z.boolean(),
   addedAt: timestampSchema,
   /** `revoked` is shown as "Reconnect". `removing` marks a removal that the next launch must finish. */
-  status: z.enum(['connected', 'revoked', 'removing'])
+  status: z.enum(['connected', 'revoked', 'removing']),
+  /** Absent in a record of version 1.1 until the site has answered `/me`. */
+  siteProfile: siteProfileSchema.optional(),
+  /** Since when the host has answered 401 in place of the plugin. The account's content is hidden meanwhile. */
+  pausedAt: timestampSchema.optional()
 })
 export type Account = z.infer<typeof accountSchema>
 
@@ -28,6 +33,10 @@ export const pairingResponseSchema = z.object({
   siteName: createNullableSchema(z.string())
 })
 export type PairingResponse = z.infer<typeof pairingResponseSchema>
+
+export interface PairingResult extends PairingResponse {
+  siteProfile: SiteProfile
+}
 
 /** The QR code's payload, with `siteUrl` normalised. */
 export interface PairingRequest {

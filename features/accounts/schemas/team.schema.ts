@@ -1,5 +1,6 @@
 import * as z from 'zod'
 
+import { siteDeclarationSchema } from '@/lib/network/site-profile'
 import { ROLES } from '@/lib/permissions'
 import { createNullableSchema, idSchema } from '@/lib/schemas'
 
@@ -9,8 +10,7 @@ export const roleSchema = z.string().pipe(z.enum(ROLES).catch('support'))
 export const teamMemberSchema = z.object({ id: idSchema, name: z.string(), role: roleSchema })
 export type TeamMember = z.infer<typeof teamMemberSchema>
 
-export const currentUserSchema = z.object({
-  userId: idSchema,
+export const currentUserSchema = siteDeclarationSchema.extend({
   name: z.string(),
   role: roleSchema,
   siteName: createNullableSchema(z.string()),

@@ -1,6 +1,6 @@
 import { createId } from '@/lib/id'
 
-import type { Account, PairingResponse } from '../schemas/account.schema'
+import type { Account, PairingResult } from '../schemas/account.schema'
 
 /** Notifications name their account, so a label that is taken gets a number: "Bakery (2)". */
 function createUniqueLabel(name: string, accounts: Account[]): string {
@@ -11,8 +11,8 @@ function createUniqueLabel(name: string, accounts: Account[]): string {
 }
 
 /** Accounts are unique by `siteUrl` and `userId`, so pairing a known one again keeps its ID and label. */
-export function createPairedAccount(siteUrl: string, response: PairingResponse, accounts: Account[]): Account {
-  const { userId, role, siteName } = response
+export function createPairedAccount(siteUrl: string, pairing: PairingResult, accounts: Account[]): Account {
+  const { userId, role, siteName, siteProfile } = pairing
   const knownAccount = accounts.find((account) => account.siteUrl === siteUrl && account.userId === userId)
   return {
     id: knownAccount?.id ?? createId(),
@@ -21,6 +21,7 @@ export function createPairedAccount(siteUrl: string, response: PairingResponse, 
     siteUrl,
     userId,
     role,
+    siteProfile,
     status: 'connected',
     pushRegistered: false
   }

@@ -1,11 +1,16 @@
 import { onlineManager } from '@tanstack/react-query'
 
 import type { FileStorage, TransferRequest } from '@/adapters/file-storage'
+import { createId } from '@/lib/id'
 import type { AccountClient } from '@/lib/network/account-client'
-import { ApiError, createStatusError, type ErrorResponse } from '@/lib/network/api-error'
+import { ApiError, createStatusError } from '@/lib/network/api-error'
+import { CACHE_BUSTING_PARAMETER } from '@/lib/network/http'
+import { parseResponse } from '@/lib/network/parse-response'
+import { isSuccessful, parseJsonBody, type ResponseHead, type SiteResponse } from '@/lib/network/site-response'
 import { isUrlUnderSite } from '@/lib/network/url-path'
 
 import { type LocalFile, type Media, mediaSchema } from '../schemas/media.schema'
+import { isHostPage } from '../utils/host-page'
 import { getLocalFileId } from '../utils/storage-paths'
 
 export interface TransferOptions {
@@ -18,6 +23,10 @@ interface Transfer extends TransferOptions {
   /** Absolute, or relative to the site. */
   url: string
   sizeBytes: number
+}
+
+interface Download extends Transfer {
+  mime: string
 }
 
 /** Rejects with an `ApiError` if the URL is outside the account's site or `sendRequest` gets no response. */
@@ -46,23 +55,14 @@ async function runTransfer<Response>(
   }
 }
 
-async function checkStatus(client: AccountClient, response: ErrorResponse): Promise<void> {
-  if (response.statusCode < 300) return
-  const error = createStatusError(response)
+async function checkStatus(client: AccountClient, response: SiteResponse): Promise<void> {
+  if (isSuccessful(response)) return
+  const error = createStatusError(response, client.siteProfile.getState().hasApiHeader)
   if (error.kind !== 'unauthorized') throw error
 
   // An upload may have followed a redirect, which drops the token. This rejects only if the token is revoked.
   await client.confirmAuthorization()
   throw new ApiError('redirected', { response })
-}
-
-/** Returns null for a body that is not JSON, such as a proxy's error page. */
-function parseJsonBody(body: string): unknown {
-  try {
-    return JSON.parse(body)
-  } catch {
-    return null
-  }
 }
 
 function createTextFields({ uri, fileName, width, height, durationMs }: LocalFile): Record<string, string> {
@@ -74,29 +74,41 @@ function createTextFields({ uri, fileName, width, height, durationMs }: LocalFil
   return fields
 }
 
-export async function uploadMedia(
+export function uploadMedia(
   client: AccountClient,
   fileStorage: FileStorage,
   file: LocalFile,
   options?: TransferOptions
 ): Promise<Media> {
   const transfer = { ...options, path: file.uri, url: '/media', sizeBytes: file.sizeBytes }
-  const response = await runTransfer(client, transfer, (request) =>
-    fileStorage.uploadFile({ ...request, fieldName: 'file', mime: file.mime, textFields: createTextFields(file) })
-  )
-  const body = parseJsonBody(response.body)
-  await checkStatus(client, { ...response, body })
-
-  const result = mediaSchema.safeParse(body)
-  if (!result.success) throw new ApiError('invalid_response', { cause: result.error })
-  return result.data
+  return client.trackRequest({ method: 'POST', path: transfer.url }, async () => {
+    const rawResponse = await runTransfer(client, transfer, (request) =>
+      fileStorage.uploadFile({ ...request, fieldName: 'file', mime: file.mime, textFields: createTextFields(file) })
+    )
+    const response = { ...rawResponse, body: parseJsonBody(rawResponse.body) }
+    await checkStatus(client, response)
+    return parseResponse(response, mediaSchema, client.siteProfile.getState().hasApiHeader)
+  })
 }
 
-export async function downloadMedia(
-  client: AccountClient,
-  fileStorage: FileStorage,
-  transfer: Transfer
-): Promise<void> {
-  const { statusCode } = await runTransfer(client, transfer, (request) => fileStorage.downloadFile(request))
-  await checkStatus(client, { statusCode, headers: {}, body: null })
+/** A URL that has a query of its own may be signed, so it stays unchanged. */
+function addCacheBustingParameter(url: string): string {
+  return url.includes('?') ? url : `${url}?${CACHE_BUSTING_PARAMETER}=${createId()}`
+}
+
+export function downloadMedia(client: AccountClient, fileStorage: FileStorage, download: Download): Promise<void> {
+  function shouldStoreBody(response: ResponseHead): boolean {
+    return isSuccessful(response) && !isHostPage(response, download, client.siteProfile.getState().hasApiHeader)
+  }
+
+  // The file's own URL is not reported, because it may hold a file name.
+  return client.trackRequest({ method: 'GET', path: '/media/:id' }, async () => {
+    const transfer = { ...download, url: addCacheBustingParameter(download.url) }
+    const head = await runTransfer(client, transfer, (request) =>
+      fileStorage.downloadFile({ ...request, shouldStoreBody })
+    )
+    const response = { ...head, body: null }
+    await checkStatus(client, response)
+    if (!shouldStoreBody(head)) throw new ApiError('invalid_response', { response, defect: { type: 'web_page' } })
+  })
 }

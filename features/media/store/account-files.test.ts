@@ -60,6 +60,16 @@ describe('uploadFile', () => {
     await expect(files.uploadFile(await storeFile('quote'))).rejects.toMatchObject({ kind })
   })
 
+  it.each([
+    ['host', '<h1>Request Entity Too Large</h1>'],
+    ['plugin', { code: 'too_large' }]
+  ])('attributes a 413 to the %s', async (source, body) => {
+    const { files, site, storeFile } = await startFiles()
+    await site.addFault({ pathSubstring: '/media', statusCode: 413, body })
+
+    await expect(files.uploadFile(await storeFile('quote'))).rejects.toMatchObject({ kind: 'too_large', source })
+  })
+
   it('keeps the account after a 401 that /me does not confirm', async () => {
     const { files, site, storeFile, getAccounts } = await startFiles()
     await site.addFault({ pathSubstring: '/media', statusCode: 401 })
@@ -78,6 +88,29 @@ describe('getFileUri', () => {
     const uri = await app.getSession().files.getFileUri({ ...(await app.createSiteMedia('dental')), id: '7' })
 
     expect(app.fileStorage.readText(uri)).toBe('dental')
+  })
+
+  it.each(['text/html', 'text/plain'])('downloads the real file after a %s maintenance page', async (contentType) => {
+    const { files, fileStorage, site, createSiteMedia } = await startFiles()
+    const media = await createSiteMedia('invoice')
+    await site.addFault({
+      pathSubstring: '/content',
+      body: 'Back in a minute',
+      headers: { 'Content-Type': contentType }
+    })
+    await expect(files.getFileUri(media)).rejects.toMatchObject({ defect: { type: 'web_page' } })
+
+    const uri = await files.getFileUri(media)
+
+    expect(fileStorage.readText(uri)).toBe('invoice')
+  })
+
+  it('does not report a file as deleted after the host’s 404', async () => {
+    const { files, site, createSiteMedia } = await startFiles()
+    const media = await createSiteMedia('invoice')
+    await site.addFault({ pathSubstring: '/content', statusCode: 404, body: '<h1>Not Found</h1>' })
+
+    await expect(files.getFileUri(media)).rejects.toMatchObject({ kind: 'host_refused' })
   })
 
   it('does not request a URL outside the site', async () => {

@@ -84,7 +84,13 @@ export function createAccountFiles(client: AccountClient, fileStorage: FileStora
       if (cachedUri !== null) return cachedUri
 
       const url = variant === 'thumbnail' ? (source.thumbnailUrl ?? source.url) : source.url
-      await downloadMedia(client, fileStorage, { ...options, path, url, sizeBytes: source.sizeBytes })
+      await downloadMedia(client, fileStorage, {
+        ...options,
+        path,
+        url,
+        mime: source.mime,
+        sizeBytes: source.sizeBytes
+      })
       return getStoredUri(path)
     },
 

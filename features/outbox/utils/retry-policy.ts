@@ -13,6 +13,7 @@ const REASONS_BY_ERROR_KIND: Partial<Record<ApiErrorKind, FailureReason>> = {
   too_large: 'file_refused',
   rate_limited: 'rate_limited',
   server: 'site_error',
+  host_refused: 'site_error',
   redirected: 'invalid_response',
   invalid_response: 'invalid_response'
 }
@@ -28,8 +29,8 @@ export function getRemainingPendingMs({ queuedAt }: OutboxEntry, nowMs: number):
 
 /** Returns how many attempts may end in `error` before `entry` fails. Infinity keeps it pending until its timeout. */
 export function getMaxAttemptCount(entry: OutboxEntry, error: unknown): number {
-  // After a 401 the account is either revoked, which deletes the entry, or paired again, which resumes it.
-  if (isApiError(error, 'offline', 'unauthorized')) return Infinity
+  // After a 401 the account is either revoked, which deletes the entry, or usable again, which resumes it.
+  if (isApiError(error, 'offline', 'unauthorized', 'host_unauthorized')) return Infinity
   // Each attempt at an upload may use 100 MB of mobile data.
   if (isApiError(error, 'unreachable')) return isUploadRequired(entry) ? LIMITED_ATTEMPT_COUNT : Infinity
   return isApiError(error, 'rate_limited', 'server', 'invalid_response', 'redirected') ? LIMITED_ATTEMPT_COUNT : 1
