@@ -1,8 +1,12 @@
 const INITIAL_DELAY_MS = 500
 const MAX_DELAY_MS = 30_000
 
-/** Returns an exponential delay for the zero-based `retryIndex`, with jitter so that phones do not retry together. */
+/** Returns a random delay between half of `delayMs` and all of it, so that a team's phones do not act together. */
+export function applyJitter(delayMs: number): number {
+  return (delayMs * (1 + Math.random())) / 2
+}
+
+/** Returns an exponential delay with jitter for the zero-based `retryIndex`. */
 export function getBackoffDelayMs(retryIndex: number): number {
-  const upperBoundMs = Math.min(MAX_DELAY_MS, INITIAL_DELAY_MS * 2 ** retryIndex)
-  return (upperBoundMs * (1 + Math.random())) / 2
+  return applyJitter(Math.min(MAX_DELAY_MS, INITIAL_DELAY_MS * 2 ** retryIndex))
 }
