@@ -2,15 +2,14 @@ import { infiniteQueryOptions } from '@tanstack/react-query'
 
 import type { AccountClient } from '@/lib/network/account-client'
 import { getPagedStaleTimeMs } from '@/lib/network/paged-stale-time'
+import { getPagingOptions } from '@/lib/network/paging'
 
 import { fetchActivityPage } from '../api/activity.api'
 
 export function getActivityEventsOptions(client: AccountClient, actorId: string | null) {
   return infiniteQueryOptions({
     queryKey: ['activity', actorId],
-    queryFn: ({ pageParam, signal }) => fetchActivityPage(client, { actorId, cursor: pageParam }, signal),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...getPagingOptions((cursor, signal) => fetchActivityPage(client, { actorId, cursor }, signal)),
     staleTime: getPagedStaleTimeMs,
     select: ({ pages }) => pages.flatMap((page) => page.items)
   })

@@ -2,6 +2,7 @@ import { infiniteQueryOptions, queryOptions, type InfiniteData } from '@tanstack
 
 import type { AccountClient } from '@/lib/network/account-client'
 import { getPagedStaleTimeMs } from '@/lib/network/paged-stale-time'
+import { getPagingOptions, getUnusedCursor } from '@/lib/network/paging'
 
 import { fetchContact, fetchContacts, type ContactListParams } from '../api/contacts.api'
 import type { Contact, ContactPage } from '../schemas/contact.schema'
@@ -13,25 +14,19 @@ export interface LoadedContacts {
   params: ContactListParams
 }
 
-interface PageRequest {
-  params: ContactListParams
-  cursor: string | null
-}
-
-function selectContacts({ pages, pageParams }: InfiniteData<ContactPage, PageRequest>): LoadedContacts {
-  return { contacts: pages.flatMap((page) => page.items), params: pageParams[0]?.params ?? {} }
+function selectContacts({ pages }: InfiniteData<ContactPage & { params: ContactListParams }>): LoadedContacts {
+  return { contacts: pages.flatMap((page) => page.items), params: pages[0]?.params ?? {} }
 }
 
 /** Pages in both directions from `params`. */
 export function getContactListOptions(client: AccountClient, params: ContactListParams = {}) {
-  const initialPageParam: PageRequest = { params, cursor: null }
-
   return infiniteQueryOptions({
     queryKey: contactKeys.list(params),
-    queryFn: ({ pageParam, signal }) => fetchContacts(client, params, pageParam.cursor, signal),
-    initialPageParam,
-    getNextPageParam: ({ nextCursor }) => (nextCursor === null ? null : { params, cursor: nextCursor }),
-    getPreviousPageParam: ({ previousCursor }) => (previousCursor === null ? null : { params, cursor: previousCursor }),
+    ...getPagingOptions(async (cursor, signal) => ({
+      ...(await fetchContacts(client, params, cursor, signal)),
+      params
+    })),
+    getPreviousPageParam: (page, _pages, _cursor, usedCursors) => getUnusedCursor(page.previousCursor, usedCursors),
     select: selectContacts,
     staleTime: getPagedStaleTimeMs,
     // A list that starts at a letter grows upwards, so a cached copy would no longer start at that letter.

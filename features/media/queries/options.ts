@@ -1,6 +1,7 @@
 import { infiniteQueryOptions } from '@tanstack/react-query'
 
 import type { AccountClient } from '@/lib/network/account-client'
+import { getPagingOptions } from '@/lib/network/paging'
 
 import { fetchMediaPage } from '../api/media.api'
 import type { Media } from '../schemas/media.schema'
@@ -14,9 +15,7 @@ export function getMediaLibraryOptions(
 ) {
   return infiniteQueryOptions({
     queryKey: mediaKeys.library(type),
-    queryFn: ({ pageParam, signal }) => fetchMediaPage(client, { type, cursor: pageParam, signal }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...getPagingOptions((cursor, signal) => fetchMediaPage(client, { type, cursor, signal })),
     select: ({ pages }) => pages.flatMap(({ items }) => (isListed ? items.filter(isListed) : items))
   })
 }

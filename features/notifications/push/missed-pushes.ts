@@ -1,6 +1,7 @@
 import type { MissedPushes, PushPayload } from '@/adapters/push.schema'
 import { isCursorExpiredError } from '@/features/sync/store/chat-changes'
 import type { AccountClient } from '@/lib/network/account-client'
+import { followCursors } from '@/lib/network/paging'
 
 import { fetchMissedPushes } from '../api/push.api'
 
@@ -18,14 +19,16 @@ export async function fetchAllMissedPushes(
   client: AccountClient,
   startCursor: string | null
 ): Promise<{ pushes: PushPayload[]; cursor: string }> {
-  const requestedCursors = new Set([startCursor])
-  let page = await fetchPage(client, startCursor)
-  const pushes = [...page.items]
-  while (page.hasMore && !requestedCursors.has(page.cursor)) {
-    requestedCursors.add(page.cursor)
-    page = await fetchPage(client, page.cursor)
-    pushes.push(...page.items)
-  }
-  const pushesById = new Map(pushes.map((push) => [push.id, push]))
-  return { pushes: [...pushesById.values()], cursor: page.cursor }
+  const pushesById = new Map<string, PushPayload>()
+  let endCursor = ''
+  await followCursors(
+    async (cursor) => {
+      const page = await fetchPage(client, cursor)
+      page.items.forEach((push) => pushesById.set(push.id, push))
+      endCursor = page.cursor
+      return page.hasMore ? page.cursor : null
+    },
+    { firstCursor: startCursor }
+  )
+  return { pushes: [...pushesById.values()], cursor: endCursor }
 }
