@@ -36,6 +36,13 @@ export interface UploadResponse extends TransferResponse {
   body: string
 }
 
+export interface Subdirectory {
+  path: string
+  /** Includes the files at every depth. */
+  sizeBytes: number
+  modifiedAtMs: number
+}
+
 /**
  * The app's own files. A `path` starts with `documents/` (permanent) or `cache/` (the OS may evict it). Paths are
  * relative because the absolute location of the app's container changes with each iOS update of the app.
@@ -51,6 +58,10 @@ export interface FileStorage {
   /** Does nothing if the directory does not exist. */
   deleteDirectory(path: string): Promise<void>
   getDirectorySizeBytes(path: string): Promise<number>
+  /** Lists the direct subdirectories of `path`, which must exist. */
+  listSubdirectories(path: string): Promise<Subdirectory[]>
+  /** Sets the modification time of an existing directory to now. */
+  touchDirectory(path: string): Promise<void>
   /** Follows no redirect, and writes `path` only with a complete, accepted body. Rejects if no response arrives. */
   downloadFile(request: DownloadRequest): Promise<TransferResponse>
   /** Streams `path` as a multipart POST, unless `url` redirects. Rejects only if no response arrives. */

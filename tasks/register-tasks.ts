@@ -1,6 +1,7 @@
 import type { Services } from '@/app/services'
 import { reportError } from '@/lib/error-reporter'
 
+import { watchDownloads } from './download-eviction-task'
 import { handleNotificationEvent } from './notification-event-task'
 import { pollAccounts } from './polling-task'
 import { watchTemporaryFiles } from './temporary-files-task'
@@ -11,4 +12,5 @@ export function registerTasks(services: Services): void {
   backgroundTasks.defineTasks(() => pollAccounts(services))
   notifier.setEventHandler((event) => handleNotificationEvent(services, event).catch(reportError)).catch(reportError)
   watchTemporaryFiles(services)
+  watchDownloads(services)
 }

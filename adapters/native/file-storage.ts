@@ -2,7 +2,14 @@ import { Directory, File, Paths } from 'expo-file-system'
 
 import { createId } from '@/lib/id'
 
-import type { DownloadRequest, FileStorage, TransferResponse, UploadRequest, UploadResponse } from '../file-storage'
+import type {
+  DownloadRequest,
+  FileStorage,
+  Subdirectory,
+  TransferResponse,
+  UploadRequest,
+  UploadResponse
+} from '../file-storage'
 import { streamDownload } from './file-download'
 import { streamUpload } from './file-upload'
 
@@ -58,6 +65,21 @@ async function getDirectorySizeBytes(path: string): Promise<number> {
   return directory.exists ? (directory.size ?? 0) : 0
 }
 
+async function listSubdirectories(path: string): Promise<Subdirectory[]> {
+  const directories = new Directory(resolvePath(path)).list().filter((entry) => entry instanceof Directory)
+  return directories.map((directory) => {
+    const { size, modificationTime } = directory.info()
+    return { path: `${path}/${directory.name}`, sizeBytes: size ?? 0, modifiedAtMs: modificationTime ?? 0 }
+  })
+}
+
+/** expo-file-system cannot set a time, but adding or removing an entry updates that of its directory. */
+async function touchDirectory(path: string): Promise<void> {
+  const markerFile = new File(resolvePath(`${path}/touch`))
+  markerFile.create({ overwrite: true })
+  markerFile.delete()
+}
+
 async function downloadFile(request: DownloadRequest): Promise<TransferResponse> {
   const partialFile = prepareTargetFile(`${PARTIAL_DOWNLOAD_DIRECTORY}/${createId()}`)
   partialFile.create()
@@ -83,6 +105,8 @@ export const nativeFileStorage: FileStorage = {
   deleteTemporaryFile,
   deleteDirectory,
   getDirectorySizeBytes,
+  listSubdirectories,
+  touchDirectory,
   downloadFile,
   uploadFile
 }

@@ -3,13 +3,18 @@ import axios, { type AxiosResponse } from 'axios'
 import type {
   DownloadRequest,
   FileStorage,
+  Subdirectory,
   TransferResponse,
   UploadRequest,
   UploadResponse
 } from '@/adapters/file-storage'
 
+import { createDirectoryIndex } from '../fakes/directory-index'
+
 /** Files are entries of the Cache API, so queued attachments survive a reload. URIs are object URLs. */
 const CACHE_NAME = 'files'
+
+const directoryIndex = createDirectoryIndex()
 
 function getEntryUrl(path: string): string {
   return new URL(`/${encodeURI(path)}`, window.location.origin).href
@@ -29,6 +34,7 @@ async function readBlob(path: string): Promise<Blob> {
 async function writeBlob(path: string, blob: Blob): Promise<void> {
   const cache = await caches.open(CACHE_NAME)
   await cache.put(getEntryUrl(path), new Response(blob))
+  directoryIndex.touchPath(path)
 }
 
 async function listFilePaths(directoryPath: string): Promise<string[]> {
@@ -70,6 +76,10 @@ function getResponseHead(response: AxiosResponse): TransferResponse {
   return { statusCode: response.status, headers: Object.fromEntries(headerEntries) }
 }
 
+async function listSubdirectories(path: string): Promise<Subdirectory[]> {
+  return directoryIndex.listSubdirectories(path, await listFilePaths(path), getDirectorySizeBytes)
+}
+
 async function downloadFile(request: DownloadRequest): Promise<TransferResponse> {
   const response = await axios.get<Blob>(request.url, {
     headers: request.headers,
@@ -104,6 +114,8 @@ export const previewFileStorage: FileStorage = {
   deleteTemporaryFile,
   deleteDirectory,
   getDirectorySizeBytes,
+  listSubdirectories,
+  touchDirectory: async (path) => directoryIndex.touchPath(path),
   downloadFile,
   uploadFile
 }

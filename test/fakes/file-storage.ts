@@ -1,6 +1,7 @@
 import axios from 'axios'
 
 import type { FileStorage, TemporaryFile } from '@/adapters/file-storage'
+import { createDirectoryIndex } from '@/dev/fakes/directory-index'
 
 const BOUNDARY = 'fake-file-storage-boundary'
 const URI_PREFIX = 'file:///'
@@ -11,6 +12,7 @@ export type FakeFileStorage = ReturnType<typeof createFakeFileStorage>
 /** Holds files in memory and transfers them over real HTTP. */
 export function createFakeFileStorage() {
   const files = new Map<string, Buffer>()
+  const directoryIndex = createDirectoryIndex()
   let temporaryFileCount = 0
 
   const getPath = (uri: string) => uri.replace(URI_PREFIX, '')
@@ -22,16 +24,24 @@ export function createFakeFileStorage() {
     return content
   }
 
+  function writeFile(path: string, content: Buffer) {
+    files.set(path, content)
+    directoryIndex.touchPath(path)
+  }
+
   const storage: FileStorage = {
     temporaryDirectories: ['temporary'],
     findFileUri: async (path) => (files.has(path) ? URI_PREFIX + path : null),
-    copyFile: async (sourcePath, targetPath) => void files.set(targetPath, readFile(sourcePath)),
+    copyFile: async (sourcePath, targetPath) => writeFile(targetPath, readFile(sourcePath)),
     deleteTemporaryFile: async (uri) => void files.delete(getPath(uri)),
     deleteDirectory: async (path) => listPaths(`${path}/`).forEach((filePath) => files.delete(filePath)),
     getDirectorySizeBytes: async (path) => Buffer.concat(listPaths(`${path}/`).map(readFile)).length,
+    listSubdirectories: (path) =>
+      directoryIndex.listSubdirectories(path, listPaths(`${path}/`), storage.getDirectorySizeBytes),
+    touchDirectory: async (path) => directoryIndex.touchPath(path),
 
     async moveTemporaryFile(uri, targetPath) {
-      files.set(targetPath, readFile(getPath(uri)))
+      writeFile(targetPath, readFile(getPath(uri)))
       files.delete(getPath(uri))
     },
 
@@ -44,7 +54,7 @@ export function createFakeFileStorage() {
         validateStatus: null
       })
       const head = { statusCode: response.status, headers: { ...response.headers } as Record<string, string> }
-      if (shouldStoreBody(head)) files.set(path, Buffer.from(response.data))
+      if (shouldStoreBody(head)) writeFile(path, Buffer.from(response.data))
       return head
     },
 

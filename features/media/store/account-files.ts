@@ -81,7 +81,11 @@ export function createAccountFiles(client: AccountClient, fileStorage: FileStora
 
       const path = getDownloadPath(accountId, source, variant)
       const cachedUri = await fileStorage.findFileUri(path)
-      if (cachedUri !== null) return cachedUri
+      if (cachedUri !== null) {
+        // The time only orders evictions, so a full disk must not keep the file from opening.
+        await Promise.allSettled([fileStorage.touchDirectory(getDownloadDirectory(accountId, source.id))])
+        return cachedUri
+      }
 
       const url = variant === 'thumbnail' ? (source.thumbnailUrl ?? source.url) : source.url
       await downloadMedia(client, fileStorage, {
