@@ -14,3 +14,10 @@ it('omits the evening once it is at most one hour away', () => {
 
   expect(presets.map(({ name }) => name)).toEqual(['inOneHour', 'tomorrow', 'nextWeek'])
 })
+
+it.each([
+  ['London', '2027-10-31T00:30:00Z', '2027-10-31T01:30:00Z'],
+  ['New York', '2027-11-07T05:30:00Z', '2027-11-07T06:30:00Z']
+])('offers one elapsed hour when the clocks go back in %s', (_city, now, expected) => {
+  expect(getDueTimePresets(new Date(now))[0]).toEqual({ name: 'inOneHour', date: new Date(expected) })
+})

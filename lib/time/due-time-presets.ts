@@ -1,12 +1,12 @@
 import { addDays } from 'date-fns/addDays'
 import { addHours } from 'date-fns/addHours'
-import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes'
 import { setHours } from 'date-fns/setHours'
 import { startOfDay } from 'date-fns/startOfDay'
-import { daysInWeek } from 'date-fns/constants'
+import { daysInWeek, millisecondsInMinute } from 'date-fns/constants'
 
 const MORNING_HOUR = 9
 const EVENING_HOUR = 18
+const ROUNDING_STEP_MS = 5 * millisecondsInMinute
 
 export interface DueTimePreset {
   name: 'inOneHour' | 'thisEvening' | 'tomorrow' | 'nextWeek'
@@ -15,7 +15,8 @@ export interface DueTimePreset {
 
 /** One hour after `now`, rounded up to five minutes. */
 export function getDefaultDueTime(now: Date | number): Date {
-  return roundToNearestMinutes(addHours(now, 1), { nearestTo: 5, roundingMethod: 'ceil' })
+  // date-fns rounds the wall-clock time, which loses an hour while a daylight saving change repeats it.
+  return new Date(Math.ceil(addHours(now, 1).getTime() / ROUNDING_STEP_MS) * ROUNDING_STEP_MS)
 }
 
 /** Returns the quick choices for a follow-up or reminder, earliest first, in the device's time zone. */
