@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import { isSameDay } from 'date-fns/isSameDay'
 import { useTranslation } from 'react-i18next'
 
 import type { Entity } from '@/adapters/local-ai'
@@ -13,6 +14,7 @@ import { getSavedName } from '@/features/contacts/utils/contact-name'
 import type { Message } from '@/features/messages/schemas/message.schema'
 import { useCreateReminder } from '@/features/reminders/hooks/use-reminders'
 import { MAX_REMINDER_LENGTH } from '@/features/reminders/schemas/reminder.schema'
+import { useReminderStore } from '@/features/reminders/store/reminder-store'
 import { useFormatter } from '@/hooks/use-formatter'
 import { reportError } from '@/lib/error-reporter'
 import { truncateText } from '@/lib/text/truncate-text'
@@ -25,9 +27,26 @@ export function useEntityActions(message: Message, contact: Contact): (entity: E
   const canEditContacts = usePermission('editContacts')
   const { mutate: updateContact } = useUpdateContact()
   const createReminder = useCreateReminder()
+  const reminderStore = useReminderStore()
+
+  function getReminderText(): string {
+    return truncateText(message.body ?? '', MAX_REMINDER_LENGTH)
+  }
+
+  /** The time for a `date` earlier today depends on `now`, so a second tap reuses the time of the first. */
+  function getDueTime(date: Date, now: Date): Date | null {
+    if (date > now) return date
+    const text = getReminderText()
+    const existingTime = reminderStore
+      .getReminders()
+      .filter((reminder) => !reminder.done && reminder.chatId === message.chatId && reminder.text === text)
+      .map((reminder) => new Date(reminder.dueAt))
+      .find((dueAt) => dueAt > now && isSameDay(dueAt, date))
+    return existingTime ?? getReminderTime(date, now)
+  }
 
   async function saveReminder(dueAt: Date, time: string): Promise<void> {
-    const text = truncateText(message.body ?? '', MAX_REMINDER_LENGTH)
+    const text = getReminderText()
     const { id: reminderId } = await createReminder({ chatId: message.chatId, text, dueAt: dueAt.toISOString() })
     showToast({
       message: t('entities.reminderSet', { time }),
@@ -37,7 +56,7 @@ export function useEntityActions(message: Message, contact: Contact): (entity: E
 
   function getRemindAction({ date }: Entity): SheetAction {
     const now = new Date()
-    const dueAt = date && getReminderTime(date, now)
+    const dueAt = date && getDueTime(date, now)
     const action = { label: t('entities.remind'), icon: 'alarm-outline', iconTone: 'ai' } as const
     if (!dueAt) {
       const params = { chatId: message.chatId, messageId: message.id }

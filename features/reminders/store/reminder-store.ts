@@ -15,6 +15,7 @@ export interface ReminderStore {
   state: StoreApi<ReadonlyMap<string, Reminder>>
   restore(): Promise<void>
   getReminders(): Reminder[]
+  /** Returns the existing reminder if one that is not done has the same chat, text and due time. */
   createReminder(input: ReminderInput): Promise<Reminder>
   /** Does nothing if the reminder has been deleted. */
   updateReminder(reminderId: string, patch: Partial<ReminderInput & Pick<Reminder, 'done'>>): Promise<void>
@@ -41,13 +42,21 @@ export function createReminderStore(client: AccountClient, chatCache: ChatCache)
     return reminder
   }
 
+  function findDuplicate({ chatId, text, dueAt }: ReminderInput): Reminder | undefined {
+    return reminders
+      .getRecords()
+      .find((other) => !other.done && other.chatId === chatId && other.text === text && other.dueAt === dueAt)
+  }
+
   return {
     state: reminders.state,
     restore: reminders.restore,
     getReminders: reminders.getRecords,
     createReminder: (input) =>
-      enqueueTask(() =>
-        writeReminder({ ...input, id: createId(), accountId: client.accountId, chatName: '', done: false })
+      enqueueTask(
+        () =>
+          findDuplicate(input) ??
+          writeReminder({ ...input, id: createId(), accountId: client.accountId, chatName: '', done: false })
       ),
     updateReminder: (reminderId, patch) =>
       enqueueTask(async () => {

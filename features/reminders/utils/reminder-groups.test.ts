@@ -40,6 +40,12 @@ describe('groupReminders', () => {
     expect(getIds(groupReminders(reminders, NOW_MS)[0])).toEqual(['2026-03-12T09:00:00', '2026-03-13T09:00:00'])
   })
 
+  it('orders reminders with one due time regardless of the input order', () => {
+    const reminders = [...'caebd'].map((id) => ({ ...createReminder('2026-03-12T09:00:00'), id }))
+
+    expect(groupReminders([...reminders].reverse(), NOW_MS)).toEqual(groupReminders(reminders, NOW_MS))
+  })
+
   it('lists done reminders latest first', () => {
     const reminders = [createReminder('2026-03-01T09:00:00', true), createReminder('2026-03-02T09:00:00', true)]
 

@@ -22,9 +22,14 @@ function getGroupName(reminder: Reminder, nowMs: number): ReminderGroupName {
   return isSameDay(reminder.dueAt, nowMs) ? 'today' : 'upcoming'
 }
 
+/** Storage restores reminders in any order, so equal due times need a tie-breaker. */
+function compareReminders(first: Reminder, second: Reminder): number {
+  return compareTimestamps(first.dueAt, second.dueAt) || (first.id < second.id ? -1 : 1)
+}
+
 /** Returns the groups that are not empty. Done lists the latest reminder first; the others list the earliest first. */
 export function groupReminders(reminders: Reminder[], nowMs: number): ReminderGroup[] {
-  const sortedReminders = [...reminders].sort((first, second) => compareTimestamps(first.dueAt, second.dueAt))
+  const sortedReminders = [...reminders].sort(compareReminders)
   return REMINDER_GROUP_NAMES.map((name) => {
     const members = sortedReminders.filter((reminder) => getGroupName(reminder, nowMs) === name)
     return { name, reminders: name === 'done' ? members.reverse() : members }
