@@ -58,12 +58,16 @@ export interface EntityInput {
   previousText?: string | null
   sentAt: Date | string
   language?: string | null
+  /** The customer's number, whose calling code decides whether an English "3/2" starts with the day. */
+  phone?: string | null
 }
 
 export interface Entity {
   type: 'name' | 'orderNumber' | 'date'
   text: string
   date?: Date
+  /** True if the message states the time of `date`. */
+  hasTime?: boolean
 }
 
 export interface FillField {

@@ -10,7 +10,7 @@ const BODY = 'order 4512 on Friday'
 
 async function setReminderFromDateChip() {
   const app = await openChatWithAi({ body: BODY })
-  await pressButton('Date: Friday')
+  await pressButton(/^Date: /)
   await pressText('Remind')
   await screen.findByText(/^Reminder set/)
   return app

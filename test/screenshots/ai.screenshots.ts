@@ -20,10 +20,22 @@ test('chat tools @arabic', async ({ app, captureScreen }) => {
   await app.pressButton(app.getText('ai:description.action'))
   await captureScreen('suggestion-and-description')
   await app.pressButton(app.getText('actions.discard'))
-  await app.pressText('Friday')
+  await app.pressButton(new RegExp(`^${app.getText('ai:entities.labels.date').split(':')[0]}:`))
   await captureScreen('date-menu')
   await app.pressText(app.getText('ai:entities.remind'))
   await captureScreen('reminder-set')
+})
+
+test('date chips @arabic', async ({ app, site, captureScreen }) => {
+  const contact = { name: 'Nora Quinn', phone: '+447700900123' }
+  const { chat } = await site.addInboundMessage({ contact, body: 'Can you deliver order 4512 on Friday?' })
+  for (const body of ['The rehearsal is next week Thursday around 4', 'Call me in 20 minutes, or tomorrow']) {
+    await site.addInboundMessage({ chatId: chat.id, body })
+  }
+  await app.signIn()
+  await app.pressText(contact.name)
+  await app.locateButton(/: \W?4512/).waitFor()
+  await captureScreen('chips')
 })
 
 test('translate and rewrite', async ({ app, page, site, captureScreen }) => {

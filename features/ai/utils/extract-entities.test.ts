@@ -18,9 +18,23 @@ it('returns entities in reading order', () => {
 
   expect(extractEntities({ text, sentAt: SENT_AT.toISOString(), language: 'en' })).toEqual([
     { type: 'orderNumber', text: '4512' },
-    { type: 'date', text: 'Friday', date: new Date(2027, 4, 14, 9, 0) },
+    { type: 'date', text: 'Friday', date: new Date(2027, 4, 14, 9, 0), hasTime: false },
     { type: 'name', text: 'Maya Collins' }
   ])
+})
+
+it('reads past a run of line breaks', () => {
+  expect(extractTexts('date', `Hi${'\n'.repeat(4000)}Friday`)).toEqual(['Friday'])
+})
+
+it('ignores the sentence that crosses the length limit', () => {
+  const text = 'Friday. '.padEnd(994, 'x') + ' June 25'
+
+  expect(extractTexts('date', text)).toEqual(['Friday'])
+})
+
+it('returns one date for two phrases that mean the same time', () => {
+  expect(extractTexts('date', 'Friday is fine. See you on May 14')).toEqual(['Friday'])
 })
 
 describe('order numbers', () => {

@@ -8,6 +8,7 @@ import { capitalizeName } from '@/features/ai/utils/capitalize-name'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import type { Message } from '@/features/messages/schemas/message.schema'
 
+import { useDateLabel } from '../hooks/use-date-label'
 import { useEntityActions } from '../hooks/use-entity-actions'
 import { MessageChip } from './message-chip'
 
@@ -30,19 +31,23 @@ function formatEntity(entity: Entity): Entity {
 export function EntityChips({ entities, message, contact }: EntityChipsProps): ReactElement {
   const { t } = useTranslation('ai')
   const getActions = useEntityActions(message, contact)
+  const getDateLabel = useDateLabel()
   const [menu, setMenu] = useState<{ title: string; actions: SheetAction[] } | null>(null)
 
   return (
     <>
-      {entities.map(formatEntity).map((entity) => (
-        <MessageChip
-          key={entity.text}
-          label={entity.text}
-          accessibilityLabel={t(`entities.labels.${entity.type}`, { text: entity.text })}
-          icon={ENTITY_ICONS[entity.type]}
-          onPress={() => setMenu({ title: entity.text, actions: getActions(entity) })}
-        />
-      ))}
+      {entities.map(formatEntity).map((entity) => {
+        const label = getDateLabel(entity) ?? entity.text
+        return (
+          <MessageChip
+            key={label}
+            label={label}
+            accessibilityLabel={t(`entities.labels.${entity.type}`, { text: label })}
+            icon={ENTITY_ICONS[entity.type]}
+            onPress={() => setMenu({ title: entity.text, actions: getActions(entity) })}
+          />
+        )
+      })}
       {menu && <ActionSheet isOpen {...menu} onClose={() => setMenu(null)} />}
     </>
   )

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { useAdapters } from '@/context/adapters-context'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { Message } from '@/features/messages/schemas/message.schema'
 import { getPrecedingTeamText } from '@/features/messages/utils/transcript'
 
+import { useMessageEntities } from '../hooks/use-message-entities'
 import { useChatAi } from './chat-ai-context'
 import { EntityChips } from './entity-chips'
 import { ImageDescription } from './image-description'
@@ -17,13 +17,7 @@ interface ChipListProps {
 }
 
 function ChipList({ chat, message, previousText }: ChipListProps): ReactElement | null {
-  const { localAI } = useAdapters()
-  const entities = localAI.extract({
-    text: message.body ?? '',
-    previousText,
-    sentAt: message.createdAt,
-    language: chat.language
-  })
+  const entities = useMessageEntities(chat, message, previousText)
   const image = message.type === 'image' ? message.media : null
   if (entities.length === 0 && !image) return null
 

@@ -1,0 +1,147 @@
+import { format } from 'date-fns/format'
+
+import { getDateLocales } from './date-locales'
+import { findDates } from './find-dates'
+
+/** A Wednesday morning in the device's time zone. */
+const SENT_AT = new Date(2027, 0, 13, 10, 0)
+
+function findEntities(text, language, { phone = null, sentAt = SENT_AT } = {}) {
+  return findDates(text, sentAt, getDateLocales(language, phone)).map((match) => match.entity)
+}
+
+function findTimes(text, language, options) {
+  return findEntities(text, language, options).map(({ date }) => format(date, 'MM-dd HH:mm'))
+}
+
+it.each([
+  ['en', 'Friday the 29th around 4', '01-29 16:00'],
+  ['en', 'Friday 29', '01-29 09:00'],
+  ['es', 'para el viernes 29', '01-29 09:00'],
+  ['es', 'el viernes 29 a las 4 de la tarde', '01-29 16:00'],
+  ['es', 'el viernes 5 de marzo', '03-05 09:00'],
+  ['es', 'el viernes 29 está bien', '01-29 09:00'],
+  ['pt', 'sexta 29 às 16h', '01-29 16:00'],
+  ['pt', 'sexta-feira, dia 29', '01-29 09:00'],
+  ['pt', 'sexta (29)', '01-29 09:00'],
+  ['en', 'Friday morning the 29th', '01-29 09:00'],
+  ['es', 'el viernes, el día 29', '01-29 09:00'],
+  [null, 'sexta 29 às 16h', '01-29 16:00']
+])('joins a weekday with its day number in %s: "%s"', (language, text, expected) => {
+  expect(findTimes(text, language)).toEqual([expected])
+})
+
+it.each([
+  ['en', 'next week Thursday', '01-21 09:00'],
+  ['en', 'for next week, on Thursday at 3', '01-21 15:00'],
+  ['en', 'Thursday next week', '01-21 09:00'],
+  ['en', 'a week on Friday', '01-22 09:00'],
+  ['en', 'book it for a week on Monday', '01-25 09:00'],
+  ['en', 'a week tomorrow', '01-21 09:00'],
+  ['en', 'Friday in two weeks', '01-29 09:00'],
+  ['es', 'el jueves de la próxima semana', '01-21 09:00'],
+  ['es', 'la semana que viene, el jueves', '01-21 09:00'],
+  ['pt', 'quinta da semana que vem', '01-21 09:00'],
+  ['pt', 'semana que vem na quinta-feira às 10h', '01-21 10:00']
+])('joins a weekday with its week in %s: "%s"', (language, text, expected) => {
+  expect(findTimes(text, language)).toEqual([expected])
+})
+
+it.each([
+  ['en', 'Tomorrow 20 people are coming', '01-14 09:00'],
+  ['es', 'mañana 20 personas', '01-14 09:00'],
+  ['es', 'mañana a las diez de la mañana', '01-14 10:00'],
+  ['pt', 'na sexta-feira às 15h', '01-15 15:00'],
+  ['pt', 'amanhã as 9h30', '01-14 09:30']
+])('reads the time of day in %s: "%s"', (language, text, expected) => {
+  expect(findTimes(text, language)).toEqual([expected])
+})
+
+it.each([
+  ['en', 'call me in 20 minutes', '01-13 10:20'],
+  ['en', 'in half an hour', '01-13 10:30'],
+  ['en', 'two hours from now', '01-13 12:00'],
+  ['en', 'for the day after tomorrow', '01-15 09:00'],
+  ['en', 'in 3 months', '04-13 09:00'],
+  ['es', 'llámame en veinte minutos', '01-13 10:20'],
+  ['es', 'dentro de una hora', '01-13 11:00'],
+  ['pt', 'daqui a meia hora', '01-13 10:30'],
+  ['pt', 'em duas semanas', '01-27 09:00']
+])('adds a delay to the time of the message in %s: "%s"', (language, text, expected) => {
+  expect(findTimes(text, language)).toEqual([expected])
+})
+
+it.each([
+  ['en', 'in the evening on the 18th', '01-18 09:00'],
+  ['en', 'on the twenty-first', '01-21 09:00'],
+  ['en', 'the wedding is on December 4', '12-04 09:00'],
+  ['en', "roses for Valentine's Day", '02-14 09:00'],
+  ['es', 'para el día 21', '01-21 09:00'],
+  ['es', 'el día 21 me viene bien', '01-21 09:00'],
+  ['es', 'el quince de marzo', '03-15 09:00'],
+  ['es', 'el 20 del mes que viene', '02-20 09:00'],
+  ['pt', 'dia 21', '01-21 09:00'],
+  ['pt', 'dia 21 pode ser?', '01-21 09:00'],
+  ['pt', 'dia vinte e um de março', '03-21 09:00']
+])('reads a day of the month in %s: "%s"', (language, text, expected) => {
+  expect(findTimes(text, language)).toEqual([expected])
+})
+
+it.each(['June 18th or 19th', 'the 18th or 19th of June'])('applies the month to both days of "%s"', (text) => {
+  expect(findTimes(text, 'en')).toEqual(['06-18 09:00', '06-19 09:00'])
+})
+
+it.each([
+  ['I was wondering if you can deliver on Friday', '01-15 09:00'],
+  ["I've got a wedding on Sunday", '01-17 09:00']
+])('does not read "%s" as a past event', (text, expected) => {
+  expect(findTimes(text, 'en')).toEqual([expected])
+})
+
+it.each([
+  ['en', 'Monday the 29th'],
+  ['en', 'the Friday after next'],
+  ['en', 'the first Friday of next month'],
+  ['en', 'Next week is better, maybe Thursday'],
+  ['en', 'in March, on the 5th'],
+  ['en', 'every Sunday'],
+  ['en', 'not tomorrow'],
+  ['en', 'May 3, 30 people'],
+  ['en', 'May one of you call me?'],
+  ['pt', 'a segunda foto'],
+  ['es', 'el viernes pasado'],
+  ['es', 'lo pedí el lunes'],
+  ['es', 'el 20 por ciento'],
+  ['es', 'en 3 días hábiles'],
+  ['pt', 'sexta passada'],
+  ['pt', 'em março, no dia 5'],
+  ['pt', 'bom dia 2 buquês'],
+  ['pt', 'vai ter rosas?']
+])('finds no date in %s: "%s"', (language, text) => {
+  expect(findTimes(text, language)).toEqual([])
+})
+
+it.each([
+  ['+447700900123', '02-03 09:00'],
+  ['+12025550142', '03-02 09:00']
+])('reads "3/2" from %s as %s', (phone, expected) => {
+  expect(findTimes('pick up 3/2', 'en', { phone })).toEqual([expected])
+})
+
+it.each([
+  ['London', '2027-10-31T00:30:00Z'],
+  ['London', '2027-03-28T00:30:00Z'],
+  ['New York', '2027-11-07T05:30:00Z']
+])('adds elapsed time across the clock change in %s after %s', (_city, timestamp) => {
+  const sentAt = new Date(timestamp)
+
+  const [{ date }] = findEntities('In one hour', 'en', { sentAt })
+
+  expect(date - sentAt).toBe(60 * 60 * 1000)
+})
+
+it('returns the phrase as the customer wrote it', () => {
+  const [{ text }] = findEntities('Quero duas na sexta-feira às 15h, por favor', 'pt')
+
+  expect(text).toBe('sexta-feira às 15h')
+})

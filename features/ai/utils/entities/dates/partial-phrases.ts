@@ -1,0 +1,102 @@
+import type { ParsedResult } from 'chrono-node'
+import { isSameDay } from 'date-fns/isSameDay'
+
+import { CONNECTOR_SOURCE, NEXT_MONTH_SOURCE, NEXT_WEEK_SOURCE } from './vocabulary'
+
+interface Context {
+  prefixPattern: RegExp
+  suffixPattern: RegExp
+}
+
+const UNIT_SOURCE = '(?:day|week|month|year|d[ií]a|semana|m[eê]s|mese|a[ñn]o)s?'
+const UNPARSED_YEAR_PATTERN = new RegExp(
+  String.raw`^(?:${CONNECTOR_SOURCE}(?:\w+ (?:thousand|hundred)|nineteen|twenty|(?:2 )?mil|(?:19|20)\d\d)\b|[,/-]\d\d)`,
+  'i'
+)
+const DAY_PART_SOURCE = '(?:morning|afternoon|evening|night|(?:en la|de|à) (?:mañana|manhã|tarde|noche|noite))'
+const ADJACENCY_PATTERN = new RegExp(`^[ (-]*${DAY_PART_SOURCE}?${CONNECTOR_SOURCE}$`, 'i')
+
+function createContext(prefixSources: string[], suffixSources: string[]): Context {
+  return {
+    prefixPattern: new RegExp(`(?:${prefixSources.join('|')})(?: -)?${CONNECTOR_SOURCE}$`, 'i'),
+    suffixPattern: new RegExp(String.raw`^${CONNECTOR_SOURCE}(?:${suffixSources.join('|')})\b`, 'i')
+  }
+}
+
+/** Text beside any result that changes its day: "two days before", "last year" or "not". */
+const DATE_CONTEXT = createContext(
+  [
+    String.raw`\b${UNIT_SOURCE} (?:before|after|from|antes|despu[eé]s|depois|a partir|desde)`,
+    String.raw`\b(?:last|previous|following|pasado)(?: ${UNIT_SOURCE})?|[uú]ltim[oa]|semana (?:pass?ada|anterior)`,
+    String.raw`${NEXT_MONTH_SOURCE}|\d{4}[/-]|[$€£]|\bnot`
+  ],
+  [
+    `(?:last|next|following|previous|pr[oó]ximo) ${UNIT_SOURCE}|${NEXT_MONTH_SOURCE}|a[ñn]o que`,
+    `(?:${UNIT_SOURCE} )?(?:pass?ad[oa]|anterior|siguiente|seguinte|after next)|ago|atr[aá]s|h[aá]biles|[uú]teis`
+  ]
+)
+
+/** Text that changes which weekday is meant: "every Sunday", "first Sunday", "Friday 7.6", or "next week" in the same sentence. */
+const WEEKDAY_CONTEXT = createContext(
+  [
+    String.raw`\b(?:every|each|cada|los|tod[oa]s?)`,
+    String.raw`\b(?:first|second|third|\dth|primer|segundo|tercer|cuarto|terceir[oa]|[ao] 1|(?<!of |all )day)`,
+    String.raw`(?:${NEXT_WEEK_SOURCE}|${NEXT_MONTH_SOURCE})[^\n.!?]*`
+  ],
+  [
+    String.raw`week|\d\d?(?:st|nd|rd|th|[./]\d+)|el \d\d?`,
+    String.raw`[^\n.!?]*(?:${NEXT_WEEK_SOURCE}|${NEXT_MONTH_SOURCE}|from now)`
+  ]
+)
+
+function hasContext({ index, text }: ParsedResult, message: string, context: Context): boolean {
+  return (
+    context.prefixPattern.test(message.slice(0, index)) ||
+    context.suffixPattern.test(message.slice(index + text.length))
+  )
+}
+
+function isOnlyWeekday({ start }: ParsedResult): boolean {
+  return start.isCertain('weekday') && !start.isCertain('day')
+}
+
+function isCalendarDate({ start }: ParsedResult): boolean {
+  return (start.isCertain('day') || start.isCertain('month')) && !start.tags().has('casualReference/tomorrow')
+}
+
+function areAdjacent(first: ParsedResult, second: ParsedResult, message: string): boolean {
+  const [earlier, later] = first.index < second.index ? [first, second] : [second, first]
+  return ADJACENCY_PATTERN.test(message.slice(earlier.index + earlier.text.length, later.index))
+}
+
+/** Returns true for the "5th" of "in March, on the 5th", which is parsed as the next 5th of any month. */
+function hasOtherMonth({ start }: ParsedResult, results: ParsedResult[]): boolean {
+  if (!start.isCertain('day') || start.isCertain('month')) return false
+  return results.some(
+    ({ start: other }) =>
+      other.isCertain('month') && !other.isCertain('year') && other.get('month') !== start.get('month')
+  )
+}
+
+/** Returns true if a year follows `result`, or if its year is a quantity: "May 3, 30 people". */
+function hasMisreadYear({ start, index, text }: ParsedResult, message: string): boolean {
+  const followingText = message.slice(index + text.length)
+  if (!start.isCertain('year')) return start.isCertain('month') && UNPARSED_YEAR_PATTERN.test(followingText)
+  return !start.isCertain('hour') && / \d\d$/.test(text) && /^ [a-z]/i.test(followingText)
+}
+
+/** Returns true if `result`, one of the `results` for `message`, omits or contradicts a part of its phrase. */
+export function isPartialPhrase(result: ParsedResult, results: ParsedResult[], message: string): boolean {
+  const { start } = result
+  if (start.isCertain('weekday') && start.get('weekday') !== start.date().getDay()) return true
+  if (hasContext(result, message, DATE_CONTEXT)) return true
+  if (hasOtherMonth(result, results) || hasMisreadYear(result, message)) return true
+  if (/^next week$/i.test(result.text)) return results.length > 1
+
+  // chrono-node parses "Monday in two months" as two results, and neither is the day that is meant.
+  const neighbours = results.filter(
+    (other) => !isSameDay(other.date(), result.date()) && areAdjacent(result, other, message)
+  )
+  if (!isOnlyWeekday(result)) return result.tags().has('result/relativeDate') && neighbours.some(isOnlyWeekday)
+  return hasContext(result, message, WEEKDAY_CONTEXT) || neighbours.some(isCalendarDate)
+}

@@ -1,0 +1,43 @@
+import type { ParsedResult } from 'chrono-node'
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
+
+/** A date without a year that would be further ahead than this is in the last month, unless its clause is a future one. */
+const MAX_IMPLIED_DAY_COUNT = 334
+
+/** Tells "in 3 days" and "a week from Friday" from a duration such as "3 days". */
+const DELAY_PATTERN =
+  /\b(?:in|within|en|dentro de|em|daqui|dans) (?!the)(?!.*\bse[cg])|(?:day|week|month)s? (?:from|after|before) \w|from now|next week/i
+/** "now", and words such as "sat" and "ter" that also abbreviate a weekday. */
+const NON_DATE_WORD_PATTERN =
+  /^\W*(?:now|ahora|agora|maintenant|jetzt|(?:on )?weekday|(?:this )?(?!fri|thu|tue|hoy)[a-z]{2,3})\W*$|last night/i
+
+const PAST_VERB_SOURCE = [
+  "ordered|bought|purchased|placed|paid|received|arrived|came|sent|called|since|(?<!(?:ve|has|'s) )got",
+  '(?:was|were)(?! (?:just )?(?:wonder|hop|think|plann|look)ing)(?: (?:supposed|meant|due) to)?',
+  'pedí|compré|pagué|recibí|llegó|hice|pedi|comprei|paguei|recebi|chegou|fiz'
+].join('|')
+const CLAUSE_END_SOURCE = 'and|but|for|by|until|will|would|to|if|can|could|so|y|pero|para|hasta|e|mas|pra|até'
+const PAST_CLAUSE_PATTERN = new RegExp(
+  String.raw`\b(?:${PAST_VERB_SOURCE})(?![a-z])(?:(?! (?:${CLAUSE_END_SOURCE}) )[^\n.,;!?])*$`,
+  'i'
+)
+const FUTURE_CLAUSE_PATTERN = /(?:\b(?:will|going to|book|voy a|vamos|vou|reservar?)|'ll|[aei]r(?:é|ei)) [^\n.!?]*$/i
+const FUTURE_WORD_PATTERN = /tomorrow|next|^in |mañana|amanhã|próxim/i
+
+export function isDuration(result: ParsedResult): boolean {
+  return result.tags().has('result/relativeDate') && !DELAY_PATTERN.test(result.text)
+}
+
+export function hasDay(result: ParsedResult): boolean {
+  const { start, text } = result
+  if (result.tags().has('result/relativeDate')) return start.isCertain('month')
+  return (start.isCertain('day') || start.isCertain('weekday')) && !NON_DATE_WORD_PATTERN.test(text)
+}
+
+export function isPast({ start, index, text, refDate }: ParsedResult, message: string): boolean {
+  const precedingText = message.slice(0, index)
+  if (PAST_CLAUSE_PATTERN.test(precedingText) && !FUTURE_WORD_PATTERN.test(text)) return true
+  const dayCount = differenceInCalendarDays(start.date(), refDate)
+  if (dayCount < 0) return true
+  return dayCount > MAX_IMPLIED_DAY_COUNT && !start.isCertain('year') && !FUTURE_CLAUSE_PATTERN.test(precedingText)
+}
