@@ -8,7 +8,7 @@ import { createChatActions, type ChatActions } from '@/features/chats/store/chat
 import { createChatCache, type ChatCache } from '@/features/chats/store/chat-cache'
 import { watchChatCounts } from '@/features/chats/store/chat-counts'
 import { createAccountFiles, type AccountFiles } from '@/features/media/store/account-files'
-import { createMessageCache, type MessageCache } from '@/features/messages/store/message-cache'
+import { createMessageStore, type MessageStore } from '@/features/messages/store/message-store'
 import {
   createAccountNotifications,
   type AccountNotifications
@@ -32,7 +32,7 @@ export interface AccountSession {
   files: AccountFiles
   chatCache: ChatCache
   chatActions: ChatActions
-  messageCache: MessageCache
+  messageStore: MessageStore
   outbox: Outbox
   sync: Sync
   aiStore: AiStore
@@ -73,10 +73,10 @@ export function createAccountSession(
   const files = createAccountFiles(client, adapters.media.fileStorage)
   const chatCache = createChatCache(client, getAccount)
   const chatActions = createChatActions(client, chatCache)
-  const messageCache = createMessageCache(client, chatCache.syncCursor.ensureCursor)
-  const outbox = createOutbox(client, files, messageCache)
+  const messageStore = createMessageStore(client, chatCache.getChat)
+  const outbox = createOutbox(client, files, messageStore)
   const { readMarks } = chatActions
-  const sync = createSync({ client, chatCache, messageCache, outbox, readMarks, refreshRole, resetCache })
+  const sync = createSync({ client, chatCache, messageStore, outbox, readMarks, refreshRole, resetCache })
   const aiStore = createAiStore(client)
   const reminders = createReminderStore(client, chatCache)
   const notifications = createAccountNotifications({
@@ -92,7 +92,7 @@ export function createAccountSession(
   })
 
   chatCache.onChatRemoved((removedChat) => {
-    messageCache.deleteMessages(removedChat.chatId)
+    messageStore.deleteChat(removedChat.chatId)
     aiStore.deleteChatResults(removedChat.chatId)
     outbox.recoverUnsentText(removedChat).catch(reportError)
   })
@@ -120,7 +120,7 @@ export function createAccountSession(
     // The offset is otherwise written only when it changes.
     client.siteClock.storeOffset()
     chatCache.clear()
-    messageCache.clear()
+    messageStore.clear()
     aiStore.clear()
     await Promise.all([storageCleared, client.queryClient.resetQueries()])
     // The reset hides which chats became inaccessible. Loading one that did offers its unsent text.
@@ -133,7 +133,7 @@ export function createAccountSession(
     files,
     chatCache,
     chatActions,
-    messageCache,
+    messageStore,
     outbox,
     aiStore,
     sync,
@@ -147,7 +147,7 @@ export function createAccountSession(
         client.siteClock.restore(),
         client.queryPersister.restoreQueries(),
         chatCache.restore(),
-        messageCache.restore(),
+        messageStore.restore(),
         reminders.restore(),
         notifications.restore()
       ])

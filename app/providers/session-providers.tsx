@@ -5,7 +5,7 @@ import { AccountClientContext } from '@/context/account-client-context'
 import { AiStoreContext } from '@/features/ai/store/ai-store'
 import { ChatActionsContext } from '@/features/chats/store/chat-actions'
 import { ChatCacheContext } from '@/features/chats/store/chat-cache'
-import { MessageCacheContext } from '@/features/messages/store/message-cache'
+import { MessageStoreContext } from '@/features/messages/store/message-store'
 import { OutboxContext } from '@/features/outbox/hooks/use-outbox'
 import { ReminderStoreContext } from '@/features/reminders/store/reminder-store'
 import { SyncContext } from '@/features/sync/hooks/use-sync'
@@ -24,7 +24,7 @@ export function SessionProviders({
       <QueryClientProvider client={session.client.queryClient}>
         <ChatCacheContext value={session.chatCache}>
           <ChatActionsContext value={session.chatActions}>
-            <MessageCacheContext value={session.messageCache}>
+            <MessageStoreContext value={session.messageStore}>
               <OutboxContext value={session.outbox}>
                 <SyncContext value={session.sync}>
                   <AiStoreContext value={session.aiStore}>
@@ -32,7 +32,7 @@ export function SessionProviders({
                   </AiStoreContext>
                 </SyncContext>
               </OutboxContext>
-            </MessageCacheContext>
+            </MessageStoreContext>
           </ChatActionsContext>
         </ChatCacheContext>
       </QueryClientProvider>

@@ -96,7 +96,7 @@ describe('Search', () => {
 
     await pressText('Do you have tulips?')
 
-    expect(await screen.findByTestId('target-preview')).toHaveTextContent(/Do you have tulips\?/)
+    await waitFor(() => expect(screen.getByTestId('message-list')).toHaveTextContent(/Do you have tulips\?/))
   })
 
   it('opens a stored message while offline', async () => {

@@ -11,20 +11,19 @@ import { ChatFooter } from '@/features/composer/components/chat-footer'
 import { TypingNotice } from '@/features/composer/components/typing-notice'
 import { useComposerControls } from '@/features/composer/hooks/use-composer-controls'
 import { useChatOnScreen } from '@/features/notifications/hooks/use-notifications'
-import type { Timeline } from '@/features/outbox/hooks/use-timeline'
+import { useTimeline } from '@/features/outbox/hooks/use-timeline'
 
 import { useIsOnScreen } from '../hooks/use-is-on-screen'
-import { useMarkAsRead } from '../hooks/use-mark-as-read'
 import { ChatHeader } from './header/chat-header'
 import { ChatStrip } from './header/chat-strip'
 import { MessageHistory } from './message-list/message-history'
 
-export function Conversation({ chat, timeline }: { chat: Chat; timeline: Timeline }): ReactElement {
+export function Conversation({ chat }: { chat: Chat }): ReactElement {
+  const timeline = useTimeline(chat)
   const insets = useSafeAreaInsets()
   const isWindowExpired = useIsWindowExpired(chat.lastInboundAt)
   const controls = useComposerControls(chat.id, isWindowExpired)
   const isOnScreen = useIsOnScreen()
-  useMarkAsRead(chat, timeline.messages, isOnScreen)
   useChatOnScreen(chat.id, isOnScreen)
 
   const header = <ChatHeader chat={chat} onAddNote={controls.isRecording ? null : controls.openNote} />
@@ -38,7 +37,7 @@ export function Conversation({ chat, timeline }: { chat: Chat; timeline: Timelin
             <ChatStrip chat={chat} />
             <MessageHistory
               chat={chat}
-              latestTimeline={timeline}
+              timeline={timeline}
               isWindowExpired={isWindowExpired}
               onReply={controls.quoteMessage}
             />

@@ -1,26 +1,29 @@
-import { useEffect, useRef } from 'react'
+import { useEffect, useRef, useState } from 'react'
 
-import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { useChatActions } from '@/features/chats/store/chat-actions'
-import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
+import type { Message } from '@/features/messages/schemas/message.schema'
+import { findReadMark } from '@/features/messages/utils/unread-messages'
 import { reportError } from '@/lib/error-reporter'
 
-/** Marks `chat` as read up to the newest of `messages`, while it is on screen. */
-export function useMarkAsRead(chat: Chat, messages: TimelineMessage[], isOnScreen: boolean): void {
+import { useIsOnScreen } from './use-is-on-screen'
+
+/** Marks the chat as read while it is on screen. Call the returned function with the newest visible site message. */
+export function useMarkAsRead(chatId: string, unreadMessages: Message[]): (message: Message | undefined) => void {
   const { readMarks } = useChatActions()
+  const isOnScreen = useIsOnScreen()
+  const [visibleMessage, setVisibleMessage] = useState<Message>()
   // A failed request restores `unreadCount`. Without this, that would repeat the request in a loop.
   const requestedMessageIdRef = useRef<string | null>(null)
-
-  const chatId = chat.id
-  const hasUnread = chat.unreadCount > 0
-  const lastMessageId = messages.findLast((message) => message.outboxEntryId === null)?.id
+  const messageId = visibleMessage && findReadMark(unreadMessages, visibleMessage)?.id
 
   useEffect(() => {
     if (!isOnScreen) {
       requestedMessageIdRef.current = null
-    } else if (hasUnread && lastMessageId !== undefined && lastMessageId !== requestedMessageIdRef.current) {
-      requestedMessageIdRef.current = lastMessageId
-      readMarks.submitMark(chatId, lastMessageId).catch(reportError)
+    } else if (messageId !== undefined && messageId !== requestedMessageIdRef.current) {
+      requestedMessageIdRef.current = messageId
+      readMarks.submitMark(chatId, messageId).catch(reportError)
     }
-  }, [isOnScreen, chatId, hasUnread, lastMessageId, readMarks])
+  }, [isOnScreen, chatId, messageId, readMarks])
+
+  return setVisibleMessage
 }

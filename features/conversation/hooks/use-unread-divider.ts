@@ -1,12 +1,11 @@
-import { useEffect, useState } from 'react'
+import { useState } from 'react'
 
 import type { Chat } from '@/features/chats/schemas/chat.schema'
+import { useMessagePage } from '@/features/messages/queries/use-queries'
 import type { Timeline } from '@/features/outbox/hooks/use-timeline'
 
-import { findFirstUnreadMessage } from '../utils/unread-messages'
-
 /** Limits the pages that are loaded to reach the first unread message. */
-const MAX_UNREAD_COUNT = 200
+const MAX_UNREAD_COUNT = 500
 
 interface UnreadDivider {
   /** The first unread message. It is undefined until that message is loaded, and never changes afterwards. */
@@ -16,23 +15,18 @@ interface UnreadDivider {
   hideDivider: () => void
 }
 
-/** Locates the first message that was unread when the chat opened, and loads older pages if it is on one. */
+/** Locates the first message that was unread when the chat opened, and fills the gaps until it is loaded. */
 export function useUnreadDivider(chat: Chat, timeline: Timeline): UnreadDivider {
-  const { messages, hasOlder, isLoadingOlder, error, loadOlder } = timeline
-  // Opening the chat marks it read, so the divider uses the state from before that.
-  const [unreadState, setUnreadState] = useState({ unreadCount: chat.unreadCount, lastInboundAt: chat.lastInboundAt })
-  const [messageId, setMessageId] = useState<string>()
+  const [divider, setDivider] = useState<{ messageId?: string; count: number }>({ count: chat.unreadCount })
+  const [firstUnreadMessage] = timeline.unreadMessages
+  const isSearching = divider.messageId === undefined && divider.count > 0
+  if (isSearching && (firstUnreadMessage || chat.unreadCount === 0)) {
+    setDivider({ messageId: firstUnreadMessage?.id, count: chat.unreadCount })
+  }
 
-  const count = unreadState.unreadCount
-  const isSearching = messageId === undefined && count > 0 && count <= MAX_UNREAD_COUNT
-  const firstUnreadMessage = isSearching ? findFirstUnreadMessage(messages, unreadState) : null
-  if (firstUnreadMessage) setMessageId(firstUnreadMessage.id)
+  const shouldLoadOlder = isSearching && !timeline.isRefreshing && chat.unreadCount <= MAX_UNREAD_COUNT
+  const newestGap = shouldLoadOlder ? timeline.items.findLast((item) => item.type === 'gap') : undefined
+  useMessagePage(chat.id, newestGap?.olderPage ?? null)
 
-  const isOnOlderPage = isSearching && hasOlder && messages.filter(({ direction }) => direction === 'in').length < count
-  const shouldLoadOlder = isOnOlderPage && !isLoadingOlder && error === null
-  useEffect(() => {
-    if (shouldLoadOlder) loadOlder()
-  }, [shouldLoadOlder, loadOlder])
-
-  return { messageId, count, hideDivider: () => setUnreadState({ ...unreadState, unreadCount: 0 }) }
+  return { messageId: divider.messageId, count: divider.count, hideDivider: () => setDivider({ ...divider, count: 0 }) }
 }

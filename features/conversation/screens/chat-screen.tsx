@@ -5,7 +5,6 @@ import { Header } from '@/components/common/header'
 import { Screen } from '@/components/common/screen'
 import { ChatPlaceholder } from '@/features/chats/components/chat-placeholder'
 import { useChat } from '@/features/chats/queries/use-queries'
-import { useTimeline } from '@/features/outbox/hooks/use-timeline'
 import type { RootScreenProps } from '@/types/navigation'
 
 import { Conversation } from '../components/conversation'
@@ -15,9 +14,8 @@ export function ChatScreen({ route }: RootScreenProps<'Chat'>): ReactElement {
   const { t } = useTranslation('conversation')
   const { chatId } = route.params
   const { chat, ...chatStatus } = useChat(chatId)
-  const timeline = useTimeline(chatId)
 
-  if (chat) return <Conversation key={chatId} chat={chat} timeline={timeline} />
+  if (chat) return <Conversation key={chatId} chat={chat} />
   return (
     <Screen background='chatBackground' header={<Header hasBackButton title={t('title')} />}>
       <ChatPlaceholder {...chatStatus} skeleton={<HistorySkeleton />} />

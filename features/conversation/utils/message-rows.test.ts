@@ -9,7 +9,7 @@ function getLocalTimestamp(day: number, hours: number, minutes: number) {
 const firstMessage = createTimelineMessage({ direction: 'out', authorId: 'sam', createdAt: getLocalTimestamp(4, 9, 0) })
 
 it('groups one author’s messages that are at most five minutes apart', () => {
-  const rows = createMessageRows([firstMessage, { ...firstMessage, createdAt: getLocalTimestamp(4, 9, 5) }], false)
+  const rows = createMessageRows([firstMessage, { ...firstMessage, createdAt: getLocalTimestamp(4, 9, 5) }])
 
   expect(rows.map((row) => row.isFirstInGroup)).toEqual([true, false])
 })
@@ -20,7 +20,7 @@ it.each([
   ['the customer', { direction: 'in', authorId: null }],
   ['a note', { type: 'note' }]
 ] as const)('starts a group for %s', (_description, fields) => {
-  const rows = createMessageRows([firstMessage, { ...firstMessage, ...fields }], false)
+  const rows = createMessageRows([firstMessage, { ...firstMessage, ...fields }])
 
   expect(rows[1].isFirstInGroup).toBe(true)
 })
@@ -29,9 +29,9 @@ it('starts a day at local midnight', () => {
   const timestamps = [getLocalTimestamp(4, 9, 0), getLocalTimestamp(4, 23, 59), getLocalTimestamp(5, 0, 0)]
   const messages = timestamps.map((createdAt) => createTimelineMessage({ createdAt }))
 
-  expect(createMessageRows(messages, false).map((row) => row.isFirstOfDay)).toEqual([true, false, true])
+  expect(createMessageRows(messages).map((row) => row.isFirstOfDay)).toEqual([true, false, true])
 })
 
 it('omits the first day separator while older messages are not loaded', () => {
-  expect(createMessageRows([firstMessage], true)[0].isFirstOfDay).toBe(false)
+  expect(createMessageRows([{ type: 'gap' }, firstMessage])[1].isFirstOfDay).toBe(false)
 })

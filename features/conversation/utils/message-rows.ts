@@ -1,7 +1,9 @@
 import { millisecondsInMinute } from 'date-fns/constants'
 import { isSameDay } from 'date-fns/isSameDay'
 
+import type { MessageGap } from '@/features/messages/utils/message-gaps'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
+import type { TimelineItem } from '@/features/outbox/utils/timeline'
 
 const MAX_GROUP_GAP_MS = 5 * millisecondsInMinute
 
@@ -11,14 +13,18 @@ export interface MessageRowData {
   isFirstInGroup: boolean
 }
 
+export type TimelineRow = MessageRowData | MessageGap
+
 /**
- * Returns one row per message. While `hasOlderMessages`, the first message gets no day separator: its day may continue
- * on the next page, and removing the separator then would shift the list.
+ * Returns one row per item. The first message after a leading gap gets no day separator: its day may continue on the
+ * next page, and removing the separator then would shift the list.
  */
-export function createMessageRows(messages: TimelineMessage[], hasOlderMessages: boolean): MessageRowData[] {
-  return messages.map((message, index) => {
-    const previousMessage = messages[index - 1]
-    if (previousMessage === undefined) return { message, isFirstOfDay: !hasOlderMessages, isFirstInGroup: true }
+export function createMessageRows(items: TimelineItem[]): TimelineRow[] {
+  return items.map((message, index) => {
+    if (message.type === 'gap') return message
+    const previousMessage = items[index - 1]
+    if (previousMessage === undefined) return { message, isFirstOfDay: true, isFirstInGroup: true }
+    if (previousMessage.type === 'gap') return { message, isFirstOfDay: false, isFirstInGroup: true }
 
     const isFirstOfDay = !isSameDay(previousMessage.createdAt, message.createdAt)
     return { message, isFirstOfDay, isFirstInGroup: isFirstOfDay || !isSameGroup(previousMessage, message) }

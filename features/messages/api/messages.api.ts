@@ -30,10 +30,12 @@ export async function fetchMessagePage(
     schema: messagePageSchema,
     signal
   })
-  // Paging on with a repeated cursor would never end.
-  if (page.nextCursor === params.cursor) throw new ApiError('invalid_response')
   // Each message carries its current reactions, so a reaction in a page is at best redundant.
-  return { ...page, items: page.items.filter((message) => message.type !== 'reaction') }
+  const items = page.items.filter((message) => message.type !== 'reaction')
+  // Paging could not advance past a repeated cursor, or past a page that holds no readable message.
+  const isStuck = page.nextCursor !== null && (page.nextCursor === params.cursor || items.length === 0)
+  if (isStuck) throw new ApiError('invalid_response')
+  return { ...page, items }
 }
 
 export function postMessage(

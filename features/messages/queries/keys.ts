@@ -1,8 +1,11 @@
+import type { MessagePageParams } from '../api/messages.api'
+
 export const messageKeys = {
-  recent: (chatId: string) => ['recent-messages', chatId] as const,
-  jumpTarget: (chatId: string, messageId?: string) => ['message-jump-target', chatId, messageId] as const,
-  histories: ['message-history'] as const,
-  chatHistories: (chatId: string) => [...messageKeys.histories, chatId] as const,
-  history: (chatId: string, aroundMessageId?: string) =>
-    [...messageKeys.chatHistories(chatId), aroundMessageId ?? null] as const
+  histories: ['chat-history'] as const,
+  history: (chatId: string) => [...messageKeys.histories, chatId] as const,
+  /** These queries hold only the state of a request. Its messages go into the chat's history. */
+  requests: ['message-request'] as const,
+  refresh: (chatId: string, revision: number, connectionId: string | null) =>
+    [...messageKeys.requests, chatId, 'refresh', revision, connectionId] as const,
+  page: (chatId: string, params: MessagePageParams | null) => [...messageKeys.requests, chatId, 'page', params] as const
 }

@@ -1,32 +1,42 @@
-import type { InfiniteData, QueryKey, UseInfiniteQueryOptions } from '@tanstack/react-query'
+import { queryOptions, skipToken, type QueryState } from '@tanstack/react-query'
 
 import { isApiError } from '@/lib/network/api-error'
 
 import type { MessagePageParams } from '../api/messages.api'
-import type { MessagePage } from '../schemas/message.schema'
-import type { MessageCache } from '../store/message-cache'
+import type { MessageStore } from '../store/message-store'
+import type { ChatHistory } from '../utils/chat-history'
+import { needsRefresh, type ChatState } from '../utils/history-freshness'
 import { messageKeys } from './keys'
 
 const RETRY_INTERVAL_MS = 15_000
 
-/** Pages run newest first, so the next page is older and the previous page is newer. */
-export function getMessageHistoryOptions(
-  messageCache: MessageCache,
-  chatId: string,
-  aroundMessageId?: string
-): UseInfiniteQueryOptions<MessagePage, Error, InfiniteData<MessagePage>, QueryKey, MessagePageParams> {
-  return {
-    queryKey: messageKeys.history(chatId, aroundMessageId),
-    queryFn: ({ pageParam, signal }) => messageCache.fetchPage(chatId, pageParam, signal),
-    initialPageParam: { aroundMessageId },
-    getNextPageParam: ({ nextCursor }) => (nextCursor ? { cursor: nextCursor } : null),
-    getPreviousPageParam: ({ previousCursor }) => (previousCursor ? { cursor: previousCursor } : null),
-    // Sync invalidates an open chat that changed. A closed chat's pages are dropped, so opening it fetches again.
-    staleTime: Infinity,
-    gcTime: 0,
-    // Sync reports each change once, and repeats only the fetches that could not reach the site.
-    refetchInterval: ({ state }) => isApiError(state.error, 'server', 'rate_limited') && RETRY_INTERVAL_MS,
-    // Structural sharing compares by index, so one new message would copy every other.
-    structuralSharing: false
-  }
+const REQUEST_OPTIONS = {
+  gcTime: 0,
+  refetchInterval: ({ state }: { state: QueryState<null> }) =>
+    isApiError(state.error, 'server', 'rate_limited') && RETRY_INTERVAL_MS
+}
+
+/** Keeps an open chat current. The key changes with each revision and connection, which checks `history` again. */
+export function getRefreshOptions(
+  messageStore: MessageStore,
+  chat: ChatState,
+  history: ChatHistory | undefined,
+  connectionId: string | null
+) {
+  return queryOptions({
+    ...REQUEST_OPTIONS,
+    queryKey: messageKeys.refresh(chat.id, chat.revision, connectionId),
+    queryFn: () => messageStore.refreshChat(chat.id).then(() => null),
+    enabled: history !== undefined && needsRefresh(history, chat, connectionId)
+  })
+}
+
+/** Null `params` make no request. */
+export function getMessagePageOptions(messageStore: MessageStore, chatId: string, params: MessagePageParams | null) {
+  return queryOptions({
+    ...REQUEST_OPTIONS,
+    queryKey: messageKeys.page(chatId, params),
+    queryFn: params ? ({ signal }) => messageStore.loadPage(chatId, params, signal).then(() => null) : skipToken,
+    staleTime: Infinity
+  })
 }

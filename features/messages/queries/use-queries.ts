@@ -1,81 +1,50 @@
-import { useInfiniteQuery, useQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query'
+import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { useStore } from 'zustand'
 
-import { MESSAGE_PAGE_SIZE } from '../api/messages.api'
-import type { Message, MessagePage } from '../schemas/message.schema'
-import { useMessageCache } from '../store/message-cache'
-import { combineMessages } from '../utils/recent-messages'
-import { messageKeys } from './keys'
-import { getMessageHistoryOptions } from './options'
+import type { MessagePageParams } from '../api/messages.api'
+import type { Message } from '../schemas/message.schema'
+import { useMessageStore } from '../store/message-store'
+import { EMPTY_HISTORY, findMessage, type ChatHistory } from '../utils/chat-history'
+import type { ChatState } from '../utils/history-freshness'
+import { getMessagePageOptions, getRefreshOptions } from './options'
 
-export interface MessageList<Item> {
-  /** Oldest first. */
-  messages: Item[]
-  /** Whether there is nothing to show yet. */
-  isLoading: boolean
-  /** Whether the site has answered. Until then, `messages` comes from storage. */
-  isFetched: boolean
-  /** The latest failure, which may accompany cached messages. */
+export interface RefreshState {
+  /** Whether the newest messages are being read from storage or fetched. */
+  isRefreshing: boolean
+  /** Why they could not be loaded. Stored messages may still be shown. */
   error: Error | null
-  hasOlder: boolean
-  hasNewer: boolean
-  isLoadingOlder: boolean
-  isLoadingNewer: boolean
-  loadOlder(): void
-  loadNewer(): void
-  /** Repeats the request that failed, or else fetches the loaded pages again. */
-  refetch(): void
+  retryRefresh(): void
 }
 
-/** Loads a chat's newest messages, or those around `aroundMessageId`. Live reactions are separate items. */
-export function useMessages(chatId: string, aroundMessageId?: string): MessageList<Message> {
-  const messageCache = useMessageCache()
-  const { data: recent } = useQuery(messageCache.getRecentOptions(chatId))
-  const history = useInfiniteQuery(getMessageHistoryOptions(messageCache, chatId, aroundMessageId))
-  const pages = history.data?.pages
-  const knownMessages = recent ? combineMessages(pages ?? [], recent) : []
-  // A longer list would shrink when the newest page arrives, which shifts its scroll position.
-  const messages = pages ? knownMessages : knownMessages.slice(-MESSAGE_PAGE_SIZE)
-  const loadOlder = (): void => void history.fetchNextPage({ cancelRefetch: false })
-  const loadNewer = (): void => void history.fetchPreviousPage({ cancelRefetch: false })
+interface ChatHistoryResult extends RefreshState {
+  history: ChatHistory
+  connectionId: string | null
+}
 
-  function refetchMessages(): void {
-    if (history.isFetchNextPageError) loadOlder()
-    else if (history.isFetchPreviousPageError) loadNewer()
-    else void history.refetch()
-  }
+/** Returns the chat's stored history at once, and fetches its newest messages whenever it `needsRefresh`. */
+export function useChatHistory(chat: ChatState): ChatHistoryResult {
+  const messageStore = useMessageStore()
+  const connectionId = useStore(messageStore.connectionId)
+  const historyQuery = useQuery(messageStore.getHistoryOptions(chat.id))
+  const refreshQuery = useQuery(getRefreshOptions(messageStore, chat, historyQuery.data, connectionId))
+  const { isEnabled, error, refetch } = historyQuery.data ? refreshQuery : historyQuery
 
   return {
-    messages,
-    isLoading: messages.length === 0 && history.isPending,
-    isFetched: pages !== undefined,
-    error: history.error,
-    hasOlder: history.hasNextPage,
-    hasNewer: history.hasPreviousPage,
-    isLoadingOlder: history.isFetchingNextPage,
-    isLoadingNewer: history.isFetchingPreviousPage,
-    loadOlder,
-    loadNewer,
-    refetch: refetchMessages
+    history: historyQuery.data ?? EMPTY_HISTORY,
+    connectionId,
+    isRefreshing: isEnabled && error === null,
+    error: isEnabled ? error : null,
+    retryRefresh: () => void refetch()
   }
 }
 
-/** Fetches the page around `messageId` ahead of `useMessages`. Without a `messageId` it makes no request. */
-export function useSurroundingPage(
-  chatId: string,
-  messageId: string | undefined
-): Pick<MessageList<Message>, 'isFetched' | 'error'> {
-  const isEnabled = messageId !== undefined
-  const options = getMessageHistoryOptions(useMessageCache(), chatId, messageId)
-  const { data, error } = useInfiniteQuery({ ...options, enabled: isEnabled })
-  return isEnabled ? { isFetched: data !== undefined, error } : { isFetched: false, error: null }
+/** Loads a page into the chat's history, for a gap or a jump. Null `params` make no request. */
+export function useMessagePage(chatId: string, params: MessagePageParams | null): UseQueryResult<null> {
+  return useQuery(getMessagePageOptions(useMessageStore(), chatId, params))
 }
 
 /** Finds a message among those already loaded or stored, without a request. */
 export function useCachedMessage(chatId: string, messageId: string): Message | undefined {
-  const { data: recent } = useQuery(useMessageCache().getRecentOptions(chatId))
-  const histories = useQueryClient().getQueriesData<InfiniteData<MessagePage>>({
-    queryKey: messageKeys.chatHistories(chatId)
-  })
-  const fetchedMessages = histories.flatMap(([, history]) => history?.pages.flatMap((page) => page.items) ?? [])
-  return [...fetchedMessages, ...(recent?.messages ?? [])].find(({ id }) => id === messageId)
+  const { data: history } = useQuery(useMessageStore().getHistoryOptions(chatId))
+  return history && findMessage(history, messageId)
 }

@@ -1,56 +1,59 @@
 import * as z from 'zod'
 
-import { createLenientArraySchema } from '@/lib/schemas'
 import type { AccountStorage } from '@/lib/storage/account-storage'
 
-import { MESSAGE_PAGE_SIZE } from '../api/messages.api'
-import { messageSchema, type Message } from '../schemas/message.schema'
+import { storedHistorySchema } from '../schemas/stored-history.schema'
+import { EMPTY_HISTORY, type ChatHistory } from '../utils/chat-history'
+import { trimRanges } from '../utils/message-ranges'
 
 const MAX_STORED_CHAT_COUNT = 200
-const messageListSchema = createLenientArraySchema(messageSchema)
+const MAX_STORED_MESSAGE_COUNT = 50
 
 interface MessageRecords {
   restoreIndex(): Promise<void>
   clearIndex(): void
-  hasMessages(chatId: string): boolean
-  readMessages(chatId: string): Promise<Message[]>
-  readAllMessages(): Promise<Message[]>
-  writeMessages(chatId: string, messages: Message[]): void
-  removeMessages(chatId: string): void
+  readHistory(chatId: string): Promise<ChatHistory>
+  readAllHistories(): Promise<ChatHistory[]>
+  writeHistory(chatId: string, history: ChatHistory): void
+  removeHistory(chatId: string): void
 }
 
-/** Stores the newest page of the most recently used chats. */
+/** Returns the part of `history` that storage holds: the newest messages with their gaps. */
+export function trimHistory(history: ChatHistory): ChatHistory {
+  return { ...history, ranges: trimRanges(history.ranges, MAX_STORED_MESSAGE_COUNT) }
+}
+
+/** Stores the histories of the most recently used chats. */
 export function createMessageRecords(storage: AccountStorage): MessageRecords {
-  const messageRecords = storage.openCache('messages', messageListSchema)
+  const historyRecords = storage.openCache('messages', storedHistorySchema)
   // Separate small records, so that start-up learns the eviction order without reading any messages.
   const usageRecords = storage.openCache('messages-used-at', z.number())
   /** Least recently used first. */
   let storedChatIds = new Set<string>()
 
-  function removeMessages(chatId: string): void {
+  function removeHistory(chatId: string): void {
     storedChatIds.delete(chatId)
-    messageRecords.remove(chatId)
+    historyRecords.remove(chatId)
     usageRecords.remove(chatId)
   }
 
   return {
-    removeMessages,
+    removeHistory,
     async restoreIndex() {
       const usages = [...(await usageRecords.readAll())].sort(([, firstMs], [, secondMs]) => firstMs - secondMs)
       storedChatIds = new Set(usages.map(([chatId]) => chatId))
     },
     clearIndex: () => storedChatIds.clear(),
-    hasMessages: (chatId) => storedChatIds.has(chatId),
-    readMessages: async (chatId) => (await messageRecords.read(chatId)) ?? [],
-    readAllMessages: async () => [...(await messageRecords.readAll()).values()].flat(),
-    writeMessages(chatId, messages) {
+    readHistory: async (chatId) => (await historyRecords.read(chatId)) ?? EMPTY_HISTORY,
+    readAllHistories: async () => [...(await historyRecords.readAll()).values()],
+    writeHistory(chatId, history) {
       storedChatIds.delete(chatId)
       storedChatIds.add(chatId)
       usageRecords.write(chatId, Date.now())
-      messageRecords.write(chatId, messages.slice(-MESSAGE_PAGE_SIZE))
+      historyRecords.write(chatId, trimHistory(history))
 
       const [leastRecentChatId] = storedChatIds
-      if (leastRecentChatId && storedChatIds.size > MAX_STORED_CHAT_COUNT) removeMessages(leastRecentChatId)
+      if (leastRecentChatId && storedChatIds.size > MAX_STORED_CHAT_COUNT) removeHistory(leastRecentChatId)
     }
   }
 }

@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query'
+
 import { compareTimestamps } from '@/lib/time/timestamps'
 
 import type { Message, MessageStatus } from '../schemas/message.schema'
@@ -20,19 +22,30 @@ export function mergeDeliveryStatus<State extends DeliveryState>(
   return { ...current, status: update.status, errorCode: update.errorCode }
 }
 
-export function compareByCreation(first: Message, second: Message): number {
+export function compareByCreation(first: { createdAt: string }, second: { createdAt: string }): number {
   return compareTimestamps(first.createdAt, second.createdAt)
 }
 
 /**
- * Returns the union of two lists, oldest first. A message in both keeps its content from `preferred` and the higher
- * status. The sort is stable, so messages of the same second keep the site's order.
+ * Returns the union of two sorted lists. A message in both has the content from `addedMessages` and the higher status,
+ * and keeps its identity if nothing changed. Messages of the same second keep the order of `addedMessages`.
  */
-export function mergeMessages(preferred: Message[], others: Message[]): Message[] {
-  const messagesById = new Map(preferred.map((message) => [message.id, message]))
-  for (const message of others) {
-    const existing = messagesById.get(message.id)
-    messagesById.set(message.id, existing ? mergeDeliveryStatus(existing, message) : message)
+export function mergeMessages(existingMessages: Message[], addedMessages: Message[]): Message[] {
+  const addedById = new Map(addedMessages.map((message) => [message.id, message]))
+  const messages: Message[] = []
+  let firstSharedIndex: number | undefined
+
+  for (const existing of existingMessages) {
+    const added = addedById.get(existing.id)
+    if (added) {
+      addedById.set(added.id, replaceEqualDeep(existing, mergeDeliveryStatus(added, existing)))
+      firstSharedIndex ??= messages.length
+    } else {
+      messages.push(existing)
+    }
   }
-  return [...messagesById.values()].sort(compareByCreation)
+
+  const startsEarlier = (addedMessages[0]?.createdAt ?? '') < (existingMessages[0]?.createdAt ?? '')
+  messages.splice(firstSharedIndex ?? (startsEarlier ? 0 : messages.length), 0, ...addedById.values())
+  return messages.sort(compareByCreation)
 }

@@ -1,17 +1,9 @@
 import type { Message } from '../schemas/message.schema'
 
-/** Folds each reaction into its target and leaves it out of the result. The latest per direction wins. */
-export function applyReactions<Item extends Message>(messages: Item[]): Item[] {
-  const targetsById = new Map(messages.filter(({ type }) => type !== 'reaction').map((item) => [item.id, item]))
-
-  for (const { type, status, direction, replyToId, reactionEmoji } of messages) {
-    if (type !== 'reaction' || status === 'failed' || replyToId === null) continue
-    const target = targetsById.get(replyToId)
-    if (!target) continue
-
-    const reactions = target.reactions.filter((reaction) => reaction.direction !== direction)
-    if (reactionEmoji) reactions.push({ direction, emoji: reactionEmoji })
-    targetsById.set(target.id, { ...target, reactions })
-  }
-  return [...targetsById.values()]
+/** Returns `target` with `reaction` in place of the earlier one of its direction. An empty emoji only removes that. */
+export function applyReaction<Target extends Message>(target: Target, reaction: Message): Target {
+  const { status, direction, reactionEmoji } = reaction
+  if (status === 'failed') return target
+  const reactions = target.reactions.filter((other) => other.direction !== direction)
+  return { ...target, reactions: reactionEmoji ? [...reactions, { direction, emoji: reactionEmoji }] : reactions }
 }

@@ -1,23 +1,21 @@
 import { useStore } from 'zustand'
 
 import { useAccountClient } from '@/context/account-client-context'
-import { useMessages, type MessageList } from '@/features/messages/queries/use-queries'
-import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
+import type { Chat } from '@/features/chats/schemas/chat.schema'
+import { useChatHistory, type RefreshState } from '@/features/messages/queries/use-queries'
 
-import { buildTimeline } from '../utils/timeline'
+import { buildTimeline, type TimelineContent } from '../utils/timeline'
 import { useChatEntries, useOutbox } from './use-outbox'
 
-export type Timeline = MessageList<TimelineMessage>
+export type Timeline = TimelineContent & RefreshState
 
-/** Returns a chat's bubbles: the site's messages and the queued ones, with reactions applied. */
-export function useTimeline(chatId: string, aroundMessageId?: string): Timeline {
+/** Returns a chat's bubbles and gaps. Call it once per screen and pass the result down. */
+export function useTimeline(chat: Chat): Timeline {
   const { userId } = useAccountClient()
-  const { messages, ...list } = useMessages(chatId, aroundMessageId)
-  const chatEntries = useChatEntries(chatId)
+  const { history, connectionId, ...refreshState } = useChatHistory(chat)
+  const entries = useChatEntries(chat.id)
   const dismissedMessageIds = useStore(useOutbox().dismissedMessageIds)
-  // Queued bubbles belong after the newest page, which is not loaded while `hasNewer` is true.
-  const entries = list.hasNewer ? chatEntries.filter((entry) => entry.content.type === 'reaction') : chatEntries
-  const timelineMessages = buildTimeline({ messages, entries, dismissedMessageIds, userId })
+  const content = buildTimeline({ chat, history, connectionId, entries, dismissedMessageIds, userId })
 
-  return { ...list, messages: timelineMessages }
+  return { ...content, ...refreshState }
 }

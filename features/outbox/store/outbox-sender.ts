@@ -5,7 +5,7 @@ import type { LocalFile } from '@/features/media/schemas/media.schema'
 import type { AccountFiles } from '@/features/media/store/account-files'
 import { postMessage } from '@/features/messages/api/messages.api'
 import type { MessageContent } from '@/features/messages/schemas/message.schema'
-import type { MessageCache } from '@/features/messages/store/message-cache'
+import type { MessageStore } from '@/features/messages/store/message-store'
 import type { FailureReason } from '@/features/messages/utils/failure-reason'
 import { getBackoffDelayMs } from '@/lib/async/backoff'
 import { createEmitter, type Subscribe } from '@/lib/async/emitter'
@@ -43,10 +43,10 @@ interface SenderDependencies {
   client: AccountClient
   entries: OutboxEntries
   files: AccountFiles
-  messageCache: MessageCache
+  messageStore: MessageStore
 }
 
-export function createOutboxSender({ client, entries, files, messageCache }: SenderDependencies): OutboxSender {
+export function createOutboxSender({ client, entries, files, messageStore }: SenderDependencies): OutboxSender {
   const uploadProgress = createStore<Record<string, number | undefined>>(() => ({}))
   const deliveriesByChatId = new Map<string, { entryId: string; controller: AbortController }>()
   const lastPostedIdsByChatId = new Map<string, string>()
@@ -94,7 +94,7 @@ export function createOutboxSender({ client, entries, files, messageCache }: Sen
     if (onlineManager.isOnline()) lastPostedIdsByChatId.set(chatId, id)
     const message = await postMessage(client, chatId, { ...content, clientMessageId: id }, signal)
     // The site has the message now, so a cache error must not mark it as failed.
-    await messageCache.addMessage(message).catch(reportError)
+    await messageStore.addMessage(message).catch(reportError)
     // The outbox's cache listener also starts this, but only this call holds back the chat's next entry until it ends.
     await completeEntry(entry)
   }

@@ -4,7 +4,7 @@ import * as z from 'zod'
 
 import type { RemovedChat } from '@/features/chats/store/chat-cache'
 import type { AccountFiles } from '@/features/media/store/account-files'
-import type { MessageCache } from '@/features/messages/store/message-cache'
+import type { MessageStore } from '@/features/messages/store/message-store'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 import { createEmitter, type Subscribe } from '@/lib/async/emitter'
 import { reportError } from '@/lib/error-reporter'
@@ -47,11 +47,11 @@ export interface Outbox extends Pick<OutboxSender, 'uploadProgress' | 'skipBacko
   recoverUnsentText(removedChat: RemovedChat): Promise<void>
 }
 
-export function createOutbox(client: AccountClient, files: AccountFiles, messageCache: MessageCache): Outbox {
+export function createOutbox(client: AccountClient, files: AccountFiles, messageStore: MessageStore): Outbox {
   const { storage } = client
   const drafts = createDrafts(storage)
   const entries = createOutboxEntries(client, files)
-  const sender = createOutboxSender({ client, entries, files, messageCache })
+  const sender = createOutboxSender({ client, entries, files, messageStore })
   const dismissals = createRecordCollection(storage.openUserData('dismissed-messages', z.literal(true)))
   const unsentTexts = createRecordCollection(storage.openUserData('unsent-texts', unsentTextSchema))
   const lateCancellations = createEmitter()
@@ -61,7 +61,7 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
   client.signal.addEventListener('abort', subscribeToResume(sender.skipBackoff))
 
   // An echo or a page can show that the site has a message whose response never arrived.
-  messageCache.onMessagesAdded((messages) => {
+  messageStore.onMessagesAdded((messages) => {
     for (const { clientMessageId } of messages) {
       const entry = clientMessageId && entries.getEntry(clientMessageId)
       if (entry) sender.completeEntry(entry).catch(reportError)

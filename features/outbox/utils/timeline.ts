@@ -1,7 +1,11 @@
 import { messageContentSchema, type Message } from '@/features/messages/schemas/message.schema'
+import type { ChatHistory } from '@/features/messages/utils/chat-history'
+import type { ChatState } from '@/features/messages/utils/history-freshness'
 import { compareByCreation } from '@/features/messages/utils/merge-messages'
-import { applyReactions } from '@/features/messages/utils/reactions'
+import { listHistoryItems, type MessageGap } from '@/features/messages/utils/message-gaps'
+import { applyReaction } from '@/features/messages/utils/reactions'
 import { getTimelineMessage, type TimelineMessage } from '@/features/messages/utils/timeline-message'
+import { findUnreadMessages } from '@/features/messages/utils/unread-messages'
 
 import type { OutboxEntry, OutgoingMessage } from '../schemas/outbox.schema'
 
@@ -54,34 +58,63 @@ export function createResendMessage(message: Message): OutgoingMessage {
 }
 
 interface TimelineSources {
-  /** Oldest first. */
-  messages: Message[]
+  chat: ChatState
+  history: ChatHistory
+  connectionId: string | null
   /** In send order. */
   entries: OutboxEntry[]
   dismissedMessageIds: ReadonlyMap<string, true>
   userId: string
 }
 
-/** Returns one item per bubble, oldest first. Failed entries keep their time; pending ones come last. */
-export function buildTimeline({ messages, entries, dismissedMessageIds, userId }: TimelineSources): TimelineMessage[] {
-  const acceptedIds = new Set(messages.map((message) => message.clientMessageId))
-  const outgoingIds = new Set([...acceptedIds, ...entries.map(({ id }) => id)])
-  const siteMessages = messages
-    .filter(
-      ({ id, status }) => status !== 'failed' || !(dismissedMessageIds.has(id) || outgoingIds.has(getResendId(id)))
+export type TimelineItem = TimelineMessage | MessageGap
+
+export interface TimelineContent {
+  /** One item per bubble or gap, oldest first. Failed entries keep their time; pending ones come last. */
+  items: TimelineItem[]
+  /** `items` without the gaps. */
+  messages: TimelineMessage[]
+  /** See `findUnreadMessages`. */
+  unreadMessages: Message[]
+}
+
+function addQueuedMessage(items: TimelineItem[], message: TimelineMessage): TimelineItem[] {
+  if (message.type === 'reaction') {
+    return items.map((item) =>
+      item.type !== 'gap' && item.id === message.replyToId ? applyReaction(item, message) : item
     )
-    .map(getTimelineMessage)
-
-  const queuedMessages = entries
-    .filter((entry) => !acceptedIds.has(entry.id))
-    .map((entry) => convertEntryToMessage(entry, userId))
-
+  }
+  if (message.status === 'failed') return [...items, message].sort(compareByCreation)
   // A pending message is sent after everything before it, whatever the clock read when it was queued.
-  let latestTimestamp = messages.at(-1)?.createdAt ?? ''
-  for (const message of queuedMessages.filter(({ status }) => status === 'pending')) {
-    if (message.createdAt < latestTimestamp) message.createdAt = latestTimestamp
-    latestTimestamp = message.createdAt
+  const latestTimestamp = items.at(-1)?.createdAt ?? ''
+  return [...items, message.createdAt < latestTimestamp ? { ...message, createdAt: latestTimestamp } : message]
+}
+
+/** Combines the site's messages with the queued ones. */
+export function buildTimeline(sources: TimelineSources): TimelineContent {
+  const { chat, history, connectionId, entries, dismissedMessageIds, userId } = sources
+  const siteItems = listHistoryItems(history, chat, connectionId).map((item) =>
+    item.type === 'gap' ? item : getTimelineMessage(item)
+  )
+
+  function isAccepted(clientMessageId: string): boolean {
+    return siteItems.some(({ key }) => key === clientMessageId)
   }
 
-  return applyReactions([...siteMessages, ...queuedMessages].sort(compareByCreation))
+  function isReplaced({ id }: Message): boolean {
+    const resendId = getResendId(id)
+    return dismissedMessageIds.has(id) || isAccepted(resendId) || entries.some((entry) => entry.id === resendId)
+  }
+
+  const visibleItems = siteItems.filter((item) => item.type === 'gap' || item.status !== 'failed' || !isReplaced(item))
+  const items = entries
+    .filter((entry) => !isAccepted(entry.id))
+    .map((entry) => convertEntryToMessage(entry, userId))
+    .reduce(addQueuedMessage, visibleItems)
+
+  return {
+    items,
+    messages: items.filter((item) => item.type !== 'gap'),
+    unreadMessages: findUnreadMessages(history, chat, connectionId)
+  }
 }

@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query'
 
 import { useAccountClient } from '@/context/account-client-context'
-import { useMessageCache } from '@/features/messages/store/message-cache'
+import { useMessageStore } from '@/features/messages/store/message-store'
 import { getPagedStaleTimeMs } from '@/lib/network/paged-stale-time'
 
 import { fetchSearchResults } from '../api/search.api'
@@ -47,10 +47,10 @@ export function useSiteSearch(searchText: string, tab: SearchTab): UseInfiniteQu
 
 /** Reads and normalises the cached messages once for each run of offline searches. */
 export function useMessageIndex(): UseQueryResult<IndexedMessage[]> {
-  const messageCache = useMessageCache()
+  const messageStore = useMessageStore()
   return useQuery({
     queryKey: searchKeys.messageIndex,
-    queryFn: async () => createMessageIndex(await messageCache.readAllMessages()),
+    queryFn: async () => createMessageIndex(await messageStore.readAllMessages()),
     structuralSharing: false,
     gcTime: 0
   })

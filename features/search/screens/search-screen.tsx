@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native'
-import { useQueryClient } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -7,9 +6,10 @@ import { Header } from '@/components/common/header'
 import { Screen } from '@/components/common/screen'
 import { SearchField } from '@/components/ui/search-field'
 import { useOpenContact } from '@/features/contact-directory/hooks/use-open-contact'
-import { messageKeys } from '@/features/messages/queries/keys'
 import type { Message } from '@/features/messages/schemas/message.schema'
+import { useMessageStore } from '@/features/messages/store/message-store'
 import { useDebouncedInput } from '@/hooks/use-debounced-input'
+import { reportError } from '@/lib/error-reporter'
 import { MAX_QUERY_LENGTH } from '@/lib/text/text-search'
 
 import { SearchHistory } from '../components/search-history'
@@ -22,7 +22,7 @@ import type { SearchResult, SearchTab } from '../utils/result-items'
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation('search')
   const navigation = useNavigation()
-  const queryClient = useQueryClient()
+  const messageStore = useMessageStore()
   const openContact = useOpenContact()
   const { recents, updateRecents } = useRecentSearches()
   const { text, debouncedText, changeText, submitText } = useDebouncedInput()
@@ -40,7 +40,7 @@ export function SearchScreen(): ReactElement {
 
   function openMessage(message: Message): void {
     // The chat shows the message while the pages around it load.
-    queryClient.setQueryData(messageKeys.jumpTarget(message.chatId, message.id), message)
+    messageStore.addMessage(message).catch(reportError)
     navigation.navigate('Chat', { chatId: message.chatId, messageId: message.id })
   }
 

@@ -1,7 +1,7 @@
 import { chatAssignmentSchema } from '@/features/chats/schemas/chat.schema'
 import type { ChatCache } from '@/features/chats/store/chat-cache'
 import { statusUpdateSchema } from '@/features/messages/schemas/message.schema'
-import type { MessageCache } from '@/features/messages/store/message-cache'
+import type { MessageStore } from '@/features/messages/store/message-store'
 
 import { chatUpdatedEventSchema, newMessageEventSchema, typingEventSchema } from '../schemas/event.schema'
 import type { TypingStore } from './typing-store'
@@ -9,27 +9,25 @@ import type { TypingStore } from './typing-store'
 export interface EventTargets {
   userId: string
   chatCache: ChatCache
-  messageCache: MessageCache
+  messageStore: MessageStore
   typing: TypingStore
 }
 
 /** Applies one Socket.IO event. Ignores an unknown `eventName`, and rejects if `payload` is malformed. */
 export async function applySiteEvent(targets: EventTargets, eventName: string, payload: unknown): Promise<void> {
-  const { chatCache, messageCache, typing } = targets
+  const { chatCache, messageStore, typing } = targets
 
   switch (eventName) {
     case 'message.new': {
       const { message, chat } = newMessageEventSchema.parse(payload)
       chatCache.upsertChats([chat])
       typing.stopTyping(chat.id, message.authorId)
-      if (messageCache.isChatCached(chat.id)) await messageCache.addMessage(message)
-      return
+      return messageStore.receiveMessage(message, chat)
     }
     case 'message.status': {
       const update = statusUpdateSchema.parse(payload)
       chatCache.applyMessageStatus(update)
-      if (messageCache.isChatCached(update.chatId)) await messageCache.updateStatus(update)
-      return
+      return messageStore.receiveStatus(update)
     }
     case 'chat.updated':
       return chatCache.upsertChats([chatUpdatedEventSchema.parse(payload).chat])

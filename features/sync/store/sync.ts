@@ -3,7 +3,7 @@ import type { Socket } from 'socket.io-client'
 
 import type { ChatCache } from '@/features/chats/store/chat-cache'
 import type { ReadMarks } from '@/features/chats/store/read-marks'
-import type { MessageCache } from '@/features/messages/store/message-cache'
+import type { MessageStore } from '@/features/messages/store/message-store'
 import type { Outbox } from '@/features/outbox/store/outbox'
 import { createCoalescedTask } from '@/lib/async/task-queue'
 import { reportBackgroundError } from '@/lib/error-reporter'
@@ -12,7 +12,7 @@ import { isApiError } from '@/lib/network/api-error'
 import { subscribeToResume } from '@/lib/network/resume-events'
 import { keepSocketConnected } from '@/lib/network/socket-connection'
 
-import { createChatChangePuller, isCursorExpiredError } from './chat-changes'
+import { isCursorExpiredError, pullChatChanges } from './chat-changes'
 import { applySiteEvent } from './site-events'
 import { createTypingStore, TYPING_INTERVAL_MS, type TypingStore } from './typing-store'
 
@@ -32,7 +32,7 @@ export interface Sync {
 interface SyncDependencies {
   client: AccountClient
   chatCache: ChatCache
-  messageCache: MessageCache
+  messageStore: MessageStore
   outbox: Outbox
   readMarks: ReadMarks
   refreshRole(): Promise<void>
@@ -40,23 +40,18 @@ interface SyncDependencies {
 }
 
 export function createSync(dependencies: SyncDependencies): Sync {
-  const { client, chatCache, messageCache, outbox } = dependencies
+  const { client, chatCache, messageStore, outbox } = dependencies
   const typing = createTypingStore(client.signal)
-  const eventTargets = { userId: client.userId, chatCache, messageCache, typing }
-  const pullChatChanges = createChatChangePuller(client, chatCache, messageCache)
+  const eventTargets = { userId: client.userId, chatCache, messageStore, typing }
   let socket: Socket | null = null
   let cleanups: (() => void)[] = []
   let hasSyncFailed = false
-  let mayHaveMissedEvents = true
   let lastTyping = { chatId: '', sentAtMs: 0 }
 
   async function pullChanges(): Promise<void> {
-    const hasEventGap = mayHaveMissedEvents || !socket?.connected
-    mayHaveMissedEvents = false
     try {
-      await pullChatChanges({ hasEventGap })
+      await pullChatChanges(client, chatCache)
     } catch (error) {
-      mayHaveMissedEvents = true
       if (!isCursorExpiredError(error)) throw error
       await dependencies.resetCache()
     }
@@ -85,7 +80,7 @@ export function createSync(dependencies: SyncDependencies): Sync {
   }
 
   function recoverMissedEvents(): void {
-    mayHaveMissedEvents = true
+    messageStore.setConnected(socket?.connected ?? false)
     requestSync()
   }
 
@@ -102,6 +97,7 @@ export function createSync(dependencies: SyncDependencies): Sync {
     )
     newSocket.on('chat.assigned', requestSync)
     newSocket.on('connect', recoverMissedEvents)
+    newSocket.on('disconnect', () => messageStore.setConnected(false))
     newSocket.on('connect', outbox.skipBackoff)
     // A socket is inactive when the site itself refused it, which may mean that the token is revoked.
     newSocket.on('connect_error', () => {
@@ -130,6 +126,7 @@ export function createSync(dependencies: SyncDependencies): Sync {
     cleanups.forEach((cleanUp) => cleanUp())
     cleanups = []
     socket = null
+    messageStore.setConnected(false)
   }
 
   function sendTyping(chatId: string): void {

@@ -10,22 +10,26 @@ import { useAdapters } from '@/context/adapters-context'
 import { AiProgress } from '@/features/ai/components/ai-progress'
 import { useAiErrorMessage } from '@/features/ai/hooks/use-ai-error-message'
 import { useIsChatAiEnabled } from '@/features/chat-ai/hooks/use-is-chat-ai-enabled'
-import { useChat } from '@/features/chats/queries/use-queries'
+import type { Chat } from '@/features/chats/schemas/chat.schema'
+import type { Message } from '@/features/messages/schemas/message.schema'
 import { createTranscript } from '@/features/messages/utils/transcript'
-import { useTimeline } from '@/features/outbox/hooks/use-timeline'
 
 interface FillFromChatButtonProps {
-  chatId: string
+  chat: Chat
+  messages: Message[]
   /** Called again when the result arrives, so that a value typed in the meantime is kept. */
   getEmptyFields: () => FillField[]
   onFill: (key: string, value: string) => void
 }
 
-export function FillFromChatButton({ chatId, getEmptyFields, onFill }: FillFromChatButtonProps): ReactElement | null {
+export function FillFromChatButton({
+  chat,
+  messages,
+  getEmptyFields,
+  onFill
+}: FillFromChatButtonProps): ReactElement | null {
   const { t } = useTranslation('ai')
   const { localAI } = useAdapters()
-  const { chat } = useChat(chatId)
-  const { messages } = useTimeline(chatId)
   const isEnabled = useIsChatAiEnabled(chat, messages)
   const getErrorMessage = useAiErrorMessage()
 
@@ -34,7 +38,7 @@ export function FillFromChatButton({ chatId, getEmptyFields, onFill }: FillFromC
   const fill = useMutation({
     mutationFn(fields: FillField[]) {
       controller.current = new AbortController()
-      const input = { transcript: createTranscript(messages), contactName: chat?.contact.name ?? null, fields }
+      const input = { transcript: createTranscript(messages), contactName: chat.contact.name, fields }
       return localAI.fill(input, controller.current.signal)
     },
     meta: { hasInlineError: true }

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Text } from '@/components/ui/text'
+import type { Chat } from '@/features/chats/schemas/chat.schema'
+import type { Message } from '@/features/messages/schemas/message.schema'
 import { TemplateMediaInput } from '@/features/templates/components/template-media-input'
 import { TemplateTextInput } from '@/features/templates/components/template-text-input'
 import type { TemplateFormValues } from '@/features/templates/schemas/template-form.schema'
@@ -14,14 +16,15 @@ import { getHeaderMediaType, getTemplateTextFields } from '@/features/templates/
 import { FillFromChatButton } from './fill-from-chat-button'
 
 interface TemplateDetailsProps {
-  chatId: string
+  chat: Chat
+  messages: Message[]
   template: Template
   form: UseFormReturn<TemplateFormValues>
   /** By field key. */
   errors: ReadonlyMap<string, string>
 }
 
-export function TemplateDetails({ chatId, template, form, errors }: TemplateDetailsProps): ReactElement {
+export function TemplateDetails({ chat, messages, template, form, errors }: TemplateDetailsProps): ReactElement {
   const { t } = useTranslation('templates')
   const mediaType = getHeaderMediaType(template)
   const textFields = getTemplateTextFields(template)
@@ -51,7 +54,8 @@ export function TemplateDetails({ chatId, template, form, errors }: TemplateDeta
         </Text>
         {textFields.length > 0 && (
           <FillFromChatButton
-            chatId={chatId}
+            chat={chat}
+            messages={messages}
             getEmptyFields={getEmptyFields}
             onFill={(key, value) => form.setValue(`texts.${key}`, value, { shouldDirty: true })}
           />

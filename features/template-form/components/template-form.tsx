@@ -31,7 +31,7 @@ export function TemplateForm({ chat, template }: { chat: Chat; template: Templat
   const { t } = useTranslation('templates')
   const navigation = useNavigation()
   const outbox = useOutbox()
-  const { messages } = useTimeline(chat.id)
+  const { messages } = useTimeline(chat)
   const { collision, sendWithConfirmation } = useCollisionGuard(chat, messages)
   const schema = createTemplateFormSchema(template, t)
   const form = useForm({ resolver: zodResolver(schema), defaultValues: createEmptyFormValues(template) })
@@ -71,7 +71,7 @@ export function TemplateForm({ chat, template }: { chat: Chat; template: Templat
   return (
     <FormScrollView footer={sendBar} className='gap-0 p-0'>
       <TemplatePreview template={template} values={{ media, texts }} />
-      <TemplateDetails chatId={chat.id} template={template} form={form} errors={errors} />
+      <TemplateDetails chat={chat} messages={messages} template={template} form={form} errors={errors} />
       {discardDialog}
       {collision && <CollisionDialog {...collision} />}
     </FormScrollView>

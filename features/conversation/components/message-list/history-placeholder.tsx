@@ -15,8 +15,8 @@ interface HistoryPlaceholderProps {
 /** Shown in the list's position while `timeline` has no message. */
 export function HistoryPlaceholder({ timeline, contactName }: HistoryPlaceholderProps): ReactElement {
   const { t } = useTranslation('conversation')
-  if (timeline.isLoading) return <HistorySkeleton />
-  if (timeline.error) return <ErrorState error={timeline.error} onRetry={timeline.refetch} />
+  if (timeline.isRefreshing) return <HistorySkeleton />
+  if (timeline.error) return <ErrorState error={timeline.error} onRetry={timeline.retryRefresh} />
   return (
     <EmptyState
       icon='chatbubble-outline'

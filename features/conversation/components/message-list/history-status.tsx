@@ -16,7 +16,7 @@ interface HistoryStatusProps {
 export function HistoryStatus({ timeline, isLoadingTarget }: HistoryStatusProps): ReactElement | null {
   const { t } = useTranslation('conversation')
 
-  if (isLoadingTarget || timeline.isLoadingOlder || timeline.isLoadingNewer) {
+  if (isLoadingTarget) {
     return (
       <View className='absolute top-2 self-center rounded-full border border-separator bg-surface-elevated p-2'>
         <Spinner />
@@ -25,13 +25,14 @@ export function HistoryStatus({ timeline, isLoadingTarget }: HistoryStatusProps)
   }
   // The offline banner already explains that failure.
   if (timeline.error === null || isApiError(timeline.error, 'offline')) return null
+  if (timeline.items.some(({ type }) => type === 'gap')) return null
   return (
     <Chip
       icon='refresh'
       tone='danger'
       size='medium'
       label={t('history.loadFailed')}
-      onPress={timeline.refetch}
+      onPress={timeline.retryRefresh}
       className='absolute top-2 max-w-[92%] self-center'
     />
   )

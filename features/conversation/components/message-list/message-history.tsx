@@ -14,29 +14,27 @@ import { playHaptic } from '@/lib/ui/haptics'
 import { useMessageJump } from '../../hooks/use-message-jump'
 import { useMessageQueued } from '../../hooks/use-message-queued'
 import { useUnreadDivider } from '../../hooks/use-unread-divider'
-import type { MessageRowData } from '../../utils/message-rows'
+import type { TimelineRow } from '../../utils/message-rows'
 import { MessageActionSheet } from '../message-actions/message-action-sheet'
 import { HistoryPlaceholder } from './history-placeholder'
 import { HistoryStatus } from './history-status'
 import { MessageList } from './message-list'
 import { ScrollToLatestButton } from './scroll-to-latest-button'
-import { TargetPreview } from './target-preview'
 
 /** A list at its end already shows about this many unread messages. */
 const VISIBLE_UNREAD_COUNT = 3
 
 interface MessageHistoryProps {
   chat: Chat
-  latestTimeline: Timeline
+  timeline: Timeline
   isWindowExpired: boolean
   onReply: (message: TimelineMessage) => void
 }
 
-export function MessageHistory({ chat, latestTimeline, isWindowExpired, onReply }: MessageHistoryProps): ReactElement {
-  const listRef = useRef<FlashListRef<MessageRowData>>(null)
-  const jump = useMessageJump(chat.id, latestTimeline)
-  const { timeline } = jump
-  const divider = useUnreadDivider(chat, latestTimeline)
+export function MessageHistory({ chat, timeline, isWindowExpired, onReply }: MessageHistoryProps): ReactElement {
+  const listRef = useRef<FlashListRef<TimelineRow>>(null)
+  const jump = useMessageJump(chat.id, timeline.messages)
+  const divider = useUnreadDivider(chat, timeline)
   const [hasManyUnread] = useState(divider.count > VISIBLE_UNREAD_COUNT)
   const [shouldStartAtUnread, setShouldStartAtUnread] = useState(true)
   const chatAi = useChatAi()
@@ -45,7 +43,7 @@ export function MessageHistory({ chat, latestTimeline, isWindowExpired, onReply 
   const contactName = getContactName(chat.contact)
   const selectedMessage = timeline.messages.find(({ key }) => key === selectedMessageKey)
   // The list takes its position when it mounts, and the first unread message may be loaded after that.
-  const listKey = jump.aroundMessageId ?? (hasManyUnread ? divider.messageId : undefined)
+  const listKey = hasManyUnread ? divider.messageId : undefined
 
   function openActions(message: TimelineMessage): void {
     playHaptic('impact')
@@ -58,8 +56,8 @@ export function MessageHistory({ chat, latestTimeline, isWindowExpired, onReply 
 
   function scrollToLatest(): void {
     setShouldStartAtUnread(false)
-    jump.showLatestTimeline()
-    if (jump.aroundMessageId === undefined) listRef.current?.scrollToEnd({ animated: true })
+    jump.clearTarget()
+    listRef.current?.scrollToEnd({ animated: true })
   }
 
   useMessageQueued(chat.id, () => {
@@ -67,8 +65,6 @@ export function MessageHistory({ chat, latestTimeline, isWindowExpired, onReply 
     scrollToLatest()
   })
 
-  if (timeline.isLoading && jump.targetPreview)
-    return <TargetPreview message={jump.targetPreview} contactName={contactName} />
   if (timeline.messages.length === 0) return <HistoryPlaceholder timeline={timeline} contactName={contactName} />
 
   return (
@@ -78,6 +74,7 @@ export function MessageHistory({ chat, latestTimeline, isWindowExpired, onReply 
           <MessageList
             key={listKey}
             listRef={listRef}
+            chatId={chat.id}
             timeline={timeline}
             rowProps={{
               contactName,
@@ -92,7 +89,7 @@ export function MessageHistory({ chat, latestTimeline, isWindowExpired, onReply 
             shouldStartAtUnread={shouldStartAtUnread}
             targetMessageId={jump.targetMessageId}
             selectedMessageKey={selectedMessageKey}
-            scrollButton={<ScrollToLatestButton latestMessages={latestTimeline.messages} onPress={scrollToLatest} />}
+            scrollButton={<ScrollToLatestButton latestMessages={timeline.messages} onPress={scrollToLatest} />}
           />
         </ChatAiContext>
       </MediaViewerProvider>

@@ -6,15 +6,17 @@ import { VirtualList } from '@/components/common/virtual-list'
 import type { Timeline } from '@/features/outbox/hooks/use-timeline'
 
 import { useListPosition } from '../../hooks/use-list-position'
-import { createMessageRows, type MessageRowData } from '../../utils/message-rows'
+import { useMarkAsRead } from '../../hooks/use-mark-as-read'
+import { createMessageRows, type TimelineRow } from '../../utils/message-rows'
+import { GapRow } from './gap-row'
 import { MessageRow, type SharedRowProps } from './message-row'
 
-/** Both are fractions of the list's height. */
+/** A fraction of the list's height. */
 const AUTOSCROLL_THRESHOLD = 0.2
-const PAGING_THRESHOLD = 1
 
 interface MessageListProps {
-  listRef: RefObject<FlashListRef<MessageRowData> | null>
+  listRef: RefObject<FlashListRef<TimelineRow> | null>
+  chatId: string
   timeline: Timeline
   rowProps: SharedRowProps
   firstUnreadMessageId: string | undefined
@@ -30,6 +32,7 @@ interface MessageListProps {
 
 export function MessageList({
   listRef,
+  chatId,
   timeline,
   rowProps,
   firstUnreadMessageId,
@@ -39,26 +42,26 @@ export function MessageList({
   selectedMessageKey,
   scrollButton
 }: MessageListProps): ReactElement {
-  const { messages, hasOlder, hasNewer } = timeline
-  const rows = createMessageRows(messages, hasOlder)
-  const targetIndex = messages.findIndex(({ id }) => id === targetMessageId)
-  const unreadIndex = shouldStartAtUnread ? messages.findIndex(({ id }) => id === firstUnreadMessageId) : -1
+  const { items } = timeline
+  const rows = createMessageRows(items)
+  const setVisibleMessage = useMarkAsRead(chatId, timeline.unreadMessages)
+  const findMessageIndex = (id?: string): number => items.findIndex((item) => item.type !== 'gap' && item.id === id)
+  const targetIndex = findMessageIndex(targetMessageId)
+  const unreadIndex = shouldStartAtUnread ? findMessageIndex(firstUnreadMessageId) : -1
   const position = useListPosition(listRef, {
     itemCount: rows.length,
-    firstItemKey: messages[0]?.key,
+    firstItemKey: items[0]?.key,
     targetIndex,
-    hasNewer
+    hasNewer: false
   })
   // Finding names and dates takes longer than rendering the bubbles, so it waits for their first frame.
   const [hasInitialLayout, setHasInitialLayout] = useState(false)
   const [initialIndex] = useState(targetMessageId === undefined ? unreadIndex : targetIndex)
 
-  // FlashList loses its position if a page is added while it scrolls to an index.
-  const isJumping = targetMessageId !== undefined
-  // An appended page of newer history must not scroll the list as a live message does.
-  const shouldFollowEnd = !hasNewer && !isJumping
+  const shouldFollowEnd = targetMessageId === undefined
 
-  function renderRow({ item, index }: ListRenderItemInfo<MessageRowData>): ReactElement {
+  function renderRow({ item, index }: ListRenderItemInfo<TimelineRow>): ReactElement {
+    if (!('message' in item)) return <GapRow chatId={chatId} gap={item} refreshState={timeline} />
     return (
       <MessageRow
         {...item}
@@ -79,24 +82,27 @@ export function MessageList({
         testID='message-list'
         data={rows}
         renderItem={renderRow}
-        keyExtractor={(row) => row.message.key}
-        getItemType={(row) => row.message.type}
+        keyExtractor={(row) => ('message' in row ? row.message : row).key}
+        getItemType={(row) => ('message' in row ? row.message : row).type}
         initialScrollIndex={initialIndex === -1 ? undefined : initialIndex}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: shouldFollowEnd ? AUTOSCROLL_THRESHOLD : undefined
         }}
-        onStartReached={hasOlder && !isJumping ? timeline.loadOlder : undefined}
-        onStartReachedThreshold={PAGING_THRESHOLD}
-        onEndReached={hasNewer && !isJumping ? timeline.loadNewer : undefined}
-        onEndReachedThreshold={PAGING_THRESHOLD}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setVisibleMessage(
+            viewableItems
+              .flatMap(({ item }) => ('message' in item ? item.message : []))
+              .findLast(({ outboxEntryId }) => outboxEntryId === null)
+          )
+        }
         onLoad={() => setHasInitialLayout(true)}
         onScroll={position.handleScroll}
         onContentSizeChange={position.handleContentSizeChange}
         onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps='handled'
       />
-      {(hasNewer || !position.isNearEnd) && scrollButton}
+      {!position.isNearEnd && scrollButton}
     </View>
   )
 }

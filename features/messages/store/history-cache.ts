@@ -1,0 +1,117 @@
+import { matchQuery, queryOptions, type UseQueryOptions } from '@tanstack/react-query'
+
+import type { AccountClient } from '@/lib/network/account-client'
+import { ApiError } from '@/lib/network/api-error'
+
+import { messageKeys } from '../queries/keys'
+import type { ChatHistory } from '../utils/chat-history'
+import { createMessageRecords, trimHistory } from './message-records'
+
+/** How long a closed chat's history stays in memory. After that it is read from storage again. */
+const MEMORY_RETENTION_MS = 10_000
+
+type HistoryUpdate = (history: ChatHistory) => ChatHistory
+
+/** Holds one query entry per chat, and writes each change through to storage. */
+export interface HistoryCache {
+  restore(): Promise<void>
+  /** Forgets every closed chat and marks the open ones stale. The caller clears the account's stored cache. */
+  clear(): void
+  deleteChat(chatId: string): void
+  getHistoryOptions(chatId: string): UseQueryOptions<ChatHistory>
+  readHistory(chatId: string): Promise<ChatHistory>
+  readAllHistories(): Promise<ChatHistory[]>
+  updateHistory(chatId: string, update: HistoryUpdate): Promise<void>
+  /**
+   * Applies the response to `request`, then repeats the updates made in the meantime, so that a response never
+   * overwrites an event. A chat can have only one such call in progress.
+   */
+  updateFromRequest<Response>(
+    chatId: string,
+    request: Promise<Response>,
+    applyResponse: (history: ChatHistory, response: Response) => ChatHistory
+  ): Promise<Response>
+}
+
+export function createHistoryCache(client: AccountClient, hasChat: (chatId: string) => boolean): HistoryCache {
+  const { queryClient } = client
+  const records = createMessageRecords(client.storage)
+  const concurrentUpdatesByChatId = new Map<string, HistoryUpdate[]>()
+
+  // A refresh does not cover old pages, so a reopened chat fetches them again, with their edits and reactions.
+  queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (type === 'observerRemoved' && matchQuery({ queryKey: messageKeys.histories, type: 'inactive' }, query)) {
+      queryClient.setQueryData<ChatHistory>(query.queryKey, (history) => history && trimHistory(history))
+    }
+  })
+
+  function getHistoryOptions(chatId: string): UseQueryOptions<ChatHistory> {
+    return queryOptions<ChatHistory>({
+      queryKey: messageKeys.history(chatId),
+      queryFn: () => records.readHistory(chatId),
+      staleTime: Infinity,
+      gcTime: MEMORY_RETENTION_MS,
+      // Structural sharing compares by index, so one older page would copy every message.
+      structuralSharing: false
+    })
+  }
+
+  function getLoadedHistory(chatId: string): ChatHistory | undefined {
+    return queryClient.getQueryData(messageKeys.history(chatId))
+  }
+
+  async function readHistory(chatId: string): Promise<ChatHistory> {
+    return getLoadedHistory(chatId) ?? queryClient.query(getHistoryOptions(chatId))
+  }
+
+  async function saveUpdate(chatId: string, update: HistoryUpdate): Promise<void> {
+    if (!getLoadedHistory(chatId)) await readHistory(chatId)
+    // During the storage read, another update may have been applied or the chat deleted.
+    const history = getLoadedHistory(chatId)
+    const updatedHistory = history && update(history)
+    if (!updatedHistory || updatedHistory === history) return
+    queryClient.setQueryData(messageKeys.history(chatId), updatedHistory)
+    if (hasChat(chatId)) records.writeHistory(chatId, updatedHistory)
+  }
+
+  return {
+    getHistoryOptions,
+    readHistory,
+    restore: records.restoreIndex,
+    readAllHistories: records.readAllHistories,
+    updateHistory(chatId, update) {
+      concurrentUpdatesByChatId.get(chatId)?.push(update)
+      return saveUpdate(chatId, update)
+    },
+    async updateFromRequest(chatId, request, applyResponse) {
+      const concurrentUpdates: HistoryUpdate[] = []
+      concurrentUpdatesByChatId.set(chatId, concurrentUpdates)
+      try {
+        const response = await request
+        // `clear` and `deleteChat` remove the entry.
+        if (!concurrentUpdatesByChatId.has(chatId)) throw new ApiError('cancelled')
+        await saveUpdate(chatId, (history) =>
+          concurrentUpdates.reduce((current, update) => update(current), applyResponse(history, response))
+        )
+        return response
+      } finally {
+        concurrentUpdatesByChatId.delete(chatId)
+      }
+    },
+    clear() {
+      records.clearIndex()
+      concurrentUpdatesByChatId.clear()
+      queryClient.removeQueries({ queryKey: messageKeys.histories, type: 'inactive' })
+      queryClient.setQueriesData<ChatHistory>(
+        { queryKey: messageKeys.histories },
+        (history) => history && { ...history, lastRefresh: null }
+      )
+      void queryClient.resetQueries({ queryKey: messageKeys.requests })
+    },
+    deleteChat(chatId) {
+      concurrentUpdatesByChatId.delete(chatId)
+      queryClient.removeQueries({ queryKey: messageKeys.history(chatId) })
+      records.removeHistory(chatId)
+    }
+  }
+}

@@ -1,0 +1,66 @@
+import { hashKey } from '@tanstack/react-query'
+
+import type { AccountClient } from '@/lib/network/account-client'
+import { ApiError } from '@/lib/network/api-error'
+
+import { fetchMessagePage, type MessagePageParams } from '../api/messages.api'
+import type { Message, MessagePage } from '../schemas/message.schema'
+import { applyNewestPage, applyPage, listMessages, type ChatHistory } from '../utils/chat-history'
+import type { ChatState } from '../utils/history-freshness'
+import { createGap } from '../utils/message-gaps'
+import type { HistoryCache } from './history-cache'
+
+const MAX_REFRESH_PAGE_COUNT = 4
+
+interface HistoryFetcher {
+  /** Fetches the newest page, then older ones while they hold messages that only events have delivered. */
+  refreshHistory(chat: ChatState, history: ChatHistory, connectionId: string | null): Promise<void>
+  /** Fetches one page. Rejects if a gap would then repeat the same request, because the site is not paging. */
+  extendHistory(chatId: string, params: MessagePageParams, signal?: AbortSignal): Promise<void>
+}
+
+function isRequestedByGap(history: ChatHistory, params: MessagePageParams): boolean {
+  const gaps = history.ranges.flatMap((range, rangeIndex) => (range.hasOlder ? createGap(history, rangeIndex) : []))
+  return gaps.flatMap((gap) => [gap.olderPage, gap.newerPage]).some((other) => hashKey([other]) === hashKey([params]))
+}
+
+export function createHistoryFetcher(
+  client: AccountClient,
+  histories: HistoryCache,
+  onMessagesAdded: (messages: Message[]) => void
+): HistoryFetcher {
+  async function fetchPage(
+    chatId: string,
+    params: MessagePageParams,
+    applyResponse: typeof applyPage,
+    signal?: AbortSignal
+  ): Promise<MessagePage> {
+    const request = fetchMessagePage(client, chatId, params, signal)
+    const page = await histories.updateFromRequest(chatId, request, (history, response) =>
+      applyResponse(history, response, params)
+    )
+    onMessagesAdded(page.items)
+    return page
+  }
+
+  return {
+    async refreshHistory({ id: chatId, revision }, history, connectionId) {
+      const lastFetchedAt = history.lastRefresh?.newestMessageAt
+      const oldestUnfetchedAt = listMessages(history).find(
+        ({ createdAt }) => lastFetchedAt !== undefined && createdAt > lastFetchedAt
+      )?.createdAt
+
+      let page = await fetchPage(chatId, {}, (current, response) => applyNewestPage(current, response, connectionId))
+      const lastRefresh = { syncedRevision: revision, connectionId, newestMessageAt: page.items[0]?.createdAt ?? '' }
+      for (let pageCount = 1; page.nextCursor !== null && pageCount < MAX_REFRESH_PAGE_COUNT; pageCount += 1) {
+        if (!oldestUnfetchedAt || page.items.some(({ createdAt }) => createdAt < oldestUnfetchedAt)) break
+        page = await fetchPage(chatId, { cursor: page.nextCursor }, applyPage)
+      }
+      await histories.updateHistory(chatId, (current) => ({ ...current, lastRefresh }))
+    },
+    async extendHistory(chatId, params, signal) {
+      await fetchPage(chatId, params, applyPage, signal)
+      if (isRequestedByGap(await histories.readHistory(chatId), params)) throw new ApiError('invalid_response')
+    }
+  }
+}
