@@ -1,6 +1,6 @@
-import './preview/animation-driver'
 import './preview/covered-screens.css'
 import './preview/drag-cancels-press'
+import './preview/native-list-props'
 
 import { startApp } from '@/app/start-app'
 

@@ -34,3 +34,9 @@ textarea {
 [style*='overflow: hidden'] {
   overflow: clip !important;
 }
+
+/* On a phone, a list's content is a flex column, so its empty state can fill it. */
+.legend-list-content-container {
+  display: flex !important;
+  flex-direction: column;
+}

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { RefreshControl } from 'react-native'
 
 import { pressButton, pressText, renderApp } from '../helpers/render-app'
 
@@ -23,7 +24,7 @@ it('fetches a missed message on pull to refresh', async () => {
   await screen.findByText('Maya Collins')
   await site.addInboundMessage({ chatId: 'chat-3', body: 'Are you there?' })
 
-  screen.getByTestId('chat-list').props.refreshControl.props.onRefresh()
+  fireEvent(screen.getByTestId('chat-list').findByType(RefreshControl), 'refresh')
 
   expect(await screen.findByText('Are you there?', {}, { timeout: 5000 })).toBeOnTheScreen()
 })

@@ -161,7 +161,8 @@ test('library paging', async ({ app, page, site, captureScreen }) => {
   await site.addFault({ pathSubstring: '/media?', body: { items: firstPageItems, nextCursor } })
   await site.addFault({ pathSubstring: '/media?', statusCode: 400 })
   await openLibrary(app)
-  const scrollToEnd = () => page.getByTestId('media-grid').evaluate((grid) => (grid.scrollTop = grid.scrollHeight))
+  const scrollToEnd = () =>
+    page.locator('[data-testid=media-grid] > *').evaluate((grid) => (grid.scrollTop = grid.scrollHeight))
   await expect.poll(() => scrollToEnd().then(() => app.locateButton('Retry').count())).toBe(1)
   await scrollToEnd()
   await captureScreen('library-page-error')

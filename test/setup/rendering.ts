@@ -1,4 +1,13 @@
 import { configure } from '@testing-library/react-native'
+import { ScrollView, View } from 'react-native'
+
+const VIEWPORT_WIDTH_DP = 390
+const VIEWPORT_HEIGHT_DP = 900
+const ROW_HEIGHT_DP = 30
 
 // `findBy` queries wait for real HTTP responses, which are slow on a loaded machine.
 configure({ asyncUtilTimeout: 15_000 })
+
+// Jest has no layout engine, so every list measures a viewport that holds 30 rows.
+View.prototype.measure = (callback) => callback(0, 0, VIEWPORT_WIDTH_DP, ROW_HEIGHT_DP, 0, 0)
+ScrollView.prototype.measure = (callback) => callback(0, 0, VIEWPORT_WIDTH_DP, VIEWPORT_HEIGHT_DP, 0, 0)

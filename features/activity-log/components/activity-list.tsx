@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { loadNextPage, PagingFooter } from '@/components/common/paging-footer'
-import { VirtualList } from '@/components/common/virtual-list'
+import { RecyclerList } from '@/components/common/recycler-list'
 import { GroupLabel } from '@/components/ui/section-heading'
 import { useClock } from '@/hooks/use-clock'
 import { useFormatter } from '@/hooks/use-formatter'
@@ -34,14 +34,12 @@ export function ActivityList({ events, query }: ActivityListProps): ReactElement
   const rows = createActivityRows(events)
 
   return (
-    <VirtualList
+    <RecyclerList
       data={rows}
       renderItem={renderRow}
       keyExtractor={({ type, event }) => `${type}:${event.id}`}
       getItemType={({ type }) => type}
       stickyHeaderIndices={rows.flatMap(({ type }, index) => (type === 'heading' ? [index] : []))}
-      // Otherwise a refresh would add the new events above the visible rows.
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       onEndReached={() => loadNextPage(query)}
       ListFooterComponent={<PagingFooter query={query} />}

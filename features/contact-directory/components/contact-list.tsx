@@ -1,8 +1,8 @@
-import type { FlashListProps, FlashListRef, ListRenderItemInfo } from '@shopify/flash-list'
+import type { LegendListProps, LegendListRef, LegendListRenderItemProps } from '@legendapp/list/react-native'
 import { useLayoutEffect, useRef, type ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { VirtualList } from '@/components/common/virtual-list'
+import { RecyclerList } from '@/components/common/recycler-list'
 import { GroupLabel } from '@/components/ui/section-heading'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
@@ -19,7 +19,7 @@ const PAGING_THRESHOLD = 1.5
 
 type PagingProps = 'refreshControl' | 'ListFooterComponent' | 'onStartReached' | 'onEndReached'
 
-interface ContactListProps extends Pick<FlashListProps<ContactListItem>, PagingProps> {
+interface ContactListProps extends Pick<LegendListProps<ContactListItem>, PagingProps> {
   contacts: Contact[]
   searchText: string
   /** The index letter that `contacts` were loaded for. */
@@ -42,7 +42,7 @@ export function ContactList({
   onLoadLetter,
   ...pagingProps
 }: ContactListProps): ReactElement {
-  const listRef = useRef<FlashListRef<ContactListItem>>(null)
+  const listRef = useRef<LegendListRef>(null)
   const canStartChats = usePermission('startChats')
   const openContact = useOpenContact()
   const { messageContact, pendingContactId } = useMessageContact()
@@ -52,7 +52,7 @@ export function ContactList({
 
   // Each search starts at the top. Scrolling there recycles the rows, where a new `key` would mount them again.
   useLayoutEffect(() => {
-    if (startLetter === '') listRef.current?.scrollToTop({ animated: false })
+    if (startLetter === '') void listRef.current?.scrollToOffset({ offset: 0, animated: false })
   }, [searchText, startLetter])
 
   function jumpToLetter(letter: string): void {
@@ -61,7 +61,7 @@ export function ContactList({
     if (index !== null) void listRef.current?.scrollToIndex({ index, animated: false })
   }
 
-  function renderItem({ item }: ListRenderItemInfo<ContactListItem>): ReactElement {
+  function renderItem({ item }: LegendListRenderItemProps<ContactListItem>): ReactElement {
     if (item.type === 'heading') return <GroupLabel title={item.letter} />
     return (
       <ContactListRow
@@ -77,7 +77,7 @@ export function ContactList({
 
   return (
     <View className='flex-1 overflow-hidden'>
-      <VirtualList
+      <RecyclerList
         key={startLetter}
         ref={listRef}
         data={items}
@@ -87,7 +87,7 @@ export function ContactList({
         getItemType={(item) => item.type}
         stickyHeaderIndices={items.flatMap((item, index) => (item.type === 'heading' ? index : []))}
         // Only a list that starts at a letter grows upwards. Otherwise anchoring would hide a new first contact.
-        maintainVisibleContentPosition={{ disabled: startLetter === '' }}
+        maintainVisibleContentPosition={{ data: startLetter !== '' }}
         keyboardDismissMode='on-drag'
         keyboardShouldPersistTaps='handled'
         showsVerticalScrollIndicator={searchText !== ''}

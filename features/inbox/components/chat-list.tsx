@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react'
 
-import { VirtualList } from '@/components/common/virtual-list'
+import { RecyclerList } from '@/components/common/recycler-list'
 import { GroupGap } from '@/components/ui/separator'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { FollowUpChat } from '@/features/chats/utils/follow-ups'
@@ -50,10 +50,10 @@ export function ChatList(): ReactElement {
   const dueItems = dueChats.map((dueChat, index) => ({ dueChat, isLast: index === dueChats.length - 1 }))
   const items = [...dueItems, ...chats]
   const listName = listParams.topic ?? listParams.filter
-  const scrollProps = useListScroll<ListItem>(listName, items)
+  const scrollProps = useListScroll(listName)
 
   return (
-    <VirtualList<ListItem>
+    <RecyclerList<ListItem>
       testID='chat-list'
       data={items}
       renderItem={renderItem}

@@ -1,35 +1,29 @@
+import type { LegendListProps, LegendListRef } from '@legendapp/list/react-native'
 import { useScrollToTop } from '@react-navigation/native'
-import type { FlashListProps, FlashListRef } from '@shopify/flash-list'
-import { useEffect, useRef, type RefObject } from 'react'
+import { useLayoutEffect, useRef, useState, type RefObject } from 'react'
 
 const TOP_THRESHOLD_DP = 32
 
-interface ListScrollProps<Item> extends Pick<FlashListProps<Item>, 'onScroll' | 'maintainVisibleContentPosition'> {
-  ref: RefObject<FlashListRef<Item> | null>
+interface ListScrollProps extends Pick<LegendListProps, 'onScroll' | 'maintainVisibleContentPosition'> {
+  ref: RefObject<LegendListRef | null>
 }
 
 /**
  * At the top of the list, new items come into view. Further down, the visible rows stay still under the user's finger.
  * Another `listName` starts at the top.
  */
-export function useListScroll<Item>(listName: string, items: Item[]): ListScrollProps<Item> {
-  const listRef = useRef<FlashListRef<Item>>(null)
-  const isAtTopRef = useRef(true)
+export function useListScroll(listName: string): ListScrollProps {
+  const listRef = useRef<LegendListRef>(null)
+  const [isAtTop, setIsAtTop] = useState(true)
   useScrollToTop(listRef)
 
-  useEffect(() => {
-    isAtTopRef.current = true
+  useLayoutEffect(() => {
+    void listRef.current?.scrollToOffset({ offset: 0, animated: false })
   }, [listName])
-
-  useEffect(() => {
-    if (isAtTopRef.current) listRef.current?.scrollToTop({ animated: false })
-  }, [items])
 
   return {
     ref: listRef,
-    maintainVisibleContentPosition: { autoscrollToTopThreshold: TOP_THRESHOLD_DP },
-    onScroll({ nativeEvent }) {
-      isAtTopRef.current = nativeEvent.contentOffset.y < TOP_THRESHOLD_DP
-    }
+    maintainVisibleContentPosition: { data: !isAtTop },
+    onScroll: ({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y < TOP_THRESHOLD_DP)
   }
 }

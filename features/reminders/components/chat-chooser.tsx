@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { EmptyState } from '@/components/common/empty-state'
-import { VirtualList } from '@/components/common/virtual-list'
+import { RecyclerList } from '@/components/common/recycler-list'
 import { ListRow } from '@/components/ui/list-row'
 import { SearchField } from '@/components/ui/search-field'
 import { useCachedChats } from '@/features/chats/queries/use-queries'
@@ -44,11 +44,10 @@ export function ChatChooser({ selectedChatId, onSelect }: ChatChooserProps): Rea
           message={t('form.olderChatsHint')}
         />
       ) : (
-        <VirtualList
+        <RecyclerList
           data={matches}
           keyExtractor={(chat) => chat.id}
           keyboardShouldPersistTaps='handled'
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item: chat }) => (
             <ListRow
               title={getContactName(chat.contact)}

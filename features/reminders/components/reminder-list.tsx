@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { VirtualList } from '@/components/common/virtual-list'
+import { RecyclerList } from '@/components/common/recycler-list'
 import { GroupGap, Separator } from '@/components/ui/separator'
 import { useClock } from '@/hooks/use-clock'
 import { playHaptic } from '@/lib/ui/haptics'
@@ -46,14 +46,12 @@ export function ReminderList({ reminders }: { reminders: Reminder[] }): ReactEle
 
   return (
     <>
-      <VirtualList
+      <RecyclerList
         data={items}
         renderItem={renderItem}
         keyExtractor={({ group, reminder }) => reminder?.id ?? group.name}
         getItemType={({ reminder }) => (reminder ? 'reminder' : 'heading')}
         ListHeaderComponent={ReminderWarning}
-        // Otherwise the list would scroll after a reminder that moves to Done.
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       />
       {menuReminder && <ReminderMenu reminder={menuReminder} onClose={() => setMenuReminder(null)} />}

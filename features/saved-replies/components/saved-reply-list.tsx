@@ -1,9 +1,9 @@
-import type { FlashListProps } from '@shopify/flash-list'
+import type { LegendListProps } from '@legendapp/list/react-native'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { EmptyState, NoResultsState } from '@/components/common/empty-state'
-import { VirtualList } from '@/components/common/virtual-list'
+import { RecyclerList } from '@/components/common/recycler-list'
 import { SearchField } from '@/components/ui/search-field'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import { MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text/text-search'
@@ -12,7 +12,7 @@ import type { SavedReply } from '../schemas/saved-reply.schema'
 import { searchSavedReplies } from '../utils/saved-reply-search'
 import { SavedReplyRow } from './saved-reply-row'
 
-interface SavedReplyListProps extends Pick<FlashListProps<SavedReply>, 'refreshControl' | 'ListFooterComponent'> {
+interface SavedReplyListProps extends Pick<LegendListProps<SavedReply>, 'refreshControl' | 'ListFooterComponent'> {
   savedReplies: SavedReply[]
   hasChevrons?: boolean
   onSelect: (reply: SavedReply) => void
@@ -56,7 +56,7 @@ export function SavedReplyList({
       {replies.length === 0 ? (
         <NoResultsState query={input.trim()} />
       ) : (
-        <VirtualList
+        <RecyclerList
           data={replies}
           keyExtractor={(reply) => reply.id}
           renderItem={({ item }) => (
@@ -64,7 +64,6 @@ export function SavedReplyList({
           )}
           keyboardDismissMode='on-drag'
           keyboardShouldPersistTaps='handled'
-          maintainVisibleContentPosition={{ disabled: true }}
           {...listProps}
         />
       )}

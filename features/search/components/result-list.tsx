@@ -1,9 +1,9 @@
-import type { FlashListProps, FlashListRef, ListRenderItemInfo } from '@shopify/flash-list'
+import type { LegendListProps, LegendListRef, LegendListRenderItemProps } from '@legendapp/list/react-native'
 import { useLayoutEffect, useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { NoResultsState } from '@/components/common/empty-state'
-import { VirtualList } from '@/components/common/virtual-list'
+import { RecyclerList } from '@/components/common/recycler-list'
 import { SectionHeading } from '@/components/ui/section-heading'
 import { GroupGap } from '@/components/ui/separator'
 import { ListSkeleton } from '@/components/ui/skeleton'
@@ -22,7 +22,7 @@ export interface ResultsProps {
 }
 
 interface ResultListProps
-  extends ResultsProps, Pick<FlashListProps<ResultItem>, 'onEndReached' | 'ListFooterComponent'> {
+  extends ResultsProps, Pick<LegendListProps<ResultItem>, 'onEndReached' | 'ListFooterComponent'> {
   pages: SearchResults[]
   /** Whether the site has yet to answer, so that more results may follow and their count is unknown. */
   isPartial?: boolean
@@ -38,15 +38,15 @@ export function ResultList({
   ...pagingProps
 }: ResultListProps): ReactElement {
   const { t } = useTranslation(['search', 'common'])
-  const listRef = useRef<FlashListRef<ResultItem>>(null)
+  const listRef = useRef<LegendListRef>(null)
   const items = createResultItems(pages, tab)
   const query = parseSearchQuery(searchText)
 
   useLayoutEffect(() => {
-    listRef.current?.scrollToTop({ animated: false })
+    void listRef.current?.scrollToOffset({ offset: 0, animated: false })
   }, [searchText, tab])
 
-  function renderItem({ item, index }: ListRenderItemInfo<ResultItem>): ReactElement {
+  function renderItem({ item, index }: LegendListRenderItemProps<ResultItem>): ReactElement {
     if (item.type !== 'heading') {
       return (
         <ResultRow
@@ -83,14 +83,13 @@ export function ResultList({
   }
 
   return (
-    <VirtualList
+    <RecyclerList
       ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       // One type for every kind of result, so a change of tab recycles the rows.
       getItemType={(item) => (item.type === 'heading' ? 'heading' : 'result')}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode='on-drag'
       keyboardShouldPersistTaps='handled'
       ListFooterComponent={isPartial ? <ListSkeleton rowCount={2} /> : null}

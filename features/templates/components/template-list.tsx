@@ -4,7 +4,7 @@ import type { RefreshControlProps } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { NoResultsState } from '@/components/common/empty-state'
-import { VirtualList } from '@/components/common/virtual-list'
+import { RecyclerList } from '@/components/common/recycler-list'
 import { Chip } from '@/components/ui/chip'
 import { ChipRow } from '@/components/ui/chip-row'
 import { SearchField } from '@/components/ui/search-field'
@@ -61,7 +61,7 @@ export function TemplateList({ templates, chatLanguage, refreshControl, onSelect
       {matchingTemplates.length === 0 ? (
         <NoResultsState query={input.trim()} action={language === null ? undefined : allLanguagesAction} />
       ) : (
-        <VirtualList
+        <RecyclerList
           data={matchingTemplates}
           keyExtractor={(template) => template.id}
           renderItem={({ item }) => (
@@ -70,7 +70,6 @@ export function TemplateList({ templates, chatLanguage, refreshControl, onSelect
           contentContainerStyle={{ paddingBottom: insets.bottom }}
           keyboardDismissMode='on-drag'
           keyboardShouldPersistTaps='handled'
-          maintainVisibleContentPosition={{ disabled: true }}
           refreshControl={refreshControl}
         />
       )}

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native'
 
 import { loadNextPage, PagingFooter } from '@/components/common/paging-footer'
 import { QueryFallback } from '@/components/common/query-content'
-import { VirtualList } from '@/components/common/virtual-list'
+import { RecyclerList } from '@/components/common/recycler-list'
 import { SectionHeading } from '@/components/ui/section-heading'
 import { useFormatter } from '@/hooks/use-formatter'
 import { useRefreshControl } from '@/hooks/use-refresh-control'
@@ -57,13 +57,12 @@ export function MediaGrid({
   if (query.data.length === 0 && !query.hasNextPage) return emptyState
 
   return (
-    <VirtualList
+    <RecyclerList
       testID='media-grid'
       data={createGridRows(query.data)}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
       renderItem={renderRow}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: bottomInsetDp }}
       refreshControl={refreshControl}
       onEndReached={() => loadNextPage(query)}
