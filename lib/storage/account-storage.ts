@@ -3,6 +3,7 @@ import type * as z from 'zod'
 
 import type { KeyValueStorage } from '@/adapters/key-value-storage'
 
+import { createEmitter, type Subscribe } from '../async/emitter'
 import { ApiError } from '../network/api-error'
 import { createCacheWriter, type CacheWriter } from './cache-writer'
 import { createRecordStore, removeKeysWithPrefix, type RecordStore } from './record-store'
@@ -10,11 +11,16 @@ import { createRecordStore, removeKeysWithPrefix, type RecordStore } from './rec
 const CACHE_PREFIX = 'cache:'
 const USER_DATA_PREFIX = 'data:'
 
+/** Reports that a full disk has cost every account its cache. */
+const evictions = createEmitter()
+
 export interface AccountStorage extends CacheWriter {
   /** Opens records that exist only on this device. They are written at once and never evicted. */
   openUserData<Value>(name: string, schema: z.ZodType<Value>): RecordStore<Value>
   /** Deletes the account's cache and user data, after the writes in progress. */
   deleteAllRecords(): Promise<void>
+  /** Fires after `clearCache` and after an eviction. Stores write only changes, so they must now write what they hold. */
+  onCacheDeleted: Subscribe<void>
 }
 
 /** Wraps `storage` for user data: on a full disk, every account's cache is deleted and the write is repeated. */
@@ -26,7 +32,7 @@ export function evictCacheWhenFull(storage: KeyValueStorage): KeyValueStorage {
         await storage.multiSet(entries)
       } catch {
         await removeKeysWithPrefix(storage, CACHE_PREFIX)
-        await storage.multiSet(entries)
+        await storage.multiSet(entries).finally(evictions.emit)
       }
     }
   }
@@ -53,8 +59,14 @@ export function createAccountStorage(storage: KeyValueStorage, accountId: string
     multiSet: (entries) => enqueueWrite(() => evictCacheWhenFull(storage).multiSet(entries))
   }
 
+  const cacheWriter = createCacheWriter(cacheStorage, cachePrefix, signal)
+  const deletions = createEmitter()
+  signal.addEventListener('abort', evictions.subscribe(deletions.emit))
+
   return {
-    ...createCacheWriter(cacheStorage, cachePrefix, signal),
+    ...cacheWriter,
+    onCacheDeleted: deletions.subscribe,
+    clearCache: () => cacheWriter.clearCache().finally(deletions.emit),
     openUserData: (name, schema) => createRecordStore(userDataStorage, `${userDataPrefix}${name}:`, schema),
     deleteAllRecords: () =>
       enqueueTask(async () => {

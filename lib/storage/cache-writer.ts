@@ -1,10 +1,9 @@
 import pLimit from 'p-limit'
-import type * as z from 'zod'
 
 import type { KeyValueStorage } from '@/adapters/key-value-storage'
 
 import { createThrottledTask } from '../async/throttle'
-import { createRecordStore, removeKeysWithPrefix, type RecordStore } from './record-store'
+import { createRecordStore, removeKeysWithPrefix, type RecordSchema, type RecordStore } from './record-store'
 
 const FLUSH_DELAY_MS = 1000
 
@@ -15,7 +14,7 @@ export interface CacheStore<Value> extends Pick<RecordStore<Value>, 'readAll' | 
 }
 
 export interface CacheWriter {
-  openCache<Value>(name: string, schema: z.ZodType<Value>): CacheStore<Value>
+  openCache<Value>(name: string, schema: RecordSchema<Value>): CacheStore<Value>
   /** Writes the buffered changes. Resolves to false if that fails; they then stay buffered for the next flush. */
   flushCache(): Promise<boolean>
   clearCache(): Promise<void>
@@ -42,6 +41,7 @@ export function createCacheWriter(storage: KeyValueStorage, prefix: string, sign
   }
 
   async function writeBuffer(): Promise<boolean> {
+    if (buffer.size === 0) return true
     const changes = [...buffer]
     try {
       await storage.multiRemove(changes.filter(([, value]) => value === null).map(([key]) => key))

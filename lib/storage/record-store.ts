@@ -1,6 +1,9 @@
-import type * as z from 'zod'
-
 import type { KeyValueStorage } from '@/adapters/key-value-storage'
+
+/** A zod schema, or another parser that throws for an invalid record. */
+export interface RecordSchema<Value> {
+  parse(record: unknown): Value
+}
 
 export interface RecordStore<Value> {
   /** Returns the valid records by ID. A corrupt row is skipped; a failed read rejects. */
@@ -22,7 +25,7 @@ export async function removeKeysWithPrefix(storage: KeyValueStorage, prefix: str
 export function createRecordStore<Value>(
   storage: KeyValueStorage,
   prefix: string,
-  schema: z.ZodType<Value>
+  schema: RecordSchema<Value>
 ): RecordStore<Value> {
   async function readKeys(keys: string[]): Promise<Map<string, Value>> {
     const records = new Map<string, Value>()
@@ -42,7 +45,7 @@ export function createRecordStore<Value>(
 }
 
 /** Returns null if `json` is malformed or does not match `schema`. */
-function parseRecord<Value>(json: string, schema: z.ZodType<Value>): Value | null {
+function parseRecord<Value>(json: string, schema: RecordSchema<Value>): Value | null {
   try {
     return schema.parse(JSON.parse(json))
   } catch {

@@ -1,7 +1,6 @@
 import { AVATAR_FILLS } from '@/constants/colors'
 
-const HASH_MULTIPLIER = 19_993
-const HASH_MODULUS = 65_521
+import { hashText } from '../text/hash-text'
 
 /** Returns the first letters of the first two words that contain a letter; empty if `name` has none. */
 export function getInitials(name: string): string {
@@ -14,9 +13,5 @@ export function getInitials(name: string): string {
 
 /** Returns the same fill for the same `name` on every screen and device. */
 export function getAvatarFill(name: string): string | undefined {
-  let hash = 0
-  for (let index = 0; index < name.length; index += 1) {
-    hash = (hash * HASH_MULTIPLIER + name.charCodeAt(index)) % HASH_MODULUS
-  }
-  return AVATAR_FILLS[hash % AVATAR_FILLS.length]
+  return AVATAR_FILLS[hashText(name) % AVATAR_FILLS.length]
 }

@@ -1,5 +1,10 @@
+import { getCurrentUserOptions, getTeamOptions } from '@/features/accounts/queries/options'
+import { getChatCountsOptions } from '@/features/chats/queries/options'
+import { getSavedRepliesOptions } from '@/features/saved-replies/queries/options'
 import { recentSearchesSchema } from '@/features/search/schemas/recent-searches.schema'
+import { getTemplatesOptions } from '@/features/templates/queries/options'
 
+import format1Cache from '../fixtures/storage-format-1-cache.json'
 import sample from '../fixtures/storage-format-1.json'
 import { observeChat } from '../helpers/chat-observer'
 import { installFakeClock } from '../helpers/fake-clock'
@@ -9,7 +14,7 @@ import { waitUntil } from '../helpers/wait-until'
 // The sample stands for the data on users’ phones. If a test here fails, add a migration; do not edit the sample.
 
 /** Starts offline on the sample, at the time that it was written. */
-function openSample(overrides: object = {}) {
+function openSample(overrides: object = {}, prepareStorage?: (storage) => void) {
   installFakeClock()
   jest.setSystemTime(new Date(sample.keyValueStorage['account:florist-account'].addedAt))
 
@@ -21,6 +26,7 @@ function openSample(overrides: object = {}) {
         keyValueStorage.values.set(key, JSON.stringify(value))
       }
       for (const [key, value] of Object.entries(sample.secureStorage)) secureStorage.values.set(key, value)
+      prepareStorage?.(keyValueStorage)
     }
   })
 }
@@ -102,8 +108,78 @@ it('restores the theme and language', async () => {
   expect(preferences.state.getState()).toMatchObject({ themeMode: 'dark', language: 'en' })
 })
 
+const CACHE_PREFIX = 'cache:florist-account:'
+const CACHED_CHATS = Object.entries({ ...sample.keyValueStorage, ...format1Cache })
+  .filter(([key]) => key.startsWith(`${CACHE_PREFIX}chats:`))
+  .map(([, chat]) => chat)
+  .sort((first, second) => second.lastMessageAt.localeCompare(first.lastMessageAt))
+
+describe.each([[1, format1Cache]])('a cache of format %i', (_version, cache) => {
+  it('restores every chat', async () => {
+    const { chatCache } = (await openSample(cache)).getSession()
+
+    expect(chatCache.getChats()).toMatchObject(CACHED_CHATS)
+  })
+
+  it('restores messages of every type', async () => {
+    const chat = observeChat((await openSample(cache)).getSession(), 'chat-10')
+
+    await waitUntil(() => expect(chat.getBubbles()).toMatchObject(format1Cache[`${CACHE_PREFIX}messages:chat-10`]))
+  })
+
+  it.each([getCurrentUserOptions, getTeamOptions, getChatCountsOptions, getSavedRepliesOptions, getTemplatesOptions])(
+    'restores the query of %p',
+    async (getOptions) => {
+      const { initialData, queryKey } = getOptions((await openSample(cache)).getSession().client)
+
+      expect(initialData()).toMatchObject(format1Cache[`${CACHE_PREFIX}queries:${JSON.stringify(queryKey)}`])
+    }
+  )
+})
+
+describe('the migration from format 1', () => {
+  /** Opens the sample on storage that fails from its `writeCount`th key on, then restarts on working storage. */
+  async function restartAfterWrites(writeCount) {
+    let remainingWriteCount = writeCount
+    const limitWrites = (write) => async (items) => {
+      for (const item of items) {
+        remainingWriteCount -= 1
+        if (remainingWriteCount < 0) throw new Error('The process has ended')
+        await write([item])
+      }
+    }
+    const app = await openSample(format1Cache, (storage) =>
+      Object.assign(storage, { multiSet: limitWrites(storage.multiSet), multiRemove: limitWrites(storage.multiRemove) })
+    )
+    await app.flushCaches()
+    const wasInterrupted = remainingWriteCount < 0
+    remainingWriteCount = Infinity
+    await app.restartServices()
+    await app.flushCaches()
+    return { app, wasInterrupted }
+  }
+
+  it('is finished by the next launch after an interruption at any write', async () => {
+    for (let writeCount = 0, isComplete = false; !isComplete; writeCount += 1) {
+      const { app, wasInterrupted } = await restartAfterWrites(writeCount)
+      const { values } = app.adapters.keyValueStorage
+
+      expect(app.getSession().chatCache.getChats()).toMatchObject(CACHED_CHATS)
+      expect([...values.keys()].filter((key) => key.startsWith(`${CACHE_PREFIX}chats:`))).toEqual([])
+      expect(values.get('format:version')).toBe('2')
+      isComplete = !wasInterrupted
+    }
+  })
+
+  it('shows every chat although the disk is full', async () => {
+    const app = await openSample(format1Cache, (storage) => (storage.capacity = 0))
+
+    expect(app.getSession().chatCache.getChats()).toMatchObject(CACHED_CHATS)
+  })
+})
+
 it('refuses data in a newer format', async () => {
-  const { startup } = (await openSample({ 'format:version': 2 })).getServices()
+  const { startup } = (await openSample({ 'format:version': 3 })).getServices()
 
   expect(startup.state.getState()).toMatchObject({ status: 'failed', error: { kind: 'newer_version' } })
 })

@@ -1,8 +1,18 @@
+import { createLenientArraySchema } from '@/lib/schemas'
 import type { AccountStorage } from '@/lib/storage/account-storage'
+import { openVersionedCache } from '@/lib/storage/versioned-cache'
+import { hashText } from '@/lib/text/hash-text'
 
 import { chatSchema, type Chat } from '../schemas/chat.schema'
 
 const MAX_STORED_CHAT_COUNT = 1000
+/**
+ * On iOS, AsyncStorage keeps all values of up to 1,024 characters in one file, which it rewrites on every change. So
+ * chats are grouped by a hash of their ID, in records of about 9 kB. This number is part of the storage format.
+ */
+const BUCKET_COUNT = 64
+
+export const chatBucketSchema = createLenientArraySchema(chatSchema)
 
 export interface ChatRecords {
   readChats(): Promise<Chat[]>
@@ -13,35 +23,79 @@ export interface ChatRecords {
   evictOldChats(sortedChats: Chat[]): void
 }
 
-/** Stores the newest chats and every chat with a follow-up. */
-export function createChatRecords(storage: AccountStorage): ChatRecords {
-  const records = storage.openCache('chats', chatSchema)
-  let storedChatIds = new Set<string>()
+function getBucketId(chatId: string): string {
+  return String(hashText(chatId) % BUCKET_COUNT)
+}
 
-  function removeChat(chatId: string): void {
-    if (storedChatIds.delete(chatId)) records.remove(chatId)
-  }
-
-  return {
-    removeChat,
-    async readChats() {
-      const chatsById = await records.readAll()
-      storedChatIds = new Set(chatsById.keys())
-      return [...chatsById.values()]
-    },
-    writeChat(chat, sortedIndex) {
-      if (!shouldStoreChat(chat, sortedIndex)) return removeChat(chat.id)
-      storedChatIds.add(chat.id)
-      records.write(chat.id, chat)
-    },
-    evictOldChats(sortedChats) {
-      sortedChats.forEach((chat, sortedIndex) => {
-        if (!shouldStoreChat(chat, sortedIndex)) removeChat(chat.id)
-      })
-    }
-  }
+function hasChatShape({ id, contact, lastMessageAt }: Chat): boolean {
+  return typeof id === 'string' && typeof contact === 'object' && typeof lastMessageAt === 'string'
 }
 
 function shouldStoreChat(chat: Chat, sortedIndex: number): boolean {
   return sortedIndex < MAX_STORED_CHAT_COUNT || chat.followUpAt !== null
+}
+
+/** Stores the newest chats and every chat with a follow-up. */
+export function createChatRecords(storage: AccountStorage): ChatRecords {
+  const records = openVersionedCache(storage, 'chat-buckets', chatBucketSchema, (chats) => chats.every(hasChatShape))
+  /** Storage format 1 has one record per chat. */
+  const format1Records = storage.openCache('chats', chatSchema)
+  const format1ChatIds = new Set<string>()
+  let buckets = new Map<string, Chat[]>()
+
+  function getBucket(chatId: string): Chat[] {
+    return buckets.get(getBucketId(chatId)) ?? []
+  }
+
+  function hasChat(chatId: string): boolean {
+    return getBucket(chatId).some(({ id }) => id === chatId)
+  }
+
+  /** An undefined `chat` removes the stored one. */
+  function setChat(chatId: string, chat: Chat | undefined): void {
+    const bucketId = getBucketId(chatId)
+    const bucket = getBucket(chatId).filter(({ id }) => id !== chatId)
+    if (chat) bucket.push(chat)
+    buckets.set(bucketId, bucket)
+    records.write(bucketId, bucket)
+  }
+
+  function removeFormat1Record(chatId: string): void {
+    if (format1ChatIds.delete(chatId)) format1Records.remove(chatId)
+  }
+
+  function removeChat(chatId: string): void {
+    removeFormat1Record(chatId)
+    if (hasChat(chatId)) setChat(chatId, undefined)
+  }
+
+  /** The old records go only once the buckets are stored, so the next launch finishes an interrupted migration. */
+  async function migrateFormat1Chats(chats: Iterable<Chat>): Promise<void> {
+    for (const chat of chats) {
+      format1ChatIds.add(chat.id)
+      if (!hasChat(chat.id)) setChat(chat.id, chat)
+    }
+    if (await storage.flushCache()) format1ChatIds.forEach(removeFormat1Record)
+  }
+
+  storage.onCacheDeleted(() => buckets.forEach((bucket, bucketId) => records.write(bucketId, bucket)))
+
+  return {
+    removeChat,
+    async readChats() {
+      const [storedBuckets, format1Chats] = await Promise.all([records.readAll(), format1Records.readAll()])
+      buckets = storedBuckets
+      if (format1Chats.size > 0) await migrateFormat1Chats(format1Chats.values())
+      return [...buckets.values()].flat()
+    },
+    writeChat(chat, sortedIndex) {
+      if (shouldStoreChat(chat, sortedIndex)) setChat(chat.id, chat)
+      else removeChat(chat.id)
+    },
+    evictOldChats(sortedChats) {
+      if (sortedChats.length <= MAX_STORED_CHAT_COUNT) return
+      const keptChatIds = new Set(sortedChats.filter(shouldStoreChat).map(({ id }) => id))
+      for (const { id } of [...buckets.values()].flat()) if (!keptChatIds.has(id)) removeChat(id)
+    }
+  }
 }

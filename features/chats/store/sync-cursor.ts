@@ -19,10 +19,19 @@ export interface SyncCursor {
 export function createSyncCursor(client: AccountClient): SyncCursor {
   const records = client.storage.openCache('sync', z.string())
   let cursor: string | null = null
+  let storedCursor: string | null = null
+
+  function storeCursor(): void {
+    storedCursor = cursor
+    if (cursor !== null) records.write(RECORD_ID, cursor)
+  }
+
+  client.storage.onCacheDeleted(storeCursor)
 
   return {
     async restore() {
-      cursor = await records.read(RECORD_ID)
+      storedCursor = await records.read(RECORD_ID)
+      cursor = storedCursor
       return cursor !== null
     },
     clear() {
@@ -31,16 +40,18 @@ export function createSyncCursor(client: AccountClient): SyncCursor {
     async ensureCursor() {
       // Of concurrent requests, the first answer wins: it predates every chat fetch that follows.
       const fetchedCursor = cursor ?? (await fetchChatChanges(client, null)).cursor
-      if (cursor === null) records.write(RECORD_ID, fetchedCursor)
-      cursor ??= fetchedCursor
+      if (cursor === null) {
+        cursor = fetchedCursor
+        storeCursor()
+      }
       return cursor
     },
     async advanceCursor(nextCursor) {
-      if (cursor === null || cursor === nextCursor) return
+      if (cursor === null) return
       cursor = nextCursor
       // The data goes first. A cursor stored without it would skip those changes after a restart.
       const isDataStored = await client.storage.flushCache()
-      if (isDataStored && cursor === nextCursor) records.write(RECORD_ID, nextCursor)
+      if (isDataStored && cursor === nextCursor && cursor !== storedCursor) storeCursor()
     }
   }
 }
