@@ -67,6 +67,8 @@ export function createAccountLifecycle(dependencies: LifecycleDependencies): Acc
 
   async function revokeAccount(account: Account): Promise<void> {
     try {
+      // Every launch repeats this for a revoked account, and must also succeed on a full disk.
+      if (account.status === 'revoked') return
       await accountStore.updateAccount(account.id, { status: 'revoked', pushRegistered: false })
     } finally {
       await Promise.all([deleteAccountData(account), tokens.deleteToken(account.id)])
