@@ -15,7 +15,10 @@ export interface QueryPersister {
   getOptions<Data>(queryKey: QueryKey, schema: z.ZodType<Data>): PersistenceOptions<Data>
 }
 
-/** Keeps small queries, such as the team and the templates, available offline. */
+/**
+ * Keeps small queries, such as the team and the templates, available offline. TanStack's persisters do not fit:
+ * `persistQueryClient` rewrites all queries on each change, and the per-query one restores after the first render.
+ */
 export function createQueryPersister(queryClient: QueryClient, storage: AccountStorage): QueryPersister {
   const records = storage.openCache('queries', z.unknown())
   let dataByQueryHash = new Map<string, unknown>()
