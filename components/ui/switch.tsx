@@ -1,15 +1,10 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
+import { Switch as NativeSwitch, View } from 'react-native'
 
-import { MENU_DURATION_MS } from '@/constants/motion'
-import { useIsRtl } from '@/hooks/use-is-rtl'
-import { mergeClassNames } from '@/lib/ui/class-names'
+import { useThemeColors } from '@/context/theme-context'
 import { playHaptic } from '@/lib/ui/haptics'
 
 import { Pressable } from './pressable'
-
-const THUMB_TRAVEL_DP = 20
 
 interface SwitchProps {
   /** Read by screen readers. */
@@ -18,11 +13,9 @@ interface SwitchProps {
   onValueChange: (value: boolean) => void
 }
 
+/** The platform's switch is about 30 dp high, so a 44 dp target around it receives the touches. */
 export function Switch({ label, value, onValueChange }: SwitchProps): ReactElement {
-  const checkedOffset = useIsRtl() ? -THUMB_TRAVEL_DP : THUMB_TRAVEL_DP
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? checkedOffset : 0, { duration: MENU_DURATION_MS }) }]
-  }))
+  const colors = useThemeColors()
 
   function toggleValue(): void {
     playHaptic('selection')
@@ -37,15 +30,13 @@ export function Switch({ label, value, onValueChange }: SwitchProps): ReactEleme
       onPress={toggleValue}
       className='min-h-11 justify-center'
     >
-      <View
-        className={mergeClassNames(
-          'h-8 w-[52px] flex-row rounded-full p-0.5',
-          value ? 'bg-action-fill' : 'bg-control-border'
-        )}
-      >
-        <Animated.View style={thumbStyle}>
-          <View className='h-7 w-7 rounded-full bg-on-fill' />
-        </Animated.View>
+      <View aria-hidden className='pointer-events-none'>
+        <NativeSwitch
+          value={value}
+          trackColor={{ false: colors.controlBorder, true: colors.actionFill }}
+          ios_backgroundColor={colors.controlBorder}
+          thumbColor={colors.onFill}
+        />
       </View>
     </Pressable>
   )
