@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { createNullableSchema, createLenientArraySchema, idSchema } from '@/lib/schemas'
+import { booleanSchema, createLenientArraySchema, createNullableSchema, idSchema, stringSchema } from '@/lib/schemas'
 
 export const PUSH_SCOPES = ['mine', 'mine_and_unassigned', 'all'] as const
 export type PushScope = (typeof PUSH_SCOPES)[number]
@@ -21,14 +21,14 @@ export const pushPayloadSchema = z.object({
   /** Null in a test payload. */
   chatId: createNullableSchema(idSchema),
   title: z.string(),
-  body: z.string()
+  body: stringSchema
 })
 export type PushPayload = z.infer<typeof pushPayloadSchema>
 
 /** The response of `GET /me/pushes`, oldest first. */
 export const missedPushesSchema = z.object({
   items: createLenientArraySchema(pushPayloadSchema).default([]),
-  cursor: z.string(),
-  hasMore: z.boolean().default(false)
+  cursor: idSchema,
+  hasMore: booleanSchema.default(false)
 })
 export type MissedPushes = z.infer<typeof missedPushesSchema>

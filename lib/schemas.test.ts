@@ -1,6 +1,15 @@
 import * as z from 'zod'
 
-import { timestampSchema } from './schemas'
+import {
+  booleanSchema,
+  createArraySchema,
+  createEnumSchema,
+  createPageSchema,
+  createRecordSchema,
+  idSchema,
+  numberSchema,
+  timestampSchema
+} from './schemas'
 import { countCharacters } from './text/text-length'
 
 describe('timestampSchema', () => {
@@ -11,7 +20,8 @@ describe('timestampSchema', () => {
     '2027-01-09T10:30:00.000000Z',
     '2027-01-09T11:30:00+01:00',
     '2027-01-09T16:00:00+0530',
-    '2027-01-09T07:30:00-03'
+    '2027-01-09T07:30:00-03',
+    '2027-01-09 10:30:00+00'
   ])('normalises %s', (timestamp) => {
     expect(timestampSchema.parse(timestamp)).toBe('2027-01-09T10:30:00.000Z')
   })
@@ -28,4 +38,58 @@ it('limits a string by the count that the character counter shows', () => {
   const text = '🌷🌷'
 
   expect(z.string().length(countCharacters(text)).max(2).parse(text)).toBe(text)
+})
+
+describe('other spellings', () => {
+  const SCHEMAS = {
+    id: idSchema,
+    number: numberSchema,
+    boolean: booleanSchema,
+    enum: createEnumSchema(['approved']),
+    array: createArraySchema(z.string()),
+    record: createRecordSchema(z.string())
+  }
+
+  it.each([
+    ['id', 7, '7'],
+    ['number', '12', 12],
+    ['number', '-33.8688', -33.8688],
+    ['boolean', 1, true],
+    ['boolean', '0', false],
+    ['boolean', 'false', false],
+    ['enum', 'APPROVED', 'approved'],
+    ['array', { 0: 'a', 2: 'c' }, ['a', 'c']],
+    ['record', ['4512'], { 0: '4512' }],
+    ['record', [], {}]
+  ])('read the %s %j as %j', (type, value, expected) => {
+    expect(SCHEMAS[type].parse(value)).toEqual(expected)
+  })
+
+  it.each([
+    ['id', null],
+    ['id', 2 ** 53],
+    ['number', ''],
+    ['number', '1,024'],
+    ['number', null],
+    ['boolean', 2],
+    ['array', { error: 'none' }]
+  ])('do not include the %s %j', (type, value) => {
+    expect(SCHEMAS[type].safeParse(value).success).toBe(false)
+  })
+
+  it('leave the proper type in the JSON Schema', () => {
+    const { properties } = z.toJSONSchema(createPageSchema(z.object(SCHEMAS)), { io: 'input' })
+
+    expect(properties.items.items).toMatchObject({
+      required: Object.keys(SCHEMAS),
+      properties: {
+        id: { type: 'string' },
+        number: { type: 'number' },
+        boolean: { type: 'boolean' },
+        enum: { enum: ['approved'] },
+        array: { type: 'array' },
+        record: { type: 'object' }
+      }
+    })
+  })
 })

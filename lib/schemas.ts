@@ -1,7 +1,75 @@
 import * as z from 'zod'
 
-/** IDs are opaque, so any string is one. */
-export const idSchema = z.string()
+import { reportDroppedRecords } from './dropped-records'
+
+const DECIMAL_PATTERN = /^-?\d+(\.\d+)?$/
+const INDEX_PATTERN = /^\d+$/
+const TRUE_SPELLINGS: unknown[] = [1, '1', 'true']
+/** PHP converts `false` to an empty string. */
+const FALSE_SPELLINGS: unknown[] = [0, '0', 'false', '']
+
+// Database drivers return numbers and booleans as strings, and PHP has one type for lists and maps. The schemas below
+// convert each spelling that has a single meaning. `withParser` lets a proper value skip the conversion, which would
+// triple the time to parse it.
+
+function convertInteger(value: unknown): unknown {
+  return Number.isSafeInteger(value) ? String(value) : value
+}
+
+function convertDecimalText(value: unknown): unknown {
+  return typeof value === 'string' && DECIMAL_PATTERN.test(value) ? Number(value) : value
+}
+
+function convertBooleanSpelling(value: unknown): unknown {
+  if (TRUE_SPELLINGS.includes(value)) return true
+  return FALSE_SPELLINGS.includes(value) ? false : value
+}
+
+/** Also accepts an integer, unless it is too large to have been parsed exactly. */
+export const stringSchema = z.withParser(z.preprocess(convertInteger, z.string()), (value) =>
+  typeof value === 'string' ? value : z.INVALID
+)
+
+/** IDs and cursors are opaque, so any string is one. */
+export const idSchema = stringSchema
+
+export function createNumberSchema(schema: z.ZodNumber): z.ZodType<number> {
+  return z.preprocess(convertDecimalText, schema)
+}
+
+export const numberSchema = z.withParser(createNumberSchema(z.number()), (value) =>
+  Number.isFinite(value) ? Number(value) : z.INVALID
+)
+
+export const booleanSchema = z.withParser(z.preprocess(convertBooleanSpelling, z.boolean()), (value) =>
+  typeof value === 'boolean' ? value : z.INVALID
+)
+
+/** Accepts the lower-case `names` in any letter case. */
+export function createEnumSchema<const Name extends string>(names: readonly Name[]): z.ZodType<Name> {
+  const schema: z.ZodType<Name> = z.preprocess(
+    (value) => (typeof value === 'string' ? value.toLowerCase() : value),
+    z.enum(names)
+  )
+  const namesByValue = new Map<unknown, Name>(names.map((name) => [name, name]))
+  return z.withParser(schema, (value) => namesByValue.get(value) ?? z.INVALID)
+}
+
+/** PHP serialises a list with gaps in its indexes as an object. */
+function convertIndexedObject(value: unknown): unknown {
+  const isIndexed =
+    typeof value === 'object' && value !== null && Object.keys(value).every((key) => INDEX_PATTERN.test(key))
+  return isIndexed ? Object.values(value) : value
+}
+
+export function createArraySchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
+  return z.preprocess(convertIndexedObject, z.array(itemSchema))
+}
+
+/** PHP serialises a map as an array if it is empty or its keys count up from 0. */
+export function createRecordSchema<Value>(valueSchema: z.ZodType<Value>): z.ZodType<Record<string, Value>> {
+  return z.preprocess((value) => (Array.isArray(value) ? { ...value } : value), z.record(z.string(), valueSchema))
+}
 
 const NORMALIZED_TIMESTAMP_LENGTH = '2000-01-01T00:00:00.000Z'.length
 
@@ -11,9 +79,9 @@ function expandUtcOffset(timestamp: string): string {
   return timestamp.replace(/([+-]\d\d)(\d\d)?$/, (_offset, hours, minutes = '00') => `${hours}:${minutes}`)
 }
 
-/** ISO 8601 allows a time without seconds, but zod requires them. */
-function addMissingSeconds(timestamp: string): string {
-  return timestamp.replace(/T\d\d:\d\d(?!:)/, '$&:00')
+/** RFC 3339 allows a space in place of the `T`, and ISO 8601 a time without seconds. zod allows neither. */
+function expandTime(timestamp: string): string {
+  return timestamp.replace(' ', 'T').replace(/T\d\d:\d\d(?!:)/, '$&:00')
 }
 
 function normalizeTimestamp(timestamp: string): string {
@@ -26,7 +94,7 @@ function normalizeTimestamp(timestamp: string): string {
 export const timestampSchema = z
   .string()
   .overwrite(expandUtcOffset)
-  .overwrite(addMissingSeconds)
+  .overwrite(expandTime)
   .check(z.iso.datetime({ offset: true, abort: true }))
   .overwrite(normalizeTimestamp)
 
@@ -35,14 +103,28 @@ export function createNullableSchema<Schema extends z.ZodType>(schema: Schema): 
   return schema.nullable().default(null)
 }
 
+function dropInvalidItems(value: unknown, itemSchema: z.ZodType, shouldReportDrops: boolean): unknown {
+  const items = convertIndexedObject(value)
+  if (!Array.isArray(items)) return items
+
+  const errors = items.map((item) => itemSchema.safeParse(item).error)
+  const validItems = items.filter((_item, index) => errors[index] === undefined)
+  const issue = errors.find((error) => error !== undefined)?.issues[0]
+  if (issue && shouldReportDrops) {
+    const keptCount = validItems.length
+    reportDroppedRecords({ field: issue.path.join('.') || 'items', droppedCount: items.length - keptCount, keptCount })
+  }
+  return validItems
+}
+
 /** An array that drops each item which fails `itemSchema`, so one invalid item never rejects the others. */
-export function createLenientArraySchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
-  return z.array(z.unknown()).transform((items) =>
-    items.flatMap((item) => {
-      const result = itemSchema.safeParse(item)
-      return result.success ? [result.data] : []
-    })
-  )
+export function createLenientArraySchema<Item>(
+  itemSchema: z.ZodType<Item>,
+  { shouldReportDrops = true }: { shouldReportDrops?: boolean } = {}
+): z.ZodType<Item[]> {
+  const arraySchema = z.array(itemSchema)
+  const schema = z.preprocess((value) => dropInvalidItems(value, itemSchema, shouldReportDrops), arraySchema)
+  return z.withParser(schema, (value) => (Array.isArray(value) && arraySchema.safeParse(value).data) || z.INVALID)
 }
 
 export interface Page<Item> {
@@ -53,5 +135,5 @@ export interface Page<Item> {
 type PageSchema<Item> = z.ZodObject<{ items: z.ZodType<Item[]>; nextCursor: z.ZodType<string | null> }>
 
 export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): PageSchema<Item> {
-  return z.object({ items: createLenientArraySchema(itemSchema), nextCursor: createNullableSchema(z.string()) })
+  return z.object({ items: createLenientArraySchema(itemSchema), nextCursor: createNullableSchema(idSchema) })
 }

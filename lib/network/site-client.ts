@@ -5,6 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { AppConfig } from '@/types/app-config'
 
 import { createEmitter, type Subscribe } from '../async/emitter'
+import { collectDroppedRecords, type DroppedRecords } from '../dropped-records'
 import type { SiteClock } from '../time/site-clock'
 import { ApiError, isApiError } from './api-error'
 import { createHttpClient, overrideMethod, type HttpMethod, type HttpRequest } from './http'
@@ -50,6 +51,7 @@ export interface SiteClient {
   trackRequest<Result>(target: RequestTarget, send: () => Promise<Result>): Promise<Result>
   /** Reports each request that was sent and not cancelled. */
   onRequestSettled: Subscribe<RequestOutcome>
+  onRecordsDropped: Subscribe<RequestTarget & DroppedRecords>
   resolveUrl(pathOrUrl: string): string
   /** Returns no header for a URL outside the site, so the token cannot leave it. */
   getAuthorizationHeaders(url: string): Record<string, string>
@@ -66,6 +68,12 @@ export interface SiteClientOptions {
 
 const CURRENT_USER_TARGET: RequestTarget = { method: 'GET', path: '/me' }
 
+/** A first page without any valid item would look like an empty list. Past a cursor, failing would block what follows. */
+function assertNoListIsEmptied(drops: DroppedRecords[]): void {
+  const drop = drops.find(({ keptCount }) => keptCount === 0)
+  if (drop) throw new ApiError('invalid_response', { defect: { type: 'invalid_field', field: drop.field } })
+}
+
 /** Once `signal` aborts, every request rejects as cancelled. */
 export function createSiteClient(options: SiteClientOptions, siteClock: SiteClock, signal: AbortSignal): SiteClient {
   const { account, deviceToken } = options
@@ -74,6 +82,7 @@ export function createSiteClient(options: SiteClientOptions, siteClock: SiteCloc
   const siteState = createStore<SiteState>(() => ({ isUnreachable: false, lastCheck: null }))
   const siteProfile = createStore(() => account.siteProfile ?? BASE_SITE_PROFILE)
   const outcomes = createEmitter<RequestOutcome>()
+  const droppedRecords = createEmitter<RequestTarget & DroppedRecords>()
   let hasReceivedOtherUser = false
 
   function hasCapability(capability: Capability): boolean {
@@ -135,9 +144,15 @@ export function createSiteClient(options: SiteClientOptions, siteClock: SiteCloc
     const { method = 'GET', path } = request
     // A page cache that holds another user's `/me` also holds their chats.
     if (hasReceivedOtherUser && method === 'GET') await confirmAuthorization()
-    return trackRequest({ method, path }, async () =>
-      parseResponse(await fetchResponse(request), schema, siteProfile.getState().hasApiHeader)
-    )
+    return trackRequest({ method, path }, async () => {
+      const response = await fetchResponse(request)
+      const { result, drops } = collectDroppedRecords(() =>
+        parseResponse(response, schema, siteProfile.getState().hasApiHeader)
+      )
+      if (!request.params?.cursor) assertNoListIsEmptied(drops)
+      drops.forEach((drop) => droppedRecords.emit({ method, path, ...drop }))
+      return result
+    })
   }
 
   return {
@@ -149,6 +164,7 @@ export function createSiteClient(options: SiteClientOptions, siteClock: SiteCloc
     confirmAuthorization,
     trackRequest,
     onRequestSettled: outcomes.subscribe,
+    onRecordsDropped: droppedRecords.subscribe,
     resolveUrl: (pathOrUrl) => resolveSiteUrl(account.siteUrl, pathOrUrl),
     getAuthorizationHeaders: (url) => (isUrlUnderSite(account.siteUrl, url) ? authorizationHeaders : {})
   }

@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { createNullableSchema, idSchema } from '../schemas'
+import { booleanSchema, createArraySchema, createNullableSchema, createNumberSchema, idSchema } from '../schemas'
 import { ApiError } from './api-error'
 import { parseResponse } from './parse-response'
 import { hasApiHeader, type SiteResponse } from './site-response'
@@ -25,12 +25,12 @@ export type Capability = (typeof CAPABILITIES)[number]
 export const siteDeclarationSchema = z.object({
   userId: idSchema,
   /** Unknown names are kept, so a later version of the app finds them in storage. */
-  capabilities: z.array(z.string()).default([]).catch([]),
-  maxUploadBytes: createNullableSchema(z.number().positive()).catch(null)
+  capabilities: createArraySchema(z.string()).default([]).catch([]),
+  maxUploadBytes: createNullableSchema(createNumberSchema(z.number().positive())).catch(null)
 })
 
 /** What a site supports, as of its latest successful `/pair` or `/me`. It is stored with the account. */
-export const siteProfileSchema = siteDeclarationSchema.omit({ userId: true }).extend({ hasApiHeader: z.boolean() })
+export const siteProfileSchema = siteDeclarationSchema.omit({ userId: true }).extend({ hasApiHeader: booleanSchema })
 export type SiteProfile = z.infer<typeof siteProfileSchema>
 
 /** The profile of a site that implements nothing optional. */

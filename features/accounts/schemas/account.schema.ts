@@ -1,7 +1,7 @@
 import * as z from 'zod'
 
 import { siteProfileSchema, type SiteProfile } from '@/lib/network/site-profile'
-import { createNullableSchema, idSchema, timestampSchema } from '@/lib/schemas'
+import { createNullableSchema, idSchema, numberSchema, timestampSchema } from '@/lib/schemas'
 
 import { roleSchema } from './team.schema'
 
@@ -29,7 +29,7 @@ export const pairingResponseSchema = z.object({
   deviceToken: z.string().min(1),
   role: roleSchema,
   userId: idSchema,
-  apiVersion: z.coerce.number().default(SITE_API_VERSION),
+  apiVersion: numberSchema.default(SITE_API_VERSION),
   siteName: createNullableSchema(z.string())
 })
 export type PairingResponse = z.infer<typeof pairingResponseSchema>

@@ -38,7 +38,7 @@ export const activityEventSchema = z.object({
   actorName: z.string(),
   /** An `ActivityAction`, or any other text, which is shown as the site sent it. */
   action: z.string(),
-  targetId: createNullableSchema(z.string()),
+  targetId: createNullableSchema(idSchema),
   targetName: createNullableSchema(z.string()),
   /** The assignee's name for `chat_assigned`, the template's name for `template_sent`. */
   detail: createNullableSchema(z.string()),

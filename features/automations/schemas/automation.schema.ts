@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { createNullableSchema, idSchema } from '@/lib/schemas'
+import { booleanSchema, createNullableSchema, idSchema } from '@/lib/schemas'
 
 export const AUTOMATION_TRIGGERS = ['new_chat', 'keyword', 'outside_hours', 'no_reply', 'chat_closed'] as const
 export type AutomationTrigger = (typeof AUTOMATION_TRIGGERS)[number]
@@ -12,13 +12,13 @@ export type AutomationAction = (typeof AUTOMATION_ACTIONS)[number]
 export const automationSchema = z.object({
   id: idSchema,
   name: z.string(),
-  trigger: z.string(),
+  trigger: z.string().toLowerCase(),
   /** The keyword, the opening hours as `09:00-18:00`, or the number of hours without a reply. */
   triggerValue: createNullableSchema(z.coerce.string()),
-  action: z.string(),
+  action: z.string().toLowerCase(),
   /** The message text, the template ID, the user ID or the topic. */
   actionValue: createNullableSchema(z.coerce.string()),
-  enabled: z.boolean()
+  enabled: booleanSchema
 })
 export type Automation = z.infer<typeof automationSchema>
 

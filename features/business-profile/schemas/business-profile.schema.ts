@@ -1,7 +1,7 @@
 import * as z from 'zod'
 
 import { mediaSchema } from '@/features/media/schemas/media.schema'
-import { createNullableSchema, idSchema } from '@/lib/schemas'
+import { createArraySchema, createNullableSchema, idSchema } from '@/lib/schemas'
 
 export const MAX_ABOUT_LENGTH = 139
 export const MAX_DESCRIPTION_LENGTH = 512
@@ -15,8 +15,8 @@ export const businessProfileSchema = z.object({
   about: optionalTextSchema,
   description: optionalTextSchema,
   email: optionalTextSchema,
-  websites: createNullableSchema(z.array(z.string())).transform((websites) => websites ?? []),
-  photoMediaId: createNullableSchema(z.string()),
+  websites: createNullableSchema(createArraySchema(z.string())).transform((websites) => websites ?? []),
+  photoMediaId: createNullableSchema(idSchema),
   photo: createNullableSchema(mediaSchema).catch(null)
 })
 export type BusinessProfile = z.infer<typeof businessProfileSchema>

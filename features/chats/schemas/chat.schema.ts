@@ -2,22 +2,31 @@ import * as z from 'zod'
 
 import { contactSchema } from '@/features/contacts/schemas/contact.schema'
 import { messagePreviewSchema } from '@/features/messages/schemas/message.schema'
-import { createNullableSchema, createLenientArraySchema, idSchema, timestampSchema } from '@/lib/schemas'
+import {
+  booleanSchema,
+  createEnumSchema,
+  createLenientArraySchema,
+  createNullableSchema,
+  createRecordSchema,
+  idSchema,
+  numberSchema,
+  timestampSchema
+} from '@/lib/schemas'
 import { TOPICS } from '@/types/topic'
 
 export const chatSchema = z.object({
   id: idSchema,
-  revision: z.number(),
+  revision: numberSchema,
   contactId: idSchema,
   contact: contactSchema,
-  status: z.enum(['open', 'closed']).catch('open'),
+  status: createEnumSchema(['open', 'closed']).catch('open'),
   assigneeId: createNullableSchema(idSchema),
-  unreadCount: z.number(),
-  needsReply: z.boolean().default(false),
+  unreadCount: numberSchema,
+  needsReply: booleanSchema.default(false),
   lastMessage: createNullableSchema(messagePreviewSchema).catch(null),
   lastMessageAt: timestampSchema,
   lastInboundAt: createNullableSchema(timestampSchema),
-  topic: createNullableSchema(z.enum(TOPICS).catch('other')),
+  topic: createNullableSchema(createEnumSchema(TOPICS).catch('other')),
   followUpAt: createNullableSchema(timestampSchema),
   language: createNullableSchema(z.string())
 })
@@ -40,26 +49,26 @@ export type ChatFilter = (typeof CHAT_FILTERS)[number]
 /** The response of `GET /chats/counts`. */
 export const chatCountsSchema = z
   .object({
-    all: z.number(),
-    unread: z.number(),
-    mine: z.number(),
-    follow_ups: z.number(),
-    open: z.number(),
-    needs_reply: z.number(),
-    unassigned: z.number(),
-    topics: z.record(z.string(), z.number())
+    all: numberSchema,
+    unread: numberSchema,
+    mine: numberSchema,
+    follow_ups: numberSchema,
+    open: numberSchema,
+    needs_reply: numberSchema,
+    unassigned: numberSchema,
+    topics: createRecordSchema(numberSchema)
   })
   .partial()
 export type ChatCounts = z.infer<typeof chatCountsSchema>
 
-const chatRemovalSchema = z.object({ id: idSchema, revision: z.number() })
+const chatRemovalSchema = z.object({ id: idSchema, revision: numberSchema })
 export type ChatRemoval = z.infer<typeof chatRemovalSchema>
 
 export const chatChangesSchema = z.object({
   items: createLenientArraySchema(chatSchema).default([]),
   removals: createLenientArraySchema(chatRemovalSchema).default([]),
-  cursor: z.string(),
-  hasMore: z.boolean().default(false)
+  cursor: idSchema,
+  hasMore: booleanSchema.default(false)
 })
 export type ChatChanges = z.infer<typeof chatChangesSchema>
 
@@ -67,6 +76,6 @@ export type ChatChanges = z.infer<typeof chatChangesSchema>
 export const chatAssignmentSchema = z.object({
   chatId: idSchema,
   assigneeId: idSchema.nullable(),
-  revision: z.number()
+  revision: numberSchema
 })
 export type ChatAssignment = z.infer<typeof chatAssignmentSchema>

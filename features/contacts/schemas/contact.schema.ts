@@ -14,7 +14,7 @@ export type Contact = z.infer<typeof contactSchema>
 
 /** `previousCursor` leads to the contacts before a page that `startLetter` selected. */
 export const contactPageSchema = createPageSchema(contactSchema).extend({
-  previousCursor: createNullableSchema(z.string())
+  previousCursor: createNullableSchema(idSchema)
 })
 export type ContactPage = z.infer<typeof contactPageSchema>
 

@@ -1,21 +1,21 @@
 import * as z from 'zod'
 
-import { createNullableSchema, createLenientArraySchema } from '@/lib/schemas'
+import { createEnumSchema, createLenientArraySchema, createNullableSchema, createNumberSchema } from '@/lib/schemas'
 import { TOPICS } from '@/types/topic'
 
-const countSchema = z.number().nonnegative()
+const countSchema = createNumberSchema(z.number().nonnegative())
 
 export const metricsSchema = z.object({
   chatCount: countSchema,
   /** The mean time to the team's first reply. Null when no chat was answered. */
-  responseSeconds: createNullableSchema(z.number().nonnegative())
+  responseSeconds: createNullableSchema(createNumberSchema(z.number().nonnegative()))
 })
 export type Metrics = z.infer<typeof metricsSchema>
 
 const dailyMetricsSchema = metricsSchema.extend({ date: z.iso.date() })
 export type DailyMetrics = z.infer<typeof dailyMetricsSchema>
 
-const topicVolumeSchema = z.object({ topic: z.enum(TOPICS).catch('other'), chatCount: countSchema })
+const topicVolumeSchema = z.object({ topic: createEnumSchema(TOPICS).catch('other'), chatCount: countSchema })
 export type TopicVolume = z.infer<typeof topicVolumeSchema>
 
 /** The response of `GET /insights`. `days` is oldest first and ends today in the requested time zone. */

@@ -1,17 +1,17 @@
 import * as z from 'zod'
 
-import { createNullableSchema, createPageSchema, idSchema, timestampSchema } from '@/lib/schemas'
+import { createNullableSchema, createPageSchema, idSchema, numberSchema, timestampSchema } from '@/lib/schemas'
 
 export const mediaSchema = z.object({
   id: idSchema,
   mime: z.string(),
-  sizeBytes: z.number(),
+  sizeBytes: numberSchema,
   url: z.string(),
   createdAt: timestampSchema,
   fileName: createNullableSchema(z.string()),
-  width: createNullableSchema(z.number()),
-  height: createNullableSchema(z.number()),
-  durationMs: createNullableSchema(z.number()),
+  width: createNullableSchema(numberSchema),
+  height: createNullableSchema(numberSchema),
+  durationMs: createNullableSchema(numberSchema),
   thumbnailUrl: createNullableSchema(z.string())
 })
 export type Media = z.infer<typeof mediaSchema>

@@ -3,10 +3,13 @@ import * as z from 'zod'
 import { mediaSchema } from '@/features/media/schemas/media.schema'
 import { renderedTemplateSchema, templateParametersSchema } from '@/features/templates/schemas/template.schema'
 import {
-  createNullableSchema,
+  createEnumSchema,
   createLenientArraySchema,
+  createNullableSchema,
   createPageSchema,
   idSchema,
+  numberSchema,
+  stringSchema,
   timestampSchema
 } from '@/lib/schemas'
 
@@ -15,13 +18,15 @@ export const MAX_CAPTION_LENGTH = 1024
 
 const SENDABLE_TYPES = ['text', 'image', 'video', 'file', 'audio', 'template', 'reaction', 'note'] as const
 
-const messageTypeSchema = z.enum([...SENDABLE_TYPES, 'location', 'contact', 'sticker', 'unknown']).catch('unknown')
+const messageTypeSchema = createEnumSchema([...SENDABLE_TYPES, 'location', 'contact', 'sticker', 'unknown']).catch(
+  'unknown'
+)
 export type MessageType = z.infer<typeof messageTypeSchema>
 
-const messageStatusSchema = z.enum(['pending', 'sent', 'failed', 'delivered', 'read'])
+const messageStatusSchema = createEnumSchema(['pending', 'sent', 'failed', 'delivered', 'read'])
 export type MessageStatus = z.infer<typeof messageStatusSchema>
 
-const directionSchema = z.enum(['in', 'out'])
+const directionSchema = createEnumSchema(['in', 'out'])
 const errorCodeSchema = createNullableSchema(z.coerce.number()).catch(null)
 
 const reactionSchema = z.object({ direction: directionSchema, emoji: z.string().min(1) })
@@ -32,7 +37,7 @@ export const messagePreviewSchema = z.object({
   id: idSchema,
   direction: directionSchema,
   type: messageTypeSchema,
-  body: createNullableSchema(z.string()),
+  body: createNullableSchema(stringSchema),
   status: messageStatusSchema.catch('sent'),
   authorId: createNullableSchema(idSchema)
 })
@@ -41,7 +46,11 @@ export type MessagePreview = z.infer<typeof messagePreviewSchema>
 export const quotedMessageSchema = messagePreviewSchema.extend({ media: createNullableSchema(mediaSchema).catch(null) })
 export type QuotedMessage = z.infer<typeof quotedMessageSchema>
 
-const locationSchema = z.object({ latitude: z.number(), longitude: z.number(), name: createNullableSchema(z.string()) })
+const locationSchema = z.object({
+  latitude: numberSchema,
+  longitude: numberSchema,
+  name: createNullableSchema(z.string())
+})
 const contactCardSchema = z.object({ name: createNullableSchema(z.string()), phone: createNullableSchema(z.string()) })
 
 /** An invalid nested record parses as null, so the message still has a bubble. */
@@ -49,13 +58,13 @@ export const messageSchema = quotedMessageSchema.extend({
   chatId: idSchema,
   createdAt: timestampSchema,
   /** It serves as a list key, so an empty one parses as null. */
-  clientMessageId: createNullableSchema(idSchema.min(1)).catch(null),
+  clientMessageId: createNullableSchema(z.string().min(1)).catch(null),
   errorCode: errorCodeSchema,
   mediaId: createNullableSchema(idSchema),
   replyToId: createNullableSchema(idSchema),
   replyTo: createNullableSchema(quotedMessageSchema).catch(null),
   reactionEmoji: createNullableSchema(z.string()),
-  reactions: createLenientArraySchema(reactionSchema).default([]).catch([]),
+  reactions: createLenientArraySchema(reactionSchema, { shouldReportDrops: false }).default([]).catch([]),
   template: createNullableSchema(renderedTemplateSchema).catch(null),
   location: createNullableSchema(locationSchema).catch(null),
   contactCard: createNullableSchema(contactCardSchema).catch(null)
@@ -63,13 +72,13 @@ export const messageSchema = quotedMessageSchema.extend({
 export type Message = z.infer<typeof messageSchema>
 
 export const messagePageSchema = createPageSchema(messageSchema).extend({
-  previousCursor: createNullableSchema(z.string())
+  previousCursor: createNullableSchema(idSchema)
 })
 export type MessagePage = z.infer<typeof messagePageSchema>
 
 /** The body of `POST /chats/:id/messages`, without its `clientMessageId`. */
 export const messageContentSchema = z.object({
-  type: z.enum(SENDABLE_TYPES),
+  type: createEnumSchema(SENDABLE_TYPES),
   body: z.string().nullish(),
   mediaId: idSchema.nullish(),
   replyToId: idSchema.nullish(),
@@ -78,7 +87,7 @@ export const messageContentSchema = z.object({
 })
 export type MessageContent = z.infer<typeof messageContentSchema>
 
-export const sendMessageRequestSchema = messageContentSchema.extend({ clientMessageId: idSchema.min(1) })
+export const sendMessageRequestSchema = messageContentSchema.extend({ clientMessageId: z.string().min(1) })
 export type SendMessageRequest = z.infer<typeof sendMessageRequestSchema>
 
 /** The payload of the `message.status` event. */

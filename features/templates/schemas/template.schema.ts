@@ -1,11 +1,20 @@
 import * as z from 'zod'
 
-import { createNullableSchema, idSchema } from '@/lib/schemas'
+import {
+  booleanSchema,
+  createArraySchema,
+  createEnumSchema,
+  createNullableSchema,
+  createRecordSchema,
+  idSchema,
+  numberSchema,
+  stringSchema
+} from '@/lib/schemas'
 
 const templateButtonSchema = z.object({
-  type: z.enum(['quick_reply', 'url', 'phone', 'copy_code']).catch('quick_reply'),
+  type: createEnumSchema(['quick_reply', 'url', 'phone', 'copy_code']).catch('quick_reply'),
   text: z.string(),
-  hasParam: z.boolean().default(false),
+  hasParam: booleanSchema.default(false),
   url: createNullableSchema(z.string())
 })
 export type TemplateButton = z.infer<typeof templateButtonSchema>
@@ -15,17 +24,17 @@ export const templateSchema = z.object({
   name: z.string(),
   language: z.string(),
   category: z.string(),
-  status: z.enum(['approved', 'pending', 'rejected']).catch('pending'),
-  headerType: z.enum(['none', 'text', 'image', 'video', 'document']),
+  status: createEnumSchema(['approved', 'pending', 'rejected']).catch('pending'),
+  headerType: createEnumSchema(['none', 'text', 'image', 'video', 'document']),
   headerText: createNullableSchema(z.string()),
   bodyText: z.string(),
   footerText: createNullableSchema(z.string()),
-  variableCount: z.number(),
-  buttons: z.array(templateButtonSchema).default([])
+  variableCount: numberSchema,
+  buttons: createArraySchema(templateButtonSchema).default([])
 })
 export type Template = z.infer<typeof templateSchema>
 
-const parameterValuesSchema = z.record(z.string(), z.string()).default({})
+const parameterValuesSchema = createRecordSchema(stringSchema).default({})
 
 /** The `template` of a send request. `header` and `body` are keyed by placeholder name, `buttons` by button index. */
 export const templateParametersSchema = z.object({
@@ -41,7 +50,7 @@ export const renderedTemplateSchema = z.object({
   name: createNullableSchema(z.string()),
   headerText: createNullableSchema(z.string()),
   footerText: createNullableSchema(z.string()),
-  buttons: z.array(templateButtonSchema).default([]),
+  buttons: createArraySchema(templateButtonSchema).default([]),
   /** Lets the app send the template again after a delivery failure. */
   parameters: createNullableSchema(templateParametersSchema)
 })
