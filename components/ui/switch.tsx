@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { Switch as NativeSwitch, View } from 'react-native'
+import { Platform, Switch as NativeSwitch, View } from 'react-native'
 
 import { useThemeColors } from '@/context/theme-context'
 import { playHaptic } from '@/lib/ui/haptics'
@@ -16,6 +16,8 @@ interface SwitchProps {
 /** The platform's switch is about 30 dp high, so a 44 dp target around it receives the touches. */
 export function Switch({ label, value, onValueChange }: SwitchProps): ReactElement {
   const colors = useThemeColors()
+  // Android's track is translucent, so its thumb provides the contrast.
+  const thumbColor = Platform.select({ android: value ? colors.actionFill : colors.controlBorder })
 
   function toggleValue(): void {
     playHaptic('selection')
@@ -35,7 +37,7 @@ export function Switch({ label, value, onValueChange }: SwitchProps): ReactEleme
           value={value}
           trackColor={{ false: colors.controlBorder, true: colors.actionFill }}
           ios_backgroundColor={colors.controlBorder}
-          thumbColor={colors.onFill}
+          thumbColor={thumbColor}
         />
       </View>
     </Pressable>

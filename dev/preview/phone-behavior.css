@@ -40,3 +40,22 @@ textarea {
   display: flex !important;
   flex-direction: column;
 }
+
+/* An iPhone's switch is larger than react-native-web's, encloses its white thumb, and mirrors in a right-to-left layout. */
+div:has(> input[role='switch']) {
+  zoom: 1.35;
+  direction: ltr;
+}
+
+html[dir='rtl'] div:has(> input[role='switch']) {
+  scale: -1 1;
+}
+
+div:has(+ div + input[role='switch']) {
+  height: 100%;
+}
+
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+  scale: 0.85;
+}
