@@ -1,9 +1,9 @@
+import pLimit from 'p-limit'
 import type { StoreApi } from 'zustand/vanilla'
 
 import type { PushGateway, PushSource, PushStatus } from '@/adapters/push-gateway'
 import type { PushPayload } from '@/adapters/push.schema'
 import { i18n } from '@/i18n/i18n'
-import { createTaskQueue } from '@/lib/async/task-queue'
 import { reportError } from '@/lib/error-reporter'
 import { stripFormatting } from '@/lib/text/text-formatting'
 import { truncateText } from '@/lib/text/truncate-text'
@@ -51,7 +51,7 @@ export function createAccountNotifications(dependencies: AccountNotificationDepe
   const chatNotifications = createChatNotifications(dependencies)
   const replies = createNotificationReplies(dependencies, chatNotifications, getAccountLabel)
   // The socket and a poll can deliver the same push at the same time.
-  const enqueueTask = createTaskQueue()
+  const enqueueTask = pLimit(1)
 
   function getAccountLabel(): string {
     return accountStore.getAccount(accountId)?.label ?? ''
