@@ -20,13 +20,16 @@ it('shows "No chats yet" for an empty inbox', async () => {
 })
 
 it('fetches a missed message on pull to refresh', async () => {
-  const { site } = await renderApp({ prepare: (context) => context.site.setSocketBlocked(true) })
+  const { site, getSession } = await renderApp()
   await screen.findByText('Maya Collins')
+  // Without the socket and polling, only the refresh can fetch the message.
+  getSession().sync.stop()
+  await getSession().sync.synchronize()
   await site.addInboundMessage({ chatId: 'chat-3', body: 'Are you there?' })
 
   fireEvent(screen.getByTestId('chat-list').findByType(RefreshControl), 'refresh')
 
-  expect(await screen.findByText('Are you there?', {}, { timeout: 5000 })).toBeOnTheScreen()
+  expect(await screen.findByText('Are you there?')).toBeOnTheScreen()
 })
 
 it('keeps a chat under Needs reply after it is read without an answer', async () => {

@@ -120,7 +120,7 @@ describe('Search', () => {
     await submitSearch('jose')
 
     expect(await screen.findByText('+1 202 555 0123')).toBeOnTheScreen()
-    expect(screen.getByText(/only the chats saved on this phone/)).toBeOnTheScreen()
+    expect(await screen.findByText(/only the chats saved on this phone/)).toBeOnTheScreen()
   })
 
   it('keeps recent searches after a restart', async () => {
@@ -191,7 +191,7 @@ describe('Contacts', () => {
 
     await typeQuickly('Search contacts', 'arjun')
 
-    expect(screen.getByText(/only the contacts loaded so far/)).toBeOnTheScreen()
+    expect(await screen.findByText(/only the contacts loaded so far/)).toBeOnTheScreen()
     expect(await screen.findByText('Arjun')).toBeOnTheScreen()
   })
 
