@@ -3,26 +3,13 @@ const expoConfig = require('eslint-config-expo/flat')
 const prettierConfig = require('eslint-config-prettier')
 
 const importZones = require('./dev/import-zones')
+const missingHermesApis = require('./dev/missing-hermes-apis')
 
 const TYPESCRIPT_FILES = ['**/*.{ts,tsx}']
 const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}']
 const NODE_FILES = ['dev/site/**', 'dev/scripts/**', 'bench/**', 'plugins/**', '**/*.config.ts']
 
-// TypeScript, Jest and Chromium accept these APIs, so only lint keeps them out of the phone bundle.
 const HERMES_MESSAGE = 'Hermes does not implement it.'
-const MISSING_HERMES_APIS = [
-  { property: 'toSorted' },
-  { object: 'Object', property: 'groupBy' },
-  { object: 'Map', property: 'groupBy' },
-  { object: 'Array', property: 'fromAsync' },
-  { object: 'Intl', property: 'DisplayNames' },
-  { object: 'Intl', property: 'DurationFormat' },
-  { object: 'Intl', property: 'ListFormat' },
-  { object: 'Intl', property: 'Locale' },
-  { object: 'Intl', property: 'PluralRules' },
-  { object: 'Intl', property: 'RelativeTimeFormat' },
-  { object: 'Intl', property: 'Segmenter' }
-]
 
 module.exports = defineConfig([
   globalIgnores(['dist', 'android', 'ios', '**/.expo', 'test-results', 'playwright-report']),
@@ -75,7 +62,7 @@ module.exports = defineConfig([
     ignores: [...TEST_FILES, ...NODE_FILES],
     rules: {
       'no-console': 'error',
-      'no-restricted-properties': ['error', ...MISSING_HERMES_APIS.map((api) => ({ ...api, message: HERMES_MESSAGE }))]
+      'no-restricted-properties': ['error', ...missingHermesApis.map((api) => ({ ...api, message: HERMES_MESSAGE }))]
     }
   }
 ])

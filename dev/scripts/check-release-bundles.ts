@@ -1,16 +1,13 @@
 // Fails if a phone bundle in dist/native holds a file from dev/, test/ or bench/.
-import { readdirSync, readFileSync } from 'node:fs'
-import path from 'node:path'
+import { readFileSync } from 'node:fs'
 
-const PLATFORMS = ['ios', 'android']
+import { findBundlePath, type PlatformName, PLATFORMS } from './release-bundles'
+
 const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|test|bench)\/|\.test\.tsx?$/
 const PRODUCT_SOURCE_PATTERN = /^\/?app\//
 
-function readSourcePaths(platform: string): string[] {
-  const bundleDirectory = path.join('dist/native/_expo/static/js', platform)
-  return readdirSync(bundleDirectory)
-    .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap((fileName) => JSON.parse(readFileSync(path.join(bundleDirectory, fileName), 'utf8')).sources)
+function readSourcePaths(platform: PlatformName): string[] {
+  return JSON.parse(readFileSync(`${findBundlePath(platform)}.map`, 'utf8')).sources
 }
 
 for (const platform of PLATFORMS) {
