@@ -1,13 +1,17 @@
+import { matchQuery, type Query } from '@tanstack/react-query'
+
 import type { Adapters } from '@/adapters/adapters'
 import { getCurrentUserOptions } from '@/features/accounts/queries/options'
 import type { Account } from '@/features/accounts/schemas/account.schema'
 import { watchAccountPause } from '@/features/accounts/store/account-pause'
 import type { AccountStore } from '@/features/accounts/store/account-store'
 import { createAiStore, type AiStore } from '@/features/ai/store/ai-store'
+import { chatKeys } from '@/features/chats/queries/keys'
 import { createChatActions, type ChatActions } from '@/features/chats/store/chat-actions'
 import { createChatCache, type ChatCache } from '@/features/chats/store/chat-cache'
-import { watchChatCounts } from '@/features/chats/store/chat-counts'
+import { watchChatCounts } from '@/features/chats/store/count-watcher'
 import { createAccountFiles, type AccountFiles } from '@/features/media/store/account-files'
+import { messageKeys } from '@/features/messages/queries/keys'
 import { createMessageStore, type MessageStore } from '@/features/messages/store/message-store'
 import {
   createAccountNotifications,
@@ -23,6 +27,13 @@ import { createId } from '@/lib/id'
 import { createAccountClient, type AccountClient } from '@/lib/network/account-client'
 import type { SiteProfile } from '@/lib/network/site-profile'
 import type { AppConfig } from '@/types/app-config'
+
+const STORE_QUERY_KEYS = [chatKeys.all, chatKeys.lists, chatKeys.counts, messageKeys.histories, messageKeys.requests]
+
+/** A cache reset leaves these queries to sync and the message store, which keep their data on screen meanwhile. */
+function isReplacedByStore(query: Query): boolean {
+  return STORE_QUERY_KEYS.some((queryKey) => matchQuery({ queryKey }, query))
+}
 
 /** The services of one account. Every connected account has a session, so inactive accounts keep sending. */
 export interface AccountSession {
@@ -40,7 +51,7 @@ export interface AccountSession {
   notifications: AccountNotifications
   /** Reads the account's stored data and resumes its outbox. It awaits no request. */
   restore(): Promise<void>
-  /** Drops everything that came from the site and fetches it again. User data stays. */
+  /** Fetches everything from the site again, and at once drops what the role may not see. User data stays. */
   resetCache(): Promise<void>
   /** Ends the session and deletes the account's records and files. */
   deleteData(): Promise<void>
@@ -76,7 +87,7 @@ export function createAccountSession(
   const messageStore = createMessageStore(client, chatCache.getChat)
   const outbox = createOutbox(client, files, messageStore)
   const { readMarks } = chatActions
-  const sync = createSync({ client, chatCache, messageStore, outbox, readMarks, refreshRole, resetCache })
+  const sync = createSync({ client, chatCache, messageStore, outbox, readMarks, refreshRole })
   const aiStore = createAiStore(client)
   const reminders = createReminderStore(client, chatCache)
   const notifications = createAccountNotifications({
@@ -117,14 +128,11 @@ export function createAccountSession(
   async function resetCache(): Promise<void> {
     // Clearing is synchronous, so no response handler can interleave with these steps.
     const storageCleared = client.storage.clearCache()
-    // The offset is otherwise written only when it changes.
-    client.siteClock.storeOffset()
-    chatCache.clear()
+    chatCache.removeForbiddenChats()
     messageStore.clear()
     aiStore.clear()
-    await Promise.all([storageCleared, client.queryClient.resetQueries()])
-    // The reset hides which chats became inaccessible. Loading one that did offers its unsent text.
-    await Promise.allSettled(outbox.getUnsentChatIds().map(chatCache.loadChat))
+    const queriesReset = client.queryClient.resetQueries({ predicate: (query) => !isReplacedByStore(query) })
+    await Promise.all([storageCleared, queriesReset, sync.reloadChats()])
   }
 
   const session: AccountSession = {
@@ -152,7 +160,13 @@ export function createAccountSession(
         notifications.restore()
       ])
       await Promise.all([outbox.restore(), aiStore.restore((chatId) => chatCache.getChat(chatId) !== undefined)])
-      watchChatCounts(client, chatCache, (unreadCount) => accountStore.setUnreadCount(account.id, unreadCount))
+      watchChatCounts({
+        client,
+        chatCache,
+        pullMissedChanges: sync.pullMissedChanges,
+        onUnreadCount: (unreadCount) => accountStore.setUnreadCount(account.id, unreadCount)
+      })
+      sync.pollWhileInactive()
     },
     async deleteData() {
       client.dispose()

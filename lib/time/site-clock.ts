@@ -11,7 +11,6 @@ export interface SiteClock {
   /** The site's clock minus the device's clock. It is stored, so it also holds for a start without a network. */
   offsetMs: StoreApi<number>
   restore(): Promise<void>
-  storeOffset(): void
   applyDateHeader(dateHeader: unknown): void
 }
 
@@ -23,9 +22,10 @@ export function createSiteClock(storage: AccountStorage): SiteClock {
     records.write(RECORD_ID, offsetMs.getState())
   }
 
+  storage.onCacheDeleted(storeOffset)
+
   return {
     offsetMs,
-    storeOffset,
     restore: async () => offsetMs.setState((await records.read(RECORD_ID)) ?? 0),
     applyDateHeader(dateHeader) {
       const measuredOffsetMs = Date.parse(String(dateHeader)) - Date.now()

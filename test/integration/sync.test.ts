@@ -118,7 +118,6 @@ describe('when the site answers 410 to the sync cursor', () => {
     await site.sendControl('cursor-expirations')
 
     await app.getSession().sync.synchronize()
-    await app.getSession().chatCache.loadChat(CHAT_ID)
 
     await waitForBubble(chat, 'Any news?')
   })

@@ -15,7 +15,7 @@ export function getChatPagingOptions(client: AccountClient, chatCache: ChatCache
     ...getPagingOptions(async (cursor, signal) => {
       await chatCache.syncCursor.ensureCursor()
       const { items, nextCursor } = await fetchChatPage(client, { ...params, cursor }, signal)
-      chatCache.upsertChats(items)
+      chatCache.addPage(items)
       return { nextCursor, oldestMessageAt: items.at(-1)?.lastMessageAt ?? null }
     }),
     // Events and sync keep loaded chats current, so a page is fetched once.
@@ -28,6 +28,8 @@ export function getChatCountsOptions(client: AccountClient) {
   return queryOptions({
     queryKey: chatKeys.counts,
     queryFn: ({ signal }) => fetchChatCounts(client, signal),
+    // `watchChatCounts` adjusts the counts, and decides when to fetch them again.
+    staleTime: Infinity,
     ...client.queryPersister.getOptions(chatKeys.counts, chatCountsSchema)
   })
 }

@@ -1,5 +1,4 @@
 import { skipToken, useQuery } from '@tanstack/react-query'
-import { useEffect, useState } from 'react'
 import { useStore } from 'zustand'
 
 import { useAccountClient } from '@/context/account-client-context'
@@ -27,33 +26,11 @@ export interface ChatResult {
   refetch(): void
 }
 
-/** Returns the chat as it was before a cache reset; undefined without a reset, or once the user has lost the chat. */
-function useChatBeforeReset(chatId: string): Chat | undefined {
-  const chatCache = useChatCache()
-  const [chat, setChat] = useState<Chat>()
-  useEffect(
-    () =>
-      chatCache.onBeforeClear(() => {
-        const cachedChat = chatCache.getChat(chatId)
-        if (cachedChat) setChat(cachedChat)
-      }),
-    [chatCache, chatId]
-  )
-  useEffect(
-    () =>
-      chatCache.onChatRemoved((removedChat) => {
-        if (removedChat.chatId === chatId) setChat(undefined)
-      }),
-    [chatCache, chatId]
-  )
-  return chat?.id === chatId ? chat : undefined
-}
-
-/** Returns a chat from the cache, and fetches it if it is not there. */
+/** Returns a chat from the cache, and fetches it if it is not there. A reload keeps the chats that this observes. */
 export function useChat(chatId: string): ChatResult {
   const chatCache = useChatCache()
   const changes = useStore(chatCache.pendingChanges)
-  const { data: cachedChat } = useQuery({
+  const { data: chat } = useQuery({
     queryKey: chatKeys.all,
     queryFn: skipToken,
     select: (chats: Chat[]) => chats.find(({ id }) => id === chatId)
@@ -61,12 +38,9 @@ export function useChat(chatId: string): ChatResult {
   const lookup = useQuery({
     queryKey: chatKeys.lookup(chatId),
     queryFn: () => chatCache.loadChat(chatId),
-    enabled: cachedChat === undefined,
+    enabled: chat === undefined,
     gcTime: 0
   })
-  // A screen that lost its chat until the lookup answers would discard its picked files and form values.
-  const chatBeforeReset = useChatBeforeReset(chatId)
-  const chat = cachedChat ?? chatBeforeReset
   const error = chat ? null : lookup.error
 
   return {
@@ -78,5 +52,5 @@ export function useChat(chatId: string): ChatResult {
 }
 
 export function useChatCounts(): ChatCounts | undefined {
-  return useQuery({ ...getChatCountsOptions(useAccountClient()), refetchOnMount: false }).data
+  return useQuery(getChatCountsOptions(useAccountClient())).data
 }

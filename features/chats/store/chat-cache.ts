@@ -2,22 +2,18 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import type { StatusUpdate } from '@/features/messages/schemas/message.schema'
 import { createEmitter, type Subscribe } from '@/lib/async/emitter'
-import { createThrottledTask } from '@/lib/async/throttle'
 import type { AccountClient } from '@/lib/network/account-client'
 import { canViewChat, type Viewer } from '@/lib/permissions'
 import { createRequiredContext } from '@/lib/ui/required-context'
 
 import { fetchChat } from '../api/chats.api'
-import { chatKeys } from '../queries/keys'
 import type { Chat, ChatAssignment, ChatRemoval } from '../schemas/chat.schema'
 import { createAccessLostError, isAccessLostError } from '../utils/chat-access'
-import { findSortedIndex } from '../utils/chat-order'
+import type { ChatTransition } from '../utils/chat-counts'
 import { mergeLastMessageStatus } from '../utils/last-message'
 import type { PendingChange } from '../utils/pending-changes'
-import { createChatRecords } from './chat-records'
+import { createChatTable } from './chat-table'
 import { createSyncCursor, type SyncCursor } from './sync-cursor'
-
-const EVICTION_DELAY_MS = 5000
 
 export interface RemovedChat {
   chatId: string
@@ -31,149 +27,147 @@ export interface ChatCache {
   /** Optimistic changes whose requests are in flight. Hooks lay them over the chats; they are never stored. */
   pendingChanges: StoreApi<PendingChange[]>
   restore(): Promise<void>
-  clear(): void
   getChat(chatId: string): Chat | undefined
   /** Newest first. */
   getChats(): Chat[]
   /** Fetches one chat into the cache. If the site denies or lacks it, removes the chat and rejects. */
   loadChat(chatId: string): Promise<Chat>
-  /** Keeps the higher revision of each chat. */
+  /** Applies chats that have changed on the site. The higher revision of each chat wins. */
   upsertChats(chats: Chat[]): void
+  /** Like `upsertChats`, but a chat that was not cached is no transition, because the site's counts include it. */
+  addPage(chats: Chat[]): void
+  /** Runs `loadChats`, then drops each chat that has not arrived again. A rejection drops nothing. */
+  replaceChats(loadChats: (outdatedChatIds: ReadonlySet<string>) => Promise<void>): Promise<void>
   removeChat(removal: ChatRemoval): void
-  applyAssignment(assignment: ChatAssignment): void
+  /** Removes the chats that the user's current role may not see. */
+  removeForbiddenChats(): void
+  applyAssignment(assignment: ChatAssignment): { isChatMissing: boolean }
   applyMessageStatus(update: StatusUpdate): void
   /** Clears the unread count if `lastMessageId` is the chat's last message. */
   applyReadMark(chatId: string, lastMessageId: string): void
-  /** Fires at the start of `clear`, while the chats can still be read. */
-  onBeforeClear: Subscribe<void>
   onChatChanged: Subscribe<Chat>
   /** Reports a chat that the user can no longer access. */
   onChatRemoved: Subscribe<RemovedChat>
+  onTransitions: Subscribe<ChatTransition[]>
 }
 
 export const [ChatCacheContext, useChatCache] = createRequiredContext<ChatCache>('ChatCache')
 
 export function createChatCache(client: AccountClient, getViewer: () => Viewer): ChatCache {
-  const records = createChatRecords(client.storage)
+  const table = createChatTable(client)
+  const { getChat, getChats } = table
   const syncCursor = createSyncCursor(client)
-  const clearEmitter = createEmitter()
-  const changes = createEmitter<Chat>()
-  const removals = createEmitter<RemovedChat>()
-  const chatsById = new Map<string, Chat>()
+  const changeEmitter = createEmitter<Chat>()
+  const removalEmitter = createEmitter<RemovedChat>()
+  const transitionEmitter = createEmitter<ChatTransition[]>()
   /** Keeps a late page from restoring a removed chat. */
   const removalRevisions = new Map<string, number>()
-  let sortedChats: Chat[] = []
+  /** The chats that `replaceChats` has yet to receive. Any copy replaces one, as a restored site has lower revisions. */
+  let outdatedChatIds = new Set<string>()
 
-  const scheduleEviction = createThrottledTask(
-    () => records.evictOldChats(sortedChats),
-    EVICTION_DELAY_MS,
-    client.signal
-  )
-  client.queryClient.setQueryDefaults(chatKeys.all, { gcTime: Infinity, structuralSharing: false })
-
-  function publishChats(chats: Chat[]): void {
-    sortedChats = chats
-    client.queryClient.setQueryData(chatKeys.all, chats)
-  }
-
-  function insertChats(chats: Chat[]): void {
-    const nextChats = sortedChats.slice()
-    for (const chat of chats) {
-      const previousChat = chatsById.get(chat.id)
-      if (previousChat) nextChats.splice(findSortedIndex(nextChats, previousChat), 1)
-      nextChats.splice(findSortedIndex(nextChats, chat), 0, chat)
-      chatsById.set(chat.id, chat)
-    }
-    publishChats(nextChats)
-  }
-
-  function saveChats(chats: Chat[]): void {
-    if (chats.length === 0) return
-    insertChats(chats)
-    for (const chat of chats) {
-      records.writeChat(chat, findSortedIndex(sortedChats, chat))
-      changes.emit(chat)
-    }
-    scheduleEviction()
-  }
-
-  function deleteChat(chatId: string): void {
-    const chat = chatsById.get(chatId)
-    chatsById.delete(chatId)
-    records.removeChat(chatId)
-    if (chat) publishChats(sortedChats.filter(({ id }) => id !== chatId))
-    removals.emit({ chatId, chat })
+  function isForbidden({ assigneeId }: Pick<Chat, 'assigneeId'>): boolean {
+    return !canViewChat(getViewer(), assigneeId)
   }
 
   function getKnownRevision(chatId: string): number {
-    return chatsById.get(chatId)?.revision ?? removalRevisions.get(chatId) ?? -Infinity
+    if (outdatedChatIds.has(chatId)) return -Infinity
+    return getChat(chatId)?.revision ?? removalRevisions.get(chatId) ?? -Infinity
+  }
+
+  function saveChats(chats: Chat[], isPage = false): void {
+    if (chats.length === 0) return
+    const transitions = chats.map((chat) => ({ previous: getChat(chat.id), current: chat }))
+    table.setChats(chats)
+    chats.forEach(changeEmitter.emit)
+    transitionEmitter.emit(isPage ? transitions.filter(({ previous }) => previous) : transitions)
+  }
+
+  function deleteChats(chatIds: string[]): void {
+    const removedChats = chatIds.map((chatId) => ({ chatId, chat: getChat(chatId) }))
+    chatIds.forEach((chatId) => outdatedChatIds.delete(chatId))
+    table.deleteChats(chatIds)
+    removedChats.forEach(removalEmitter.emit)
+    transitionEmitter.emit(removedChats.map(({ chat }) => ({ previous: chat, current: undefined })))
   }
 
   function removeChat({ id, revision }: ChatRemoval): void {
     if (revision < getKnownRevision(id)) return
     removalRevisions.set(id, revision)
-    deleteChat(id)
+    deleteChats([id])
   }
 
-  function upsertChats(chats: Chat[]): void {
-    const viewer = getViewer()
+  function mergeChats(chats: Chat[], isPage: boolean): void {
     const newerChats = chats
       .filter((chat) => chat.revision > getKnownRevision(chat.id))
       // A status event can overtake a chat that was sent before it.
-      .map((chat) => mergeLastMessageStatus(chat, chatsById.get(chat.id)?.lastMessage))
-    saveChats(newerChats.filter((chat) => canViewChat(viewer, chat.assigneeId)))
-    newerChats.filter((chat) => !canViewChat(viewer, chat.assigneeId)).forEach(removeChat)
+      .map((chat) => mergeLastMessageStatus(chat, getChat(chat.id)?.lastMessage))
+    const visibleChats = newerChats.filter((chat) => !isForbidden(chat))
+    visibleChats.forEach(({ id }) => outdatedChatIds.delete(id))
+    saveChats(visibleChats, isPage)
+    newerChats.filter(isForbidden).forEach(removeChat)
+  }
+
+  function getChatIds(predicate: (chat: Chat) => boolean = () => true): string[] {
+    return getChats()
+      .filter(predicate)
+      .map(({ id }) => id)
   }
 
   return {
     syncCursor,
-    upsertChats,
+    getChat,
+    getChats,
     removeChat,
     pendingChanges: createStore<PendingChange[]>(() => []),
-    getChat: (chatId) => chatsById.get(chatId),
-    getChats: () => sortedChats,
-    onBeforeClear: clearEmitter.subscribe,
-    onChatChanged: changes.subscribe,
-    onChatRemoved: removals.subscribe,
+    upsertChats: (chats) => mergeChats(chats, false),
+    addPage: (chats) => mergeChats(chats, true),
+    removeForbiddenChats: () => deleteChats(getChatIds(isForbidden)),
+    onChatChanged: changeEmitter.subscribe,
+    onChatRemoved: removalEmitter.subscribe,
+    onTransitions: transitionEmitter.subscribe,
     async restore() {
-      const [chats, hasCursor] = await Promise.all([records.readChats(), syncCursor.restore()])
+      const [hasCursor] = await Promise.all([syncCursor.restore(), table.restore()])
       // Without a cursor, sync could never bring the stored chats up to date.
-      if (hasCursor) insertChats(chats.filter((chat) => canViewChat(getViewer(), chat.assigneeId)))
-      else chats.forEach((chat) => records.removeChat(chat.id))
-    },
-    clear() {
-      clearEmitter.emit()
-      syncCursor.clear()
-      chatsById.clear()
-      removalRevisions.clear()
-      publishChats([])
+      table.deleteChats(hasCursor ? getChatIds(isForbidden) : getChatIds())
     },
     async loadChat(chatId) {
       await syncCursor.ensureCursor()
       try {
-        upsertChats([await fetchChat(client, chatId)])
+        mergeChats([await fetchChat(client, chatId)], true)
       } catch (error) {
-        if (isAccessLostError(error)) deleteChat(chatId)
+        if (isAccessLostError(error)) deleteChats([chatId])
         throw error
       }
-      const chat = chatsById.get(chatId)
+      const chat = getChat(chatId)
       if (!chat) throw createAccessLostError()
       return chat
     },
+    async replaceChats(loadChats) {
+      outdatedChatIds = new Set(getChatIds())
+      removalRevisions.clear()
+      try {
+        await loadChats(outdatedChatIds)
+        table.deleteChats([...outdatedChatIds])
+      } finally {
+        outdatedChatIds.clear()
+      }
+    },
     // The next three carry only part of a chat, so they leave its revision for the complete chat to raise.
     applyAssignment({ chatId, assigneeId, revision }) {
-      if (!canViewChat(getViewer(), assigneeId)) return removeChat({ id: chatId, revision })
-      const chat = chatsById.get(chatId)
-      if (chat && revision > chat.revision) saveChats([{ ...chat, assigneeId }])
+      const chat = getChat(chatId)
+      const isLost = isForbidden({ assigneeId })
+      if (isLost) removeChat({ id: chatId, revision })
+      else if (chat && revision > chat.revision) saveChats([{ ...chat, assigneeId }])
+      return { isChatMissing: !isLost && !chat }
     },
     applyMessageStatus({ chatId, messageId, status }) {
-      const chat = chatsById.get(chatId)
+      const chat = getChat(chatId)
       if (!chat) return
       const updatedChat = mergeLastMessageStatus(chat, { id: messageId, status })
       if (updatedChat !== chat) saveChats([updatedChat])
     },
     applyReadMark(chatId, lastMessageId) {
-      const chat = chatsById.get(chatId)
+      const chat = getChat(chatId)
       if (chat?.lastMessage?.id === lastMessageId) saveChats([{ ...chat, unreadCount: 0 }])
     }
   }

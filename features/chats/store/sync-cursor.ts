@@ -10,7 +10,6 @@ const RECORD_ID = 'cursor'
 export interface SyncCursor {
   /** Resolves to whether a cursor was stored. */
   restore(): Promise<boolean>
-  clear(): void
   /** Fetches the current cursor if there is none. Call it before fetching chats, or a change in between is missed. */
   ensureCursor(): Promise<string>
   advanceCursor(nextCursor: string): Promise<void>
@@ -20,10 +19,19 @@ export function createSyncCursor(client: AccountClient): SyncCursor {
   const records = client.storage.openCache('sync', z.string())
   let cursor: string | null = null
   let storedCursor: string | null = null
+  /** Concurrent callers share one request. */
+  let cursorRequest: Promise<string> | null = null
 
   function storeCursor(): void {
     storedCursor = cursor
     if (cursor !== null) records.write(RECORD_ID, cursor)
+  }
+
+  async function fetchFirstCursor(): Promise<string> {
+    const changes = await fetchChatChanges(client, null)
+    cursor ??= changes.cursor
+    storeCursor()
+    return cursor
   }
 
   client.storage.onCacheDeleted(storeCursor)
@@ -34,20 +42,12 @@ export function createSyncCursor(client: AccountClient): SyncCursor {
       cursor = storedCursor
       return cursor !== null
     },
-    clear() {
-      cursor = null
-    },
     async ensureCursor() {
-      // Of concurrent requests, the first answer wins: it predates every chat fetch that follows.
-      const fetchedCursor = cursor ?? (await fetchChatChanges(client, null)).cursor
-      if (cursor === null) {
-        cursor = fetchedCursor
-        storeCursor()
-      }
-      return cursor
+      if (cursor !== null) return cursor
+      cursorRequest ??= fetchFirstCursor().finally(() => (cursorRequest = null))
+      return cursorRequest
     },
     async advanceCursor(nextCursor) {
-      if (cursor === null) return
       cursor = nextCursor
       // The data goes first. A cursor stored without it would skip those changes after a restart.
       const isDataStored = await client.storage.flushCache()

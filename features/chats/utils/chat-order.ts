@@ -7,6 +7,11 @@ function isOrderedBefore(first: Chat, second: Chat): boolean {
     : first.lastMessageAt > second.lastMessageAt
 }
 
+/** Sorts `chats` in place. */
+export function sortChats(chats: Chat[]): Chat[] {
+  return chats.sort((first, second) => (isOrderedBefore(first, second) ? -1 : 1))
+}
+
 /** Returns the index that `chat` has, or would have, in `sortedChats`, by binary search. */
 export function findSortedIndex(sortedChats: Chat[], chat: Chat): number {
   let lowIndex = 0

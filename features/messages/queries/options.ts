@@ -1,20 +1,10 @@
-import { queryOptions, skipToken, type QueryState } from '@tanstack/react-query'
-
-import { isApiError } from '@/lib/network/api-error'
+import { queryOptions, skipToken } from '@tanstack/react-query'
 
 import type { MessagePageParams } from '../api/messages.api'
 import type { MessageStore } from '../store/message-store'
 import type { ChatHistory } from '../utils/chat-history'
 import { needsRefresh, type ChatState } from '../utils/history-freshness'
 import { messageKeys } from './keys'
-
-const RETRY_INTERVAL_MS = 15_000
-
-const REQUEST_OPTIONS = {
-  gcTime: 0,
-  refetchInterval: ({ state }: { state: QueryState<null> }) =>
-    isApiError(state.error, 'server', 'rate_limited') && RETRY_INTERVAL_MS
-}
 
 /** Keeps an open chat current. The key changes with each revision and connection, which checks `history` again. */
 export function getRefreshOptions(
@@ -24,7 +14,7 @@ export function getRefreshOptions(
   connectionId: string | null
 ) {
   return queryOptions({
-    ...REQUEST_OPTIONS,
+    gcTime: 0,
     queryKey: messageKeys.refresh(chat.id, chat.revision, connectionId),
     queryFn: () => messageStore.refreshChat(chat.id).then(() => null),
     enabled: history !== undefined && needsRefresh(history, chat, connectionId)
@@ -34,7 +24,7 @@ export function getRefreshOptions(
 /** Null `params` make no request. */
 export function getMessagePageOptions(messageStore: MessageStore, chatId: string, params: MessagePageParams | null) {
   return queryOptions({
-    ...REQUEST_OPTIONS,
+    gcTime: 0,
     queryKey: messageKeys.page(chatId, params),
     queryFn: params ? ({ signal }) => messageStore.loadPage(chatId, params, signal).then(() => null) : skipToken,
     staleTime: Infinity

@@ -15,9 +15,11 @@ type HistoryUpdate = (history: ChatHistory) => ChatHistory
 /** Holds one query entry per chat, and writes each change through to storage. */
 export interface HistoryCache {
   restore(): Promise<void>
-  /** Forgets every closed chat and marks the open ones stale. The caller clears the account's stored cache. */
+  /** Deletes every stored history. Open chats keep theirs in memory, marked stale. */
   clear(): void
   deleteChat(chatId: string): void
+  /** Deletes the histories whose chats are not in the chat cache. */
+  deleteUncachedChats(): void
   getHistoryOptions(chatId: string): UseQueryOptions<ChatHistory>
   readHistory(chatId: string): Promise<ChatHistory>
   readAllHistories(): Promise<ChatHistory[]>
@@ -74,7 +76,14 @@ export function createHistoryCache(client: AccountClient, hasChat: (chatId: stri
     if (hasChat(chatId)) records.writeHistory(chatId, updatedHistory)
   }
 
+  function deleteChat(chatId: string): void {
+    concurrentUpdatesByChatId.delete(chatId)
+    queryClient.removeQueries({ queryKey: messageKeys.history(chatId) })
+    records.removeHistory(chatId)
+  }
+
   return {
+    deleteChat,
     getHistoryOptions,
     readHistory,
     restore: records.restoreIndex,
@@ -99,7 +108,7 @@ export function createHistoryCache(client: AccountClient, hasChat: (chatId: stri
       }
     },
     clear() {
-      records.clearIndex()
+      records.getChatIds().forEach(records.removeHistory)
       concurrentUpdatesByChatId.clear()
       queryClient.removeQueries({ queryKey: messageKeys.histories, type: 'inactive' })
       queryClient.setQueriesData<ChatHistory>(
@@ -108,10 +117,8 @@ export function createHistoryCache(client: AccountClient, hasChat: (chatId: stri
       )
       void queryClient.resetQueries({ queryKey: messageKeys.requests })
     },
-    deleteChat(chatId) {
-      concurrentUpdatesByChatId.delete(chatId)
-      queryClient.removeQueries({ queryKey: messageKeys.history(chatId) })
-      records.removeHistory(chatId)
+    deleteUncachedChats() {
+      for (const chatId of records.getChatIds()) if (!hasChat(chatId)) deleteChat(chatId)
     }
   }
 }

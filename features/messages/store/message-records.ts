@@ -1,6 +1,7 @@
 import * as z from 'zod'
 
 import type { AccountStorage } from '@/lib/storage/account-storage'
+import { openVersionedCache } from '@/lib/storage/versioned-cache'
 
 import { storedHistorySchema } from '../schemas/stored-history.schema'
 import { EMPTY_HISTORY, type ChatHistory } from '../utils/chat-history'
@@ -11,7 +12,7 @@ const MAX_STORED_MESSAGE_COUNT = 50
 
 interface MessageRecords {
   restoreIndex(): Promise<void>
-  clearIndex(): void
+  getChatIds(): string[]
   readHistory(chatId: string): Promise<ChatHistory>
   readAllHistories(): Promise<ChatHistory[]>
   writeHistory(chatId: string, history: ChatHistory): void
@@ -23,9 +24,15 @@ export function trimHistory(history: ChatHistory): ChatHistory {
   return { ...history, ranges: trimRanges(history.ranges, MAX_STORED_MESSAGE_COUNT) }
 }
 
+function hasHistoryShape({ ranges, earlyStatuses }: ChatHistory): boolean {
+  return (
+    Array.isArray(earlyStatuses) && ranges.every(({ messages }) => messages.every(({ id }) => typeof id === 'string'))
+  )
+}
+
 /** Stores the histories of the most recently used chats. */
 export function createMessageRecords(storage: AccountStorage): MessageRecords {
-  const historyRecords = storage.openCache('messages', storedHistorySchema)
+  const historyRecords = openVersionedCache(storage, 'messages', storedHistorySchema, hasHistoryShape)
   // Separate small records, so that start-up learns the eviction order without reading any messages.
   const usageRecords = storage.openCache('messages-used-at', z.number())
   /** Least recently used first. */
@@ -43,7 +50,7 @@ export function createMessageRecords(storage: AccountStorage): MessageRecords {
       const usages = [...(await usageRecords.readAll())].sort(([, firstMs], [, secondMs]) => firstMs - secondMs)
       storedChatIds = new Set(usages.map(([chatId]) => chatId))
     },
-    clearIndex: () => storedChatIds.clear(),
+    getChatIds: () => [...storedChatIds],
     readHistory: async (chatId) => (await historyRecords.read(chatId)) ?? EMPTY_HISTORY,
     readAllHistories: async () => [...(await historyRecords.readAll()).values()],
     writeHistory(chatId, history) {

@@ -16,7 +16,7 @@ import { createHistoryFetcher } from './history-fetcher'
 /** The entry point for every message that reaches the phone. Screens, search and AI read what it holds. */
 export interface MessageStore extends Pick<
   HistoryCache,
-  'restore' | 'clear' | 'deleteChat' | 'getHistoryOptions' | 'readHistory'
+  'restore' | 'clear' | 'deleteChat' | 'deleteUncachedChats' | 'getHistoryOptions' | 'readHistory'
 > {
   /** Identifies the open socket connection; null while there is none. */
   connectionId: StoreApi<string | null>
@@ -74,6 +74,7 @@ export function createMessageStore(
     restore: histories.restore,
     clear: histories.clear,
     deleteChat: histories.deleteChat,
+    deleteUncachedChats: histories.deleteUncachedChats,
     getHistoryOptions: histories.getHistoryOptions,
     readHistory: histories.readHistory,
     onMessagesAdded: additionEmitter.subscribe,

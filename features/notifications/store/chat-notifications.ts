@@ -71,7 +71,8 @@ export function createChatNotifications(dependencies: ChatNotificationDependenci
 
   async function syncReadStates(): Promise<void> {
     const startedAtMs = Date.now()
-    await Promise.all([sync.synchronize(), client.queryClient.refetchQueries({ queryKey: chatKeys.counts })])
+    // The counts come last, or the changes that sync applies would be added to counts that include them.
+    await sync.synchronize().finally(() => client.queryClient.refetchQueries({ queryKey: chatKeys.counts }))
     // A push can arrive after its chat was read, when no further change of that chat is reported.
     for (const [chatId, notifiedAtMs] of notifiedAtMsByChatId) {
       if (notifiedAtMs <= startedAtMs && chatCache.getChat(chatId)?.unreadCount === 0) dismissMessages(chatId)

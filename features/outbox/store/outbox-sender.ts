@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { LocalFile } from '@/features/media/schemas/media.schema'
 import type { AccountFiles } from '@/features/media/store/account-files'
 import { postMessage } from '@/features/messages/api/messages.api'
-import type { MessageContent } from '@/features/messages/schemas/message.schema'
+import type { Message, MessageContent } from '@/features/messages/schemas/message.schema'
 import type { MessageStore } from '@/features/messages/store/message-store'
 import type { FailureReason } from '@/features/messages/utils/failure-reason'
 import { getBackoffDelayMs } from '@/lib/async/backoff'
@@ -36,6 +36,8 @@ export interface OutboxSender {
   discardEntry(entry: OutboxEntry): Promise<void>
   /** Deletes an entry whose message is in the message cache. */
   completeEntry(entry: OutboxEntry): Promise<void>
+  /** Reports the site's response to each successful send. */
+  onMessageAccepted: Subscribe<Message>
   onSendFailed: Subscribe<SendFailure>
 }
 
@@ -51,6 +53,7 @@ export function createOutboxSender({ client, entries, files, messageStore }: Sen
   const deliveriesByChatId = new Map<string, { entryId: string; controller: AbortController }>()
   const lastPostedIdsByChatId = new Map<string, string>()
   const backoffInterrupts = createEmitter()
+  const acceptances = createEmitter<Message>()
   const failures = createEmitter<SendFailure>()
   client.signal.addEventListener('abort', () => deliveriesByChatId.forEach(({ controller }) => controller.abort()))
 
@@ -93,6 +96,7 @@ export function createOutboxSender({ client, entries, files, messageStore }: Sen
       attachment && isUploadRequired(entry) ? await uploadAttachment(entry, attachment, signal) : entry.content
     if (onlineManager.isOnline()) lastPostedIdsByChatId.set(chatId, id)
     const message = await postMessage(client, chatId, { ...content, clientMessageId: id }, signal)
+    acceptances.emit(message)
     // The site has the message now, so a cache error must not mark it as failed.
     await messageStore.addMessage(message).catch(reportError)
     // The outbox's cache listener also starts this, but only this call holds back the chat's next entry until it ends.
@@ -150,6 +154,7 @@ export function createOutboxSender({ client, entries, files, messageStore }: Sen
     completeEntry,
     wasPosted: ({ id, chatId }) => lastPostedIdsByChatId.get(chatId) === id,
     skipBackoff: backoffInterrupts.emit,
+    onMessageAccepted: acceptances.subscribe,
     onSendFailed: failures.subscribe
   }
 }

@@ -26,7 +26,10 @@ import { createDrafts, EMPTY_DRAFT, type Drafts } from './drafts'
 import { createOutboxEntries } from './outbox-entries'
 import { createOutboxSender, type OutboxSender } from './outbox-sender'
 
-export interface Outbox extends Pick<OutboxSender, 'uploadProgress' | 'skipBackoff' | 'onSendFailed'> {
+export interface Outbox extends Pick<
+  OutboxSender,
+  'uploadProgress' | 'skipBackoff' | 'onMessageAccepted' | 'onSendFailed'
+> {
   entries: StoreApi<ReadonlyMap<string, OutboxEntry>>
   drafts: Drafts
   /** Undelivered messages that the user has deleted. The site keeps them; the app hides them. */
@@ -112,6 +115,7 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
     dismissedMessageIds: dismissals.state,
     uploadProgress: sender.uploadProgress,
     skipBackoff: sender.skipBackoff,
+    onMessageAccepted: sender.onMessageAccepted,
     onSendFailed: sender.onSendFailed,
     onLateCancellation: lateCancellations.subscribe,
     recoverUnsentText: (removedChat) => enqueueRecovery(() => moveUnsentText(removedChat)),

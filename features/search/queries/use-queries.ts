@@ -9,6 +9,7 @@ import {
 import { useAccountClient } from '@/context/account-client-context'
 import { useMessageStore } from '@/features/messages/store/message-store'
 import { getPagedStaleTimeMs } from '@/lib/network/paged-stale-time'
+import { getPagingOptions } from '@/lib/network/paging'
 
 import { fetchSearchResults } from '../api/search.api'
 import type { SearchResults } from '../schemas/search.schema'
@@ -19,6 +20,8 @@ import { searchKeys } from './keys'
 interface SearchPage extends SearchResults {
   /** The text that the page answers. For placeholder data it differs from the requested text. */
   searchText: string
+  /** The cursor of the requested tab's group. The All tab has only one page. */
+  nextCursor: string | null
 }
 
 type SearchPages = InfiniteData<SearchPage, string | null>
@@ -30,14 +33,12 @@ export function useSiteSearch(searchText: string, tab: SearchTab): UseInfiniteQu
 
   return useInfiniteQuery({
     queryKey: searchKeys.results(searchText, tab),
-    queryFn: async ({ pageParam: cursor, signal }): Promise<SearchPage> => ({
-      ...(await fetchSearchResults(client, { query: searchText, kind, cursor }, signal)),
-      searchText
+    ...getPagingOptions(async (cursor, signal): Promise<SearchPage> => {
+      const results = await fetchSearchResults(client, { query: searchText, kind, cursor }, signal)
+      return { ...results, searchText, nextCursor: kind ? results[kind].nextCursor : null }
     }),
     enabled: searchText !== '',
     staleTime: getPagedStaleTimeMs,
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => kind && page[kind].nextCursor,
     // The All tab holds the first page of every other tab. While typing, a tab keeps its previous results.
     placeholderData: (previousData, previousQuery) =>
       client.queryClient.getQueryData<SearchPages>(searchKeys.results(searchText, 'all')) ??

@@ -11,6 +11,8 @@ export interface EventTargets {
   chatCache: ChatCache
   messageStore: MessageStore
   typing: TypingStore
+  /** Fetches what an event did not carry. */
+  schedulePull(): void
 }
 
 /** Applies one Socket.IO event. Ignores an unknown `eventName`, and rejects if `payload` is malformed. */
@@ -32,7 +34,8 @@ export async function applySiteEvent(targets: EventTargets, eventName: string, p
     case 'chat.updated':
       return chatCache.upsertChats([chatUpdatedEventSchema.parse(payload).chat])
     case 'chat.assigned':
-      return chatCache.applyAssignment(chatAssignmentSchema.parse(payload))
+      if (chatCache.applyAssignment(chatAssignmentSchema.parse(payload)).isChatMissing) targets.schedulePull()
+      return
     case 'chat.typing': {
       const { chatId, userId } = typingEventSchema.parse(payload)
       if (userId !== targets.userId) typing.startTyping(chatId, userId)

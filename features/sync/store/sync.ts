@@ -1,30 +1,58 @@
-import { focusManager } from '@tanstack/react-query'
-import type { Socket } from 'socket.io-client'
+import { focusManager, onlineManager } from '@tanstack/react-query'
+import { millisecondsInMinute } from 'date-fns/constants'
+import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import type { ChatCache } from '@/features/chats/store/chat-cache'
 import type { ReadMarks } from '@/features/chats/store/read-marks'
 import type { MessageStore } from '@/features/messages/store/message-store'
 import type { Outbox } from '@/features/outbox/store/outbox'
+import { applyJitter } from '@/lib/async/backoff'
 import { createCoalescedTask } from '@/lib/async/task-queue'
+import { createThrottledTask } from '@/lib/async/throttle'
 import { reportBackgroundError } from '@/lib/error-reporter'
 import type { AccountClient } from '@/lib/network/account-client'
-import { isApiError } from '@/lib/network/api-error'
+import { findFailedQueries, retryFailedQueries } from '@/lib/network/failed-queries'
 import { subscribeToResume } from '@/lib/network/resume-events'
-import { keepSocketConnected } from '@/lib/network/socket-connection'
 
-import { isCursorExpiredError, pullChatChanges } from './chat-changes'
-import { applySiteEvent } from './site-events'
-import { createTypingStore, TYPING_INTERVAL_MS, type TypingStore } from './typing-store'
+import { createChatPuller } from './chat-puller'
+import { prefetchUnreadChats } from './message-prefetch'
+import { openSiteSocket, type SiteSocket } from './site-socket'
+import { createTypingStore, type TypingStore } from './typing-store'
 
 const POLL_INTERVAL_MS = 15_000
+const INACTIVE_POLL_INTERVAL_MS = millisecondsInMinute
+/** Events carry no cursor. Advancing it this often keeps the next replay short. */
+const CURSOR_INTERVAL_MS = 5 * millisecondsInMinute
+/** Not every site closes a demoted user's socket, and their chats must be gone within a minute. */
+const ROLE_INTERVAL_MS = 55_000
+/** Each connection starts with a pull. If the socket connects within this time, no earlier pull is needed. */
+const CONNECTION_WAIT_MS = 500
+// An event reaches a whole team at once, so each phone waits for a random part of these delays.
+const EVENT_PULL_DELAY_MS = 2000
+const EVENT_PREFETCH_DELAY_MS = millisecondsInMinute
 
-/** Keeps the active account current. It is the only owner of that account's socket. */
+export interface SyncState {
+  /** Whether the socket is connected. */
+  isLive: boolean
+  /** When the site last answered a request for changes, by the device's clock. */
+  lastSyncedAt: string | null
+}
+
+/** Decides when one account's chats are fetched. It is the only owner of that account's socket. */
 export interface Sync {
+  state: StoreApi<SyncState>
   typing: TypingStore
+  /** Opens the socket and starts polling, for the active account in the foreground. */
   start(): void
   stop(): void
+  /** From now on, polls slowly whenever another account is active, for the unread count in the account switcher. */
+  pollWhileInactive(): void
   /** Fetches the user's role and the changes since the last sync. */
   synchronize(): Promise<void>
+  /** Fetches the changes unless the socket has delivered them. It never rejects. */
+  pullMissedChanges(): Promise<void>
+  /** Replaces the cached chats. It never rejects: after a failure the old chats stay, and polling repeats it. */
+  reloadChats(): Promise<void>
   /** Tells teammates that the user is writing a reply. Safe to call on every keystroke. */
   sendTyping(chatId: string): void
 }
@@ -36,106 +64,123 @@ interface SyncDependencies {
   outbox: Outbox
   readMarks: ReadMarks
   refreshRole(): Promise<void>
-  resetCache(): Promise<void>
+}
+
+function startInterval(task: () => unknown, intervalMs: number): () => void {
+  const timer = setInterval(task, intervalMs)
+  return () => clearInterval(timer)
 }
 
 export function createSync(dependencies: SyncDependencies): Sync {
-  const { client, chatCache, messageStore, outbox } = dependencies
-  const typing = createTypingStore(client.signal)
-  const eventTargets = { userId: client.userId, chatCache, messageStore, typing }
-  let socket: Socket | null = null
-  let cleanups: (() => void)[] = []
-  let hasSyncFailed = false
-  let lastTyping = { chatId: '', sentAtMs: 0 }
-
-  async function pullChanges(): Promise<void> {
-    try {
-      await pullChatChanges(client, chatCache)
-    } catch (error) {
-      if (!isCursorExpiredError(error)) throw error
-      await dependencies.resetCache()
-    }
-  }
-
-  const synchronize = createCoalescedTask(async () => {
-    // The role comes first because a change of it resets the cache, but its failure must not hold back messages.
-    await dependencies.refreshRole().finally(pullChanges)
-    hasSyncFailed = false
-    dependencies.readMarks.sendStoredMarks()
-    // The site answers again, so screens that could not reach it recover without a tap.
-    void client.queryClient.refetchQueries({
-      type: 'active',
-      predicate: (query) => isApiError(query.state.error, 'unreachable')
-    })
+  const { client, chatCache, messageStore, outbox, readMarks, refreshRole } = dependencies
+  const { queryClient, signal } = client
+  const state = createStore<SyncState>(() => ({ isLive: false, lastSyncedAt: null }))
+  const typing = createTypingStore(signal)
+  const puller = createChatPuller({ ...dependencies, onPulled: handlePulled, onFirstFailure: reportFailure })
+  const schedulePull = createThrottledTask(puller.requestPull, applyJitter(EVENT_PULL_DELAY_MS), signal)
+  const prefetchChats = createCoalescedTask(async () => {
+    if (socket) await prefetchUnreadChats(chatCache, messageStore)
   })
+  const schedulePrefetch = createThrottledTask(prefetchChats, applyJitter(EVENT_PREFETCH_DELAY_MS), signal)
+  /** Null while sync is stopped. */
+  let socket: SiteSocket | null = null
+  let connectionTimer: ReturnType<typeof setTimeout> | undefined
+  let cleanups: (() => void)[] = []
 
-  function handleSyncError(error: unknown): void {
-    // Polling repeats a failed sync, and only the first failure in a row is reported.
-    if (!hasSyncFailed) reportBackgroundError(error)
-    hasSyncFailed = true
+  /** The site answers, so whatever has been waiting for it continues without a tap. */
+  function handlePulled({ isRecovery }: { isRecovery: boolean }): void {
+    state.setState({ lastSyncedAt: new Date().toISOString() })
+    if (isRecovery) socket?.skipBackoff()
+    readMarks.sendStoredMarks()
+    void retryFailedQueries(queryClient)
+    void prefetchChats()
   }
 
-  function requestSync(): void {
-    synchronize().catch(handleSyncError)
+  /** An inactive account's failure would appear over another account's screens. */
+  function reportFailure(error: unknown): void {
+    if (socket) reportBackgroundError(error)
   }
 
-  function recoverMissedEvents(): void {
-    messageStore.setConnected(socket?.connected ?? false)
-    requestSync()
+  /** A failure is not reported: the next check follows within a minute. */
+  function checkRole(): void {
+    void Promise.allSettled([refreshRole()])
   }
 
-  function pollIfStale(): void {
-    const mayBeStale = !socket?.connected || hasSyncFailed || client.siteState.getState().isUnreachable
-    if (mayBeStale && focusManager.isFocused()) requestSync()
+  async function pullMissedChanges(): Promise<void> {
+    const hasFailure =
+      puller.hasFailed() || client.siteState.getState().isUnreachable || findFailedQueries(queryClient).length > 0
+    if (hasFailure || !state.getState().isLive) await puller.requestPull()
   }
 
-  function openSocket(): Socket {
-    const newSocket = client.createSocket('/')
-    // Sync fetches whatever a malformed event was about, and the complete chat after an assignment.
-    newSocket.onAny((name: string, payload: unknown) =>
-      applySiteEvent(eventTargets, name, payload).catch(recoverMissedEvents)
-    )
-    newSocket.on('chat.assigned', requestSync)
-    newSocket.on('connect', recoverMissedEvents)
-    newSocket.on('disconnect', () => messageStore.setConnected(false))
-    newSocket.on('connect', outbox.skipBackoff)
-    // A socket is inactive when the site itself refused it, which may mean that the token is revoked.
-    newSocket.on('connect_error', () => {
-      if (!newSocket.active) client.confirmAuthorization().catch(reportBackgroundError)
-    })
-    return newSocket
+  function setLive(isLive: boolean): void {
+    state.setState({ isLive })
+    messageStore.setConnected(isLive)
+  }
+
+  function handleConnectionChange(isConnected: boolean): void {
+    setLive(isConnected)
+    // A site closes the sockets of a user whose role has changed.
+    if (!isConnected) return checkRole()
+    clearTimeout(connectionTimer)
+    void puller.requestPull()
+    outbox.skipBackoff()
+  }
+
+  function handleResume(): void {
+    checkRole()
+    clearTimeout(connectionTimer)
+    connectionTimer = setTimeout(puller.requestPull, CONNECTION_WAIT_MS)
   }
 
   function startSync(): void {
-    if (socket || client.signal.aborted) return
-    socket = openSocket()
-    const pollTimer = setInterval(pollIfStale, POLL_INTERVAL_MS)
+    if (socket || signal.aborted) return
+    handleResume()
+    const eventTargets = { userId: client.userId, chatCache, messageStore, typing, schedulePull }
+    socket = openSiteSocket({ client, outbox, eventTargets, onConnectionChange: handleConnectionChange })
     cleanups = [
-      keepSocketConnected(socket),
-      subscribeToResume(requestSync),
-      // Without a socket there is no echo to update the row of a chat whose message was just accepted.
-      outbox.entries.subscribe((entries, previousEntries) => {
-        if (entries.size < previousEntries.size) pollIfStale()
-      }),
-      () => clearInterval(pollTimer)
+      socket.close,
+      onlineManager.subscribe((isOnline) => isOnline && handleResume()),
+      // Without a socket, no echo updates the row of the chat.
+      outbox.onMessageAccepted(pullMissedChanges),
+      chatCache.onChatChanged(schedulePrefetch),
+      startInterval(pullMissedChanges, POLL_INTERVAL_MS),
+      startInterval(() => state.getState().isLive && puller.requestPull(), CURSOR_INTERVAL_MS),
+      startInterval(checkRole, ROLE_INTERVAL_MS),
+      () => clearTimeout(connectionTimer),
+      () => setLive(false)
     ]
-    requestSync()
   }
 
   function stopSync(): void {
     cleanups.forEach((cleanUp) => cleanUp())
     cleanups = []
     socket = null
-    messageStore.setConnected(false)
   }
 
-  function sendTyping(chatId: string): void {
-    const isRepeat = lastTyping.chatId === chatId && Date.now() - lastTyping.sentAtMs < TYPING_INTERVAL_MS
-    if (isRepeat || !socket?.connected) return
-    lastTyping = { chatId, sentAtMs: Date.now() }
-    socket.emit('chat.typing', { chatId, userId: client.userId })
+  function pollWhileInactive(): void {
+    const pullIfInactive = (): unknown => !socket && focusManager.isFocused() && puller.requestPull()
+    // The delay lets the active account start first.
+    const scheduleInactivePull = createThrottledTask(pullIfInactive, CONNECTION_WAIT_MS, signal)
+    signal.addEventListener('abort', startInterval(pullIfInactive, INACTIVE_POLL_INTERVAL_MS))
+    signal.addEventListener('abort', subscribeToResume(scheduleInactivePull))
+    scheduleInactivePull()
   }
 
-  client.signal.addEventListener('abort', stopSync)
-  return { typing, start: startSync, stop: stopSync, synchronize, sendTyping }
+  signal.addEventListener('abort', stopSync)
+  return {
+    state,
+    typing,
+    pollWhileInactive,
+    pullMissedChanges,
+    start: startSync,
+    stop: stopSync,
+    reloadChats: puller.requestReload,
+    sendTyping: (chatId) => socket?.sendTyping(chatId),
+    async synchronize() {
+      const requests = [refreshRole(), puller.pullChats()]
+      // A failure of one must not end the wait for the other.
+      await Promise.allSettled(requests)
+      await Promise.all(requests)
+    }
+  }
 }
