@@ -17,6 +17,13 @@ test('passes NativeWind’s styles to the native views', async ({ phone }) => {
   expect(buttonText.props).toMatchObject({ fontSize: expect.any(Number) })
 })
 
+test('sets horizontal padding on the start and end edges, so that ps-* and pe-* can override it', async ({ phone }) => {
+  const { props } = await phone.findByLabel('Scan code')
+
+  expect(props).toMatchObject({ paddingStart: expect.any(Number), paddingEnd: expect.any(Number) })
+  expect(props).not.toHaveProperty('paddingLeft')
+})
+
 test('refuses a site without HTTPS', async ({ phone, site }) => {
   const { siteUrl, pairingCode } = await site.createPairingCode('agent')
 
