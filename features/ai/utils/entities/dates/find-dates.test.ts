@@ -105,6 +105,8 @@ it.each([
   ['en', 'Next week is better, maybe Thursday'],
   ['en', 'in March, on the 5th'],
   ['en', 'every Sunday'],
+  ['en', 'Easter Sunday'],
+  ['en', 'early next week'],
   ['en', 'not tomorrow'],
   ['en', 'May 3, 30 people'],
   ['en', 'May one of you call me?'],

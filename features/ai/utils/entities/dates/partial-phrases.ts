@@ -14,6 +14,7 @@ const UNPARSED_YEAR_PATTERN = new RegExp(
   'i'
 )
 const DAY_PART_SOURCE = '(?:morning|afternoon|evening|night|(?:en la|de|à) (?:mañana|manhã|tarde|noche|noite))'
+const WEEK_PART_PATTERN = /\b(?:early|mid|later?|(?:beginning|start|middle|end) of)[ -]$/i
 const ADJACENCY_PATTERN = new RegExp(`^[ (-]*${DAY_PART_SOURCE}?${CONNECTOR_SOURCE}$`, 'i')
 
 function createContext(prefixSources: string[], suffixSources: string[]): Context {
@@ -28,7 +29,7 @@ const DATE_CONTEXT = createContext(
   [
     String.raw`\b${UNIT_SOURCE} (?:before|after|from|antes|despu[eé]s|depois|a partir|desde)`,
     String.raw`\b(?:last|previous|following|pasado)(?: ${UNIT_SOURCE})?|[uú]ltim[oa]|semana (?:pass?ada|anterior)`,
-    String.raw`${NEXT_MONTH_SOURCE}|\d{4}[/-]|[$€£]|\bnot`
+    String.raw`${NEXT_MONTH_SOURCE}|\d{4}[/-]|[$€£]|\b(?:not|every|each|cada)`
   ],
   [
     `(?:last|next|following|previous|pr[oó]ximo) ${UNIT_SOURCE}|${NEXT_MONTH_SOURCE}|a[ñn]o que`,
@@ -36,15 +37,15 @@ const DATE_CONTEXT = createContext(
   ]
 )
 
-/** Text that changes which weekday is meant: "every Sunday", "first Sunday", "Friday 7.6", or "next week" in the same sentence. */
+/** Text that changes which weekday is meant: "Easter Sunday", "first Sunday", or "next week" in the same sentence. */
 const WEEKDAY_CONTEXT = createContext(
   [
-    String.raw`\b(?:every|each|cada|los|tod[oa]s?)`,
+    String.raw`\b(?:los|tod[oa]s?|easter|palm|ash|maundy|whit|clean|holy|holiday)`,
     String.raw`\b(?:first|second|third|\dth|primer|segundo|tercer|cuarto|terceir[oa]|[ao] 1|(?<!of |all )day)`,
     String.raw`(?:${NEXT_WEEK_SOURCE}|${NEXT_MONTH_SOURCE})[^\n.!?]*`
   ],
   [
-    String.raw`week|\d\d?(?:st|nd|rd|th|[./]\d+)|el \d\d?`,
+    String.raw`week|mornings|afternoons|evenings|nights|sant[oa]|\d\d?(?:st|nd|rd|th|[./]\d+)|el \d\d?`,
     String.raw`[^\n.!?]*(?:${NEXT_WEEK_SOURCE}|${NEXT_MONTH_SOURCE}|from now)`
   ]
 )
@@ -91,7 +92,9 @@ export function isPartialPhrase(result: ParsedResult, results: ParsedResult[], m
   if (start.isCertain('weekday') && start.get('weekday') !== start.date().getDay()) return true
   if (hasContext(result, message, DATE_CONTEXT)) return true
   if (hasOtherMonth(result, results) || hasMisreadYear(result, message)) return true
-  if (/^next week$/i.test(result.text)) return results.length > 1
+  if (/^next week$/i.test(result.text)) {
+    return results.length > 1 || WEEK_PART_PATTERN.test(message.slice(0, result.index))
+  }
 
   // chrono-node parses "Monday in two months" as two results, and neither is the day that is meant.
   const neighbours = results.filter(

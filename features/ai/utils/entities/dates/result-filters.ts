@@ -1,7 +1,7 @@
 import type { ParsedResult } from 'chrono-node'
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 
-/** A date without a year that would be further ahead than this is in the last month, unless its clause is a future one. */
+/** Outside a future clause, a date without a year that is further ahead than this refers to the last month. */
 const MAX_IMPLIED_DAY_COUNT = 334
 
 /** Tells "in 3 days" and "a week from Friday" from a duration such as "3 days". */
@@ -13,6 +13,7 @@ const NON_DATE_WORD_PATTERN =
 
 const PAST_VERB_SOURCE = [
   "ordered|bought|purchased|placed|paid|received|arrived|came|sent|called|since|(?<!(?:ve|has|'s) )got",
+  'happened|died|lasted|visited',
   '(?:was|were)(?! (?:just )?(?:wonder|hop|think|plann|look)ing)(?: (?:supposed|meant|due) to)?',
   'pedí|compré|pagué|recibí|llegó|hice|pedi|comprei|paguei|recebi|chegou|fiz'
 ].join('|')

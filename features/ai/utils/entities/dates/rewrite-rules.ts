@@ -19,7 +19,10 @@ export const ENGLISH_RULES: RewriteRule[] = [
     lookbehind: `(?:(?:on|by|until|before|day,?) the|${ENGLISH_MONTH_SOURCE}(?: the)?) `,
     suffix: 'th'
   }),
-  createNumberRule(ENGLISH_NUMBERS, { lookbehind: `(?: at|${ENGLISH_MONTH_SOURCE}) `, lookahead: '(?! thousand)' }),
+  createNumberRule(ENGLISH_NUMBERS, {
+    lookbehind: `(?: at|day the|${ENGLISH_MONTH_SOURCE}) `,
+    lookahead: '(?! thousand)'
+  }),
   createNumberRule(ENGLISH_NUMBERS, { lookbehind: '(?<!ty[ -])', lookahead: ' (?:min|hour|day|week)' }),
   [/(?<=\b(?:on|by|for) )christmas eve/gi, 'December 24'],
   [/(?<=\b(?:on|by|for) )christmas day/gi, 'December 25'],
