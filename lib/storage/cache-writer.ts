@@ -25,11 +25,14 @@ export function createCacheWriter(storage: KeyValueStorage, prefix: string, sign
   const buffer = new Map<string, unknown>()
   const enqueueTask = pLimit(1)
   const scheduleFlush = createThrottledTask(() => void flushCache(), FLUSH_DELAY_MS, signal)
+  /** Reads wait for it, so that they return no record that `clearCache` is about to delete. */
+  let pendingClear: Promise<unknown> = Promise.resolve()
 
   const bufferedStorage: KeyValueStorage = {
     ...storage,
     getAllKeys: async () => [...new Set([...buffer.keys(), ...(await storage.getAllKeys())])],
     async multiGet(keys) {
+      await pendingClear
       const bufferedRows = keys.filter((key) => buffer.has(key)).map((key) => serializeRow([key, buffer.get(key)]))
       return [...bufferedRows, ...(await storage.multiGet(keys.filter((key) => !buffer.has(key))))]
     }
@@ -73,7 +76,9 @@ export function createCacheWriter(storage: KeyValueStorage, prefix: string, sign
     },
     clearCache() {
       buffer.clear()
-      return enqueueTask(() => removeKeysWithPrefix(storage, prefix))
+      const removal = enqueueTask(() => removeKeysWithPrefix(storage, prefix))
+      pendingClear = Promise.allSettled([removal])
+      return removal
     }
   }
 }

@@ -5,7 +5,13 @@ import { ApiError } from '@/lib/network/api-error'
 
 import { fetchMessagePage, type MessagePageParams } from '../api/messages.api'
 import type { Message, MessagePage } from '../schemas/message.schema'
-import { applyNewestPage, applyPage, listMessages, type ChatHistory } from '../utils/chat-history'
+import {
+  applyNewestPage,
+  applyPage,
+  applyRefresh,
+  findUnconfirmedMessages,
+  type ChatHistory
+} from '../utils/chat-history'
 import type { ChatState } from '../utils/history-freshness'
 import { createGap } from '../utils/message-gaps'
 import type { HistoryCache } from './history-cache'
@@ -44,19 +50,16 @@ export function createHistoryFetcher(
   }
 
   return {
-    async refreshHistory({ id: chatId, revision }, history, connectionId) {
-      const lastFetchedAt = history.lastRefresh?.newestMessageAt
-      const oldestUnfetchedAt = listMessages(history).find(
-        ({ createdAt }) => lastFetchedAt !== undefined && createdAt > lastFetchedAt
-      )?.createdAt
-
-      let page = await fetchPage(chatId, {}, (current, response) => applyNewestPage(current, response, connectionId))
-      const lastRefresh = { syncedRevision: revision, connectionId, newestMessageAt: page.items[0]?.createdAt ?? '' }
+    async refreshHistory({ id: chatId, revision }, _history, connectionId) {
+      let page = await fetchPage(chatId, {}, (history, response) => applyNewestPage(history, response, connectionId))
+      const fetchedMessages = [...page.items]
       for (let pageCount = 1; page.nextCursor !== null && pageCount < MAX_REFRESH_PAGE_COUNT; pageCount += 1) {
-        if (!oldestUnfetchedAt || page.items.some(({ createdAt }) => createdAt < oldestUnfetchedAt)) break
+        if (findUnconfirmedMessages(await histories.readHistory(chatId), fetchedMessages).length === 0) break
         page = await fetchPage(chatId, { cursor: page.nextCursor }, applyPage)
+        fetchedMessages.push(...page.items)
       }
-      await histories.updateHistory(chatId, (current) => ({ ...current, lastRefresh }))
+      const refresh = { syncedRevision: revision, connectionId }
+      await histories.updateHistory(chatId, (history) => applyRefresh(history, refresh, fetchedMessages))
     },
     async extendHistory(chatId, params, signal) {
       await fetchPage(chatId, params, applyPage, signal)

@@ -1,7 +1,7 @@
 import type { MessagePageParams } from '../api/messages.api'
 import type { Message, MessagePage, StatusUpdate } from '../schemas/message.schema'
 import { mergeDeliveryStatus } from './merge-messages'
-import { areRangesOverlapping, createRange, getRangeStart, insertRange, type MessageRange } from './message-ranges'
+import { createRange, getRangeEnd, getRangeStart, insertRange, splitRange, type MessageRange } from './message-ranges'
 import { applyReaction } from './reactions'
 
 const MAX_EARLY_STATUS_COUNT = 50
@@ -54,6 +54,11 @@ function replaceRanges(history: ChatHistory, ranges: MessageRange[]): ChatHistor
   return history.earlyStatuses.reduce<ChatHistory>(applyStatus, { ...history, ranges, earlyStatuses: [] })
 }
 
+/** Returns the range that `connectionId` has kept complete; undefined if there is none or `connectionId` is null. */
+export function findLiveRange({ ranges }: ChatHistory, connectionId: string | null): MessageRange | undefined {
+  return ranges.findLast((range) => connectionId !== null && range.connectionId === connectionId)
+}
+
 /**
  * Adds `message`, or replaces its earlier copy. `connectionId` is the socket connection that delivered it as the chat's
  * newest message, or null. The message extends the range that the same connection has kept complete; otherwise it starts
@@ -65,10 +70,18 @@ export function applyMessage(history: ChatHistory, message: Message, connectionI
     return target ? replaceMessage(history, target, applyReaction(target, message)) : history
   }
 
-  const addedRange = createRange([message], { connectionId })
-  const isJoined = (range: MessageRange): boolean =>
-    (connectionId !== null && range.connectionId === connectionId) || areRangesOverlapping(range, addedRange)
-  return replaceRanges(history, insertRange(history.ranges, addedRange, isJoined))
+  const { ranges } = history
+  const liveRange = findLiveRange(history, connectionId)
+  if (!liveRange) return replaceRanges(history, insertRange(ranges, createRange([message], { connectionId })))
+  // A delayed event proves nothing about the messages between its own and the live range.
+  if (message.createdAt < getRangeEnd(liveRange)) return applyMessage(history, message, null)
+
+  // Responses may have added ranges between the two.
+  const intermediateRanges = ranges.filter(
+    (range) => getRangeStart(range) > getRangeStart(liveRange) && getRangeEnd(range) < message.createdAt
+  )
+  const older = [liveRange, ...intermediateRanges]
+  return replaceRanges(history, insertRange(ranges, createRange([message], { connectionId }), { older }))
 }
 
 function convertPageToRange({ items, nextCursor, previousCursor }: MessagePage): MessageRange {
@@ -78,15 +91,11 @@ function convertPageToRange({ items, nextCursor, previousCursor }: MessagePage):
 
 /** Adds a page that was requested with `params`. It joins the range that supplied its cursor. */
 export function applyPage(history: ChatHistory, page: MessagePage, { cursor }: MessagePageParams): ChatHistory {
-  const olderNeighbor = history.ranges.find((range) => range.newerCursor === cursor)
-  const newerNeighbor = history.ranges.find((range) => range.olderCursor === cursor)
+  const older = history.ranges.filter((range) => range.newerCursor === cursor)
+  const newer = history.ranges.filter((range) => range.olderCursor === cursor)
   // An empty page carries information only as the end of the older messages.
-  if (page.items.length === 0 && !newerNeighbor) return history
-
-  const addedRange = convertPageToRange(page)
-  const isJoined = (range: MessageRange): boolean =>
-    range === olderNeighbor || range === newerNeighbor || areRangesOverlapping(range, addedRange)
-  return replaceRanges(history, insertRange(history.ranges, addedRange, isJoined))
+  if (page.items.length === 0 && newer.length === 0) return history
+  return replaceRanges(history, insertRange(history.ranges, convertPageToRange(page), { older, newer }))
 }
 
 /** Adds the newest page, and removes the messages of that period which the site no longer lists. */
@@ -94,10 +103,44 @@ export function applyNewestPage(history: ChatHistory, page: MessagePage, connect
   const addedRange = { ...convertPageToRange(page), connectionId }
   const pageStart = getRangeStart(addedRange)
   const pageIds = new Set(page.items.map(({ id }) => id))
-  const isJoined = (range: MessageRange): boolean =>
-    getRangeStart(range) > pageStart || areRangesOverlapping(range, addedRange)
-  const ranges = insertRange(history.ranges, addedRange, isJoined)
-  const joinedRange = ranges.pop() ?? addedRange
-  const messages = joinedRange.messages.filter(({ id, createdAt }) => createdAt <= pageStart || pageIds.has(id))
-  return replaceRanges(history, [...ranges, { ...joinedRange, messages, connectionId }])
+  const retainedRanges = history.ranges
+    .map((range) => ({
+      ...range,
+      messages: range.messages.filter(({ id, createdAt }) => createdAt <= pageStart || pageIds.has(id))
+    }))
+    .filter((range) => range.messages.length > 0)
+  return replaceRanges(history, insertRange(retainedRanges, addedRange))
+}
+
+/**
+ * Events can overtake each other, so a range that they extended may lack a message. Returns the messages after which
+ * one may be missing: those since the previous refresh that the current one (`fetchedMessages`) has not reached.
+ */
+export function findUnconfirmedMessages({ ranges, lastRefresh }: ChatHistory, fetchedMessages: Message[]): Message[] {
+  const fetchedIds = new Set(fetchedMessages.map(({ id }) => id))
+  const startAt = lastRefresh?.newestMessageAt ?? ''
+  const endAt = fetchedMessages.at(-1)?.createdAt ?? ''
+  return ranges
+    .flatMap((range) => (range.connectionId === null ? [] : range.messages))
+    .filter(({ id, createdAt }) => createdAt >= startAt && createdAt <= endAt && !fetchedIds.has(id))
+}
+
+/** Completes a refresh that has applied `fetchedMessages`, newest first. A gap follows each unconfirmed message. */
+export function applyRefresh(
+  history: ChatHistory,
+  refresh: Omit<Refresh, 'newestMessageAt'>,
+  fetchedMessages: Message[]
+): ChatHistory {
+  const unconfirmedMessages = new Set(findUnconfirmedMessages(history, fetchedMessages))
+  return {
+    ...history,
+    ranges: history.ranges.flatMap((range) => splitRange(range, unconfirmedMessages)),
+    lastRefresh: { ...refresh, newestMessageAt: fetchedMessages[0]?.createdAt ?? '' }
+  }
+}
+
+/** Makes `history` stale, whatever the chat's revision. */
+export function invalidateHistory(history: ChatHistory): ChatHistory {
+  const { lastRefresh } = history
+  return { ...history, lastRefresh: lastRefresh && { ...lastRefresh, syncedRevision: -1, connectionId: null } }
 }

@@ -27,10 +27,11 @@ export function compareByCreation(first: { createdAt: string }, second: { create
 }
 
 /**
- * Returns the union of two sorted lists. A message in both has the content from `addedMessages` and the higher status,
- * and keeps its identity if nothing changed. Messages of the same second keep the order of `addedMessages`.
+ * Returns the union of two sorted lists, of which `addedMessages` is consecutive. A message in both has the content from
+ * `addedMessages` and the higher status, and keeps its identity if nothing changed. `isAddedOlder` orders the two lists
+ * where neither a timestamp nor a shared message does.
  */
-export function mergeMessages(existingMessages: Message[], addedMessages: Message[]): Message[] {
+export function mergeMessages(existingMessages: Message[], addedMessages: Message[], isAddedOlder: boolean): Message[] {
   const addedById = new Map(addedMessages.map((message) => [message.id, message]))
   const messages: Message[] = []
   let firstSharedIndex: number | undefined
@@ -45,7 +46,11 @@ export function mergeMessages(existingMessages: Message[], addedMessages: Messag
     }
   }
 
-  const startsEarlier = (addedMessages[0]?.createdAt ?? '') < (existingMessages[0]?.createdAt ?? '')
-  messages.splice(firstSharedIndex ?? (startsEarlier ? 0 : messages.length), 0, ...addedById.values())
+  const addedStart = addedMessages[0]?.createdAt ?? ''
+  const hasSingleTimestamp = addedStart === addedMessages.at(-1)?.createdAt
+  const insertionIndex = hasSingleTimestamp
+    ? (firstSharedIndex ?? (isAddedOlder ? 0 : messages.length))
+    : messages.findLastIndex(({ createdAt }) => createdAt <= addedStart) + 1
+  messages.splice(insertionIndex, 0, ...addedById.values())
   return messages.sort(compareByCreation)
 }

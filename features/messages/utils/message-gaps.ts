@@ -1,8 +1,8 @@
 import type { MessagePageParams } from '../api/messages.api'
 import type { Message } from '../schemas/message.schema'
-import type { ChatHistory } from './chat-history'
+import { findLiveRange, type ChatHistory } from './chat-history'
 import { isLastMessageMissing, type ChatState } from './history-freshness'
-import { getRangeEnd, getRangeStart } from './message-ranges'
+import { getRangeEnd, getRangeStart, type MessageRange } from './message-ranges'
 
 /** A position in a chat at which messages may be missing. */
 export interface MessageGap {
@@ -35,6 +35,12 @@ export function createGap({ ranges }: ChatHistory, rangeIndex: number): MessageG
   }
 }
 
+/** An accepted reply needs no gap row, because the open connection is about to deliver the events that join it. */
+function isAwaitingEcho(range: MessageRange, liveRange: MessageRange | undefined): boolean {
+  const isAfterLiveRange = liveRange !== undefined && getRangeStart(range) > getRangeStart(liveRange)
+  return isAfterLiveRange && range.messages.every(({ direction }) => direction === 'out')
+}
+
 /** Returns the loaded messages and the gaps around them, oldest first. */
 export function listHistoryItems(
   history: ChatHistory,
@@ -43,12 +49,10 @@ export function listHistoryItems(
 ): (Message | MessageGap)[] {
   const { ranges } = history
   let items: (Message | MessageGap)[] = []
-  // The open connection delivers whatever follows its range, such as the echo that joins an accepted reply to it.
-  let isLive = false
+  const liveRange = findLiveRange(history, connectionId)
   ranges.forEach((range, rangeIndex) => {
-    if (range.hasOlder && !isLive) items.push(createGap(history, rangeIndex))
+    if (range.hasOlder && !isAwaitingEcho(range, liveRange)) items.push(createGap(history, rangeIndex))
     items = items.concat(range.messages)
-    isLive ||= connectionId !== null && range.connectionId === connectionId
   })
   if (ranges.length === 0 || isLastMessageMissing(history, chat)) items.push(createGap(history, ranges.length))
   return items

@@ -1,3 +1,5 @@
+import { compareTimestamps } from '@/lib/time/timestamps'
+
 import type { Message } from '../schemas/message.schema'
 import { mergeMessages } from './merge-messages'
 
@@ -28,7 +30,7 @@ export function getRangeEnd({ messages }: MessageRange): string {
 }
 
 /** Equal timestamps prove nothing, because a site may store several messages in one second. */
-export function areRangesOverlapping(first: MessageRange, second: MessageRange): boolean {
+function areRangesOverlapping(first: MessageRange, second: MessageRange): boolean {
   const isDisjoint = getRangeEnd(first) < getRangeStart(second) || getRangeEnd(second) < getRangeStart(first)
   if (isDisjoint) return false
   if (!first.hasOlder && !second.hasOlder) return true
@@ -37,35 +39,62 @@ export function areRangesOverlapping(first: MessageRange, second: MessageRange):
   return first.messages.some(({ id }) => secondIds.has(id))
 }
 
-function joinRanges(existingRanges: MessageRange[], addedRange: MessageRange): MessageRange {
+function joinRanges(existingRanges: MessageRange[], addedRange: MessageRange, isAddedOlder: boolean): MessageRange {
   const existingMessages = ([] as Message[]).concat(...existingRanges.map((range) => range.messages))
-  const messages = mergeMessages(existingMessages, addedRange.messages)
+  const messages = mergeMessages(existingMessages, addedRange.messages, isAddedOlder)
   const parts = [addedRange, ...existingRanges]
   const oldestPart = parts.find((part) => part.olderCursor && part.messages[0]?.id === messages[0]?.id)
   const newestPart = parts.find((part) => part.newerCursor && part.messages.at(-1)?.id === messages.at(-1)?.id)
   return {
     messages,
-    hasOlder: parts.every((part) => part.hasOlder),
+    // A page corrects a range that seemed to start the chat, because its first event was overtaken.
+    hasOlder: oldestPart === addedRange || parts.every((part) => part.hasOlder),
     olderCursor: oldestPart?.olderCursor ?? null,
     newerCursor: newestPart?.newerCursor ?? null,
-    connectionId: addedRange.connectionId ?? existingRanges.at(-1)?.connectionId ?? null
+    connectionId: [...existingRanges, addedRange].findLast((part) => part.connectionId)?.connectionId ?? null
   }
 }
 
-/** Adds `addedRange` to the sorted `ranges`. It absorbs those for which `isJoined` holds, and any between them. */
+function compareRanges(first: MessageRange, second: MessageRange): number {
+  return (
+    compareTimestamps(getRangeStart(first), getRangeStart(second)) ||
+    compareTimestamps(getRangeEnd(first), getRangeEnd(second))
+  )
+}
+
+/** Ranges that are known to border an added range, although they share no message with it. */
+interface Neighbors {
+  older?: MessageRange[]
+  newer?: MessageRange[]
+}
+
+/** Adds `addedRange` to the sorted `ranges`, joined with its neighbors and with the ranges that it overlaps. */
 export function insertRange(
   ranges: MessageRange[],
   addedRange: MessageRange,
-  isJoined: (range: MessageRange) => boolean
+  { older = [], newer = [] }: Neighbors = {}
 ): MessageRange[] {
-  const firstIndex = ranges.findIndex(isJoined)
-  if (firstIndex === -1) {
-    const index = ranges.findLastIndex((range) => getRangeEnd(range) <= getRangeStart(addedRange)) + 1
-    return [...ranges.slice(0, index), addedRange, ...ranges.slice(index)]
+  const joinedRanges = ranges.filter(
+    (range) => older.includes(range) || newer.includes(range) || areRangesOverlapping(range, addedRange)
+  )
+  const result = ranges.filter((range) => !joinedRanges.includes(range))
+  // The sort is stable, so ranges within one second keep their order of arrival.
+  const index = joinedRanges[0] ? ranges.indexOf(joinedRanges[0]) : ranges.length
+  result.splice(index, 0, joinRanges(joinedRanges, addedRange, newer.length > 0))
+  return result.sort(compareRanges)
+}
+
+/** Cuts `range` after each of its messages that is in `lastMessages`. */
+export function splitRange(range: MessageRange, lastMessages: ReadonlySet<Message>): MessageRange[] {
+  const ranges: MessageRange[] = []
+  let remainder = range
+  for (const message of range.messages.slice(0, -1).filter((candidate) => lastMessages.has(candidate))) {
+    const { messages } = remainder
+    const endIndex = messages.indexOf(message) + 1
+    ranges.push({ ...remainder, messages: messages.slice(0, endIndex), newerCursor: null, connectionId: null })
+    remainder = { ...remainder, messages: messages.slice(endIndex), olderCursor: null, hasOlder: true }
   }
-  const endIndex = ranges.findLastIndex(isJoined) + 1
-  const joinedRange = joinRanges(ranges.slice(firstIndex, endIndex), addedRange)
-  return [...ranges.slice(0, firstIndex), joinedRange, ...ranges.slice(endIndex)]
+  return [...ranges, remainder]
 }
 
 /** Returns the newest `messageCount` messages in their ranges, without cursors, which may expire. */

@@ -1,7 +1,11 @@
 import type { Message } from '../schemas/message.schema'
 import type { ChatHistory } from './chat-history'
 import { isHistoryStale, type ChatState } from './history-freshness'
-import { getRangeEnd, getRangeStart } from './message-ranges'
+import { getRangeEnd, getRangeStart, type MessageRange } from './message-ranges'
+
+function findLastMessageIndex({ messages }: MessageRange, { lastMessage }: ChatState): number {
+  return messages.findLastIndex(({ id }) => id === lastMessage?.id)
+}
 
 /**
  * Returns the messages from the first unread one to the end of its range. The site reports only a count, so the result
@@ -9,14 +13,21 @@ import { getRangeEnd, getRangeStart } from './message-ranges'
  */
 export function findUnreadMessages(history: ChatHistory, chat: ChatState, connectionId: string | null): Message[] {
   const lastInboundAt = chat.lastInboundAt ?? chat.lastMessageAt
-  const range = history.ranges.findLast((candidate) => getRangeStart(candidate) <= lastInboundAt)
+  // A range that starts in the second of `lastInboundAt` may hold only messages that `chat` does not count yet.
+  const range = history.ranges.findLast(
+    (candidate) =>
+      getRangeStart(candidate) < lastInboundAt ||
+      (getRangeStart(candidate) === lastInboundAt && findLastMessageIndex(candidate, chat) !== -1)
+  )
   if (chat.unreadCount === 0 || !range) return []
 
   const isCompleteToEnd = range === history.ranges.at(-1) && !isHistoryStale(history, chat, connectionId)
   if (getRangeEnd(range) < lastInboundAt && !isCompleteToEnd) return []
 
   const { messages, hasOlder } = range
-  const firstUnreadMessage = messages
+  const lastMessageIndex = findLastMessageIndex(range, chat)
+  const countedMessages = lastMessageIndex === -1 ? messages : messages.slice(0, lastMessageIndex + 1)
+  const firstUnreadMessage = countedMessages
     .filter(({ direction, createdAt }) => direction === 'in' && createdAt <= lastInboundAt)
     .at(-chat.unreadCount)
   if (firstUnreadMessage) return messages.slice(messages.indexOf(firstUnreadMessage))
