@@ -53,6 +53,7 @@ export function observeChat({ client, chatCache, messageStore, outbox }: Account
   return {
     chatId,
     closeChat,
+    getHistory,
     getTimeline,
     getBubbles,
     isFetched: () => getHistory() !== undefined && !getOptions().enabled,

@@ -1,13 +1,15 @@
+import { InfiniteQueryObserver } from '@tanstack/react-query'
+
 import type { KeyValueStorage } from '@/adapters/key-value-storage'
 import { createAccountSession } from '@/app/account-session'
 import type { Account } from '@/features/accounts/schemas/account.schema'
 import { createAccountStore } from '@/features/accounts/store/account-store'
+import { getChatPagingOptions } from '@/features/chats/queries/options'
 import { createPresenter } from '@/features/notifications/store/presenter'
 
 import type { FakeAdapters } from '../fakes/fake-adapters'
-import { observeChat } from '../helpers/chat-observer'
 import type { Network } from './network'
-import { CHAT_IDS, USER_ID } from './site-model'
+import { USER_ID } from './site-model'
 
 const ACCOUNT: Account = {
   id: 'account-1',
@@ -20,7 +22,7 @@ const ACCOUNT: Account = {
   status: 'connected'
 }
 
-/** One run of the app's real session (outbox, sync and caches) with a chat open, on storage that outlives it. */
+/** One run of the app's real session (outbox, sync and caches) with the chat list open, on storage that outlives it. */
 export async function startAppProcess(adapters: FakeAdapters, network: Network) {
   const storage = adapters.keyValueStorage
   let remainingWriteCount = Infinity
@@ -50,16 +52,18 @@ export async function startAppProcess(adapters: FakeAdapters, network: Network) 
   })
   await session.restore()
   session.sync.start()
+  const listOptions = getChatPagingOptions(session.client, session.chatCache, { filter: 'all', topic: null })
+  const closeChatList = new InfiniteQueryObserver(session.client.queryClient, listOptions).subscribe(() => {})
 
   return {
     session,
-    chat: observeChat(session, CHAT_IDS[0]),
     /** After `writeCount` more writes, the next one never completes and the process counts as crashed. */
     scheduleCrash: (writeCount: number) => void (remainingWriteCount = writeCount),
     hasCrashed: () => remainingWriteCount < 0,
     stopProcess() {
       remainingWriteCount = -1
       session.client.dispose()
+      closeChatList()
     }
   }
 }

@@ -4,7 +4,8 @@ import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { MessageStatus } from '@/features/messages/schemas/message.schema'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 
-import { SITE_STATUS_ORDER } from './site-model'
+import { STORED_MESSAGE_COUNT } from './message-pages'
+import { SITE_STATUS_ORDER, type SiteModel } from './site-model'
 
 interface Reply {
   chatId: string
@@ -13,10 +14,16 @@ interface Reply {
   isQueued: boolean
   /** A failed reply blocks no later one, so it may be overtaken. */
   hasFailed: boolean
+  /** A cache reset may drop the phone's copy of a reply that the site has. */
+  precedesCacheReset: boolean
+}
+
+function listBodies(messages: { body: string | null }[]) {
+  return messages.map(({ body }) => body)
 }
 
 /** Remembers what the user has sent and seen, and throws when a later state contradicts it. */
-export function createDeliveryChecker() {
+export function createDeliveryChecker(site: SiteModel) {
   const replies: Reply[] = []
   const shownStatuses = new Map<string, MessageStatus>()
 
@@ -27,12 +34,14 @@ export function createDeliveryChecker() {
     shownStatuses.set(key, status)
   }
 
-  /** Checks that `messages` holds each of the chat's replies once, in the order of sending. */
-  function assertReplies(location: string, chatId: string, messages: { body: string | null }[]) {
-    const bodies = messages.map(({ body }) => body)
-    const queuedReplies = replies.filter((reply) => reply.chatId === chatId && reply.isQueued)
+  function getQueuedReplies(chatId: string) {
+    return replies.filter((reply) => reply.chatId === chatId && reply.isQueued)
+  }
+
+  /** Checks that `bodies` holds each of `queuedReplies` once, in the order of sending. */
+  function assertReplies(location: string, queuedReplies: Reply[], bodies: (string | null)[]) {
     const indexes = queuedReplies.filter((reply) => !reply.hasFailed).map(({ body }) => bodies.indexOf(body))
-    const description = `${location} of ${chatId}: ${bodies.join(', ')}`
+    const description = `${location}: ${bodies.join(', ')}`
 
     assert(new Set(bodies).size === bodies.length, `Duplicate message in the ${description}`)
     for (const { body } of queuedReplies) assert(bodies.includes(body), `${body} is missing from the ${description}`)
@@ -41,11 +50,33 @@ export function createDeliveryChecker() {
   }
 
   return {
-    assertReplies,
+    assertSiteReplies: (chatId: string) =>
+      assertReplies(`site of ${chatId}`, getQueuedReplies(chatId), listBodies(site.getMessages(chatId))),
+    /** A reply may be absent if the site has it and the phone has dropped it: by a cache reset, or past the storage limit. */
+    assertScreenReplies(chatId: string, messages: { body: string | null }[]) {
+      const bodies = listBodies(messages)
+      const siteBodies = listBodies(site.getMessages(chatId))
+      const lastLoadedIndex = siteBodies.findLastIndex((body) => bodies.includes(body))
+      const expectedReplies = getQueuedReplies(chatId).filter(({ body, precedesCacheReset }) => {
+        if (bodies.includes(body) || !siteBodies.includes(body)) return true
+        return !precedesCacheReset && siteBodies.indexOf(body) > lastLoadedIndex - STORED_MESSAGE_COUNT
+      })
+      assertReplies(`screen of ${chatId}`, expectedReplies, bodies)
+    },
+    recordCacheReset() {
+      replies.forEach((reply) => (reply.precedesCacheReset = true))
+      shownStatuses.clear()
+    },
     /** The cache is written in batches, so a crash may lose its last second until the next fetch. */
     clearShownStatuses: () => shownStatuses.clear(),
     createReply(chatId: string) {
-      const reply = { chatId, body: `reply ${replies.length}`, isQueued: false, hasFailed: false }
+      const reply = {
+        chatId,
+        body: `reply ${replies.length}`,
+        isQueued: false,
+        hasFailed: false,
+        precedesCacheReset: false
+      }
       replies.push(reply)
       return reply
     },

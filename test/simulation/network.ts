@@ -1,8 +1,7 @@
-import { EventEmitter } from 'node:events'
-
 import type { AxiosAdapter } from 'axios'
 
 import type { SiteEvent, SiteRequest } from './site-model'
+import { SimulatedSocket } from './socket'
 
 export const REQUEST_OUTCOMES = [
   'success',
@@ -12,6 +11,8 @@ export const REQUEST_OUTCOMES = [
   '502-after-handling'
 ] as const
 export type RequestOutcome = (typeof REQUEST_OUTCOMES)[number]
+
+const CONNECTION_ERROR = new Error('The connection was reset')
 
 interface PendingRequest extends SiteRequest {
   sendResponse(status: number, data: unknown): void
@@ -23,54 +24,32 @@ function takeItem<Item>(items: Item[], index: number): Item | undefined {
   return items.splice(index % Math.max(1, items.length), 1)[0]
 }
 
-/** The members of a Socket.IO client that the app uses. Events that are queued when it disconnects are lost. */
-class SimulatedSocket extends EventEmitter {
-  connected = false
-  queuedEvents: SiteEvent[] = []
-
-  connect() {
-    if (this.connected) return
-    this.connected = true
-    this.emit('connect')
-  }
-
-  disconnect() {
-    if (!this.connected) return
-    this.connected = false
-    this.queuedEvents = []
-    this.emit('disconnect')
-  }
-
-  onAny(listener: (name: string, payload: unknown) => void) {
-    this.on('any', listener)
-  }
-
-  override off() {
-    return this.removeAllListeners()
-  }
-}
-
 export type Network = ReturnType<typeof createNetwork>
 
 /** Holds every request, response and event until a step delivers or drops it, in any order. */
 export function createNetwork(handleRequest: (request: SiteRequest) => unknown) {
   const requests: PendingRequest[] = []
   const responses: (() => void)[] = []
+  const reorderedMessageIds = new Set<string>()
   let socket = new SimulatedSocket()
 
   // A request stays queued after a timeout, an abort or a restart, because the site may still receive it.
   const httpAdapter: AxiosAdapter = (config) =>
     new Promise((resolve, reject) => {
-      const resetConnection = () => reject(new Error(`No response: ${config.url}`))
-      setTimeout(resetConnection, config.timeout)
+      const resetConnection = () => reject(CONNECTION_ERROR)
+      const timeoutTimer = setTimeout(resetConnection, config.timeout)
       config.signal?.addEventListener?.('abort', resetConnection)
       requests.push({
         method: String(config.method),
         path: String(config.url),
-        cursor: config.params?.cursor,
+        params: config.params ?? {},
         body: config.data && JSON.parse(config.data),
-        sendResponse: (status, data) => resolve({ status, data, config, statusText: '', headers: {} }),
-        resetConnection
+        resetConnection,
+        sendResponse(status, data) {
+          clearTimeout(timeoutTimer)
+          config.signal?.removeEventListener?.('abort', resetConnection)
+          resolve({ status, data, config, statusText: '', headers: {} })
+        }
       })
     })
 
@@ -85,21 +64,39 @@ export function createNetwork(handleRequest: (request: SiteRequest) => unknown) 
     if (outcome === '502-after-handling') responses.push(() => request.sendResponse(502, {}))
   }
 
+  function hasEvents() {
+    return socket.queuedEvents.length > 0 && !socket.isStalled
+  }
+
+  function deliverEvent(index: number) {
+    const event = hasEvents() && takeItem(socket.queuedEvents, index)
+    if (!event) return
+    const { message } = event.payload
+    for (const { message: other } of socket.queuedEvents.map(({ payload }) => payload)) {
+      const isSameChat = message?.type === 'text' && other?.type === 'text' && other.chatId === message.chatId
+      if (isSameChat && other.revision < message.revision) reorderedMessageIds.add(other.id).add(message.id)
+    }
+    socket.emit('any', event.name, event.payload)
+  }
+
   return {
     httpAdapter,
+    hasEvents,
+    deliverEvent,
     deliverRequest,
     createSocket: () => (socket = new SimulatedSocket()),
     dropSocket: () => socket.disconnect(),
+    stallSocket: () => socket.stall(),
     getRequestCount: () => requests.length,
     getResponseCount: () => responses.length,
-    isIdle: () => requests.length + responses.length + socket.queuedEvents.length === 0,
+    hasRequests: () => requests.length + responses.length > 0,
     deliverResponse: (index: number) => takeItem(responses, index)?.(),
     queueEvent(event: SiteEvent) {
       if (socket.connected) socket.queuedEvents.push(event)
     },
-    deliverEvent(index: number) {
-      const event = takeItem(socket.queuedEvents, index)
-      if (event) socket.emit('any', event.name, event.payload)
-    }
+    /** Whether the message's event is in transit on the open connection. */
+    isEventQueued: (messageId: string) => socket.queuedEvents.some(({ payload }) => payload.message?.id === messageId),
+    /** Whether the message's event overtook, or was overtaken by, that of another message of its chat. */
+    isEventReordered: (messageId: string) => reorderedMessageIds.has(messageId)
   }
 }

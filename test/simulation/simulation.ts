@@ -1,15 +1,18 @@
 import { setImmediate as waitForEventLoop } from 'node:timers/promises'
 
 import { onlineManager } from '@tanstack/react-query'
-import { millisecondsInMinute } from 'date-fns/constants'
 import { io } from 'socket.io-client'
 
+import { messageSchema } from '@/features/messages/schemas/message.schema'
+import { findReadMark } from '@/features/messages/utils/unread-messages'
+
 import { createFakeAdapters } from '../fakes/fake-adapters'
-import { observeChat } from '../helpers/chat-observer'
 import { startAppProcess } from './app-process'
+import { openChatScreen, type ChatScreen } from './chat-screen'
 import { createDeliveryChecker } from './delivery-checker'
+import { createHistoryChecker } from './history-checker'
 import { createNetwork } from './network'
-import { CHAT_IDS, createSiteModel } from './site-model'
+import { createSiteModel, LONG_CHAT_ID } from './site-model'
 import type { Step } from './steps'
 
 /** Runs the promise callbacks and zero-delay timers that are due. */
@@ -19,58 +22,98 @@ async function flushPromises() {
   await waitForEventLoop()
 }
 
-function listStatuses(messages: { body: string | null; status: string }[]) {
-  return messages.map(({ body, status }) => `${body}: ${status}`)
+/** Returns the item at `index` modulo the length. A negative `index` counts from the end. */
+function selectItem<Item>(items: Item[], index: number): Item | undefined {
+  return items.at(index % items.length)
 }
 
-/** Runs `steps`, checking the screen after each, then repairs the network and checks that phone and site agree. */
-export async function runSimulation(steps: Step[]) {
+/** Starts a task that later steps complete or fail. */
+function startTask(task: Promise<unknown>) {
+  void Promise.allSettled([task])
+}
+
+export type Simulation = Awaited<ReturnType<typeof startSimulation>>
+
+/** Starts a site, a network and an app that has the long chat open. */
+export async function startSimulation() {
   const adapters = createFakeAdapters()
-  const checker = createDeliveryChecker()
   const network = createNetwork((request): unknown => site.handleRequest(request))
   const site = createSiteModel(network.queueEvent)
+  const deliveryChecker = createDeliveryChecker(site)
+  const historyChecker = createHistoryChecker(site, network)
   jest.mocked(io).mockImplementation(network.createSocket as never)
   onlineManager.setOnline(true)
   let app = await launchApp()
+  let screen: ChatScreen | null = openChatScreen(app.session, LONG_CHAT_ID)
 
   async function launchApp() {
     const newApp = await startAppProcess(adapters, network)
-    newApp.session.outbox.onSendFailed(({ entry }) => checker.recordFailure(entry.content.body))
+    newApp.session.outbox.onSendFailed(({ entry }) => deliveryChecker.recordFailure(entry.content.body))
     return newApp
   }
 
   async function relaunchApp() {
-    if (app.hasCrashed()) checker.clearShownStatuses()
+    if (app.hasCrashed()) deliveryChecker.clearShownStatuses()
     app.stopProcess()
+    screen?.closeChat()
     app = await launchApp()
+    screen &&= openChatScreen(app.session, screen.chatId)
     await flushPromises()
   }
 
-  function getFailedBubbles() {
-    return app.chat.getBubbles().filter((bubble) => bubble.outboxEntryId !== null && bubble.status === 'failed')
+  /** The Chat screen shows no messages and no composer until its chat is loaded. */
+  function getLoadedScreen() {
+    return screen && app.session.chatCache.getChat(screen.chatId) ? screen : null
+  }
+
+  function applyScreenStep(chat: ChatScreen, step: Step): unknown {
+    switch (step.type) {
+      case 'send': {
+        const reply = deliveryChecker.createReply(chat.chatId)
+        return void chat.sendText(reply.body).then(() => (reply.isQueued = true))
+      }
+      case 'retry': {
+        const bubble = selectItem(chat.getFailedBubbles(), step.index)
+        return bubble && void app.session.outbox.retryMessage(bubble)
+      }
+      case 'load-gap':
+        return chat.loadPage(selectItem(chat.getGaps(), step.index)?.[step.page] ?? null)
+      case 'jump': {
+        const message = selectItem(site.getMessages(chat.chatId), step.index)
+        return message && chat.loadPage({ aroundMessageId: message.id })
+      }
+      case 'open-search-result': {
+        const message = selectItem(site.getMessages(chat.chatId), step.index)
+        return message && startTask(app.session.messageStore.addMessage(messageSchema.parse(message)))
+      }
+      case 'view-message': {
+        const bubble = selectItem(chat.getSiteBubbles(), step.index)
+        const readMark = bubble && findReadMark(chat.getTimeline().unreadMessages, bubble)
+        if (!readMark) return
+        historyChecker.assertReadMark(chat, readMark.id)
+        return startTask(app.session.chatActions.readMarks.submitMark(chat.chatId, readMark.id))
+      }
+    }
   }
 
   async function applyStep(step: Step): Promise<unknown> {
     switch (step.type) {
-      case 'send': {
-        const reply = checker.createReply(app.chat.chatId)
-        return void app.chat.sendText(reply.body).then(() => (reply.isQueued = true))
-      }
-      case 'retry': {
-        const bubble = getFailedBubbles()[step.index % getFailedBubbles().length]
-        return bubble && void app.session.outbox.retryMessage(bubble)
-      }
       case 'open-chat':
-        app.chat.closeChat()
-        await flushPromises()
-        return (app.chat = observeChat(app.session, step.chatId))
-      case 'receive': {
-        const body = `question ${site.getMessages(step.chatId).length}`
-        return site.addMessage({ chatId: step.chatId, direction: 'in', body })
+        await runStep({ type: 'close-chat' })
+        return (screen = openChatScreen(app.session, step.chatId))
+      case 'close-chat':
+        screen?.closeChat()
+        return (screen = null)
+      case 'receive':
+        return Array.from({ length: step.count }, () => site.addMessage(step.chatId))
+      case 'receive-reaction': {
+        const message = selectItem(site.getMessages(step.chatId), step.index)
+        return message && site.addReaction(message, step.emoji)
       }
       case 'report-status': {
         const replies = site.getMessages(step.chatId).filter(({ direction }) => direction === 'out')
-        return replies.length > 0 && site.reportStatus(replies[step.index % replies.length], step.status)
+        const reply = selectItem(replies, step.index)
+        return reply && site.reportStatus(reply, step.status)
       }
       case 'deliver-request':
         return network.deliverRequest(step.index, step.outcome)
@@ -83,17 +126,22 @@ export async function runSimulation(steps: Step[]) {
         while (network.getResponseCount() > 0) network.deliverResponse(0)
         return
       case 'deliver-everything':
-        while (!network.isIdle()) {
-          await runStep({ type: 'answer-all-requests', outcome: 'success' })
-          await runStep({ type: 'deliver-event', index: 0 })
+        while (network.hasRequests() || network.hasEvents()) {
+          if (network.hasRequests()) await runStep({ type: 'answer-all-requests', outcome: 'success' })
+          if (network.hasEvents()) await runStep({ type: 'deliver-event', index: 0 })
         }
         return
       case 'advance-time':
         return jest.advanceTimersByTimeAsync(step.durationMs)
       case 'synchronize':
-        return void Promise.allSettled([app.session.sync.synchronize()])
+        return startTask(app.session.sync.synchronize())
+      case 'reset-cache':
+        deliveryChecker.recordCacheReset()
+        return startTask(app.session.resetCache())
       case 'drop-socket':
         return network.dropSocket()
+      case 'stall-socket':
+        return network.stallSocket()
       case 'go-offline':
         return onlineManager.setOnline(false)
       case 'go-online':
@@ -104,50 +152,44 @@ export async function runSimulation(steps: Step[]) {
         return relaunchApp()
       case 'schedule-crash':
         return app.scheduleCrash(step.writeCount)
+      default: {
+        const chat = getLoadedScreen()
+        return chat && applyScreenStep(chat, step)
+      }
     }
   }
 
+  function assertScreen(chat: ChatScreen) {
+    const { items, messages: bubbles } = chat.getTimeline()
+    const draft = app.session.outbox.drafts.getDraft(chat.chatId, 'reply')
+    historyChecker.assertNoHiddenMessage(chat, items)
+    // The draft counts as a message: restoring one that is already queued would invite a second send.
+    deliveryChecker.assertScreenReplies(chat.chatId, [...bubbles, { body: draft.text }])
+    deliveryChecker.assertBubbleStatuses(bubbles)
+  }
+
+  /** Applies `step` and checks the invariants. */
   async function runStep(step: Step) {
     await applyStep(step)
     await flushPromises()
     if (app.hasCrashed()) await relaunchApp()
 
-    const { chatId, getBubbles } = app.chat
-    const draft = app.session.outbox.drafts.getDraft(chatId, 'reply')
-    // The draft counts as a message: restoring one that is already queued would invite a second send.
-    checker.assertReplies('screen', chatId, [...getBubbles(), { body: draft.text }])
-    checker.assertBubbleStatuses(getBubbles())
-    checker.assertRowStatuses(app.session.chatCache.getChats())
+    const chat = getLoadedScreen()
+    if (chat) assertScreen(chat)
+    deliveryChecker.assertRowStatuses(app.session.chatCache.getChats())
   }
 
-  async function assertOpenChatMatchesSite() {
-    await runStep({ type: 'deliver-everything' })
-    await runStep({ type: 'advance-time', durationMs: millisecondsInMinute })
-    await runStep({ type: 'go-offline' })
-    await runStep({ type: 'go-online' })
-    await runStep({ type: 'deliver-everything' })
-    while (getFailedBubbles().length > 0) await runStep({ type: 'retry', index: 0 })
-    await runStep({ type: 'deliver-everything' })
-
-    const siteMessages = site.getMessages(app.chat.chatId)
-    checker.assertReplies('site', app.chat.chatId, siteMessages)
-    expect(listStatuses(app.chat.getBubbles())).toEqual(listStatuses(siteMessages))
-  }
-
-  try {
-    for (const step of steps) await runStep(step)
-
-    app.scheduleCrash(Infinity)
-    await assertOpenChatMatchesSite()
-    for (const chatId of CHAT_IDS.filter((id) => id !== app.chat.chatId)) {
-      await runStep({ type: 'open-chat', chatId })
-      await assertOpenChatMatchesSite()
+  return {
+    site,
+    deliveryChecker,
+    runStep,
+    getLoadedScreen,
+    getSession: () => app.session,
+    async stopSimulation() {
+      app.stopProcess()
+      await flushPromises()
+      jest.clearAllTimers()
+      jest.mocked(io).mockReset()
     }
-    expect(app.session.outbox.entries.getState().size).toBe(0)
-  } finally {
-    app.stopProcess()
-    await flushPromises()
-    jest.clearAllTimers()
-    jest.mocked(io).mockReset()
   }
 }

@@ -1,11 +1,16 @@
 import fc from 'fast-check'
 
+import { PAGE_SIZE } from './message-pages'
 import { REQUEST_OUTCOMES } from './network'
 import { CHAT_IDS } from './site-model'
 
 const chatId = fc.constantFrom(...CHAT_IDS)
 /** Selects one of the queued items, modulo their count. */
 const index = fc.nat(7)
+/** Selects one of a chat's newest messages, counted from the end. */
+const messageIndex = fc.nat(15).map((offset) => -1 - offset)
+/** Events mostly arrive in order, and an overtaken one is exempt from some checks. */
+const eventIndex = fc.oneof(fc.constant(0), index)
 const outcome = fc.oneof(fc.constant('success' as const), fc.constantFrom(...REQUEST_OUTCOMES))
 /** Shorter than a backoff delay, longer than a cache flush, and longer than a request timeout. */
 const durationMs = fc.constantFrom(100, 1500, 20_000)
@@ -21,17 +26,25 @@ function defineStep<const Type extends string, Fields>(
 const stepArbitrary = fc.oneof(
   defineStep('send', 6, {}),
   defineStep('retry', 2, { index }),
-  defineStep('open-chat', 2, { chatId }),
-  defineStep('receive', 2, { chatId }),
-  defineStep('report-status', 6, { chatId, index, status: fc.constantFrom('delivered', 'read', 'failed') }),
+  defineStep('load-gap', 4, { index, page: fc.constantFrom('olderPage', 'newerPage') }),
+  defineStep('jump', 2, { index: messageIndex }),
+  defineStep('open-search-result', 1, { index: messageIndex }),
+  defineStep('view-message', 4, { index: fc.oneof(fc.constant(-1), messageIndex) }),
+  defineStep('open-chat', 3, { chatId }),
+  defineStep('close-chat', 1, {}),
+  defineStep('receive', 6, { chatId, count: fc.constantFrom(1, 1, 2, PAGE_SIZE + 1) }),
+  defineStep('receive-reaction', 1, { chatId, index: messageIndex, emoji: fc.constantFrom('👍', '😂', '') }),
+  defineStep('report-status', 4, { chatId, index, status: fc.constantFrom('delivered', 'read', 'failed') }),
   defineStep('deliver-request', 6, { index, outcome }),
   defineStep('deliver-response', 5, { index }),
-  defineStep('deliver-event', 8, { index }),
+  defineStep('deliver-event', 12, { index: eventIndex }),
   defineStep('answer-all-requests', 6, { outcome }),
-  defineStep('deliver-everything', 2, {}),
+  defineStep('deliver-everything', 3, {}),
   defineStep('advance-time', 5, { durationMs }),
   defineStep('synchronize', 3, {}),
-  defineStep('drop-socket', 1, {}),
+  defineStep('reset-cache', 1, {}),
+  defineStep('drop-socket', 2, {}),
+  defineStep('stall-socket', 1, {}),
   defineStep('go-offline', 1, {}),
   defineStep('go-online', 3, {}),
   defineStep('restart', 1, {}),
