@@ -74,12 +74,15 @@ function createTextFields({ uri, fileName, width, height, durationMs }: LocalFil
   return fields
 }
 
-export function uploadMedia(
+export async function uploadMedia(
   client: AccountClient,
   fileStorage: FileStorage,
   file: LocalFile,
   options?: TransferOptions
 ): Promise<Media> {
+  // A host may reset the connection instead of answering 413, and that would be retried.
+  if (file.sizeBytes > (client.siteProfile.getState().maxUploadBytes ?? Infinity)) throw new ApiError('too_large')
+
   const transfer = { ...options, path: file.uri, url: '/media', sizeBytes: file.sizeBytes }
   return client.trackRequest({ method: 'POST', path: transfer.url }, async () => {
     const rawResponse = await runTransfer(client, transfer, (request) =>

@@ -13,6 +13,7 @@ import type { MediaOrigin } from '../utils/media-origins'
 import type { MediaType } from '../utils/media-type'
 import { prepareFile, type Refusal } from '../utils/prepare-file'
 import { useAccountFiles } from './use-account-files'
+import { useMaxUploadBytes } from './use-max-upload-bytes'
 
 const MAX_GALLERY_SELECTION_COUNT = 30
 
@@ -33,6 +34,7 @@ interface MediaPicker {
 export function useMediaPicker({ type, isMultiple = false, onSelect }: MediaPickerOptions): MediaPicker {
   const adapters = useAdapters().media
   const files = useAccountFiles()
+  const maxUploadBytes = useMaxUploadBytes()
   const [openOverlay, setOpenOverlay] = useState<'camera' | 'library' | null>(null)
   const [refusals, setRefusals] = useState<Refusal[]>([])
 
@@ -42,7 +44,7 @@ export function useMediaPicker({ type, isMultiple = false, onSelect }: MediaPick
       const newRefusals: Refusal[] = []
       // One at a time, because a decoded photo takes up to 200 MB of memory.
       for (const pickedFile of pickedFiles) {
-        const result = await prepareFile(pickedFile, adapters, type)
+        const result = await prepareFile(pickedFile, adapters, { requiredType: type, maxUploadBytes })
         if ('file' in result) sources.push(await files.storeTemporaryFile(result.file))
         else newRefusals.push(result.refusal)
       }

@@ -18,7 +18,10 @@ it('deletes a video that ends because the camera was closed', async () => {
   let finishVideo
   const cameraRef = { current: { recordVideo: () => new Promise((resolve) => (finishVideo = resolve)) } }
   const onCapture = jest.fn()
-  const { result, unmount } = renderHook(() => useShutter(cameraRef, 'video', onCapture), { wrapper })
+  const { result, unmount } = renderHook(
+    () => useShutter(cameraRef, { mode: 'video', maxVideoBytes: 1000 }, onCapture),
+    { wrapper }
+  )
   await act(async () => result.current.pressShutter())
   await waitFor(() => expect(result.current.isCapturing).toBe(true))
 

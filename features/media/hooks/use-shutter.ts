@@ -8,12 +8,15 @@ import { showToast } from '@/components/ui/toast'
 import { useAdapters } from '@/context/adapters-context'
 import { playHaptic } from '@/lib/ui/haptics'
 
-import { BYTES_PER_MEGABYTE, MAX_SIZE_BYTES } from '../utils/media-type'
-
 export type CameraMode = ViewfinderProps['mode']
 
-/** The recorder writes the file's index after it reaches this size. */
-const MAX_RECORDED_VIDEO_BYTES = MAX_SIZE_BYTES.video - BYTES_PER_MEGABYTE
+/** The remainder covers the file's index, which the recorder writes after it reaches its size limit. */
+const USABLE_SIZE_FRACTION = 15 / 16
+
+interface CaptureOptions {
+  mode: CameraMode
+  maxVideoBytes: number
+}
 
 interface Shutter {
   /** Takes a photo, or starts or stops a video. */
@@ -23,27 +26,27 @@ interface Shutter {
   videoStartTimeMs: number | null
 }
 
-async function captureFile(camera: CameraHandle, mode: CameraMode): Promise<TemporaryFile> {
+async function captureFile(camera: CameraHandle, { mode, maxVideoBytes }: CaptureOptions): Promise<TemporaryFile> {
   if (mode === 'image') return camera.takePhoto()
   const startTimeMs = Date.now()
-  const video = await camera.recordVideo(MAX_RECORDED_VIDEO_BYTES)
+  const video = await camera.recordVideo(Math.floor(maxVideoBytes * USABLE_SIZE_FRACTION))
   return { ...video, durationMs: Date.now() - startTimeMs }
 }
 
 export function useShutter(
   cameraRef: RefObject<CameraHandle | null>,
-  mode: CameraMode,
+  options: CaptureOptions,
   onCapture: (file: TemporaryFile) => void
 ): Shutter {
   const { t } = useTranslation('media')
   const { fileStorage } = useAdapters().media
   const capture = useMutation({
-    mutationFn: (camera: CameraHandle) => captureFile(camera, mode),
+    mutationFn: (camera: CameraHandle) => captureFile(camera, options),
     // Closing the camera ends a video in progress, which is then discarded.
     onSuccess: (file) => (cameraRef.current === null ? fileStorage.deleteTemporaryFile(file.uri) : onCapture(file)),
     meta: { hasInlineError: true }
   })
-  const isRecording = capture.isPending && mode === 'video'
+  const isRecording = capture.isPending && options.mode === 'video'
 
   function pressShutter(): void {
     const camera = cameraRef.current

@@ -70,6 +70,17 @@ describe('uploadFile', () => {
     await expect(files.uploadFile(await storeFile('quote'))).rejects.toMatchObject({ kind: 'too_large', source })
   })
 
+  it('refuses a file over the site’s limit without sending it', async () => {
+    const { files, site, storeFile, getSession } = await startFiles()
+    await site.setUploadLimit(4)
+    await getSession().sync.synchronize()
+
+    await expect(files.uploadFile(await storeFile('quote'))).rejects.toMatchObject({
+      kind: 'too_large',
+      statusCode: null
+    })
+  })
+
   it('keeps the account after a 401 that /me does not confirm', async () => {
     const { files, site, storeFile, getAccounts } = await startFiles()
     await site.addFault({ pathSubstring: '/media', statusCode: 401 })

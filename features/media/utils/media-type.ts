@@ -77,3 +77,8 @@ export function isImageOrVideo(mime: string): boolean {
 export function isSendable({ mime, sizeBytes }: { mime: string; sizeBytes: number }): boolean {
   return !isConversionRequired(mime) && sizeBytes <= MAX_SIZE_BYTES[getMediaType(mime)]
 }
+
+/** Returns the lower of the messaging platform's limit and the site's `maxUploadBytes`, which is null if undeclared. */
+export function getMaxSizeBytes(type: MediaType, maxUploadBytes: number | null): number {
+  return Math.min(MAX_SIZE_BYTES[type], maxUploadBytes ?? Infinity)
+}

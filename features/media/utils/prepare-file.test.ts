@@ -9,8 +9,8 @@ beforeEach(() => {
   adapters = createFakeMediaAdapters()
 })
 
-function preparePickedFile(file, requiredType?) {
-  return prepareFile(adapters.fileStorage.createTemporaryFile(file), adapters, requiredType)
+function preparePickedFile(file, requiredType?, maxUploadBytes = null) {
+  return prepareFile(adapters.fileStorage.createTemporaryFile(file), adapters, { requiredType, maxUploadBytes })
 }
 
 describe('prepareFile', () => {
@@ -86,5 +86,24 @@ describe('prepareFile', () => {
     const result = await preparePickedFile({ mime: 'video/webm' }, 'video')
 
     expect(result).toMatchObject({ refusal: { reason: 'wrongType', type: 'video' } })
+  })
+})
+
+describe('on a site with a 2 MB upload limit', () => {
+  const LIMIT_BYTES = 2 * BYTES_PER_MEGABYTE
+  const sizeBytes = 3 * BYTES_PER_MEGABYTE
+
+  it('shrinks a 3 MB photo until it fits', async () => {
+    adapters.imageConverter.getOutputSizeBytes = ({ maxSidePixels }) => (maxSidePixels > 2560 ? sizeBytes : LIMIT_BYTES)
+
+    const result = await preparePickedFile({ mime: 'image/jpeg', sizeBytes }, undefined, LIMIT_BYTES)
+
+    expect(result).toMatchObject({ file: { sizeBytes: LIMIT_BYTES } })
+  })
+
+  it('refuses a 3 MB document', async () => {
+    const result = await preparePickedFile({ mime: 'application/pdf', sizeBytes }, undefined, LIMIT_BYTES)
+
+    expect(result).toMatchObject({ refusal: { reason: 'tooLarge' } })
   })
 })

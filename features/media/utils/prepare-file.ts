@@ -5,9 +5,9 @@ import type { MediaAdapters } from '@/adapters/media'
 import { getExtension, getFileName, removeExtension } from './file-name'
 import {
   findFormatByExtension,
+  getMaxSizeBytes,
   getMediaType,
   isConversionRequired,
-  MAX_SIZE_BYTES,
   type MediaType,
   normalizeMime
 } from './media-type'
@@ -26,9 +26,15 @@ type PreparationResult = { file: IdentifiedFile } | { refusal: Refusal }
 
 type PreparationAdapters = Pick<MediaAdapters, 'fileStorage' | 'imageConverter' | 'videoDecoder'>
 
+export interface FileRequirements {
+  requiredType?: MediaType
+  /** The site's limit; null if it declares none. */
+  maxUploadBytes: number | null
+}
+
 const UNKNOWN_MIME = 'application/octet-stream'
 
-/** Tried in order. The last step has too few pixels to exceed the image limit. */
+/** Tried in order. The last step has too few pixels to exceed the platform's image limit. */
 const COMPRESSION_STEPS: JpegOptions[] = [
   { maxSidePixels: 4096, quality: 0.8 },
   { maxSidePixels: 2560, quality: 0.7 },
@@ -46,10 +52,14 @@ function refuseFile(file: IdentifiedFile, reason: Refusal['reason'], type: Media
   return { refusal: { reason, type, fileName: file.fileName, sizeBytes: file.sizeBytes } }
 }
 
-async function compressImage(image: IdentifiedFile, adapters: PreparationAdapters): Promise<PreparationResult> {
+async function compressImage(
+  image: IdentifiedFile,
+  maxSizeBytes: number,
+  adapters: PreparationAdapters
+): Promise<PreparationResult> {
   for (const step of COMPRESSION_STEPS) {
     const jpeg = await adapters.imageConverter.encodeJpeg(image.uri, step)
-    if (jpeg.sizeBytes <= MAX_SIZE_BYTES.image) {
+    if (jpeg.sizeBytes <= maxSizeBytes) {
       return { file: { ...jpeg, mime: 'image/jpeg', fileName: `${removeExtension(image.fileName)}.jpg` } }
     }
     await adapters.fileStorage.deleteTemporaryFile(jpeg.uri)
@@ -69,27 +79,28 @@ async function checkVideoCodec(
 async function applyLimits(
   file: IdentifiedFile,
   adapters: PreparationAdapters,
-  requiredType: MediaType | undefined
+  { requiredType, maxUploadBytes }: FileRequirements
 ): Promise<PreparationResult> {
   const type = getMediaType(file.mime)
-  const isTooLarge = file.sizeBytes > MAX_SIZE_BYTES[type]
+  const maxSizeBytes = getMaxSizeBytes(type, maxUploadBytes)
+  const isTooLarge = file.sizeBytes > maxSizeBytes
 
   if (file.sizeBytes === 0) return refuseFile(file, 'empty', type)
   if (requiredType !== undefined && requiredType !== type) return refuseFile(file, 'wrongType', requiredType)
   if (type === 'image' && (isTooLarge || isConversionRequired(file.mime))) {
-    return compressImage(file, adapters).catch(() => refuseFile(file, 'unreadable', type))
+    return compressImage(file, maxSizeBytes, adapters).catch(() => refuseFile(file, 'unreadable', type))
   }
   if (isTooLarge) return refuseFile(file, 'tooLarge', type)
   return type === 'video' ? checkVideoCodec(file, adapters) : { file }
 }
 
-/** Returns a file that the messaging platform accepts, or a refusal. Deletes `pickedFile` unless it is returned. */
+/** Returns a file that the site and the platform accept, or a refusal. Deletes `pickedFile` unless it is returned. */
 export async function prepareFile(
   pickedFile: TemporaryFile,
   adapters: PreparationAdapters,
-  requiredType?: MediaType
+  requirements: FileRequirements
 ): Promise<PreparationResult> {
-  const result = await applyLimits(identifyFile(pickedFile), adapters, requiredType)
+  const result = await applyLimits(identifyFile(pickedFile), adapters, requirements)
   const isPickedFileKept = 'file' in result && result.file.uri === pickedFile.uri
   if (!isPickedFileKept) await adapters.fileStorage.deleteTemporaryFile(pickedFile.uri)
   return result

@@ -8,7 +8,9 @@ import { IconButton } from '@/components/ui/icon-button'
 import { Pressable } from '@/components/ui/pressable'
 import { useAdapters } from '@/context/adapters-context'
 
+import { useMaxUploadBytes } from '../../hooks/use-max-upload-bytes'
 import { type CameraMode, useShutter } from '../../hooks/use-shutter'
+import { getMaxSizeBytes } from '../../utils/media-type'
 import { VideoTimer } from './video-timer'
 
 const SHUTTER_CLASSES = {
@@ -32,7 +34,8 @@ export function CaptureView({ mode, modeSelector, onCapture, onError }: CaptureV
   const [isReady, setIsReady] = useState(false)
   const [isFrontFacing, setIsFrontFacing] = useState(false)
   const [isFlashOn, setIsFlashOn] = useState(false)
-  const { pressShutter, isCapturing, videoStartTimeMs } = useShutter(cameraRef, mode, onCapture)
+  const maxVideoBytes = getMaxSizeBytes('video', useMaxUploadBytes())
+  const { pressShutter, isCapturing, videoStartTimeMs } = useShutter(cameraRef, { mode, maxVideoBytes }, onCapture)
   const shutterAction = videoStartTimeMs === null ? mode : 'stop'
 
   return (

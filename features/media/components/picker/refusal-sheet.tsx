@@ -6,8 +6,9 @@ import { ListRow } from '@/components/ui/list-row'
 import { Sheet } from '@/components/ui/sheet'
 import { useFormatter } from '@/hooks/use-formatter'
 
+import { useMaxUploadBytes } from '../../hooks/use-max-upload-bytes'
 import { MEDIA_ICONS } from '../../utils/media-origins'
-import { BYTES_PER_MEGABYTE, MAX_SIZE_BYTES } from '../../utils/media-type'
+import { BYTES_PER_MEGABYTE, getMaxSizeBytes, MAX_SIZE_BYTES } from '../../utils/media-type'
 import type { Refusal } from '../../utils/prepare-file'
 
 interface RefusalSheetProps {
@@ -23,12 +24,15 @@ function roundUpToMegabytes(sizeBytes: number): number {
 export function RefusalSheet({ refusals, onClose }: RefusalSheetProps): ReactElement {
   const { t } = useTranslation(['media', 'common'])
   const { formatByteSize } = useFormatter()
+  const maxUploadBytes = useMaxUploadBytes()
 
   function describeRefusal({ reason, type, sizeBytes }: Refusal): string {
     if (reason === 'wrongType') return t(`refusal.wrongType.${type}`)
     if (reason !== 'tooLarge') return t(`refusal.${reason}`)
     const size = t('common:size.megabytes', { size: roundUpToMegabytes(sizeBytes) })
-    return t(`refusal.tooLarge.${type}`, { size, limit: formatByteSize(MAX_SIZE_BYTES[type]) })
+    const limitBytes = getMaxSizeBytes(type, maxUploadBytes)
+    const limitName = limitBytes < MAX_SIZE_BYTES[type] ? 'site' : type
+    return t(`refusal.tooLarge.${limitName}`, { size, limit: formatByteSize(limitBytes) })
   }
 
   return (
