@@ -9,6 +9,7 @@ import { OutboxAlerts } from '@/features/outbox/components/outbox-alerts'
 import { AccountNavigator } from './navigation/account-navigator'
 import { NavigationRoot } from './navigation/navigation-root'
 import { PairingNavigator } from './navigation/pairing-navigator'
+import { PauseGuard } from './navigation/pause-guard'
 import { SessionProviders } from './providers/session-providers'
 import type { Services } from './services'
 
@@ -36,7 +37,7 @@ export function AppContent({ services }: { services: Services }): ReactElement {
       <SessionProviders session={session}>
         <NavigationRoot>
           <AccountNavigator />
-          <OutboxAlerts />
+          {account.pausedAt ? <PauseGuard /> : <OutboxAlerts />}
         </NavigationRoot>
       </SessionProviders>
     </ActiveAccountContext>

@@ -12,6 +12,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   Welcome: undefined
   Reconnect: undefined
+  Paused: undefined
   Scanner: undefined
   ManualPairing: undefined
   Tabs: NavigatorScreenParams<TabParamList> | undefined

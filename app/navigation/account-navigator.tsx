@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 
 import { useActiveAccount } from '@/features/accounts/hooks/use-accounts'
 import { AccountsScreen } from '@/features/accounts/screens/accounts-screen'
+import { PausedScreen } from '@/features/accounts/screens/paused-screen'
 import { ActivityLogScreen } from '@/features/activity-log/screens/activity-log-screen'
 import { AutomationFormScreen } from '@/features/automations/screens/automation-form-screen'
 import { AutomationsScreen } from '@/features/automations/screens/automations-screen'
@@ -31,11 +32,11 @@ const EDGE_BACK_SWIPE = { fullScreenGestureEnabled: false }
 
 /** A screen that the role may not use is not registered, so it cannot be reached, and closes if the role changes. */
 export function AccountNavigator(): ReactElement {
-  const { role } = useActiveAccount()
+  const { role, pausedAt } = useActiveAccount()
   useOfflinePrefetch()
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator initialRouteName={pausedAt ? 'Paused' : 'Tabs'} screenOptions={{ headerShown: false }}>
       <Stack.Screen name='Tabs' component={TabNavigator} />
       <Stack.Screen name='Chat' component={ChatScreen} options={EDGE_BACK_SWIPE} />
       <Stack.Screen name='ContactDetail' component={ContactDetailScreen} />
@@ -63,6 +64,9 @@ export function AccountNavigator(): ReactElement {
       {hasPermission(role, 'viewActivityLog') && <Stack.Screen name='ActivityLog' component={ActivityLogScreen} />}
       {hasPermission(role, 'editBusinessProfile') && (
         <Stack.Screen name='BusinessProfile' component={BusinessProfileScreen} />
+      )}
+      {pausedAt && (
+        <Stack.Screen name='Paused' component={PausedScreen} options={{ animation: 'none', gestureEnabled: false }} />
       )}
       {PAIRING_SCREENS}
     </Stack.Navigator>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 
@@ -15,9 +15,11 @@ interface EmptyStateProps {
   message: string
   tone?: Tone
   action?: ButtonProps
+  /** Shown under the message. */
+  children?: ReactNode
 }
 
-export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactElement {
+export function EmptyState({ icon, title, message, tone, action, children }: EmptyStateProps): ReactElement {
   return (
     <ScrollView
       keyboardDismissMode='on-drag'
@@ -31,6 +33,7 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
       <Text variant='preview' color='textMuted' className='mt-2 max-w-72 text-center'>
         {message}
       </Text>
+      {children}
       {action && <Button className='mt-6 min-w-32' {...action} />}
     </ScrollView>
   )

@@ -3,17 +3,10 @@ import axios from 'axios'
 import { MAX_PAUSE_MS } from '@/features/accounts/store/account-pause'
 import { fetchChat, patchChat } from '@/features/chats/api/chats.api'
 
+import { FIREWALL_FAULT, MEMBERS_ONLY_FAULT } from '../helpers/host-faults'
 import { startServices } from '../helpers/services'
 import { waitUntil } from '../helpers/wait-until'
 import { CHAT_ID, findStoredKeys, getSentBodies, startWithOpenChat } from './helpers'
-
-const MEMBERS_ONLY_FAULT = {
-  statusCode: 401,
-  body: '{"code":"rest_not_logged_in","message":"Members only"}',
-  headers: { 'Content-Type': 'application/json' },
-  requestCount: 1000
-}
-const FIREWALL_FAULT = { statusCode: 403, body: '<h1>Forbidden</h1>', requestCount: 1000 }
 
 const forwardRequest = axios.getAdapter('http')
 

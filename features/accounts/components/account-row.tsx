@@ -21,8 +21,21 @@ interface AccountRowProps {
   onOptionsPress: () => void
 }
 
-export function AccountRow({ account, isActive, onPress, onOptionsPress }: AccountRowProps): ReactElement {
+/** The user's role, or the reason why the account cannot be used. */
+function AccountStatus({ account }: { account: Account }): ReactElement {
   const { t } = useTranslation(['accounts', 'common'])
+
+  if (account.status === 'revoked') return <Tag tone='danger' label={t('reconnect.tag')} className='ms-1' />
+  if (account.pausedAt) return <Tag tone='warning' label={t('paused.tag')} className='ms-1' />
+  return (
+    <Text variant='preview' color='textMuted'>
+      {`· ${t(`common:roles.${account.role}`)}`}
+    </Text>
+  )
+}
+
+export function AccountRow({ account, isActive, onPress, onOptionsPress }: AccountRowProps): ReactElement {
+  const { t } = useTranslation('accounts')
   const unreadCount = useAccountUnreadCount(account.id)
 
   return (
@@ -44,13 +57,7 @@ export function AccountRow({ account, isActive, onPress, onOptionsPress }: Accou
             <Text variant='preview' color='textMuted' numberOfLines={1} className='shrink'>
               {getSiteHost(account.siteUrl)}
             </Text>
-            {account.status === 'revoked' ? (
-              <Tag tone='danger' label={t('reconnect.tag')} className='ms-1' />
-            ) : (
-              <Text variant='preview' color='textMuted'>
-                {`· ${t(`common:roles.${account.role}`)}`}
-              </Text>
-            )}
+            <AccountStatus account={account} />
           </View>
         </View>
         <CountBadge count={unreadCount} accessibilityLabel={t('list.unreadCount', { count: unreadCount })} />

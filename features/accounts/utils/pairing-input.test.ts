@@ -27,6 +27,7 @@ describe('a typed address', () => {
     ['nora@shop.example', 'invalid_address'],
     ['https://shop.example@other.example', 'invalid_address'],
     ['ftp://shop.example', 'invalid_address'],
+    ['shop.example/index.php?rest_route=/shopbell/v1', 'query_address'],
     ['http://shop.example', 'insecure_address']
   ])('%j is refused as %s', (siteUrl, expected) => {
     expect(parseTypedInput({ siteUrl }).error?.issues).toMatchObject([{ path: ['siteUrl'], message: expected }])
@@ -69,10 +70,18 @@ describe('a QR payload', () => {
     'https://cafe.example/menu',
     '4512',
     'null',
-    '{"siteUrl":"https://shop.example"}',
-    '{"siteUrl":"file:///etc","pairingCode":"4512"}'
+    '{"siteUrl":"https://shop.example"}'
   ])('%j is a foreign code', (text) => {
     expect(parseQrPayload(text, false)).toEqual({ error: 'foreign_code' })
+  })
+
+  it.each([
+    ['{"siteUrl":"https://shop.example","pairingCode":"4512",}', 'damaged_code'],
+    ['// Shopbell\n{"siteUrl":"https://shop.example","pairingCode":"4512"}', 'damaged_code'],
+    ['{"siteUrl":"file:///etc","pairingCode":"4512"}', 'damaged_code'],
+    ['{"siteUrl":"https://shop.example/?rest_route=%2Fshopbell","pairingCode":"4512"}', 'query_address']
+  ])('%j is refused as %s', (text, expected) => {
+    expect(parseQrPayload(text, false)).toEqual({ error: expected })
   })
 
   it('with an HTTP address is insecure', () => {

@@ -8,8 +8,8 @@ const MAX_PAIRING_CODE_LENGTH = 512
 
 /** The validation messages of `createPairingRequestSchema`; each is a translation key. */
 export type PairingInputError =
-  'missing_address' | 'invalid_address' | 'insecure_address' | 'missing_code' | 'code_too_long'
-export type QrPayloadError = 'foreign_code' | 'insecure_address'
+  'missing_address' | 'invalid_address' | 'insecure_address' | 'query_address' | 'missing_code' | 'code_too_long'
+export type QrPayloadError = 'foreign_code' | 'damaged_code' | 'insecure_address' | 'query_address'
 
 function reportInputError(context: z.RefinementCtx, message: PairingInputError): never {
   context.addIssue({ code: 'custom', message })
@@ -26,6 +26,8 @@ export function createPairingRequestSchema(isHttpAllowed: boolean): z.ZodType<Pa
       const url = parseWebAddress(address)
       if (url === null) return reportInputError(context, 'invalid_address')
       if (url.protocol === 'http:' && !isHttpAllowed) return reportInputError(context, 'insecure_address')
+      // WordPress without permalinks puts the route in the query, but the app appends each path to the address.
+      if (url.searchParams.has('rest_route')) return reportInputError(context, 'query_address')
       return url.origin + url.pathname.replace(/\/+$/, '')
     }),
     pairingCode: z.string().transform((text, context) => {
@@ -50,11 +52,11 @@ export function parseQrPayload(text: string, isHttpAllowed: boolean): QrPayloadR
   try {
     payload = qrPayloadSchema.parse(JSON.parse(trimInput(text)))
   } catch {
-    return { error: 'foreign_code' }
+    return { error: text.includes('pairingCode') ? 'damaged_code' : 'foreign_code' }
   }
 
   const result = createPairingRequestSchema(isHttpAllowed).safeParse(payload)
   if (result.success) return { request: result.data }
-  const isInsecure = result.error.issues.some((issue) => issue.message === 'insecure_address')
-  return { error: isInsecure ? 'insecure_address' : 'foreign_code' }
+  const message = result.error.issues[0]?.message
+  return { error: message === 'insecure_address' || message === 'query_address' ? message : 'damaged_code' }
 }

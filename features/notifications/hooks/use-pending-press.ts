@@ -55,7 +55,7 @@ export function usePendingPress(): void {
     pendingPress.setState(null)
     if (!account) showToast({ message: t('press.accountRemoved') })
     else if (account.status === 'revoked') showToast({ message: t('press.accountRevoked', { label: account.label }) })
-    else if (chatId !== null) openChat(navigation, chatId)
+    else if (chatId !== null && !account.pausedAt) openChat(navigation, chatId)
   })
 
   useEffect(() => {
