@@ -15,3 +15,6 @@ export const MAX_FONT_SCALE = 2
 
 /** For a headline or a label in a narrow column, where a larger scale would split words. */
 export const LIMITED_FONT_SCALE = 1.3
+
+/** Above this scale, a name no longer fits on one line beside a time or a tag. */
+export const LARGE_FONT_SCALE = 1.5

@@ -47,7 +47,7 @@ export function Header({ title, hasBackButton = false, leading, actions, childre
         {start}
         <View className='flex-1 justify-center py-1'>
           {title !== undefined && (
-            <Text variant='title' color='onHeader' role='heading' numberOfLines={1}>
+            <Text variant='title' color='onHeader' role='heading' numberOfLines={1} largeTextLineCount={2}>
               {title}
             </Text>
           )}

@@ -3,9 +3,13 @@ import { Dimensions, Platform, StyleSheet } from 'react-native'
 
 import { Text } from './text'
 
+function setFontScale(fontScale) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } })
+}
+
 function renderCappedText(platform, fontScale) {
   jest.replaceProperty(Platform, 'OS', platform)
-  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } })
+  setFontScale(fontScale)
   render(
     <Text variant='caption' maxFontSizeMultiplier={1.5}>
       Chats
@@ -25,4 +29,19 @@ it.each([
   ['ios', 2]
 ])('leaves scaling to %s at font scale %d', (platform, fontScale) => {
   expect(renderCappedText(platform, fontScale)).toEqual({ allowFontScaling: true })
+})
+
+it.each([
+  [1, 1.5],
+  [2, 2]
+])('allows a line count of %d at font scale %d', (expectedLineCount, fontScale) => {
+  setFontScale(fontScale)
+
+  render(
+    <Text numberOfLines={1} largeTextLineCount={2}>
+      Maya Collins
+    </Text>
+  )
+
+  expect(screen.getByText('Maya Collins')).toHaveProp('numberOfLines', expectedLineCount)
 })

@@ -9,7 +9,7 @@ import {
 } from 'react-native'
 
 import type { ColorToken } from '@/constants/colors'
-import { FONT_SIZES, MAX_FONT_SCALE } from '@/constants/typography'
+import { FONT_SIZES, LARGE_FONT_SCALE, MAX_FONT_SCALE } from '@/constants/typography'
 import { useThemeColors } from '@/context/theme-context'
 import { useIsRtl } from '@/hooks/use-is-rtl'
 import { isolateHandle } from '@/i18n/bidi'
@@ -48,6 +48,8 @@ export interface TextProps extends NativeTextProps {
   /** Gives every digit the same width, so a running timer does not shift. */
   hasTabularDigits?: boolean
   maxFontSizeMultiplier?: number
+  /** Replaces `numberOfLines` above `LARGE_FONT_SCALE`. */
+  largeTextLineCount?: number
 }
 
 export function Text({
@@ -56,6 +58,8 @@ export function Text({
   hasTabularDigits = false,
   allowFontScaling = true,
   maxFontSizeMultiplier = MAX_FONT_SCALE,
+  numberOfLines,
+  largeTextLineCount = numberOfLines,
   className,
   style,
   children,
@@ -71,6 +75,7 @@ export function Text({
     <NativeText
       allowFontScaling={allowFontScaling && !isScaledManually}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
+      numberOfLines={fontScale > LARGE_FONT_SCALE ? largeTextLineCount : numberOfLines}
       // React Native aligns `text-left` to the start edge, so it is mirrored in right-to-left layouts.
       className={mergeClassNames('text-left', VARIANTS[variant].className, className)}
       // Flattened, because NativeWind appends classes to a style array in place and a memoised array would keep them.

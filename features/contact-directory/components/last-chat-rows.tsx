@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions, View } from 'react-native'
 
 import { ListTime } from '@/components/common/list-time'
 import { ListGroup } from '@/components/ui/list-group'
@@ -8,6 +9,7 @@ import { ListRow } from '@/components/ui/list-row'
 import { ListSkeleton } from '@/components/ui/skeleton'
 import { Text } from '@/components/ui/text'
 import { TextButton } from '@/components/ui/text-button'
+import { LARGE_FONT_SCALE } from '@/constants/typography'
 import { WindowTag } from '@/features/chats/components/window-tag'
 import { useChat } from '@/features/chats/queries/use-queries'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
@@ -29,6 +31,21 @@ function ChatStatusRow({ message, onRetry }: { message: string; onRetry?: () => 
   )
 }
 
+function ReplyWindowRow({ chat }: { chat: Chat }): ReactElement {
+  const { t } = useTranslation('contact-directory')
+  const isLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE
+  const tag = <WindowTag variant='chip' lastInboundAt={chat.lastInboundAt} />
+
+  return (
+    <ListRow
+      icon='time-outline'
+      title={t('detail.window')}
+      subtitle={isLargeText && <View className='flex-row'>{tag}</View>}
+      trailing={!isLargeText && tag}
+    />
+  )
+}
+
 function ChatRows({ chat }: { chat: Chat }): ReactElement {
   const { t } = useTranslation('contact-directory')
   const navigation = useNavigation()
@@ -36,11 +53,7 @@ function ChatRows({ chat }: { chat: Chat }): ReactElement {
 
   return (
     <ListGroup>
-      <ListRow
-        icon='time-outline'
-        title={t('detail.window')}
-        trailing={<WindowTag variant='chip' lastInboundAt={chat.lastInboundAt} />}
-      />
+      <ReplyWindowRow chat={chat} />
       <ListRow
         icon='chatbubbles-outline'
         title={t('detail.lastChat')}

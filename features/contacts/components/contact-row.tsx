@@ -57,6 +57,7 @@ export function ContactRow({
               query={query}
               variant='row'
               numberOfLines={1}
+              largeTextLineCount={2}
               className='flex-1'
             />
             {titleAccessory}

@@ -28,7 +28,12 @@ export function ChatSummary({ chat, isSelected = false }: { chat: Chat; isSelect
       )}
       <View className='flex-1 gap-0.5'>
         <View className='flex-row items-center justify-between gap-2'>
-          <Text variant='row' numberOfLines={1} className={mergeClassNames('flex-1', isUnread && 'font-bold')}>
+          <Text
+            variant='row'
+            numberOfLines={1}
+            largeTextLineCount={2}
+            className={mergeClassNames('flex-1', isUnread && 'font-bold')}
+          >
             {getContactName(chat.contact)}
           </Text>
           <ListTime timestamp={chat.lastMessageAt} color={isUnread ? 'actionText' : 'textMuted'} />

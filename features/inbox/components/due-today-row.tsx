@@ -37,7 +37,7 @@ export function DueTodayRow({ chat }: { chat: FollowUpChat }): ReactElement {
       >
         <ContactAvatar contact={chat.contact} size={36} />
         <View className='flex-1'>
-          <Text numberOfLines={1} className='font-medium'>
+          <Text numberOfLines={1} largeTextLineCount={2} className='font-medium'>
             {getContactName(chat.contact)}
           </Text>
           <Text variant='label' color='textMuted' numberOfLines={1} className='font-normal'>

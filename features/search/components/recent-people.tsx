@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
-import { ScrollView } from 'react-native'
+import { ScrollView, useWindowDimensions } from 'react-native'
 
 import { Pressable } from '@/components/ui/pressable'
 import { Text } from '@/components/ui/text'
+import { MAX_FONT_SCALE } from '@/constants/typography'
 import { useAccountClient } from '@/context/account-client-context'
 import { useCachedChats } from '@/features/chats/queries/use-queries'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
@@ -14,10 +15,13 @@ import { getContactOptions } from '@/features/contacts/queries/options'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import { getContactName } from '@/features/contacts/utils/contact-name'
 
+const COLUMN_WIDTH_DP = 80
+
 /** Opens the person's chat if it is cached, and their contact otherwise. */
 function RecentPerson({ storedContact, chat }: { storedContact: Contact; chat: Chat | undefined }): ReactElement {
   const navigation = useNavigation()
   const openContact = useOpenContact()
+  const { fontScale } = useWindowDimensions()
   // The person may have been renamed since `storedContact` was stored. Sync keeps only a chat's contact current.
   const contactQuery = useQuery({ ...getContactOptions(useAccountClient(), storedContact.id), enabled: !chat })
   const contact = chat?.contact ?? contactQuery.data ?? storedContact
@@ -25,7 +29,8 @@ function RecentPerson({ storedContact, chat }: { storedContact: Contact; chat: C
   return (
     <Pressable
       onPress={() => (chat ? navigation.navigate('Chat', { chatId: chat.id }) : openContact(contact))}
-      className='w-20 items-center gap-1.5 px-1'
+      className='items-center gap-1.5 px-1'
+      style={{ width: COLUMN_WIDTH_DP * Math.min(fontScale, MAX_FONT_SCALE) }}
     >
       <ContactAvatar contact={contact} size={56} />
       <Text variant='label' numberOfLines={2} className='max-w-full text-center font-normal'>
