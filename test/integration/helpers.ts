@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import { subscribeToReportedErrors } from '@/lib/error-reporter'
 
+import type { FakeFile } from '../fakes/file-storage'
 import { registerCleanup } from '../helpers/cleanup'
 import { loadChatList, observeChat, type ChatObserver } from '../helpers/chat-observer'
 import { createChat } from '../helpers/records'
@@ -29,9 +30,9 @@ export async function startWithOpenChat(options?: StartOptions) {
   return { app, site: app.site, chat: await loadChat(app), ...app.adapters }
 }
 
-export async function sendFile({ adapters, getSession }: RunningServices, fileName: string) {
+export async function sendFile({ adapters, getSession }: RunningServices, fileName: string, metadata: FakeFile = {}) {
   const { files, outbox } = getSession()
-  const pickedFile = { ...adapters.media.fileStorage.createTemporaryFile(), mime: 'application/pdf', fileName }
+  const pickedFile = { ...adapters.media.fileStorage.createTemporaryFile(metadata), mime: 'application/pdf', fileName }
   await outbox.enqueueMessages(CHAT_ID, [
     { content: { type: 'file' }, attachment: await files.storeTemporaryFile(pickedFile) }
   ])

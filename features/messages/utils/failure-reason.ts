@@ -4,6 +4,7 @@ export const FAILURE_REASONS = [
   'marketing_held',
   'opted_out',
   'file_refused',
+  'file_deleted',
   'template_mismatch',
   'template_unavailable',
   'template_too_long',
@@ -12,9 +13,11 @@ export const FAILURE_REASONS = [
   'rate_limited',
   'not_allowed',
   'site_error',
+  'host_refused',
   'invalid_response',
   'upload_failed',
   'timed_out',
+  'earlier_failed',
   'unknown'
 ] as const
 
@@ -50,6 +53,7 @@ const TRANSIENT_REASONS: FailureReason[] = [
   'invalid_response',
   'upload_failed',
   'timed_out',
+  'earlier_failed',
   'unknown'
 ]
 

@@ -83,7 +83,7 @@ export function createNotificationReplies(
     handleSendResult,
     start() {
       outbox.onSendFailed(({ entry, reason }) => {
-        if (entry.content.type === 'reaction') return
+        if (entry.content.type === 'reaction' || reason === 'earlier_failed') return
         presentNotice(entry, i18n.t(`outbox:failure.${reason}`)).catch(reportError)
       })
     },

@@ -27,7 +27,9 @@ export const outboxEntrySchema = z.object({
   /** By the site's clock. A retry resets it. */
   queuedAt: timestampSchema,
   /** Null while the entry is pending. */
-  failureReason: z.enum(FAILURE_REASONS).nullable().catch('unknown')
+  failureReason: z.enum(FAILURE_REASONS).nullable().catch('unknown'),
+  /** Shared by entries that failed together, which are also retried together. */
+  failureGroupId: idSchema.optional()
 })
 export type OutboxEntry = z.infer<typeof outboxEntrySchema>
 

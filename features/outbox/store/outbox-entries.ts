@@ -2,11 +2,13 @@ import pLimit from 'p-limit'
 import type { StoreApi } from 'zustand/vanilla'
 
 import type { AccountFiles } from '@/features/media/store/account-files'
+import type { FailureReason } from '@/features/messages/utils/failure-reason'
 import { createId } from '@/lib/id'
 import type { AccountClient } from '@/lib/network/account-client'
 import { createRecordCollection } from '@/lib/storage/record-collection'
 
 import { outboxEntrySchema, type OutboxEntry, type OutgoingMessage } from '../schemas/outbox.schema'
+import { isPending } from '../utils/outbox-entry'
 
 /** The stored queue and its attachment files. */
 export interface OutboxEntries {
@@ -19,8 +21,10 @@ export interface OutboxEntries {
   addEntries(chatId: string, messages: OutgoingMessage[], draftId: string | null): Promise<void>
   /** Does nothing if the entry has been deleted. */
   updateEntry(entryId: string, patch: Partial<OutboxEntry>): Promise<void>
-  /** Makes a failed entry pending again, at the end of its chat's queue. */
-  requeueEntry(entryId: string): Promise<void>
+  /** Marks `entry` and the `laterEntries` that must not overtake it as one failure group. */
+  failEntries(entry: OutboxEntry, reason: FailureReason, laterEntries: OutboxEntry[]): Promise<void>
+  /** Makes a failed entry and its failure group pending again, in their original order. */
+  requeueEntries(entryId: string): Promise<void>
   /** Removes the entry from memory only. */
   unloadEntry(entryId: string): void
   deleteEntry(entry: OutboxEntry): Promise<void>
@@ -40,9 +44,13 @@ export function createOutboxEntries(client: AccountClient, files: AccountFiles):
   const enqueueTask = pLimit(1)
   let lastSequence = 0
 
+  function createPendingState(): Pick<OutboxEntry, 'queuedAt' | 'failureReason'> {
+    return { queuedAt: new Date(client.getSiteTimeMs()).toISOString(), failureReason: null }
+  }
+
   function createQueuePosition(): Pick<OutboxEntry, 'sequence' | 'queuedAt' | 'failureReason'> {
     lastSequence += 1
-    return { sequence: lastSequence, queuedAt: new Date(client.getSiteTimeMs()).toISOString(), failureReason: null }
+    return { sequence: lastSequence, ...createPendingState() }
   }
 
   async function updateEntry(entryId: string, patch: Partial<OutboxEntry>): Promise<void> {
@@ -70,7 +78,28 @@ export function createOutboxEntries(client: AccountClient, files: AccountFiles):
     newEntries.forEach((entry) => entries.setInMemory(entry.id, entry))
   }
 
+  /** Writes the last entry first, so a restart in between leaves no pending entry behind a failed one. */
+  async function failEntries(entry: OutboxEntry, reason: FailureReason, laterEntries: OutboxEntry[]): Promise<void> {
+    const writes = [entry, ...laterEntries]
+      .reverse()
+      .map(({ id }) =>
+        updateEntry(id, { failureReason: id === entry.id ? reason : 'earlier_failed', failureGroupId: entry.id })
+      )
+    await Promise.all(writes)
+  }
+
+  async function requeueEntries(entryId: string): Promise<void> {
+    const entry = entries.getRecord(entryId)
+    if (!entry || isPending(entry)) return
+    const group = selectChatEntries(entries.state.getState(), entry.chatId).filter(
+      ({ id, failureGroupId }) => id === entryId || (failureGroupId && failureGroupId === entry.failureGroupId)
+    )
+    await Promise.all(group.map(({ id }) => updateEntry(id, { ...createPendingState(), failureGroupId: undefined })))
+  }
+
   return {
+    failEntries,
+    requeueEntries,
     state: entries.state,
     getEntry: entries.getRecord,
     getAllEntries: entries.getRecords,
@@ -82,7 +111,6 @@ export function createOutboxEntries(client: AccountClient, files: AccountFiles):
       lastSequence = Math.max(0, ...entries.getRecords().map((entry) => entry.sequence))
     },
     getChatEntries: (chatId) => selectChatEntries(entries.state.getState(), chatId),
-    addEntries: (chatId, messages, draftId) => enqueueTask(() => storeEntries(chatId, messages, draftId)),
-    requeueEntry: (entryId) => updateEntry(entryId, createQueuePosition())
+    addEntries: (chatId, messages, draftId) => enqueueTask(() => storeEntries(chatId, messages, draftId))
   }
 }

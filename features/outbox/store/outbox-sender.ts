@@ -1,21 +1,20 @@
-import { onlineManager } from '@tanstack/react-query'
+import { focusManager } from '@tanstack/react-query'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-import type { LocalFile } from '@/features/media/schemas/media.schema'
-import type { AccountFiles } from '@/features/media/store/account-files'
-import { postMessage } from '@/features/messages/api/messages.api'
-import type { Message, MessageContent } from '@/features/messages/schemas/message.schema'
+import type { Message } from '@/features/messages/schemas/message.schema'
 import type { MessageStore } from '@/features/messages/store/message-store'
 import type { FailureReason } from '@/features/messages/utils/failure-reason'
 import { getBackoffDelayMs } from '@/lib/async/backoff'
-import { createEmitter, type Subscribe } from '@/lib/async/emitter'
+import { createEmitter, type Emitter, type Subscribe } from '@/lib/async/emitter'
 import { reportError } from '@/lib/error-reporter'
 import type { AccountClient } from '@/lib/network/account-client'
-import { ApiError } from '@/lib/network/api-error'
+import { subscribeToResume } from '@/lib/network/resume-events'
 
 import type { OutboxEntry } from '../schemas/outbox.schema'
+import { classifyAttempt, needsSiteCheck, type Wait, type WaitCause } from '../utils/attempt-result'
+import { getRemainingPendingMs, hasBubble, isPending } from '../utils/outbox-entry'
 import { waitForRetry } from '../utils/retry-delay'
-import { getFailureReason, getMaxAttemptCount, getRemainingPendingMs, isUploadRequired } from '../utils/retry-policy'
+import type { EntryRequests } from './entry-requests'
 import type { OutboxEntries } from './outbox-entries'
 
 export interface SendFailure {
@@ -24,137 +23,189 @@ export interface SendFailure {
 }
 
 export interface OutboxSender {
-  /** The uploaded fraction by entry ID, for uploads in progress. */
-  uploadProgress: StoreApi<Record<string, number | undefined>>
+  /** Why a chat's entries are waiting, by chat ID. The cause stays during the next attempt. */
+  waitCauses: StoreApi<Record<string, WaitCause | undefined>>
   /** Starts sending the chat's pending entries, one at a time, unless that is already under way. */
   sendChatEntries(chatId: string): void
-  /** Ends every backoff delay, because the connection has probably returned. */
+  /** Attempts the chat's first pending entry without waiting any longer. */
+  sendNow(chatId: string): void
+  /** Ends every backoff, because the connection has probably returned. */
   skipBackoff(): void
   /** Whether a request for the pending entry has left the device, so that the site may have its message. */
   wasPosted(entry: OutboxEntry): boolean
   /** Aborts the entry's request, if any, and deletes it. */
   discardEntry(entry: OutboxEntry): Promise<void>
-  /** Deletes an entry whose message is in the message cache. */
-  completeEntry(entry: OutboxEntry): Promise<void>
-  /** Reports the site's response to each successful send. */
+  /** Reports each accepted entry once. The message's `clientMessageId` is the entry's ID. */
   onMessageAccepted: Subscribe<Message>
+  /** Reports each entry just before it is marked as failed. */
   onSendFailed: Subscribe<SendFailure>
 }
 
 interface SenderDependencies {
   client: AccountClient
   entries: OutboxEntries
-  files: AccountFiles
+  requests: EntryRequests
   messageStore: MessageStore
 }
 
-export function createOutboxSender({ client, entries, files, messageStore }: SenderDependencies): OutboxSender {
-  const uploadProgress = createStore<Record<string, number | undefined>>(() => ({}))
-  const deliveriesByChatId = new Map<string, { entryId: string; controller: AbortController }>()
-  const lastPostedIdsByChatId = new Map<string, string>()
-  const backoffInterrupts = createEmitter()
+/** The attempts at one entry. */
+interface Delivery {
+  entryId: string
+  controller: AbortController
+  /** The wait after each attempt so far. */
+  waits: Wait[]
+  waitInterrupts: Emitter<void>
+  uploadedBytes: number
+}
+
+export function createOutboxSender({ client, entries, requests, messageStore }: SenderDependencies): OutboxSender {
+  const waitCauses = createStore<Record<string, WaitCause | undefined>>(() => ({}))
+  const deliveriesByChatId = new Map<string, Delivery>()
+  const postedEntryIds = new Set<string>()
   const acceptances = createEmitter<Message>()
   const failures = createEmitter<SendFailure>()
-  client.signal.addEventListener('abort', () => deliveriesByChatId.forEach(({ controller }) => controller.abort()))
 
-  function discardEntry(entry: OutboxEntry): Promise<void> {
-    const delivery = deliveriesByChatId.get(entry.chatId)
-    if (delivery?.entryId === entry.id) delivery.controller.abort()
-    return entries.deleteEntry(entry)
+  function getPendingEntries(chatId: string): OutboxEntry[] {
+    return entries.getChatEntries(chatId).filter(isPending)
   }
 
-  async function completeEntry(entry: OutboxEntry): Promise<void> {
+  function abortDelivery({ id, chatId }: OutboxEntry): void {
+    const delivery = deliveriesByChatId.get(chatId)
+    if (delivery?.entryId === id) delivery.controller.abort()
+    postedEntryIds.delete(id)
+  }
+
+  /** Runs for the response, the echo and any page with the message. Only the first of them finds the entry. */
+  async function completeEntry(message: Message): Promise<void> {
+    const entry = message.clientMessageId && entries.getEntry(message.clientMessageId)
+    if (!entry) return
     entries.unloadEntry(entry.id)
+    abortDelivery(entry)
+    acceptances.emit(message)
     // The accepted message is stored before the entry's record is deleted, so a restart in between still shows it.
     await client.storage.flushCache()
-    await discardEntry(entry)
+    await entries.deleteEntry(entry)
   }
 
-  async function failEntry(entry: OutboxEntry, reason: FailureReason): Promise<void> {
+  async function failEntries(entry: OutboxEntry, reason: FailureReason, laterEntries: OutboxEntry[]): Promise<void> {
     failures.emit({ entry, reason })
-    // A reaction has no bubble from which to retry or delete it.
-    if (entry.content.type === 'reaction') await entries.deleteEntry(entry)
-    else await entries.updateEntry(entry.id, { failureReason: reason })
+    if (!hasBubble(entry)) return entries.deleteEntry(entry)
+    laterEntries.forEach((laterEntry) => failures.emit({ entry: laterEntry, reason: 'earlier_failed' }))
+    await entries.failEntries(entry, reason, laterEntries)
   }
 
-  /** Stores the media ID in the entry, so that no later attempt uploads the file again. */
-  async function uploadAttachment(entry: OutboxEntry, file: LocalFile, signal: AbortSignal): Promise<MessageContent> {
-    try {
-      const onProgress = (fraction: number): void => uploadProgress.setState({ [entry.id]: fraction })
-      const media = await files.uploadFile(file, { onProgress, signal })
-      const content = { ...entry.content, mediaId: media.id }
-      await entries.updateEntry(entry.id, { content })
-      return content
-    } finally {
-      uploadProgress.setState({ [entry.id]: undefined })
+  function checkIsSiteDown(): Promise<boolean> {
+    return client.confirmAuthorization().then(
+      () => false,
+      () => true
+    )
+  }
+
+  async function handleError(delivery: Delivery, error: unknown, startedAtMs: number): Promise<void> {
+    const isSiteDown = needsSiteCheck(error) && (await checkIsSiteDown())
+    // The attempt may have stored a media ID in the entry.
+    const entry = entries.getEntry(delivery.entryId)
+    if (!entry || delivery.controller.signal.aborted) return
+
+    const result = classifyAttempt({
+      entry,
+      error,
+      isSiteDown,
+      earlierCauses: delivery.waits.map(({ cause }) => cause),
+      uploadedBytes: delivery.uploadedBytes,
+      isForeground: focusManager.isFocused()
+    })
+    if (result.type !== 'wait') {
+      const laterEntries = getPendingEntries(entry.chatId).filter(({ sequence }) => sequence > entry.sequence)
+      return failEntries(entry, result.reason, result.type === 'failure' ? laterEntries.filter(hasBubble) : [])
     }
+
+    // The backoff includes the attempt's duration, so a timeout does not add to the longest pause.
+    const backoffMs = getBackoffDelayMs(delivery.waits.length) - (performance.now() - startedAtMs)
+    const delayMs = Math.min(result.delayMs ?? backoffMs, getRemainingPendingMs(entry, client.getSiteTimeMs()))
+    delivery.waits.push(result)
+    waitCauses.setState({ [entry.chatId]: result.cause })
+    await waitForRetry(Math.max(0, delayMs), delivery.controller.signal, delivery.waitInterrupts.subscribe)
   }
 
-  async function attemptSend(entry: OutboxEntry, signal: AbortSignal): Promise<void> {
-    const { id, chatId, attachment } = entry
-    const content =
-      attachment && isUploadRequired(entry) ? await uploadAttachment(entry, attachment, signal) : entry.content
-    if (onlineManager.isOnline()) lastPostedIdsByChatId.set(chatId, id)
-    const message = await postMessage(client, chatId, { ...content, clientMessageId: id }, signal)
-    acceptances.emit(message)
-    // The site has the message now, so a cache error must not mark it as failed.
+  async function attemptEntry(entry: OutboxEntry, delivery: Delivery): Promise<void> {
+    const response = await requests.sendEntry(entry, {
+      signal: delivery.controller.signal,
+      isRetry: delivery.waits.length > 0,
+      onBytesUploaded: (byteCount) => (delivery.uploadedBytes += byteCount),
+      onPosted: () => postedEntryIds.add(entry.id)
+    })
+    const message = { ...response, clientMessageId: entry.id }
+    // The site has the message now, so a storage error must not mark it as failed.
     await messageStore.addMessage(message).catch(reportError)
-    // The outbox's cache listener also starts this, but only this call holds back the chat's next entry until it ends.
-    await completeEntry(entry)
+    await completeEntry(message).catch(reportError)
   }
 
-  function waitBeforeRetry(entry: OutboxEntry, error: unknown, retryIndex: number, signal: AbortSignal): Promise<void> {
-    const retryAfterMs = error instanceof ApiError ? error.retryAfterMs : null
-    if (retryAfterMs === null) return waitForRetry(getBackoffDelayMs(retryIndex), signal, backoffInterrupts.subscribe)
-    return waitForRetry(Math.min(retryAfterMs, getRemainingPendingMs(entry, client.getSiteTimeMs())), signal)
-  }
+  /** Repeats attempts while the delivery's entry is the chat's first pending one. */
+  async function runDelivery(chatId: string, delivery: Delivery): Promise<void> {
+    while (!delivery.controller.signal.aborted) {
+      const [entry] = getPendingEntries(chatId)
+      if (entry?.id !== delivery.entryId) return
+      if (getRemainingPendingMs(entry, client.getSiteTimeMs()) === 0) return failEntries(entry, 'timed_out', [])
 
-  /** Repeats attempts until the entry is accepted, fails or is discarded. */
-  async function deliverEntry(entryId: string, signal: AbortSignal): Promise<void> {
-    let limitedAttemptCount = 0
-    for (let retryIndex = 0; !signal.aborted; retryIndex += 1) {
-      const entry = entries.getEntry(entryId)
-      if (!entry) return
-      if (getRemainingPendingMs(entry, client.getSiteTimeMs()) === 0) return failEntry(entry, 'timed_out')
-
-      try {
-        return await attemptSend(entry, signal)
-      } catch (error) {
-        // Read again: the attempt may have finished the upload.
-        const attemptedEntry = entries.getEntry(entryId)
-        if (!attemptedEntry || signal.aborted) return
-
-        const maxAttemptCount = getMaxAttemptCount(attemptedEntry, error)
-        if (maxAttemptCount !== Infinity) limitedAttemptCount += 1
-        if (limitedAttemptCount >= maxAttemptCount) return failEntry(entry, getFailureReason(attemptedEntry, error))
-        await waitBeforeRetry(entry, error, retryIndex, signal)
-      }
+      const startedAtMs = performance.now()
+      await attemptEntry(entry, delivery).catch((error: unknown) => handleError(delivery, error, startedAtMs))
     }
   }
 
   function sendChatEntries(chatId: string): void {
-    if (deliveriesByChatId.has(chatId) || client.signal.aborted) return
-    const nextEntry = entries.getChatEntries(chatId).find((entry) => entry.failureReason === null)
-    if (!nextEntry) return
+    const [entry] = getPendingEntries(chatId)
+    if (!entry || deliveriesByChatId.has(chatId) || client.signal.aborted) return
 
     const controller = new AbortController()
-    deliveriesByChatId.set(chatId, { entryId: nextEntry.id, controller })
-    void deliverEntry(nextEntry.id, controller.signal)
+    const delivery = { entryId: entry.id, controller, waits: [], waitInterrupts: createEmitter(), uploadedBytes: 0 }
+    deliveriesByChatId.set(chatId, delivery)
+    void runDelivery(chatId, delivery)
       .catch(reportError)
       .then(() => {
         deliveriesByChatId.delete(chatId)
+        waitCauses.setState({ [chatId]: undefined })
         sendChatEntries(chatId)
       })
   }
 
+  function skipBackoff(): void {
+    for (const { waits, waitInterrupts } of deliveriesByChatId.values()) {
+      if (waits.at(-1)?.delayMs === null) waitInterrupts.emit()
+    }
+  }
+
+  /** iOS interrupts an upload when it suspends the app, which says nothing about the connection. */
+  function resetUploadBudgets(): void {
+    for (const delivery of deliveriesByChatId.values()) {
+      delivery.uploadedBytes = 0
+      if (delivery.waits.at(-1)?.cause === 'background') delivery.waitInterrupts.emit()
+    }
+  }
+
+  messageStore.onMessagesAdded((messages) => messages.forEach((message) => completeEntry(message).catch(reportError)))
+  client.onRequestSettled(({ path, error }) => {
+    // Attempts request `/me` themselves, so two chats would end each other's backoff in a loop.
+    if (error === null && path !== '/me') skipBackoff()
+  })
+  client.signal.addEventListener('abort', subscribeToResume(skipBackoff))
+  client.signal.addEventListener('abort', focusManager.subscribe(resetUploadBudgets))
+  client.signal.addEventListener('abort', () => deliveriesByChatId.forEach(({ controller }) => controller.abort()))
+
   return {
-    uploadProgress,
+    waitCauses,
     sendChatEntries,
-    discardEntry,
-    completeEntry,
-    wasPosted: ({ id, chatId }) => lastPostedIdsByChatId.get(chatId) === id,
-    skipBackoff: backoffInterrupts.emit,
+    skipBackoff,
     onMessageAccepted: acceptances.subscribe,
-    onSendFailed: failures.subscribe
+    onSendFailed: failures.subscribe,
+    wasPosted: ({ id }) => postedEntryIds.has(id),
+    sendNow(chatId) {
+      deliveriesByChatId.get(chatId)?.waitInterrupts.emit()
+      sendChatEntries(chatId)
+    },
+    discardEntry(entry) {
+      abortDelivery(entry)
+      return entries.deleteEntry(entry)
+    }
   }
 }

@@ -7,10 +7,8 @@ import type { AccountFiles } from '@/features/media/store/account-files'
 import type { MessageStore } from '@/features/messages/store/message-store'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 import { createEmitter, type Subscribe } from '@/lib/async/emitter'
-import { reportError } from '@/lib/error-reporter'
 import { createId } from '@/lib/id'
 import type { AccountClient } from '@/lib/network/account-client'
-import { subscribeToResume } from '@/lib/network/resume-events'
 import { createRecordCollection, type RecordCollection } from '@/lib/storage/record-collection'
 
 import {
@@ -23,14 +21,16 @@ import {
 } from '../schemas/outbox.schema'
 import { createResendMessage, getUndeliveredMessageId } from '../utils/timeline'
 import { createDrafts, EMPTY_DRAFT, type Drafts } from './drafts'
+import { createEntryRequests, type EntryRequests } from './entry-requests'
 import { createOutboxEntries } from './outbox-entries'
 import { createOutboxSender, type OutboxSender } from './outbox-sender'
 
 export interface Outbox extends Pick<
   OutboxSender,
-  'uploadProgress' | 'skipBackoff' | 'onMessageAccepted' | 'onSendFailed'
+  'waitCauses' | 'sendNow' | 'skipBackoff' | 'onMessageAccepted' | 'onSendFailed'
 > {
   entries: StoreApi<ReadonlyMap<string, OutboxEntry>>
+  uploadProgress: EntryRequests['uploadProgress']
   drafts: Drafts
   /** Undelivered messages that the user has deleted. The site keeps them; the app hides them. */
   dismissedMessageIds: StoreApi<ReadonlyMap<string, true>>
@@ -39,6 +39,7 @@ export interface Outbox extends Pick<
   restore(): Promise<void>
   /** Resolves once `messages` are stored. With `draftKind` it also clears that draft, unless it rejects. */
   enqueueMessages(chatId: string, messages: OutgoingMessage[], draftKind?: DraftKind): Promise<void>
+  /** Also retries the entries that failed together with `message`. */
   retryMessage(message: TimelineMessage): Promise<void>
   /** Cancels a pending message or deletes a failed one. */
   discardMessage(message: TimelineMessage): Promise<void>
@@ -54,22 +55,13 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
   const { storage } = client
   const drafts = createDrafts(storage)
   const entries = createOutboxEntries(client, files)
-  const sender = createOutboxSender({ client, entries, files, messageStore })
+  const requests = createEntryRequests(client, entries, files)
+  const sender = createOutboxSender({ client, entries, requests, messageStore })
   const dismissals = createRecordCollection(storage.openUserData('dismissed-messages', z.literal(true)))
   const unsentTexts = createRecordCollection(storage.openUserData('unsent-texts', unsentTextSchema))
   const lateCancellations = createEmitter()
   // An event and a sync can both report one removal.
   const enqueueRecovery = pLimit(1)
-
-  client.signal.addEventListener('abort', subscribeToResume(sender.skipBackoff))
-
-  // An echo or a page can show that the site has a message whose response never arrived.
-  messageStore.onMessagesAdded((messages) => {
-    for (const { clientMessageId } of messages) {
-      const entry = clientMessageId && entries.getEntry(clientMessageId)
-      if (entry) sender.completeEntry(entry).catch(reportError)
-    }
-  })
 
   async function enqueueMessages(chatId: string, messages: OutgoingMessage[], draftKind?: DraftKind): Promise<void> {
     if (draftKind) await drafts.consumeDraft(chatId, draftKind, (id) => entries.addEntries(chatId, messages, id))
@@ -113,7 +105,9 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
     discardMessage,
     entries: entries.state,
     dismissedMessageIds: dismissals.state,
-    uploadProgress: sender.uploadProgress,
+    uploadProgress: requests.uploadProgress,
+    waitCauses: sender.waitCauses,
+    sendNow: sender.sendNow,
     skipBackoff: sender.skipBackoff,
     onMessageAccepted: sender.onMessageAccepted,
     onSendFailed: sender.onSendFailed,
@@ -126,7 +120,7 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
     },
     async retryMessage(message) {
       if (message.outboxEntryId === null) return enqueueMessages(message.chatId, [createResendMessage(message)])
-      await entries.requeueEntry(message.outboxEntryId).finally(() => sender.sendChatEntries(message.chatId))
+      await entries.requeueEntries(message.outboxEntryId).finally(() => sender.sendNow(message.chatId))
     },
     getUnsentChatIds() {
       const unsentItems = [...entries.getAllEntries(), ...drafts.state.getState().values()]
