@@ -1,20 +1,23 @@
 import type { Transcript, TranscriptEntry } from '@/adapters/local-ai'
 
-import type { Message } from '../schemas/message.schema'
+import type { Message, MessagePreview } from '../schemas/message.schema'
 
 const TEXT_TYPES: Message['type'][] = ['text', 'template', 'note']
 
-function getRole({ type, direction }: Message): TranscriptEntry['role'] {
+function getRole({ type, direction }: MessagePreview): TranscriptEntry['role'] {
   if (type === 'note') return 'note'
   return direction === 'in' ? 'customer' : 'team'
 }
 
-function getText({ type, body }: Message): string {
+function getText({ type, body }: MessagePreview): string {
   return TEXT_TYPES.includes(type) ? (body ?? '') : `[${type}] ${body ?? ''}`.trim()
 }
 
 /** Converts messages to the input of the AI tools. A failed message is left out, because the customer never saw it. */
-export function createTranscript(messages: Message[], getAuthorName?: (message: Message) => string | null): Transcript {
+export function createTranscript<Item extends MessagePreview>(
+  messages: Item[],
+  getAuthorName?: (message: Item) => string | null
+): Transcript {
   return messages
     .filter((message) => message.type !== 'reaction' && message.status !== 'failed')
     .map((message) => ({
@@ -25,7 +28,7 @@ export function createTranscript(messages: Message[], getAuthorName?: (message: 
 }
 
 /** Returns the text that the customer typed, oldest first. */
-export function getInboundTexts(messages: Message[]): string[] {
+export function getInboundTexts(messages: MessagePreview[]): string[] {
   return messages.flatMap(({ direction, body }) => (direction === 'in' && body ? body : []))
 }
 

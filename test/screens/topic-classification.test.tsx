@@ -1,0 +1,38 @@
+import { waitFor } from '@testing-library/react-native'
+
+import { createFakeLocalAI } from '../fakes/local-ai'
+import { renderApp } from '../helpers/render-app'
+
+/** Shows one chat without a topic, on a site that answers no request for messages. */
+async function renderUnlabelledChat() {
+  const classify = jest.fn(async () => 'booking')
+  const app = await renderApp({
+    siteData: { chatCount: 0 },
+    async prepare({ site, adapters }) {
+      adapters.localAI = { ...createFakeLocalAI('available'), classify }
+      await site.addInboundMessage({ contact: { name: 'Ida Berg', phone: '+12025550190' }, body: 'Are you open?' })
+      await site.addFault({ method: 'GET', pathSubstring: '/messages', statusCode: 500, requestCount: 100 })
+    }
+  })
+
+  function waitForTranscript(expectedTexts) {
+    return waitFor(() => expect(classify.mock.lastCall[0].map(({ text }) => text)).toEqual(expectedTexts))
+  }
+  return { ...app, waitForTranscript }
+}
+
+it('labels a chat that has no stored messages from its row', async () => {
+  const { waitForTranscript } = await renderUnlabelledChat()
+
+  await waitForTranscript(['Are you open?'])
+})
+
+it('labels a chat from the messages that have reached the phone', async () => {
+  const { site, getSession, waitForTranscript } = await renderUnlabelledChat()
+  await waitFor(() => expect(getSession().sync.state.getState().isLive).toBe(true))
+
+  await site.addInboundMessage({ chatId: 'chat-1', body: 'I need a table' })
+  await site.addInboundMessage({ chatId: 'chat-1', body: 'For six' })
+
+  await waitForTranscript(['I need a table', 'For six'])
+})
