@@ -128,6 +128,7 @@ export function createAccountSession(
   async function resetCache(): Promise<void> {
     // Clearing is synchronous, so no response handler can interleave with these steps.
     const storageCleared = client.storage.clearCache()
+    client.queryPersister.clear()
     chatCache.removeForbiddenChats()
     messageStore.clear()
     aiStore.clear()

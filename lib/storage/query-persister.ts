@@ -11,6 +11,8 @@ interface PersistenceOptions<Data> {
 
 export interface QueryPersister {
   restoreQueries(): Promise<void>
+  /** Forgets the stored data, for use when the account's cache is cleared. */
+  clear(): void
   /** Returns the options that start a query from its stored data, marked stale, and store each new result. */
   getOptions<Data>(queryKey: QueryKey, schema: z.ZodType<Data>): PersistenceOptions<Data>
 }
@@ -28,8 +30,10 @@ export function createQueryPersister(queryClient: QueryClient, storage: AccountS
     dataByQueryHash.set(event.query.queryHash, event.query.state.data)
     records.write(event.query.queryHash, event.query.state.data)
   })
+  storage.onCacheDeleted(() => dataByQueryHash.forEach((data, queryHash) => records.write(queryHash, data)))
 
   return {
+    clear: () => dataByQueryHash.clear(),
     async restoreQueries() {
       dataByQueryHash = await records.readAll()
     },
