@@ -79,3 +79,10 @@ test('swipes @arabic', async ({ app, page, captureScreen }) => {
   await page.mouse.move(x, y + height / 2, { steps: 10 })
   await captureScreen('swipe-left')
 })
+
+test('incomplete list @arabic', async ({ app, site, page, captureScreen }) => {
+  await site.addFault({ pathSubstring: 'filter=follow_ups', statusCode: 500, requestCount: 100 })
+  await app.signIn()
+  await page.getByRole('alert').waitFor()
+  await captureScreen('incomplete-list')
+})

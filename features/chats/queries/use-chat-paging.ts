@@ -16,6 +16,8 @@ export interface ChatPaging {
   isPending: boolean
   error: Error | null
   hasMore: boolean
+  /** Whether a page that is not loaded may hold chats that belong above the loaded ones. */
+  isIncomplete: boolean
   /** Fetches the next page, or repeats the request that failed. */
   loadMore(): void
 }
@@ -30,17 +32,16 @@ function shouldPrefetchNextPage(filter: ChatFilter, oldestMessageAt: string | nu
 export function useChatPaging(params: ChatListParams): ChatPaging {
   const client = useAccountClient()
   const options = getChatPagingOptions(client, useChatCache(), params)
-  const { data, error, isPending, hasNextPage, fetchNextPage } = useInfiniteQuery(options)
+  const { data, error, isPending, isFetching, hasNextPage, fetchNextPage } = useInfiniteQuery(options)
   const lastPage = data?.pages.at(-1)
+  const needsNextPage =
+    hasNextPage && shouldPrefetchNextPage(params.filter, lastPage?.oldestMessageAt ?? null, client.getSiteTimeMs())
+  const shouldFetchNextPage = needsNextPage && !isFetching && error === null
 
+  // `lastPage` is a dependency because a fast response can arrive before `isFetching` has rendered.
   useEffect(() => {
-    if (
-      !lastPage?.nextCursor ||
-      !shouldPrefetchNextPage(params.filter, lastPage.oldestMessageAt, client.getSiteTimeMs())
-    )
-      return
-    void fetchNextPage({ cancelRefetch: false })
-  }, [client, params.filter, lastPage, fetchNextPage])
+    if (shouldFetchNextPage) void fetchNextPage({ cancelRefetch: false })
+  }, [shouldFetchNextPage, lastPage, fetchNextPage])
 
   // Without a connection, the cached chats are all that can be shown.
   const isPartial = hasNextPage && !isApiError(error, 'offline', 'unreachable')
@@ -49,6 +50,7 @@ export function useChatPaging(params: ChatListParams): ChatPaging {
     isPending,
     error,
     hasMore: hasNextPage,
+    isIncomplete: lastPage === undefined || needsNextPage,
     loadMore: () => void fetchNextPage({ cancelRefetch: false })
   }
 }

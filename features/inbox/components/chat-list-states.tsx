@@ -44,7 +44,7 @@ export function EmptyChatList({ paging }: { paging: ChatPaging }): ReactElement 
 export function ChatListFooter({ paging }: { paging: ChatPaging }): ReactElement | null {
   if (!paging.error)
     return paging.hasMore || paging.isPending ? <ListSkeleton rowCount={1} avatarSize={52} hasTags /> : null
-  // The offline banner already explains this one.
-  if (isApiError(paging.error, 'offline')) return null
+  // The offline banner or `IncompleteListNotice` already explains it.
+  if (isApiError(paging.error, 'offline') || paging.isIncomplete) return null
   return <PagingError error={paging.error} onRetry={paging.loadMore} />
 }

@@ -15,6 +15,7 @@ import { ChatListFooter, EmptyChatList } from './chat-list-states'
 import { ChatRow } from './chat-row'
 import { COLLAPSED_DUE_COUNT, DueTodayHeading } from './due-today-heading'
 import { DueTodayRow } from './due-today-row'
+import { IncompleteListNotice } from './incomplete-list-notice'
 
 /** A chat is its own item, so an unchanged chat keeps its identity and its row does not render again. */
 type ListItem = Chat | { dueChat: FollowUpChat; isLast: boolean }
@@ -41,7 +42,7 @@ function renderItem({ item }: { item: ListItem }): ReactElement {
 export function ChatList(): ReactElement {
   const listParams = useInbox((state) => state.listParams)
   const { chats, paging } = useChatList(listParams)
-  const chatsDueToday = useChatsDueToday()
+  const { chats: chatsDueToday, paging: followUpPaging } = useChatsDueToday()
   const [isDueExpanded, setIsDueExpanded] = useState(false)
   const refreshControl = useRefreshControl(useSync().synchronize)
 
@@ -53,28 +54,32 @@ export function ChatList(): ReactElement {
   const scrollProps = useListScroll(listName)
 
   return (
-    <RecyclerList<ListItem>
-      testID='chat-list'
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={(item) => getItemKey(listName, item)}
-      getItemType={getItemType}
-      {...scrollProps}
-      contentContainerStyle={{ flexGrow: 1 }}
-      onEndReached={paging.hasMore ? paging.loadMore : undefined}
-      onEndReachedThreshold={2}
-      refreshControl={refreshControl}
-      ListHeaderComponent={
-        dueItems.length > 0 ? (
-          <DueTodayHeading
-            dueCount={chatsDueToday.length}
-            isExpanded={isDueExpanded}
-            onToggle={() => setIsDueExpanded(!isDueExpanded)}
-          />
-        ) : null
-      }
-      ListEmptyComponent={<EmptyChatList paging={paging} />}
-      ListFooterComponent={chats.length > 0 ? <ChatListFooter paging={paging} /> : null}
-    />
+    <>
+      {chats.length > 0 && <IncompleteListNotice listName='chats' paging={paging} />}
+      {hasDueSection && !paging.isIncomplete && <IncompleteListNotice listName='dueToday' paging={followUpPaging} />}
+      <RecyclerList<ListItem>
+        testID='chat-list'
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => getItemKey(listName, item)}
+        getItemType={getItemType}
+        {...scrollProps}
+        contentContainerStyle={{ flexGrow: 1 }}
+        onEndReached={paging.hasMore ? paging.loadMore : undefined}
+        onEndReachedThreshold={2}
+        refreshControl={refreshControl}
+        ListHeaderComponent={
+          dueItems.length > 0 ? (
+            <DueTodayHeading
+              dueCount={chatsDueToday.length}
+              isExpanded={isDueExpanded}
+              onToggle={() => setIsDueExpanded(!isDueExpanded)}
+            />
+          ) : null
+        }
+        ListEmptyComponent={<EmptyChatList paging={paging} />}
+        ListFooterComponent={chats.length > 0 ? <ChatListFooter paging={paging} /> : null}
+      />
+    </>
   )
 }

@@ -1,7 +1,7 @@
 import { startOfDay } from 'date-fns/startOfDay'
 
 import type { ChatListParams } from '@/features/chats/api/chats.api'
-import { useChatPaging } from '@/features/chats/queries/use-chat-paging'
+import { useChatPaging, type ChatPaging } from '@/features/chats/queries/use-chat-paging'
 import { useCachedChats } from '@/features/chats/queries/use-queries'
 import { getChatsDueToday, type FollowUpChat } from '@/features/chats/utils/follow-ups'
 import { useClock } from '@/hooks/use-clock'
@@ -9,9 +9,9 @@ import { useClock } from '@/hooks/use-clock'
 const FOLLOW_UP_PARAMS: ChatListParams = { filter: 'follow_ups', topic: null }
 
 /** Loads every follow-up and returns those due today. The result changes at midnight. */
-export function useChatsDueToday(): FollowUpChat[] {
-  useChatPaging(FOLLOW_UP_PARAMS)
+export function useChatsDueToday(): { chats: FollowUpChat[]; paging: ChatPaging } {
+  const paging = useChatPaging(FOLLOW_UP_PARAMS)
   const chats = useCachedChats()
   const todayMs = useClock((nowMs) => startOfDay(nowMs).getTime())
-  return getChatsDueToday(chats, todayMs)
+  return { chats: getChatsDueToday(chats, todayMs), paging }
 }

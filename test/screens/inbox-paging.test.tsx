@@ -1,0 +1,84 @@
+import { screen, waitFor } from '@testing-library/react-native'
+
+import { installFakeClock } from '../helpers/fake-clock'
+import { pressButton, pressText, renderApp } from '../helpers/render-app'
+
+const POLL_INTERVAL_MS = 15_000
+const FOLLOW_UPS = 'filter=follow_ups'
+const SECOND_NEEDS_REPLY_PAGE = 'filter=needs_reply&cursor='
+
+/** The first failure is repeated at once, so two are needed to make a query fail. */
+function failTwice(site, pathSubstring) {
+  return site.addFault({ pathSubstring, statusCode: 500, requestCount: 2 })
+}
+
+/** The customer who has waited longest, "Customer 0", is alone on the second page. */
+async function addWaitingCustomers(site) {
+  for (let index = 0; index <= 50; index += 1) {
+    const contact = { name: `Customer ${index}`, phone: `+${12_025_550_100 + index}` }
+    await site.addInboundMessage({ contact, body: 'Hello' })
+  }
+}
+
+describe('when the follow-ups fail to load', () => {
+  async function renderWithNotice() {
+    await renderApp({ prepare: ({ site }) => failTwice(site, FOLLOW_UPS) })
+    await screen.findByText('Due today may be incomplete')
+  }
+
+  function waitForRecovery() {
+    return waitFor(() => expect(screen.queryByText('Due today may be incomplete')).not.toBeOnTheScreen())
+  }
+
+  it('recovers on Retry', async () => {
+    await renderWithNotice()
+
+    await pressButton('Retry')
+
+    await waitForRecovery()
+  })
+
+  it('recovers without a tap', async () => {
+    installFakeClock()
+    await renderWithNotice()
+
+    jest.advanceTimersByTime(POLL_INTERVAL_MS)
+
+    await waitForRecovery()
+  })
+})
+
+describe('when the second page of Needs reply fails to load', () => {
+  async function renderWithNotice() {
+    const app = await renderApp({ siteData: { chatCount: 0 }, prepare: ({ site }) => addWaitingCustomers(site) })
+    await failTwice(app.site, SECOND_NEEDS_REPLY_PAGE)
+    await pressText('Needs reply')
+    await screen.findByText('Some chats may be missing')
+    return app
+  }
+
+  it('shows the most urgent chat after the next sync', async () => {
+    const app = await renderWithNotice()
+
+    await app.getSession().sync.pullMissedChanges()
+
+    expect(await screen.findByText('Customer 0')).toBeOnTheScreen()
+  })
+
+  it('shows the most urgent chat after a reconnection, which refetches only the loaded pages', async () => {
+    const { adapters } = await renderWithNotice()
+
+    adapters.connectivity.setOnline(false)
+    adapters.connectivity.setOnline(true)
+
+    expect(await screen.findByText('Customer 0')).toBeOnTheScreen()
+  })
+})
+
+it('stops paging and says so when the site repeats a cursor', async () => {
+  const body = { items: [], nextCursor: 'same' }
+
+  await renderApp({ prepare: ({ site }) => site.addFault({ pathSubstring: FOLLOW_UPS, body, requestCount: 3 }) })
+
+  expect(await screen.findByText('Due today may be incomplete')).toBeOnTheScreen()
+})
