@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query'
+import { queryOptions, useQuery } from '@tanstack/react-query'
 
 import { useAccountClient } from '@/context/account-client-context'
 import { reportError } from '@/lib/error-reporter'
@@ -20,18 +20,16 @@ interface RecentSearchesState {
 export function useRecentSearches(): RecentSearchesState {
   const { queryClient, storage } = useAccountClient()
   const records = storage.openUserData('search', recentSearchesSchema)
-  const { data, isError } = useQuery({
+  const options = queryOptions({
     queryKey: searchKeys.recents,
     queryFn: async () => (await records.read(RECORD_ID)) ?? NO_RECENT_SEARCHES,
     staleTime: Infinity
   })
+  const { data, isError } = useQuery(options)
 
   function updateRecents(update: RecentSearchesUpdate): void {
     // Without a successful read there is nothing to update, and the stored record is not overwritten.
-    const recents = queryClient.setQueryData<RecentSearches>(
-      searchKeys.recents,
-      (current) => current && update(current)
-    )
+    const recents = queryClient.setQueryData(options.queryKey, (current) => current && update(current))
     if (recents) records.write(RECORD_ID, recents).catch(reportError)
   }
 

@@ -8,51 +8,17 @@ import {
 
 import { useAccountClient } from '@/context/account-client-context'
 import { useMessageStore } from '@/features/messages/store/message-store'
-import { getPagedStaleTimeMs } from '@/lib/network/paged-stale-time'
-import { getPagingOptions } from '@/lib/network/paging'
 
-import { fetchSearchResults } from '../api/search.api'
-import type { SearchResults } from '../schemas/search.schema'
-import { createMessageIndex, type IndexedMessage } from '../utils/cache-search'
+import type { IndexedMessage } from '../utils/cache-search'
 import type { SearchTab } from '../utils/result-items'
-import { searchKeys } from './keys'
-
-interface SearchPage extends SearchResults {
-  /** The text that the page answers. For placeholder data it differs from the requested text. */
-  searchText: string
-  /** The cursor of the requested tab's group. The All tab has only one page. */
-  nextCursor: string | null
-}
-
-type SearchPages = InfiniteData<SearchPage, string | null>
+import { getMessageIndexOptions, getSiteSearchOptions, type SearchPage } from './options'
 
 /** Searches the site. A change of `searchText` or `tab` aborts the request in flight. */
 export function useSiteSearch(searchText: string, tab: SearchTab): UseInfiniteQueryResult<InfiniteData<SearchPage>> {
-  const client = useAccountClient()
-  const kind = tab === 'all' ? undefined : tab
-
-  return useInfiniteQuery({
-    queryKey: searchKeys.results(searchText, tab),
-    ...getPagingOptions(async (cursor, signal): Promise<SearchPage> => {
-      const results = await fetchSearchResults(client, { query: searchText, kind, cursor }, signal)
-      return { ...results, searchText, nextCursor: kind ? results[kind].nextCursor : null }
-    }),
-    enabled: searchText !== '',
-    staleTime: getPagedStaleTimeMs,
-    // The All tab holds the first page of every other tab. While typing, a tab keeps its previous results.
-    placeholderData: (previousData, previousQuery) =>
-      client.queryClient.getQueryData<SearchPages>(searchKeys.results(searchText, 'all')) ??
-      (previousQuery?.queryKey.at(-1) === tab ? previousData : undefined)
-  })
+  return useInfiniteQuery(getSiteSearchOptions(useAccountClient(), searchText, tab))
 }
 
 /** Reads and normalises the cached messages once for each run of offline searches. */
 export function useMessageIndex(): UseQueryResult<IndexedMessage[]> {
-  const messageStore = useMessageStore()
-  return useQuery({
-    queryKey: searchKeys.messageIndex,
-    queryFn: async () => createMessageIndex(await messageStore.readAllMessages()),
-    structuralSharing: false,
-    gcTime: 0
-  })
+  return useQuery(getMessageIndexOptions(useMessageStore()))
 }
