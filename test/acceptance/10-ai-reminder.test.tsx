@@ -1,12 +1,18 @@
 import { screen } from '@testing-library/react-native'
 import { isSameDay } from 'date-fns/isSameDay'
-import { nextFriday } from 'date-fns/nextFriday'
-import { subDays } from 'date-fns/subDays'
 
 import { openChatWithAi } from '../helpers/ai'
+import { installFakeClock } from '../helpers/fake-clock'
 import { openTab, pressButton, pressText } from '../helpers/render-app'
 
 const BODY = 'order 4512 on Friday'
+const MONDAY_NOON = new Date(2026, 4, 4, 12)
+const COMING_FRIDAY = new Date(2026, 4, 8)
+
+beforeEach(() => {
+  installFakeClock()
+  jest.setSystemTime(MONDAY_NOON)
+})
 
 async function setReminderFromDateChip() {
   const app = await openChatWithAi({ body: BODY })
@@ -30,5 +36,5 @@ it('makes the reminder due on the coming Friday', async () => {
   const app = await setReminderFromDateChip()
 
   const [{ dueAt }] = app.getSession().reminders.getReminders()
-  expect(isSameDay(dueAt, nextFriday(subDays(new Date(), 1)))).toBe(true)
+  expect(isSameDay(dueAt, COMING_FRIDAY)).toBe(true)
 })
