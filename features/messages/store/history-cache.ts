@@ -4,7 +4,7 @@ import type { AccountClient } from '@/lib/network/account-client'
 import { ApiError } from '@/lib/network/api-error'
 
 import { messageKeys } from '../queries/keys'
-import type { ChatHistory } from '../utils/chat-history'
+import { invalidateHistory, type ChatHistory } from '../utils/chat-history'
 import { createMessageRecords, trimHistory } from './message-records'
 
 /** How long a closed chat's history stays in memory. After that it is read from storage again. */
@@ -113,7 +113,7 @@ export function createHistoryCache(client: AccountClient, hasChat: (chatId: stri
       queryClient.removeQueries({ queryKey: messageKeys.histories, type: 'inactive' })
       queryClient.setQueriesData<ChatHistory>(
         { queryKey: messageKeys.histories },
-        (history) => history && { ...history, lastRefresh: null }
+        (history) => history && invalidateHistory(history)
       )
       void queryClient.resetQueries({ queryKey: messageKeys.requests })
     },

@@ -20,7 +20,7 @@ const MAX_REFRESH_PAGE_COUNT = 4
 
 interface HistoryFetcher {
   /** Fetches the newest page, then older ones while they hold messages that only events have delivered. */
-  refreshHistory(chat: ChatState, history: ChatHistory, connectionId: string | null): Promise<void>
+  refreshHistory(chat: ChatState, connectionId: string | null): Promise<void>
   /** Fetches one page. Rejects if a gap would then repeat the same request, because the site is not paging. */
   extendHistory(chatId: string, params: MessagePageParams, signal?: AbortSignal): Promise<void>
 }
@@ -50,7 +50,7 @@ export function createHistoryFetcher(
   }
 
   return {
-    async refreshHistory({ id: chatId, revision }, _history, connectionId) {
+    async refreshHistory({ id: chatId, revision }, connectionId) {
       let page = await fetchPage(chatId, {}, (history, response) => applyNewestPage(history, response, connectionId))
       const fetchedMessages = [...page.items]
       for (let pageCount = 1; page.nextCursor !== null && pageCount < MAX_REFRESH_PAGE_COUNT; pageCount += 1) {

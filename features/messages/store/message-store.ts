@@ -64,7 +64,7 @@ export function createMessageStore(
       const history = await histories.readHistory(chatId)
       const chat = getChat(chatId)
       if (chat && isRequired(history, chat, connectionId.getState())) {
-        await fetcher.refreshHistory(chat, history, connectionId.getState())
+        await fetcher.refreshHistory(chat, connectionId.getState())
       }
     })
   }
