@@ -23,7 +23,7 @@ function listBodies(messages: { body: string | null }[]) {
 }
 
 /** Remembers what the user has sent and seen, and throws when a later state contradicts it. */
-export function createDeliveryChecker(site: SiteModel) {
+export function createDeliveryChecker(site: SiteModel, hasArrivedOutOfOrder: (messageId: string) => boolean) {
   const replies: Reply[] = []
   const shownStatuses = new Map<string, MessageStatus>()
 
@@ -38,9 +38,22 @@ export function createDeliveryChecker(site: SiteModel) {
     return replies.filter((reply) => reply.chatId === chatId && reply.isQueued)
   }
 
-  /** Checks that `bodies` holds each of `queuedReplies` once, in the order of sending. */
-  function assertReplies(location: string, queuedReplies: Reply[], bodies: (string | null)[]) {
-    const indexes = queuedReplies.filter((reply) => !reply.hasFailed).map(({ body }) => bodies.indexOf(body))
+  /** Until a page lists them, only the order of arrival sorts the messages of one second. */
+  function hasKnownPosition({ chatId, body }: Reply) {
+    const messages = site.getMessages(chatId)
+    const message = messages.find((other) => other.body === body)
+    if (!message || !hasArrivedOutOfOrder(message.id)) return true
+    return messages.every((other) => other === message || other.createdAt !== message.createdAt)
+  }
+
+  /** Checks that `bodies` holds each of `queuedReplies` once, and `orderedReplies` in the order of sending. */
+  function assertReplies(
+    location: string,
+    queuedReplies: Reply[],
+    bodies: (string | null)[],
+    orderedReplies = queuedReplies
+  ) {
+    const indexes = orderedReplies.filter((reply) => !reply.hasFailed).map(({ body }) => bodies.indexOf(body))
     const description = `${location}: ${bodies.join(', ')}`
 
     assert(new Set(bodies).size === bodies.length, `Duplicate message in the ${description}`)
@@ -61,7 +74,7 @@ export function createDeliveryChecker(site: SiteModel) {
         if (bodies.includes(body) || !siteBodies.includes(body)) return true
         return !precedesCacheReset && siteBodies.indexOf(body) > lastLoadedIndex - STORED_MESSAGE_COUNT
       })
-      assertReplies(`screen of ${chatId}`, expectedReplies, bodies)
+      assertReplies(`screen of ${chatId}`, expectedReplies, bodies, expectedReplies.filter(hasKnownPosition))
     },
     recordCacheReset() {
       replies.forEach((reply) => (reply.precedesCacheReset = true))

@@ -39,7 +39,8 @@ export async function startSimulation() {
   const adapters = createFakeAdapters()
   const network = createNetwork((request): unknown => site.handleRequest(request))
   const site = createSiteModel(network.queueEvent)
-  const deliveryChecker = createDeliveryChecker(site)
+  const searchResultIds = new Set<string>()
+  const deliveryChecker = createDeliveryChecker(site, (id) => network.isEventReordered(id) || searchResultIds.has(id))
   const historyChecker = createHistoryChecker(site, network)
   jest.mocked(io).mockImplementation(network.createSocket as never)
   onlineManager.setOnline(true)
@@ -57,6 +58,8 @@ export async function startSimulation() {
     app.stopProcess()
     screen?.closeChat()
     app = await launchApp()
+    // A restart during a cache reset finds no sync cursor, and drops the stored chats with their messages.
+    if (app.session.chatCache.getChats().length === 0) deliveryChecker.recordCacheReset()
     screen &&= openChatScreen(app.session, screen.chatId)
     await flushPromises()
   }
@@ -84,7 +87,9 @@ export async function startSimulation() {
       }
       case 'open-search-result': {
         const message = selectItem(site.getMessages(chat.chatId), step.index)
-        return message && startTask(app.session.messageStore.addMessage(messageSchema.parse(message)))
+        if (!message) return
+        searchResultIds.add(message.id)
+        return startTask(app.session.messageStore.addMessage(messageSchema.parse(message)))
       }
       case 'view-message': {
         const bubble = selectItem(chat.getSiteBubbles(), step.index)

@@ -31,6 +31,7 @@ export interface SiteMessage {
   status: MessageStatus
   createdAt: string
   reactions: Reaction[]
+  authorId?: string
   clientMessageId?: string
   replyToId?: string
   reactionEmoji?: string
@@ -153,7 +154,7 @@ export function createSiteModel(emitEvent: (event: SiteEvent) => void) {
     if (!body) return getMessagePage(chats[chatId].messages, params)
 
     const storedMessage = chats[chatId].messages.find(({ clientMessageId }) => clientMessageId === body.clientMessageId)
-    return storedMessage ?? addMessage(chatId, { ...body, direction: 'out' })
+    return storedMessage ?? addMessage(chatId, { ...body, direction: 'out', authorId: USER_ID })
   }
 
   for (let index = 0; index < LONG_CHAT_MESSAGE_COUNT; index += 1) {
