@@ -1,5 +1,7 @@
-import { useEffect, useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { View } from 'react-native'
+
+import { useHasElapsed } from '@/hooks/use-has-elapsed'
 
 import { Spinner } from '../ui/spinner'
 
@@ -8,12 +10,7 @@ const DELAY_MS = 300
 
 /** Covers outdated content with a spinner when its replacement is slow to load. */
 export function DelayedSpinner(): ReactElement | null {
-  const [isVisible, setIsVisible] = useState(false)
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), DELAY_MS)
-    return () => clearTimeout(timer)
-  }, [])
+  const isVisible = useHasElapsed(DELAY_MS)
 
   if (!isVisible) return null
   return (

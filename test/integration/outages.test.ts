@@ -1,3 +1,5 @@
+import { once } from 'node:events'
+
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants'
 
 import { setAppState } from '../helpers/app-state'
@@ -21,7 +23,7 @@ async function sendTexts(chat) {
 }
 
 function waitForCause({ outbox }, cause) {
-  return waitUntil(() => expect(outbox.waitCauses.getState()[CHAT_ID]).toBe(cause))
+  return waitUntil(() => expect(outbox.waits.getState()[CHAT_ID]).toMatchObject({ cause }))
 }
 
 function waitForSentBodies(site, expectedBodies) {
@@ -182,6 +184,22 @@ describe('an upload', () => {
 
     await sendFile(app, 'menu.pdf')
     await chat.sendText('one')
+
+    await waitForSentBodies(site, [null, 'one'])
+  })
+
+  it('without progress for 30 seconds is interrupted and repeated', async () => {
+    installFakeClock()
+    const { app, site, chat, media } = await startWithOpenChat()
+    const uploadFile = jest.spyOn(media.fileStorage, 'uploadFile').mockImplementationOnce(async ({ signal }) => {
+      await once(signal, 'abort')
+      throw signal.reason
+    })
+    await sendFile(app, 'menu.pdf')
+    await chat.sendText('one')
+    await waitUntil(() => expect(uploadFile).toHaveBeenCalled())
+
+    jest.advanceTimersByTime(30_000)
 
     await waitForSentBodies(site, [null, 'one'])
   })

@@ -11,6 +11,7 @@ import { ChatFooter } from '@/features/composer/components/chat-footer'
 import { TypingNotice } from '@/features/composer/components/typing-notice'
 import { useComposerControls } from '@/features/composer/hooks/use-composer-controls'
 import { useChatOnScreen } from '@/features/notifications/hooks/use-notifications'
+import { WaitingStrip } from '@/features/outbox/components/waiting-strip'
 import { useTimeline } from '@/features/outbox/hooks/use-timeline'
 
 import { useIsOnScreen } from '../hooks/use-is-on-screen'
@@ -42,6 +43,7 @@ export function Conversation({ chat }: { chat: Chat }): ReactElement {
               onReply={controls.quoteMessage}
             />
           </View>
+          <WaitingStrip chatId={chat.id} />
           <TypingNotice chatId={chat.id} />
           <ChatFooter chat={chat} messages={timeline.messages} isWindowExpired={isWindowExpired} controls={controls} />
         </Screen>

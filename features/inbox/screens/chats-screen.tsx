@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react'
 
 import { Screen } from '@/components/common/screen'
+import { WaitingStrip } from '@/features/outbox/components/waiting-strip'
 
 import { ChatList } from '../components/chat-list'
 import { ChatSheets } from '../components/chat-sheets'
@@ -15,6 +16,7 @@ export function ChatsScreen(): ReactElement {
   return (
     <InboxStoreContext value={inboxStore}>
       <Screen header={<InboxHeader />}>
+        <WaitingStrip />
         <FilterChips />
         <ChatList />
         <ChatSheets />

@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query'
 
-import type { FileStorage, TransferRequest } from '@/adapters/file-storage'
+import type { FileStorage, TransferRequest, UploadRequest, UploadResponse } from '@/adapters/file-storage'
 import { createId } from '@/lib/id'
 import type { AccountClient } from '@/lib/network/account-client'
 import { ApiError, createStatusError } from '@/lib/network/api-error'
@@ -12,6 +12,8 @@ import { isUrlUnderSite } from '@/lib/network/url-path'
 import { type LocalFile, type Media, mediaSchema } from '../schemas/media.schema'
 import { isHostPage } from '../utils/host-page'
 import { getLocalFileId } from '../utils/storage-paths'
+
+const UPLOAD_STALL_TIMEOUT_MS = 30_000
 
 export interface TransferOptions {
   onProgress?: (fraction: number) => void
@@ -74,6 +76,29 @@ function createTextFields({ uri, fileName, width, height, durationMs }: LocalFil
   return fields
 }
 
+/** Rejects if the upload makes no progress for `UPLOAD_STALL_TIMEOUT_MS`. A slow upload may take any time. */
+async function uploadWithStallTimeout(fileStorage: FileStorage, request: UploadRequest): Promise<UploadResponse> {
+  const stall = new AbortController()
+  const startTimer = (): ReturnType<typeof setTimeout> => setTimeout(() => stall.abort(), UPLOAD_STALL_TIMEOUT_MS)
+  let timer = startTimer()
+
+  function onProgress(byteCount: number): void {
+    clearTimeout(timer)
+    timer = startTimer()
+    request.onProgress(byteCount)
+  }
+
+  try {
+    return await fileStorage.uploadFile({
+      ...request,
+      onProgress,
+      signal: AbortSignal.any([request.signal, stall.signal])
+    })
+  } finally {
+    clearTimeout(timer)
+  }
+}
+
 export async function uploadMedia(
   client: AccountClient,
   fileStorage: FileStorage,
@@ -84,9 +109,10 @@ export async function uploadMedia(
   if (file.sizeBytes > (client.siteProfile.getState().maxUploadBytes ?? Infinity)) throw new ApiError('too_large')
 
   const transfer = { ...options, path: file.uri, url: '/media', sizeBytes: file.sizeBytes }
+  const form = { fieldName: 'file', mime: file.mime, textFields: createTextFields(file) }
   return client.trackRequest({ method: 'POST', path: transfer.url }, async () => {
     const rawResponse = await runTransfer(client, transfer, (request) =>
-      fileStorage.uploadFile({ ...request, fieldName: 'file', mime: file.mime, textFields: createTextFields(file) })
+      uploadWithStallTimeout(fileStorage, { ...request, ...form })
     )
     const response = { ...rawResponse, body: parseJsonBody(rawResponse.body) }
     await checkStatus(client, response)

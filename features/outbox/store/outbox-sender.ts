@@ -11,7 +11,7 @@ import type { AccountClient } from '@/lib/network/account-client'
 import { subscribeToResume } from '@/lib/network/resume-events'
 
 import type { OutboxEntry } from '../schemas/outbox.schema'
-import { classifyAttempt, needsSiteCheck, type Wait, type WaitCause } from '../utils/attempt-result'
+import { classifyAttempt, needsSiteCheck, type Wait } from '../utils/attempt-result'
 import { getRemainingPendingMs, hasBubble, isPending } from '../utils/outbox-entry'
 import { waitForRetry } from '../utils/retry-delay'
 import type { EntryRequests } from './entry-requests'
@@ -23,8 +23,8 @@ export interface SendFailure {
 }
 
 export interface OutboxSender {
-  /** Why a chat's entries are waiting, by chat ID. The cause stays during the next attempt. */
-  waitCauses: StoreApi<Record<string, WaitCause | undefined>>
+  /** The latest wait of each chat's first pending entry, by chat ID. It stays during the next attempt. */
+  waits: StoreApi<Record<string, Wait | undefined>>
   /** Starts sending the chat's pending entries, one at a time, unless that is already under way. */
   sendChatEntries(chatId: string): void
   /** Attempts the chat's first pending entry without waiting any longer. */
@@ -59,7 +59,7 @@ interface Delivery {
 }
 
 export function createOutboxSender({ client, entries, requests, messageStore }: SenderDependencies): OutboxSender {
-  const waitCauses = createStore<Record<string, WaitCause | undefined>>(() => ({}))
+  const latestWaits = createStore<Record<string, Wait | undefined>>(() => ({}))
   const deliveriesByChatId = new Map<string, Delivery>()
   const postedEntryIds = new Set<string>()
   const acceptances = createEmitter<Message>()
@@ -124,7 +124,7 @@ export function createOutboxSender({ client, entries, requests, messageStore }: 
     const backoffMs = getBackoffDelayMs(delivery.waits.length) - (performance.now() - startedAtMs)
     const delayMs = Math.min(result.delayMs ?? backoffMs, getRemainingPendingMs(entry, client.getSiteTimeMs()))
     delivery.waits.push(result)
-    waitCauses.setState({ [entry.chatId]: result.cause })
+    latestWaits.setState({ [entry.chatId]: result })
     await waitForRetry(Math.max(0, delayMs), delivery.controller.signal, delivery.waitInterrupts.subscribe)
   }
 
@@ -164,7 +164,7 @@ export function createOutboxSender({ client, entries, requests, messageStore }: 
       .catch(reportError)
       .then(() => {
         deliveriesByChatId.delete(chatId)
-        waitCauses.setState({ [chatId]: undefined })
+        latestWaits.setState({ [chatId]: undefined })
         sendChatEntries(chatId)
       })
   }
@@ -193,7 +193,7 @@ export function createOutboxSender({ client, entries, requests, messageStore }: 
   client.signal.addEventListener('abort', () => deliveriesByChatId.forEach(({ controller }) => controller.abort()))
 
   return {
-    waitCauses,
+    waits: latestWaits,
     sendChatEntries,
     skipBackoff,
     onMessageAccepted: acceptances.subscribe,

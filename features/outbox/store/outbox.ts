@@ -27,7 +27,7 @@ import { createOutboxSender, type OutboxSender } from './outbox-sender'
 
 export interface Outbox extends Pick<
   OutboxSender,
-  'waitCauses' | 'sendNow' | 'skipBackoff' | 'onMessageAccepted' | 'onSendFailed'
+  'waits' | 'sendNow' | 'skipBackoff' | 'onMessageAccepted' | 'onSendFailed'
 > {
   entries: StoreApi<ReadonlyMap<string, OutboxEntry>>
   uploadProgress: EntryRequests['uploadProgress']
@@ -106,7 +106,7 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
     entries: entries.state,
     dismissedMessageIds: dismissals.state,
     uploadProgress: requests.uploadProgress,
-    waitCauses: sender.waitCauses,
+    waits: sender.waits,
     sendNow: sender.sendNow,
     skipBackoff: sender.skipBackoff,
     onMessageAccepted: sender.onMessageAccepted,
