@@ -13,6 +13,7 @@ import {
   getSentBodies,
   loadChat,
   SEND_REQUEST,
+  sendFile,
   startWithOpenChat,
   waitForBubble,
   waitForSocket
@@ -164,6 +165,43 @@ describe('a failed message', () => {
     await chat.sendText('Anything else?')
 
     await waitForBubble(chat, 'Anything else?', { status: 'sent' })
+  })
+})
+
+describe('retrying a message whose file was deleted from the library', () => {
+  async function startWithDeletedFile() {
+    const context = await startWithOpenChat()
+    const { app, site, chat } = context
+    await sendFile(app, 'menu.pdf')
+    const { id, mediaId } = await waitForLastBubble(chat, { status: 'sent', type: 'file' })
+    await site.setMessageStatus(id, 'failed', 130429)
+    const failedMessage = await waitForLastBubble(chat, { status: 'failed' })
+    await site.requestAsAdmin('DELETE', `/media/${mediaId}`)
+    return { ...context, failedMessage }
+  }
+
+  function waitForLastBubble(chat, fields) {
+    return waitUntil(() => {
+      expect(chat.getBubbles().at(-1)).toMatchObject(fields)
+      return chat.getBubbles().at(-1)
+    })
+  }
+
+  it('uploads the copy on the device', async () => {
+    const { app, chat, failedMessage } = await startWithDeletedFile()
+
+    await app.getSession().outbox.retryMessage(failedMessage)
+
+    await waitForLastBubble(chat, { status: 'sent', media: { fileName: 'menu.pdf' } })
+  })
+
+  it('names the cause if the device has no copy', async () => {
+    const { app, chat, failedMessage } = await startWithDeletedFile()
+    await app.getSession().files.clearDownloads()
+
+    await app.getSession().outbox.retryMessage(failedMessage)
+
+    await waitForLastBubble(chat, { failureReason: 'file_deleted' })
   })
 })
 

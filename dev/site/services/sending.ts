@@ -26,7 +26,11 @@ function assertBodyLength({ body }: SendMessageRequest, minLength: number, maxLe
 }
 
 function assertSendable(site: Site, user: TeamMember, chat: Chat, request: SendMessageRequest): void {
-  if (request.type === 'template') return assertPermission(user, 'sendTemplates')
+  if (request.type === 'template') {
+    assertPermission(user, 'sendTemplates')
+    if (request.mediaId) getVisibleMediaFile(site, user, request.mediaId)
+    return
+  }
   if (request.type !== 'note' && getRemainingWindowMs(chat.lastInboundAt, getSiteTimeMs(site)) === 0) {
     throw new SiteError(409, 'window_expired', `The reply window of chat ${chat.id} has expired`)
   }

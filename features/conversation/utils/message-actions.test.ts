@@ -1,6 +1,6 @@
 import { createTimelineMessage } from '@/test/helpers/timeline-message'
 
-import { getCopyableText, isQuotable } from './message-actions'
+import { canRetryMessage, getCopyableText, isQuotable } from './message-actions'
 
 describe('isQuotable', () => {
   it.each([
@@ -10,6 +10,20 @@ describe('isQuotable', () => {
     [{ type: 'text', status: 'failed' }, false]
   ] as const)('for %j returns %s', (fields, expected) => {
     expect(isQuotable(createTimelineMessage(fields))).toBe(expected)
+  })
+})
+
+describe('canRetryMessage', () => {
+  it.each([
+    [{ type: 'template' }, { canSendTemplates: false }, false],
+    [{ type: 'template' }, { isWindowExpired: true }, true],
+    [{ type: 'text' }, { canSendTemplates: false }, true],
+    [{ type: 'text' }, { isWindowExpired: true }, false],
+    [{ type: 'image', failureReason: 'file_deleted' }, {}, false]
+  ] as const)('for %j with %j returns %s', (fields, context, expected) => {
+    const defaults = { isWindowExpired: false, canSendTemplates: true }
+
+    expect(canRetryMessage({ ...createTimelineMessage({}), ...fields }, { ...defaults, ...context })).toBe(expected)
   })
 })
 

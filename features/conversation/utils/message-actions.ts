@@ -9,6 +9,21 @@ export function requiresOpenWindow({ type }: TimelineMessage): boolean {
   return type !== 'note' && type !== 'template'
 }
 
+interface RetryContext {
+  isWindowExpired: boolean
+  canSendTemplates: boolean
+}
+
+/** Whether the site could accept the failed `message` from this user. */
+export function canRetryMessage(
+  message: TimelineMessage,
+  { isWindowExpired, canSendTemplates }: RetryContext
+): boolean {
+  if (message.failureReason === 'file_deleted' && message.attachment === null) return false
+  if (message.type === 'template') return canSendTemplates
+  return !isWindowExpired || !requiresOpenWindow(message)
+}
+
 /** Returns the text that Translate applies to; null for a note and for a message without letters. */
 export function getTranslatableText({ type, body }: TimelineMessage): string | null {
   return type !== 'note' && body !== null && /\p{L}/u.test(body) ? body : null

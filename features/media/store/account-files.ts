@@ -4,6 +4,7 @@ import type { AccountClient } from '@/lib/network/account-client'
 import { downloadMedia, type TransferOptions, uploadMedia } from '../api/transfer.api'
 import { mediaKeys } from '../queries/keys'
 import { isLocalFile, type LocalFile, localFileSchema, type Media, type MediaSource } from '../schemas/media.schema'
+import { getSafeFileName } from '../utils/file-name'
 import type { IdentifiedFile } from '../utils/prepare-file'
 import {
   createLocalFilePath,
@@ -25,6 +26,8 @@ export interface AccountFiles {
   storeTemporaryFile(file: IdentifiedFile): Promise<LocalFile>
   /** Copies `file` into permanent storage, for the outbox. */
   importFile(file: LocalFile): Promise<LocalFile>
+  /** Copies the download of `media` into permanent storage, for the outbox. Resolves with null if there is none. */
+  importDownload(media: Media): Promise<LocalFile | null>
   /** Rejects with an `ApiError`, or with a plain `Error` if the file no longer exists. */
   uploadFile(file: LocalFile, options?: TransferOptions): Promise<Media>
   /** Resolves with a URI on the device, after a download if `source` is on the site and not cached. */
@@ -46,6 +49,12 @@ export function createAccountFiles(client: AccountClient, fileStorage: FileStora
     return uri
   }
 
+  async function importFile(file: LocalFile): Promise<LocalFile> {
+    const path = createLocalFilePath(directories.outbox, file)
+    await fileStorage.copyFile(file.uri, path)
+    return { ...file, uri: path }
+  }
+
   /** Lets the bubble of the sent message display the file without a download. */
   async function cacheUploadedFile(file: LocalFile, media: Media): Promise<void> {
     // A different size means that the site has converted the file.
@@ -62,10 +71,14 @@ export function createAccountFiles(client: AccountClient, fileStorage: FileStora
       return localFileSchema.parse({ ...file, uri: path })
     },
 
-    async importFile(file) {
-      const path = createLocalFilePath(directories.outbox, file)
-      await fileStorage.copyFile(file.uri, path)
-      return { ...file, uri: path }
+    importFile,
+
+    async importDownload(media) {
+      const path = getDownloadPath(accountId, media, 'original')
+      if ((await fileStorage.findFileUri(path)) === null) return null
+      return importFile(
+        localFileSchema.parse({ ...media, uri: path, fileName: media.fileName ?? getSafeFileName(media) })
+      )
     },
 
     async uploadFile(file, options) {

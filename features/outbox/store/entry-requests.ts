@@ -9,6 +9,7 @@ import { reportError } from '@/lib/error-reporter'
 import type { AccountClient } from '@/lib/network/account-client'
 
 import type { OutboxEntry } from '../schemas/outbox.schema'
+import { isDeletedFileError } from '../utils/attempt-result'
 import { isUploadRequired } from '../utils/outbox-entry'
 import type { OutboxEntries } from './outbox-entries'
 
@@ -53,14 +54,41 @@ export function createEntryRequests(client: AccountClient, entries: OutboxEntrie
     }
   }
 
-  return {
-    uploadProgress,
-    async sendEntry(entry, options) {
-      const { id, chatId, attachment } = entry
-      const content =
-        attachment && isUploadRequired(entry) ? await uploadAttachment(entry, attachment, options) : entry.content
-      if (onlineManager.isOnline()) options.onPosted()
-      return postMessage(client, chatId, { ...content, clientMessageId: id }, options.signal)
+  function postContent(
+    { id, chatId }: OutboxEntry,
+    content: MessageContent,
+    options: AttemptOptions
+  ): Promise<Message> {
+    if (onlineManager.isOnline()) options.onPosted()
+    return postMessage(client, chatId, { ...content, clientMessageId: id }, options.signal)
+  }
+
+  /** Replaces the media ID of a deleted file with the device's copy of it. Resolves with null if there is no copy. */
+  async function attachLocalCopy(entry: OutboxEntry): Promise<OutboxEntry | null> {
+    const { media } = entry.preview
+    const attachment = entry.attachment ?? (media && (await files.importDownload(media)))
+    if (!attachment) return null
+    const patch = {
+      attachment,
+      content: { ...entry.content, mediaId: null },
+      preview: { ...entry.preview, media: null }
+    }
+    await entries.updateEntry(entry.id, patch)
+    return { ...entry, ...patch }
+  }
+
+  async function sendEntry(entry: OutboxEntry, options: AttemptOptions): Promise<Message> {
+    if (entry.attachment && isUploadRequired(entry)) {
+      return postContent(entry, await uploadAttachment(entry, entry.attachment, options), options)
+    }
+    try {
+      return await postContent(entry, entry.content, options)
+    } catch (error) {
+      const entryWithCopy = isDeletedFileError(entry, error) && (await attachLocalCopy(entry))
+      if (!entryWithCopy) throw error
+      return sendEntry(entryWithCopy, options)
     }
   }
+
+  return { uploadProgress, sendEntry }
 }

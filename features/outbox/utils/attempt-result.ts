@@ -59,6 +59,10 @@ export function needsSiteCheck(error: unknown): boolean {
   return isHostCrash || isApiError(error, 'host_refused', 'host_unauthorized', 'redirected')
 }
 
+export function isDeletedFileError({ content }: OutboxEntry, error: unknown): boolean {
+  return isApiError(error, 'not_found') && Boolean(content.mediaId)
+}
+
 function classifyServerError({ statusCode, code }: ApiError, attempt: FailedAttempt): AttemptResult {
   const platformReason = getReasonForErrorCode(code)
   const isOutage = attempt.isSiteDown || (statusCode !== 500 && platformReason === undefined)
@@ -81,7 +85,7 @@ function getRefusalReason({ entry, error }: FailedAttempt): FailureReason {
   if (platformReason) return platformReason
   if (isApiError(error, 'forbidden')) return 'not_allowed'
   if (isApiError(error, 'too_large')) return 'file_refused'
-  if (isApiError(error, 'not_found') && entry.content.mediaId) return 'file_deleted'
+  if (isDeletedFileError(entry, error)) return 'file_deleted'
   return isUploadRequired(entry) ? 'upload_failed' : 'unknown'
 }
 

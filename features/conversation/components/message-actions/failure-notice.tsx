@@ -14,7 +14,7 @@ import type { TimelineMessage } from '@/features/messages/utils/timeline-message
 import { useOutbox } from '@/features/outbox/hooks/use-outbox'
 import { reportError } from '@/lib/error-reporter'
 
-import { getCopyableText, requiresOpenWindow } from '../../utils/message-actions'
+import { canRetryMessage, getCopyableText, requiresOpenWindow } from '../../utils/message-actions'
 
 const PRIMARY_CHIP = { size: 'medium', tone: 'actionFill' } as const
 const SECONDARY_CHIP = { size: 'medium', appearance: 'outlined', className: 'border-control-border/50' } as const
@@ -34,16 +34,17 @@ export function FailureNotice({ message, isWindowExpired }: FailureNoticeProps):
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false)
 
   const text = getCopyableText(message)
-  const canRetry = !isWindowExpired || !requiresOpenWindow(message)
+  const isBlockedByWindow = isWindowExpired && requiresOpenWindow(message)
+  const canRetry = canRetryMessage(message, { isWindowExpired, canSendTemplates })
   const reason = message.failureReason ?? 'unknown'
   // Retry stays available after a permanent failure, because its cause can be removed outside the app.
   const isPermanent = isPermanentFailure(reason)
-  const shouldOfferTemplate = canSendTemplates && (!canRetry || isTemplateFailure(reason))
+  const shouldOfferTemplate = canSendTemplates && (isBlockedByWindow || isTemplateFailure(reason))
 
   /** The window may have closed or reopened since the failure, which makes the text of two reasons wrong. */
   function getReasonText(): string {
-    if (reason === 'window_expired' && canRetry) return t('actions.windowWasClosed')
-    if (reason === 'rate_limited' && !canRetry) return t('outbox:failure.window_expired')
+    if (reason === 'window_expired' && !isBlockedByWindow) return t('actions.windowWasClosed')
+    if (reason === 'rate_limited' && isBlockedByWindow) return t('outbox:failure.window_expired')
     return t(`outbox:failure.${reason}`)
   }
 
