@@ -48,13 +48,13 @@ export function AccountRow({ account, isActive, onPress, onOptionsPress }: Accou
         <Avatar name={account.label} size={48} />
         <View className='flex-1 gap-0.5'>
           <View className='flex-row items-center gap-1.5'>
-            <Text variant='row' numberOfLines={1} className='shrink'>
+            <Text variant='row' numberOfLines={1} largeTextLineCount={2} className='shrink'>
               {account.label}
             </Text>
             {isActive && <Icon name='checkmark' size={20} color='actionText' label={t('list.active')} />}
           </View>
           <View className='flex-row items-center gap-1'>
-            <Text variant='preview' color='textMuted' numberOfLines={1} className='shrink'>
+            <Text variant='preview' color='textMuted' numberOfLines={1} largeTextLineCount={2} className='shrink'>
               {getSiteHost(account.siteUrl)}
             </Text>
             <AccountStatus account={account} />
