@@ -13,6 +13,7 @@ import { tickClock } from '@/lib/time/clock'
 import type { AppConfig } from '@/types/app-config'
 
 import { createAccountLifecycle } from './account-lifecycle'
+import { logAppErrors } from './app-error-logging'
 import { createNotificationServices, type NotificationServices } from './notification-services'
 import { createSessionRegistry, type SessionRegistry } from './session-registry'
 import { createStartup, type Startup } from './startup'
@@ -73,6 +74,7 @@ export function createServices(entryAdapters: Adapters, config: AppConfig): Serv
   const appStateSubscription = AppState.addEventListener('change', (state) =>
     focusManager.setFocused(state !== 'background')
   )
+  const stopErrorLogging = logAppErrors(accountStore, sessions)
   const unsubscribeFocus = focusManager.subscribe(handleFocusChange)
   const unsubscribeConnectivity = adapters.connectivity.subscribe((isOnline) => onlineManager.setOnline(isOnline))
 
@@ -88,6 +90,7 @@ export function createServices(entryAdapters: Adapters, config: AppConfig): Serv
     dispose() {
       notifications.dispose()
       appStateSubscription.remove()
+      stopErrorLogging()
       unsubscribeFocus()
       unsubscribeConnectivity()
       sessions.getSessions().forEach(({ client }) => client.dispose())

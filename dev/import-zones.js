@@ -33,6 +33,7 @@ const FEATURES = [
   'business-profile',
   'activity-log',
   'insights',
+  'connection',
   'settings'
 ]
 

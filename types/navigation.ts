@@ -34,6 +34,7 @@ export type RootStackParamList = {
   Accounts: undefined
   Settings: undefined
   NotificationSettings: { accountId: string }
+  Connection: { accountId: string }
   Privacy: undefined
 }
 

@@ -1,6 +1,7 @@
 import { errorCodes, isErrorWithCode, viewDocument } from '@react-native-documents/viewer'
 import { Asset, requestPermissionsAsync } from 'expo-media-library'
 import { shareAsync } from 'expo-sharing'
+import { Share } from 'react-native'
 
 import type { ExportedFile, FileExporter } from '../file-exporter'
 
@@ -18,6 +19,10 @@ function shareFile(file: ExportedFile): Promise<void> {
   return shareAsync(file.uri, { mimeType: file.mime, dialogTitle: file.fileName })
 }
 
+async function shareText(text: string): Promise<void> {
+  await Share.share({ message: text })
+}
+
 async function saveToGallery(file: ExportedFile): Promise<boolean> {
   const isWriteOnly = true
   const { granted } = await requestPermissionsAsync(isWriteOnly, [])
@@ -25,4 +30,4 @@ async function saveToGallery(file: ExportedFile): Promise<boolean> {
   return granted
 }
 
-export const nativeFileExporter: FileExporter = { openFile, shareFile, saveToGallery }
+export const nativeFileExporter: FileExporter = { openFile, shareFile, shareText, saveToGallery }

@@ -7,6 +7,7 @@ import { ActivityLogScreen } from '@/features/activity-log/screens/activity-log-
 import { AutomationFormScreen } from '@/features/automations/screens/automation-form-screen'
 import { AutomationsScreen } from '@/features/automations/screens/automations-screen'
 import { BusinessProfileScreen } from '@/features/business-profile/screens/business-profile-screen'
+import { ConnectionScreen } from '@/features/connection/screens/connection-screen'
 import { ContactDetailScreen } from '@/features/contact-directory/screens/contact-detail-screen'
 import { ContactFormScreen } from '@/features/contact-directory/screens/contact-form-screen'
 import { ChatScreen } from '@/features/conversation/screens/chat-screen'
@@ -46,6 +47,7 @@ export function AccountNavigator(): ReactElement {
       <Stack.Screen name='Accounts' component={AccountsScreen} />
       <Stack.Screen name='Settings' component={SettingsScreen} />
       <Stack.Screen name='NotificationSettings' component={NotificationSettingsScreen} />
+      <Stack.Screen name='Connection' component={ConnectionScreen} />
       <Stack.Screen name='Privacy' component={PrivacyScreen} />
       {hasPermission(role, 'sendTemplates') && <Stack.Screen name='TemplatePicker' component={TemplatePickerScreen} />}
       {hasPermission(role, 'sendTemplates') && <Stack.Screen name='TemplateForm' component={TemplateFormScreen} />}

@@ -3,7 +3,7 @@ import { useContext, useEffect } from 'react'
 
 import type { RootStackParamList } from '@/types/navigation'
 
-const ROUTES_WITHOUT_CONTENT: (keyof RootStackParamList)[] = ['Paused', 'Scanner', 'ManualPairing']
+const ROUTES_WITHOUT_CONTENT: (keyof RootStackParamList)[] = ['Paused', 'Connection', 'Scanner', 'ManualPairing']
 
 /** While mounted, keeps the Paused screen above the account's screens. They stay mounted, so no form loses its input. */
 export function PauseGuard(): null {

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { AdaptersContext } from '@/context/adapters-context'
 import { ConfigContext } from '@/context/config-context'
 import { AccountActionsContext, AccountStoreContext } from '@/features/accounts/hooks/use-accounts'
+import { ConnectionsContext } from '@/features/connection/hooks/use-connection'
 import { NotificationsContext } from '@/features/notifications/hooks/use-notifications'
 
 import type { Services } from '../services'
@@ -13,7 +14,9 @@ export function ServiceProviders({ services, children }: { services: Services; c
       <ConfigContext value={services.config}>
         <AccountStoreContext value={services.accountStore}>
           <AccountActionsContext value={services.accountActions}>
-            <NotificationsContext value={services.notifications}>{children}</NotificationsContext>
+            <NotificationsContext value={services.notifications}>
+              <ConnectionsContext value={services.sessions.state}>{children}</ConnectionsContext>
+            </NotificationsContext>
           </AccountActionsContext>
         </AccountStoreContext>
       </ConfigContext>

@@ -12,6 +12,10 @@ async function downloadInBrowser(file: ExportedFile): Promise<boolean> {
 export const previewFileExporter: FileExporter = {
   openFile: downloadInBrowser,
   saveToGallery: downloadInBrowser,
+  shareText: async (text) => {
+    const uri = `data:text/plain;charset=utf-8,${encodeURIComponent(text)}`
+    await downloadInBrowser({ uri, mime: 'text/plain', fileName: 'shopbell.txt' })
+  },
   shareFile: async (file) => {
     await downloadInBrowser(file)
   }

@@ -5,6 +5,7 @@ import automations from '@/features/automations/i18n/locales/ar.json'
 import businessProfile from '@/features/business-profile/i18n/locales/ar.json'
 import chats from '@/features/chats/i18n/locales/ar.json'
 import composer from '@/features/composer/i18n/locales/ar.json'
+import connection from '@/features/connection/i18n/locales/ar.json'
 import contactDirectory from '@/features/contact-directory/i18n/locales/ar.json'
 import conversation from '@/features/conversation/i18n/locales/ar.json'
 import inbox from '@/features/inbox/i18n/locales/ar.json'
@@ -32,6 +33,7 @@ export const arabicResources = {
   'business-profile': businessProfile,
   chats,
   composer,
+  connection,
   'contact-directory': contactDirectory,
   conversation,
   inbox,

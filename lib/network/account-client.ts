@@ -3,6 +3,7 @@ import { io, type Socket } from 'socket.io-client'
 
 import type { KeyValueStorage } from '@/adapters/key-value-storage'
 
+import { createProblemLog, type ProblemLog } from '../diagnostics/problem-log'
 import { createAccountStorage, type AccountStorage } from '../storage/account-storage'
 import { createQueryPersister, type QueryPersister } from '../storage/query-persister'
 import { createSiteClock, type SiteClock } from '../time/site-clock'
@@ -20,6 +21,7 @@ export interface AccountClient extends SiteClient {
   queryPersister: QueryPersister
   storage: AccountStorage
   siteClock: SiteClock
+  problemLog: ProblemLog
   /** Aborts when the client is disposed. */
   signal: AbortSignal
   getSiteTimeMs(): number
@@ -38,6 +40,7 @@ export function createAccountClient(options: AccountClientOptions): AccountClien
   const disposal = new AbortController()
   const storage = createAccountStorage(options.keyValueStorage, account.id, disposal.signal)
   const siteClock = createSiteClock(storage)
+  const siteClient = createSiteClient(options, siteClock, disposal.signal)
   const queryClient = createQueryClient()
   queryClient.mount()
 
@@ -55,7 +58,7 @@ export function createAccountClient(options: AccountClientOptions): AccountClien
   }
 
   return {
-    ...createSiteClient(options, siteClock, disposal.signal),
+    ...siteClient,
     accountId: account.id,
     siteUrl: account.siteUrl,
     userId: account.userId,
@@ -63,6 +66,7 @@ export function createAccountClient(options: AccountClientOptions): AccountClien
     queryPersister: createQueryPersister(queryClient, storage),
     storage,
     siteClock,
+    problemLog: createProblemLog(siteClient, storage),
     signal: disposal.signal,
     createSocket,
     getSiteTimeMs: () => Date.now() + siteClock.offsetMs.getState(),

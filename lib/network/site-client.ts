@@ -32,7 +32,9 @@ export interface RequestOutcome extends RequestTarget {
 export interface SiteState {
   /** Whether the latest request got no answer although the device was online. */
   isUnreachable: boolean
-  /** The latest `GET /me`. Its failure concerns the whole site, whereas that of another request may not. */
+  /** Whether `/me` has failed and no request has succeeded since. Another request's failure may concern only itself. */
+  isFailing: boolean
+  /** The latest `GET /me`. */
   lastCheck: RequestOutcome | null
 }
 
@@ -79,7 +81,7 @@ export function createSiteClient(options: SiteClientOptions, siteClock: SiteCloc
   const { account, deviceToken } = options
   const http = createHttpClient(account.siteUrl, options.config)
   const authorizationHeaders = { Authorization: `Bearer ${deviceToken}` }
-  const siteState = createStore<SiteState>(() => ({ isUnreachable: false, lastCheck: null }))
+  const siteState = createStore<SiteState>(() => ({ isUnreachable: false, isFailing: false, lastCheck: null }))
   const siteProfile = createStore(() => account.siteProfile ?? BASE_SITE_PROFILE)
   const outcomes = createEmitter<RequestOutcome>()
   const droppedRecords = createEmitter<RequestTarget & DroppedRecords>()
@@ -91,9 +93,13 @@ export function createSiteClient(options: SiteClientOptions, siteClock: SiteCloc
 
   function recordOutcome(target: RequestTarget, startedAtMs: number, error: ApiError | null): void {
     const outcome = { ...target, error, durationMs: Date.now() - startedAtMs }
-    const lastCheck = target === CURRENT_USER_TARGET ? outcome : siteState.getState().lastCheck
+    const isCheck = target === CURRENT_USER_TARGET
     if (error?.defect?.type === 'other_user') hasReceivedOtherUser = true
-    siteState.setState({ isUnreachable: error?.kind === 'unreachable', lastCheck })
+    siteState.setState(({ isFailing, lastCheck }) => ({
+      isUnreachable: error?.kind === 'unreachable',
+      isFailing: error !== null && (isCheck || isFailing),
+      lastCheck: isCheck ? outcome : lastCheck
+    }))
     outcomes.emit(outcome)
     if (error?.kind === 'unauthorized') options.onUnauthorized()
     if (error?.kind === 'forbidden') options.onForbidden(target.path)

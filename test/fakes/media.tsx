@@ -43,7 +43,7 @@ function createFakeVideoDecoder(fileStorage: FakeFileStorage) {
 }
 
 function createFakeFileExporter(fileStorage: FakeFileStorage) {
-  const exports: { action: string; fileName: string; content: string }[] = []
+  const exports: { action: string; fileName?: string; content: string }[] = []
   async function recordExport(action: string, file: ExportedFile) {
     exports.push({ action, fileName: file.fileName, content: fileStorage.readText(file.uri) })
     return true
@@ -52,6 +52,7 @@ function createFakeFileExporter(fileStorage: FakeFileStorage) {
     exports,
     openFile: (file: ExportedFile) => recordExport('open', file),
     saveToGallery: (file: ExportedFile) => recordExport('save', file),
+    shareText: async (content: string) => void exports.push({ action: 'share', content }),
     shareFile: async (file: ExportedFile) => void recordExport('share', file)
   }
 }

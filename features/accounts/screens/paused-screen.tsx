@@ -7,15 +7,17 @@ import { BackHandler, Keyboard } from 'react-native'
 import { EmptyState } from '@/components/common/empty-state'
 import { Button } from '@/components/ui/button'
 import { Notice } from '@/components/ui/notice'
+import { TextButton } from '@/components/ui/text-button'
 import { useAccountClient } from '@/context/account-client-context'
 import { useAndroidBack } from '@/hooks/use-android-back'
+import type { RootScreenProps } from '@/types/navigation'
 
 import { UnavailableAccountPage } from '../components/unavailable-account-page'
 import { useActiveAccount } from '../hooks/use-accounts'
 import { getSiteHost } from '../utils/site-host'
 
 /** Covers the active account's screens while its host answers 401 in place of the plugin. */
-export function PausedScreen(): ReactElement {
+export function PausedScreen({ navigation }: RootScreenProps<'Paused'>): ReactElement {
   const { t } = useTranslation('accounts')
   const account = useActiveAccount()
   const check = useMutation({ mutationFn: useAccountClient().confirmAuthorization })
@@ -40,6 +42,10 @@ export function PausedScreen(): ReactElement {
           title={t('paused.keptTitle')}
           message={t('paused.keptMessage')}
           className='mt-6 w-full max-w-sm'
+        />
+        <TextButton
+          label={t('paused.details')}
+          onPress={() => navigation.navigate('Connection', { accountId: account.id })}
         />
       </EmptyState>
     </UnavailableAccountPage>

@@ -9,6 +9,7 @@ import { ListGroup } from '@/components/ui/list-group'
 import { ListRow } from '@/components/ui/list-row'
 import { Text } from '@/components/ui/text'
 import { AiStatusRow } from '@/features/ai/components/ai-status-row'
+import { ConnectionSection } from '@/features/connection/components/connection-section'
 import { NotificationSection } from '@/features/notifications/components/notification-section'
 import type { RootScreenProps } from '@/types/navigation'
 
@@ -23,6 +24,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
     <Screen background='surfaceGrouped' header={<Header hasBackButton title={t('menu.Settings')} />}>
       <ScreenScrollView>
         <NotificationSection />
+        <ConnectionSection />
         <ListGroup title={t('appearance')} separatorClassName='ms-4'>
           <ThemePicker />
           <LanguageRow />
