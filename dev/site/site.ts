@@ -27,7 +27,9 @@ export interface Device {
 export interface MediaFile {
   media: Media
   content: Buffer
-  clientUploadId?: string
+  /** The chat that the file came from or was uploaded to. Null for a library file. */
+  chatId: string | null
+  upload?: { userId: string; clientUploadId?: string }
 }
 
 export interface ContactIndexEntry {

@@ -4,30 +4,34 @@ import { type Request, type Response, Router } from 'express'
 import multer from 'multer'
 import * as z from 'zod'
 
-import type { Media } from '@/features/media/schemas/media.schema'
+import { LIBRARY_SOURCES, type Media } from '@/features/media/schemas/media.schema'
 import { getMediaType, MAX_SIZE_BYTES, MEDIA_TYPES } from '@/features/media/utils/media-type'
-import { createNullableSchema } from '@/lib/schemas'
+import { createNullableSchema, idSchema } from '@/lib/schemas'
 
-import { authorizeUser } from '../http/authorization'
+import { assertPermission, authorizeUser } from '../http/authorization'
+import { assertCapability } from '../http/capabilities'
 import { paginateItems } from '../http/pagination'
 import type { SortOrder } from '../services/sorting'
-import { getRecord, SiteError } from '../http/site-error'
+import { SiteError } from '../http/site-error'
 import { createTarget, recordActivity } from '../services/activity'
+import { getVisibleChat } from '../services/chats'
 import { getSiteTimestamp } from '../services/clock'
 import {
   createMediaFile,
   deleteMediaFile,
   findUploadedFile,
+  getLibraryItems,
   getVisibleMediaFile,
-  isMediaVisible
+  isProfilePhoto
 } from '../services/media'
 import type { MediaFile, Site } from '../site'
 
 const MEDIA_ORDER: SortOrder<Media> = { getKey: (media) => media.createdAt, isDescending: true }
 
-const mediaQuerySchema = z.object({ type: z.enum(MEDIA_TYPES).optional() })
+const mediaQuerySchema = z.object({ type: z.enum(MEDIA_TYPES).optional(), source: z.enum(LIBRARY_SOURCES).optional() })
 const uploadFieldsSchema = z.object({
   clientUploadId: z.string().optional(),
+  chatId: createNullableSchema(idSchema),
   fileName: z.string().optional(),
   width: createNullableSchema(z.coerce.number()),
   height: createNullableSchema(z.coerce.number()),
@@ -49,10 +53,11 @@ export function createMediaRouter(site: Site): Router {
 
   router.get('/media', (request, response) => {
     const user = authorizeUser(site, request, 'useMediaLibrary')
-    const { type } = mediaQuerySchema.parse(request.query)
-    const items = Array.from(site.state.mediaFiles.values(), ({ media }) => media).filter(
-      ({ id, mime }) => isMediaVisible(site, user, id) && (type === undefined || getMediaType(mime) === type)
-    )
+    const { type, source } = mediaQuerySchema.parse(request.query)
+    if (source) assertCapability(site, request, 'media_sources')
+    const items = getLibraryItems(site, user)
+      .filter(({ mime }) => type === undefined || type === getMediaType(mime))
+      .filter(({ chatId }) => source === undefined || source === (chatId === null ? 'library' : 'chats'))
     response.json(paginateItems(items, MEDIA_ORDER, request.query))
   })
 
@@ -60,16 +65,21 @@ export function createMediaRouter(site: Site): Router {
     const user = authorizeUser(site, request)
     if (!request.file) throw new SiteError(422, 'invalid_request', 'Expected a multipart field named file')
     const { originalname, mimetype, buffer } = request.file
-    const { clientUploadId, fileName = originalname, ...dimensions } = uploadFieldsSchema.parse(request.body)
-    const storedFile = clientUploadId && findUploadedFile(site, clientUploadId)
+    const { clientUploadId, chatId, fileName = originalname, ...dimensions } = uploadFieldsSchema.parse(request.body)
+    if (chatId !== null) {
+      assertCapability(site, request, 'media_sources')
+      getVisibleChat(site, user, chatId)
+    }
+    const storedFile = clientUploadId && findUploadedFile(site, user.id, chatId, clientUploadId)
     if (storedFile) return response.json(storedFile.media)
 
     const id = randomUUID()
     const file = createMediaFile(
       { id, mime: mimetype, createdAt: getSiteTimestamp(site), fileName, thumbnailUrl: null, ...dimensions },
-      buffer
+      buffer,
+      chatId
     )
-    site.state.mediaFiles.set(id, { ...file, clientUploadId })
+    site.state.mediaFiles.set(id, { ...file, upload: { userId: user.id, clientUploadId } })
     recordActivity(site, user, 'media_uploaded', createTarget(id, fileName))
     return response.status(201).json(file.media)
   })
@@ -80,7 +90,8 @@ export function createMediaRouter(site: Site): Router {
 
   router.delete('/media/:id', (request, response) => {
     const user = authorizeUser(site, request, 'deleteMedia')
-    const { media } = getRecord(site.state.mediaFiles, request.params.id)
+    const { media } = getVisibleMediaFile(site, user, request.params.id)
+    if (isProfilePhoto(site, media.id)) assertPermission(user, 'editBusinessProfile')
     deleteMediaFile(site, media.id)
     recordActivity(site, user, 'media_deleted', createTarget(media.id, media.fileName))
     response.sendStatus(204)

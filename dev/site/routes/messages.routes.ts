@@ -28,7 +28,11 @@ export function createMessagesRouter(site: Site): Router {
   router.post('/chats/:id/messages', (request, response) => {
     const user = authorizeUser(site, request)
     const storedMessage = site.state.messagesByClientId.get(request.body.clientMessageId)
-    if (storedMessage) return response.json(storedMessage)
+    if (storedMessage) {
+      // The author may have lost the chat since the first request, and still needs the confirmation.
+      if (storedMessage.authorId !== user.id) getVisibleChat(site, user, storedMessage.chatId)
+      return response.json(storedMessage)
+    }
 
     const chat = getVisibleChat(site, user, request.params.id)
     return response.status(201).json(sendMessage(site, user, chat, sendMessageRequestSchema.parse(request.body)))

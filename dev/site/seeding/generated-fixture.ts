@@ -81,5 +81,7 @@ export function generateFixture(fixture: SiteFixture, options: ResetOptions): Si
   const contactsWithoutChat = Array.from({ length: contactCount - chats.length }, (_, index) =>
     generateContact(chats.length + index, selectValue)
   )
-  return { ...fixture, chats, contactsWithoutChat }
+  // The files of the replaced chats become library files.
+  const media = shouldGenerateChats ? fixture.media.map((file) => ({ ...file, chatId: undefined })) : fixture.media
+  return { ...fixture, chats, contactsWithoutChat, media }
 }

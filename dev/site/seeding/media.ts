@@ -10,7 +10,7 @@ import type { MediaFile } from '../site'
 const FILES_DIRECTORY = path.join(__dirname, '../fixtures/files')
 
 export function seedMediaFiles(fixtures: MediaFixture[], nowMs: number): Map<string, MediaFile> {
-  const files = fixtures.map(({ file, daysAgo, thumbnailId, ...fields }, index) =>
+  const files = fixtures.map(({ file, daysAgo, thumbnailId, chatId = null, ...fields }, index) =>
     createMediaFile(
       {
         id: path.parse(file).name,
@@ -22,7 +22,8 @@ export function seedMediaFiles(fixtures: MediaFixture[], nowMs: number): Map<str
         durationMs: null,
         ...fields
       },
-      readFileSync(path.join(FILES_DIRECTORY, file))
+      readFileSync(path.join(FILES_DIRECTORY, file)),
+      chatId
     )
   )
   return new Map(files.map((file) => [file.media.id, file]))

@@ -26,11 +26,9 @@ function assertBodyLength({ body }: SendMessageRequest, minLength: number, maxLe
 }
 
 function assertSendable(site: Site, user: TeamMember, chat: Chat, request: SendMessageRequest): void {
-  if (request.type === 'template') {
-    assertPermission(user, 'sendTemplates')
-    if (request.mediaId) getVisibleMediaFile(site, user, request.mediaId)
-    return
-  }
+  // A message of any type returns the record of its `mediaId`.
+  if (request.mediaId) getVisibleMediaFile(site, user, request.mediaId)
+  if (request.type === 'template') return assertPermission(user, 'sendTemplates')
   if (request.type !== 'note' && getRemainingWindowMs(chat.lastInboundAt, getSiteTimeMs(site)) === 0) {
     throw new SiteError(409, 'window_expired', `The reply window of chat ${chat.id} has expired`)
   }
@@ -41,7 +39,8 @@ function assertSendable(site: Site, user: TeamMember, chat: Chat, request: SendM
     const target = getChatMessage(site, chat.id, request.replyToId ?? '')
     if (target.direction !== 'in') throw new SiteError(422, 'invalid_request', `Message ${target.id} is not inbound`)
   } else {
-    getVisibleMediaFile(site, user, request.mediaId ?? '')
+    if (!request.mediaId)
+      throw new SiteError(422, 'invalid_request', `A message of type ${request.type} needs a mediaId`)
     assertBodyLength(request, 0, MAX_CAPTION_LENGTH)
   }
 }

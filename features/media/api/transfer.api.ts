@@ -18,6 +18,8 @@ const UPLOAD_STALL_TIMEOUT_MS = 30_000
 export interface TransferOptions {
   onProgress?: (fraction: number) => void
   signal?: AbortSignal
+  /** The chat that an upload belongs to. Without it, the file joins the team's shared library. */
+  chatId?: string
 }
 
 interface Transfer extends TransferOptions {
@@ -109,7 +111,9 @@ export async function uploadMedia(
   if (file.sizeBytes > (client.siteProfile.getState().maxUploadBytes ?? Infinity)) throw new ApiError('too_large')
 
   const transfer = { ...options, path: file.uri, url: '/media', sizeBytes: file.sizeBytes }
-  const form = { fieldName: 'file', mime: file.mime, textFields: createTextFields(file) }
+  const textFields = createTextFields(file)
+  if (options?.chatId && client.hasCapability('media_sources')) textFields.chatId = options.chatId
+  const form = { fieldName: 'file', mime: file.mime, textFields }
   return client.trackRequest({ method: 'POST', path: transfer.url }, async () => {
     const rawResponse = await runTransfer(client, transfer, (request) =>
       uploadWithStallTimeout(fileStorage, { ...request, ...form })

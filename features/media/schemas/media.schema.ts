@@ -1,6 +1,13 @@
 import * as z from 'zod'
 
-import { createNullableSchema, createPageSchema, idSchema, numberSchema, timestampSchema } from '@/lib/schemas'
+import {
+  booleanSchema,
+  createNullableSchema,
+  createPageSchema,
+  idSchema,
+  numberSchema,
+  timestampSchema
+} from '@/lib/schemas'
 
 export const mediaSchema = z.object({
   id: idSchema,
@@ -16,7 +23,20 @@ export const mediaSchema = z.object({
 })
 export type Media = z.infer<typeof mediaSchema>
 
-export const mediaPageSchema = createPageSchema(mediaSchema)
+/** The `source` of `GET /media`: the team's shared files, or the files of chats. */
+export const LIBRARY_SOURCES = ['library', 'chats'] as const
+export type LibrarySource = (typeof LIBRARY_SOURCES)[number]
+
+/** An item of `GET /media`. Only a chat's file has `chatId`, `messageId` and `contactName`. */
+export const libraryItemSchema = mediaSchema.extend({
+  chatId: createNullableSchema(idSchema),
+  messageId: createNullableSchema(idSchema),
+  contactName: createNullableSchema(z.string()),
+  isProfilePhoto: booleanSchema.default(false)
+})
+export type LibraryItem = z.infer<typeof libraryItemSchema>
+
+export const mediaPageSchema = createPageSchema(libraryItemSchema)
 
 /** A file on the device that has not been uploaded. `uri` is a relative `FileStorage` path. */
 export const localFileSchema = mediaSchema

@@ -45,7 +45,7 @@ export function createEntryRequests(client: AccountClient, entries: OutboxEntrie
     // A proxy receives the whole file before it answers 502, so an outage would otherwise use the upload's budget.
     if (options.isRetry) await client.confirmAuthorization()
     try {
-      const media = await files.uploadFile(file, { onProgress, signal: options.signal })
+      const media = await files.uploadFile(file, { chatId: entry.chatId, onProgress, signal: options.signal })
       const content = { ...entry.content, mediaId: media.id }
       await entries.updateEntry(entry.id, { content }).catch(reportError)
       return content
