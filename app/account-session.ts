@@ -154,6 +154,7 @@ export function createAccountSession(
       watchAccountPause(client, accountStore, () => onUnauthorized(session))
       await Promise.all([
         client.siteClock.restore(),
+        client.problemLog.restore(),
         client.queryPersister.restoreQueries(),
         chatCache.restore(),
         messageStore.restore(),

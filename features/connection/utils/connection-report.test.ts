@@ -84,6 +84,16 @@ it('keeps only the newest problems', async () => {
   expect(createReport()).not.toContain('problem 0;')
 })
 
+it('keeps its problems after a restart', async () => {
+  const { sendRequest, createReport, flushCaches, restartServices } = await startApp()
+  await sendRequest({ path: '/team' }, { statusCode: 500 })
+  await flushCaches()
+
+  await restartServices()
+
+  expect(createReport()).toContain('GET /team statusCode=500')
+})
+
 it('lists no problem of another account', async () => {
   const { sendRequest, createReport, pairAccount, secondSite } = await startApp()
   await sendRequest({ path: '/team' }, { statusCode: 500 })
