@@ -87,7 +87,7 @@ test('opens at the first unread message when it is on an older page', async ({ a
   await expect(app.locateText('Item 0')).toBeInViewport()
 })
 
-test('scrolls to the messages that a stored page was missing', async ({ app, page, context, site }) => {
+test('scrolls to the first of the messages that a stored page was missing', async ({ app, page, context, site }) => {
   function addOrderMessage(orderNumber: number) {
     const body = `Add it to order ${orderNumber} on Friday. My name is Clara Dubois.`
     return site.addInboundMessage({ chatId: 'chat-11', body })
@@ -106,9 +106,9 @@ test('scrolls to the messages that a stored page was missing', async ({ app, pag
   await context.setOffline(false)
 
   await app.pressText(/^Add it to order 9003/)
-  await app.locateText('3 unread messages').waitFor()
 
-  await expect(app.locateButton('Order number: 9003')).toBeInViewport()
+  await expect(app.locateText('3 unread messages')).toBeInViewport()
+  await expect(app.locateButton('Order number: 9001')).toBeInViewport()
 })
 
 test('returns from a jump to the latest message, not to the unread divider', async ({ app, page, site }) => {
@@ -119,7 +119,7 @@ test('returns from a jump to the latest message, not to the unread divider', asy
   await app.pressText(OLDEST_MESSAGE)
   await page.getByTestId('message-highlight').waitFor()
 
-  await app.pressButton('Go to the latest message')
+  await app.pressButton(/^Go to \d+ new messages$/)
 
   await expect(app.locateText('Item 29')).toBeInViewport()
 })

@@ -29,9 +29,16 @@ export async function renderApp(options: StartOptions = {}) {
   }
 }
 
+type TestElement = Parameters<typeof fireEvent.press>[0]
+
+/** A list is transparent and ignores presses until it has reached its initial position. */
+function isInPendingList({ props, parent }: TestElement): boolean {
+  return (props.pointerEvents === 'none' && props.style?.opacity === 0) || (parent !== null && isInPendingList(parent))
+}
+
 /** Queries again after the wait, because a render can replace the element before the wait resolves. */
-async function pressElement(getElement: () => Parameters<typeof fireEvent.press>[0]) {
-  await waitFor(getElement)
+async function pressElement(getElement: () => TestElement) {
+  await waitFor(() => expect(isInPendingList(getElement())).toBe(false))
   fireEvent.press(getElement())
 }
 

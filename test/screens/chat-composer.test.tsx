@@ -160,12 +160,13 @@ describe('unsent messages', () => {
 })
 
 it('marks a chat that was opened offline as read once the connection returns', async () => {
-  const { site, chatId, adapters, addMessage } = await renderChatScreen()
+  const { site, chatId, adapters, addMessage, getSession } = await renderChatScreen()
   await pressButton('Back')
   await addMessage({ body: 'Any news?' })
   await screen.findByText('Any news?')
   act(() => adapters.connectivity.setOnline(false))
   await openChat(CUSTOMER.name)
+  await waitFor(() => expect(getSession().chatCache.getChat(chatId)?.unreadCount).toBe(0))
   await pressButton('Back')
 
   act(() => adapters.connectivity.setOnline(true))

@@ -18,7 +18,9 @@ describe('bubbles', () => {
       messages: [{ body: 'First' }, { type: 'poll' }, { type: 'location', location }, { body: 'Last' }]
     })
 
-    expect(screen.getAllByText(/^(First|This message can’t be shown\.|Hartley Studio|Last)$/)).toHaveLength(4)
+    await waitFor(() =>
+      expect(screen.getAllByText(/^(First|This message can’t be shown\.|Hartley Studio|Last)$/)).toHaveLength(4)
+    )
   })
 
   it('replaces and then removes the pill as the customer changes their reaction', async () => {
@@ -73,7 +75,7 @@ describe('unread messages', () => {
 
     await waitFor(async () => expect((await site.getChat(chatId)).unreadCount).toBe(0))
 
-    expect(screen.getByText('2 unread messages')).toBeOnTheScreen()
+    expect(await screen.findByText('2 unread messages')).toBeOnTheScreen()
   })
 
   it('leaves a message unread while the app is inactive', async () => {
@@ -107,7 +109,7 @@ describe('unread messages', () => {
     await addMessage({ body: 'Still there?' })
     await site.addFault({ pathSubstring: `${chatId}/messages`, statusCode: 503, requestCount: 100 })
     act(() => setAppState('active'))
-    await screen.findByRole('button', { name: /Couldn’t load/ })
+    await screen.findByText(/Couldn’t load messages/)
     await site.removeFaults()
 
     act(() => jest.advanceTimersByTime(RETRY_INTERVAL_MS))
@@ -123,7 +125,7 @@ describe('unread messages', () => {
     await pressText('Mark unread')
 
     await waitFor(async () => expect((await site.getChat(chatId)).unreadCount).toBe(1))
-    expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen()
+    await waitFor(() => expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen())
   })
 })
 
@@ -159,6 +161,6 @@ describe('header', () => {
     await site.updateChat(chatId, { assigneeId: 'manager' })
 
     expect(await screen.findByText('You no longer have access to this chat')).toBeOnTheScreen()
-    expect(screen.queryByText(CUSTOMER_QUESTION)).not.toBeOnTheScreen()
+    await waitFor(() => expect(screen.queryByText(CUSTOMER_QUESTION)).not.toBeOnTheScreen())
   })
 })

@@ -146,6 +146,25 @@ test('many unread messages', async ({ app, site, captureScreen }) => {
   await captureScreen('first-unread')
 })
 
+test('gaps @arabic', async ({ app, page, site, context, captureScreen }) => {
+  await app.signIn()
+  await app.openTab('Search')
+  await page.getByRole('searchbox').fill('4108')
+  await site.addFault({ pathSubstring: 'aroundMessageId', delayMs: 4000, statusCode: 500, requestCount: 2 })
+  await app.pressText(/^Booked as order 4108/)
+  await app.locateText(app.getText('conversation:gap.loading')).waitFor()
+  await captureScreen('gap-loading')
+  await app.locateText(app.getText('conversation:gap.failedTitle')).waitFor()
+  await captureScreen('gap-failed')
+  await context.setOffline(true)
+  await app.pressButton(app.getText('actions.retry'))
+  await app.locateText(app.getText('conversation:gap.offlineTitle')).waitFor()
+  await captureScreen('gap-offline')
+  await context.setOffline(false)
+  await expect(page.getByTestId('message-gap').filter({ visible: true })).toHaveCount(0)
+  await captureScreen('gap-filled')
+})
+
 test('a draft in a chat that is reassigned', async ({ app, page, site, captureScreen }) => {
   await openChat(app, 'José Álvarez', 'Agent')
   await locateComposer(page).fill('Yes, we can deliver on Saturday.')

@@ -25,14 +25,3 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 )
-
-// Jest has no layout engine, so FlashList is given a viewport that holds 30 rows.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const viewportLayout = { x: 0, y: 0, width: 390, height: 900 }
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: () => viewportLayout,
-    measureFirstChildLayout: () => viewportLayout,
-    measureItemLayout: () => ({ ...viewportLayout, height: 30 })
-  }
-})

@@ -11,3 +11,8 @@ configure({ asyncUtilTimeout: 15_000 })
 // Jest has no layout engine, so every list measures a viewport that holds 30 rows.
 View.prototype.measure = (callback) => callback(0, 0, VIEWPORT_WIDTH_DP, ROW_HEIGHT_DP, 0, 0)
 ScrollView.prototype.measure = (callback) => callback(0, 0, VIEWPORT_WIDTH_DP, VIEWPORT_HEIGHT_DP, 0, 0)
+
+// As on a phone, the scroll event follows its command asynchronously.
+ScrollView.prototype.scrollTo = function ({ x = 0, y = 0 }) {
+  queueMicrotask(() => this.props.onScroll?.({ nativeEvent: { contentOffset: { x, y } } }))
+}

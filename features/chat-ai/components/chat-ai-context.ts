@@ -5,7 +5,7 @@ import type { TimelineMessage } from '@/features/messages/utils/timeline-message
 
 export interface ChatAi {
   chat: Chat
-  /** Oldest first. Inside the message list, the messages that it shows; elsewhere, the chat's latest. */
+  /** Oldest first. */
   messages: TimelineMessage[]
   isTranslating: boolean
   toggleTranslation: () => void

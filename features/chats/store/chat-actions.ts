@@ -37,8 +37,8 @@ export function createChatActions(client: AccountClient, chatCache: ChatCache): 
     }
   }
 
-  function markRead(chatId: string, lastMessageId: string): Promise<void> {
-    return applyChange({ chatId, fields: { unreadCount: 0 } }, () => markChatRead(client, chatId, lastMessageId))
+  function markRead(chatId: string, lastMessageId: string, unreadCount = 0): Promise<void> {
+    return applyChange({ chatId, fields: { unreadCount } }, () => markChatRead(client, chatId, lastMessageId))
   }
 
   const readMarks = createReadMarks(client, chatCache, markRead)

@@ -10,7 +10,8 @@ import type { ChatCache } from './chat-cache'
 
 /** Tells the site which messages the user has seen. A mark that cannot reach the site is stored and sent later. */
 export interface ReadMarks {
-  submitMark(chatId: string, lastMessageId: string): Promise<void>
+  /** `unreadCount` is the number of customer messages after `lastMessageId`; the default is 0. */
+  submitMark(chatId: string, lastMessageId: string, unreadCount?: number): Promise<void>
   sendStoredMarks(): void
   deleteStoredMark(chatId: string): Promise<void>
 }
@@ -18,7 +19,7 @@ export interface ReadMarks {
 export function createReadMarks(
   client: AccountClient,
   chatCache: ChatCache,
-  markRead: (chatId: string, lastMessageId: string) => Promise<void>
+  markRead: (chatId: string, lastMessageId: string, unreadCount?: number) => Promise<void>
 ): ReadMarks {
   const records = client.storage.openUserData('read-marks', idSchema)
   // Keeps the deletion of a sent mark from removing a newer mark of the same chat.
@@ -26,9 +27,13 @@ export function createReadMarks(
   let mayHaveStoredMarks = true
 
   /** A refused mark is not reported: the user did not ask for it, and sync removes a chat that they have lost. */
-  async function sendMark(chatId: string, lastMessageId: string): Promise<{ shouldRetry: boolean }> {
+  async function sendMark(
+    chatId: string,
+    lastMessageId: string,
+    unreadCount?: number
+  ): Promise<{ shouldRetry: boolean }> {
     try {
-      await markRead(chatId, lastMessageId)
+      await markRead(chatId, lastMessageId, unreadCount)
       return { shouldRetry: false }
     } catch (error) {
       return { shouldRetry: !isApiError(error, 'forbidden', 'not_found', 'rejected') }
@@ -57,8 +62,8 @@ export function createReadMarks(
   return {
     sendStoredMarks,
     deleteStoredMark: records.remove,
-    async submitMark(chatId, lastMessageId) {
-      const { shouldRetry } = await sendMark(chatId, lastMessageId)
+    async submitMark(chatId, lastMessageId, unreadCount) {
+      const { shouldRetry } = await sendMark(chatId, lastMessageId, unreadCount)
       if (!shouldRetry) return
       await enqueueTask(async () => {
         await records.write(chatId, lastMessageId)

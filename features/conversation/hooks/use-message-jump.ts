@@ -4,55 +4,58 @@ import { useTranslation } from 'react-i18next'
 
 import { showToast } from '@/components/ui/toast'
 import { useMessagePage } from '@/features/messages/queries/use-queries'
-import type { Message } from '@/features/messages/schemas/message.schema'
+import type { TimelineItem } from '@/features/outbox/utils/timeline'
 import { useErrorMessage } from '@/hooks/use-error-message'
 import { isApiError } from '@/lib/network/api-error'
 import type { RootScreenProps } from '@/types/navigation'
 
 const HIGHLIGHT_DURATION_MS = 1800
 
-interface MessageJump {
-  targetMessageId: string | undefined
+export interface MessageJump {
+  /** The message to centre and highlight, once it is loaded. */
+  target: TimelineItem | undefined
   isLoadingTarget: boolean
   jumpToMessage: (messageId: string) => void
   clearTarget: () => void
 }
 
-/** Loads the message in the route's `messageId` param, and clears the param once its highlight has been shown. */
-export function useMessageJump(chatId: string, messages: Message[]): MessageJump {
+/**
+ * Loads the message in the route's `messageId` param together with its neighbours, and clears the param once its
+ * highlight has been shown among them.
+ */
+export function useMessageJump(chatId: string, items: TimelineItem[]): MessageJump {
   const { t } = useTranslation('conversation')
   const getErrorMessage = useErrorMessage()
   const navigation = useNavigation<RootScreenProps<'Chat'>['navigation']>()
-  const targetMessageId = useRoute<RootScreenProps<'Chat'>['route']>().params.messageId
-  const isTargetLoaded = targetMessageId !== undefined && messages.some(({ id }) => id === targetMessageId)
-  const isLoadingTarget = targetMessageId !== undefined && !isTargetLoaded
-  const { error, isFetched } = useMessagePage(chatId, isLoadingTarget ? { aroundMessageId: targetMessageId } : null)
-  const isTargetMissing = isLoadingTarget && isFetched
+  const { messageId } = useRoute<RootScreenProps<'Chat'>['route']>().params
+
+  const index = messageId ? items.findIndex((item) => item.type !== 'gap' && item.id === messageId) : -1
+  const target = items[index]
+  const hasNeighbors = target !== undefined && items[index - 1]?.type !== 'gap' && items[index + 1]?.type !== 'gap'
+  const page = useMessagePage(chatId, messageId && !hasNeighbors ? { aroundMessageId: messageId } : null)
+  const isComplete = hasNeighbors || (target !== undefined && page.isSuccess)
+  const isLoadingTarget = messageId !== undefined && target === undefined
+  const isTargetMissing = isLoadingTarget && page.isFetched
 
   function clearTarget(): void {
-    if (targetMessageId !== undefined) navigation.setParams({ messageId: undefined })
+    if (messageId !== undefined) navigation.setParams({ messageId: undefined })
   }
 
   const endHighlight = useEffectEvent(clearTarget)
   useEffect(() => {
-    if (!isTargetLoaded) return
+    if (!isComplete) return
     const timer = setTimeout(() => endHighlight(), HIGHLIGHT_DURATION_MS)
     return () => clearTimeout(timer)
-  }, [isTargetLoaded, targetMessageId])
+  }, [isComplete, messageId])
 
   const reportMissingTarget = useEffectEvent(() => {
-    const isNotFound = error === null || isApiError(error, 'not_found')
-    showToast({ message: isNotFound ? t('history.messageMissing') : getErrorMessage(error) })
+    const isNotFound = page.error === null || isApiError(page.error, 'not_found')
+    showToast({ message: isNotFound ? t('history.messageMissing') : getErrorMessage(page.error) })
     clearTarget()
   })
   useEffect(() => {
     if (isTargetMissing) reportMissingTarget()
   }, [isTargetMissing])
 
-  return {
-    targetMessageId,
-    isLoadingTarget,
-    clearTarget,
-    jumpToMessage: (messageId) => navigation.setParams({ messageId })
-  }
+  return { target, isLoadingTarget, clearTarget, jumpToMessage: (id) => navigation.setParams({ messageId: id }) }
 }

@@ -4,16 +4,17 @@ import { View } from 'react-native'
 
 import { Chip } from '@/components/ui/chip'
 import { Spinner } from '@/components/ui/spinner'
-import type { Timeline } from '@/features/outbox/hooks/use-timeline'
 import { isApiError } from '@/lib/network/api-error'
 
 interface HistoryStatusProps {
-  timeline: Timeline
   isLoadingTarget: boolean
+  /** A failure that no visible gap row explains. */
+  error: Error | null
+  onRetry: () => void
 }
 
-/** A page that is loading or failed to load. It floats over the list, so showing it shifts no message. */
-export function HistoryStatus({ timeline, isLoadingTarget }: HistoryStatusProps): ReactElement | null {
+/** A request that is pending or has failed. It floats over the list, so showing it shifts no message. */
+export function HistoryStatus({ isLoadingTarget, error, onRetry }: HistoryStatusProps): ReactElement | null {
   const { t } = useTranslation('conversation')
 
   if (isLoadingTarget) {
@@ -24,15 +25,14 @@ export function HistoryStatus({ timeline, isLoadingTarget }: HistoryStatusProps)
     )
   }
   // The offline banner already explains that failure.
-  if (timeline.error === null || isApiError(timeline.error, 'offline')) return null
-  if (timeline.items.some(({ type }) => type === 'gap')) return null
+  if (error === null || isApiError(error, 'offline')) return null
   return (
     <Chip
       icon='refresh'
       tone='danger'
       size='medium'
       label={t('history.loadFailed')}
-      onPress={timeline.retryRefresh}
+      onPress={onRetry}
       className='absolute top-2 max-w-[92%] self-center'
     />
   )

@@ -1,8 +1,6 @@
-import type { FlashListRef } from '@shopify/flash-list'
-import { type ReactElement, useRef, useState } from 'react'
-import { View } from 'react-native'
+import { type ReactElement, useState } from 'react'
 
-import { ChatAiContext, useChatAi } from '@/features/chat-ai/components/chat-ai-context'
+import { useChatAi } from '@/features/chat-ai/components/chat-ai-context'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { getContactName } from '@/features/contacts/utils/contact-name'
 import { MediaViewerProvider } from '@/features/media/components/viewer/media-viewer-provider'
@@ -12,17 +10,9 @@ import type { Timeline } from '@/features/outbox/hooks/use-timeline'
 import { playHaptic } from '@/lib/ui/haptics'
 
 import { useMessageJump } from '../../hooks/use-message-jump'
-import { useMessageQueued } from '../../hooks/use-message-queued'
-import { useUnreadDivider } from '../../hooks/use-unread-divider'
-import type { TimelineRow } from '../../utils/message-rows'
 import { MessageActionSheet } from '../message-actions/message-action-sheet'
 import { HistoryPlaceholder } from './history-placeholder'
-import { HistoryStatus } from './history-status'
-import { MessageList } from './message-list'
-import { ScrollToLatestButton } from './scroll-to-latest-button'
-
-/** A list at its end already shows about this many unread messages. */
-const VISIBLE_UNREAD_COUNT = 3
+import { TimelineView } from './timeline-view'
 
 interface MessageHistoryProps {
   chat: Chat
@@ -31,19 +21,14 @@ interface MessageHistoryProps {
   onReply: (message: TimelineMessage) => void
 }
 
+/** A chat's messages, with the media viewer and the actions that they open. */
 export function MessageHistory({ chat, timeline, isWindowExpired, onReply }: MessageHistoryProps): ReactElement {
-  const listRef = useRef<FlashListRef<TimelineRow>>(null)
-  const jump = useMessageJump(chat.id, timeline.messages)
-  const divider = useUnreadDivider(chat, timeline)
-  const [hasManyUnread] = useState(divider.count > VISIBLE_UNREAD_COUNT)
-  const [shouldStartAtUnread, setShouldStartAtUnread] = useState(true)
-  const chatAi = useChatAi()
+  const jump = useMessageJump(chat.id, timeline.items)
+  const isTranslating = useChatAi()?.isTranslating ?? false
   const [selectedMessageKey, setSelectedMessageKey] = useState<string | null>(null)
 
   const contactName = getContactName(chat.contact)
-  const selectedMessage = timeline.messages.find(({ key }) => key === selectedMessageKey)
-  // The list takes its position when it mounts, and the first unread message may be loaded after that.
-  const listKey = hasManyUnread ? divider.messageId : undefined
+  const selectedMessage = selectedMessageKey && timeline.messages.find(({ key }) => key === selectedMessageKey)
 
   function openActions(message: TimelineMessage): void {
     playHaptic('impact')
@@ -54,46 +39,26 @@ export function MessageHistory({ chat, timeline, isWindowExpired, onReply }: Mes
     return timeline.messages.flatMap((message) => message.media ?? message.attachment ?? [])
   }
 
-  function scrollToLatest(): void {
-    setShouldStartAtUnread(false)
-    jump.clearTarget()
-    listRef.current?.scrollToEnd({ animated: true })
-  }
-
-  useMessageQueued(chat.id, () => {
-    divider.hideDivider()
-    scrollToLatest()
-  })
-
   if (timeline.messages.length === 0) return <HistoryPlaceholder timeline={timeline} contactName={contactName} />
 
   return (
-    <View className='flex-1'>
+    <>
       <MediaViewerProvider getSources={getMediaSources}>
-        <ChatAiContext value={chatAi && { ...chatAi, messages: timeline.messages }}>
-          <MessageList
-            key={listKey}
-            listRef={listRef}
-            chatId={chat.id}
-            timeline={timeline}
-            rowProps={{
-              contactName,
-              isWindowExpired,
-              isTranslating: chatAi?.isTranslating ?? false,
-              onReply,
-              onOpenActions: openActions,
-              onQuotePress: jump.jumpToMessage
-            }}
-            firstUnreadMessageId={divider.count > 0 ? divider.messageId : undefined}
-            unreadCount={divider.count}
-            shouldStartAtUnread={shouldStartAtUnread}
-            targetMessageId={jump.targetMessageId}
-            selectedMessageKey={selectedMessageKey}
-            scrollButton={<ScrollToLatestButton latestMessages={timeline.messages} onPress={scrollToLatest} />}
-          />
-        </ChatAiContext>
+        <TimelineView
+          chat={chat}
+          timeline={timeline}
+          jump={jump}
+          rowProps={{
+            contactName,
+            isWindowExpired,
+            isTranslating,
+            onReply,
+            onOpenActions: openActions,
+            onQuotePress: jump.jumpToMessage
+          }}
+          selectedMessageKey={selectedMessageKey}
+        />
       </MediaViewerProvider>
-      <HistoryStatus timeline={timeline} isLoadingTarget={jump.isLoadingTarget} />
       {selectedMessage && (
         <MessageActionSheet
           message={selectedMessage}
@@ -103,6 +68,6 @@ export function MessageHistory({ chat, timeline, isWindowExpired, onReply }: Mes
           onClose={() => setSelectedMessageKey(null)}
         />
       )}
-    </View>
+    </>
   )
 }

@@ -1,108 +1,95 @@
-import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list'
-import { type ReactElement, type ReactNode, type RefObject, useState } from 'react'
-import { Keyboard, View } from 'react-native'
+import type { LegendListRef, LegendListRenderItemProps } from '@legendapp/list/react-native'
+import { type ReactElement, type RefObject, useLayoutEffect, useReducer, useState } from 'react'
+import { Keyboard } from 'react-native'
 
-import { VirtualList } from '@/components/common/virtual-list'
-import type { Timeline } from '@/features/outbox/hooks/use-timeline'
+import { RecyclerList } from '@/components/common/recycler-list'
+import type { TimelineItem } from '@/features/outbox/utils/timeline'
 
-import { useListPosition } from '../../hooks/use-list-position'
-import { useMarkAsRead } from '../../hooks/use-mark-as-read'
-import { createMessageRows, type TimelineRow } from '../../utils/message-rows'
-import { GapRow } from './gap-row'
-import { MessageRow, type SharedRowProps } from './message-row'
+import type { ListViewport } from '../../hooks/use-list-viewport'
 
-/** A fraction of the list's height. */
-const AUTOSCROLL_THRESHOLD = 0.2
+const CONTENT_STYLE = { paddingBottom: 10 }
+/** The list holds a visible row still when its data changes. A gap moves as it is filled, so it cannot be that row. */
+const ANCHOR_CONFIG = { data: true, shouldRestorePosition: (item: TimelineItem) => item.type !== 'gap' }
 
-interface MessageListProps {
-  listRef: RefObject<FlashListRef<TimelineRow> | null>
-  chatId: string
-  timeline: Timeline
-  rowProps: SharedRowProps
-  firstUnreadMessageId: string | undefined
-  unreadCount: number
-  /** Whether a list that mounts without a target starts at the first unread message instead of its end. */
-  shouldStartAtUnread: boolean
-  /** The message to scroll to and highlight. */
-  targetMessageId: string | undefined
-  selectedMessageKey: string | null
-  /** Shown while the newest message is out of view. */
-  scrollButton: ReactNode
+export interface ScrollTarget {
+  key: string
+  /** 0 is the top of the viewport, and 0.5 its centre. */
+  viewPosition: number
 }
 
+interface MessageListProps {
+  listRef: RefObject<LegendListRef | null>
+  viewport: ListViewport
+  items: TimelineItem[]
+  renderItem: (props: LegendListRenderItemProps<TimelineItem>) => ReactElement
+  /** The row at which the list opens; undefined for its end. */
+  initialTarget: ScrollTarget | undefined
+  /** A row that the list scrolls to, and keeps there while rows are added around it. */
+  target: ScrollTarget | undefined
+  /** Whether a list at its end stays there when rows are added or the keyboard shrinks it. */
+  shouldFollowEnd: boolean
+  onUserScroll: () => void
+}
+
+/** Positions the rows of a chat. */
 export function MessageList({
   listRef,
-  chatId,
-  timeline,
-  rowProps,
-  firstUnreadMessageId,
-  unreadCount,
-  shouldStartAtUnread,
-  targetMessageId,
-  selectedMessageKey,
-  scrollButton
+  viewport,
+  items,
+  renderItem,
+  initialTarget,
+  target,
+  shouldFollowEnd,
+  onUserScroll
 }: MessageListProps): ReactElement {
-  const { items } = timeline
-  const rows = createMessageRows(items)
-  const setVisibleMessage = useMarkAsRead(chatId, timeline.unreadMessages)
-  const findMessageIndex = (id?: string): number => items.findIndex((item) => item.type !== 'gap' && item.id === id)
-  const targetIndex = findMessageIndex(targetMessageId)
-  const unreadIndex = shouldStartAtUnread ? findMessageIndex(firstUnreadMessageId) : -1
-  const position = useListPosition(listRef, {
-    itemCount: rows.length,
-    firstItemKey: items[0]?.key,
-    targetIndex,
-    hasNewer: false
-  })
-  // Finding names and dates takes longer than rendering the bubbles, so it waits for their first frame.
-  const [hasInitialLayout, setHasInitialLayout] = useState(false)
-  const [initialIndex] = useState(targetMessageId === undefined ? unreadIndex : targetIndex)
+  const { isReady } = viewport
+  const findIndex = (row: ScrollTarget | undefined): number =>
+    row ? items.findIndex(({ key }) => key === row.key) : -1
 
-  const shouldFollowEnd = targetMessageId === undefined
+  // The list reads its initial index once. If a page shifts that row while the list is still hidden, it starts again.
+  const [initialIndex, setInitialIndex] = useState(() => findIndex(initialTarget))
+  if (!isReady && initialIndex !== findIndex(initialTarget)) setInitialIndex(findIndex(initialTarget))
 
-  function renderRow({ item, index }: ListRenderItemInfo<TimelineRow>): ReactElement {
-    if (!('message' in item)) return <GapRow chatId={chatId} gap={item} refreshState={timeline} />
-    return (
-      <MessageRow
-        {...item}
-        {...rowProps}
-        unreadCount={item.message.id === firstUnreadMessageId ? unreadCount : 0}
-        hasAiChips={hasInitialLayout}
-        isLast={index === rows.length - 1}
-        isSelected={item.message.key === selectedMessageKey}
-        isHighlighted={item.message.id === targetMessageId}
-      />
-    )
-  }
+  // A scroll to unmeasured rows uses estimated heights, so it is repeated as they are measured.
+  const [measurementCount, countMeasurement] = useReducer((count: number) => count + 1, 0)
+  const targetIndex = findIndex(target)
+  const viewPosition = target?.viewPosition
+  useLayoutEffect(() => {
+    if (!isReady || targetIndex === -1) return
+    void listRef.current?.scrollToIndex({
+      index: targetIndex,
+      viewPosition,
+      viewPositionFallback: 'start',
+      animated: false
+    })
+  }, [listRef, isReady, targetIndex, viewPosition, items.length, measurementCount])
 
   return (
-    <View className='flex-1' onLayout={position.handleContainerLayout}>
-      <VirtualList
-        ref={listRef}
-        testID='message-list'
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={(row) => ('message' in row ? row.message : row).key}
-        getItemType={(row) => ('message' in row ? row.message : row).type}
-        initialScrollIndex={initialIndex === -1 ? undefined : initialIndex}
-        maintainVisibleContentPosition={{
-          startRenderingFromBottom: true,
-          autoscrollToBottomThreshold: shouldFollowEnd ? AUTOSCROLL_THRESHOLD : undefined
-        }}
-        onViewableItemsChanged={({ viewableItems }) =>
-          setVisibleMessage(
-            viewableItems
-              .flatMap(({ item }) => ('message' in item ? item.message : []))
-              .findLast(({ outboxEntryId }) => outboxEntryId === null)
-          )
-        }
-        onLoad={() => setHasInitialLayout(true)}
-        onScroll={position.handleScroll}
-        onContentSizeChange={position.handleContentSizeChange}
-        onScrollBeginDrag={Keyboard.dismiss}
-        keyboardShouldPersistTaps='handled'
-      />
-      {!position.isNearEnd && scrollButton}
-    </View>
+    <RecyclerList
+      key={initialIndex}
+      ref={listRef}
+      testID='message-list'
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      alignItemsAtEnd
+      contentContainerStyle={CONTENT_STYLE}
+      initialScrollAtEnd={initialIndex === -1}
+      // A row that is taller than the viewport shows its start.
+      initialScrollIndex={{
+        index: initialIndex,
+        viewPosition: initialTarget?.viewPosition,
+        viewPositionFallback: 'start'
+      }}
+      maintainVisibleContentPosition={ANCHOR_CONFIG}
+      // This also selects the row that is held still: the last visible one if true, and otherwise the first.
+      maintainScrollAtEnd={shouldFollowEnd && target === undefined}
+      onItemSizeChanged={target && (() => countMeasurement())}
+      onUserScroll={onUserScroll}
+      onScrollBeginDrag={Keyboard.dismiss}
+      keyboardShouldPersistTaps='handled'
+      {...viewport.listProps}
+    />
   )
 }

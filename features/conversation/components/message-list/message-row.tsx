@@ -10,7 +10,7 @@ import { useOutbox, useUploadProgress } from '@/features/outbox/hooks/use-outbox
 import { reportError } from '@/lib/error-reporter'
 
 import { getTranslatableText, isQuotable } from '../../utils/message-actions'
-import type { MessageRowData } from '../../utils/message-rows'
+import type { RowGrouping } from '../../utils/message-rows'
 import { FailureNotice } from '../message-actions/failure-notice'
 import { BubbleColumn } from './bubble-column'
 import { DaySeparator } from './day-separator'
@@ -28,11 +28,10 @@ export interface SharedRowProps {
   onQuotePress: (messageId: string) => void
 }
 
-interface MessageRowProps extends MessageRowData, SharedRowProps {
+interface MessageRowProps extends RowGrouping, SharedRowProps {
+  message: TimelineMessage
   /** The count on the unread divider above this message; 0 for no divider. */
   unreadCount: number
-  hasAiChips: boolean
-  isLast: boolean
   isHighlighted: boolean
   /** The long-press overlay shows a copy of the bubble, so the original is hidden. */
   isSelected: boolean
@@ -43,8 +42,6 @@ export function MessageRow({
   isFirstOfDay,
   isFirstInGroup,
   unreadCount,
-  hasAiChips,
-  isLast,
   isHighlighted,
   isSelected,
   contactName,
@@ -64,7 +61,7 @@ export function MessageRow({
   }
 
   return (
-    <View className={isLast ? 'px-3 pb-2.5' : 'px-3'}>
+    <View className='px-3'>
       {isFirstOfDay && <DaySeparator timestamp={message.createdAt} />}
       {unreadCount > 0 && <UnreadDivider count={unreadCount} />}
       <View className={isFirstInGroup || unreadCount > 0 ? 'mt-2' : 'mt-0.5'} style={{ opacity: isSelected ? 0 : 1 }}>
@@ -89,7 +86,7 @@ export function MessageRow({
           </BubbleColumn>
         </SwipeToReply>
       </View>
-      {hasAiChips && <MessageAiChips message={message} />}
+      <MessageAiChips message={message} />
       {message.status === 'failed' && (
         <FailureNotice key={message.key} message={message} isWindowExpired={isWindowExpired} />
       )}

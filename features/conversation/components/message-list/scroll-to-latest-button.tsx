@@ -1,22 +1,18 @@
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { CountBadge } from '@/components/ui/count-badge'
 import { Icon } from '@/components/ui/icon'
 import { Pressable } from '@/components/ui/pressable'
-import type { Message } from '@/features/messages/schemas/message.schema'
 
 interface ScrollToLatestButtonProps {
-  latestMessages: Message[]
+  /** The unread messages that the user has not seen. */
+  count: number
   onPress: () => void
 }
 
-/** Counts the customer's messages that arrive while it is mounted. */
-export function ScrollToLatestButton({ latestMessages, onPress }: ScrollToLatestButtonProps): ReactElement {
+export function ScrollToLatestButton({ count, onPress }: ScrollToLatestButtonProps): ReactElement {
   const { t } = useTranslation('conversation')
-  const inboundMessages = latestMessages.filter((message) => message.direction === 'in')
-  const [lastSeenAt] = useState(inboundMessages.at(-1)?.createdAt ?? '')
-  const count = inboundMessages.filter((message) => message.createdAt > lastSeenAt).length
 
   return (
     <Pressable

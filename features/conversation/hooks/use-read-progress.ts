@@ -1,0 +1,52 @@
+import { useState } from 'react'
+
+import type { Message } from '@/features/messages/schemas/message.schema'
+import { getTimelineMessage } from '@/features/messages/utils/timeline-message'
+import type { Timeline } from '@/features/outbox/hooks/use-timeline'
+
+import { useIsOnScreen } from './use-is-on-screen'
+import type { ListViewport } from './use-list-viewport'
+
+interface ReadProgress {
+  /** The newest message from the site that the user has seen. */
+  seenMessage: Message | undefined
+  /** The first of several unread messages that arrived while the list was at its end, until it is seen. */
+  skippedMessageKey: string | undefined
+  dismissSkippedMessage: () => void
+}
+
+/** Tracks what the user has seen. While the list is beyond `skippedMessageKey`, no row counts as seen. */
+export function useReadProgress(
+  { messages, unreadMessages }: Timeline,
+  viewport: ListViewport,
+  isJumping: boolean
+): ReadProgress {
+  const isOnScreen = useIsOnScreen()
+  const [seenKeys, setSeenKeys] = useState<ReadonlySet<string>>(new Set())
+  const [batch, setBatch] = useState<{ firstKey?: string; isSkipped: boolean }>({ isSkipped: false })
+
+  const firstMessage = isOnScreen && unreadMessages.length > 1 ? unreadMessages[0] : undefined
+  const firstKey = firstMessage && getTimelineMessage(firstMessage).key
+  const isFollowingEnd = viewport.isReady && viewport.isAtEnd && !isJumping
+  const viewedKeys = isOnScreen && viewport.isReady ? viewport.viewedItems.map(({ key }) => key) : []
+
+  function dismissSkippedMessage(): void {
+    if (batch.isSkipped) setBatch({ firstKey, isSkipped: false })
+  }
+
+  if (firstKey !== batch.firstKey) {
+    const isSkipped = isFollowingEnd && firstKey !== undefined && !seenKeys.has(firstKey)
+    setBatch({ firstKey, isSkipped })
+    if (isSkipped) setSeenKeys(new Set())
+  } else if (batch.isSkipped) {
+    if (viewedKeys.some((key) => key === firstKey)) setBatch({ firstKey, isSkipped: false })
+  } else if (viewedKeys.some((key) => !seenKeys.has(key))) {
+    setSeenKeys(new Set([...seenKeys, ...viewedKeys]))
+  }
+
+  return {
+    seenMessage: messages.findLast(({ key, outboxEntryId }) => outboxEntryId === null && seenKeys.has(key)),
+    skippedMessageKey: batch.isSkipped ? batch.firstKey : undefined,
+    dismissSkippedMessage
+  }
+}
