@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
 import { Avatar } from '@/components/ui/avatar'
 import { CountBadge } from '@/components/ui/count-badge'
@@ -9,6 +9,8 @@ import { IconButton } from '@/components/ui/icon-button'
 import { Pressable } from '@/components/ui/pressable'
 import { Tag } from '@/components/ui/tag'
 import { Text } from '@/components/ui/text'
+import { LARGE_FONT_SCALE } from '@/constants/typography'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { useAccountUnreadCount } from '../hooks/use-accounts'
 import type { Account } from '../schemas/account.schema'
@@ -37,6 +39,7 @@ function AccountStatus({ account }: { account: Account }): ReactElement {
 export function AccountRow({ account, isActive, onPress, onOptionsPress }: AccountRowProps): ReactElement {
   const { t } = useTranslation('accounts')
   const unreadCount = useAccountUnreadCount(account.id)
+  const isLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE
 
   return (
     <View className='justify-center'>
@@ -53,8 +56,8 @@ export function AccountRow({ account, isActive, onPress, onOptionsPress }: Accou
             </Text>
             {isActive && <Icon name='checkmark' size={20} color='actionText' label={t('list.active')} />}
           </View>
-          <View className='flex-row items-center gap-1'>
-            <Text variant='preview' color='textMuted' numberOfLines={1} largeTextLineCount={2} className='shrink'>
+          <View className={mergeClassNames('flex-row items-center gap-1', isLargeText && 'flex-wrap')}>
+            <Text variant='preview' color='textMuted' numberOfLines={1} className='shrink'>
               {getSiteHost(account.siteUrl)}
             </Text>
             <AccountStatus account={account} />
