@@ -13,7 +13,6 @@ const UNCOMPILED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   'nativewind',
-  '@shopify/flash-list',
   '@gorhom',
   'd3-',
   'p-limit',
