@@ -33,6 +33,13 @@ export function compareByCreation(first: { createdAt: string }, second: { create
  */
 export function mergeMessages(existingMessages: Message[], addedMessages: Message[], isAddedOlder: boolean): Message[] {
   const addedById = new Map(addedMessages.map((message) => [message.id, message]))
+  const addedStart = addedMessages[0]?.createdAt ?? ''
+  // Nearly every event appends a new message, which needs no sort.
+  const isAfterExisting = addedStart > (existingMessages.at(-1)?.createdAt ?? '')
+  if (addedMessages.length === 1 && isAfterExisting && !existingMessages.some(({ id }) => addedById.has(id))) {
+    return existingMessages.concat(addedMessages)
+  }
+
   const messages: Message[] = []
   let firstSharedIndex: number | undefined
 
@@ -46,7 +53,6 @@ export function mergeMessages(existingMessages: Message[], addedMessages: Messag
     }
   }
 
-  const addedStart = addedMessages[0]?.createdAt ?? ''
   const hasSingleTimestamp = addedStart === addedMessages.at(-1)?.createdAt
   const insertionIndex = hasSingleTimestamp
     ? (firstSharedIndex ?? (isAddedOlder ? 0 : messages.length))

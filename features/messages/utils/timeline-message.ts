@@ -18,12 +18,15 @@ export interface TimelineMessage extends Message {
 const timelineMessages = new WeakMap<Message, TimelineMessage>()
 
 export function getTimelineMessage(message: Message): TimelineMessage {
-  const timelineMessage = timelineMessages.get(message) ?? {
-    ...message,
+  const knownMessage = timelineMessages.get(message)
+  if (knownMessage) return knownMessage
+
+  const timelineMessage = {
     key: message.clientMessageId ?? message.id,
     outboxEntryId: null,
     attachment: null,
-    failureReason: message.status === 'failed' ? (getReasonForErrorCode(message.errorCode) ?? 'unknown') : null
+    failureReason: message.status === 'failed' ? (getReasonForErrorCode(message.errorCode) ?? 'unknown') : null,
+    ...message
   }
   timelineMessages.set(message, timelineMessage)
   return timelineMessage

@@ -27,10 +27,12 @@ export function findUnreadMessages(history: ChatHistory, chat: ChatState, connec
   const { messages, hasOlder } = range
   const lastMessageIndex = findLastMessageIndex(range, chat)
   const countedMessages = lastMessageIndex === -1 ? messages : messages.slice(0, lastMessageIndex + 1)
-  const firstUnreadMessage = countedMessages
-    .filter(({ direction, createdAt }) => direction === 'in' && createdAt <= lastInboundAt)
-    .at(-chat.unreadCount)
-  if (firstUnreadMessage) return messages.slice(messages.indexOf(firstUnreadMessage))
+  let remainingCount = chat.unreadCount
+  const firstUnreadIndex = countedMessages.findLastIndex(({ direction, createdAt }) => {
+    if (direction === 'in' && createdAt <= lastInboundAt) remainingCount -= 1
+    return remainingCount === 0
+  })
+  if (firstUnreadIndex !== -1) return messages.slice(firstUnreadIndex)
   // "Mark unread" also raises the count of a chat in which the customer never wrote.
   return hasOlder && chat.lastInboundAt !== null ? [] : messages
 }
