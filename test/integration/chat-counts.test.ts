@@ -1,0 +1,63 @@
+import { chatKeys } from '@/features/chats/queries/keys'
+
+import { installFakeClock } from '../helpers/fake-clock'
+import { waitUntil } from '../helpers/wait-until'
+import { CHAT_ID, startWithOpenChat } from './helpers'
+
+async function startLive(options) {
+  const { app, site } = await startWithOpenChat(options)
+  const { client, sync } = app.getSession()
+  const getCounts = () => client.queryClient.getQueryData(chatKeys.counts)
+  const waitForSiteCounts = () =>
+    waitUntil(async () => expect(getCounts()).toMatchObject(await site.requestAsAdmin('GET', '/chats/counts')))
+  await waitUntil(() => expect(sync.state.getState().isLive && getCounts()).toBeTruthy())
+  const request = jest.spyOn(client, 'request')
+  const countRequests = () => request.mock.calls.filter(([{ path }]) => path === '/chats/counts').length
+  return { app, site, getCounts, waitForSiteCounts, countRequests }
+}
+
+it.each([
+  ['an inbound message', (site) => site.addInboundMessage({ chatId: 'chat-21', body: 'Hello' })],
+  ['a new customer', (site) => site.addInboundMessage({ contact: { phone: '+12025550190' }, body: 'Hello' })],
+  ['an assignment', (site) => site.updateChat(CHAT_ID, { assigneeId: 'admin' })],
+  ['a closing with a topic', (site) => site.updateChat(CHAT_ID, { status: 'closed', topic: 'other' })]
+])('matches the site’s counts after %s, without a request', async (_change, changeSite) => {
+  const { site, waitForSiteCounts, countRequests } = await startLive()
+
+  await changeSite(site)
+
+  await waitForSiteCounts()
+  expect(countRequests()).toBe(0)
+})
+
+it('subtracts a chat that an Agent loses', async () => {
+  const { site, getCounts } = await startLive({ role: 'agent' })
+  const expectedCount = getCounts().all - 1
+
+  await site.updateChat(CHAT_ID, { assigneeId: 'manager' })
+
+  await waitUntil(() => expect(getCounts().all).toBe(expectedCount))
+})
+
+it('asks the site once after several changes to chats that are not cached', async () => {
+  installFakeClock()
+  const { app, site, waitForSiteCounts, countRequests } = await startLive({ siteData: { chatCount: 200 } })
+  for (const chatId of ['chat-150', 'chat-151', 'chat-152']) await site.updateChat(chatId, { status: 'closed' })
+  await waitUntil(() => expect(app.getSession().chatCache.getChat('chat-152')).toBeDefined())
+
+  jest.advanceTimersByTime(30_000)
+
+  await waitForSiteCounts()
+  expect(countRequests()).toBe(1)
+})
+
+it('updates the counts of an inactive account within a minute', async () => {
+  installFakeClock()
+  const { app, site, waitForSiteCounts } = await startLive()
+  await app.pairAccount(app.secondSite, 'admin')
+  await site.addInboundMessage({ chatId: 'chat-21', body: 'Hello' })
+
+  jest.advanceTimersByTime(60_000)
+
+  await waitForSiteCounts()
+})
