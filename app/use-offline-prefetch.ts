@@ -1,13 +1,28 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { useEffect, useState } from 'react'
 
 import { useAccountClient } from '@/context/account-client-context'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
+import { useChatCache } from '@/features/chats/store/chat-cache'
 import { getContactListOptions } from '@/features/contacts/queries/options'
 import { getSavedRepliesOptions } from '@/features/saved-replies/queries/options'
 import { getTemplatesOptions } from '@/features/templates/queries/options'
 
 /** Only what the phone lacks is fetched. Each screen refreshes its own data when it opens. */
 const PREFETCH_OPTIONS = { notifyOnChangeProps: [], staleTime: Infinity }
+/** A launch has more urgent requests than the one for contacts, which are not stored. */
+const LAUNCH_DURATION_MS = 15_000
+
+/** Is true at once for an account without cached chats, which has nothing to catch up on. */
+function useIsLaunchOver(): boolean {
+  const chatCache = useChatCache()
+  const [isOver, setIsOver] = useState(() => chatCache.getChats().length === 0)
+  useEffect(() => {
+    const timer = setTimeout(() => setIsOver(true), LAUNCH_DURATION_MS)
+    return () => clearTimeout(timer)
+  }, [])
+  return isOver
+}
 
 /** Loads saved replies, templates and the first contacts ahead of their screens, which then open without a request. */
 export function useOfflinePrefetch(): void {
@@ -15,5 +30,5 @@ export function useOfflinePrefetch(): void {
   const canSendTemplates = usePermission('sendTemplates')
   useQuery({ ...getSavedRepliesOptions(client), ...PREFETCH_OPTIONS })
   useQuery({ ...getTemplatesOptions(client), ...PREFETCH_OPTIONS, enabled: canSendTemplates })
-  useInfiniteQuery({ ...getContactListOptions(client), ...PREFETCH_OPTIONS })
+  useInfiniteQuery({ ...getContactListOptions(client), ...PREFETCH_OPTIONS, enabled: useIsLaunchOver() })
 }
