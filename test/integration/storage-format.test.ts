@@ -6,6 +6,7 @@ import { getTemplatesOptions } from '@/features/templates/queries/options'
 
 import format1Cache from '../fixtures/storage-format-1-cache.json'
 import sample from '../fixtures/storage-format-1.json'
+import format2Cache from '../fixtures/storage-format-2-cache.json'
 import { observeChat } from '../helpers/chat-observer'
 import { installFakeClock } from '../helpers/fake-clock'
 import { startServices } from '../helpers/services'
@@ -114,7 +115,10 @@ const CACHED_CHATS = Object.entries({ ...sample.keyValueStorage, ...format1Cache
   .map(([, chat]) => chat)
   .sort((first, second) => second.lastMessageAt.localeCompare(first.lastMessageAt))
 
-describe.each([[1, format1Cache]])('a cache of format %i', (_version, cache) => {
+describe.each([
+  [1, format1Cache],
+  [2, { ...format2Cache, [`${CACHE_PREFIX}chats:chat-1`]: null }]
+])('a cache of format %i', (_version, cache) => {
   it('restores every chat', async () => {
     const { chatCache } = (await openSample(cache)).getSession()
 
