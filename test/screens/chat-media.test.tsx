@@ -93,6 +93,7 @@ describe('attachments', () => {
     await waitFor(() => expect(screen.getByLabelText('Cancel upload')).toHaveAccessibilityValue({ text: '50%' }))
 
     await pressButton('Cancel upload')
+    await pressButton('Delete')
 
     await waitFor(() => expect(app.adapters.media.fileStorage.listPaths().join()).not.toContain('menu.pdf'))
     await waitFor(() => expect(screen.queryByText('menu.pdf')).not.toBeOnTheScreen())

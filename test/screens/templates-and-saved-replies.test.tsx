@@ -71,7 +71,7 @@ describe('templates', () => {
 
   it('deletes the picked copy of a header document after sending', async () => {
     const { adapters, getSession } = await sendQuoteTemplate()
-    const pickedDirectory = getAccountDirectories(getSession().client.accountId).selected
+    const pickedDirectory = getAccountDirectories(getSession().client.accountId).unsent
 
     await waitFor(() => expect(adapters.media.fileStorage.listPaths().join()).not.toContain(pickedDirectory))
   })

@@ -2,13 +2,12 @@ import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { useDiscardGuard } from '@/components/common/discard-guard'
 import { useToastOffset } from '@/components/ui/toast'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 
-import { useAttachmentSelection } from '../hooks/use-attachment-selection'
 import type { ComposerControls } from '../hooks/use-composer-controls'
+import { useDraftFlush } from '../hooks/use-draft-flush'
 import { ExpiredWindowBar } from './expired-window-bar'
 import { NoteComposer } from './note-composer'
 import { ReplyComposer } from './reply-composer'
@@ -22,15 +21,11 @@ interface ChatFooterProps {
 
 /** The reply composer, the note composer or the expired-window bar. */
 export function ChatFooter({ chat, messages, isWindowExpired, controls }: ChatFooterProps): ReactElement {
-  const { mode, inputRef, closeNote, isRecording } = controls
+  const { mode, inputRef, closeNote } = controls
   const insets = useSafeAreaInsets()
   const [heightDp, setHeightDp] = useState(0)
   useToastOffset(heightDp)
-  // Unlike the draft, selected files are not stored. They are held here so that writing a note keeps them.
-  const selection = useAttachmentSelection()
-  const { discardDialog } = useDiscardGuard(isRecording || selection.attachments.length > 0)
-  // A recording outlives the window. Sending it then yields a failed message, which keeps the audio for a retry.
-  const canReply = !isWindowExpired || isRecording
+  useDraftFlush()
 
   return (
     <View
@@ -41,11 +36,8 @@ export function ChatFooter({ chat, messages, isWindowExpired, controls }: ChatFo
       onLayout={({ nativeEvent }) => setHeightDp(nativeEvent.layout.height - insets.bottom)}
     >
       {mode === 'note' && <NoteComposer chatId={chat.id} inputRef={inputRef} onClose={closeNote} />}
-      {mode === 'reply' && !canReply && <ExpiredWindowBar chat={chat} />}
-      {mode === 'reply' && canReply && (
-        <ReplyComposer chat={chat} messages={messages} controls={controls} selection={selection} />
-      )}
-      {discardDialog}
+      {mode === 'reply' && isWindowExpired && <ExpiredWindowBar chat={chat} />}
+      {mode === 'reply' && !isWindowExpired && <ReplyComposer chat={chat} messages={messages} controls={controls} />}
     </View>
   )
 }

@@ -9,6 +9,8 @@ import { Text } from '@/components/ui/text'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 
+import { KeptDraftNotice } from './kept-draft-notice'
+
 export function ExpiredWindowBar({ chat }: { chat: Chat }): ReactElement {
   const { t } = useTranslation('composer')
   const navigation = useNavigation()
@@ -22,6 +24,7 @@ export function ExpiredWindowBar({ chat }: { chat: Chat }): ReactElement {
           {t(chat.lastInboundAt === null ? 'window.notStarted' : 'window.ended')}
         </Text>
       </View>
+      <KeptDraftNotice chatId={chat.id} />
       {canSendTemplates ? (
         <Button
           icon='reader-outline'

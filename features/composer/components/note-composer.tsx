@@ -51,7 +51,7 @@ export function NoteComposer({ chatId, inputRef, onClose }: NoteComposerProps): 
           color='noteText'
           placeholderColor='noteAccent'
           value={text}
-          onChangeText={(newText) => outbox.drafts.updateDraft(chatId, 'note', { text: newText })}
+          onChangeText={(newText) => outbox.drafts.setTypedText(chatId, 'note', newText)}
           className='bg-note-accent/10'
         />
         <SendButton kind='note' isDisabled={length === 0 || length > MAX_TEXT_LENGTH} onPress={addNote} />

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react'
+import { useStore } from 'zustand'
 
 import { AiBar } from '@/features/chat-ai/components/ai-bar'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
@@ -7,30 +8,33 @@ import { useDraft, useDrafts } from '@/features/outbox/hooks/use-draft'
 import { SavedReplyDropdown } from '@/features/saved-replies/components/saved-reply-dropdown'
 import { getShortcutInput } from '@/features/saved-replies/utils/saved-reply-search'
 
-import type { AttachmentSelection } from '../hooks/use-attachment-selection'
 import type { ComposerControls } from '../hooks/use-composer-controls'
 import { useReplySender } from '../hooks/use-reply-sender'
+import { useVoiceRecording } from '../hooks/use-voice-recording'
 import { SelectedAttachmentStrip } from './attachments/selected-attachment-strip'
 import { CollisionDialog } from './collision-dialog'
 import { ComposerPanel } from './composer-panel'
 import { DraftQuote } from './draft-quote'
 import { ReplyInputRow } from './reply-input-row'
+import { DraftVoiceNote } from './voice/draft-voice-note'
 import { VoiceRecorder } from './voice/voice-recorder'
 
 interface ReplyComposerProps {
   chat: Chat
   messages: TimelineMessage[]
   controls: ComposerControls
-  selection: AttachmentSelection
 }
 
-export function ReplyComposer({ chat, messages, controls, selection }: ReplyComposerProps): ReactElement {
-  const { inputRef, focusInput, openNote, isRecording, setIsRecording } = controls
+export function ReplyComposer({ chat, messages, controls }: ReplyComposerProps): ReactElement {
+  const { inputRef, focusInput, openNote } = controls
   const drafts = useDrafts()
-  const { text, replyTo } = useDraft(chat.id, 'reply')
-  const { sendDraft, sendRecording, sendSuggestion, collision } = useReplySender(chat, messages, selection)
+  const { text, replyTo, attachments, voiceNote } = useDraft(chat.id, 'reply')
+  const { sendDraft, sendVoiceNote, sendSuggestion, collision } = useReplySender(chat, messages)
+  const recording = useVoiceRecording(chat.id, sendVoiceNote)
+  const isRecording = useStore(recording.store, ({ status }) => status !== 'idle')
   const [isPanelOpen, setIsPanelOpen] = useState(false)
-  const hasAiBar = !isRecording && getShortcutInput(text) === null
+  const isInputVisible = !isRecording && voiceNote === null
+  const hasAiBar = isInputVisible && getShortcutInput(text) === null
 
   function replaceText(newText: string): void {
     drafts.updateDraft(chat.id, 'reply', { text: newText })
@@ -43,25 +47,31 @@ export function ReplyComposer({ chat, messages, controls, selection }: ReplyComp
 
   return (
     <>
-      <SavedReplyDropdown draftText={text} contact={chat.contact} onSelect={replaceText} />
+      {isInputVisible && <SavedReplyDropdown draftText={text} contact={chat.contact} onSelect={replaceText} />}
       {hasAiBar && <AiBar onSendText={sendSuggestion} onFocusInput={focusInput} />}
       {replyTo && <DraftQuote chat={chat} message={replyTo} />}
-      <SelectedAttachmentStrip attachments={selection.attachments} onRemove={selection.discardAttachment} />
-      <ReplyInputRow
-        chatId={chat.id}
-        inputRef={inputRef}
-        hasAttachments={selection.attachments.length > 0}
-        isPanelOpen={isPanelOpen}
-        onPanelChange={setIsPanelOpen}
-        onSend={sendDraft}
-        isRecording={isRecording}
-        recorder={<VoiceRecorder onRecorded={sendRecording} onActiveChange={setIsRecording} />}
+      <SelectedAttachmentStrip
+        attachments={attachments}
+        onRemove={(source) => drafts.removeAttachment(chat.id, source)}
       />
+      {voiceNote && !isRecording ? (
+        <DraftVoiceNote chatId={chat.id} voiceNote={voiceNote} onSend={sendVoiceNote} />
+      ) : (
+        <ReplyInputRow
+          chatId={chat.id}
+          inputRef={inputRef}
+          isPanelOpen={isPanelOpen}
+          onPanelChange={setIsPanelOpen}
+          onSend={sendDraft}
+          isRecording={isRecording}
+          recorder={<VoiceRecorder recording={recording} />}
+        />
+      )}
       <ComposerPanel
         chat={chat}
-        isOpen={isPanelOpen && !isRecording}
+        isOpen={isPanelOpen && isInputVisible}
         onClose={() => setIsPanelOpen(false)}
-        onAttach={selection.addAttachments}
+        onAttach={(sources) => drafts.addAttachments(chat.id, sources)}
         onInsertText={appendText}
         onAddNote={openNote}
       />

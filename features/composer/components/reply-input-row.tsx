@@ -17,8 +17,6 @@ import { SendButton } from './send-button'
 interface ReplyInputRowProps {
   chatId: string
   inputRef: Ref<TextInput>
-  /** With attachments, the draft is their caption. */
-  hasAttachments: boolean
   isPanelOpen: boolean
   onPanelChange: (isOpen: boolean) => void
   onSend: () => void
@@ -30,7 +28,6 @@ interface ReplyInputRowProps {
 export function ReplyInputRow({
   chatId,
   inputRef,
-  hasAttachments,
   isPanelOpen,
   onPanelChange,
   onSend,
@@ -42,14 +39,16 @@ export function ReplyInputRow({
   const sync = useSync()
   const drafts = useDrafts()
   const canSendTemplates = usePermission('sendTemplates')
-  const { text } = useDraft(chatId, 'reply')
+  const { text, attachments } = useDraft(chatId, 'reply')
 
+  // With attachments, the text is their caption.
+  const hasAttachments = attachments.length > 0
   const length = countCharacters(text.trim())
   const maxLength = hasAttachments ? MAX_CAPTION_LENGTH : MAX_TEXT_LENGTH
   const hasSendButton = !isRecording && (length > 0 || hasAttachments)
 
   function changeText(newText: string): void {
-    drafts.updateDraft(chatId, 'reply', { text: newText })
+    drafts.setTypedText(chatId, 'reply', newText)
     if (newText !== '') sync.sendTyping(chatId)
   }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Icon } from '@/components/ui/icon'
 import { Pressable } from '@/components/ui/pressable'
 import { getHitSlop } from '@/constants/layout'
-import type { DraftKind } from '@/features/outbox/schemas/outbox.schema'
+import type { DraftKind } from '@/features/outbox/schemas/draft.schema'
 import { mergeClassNames } from '@/lib/ui/class-names'
 
 /** Shared with the microphone, which takes this button's position. */

@@ -4,6 +4,7 @@ import { useAccountClient } from '@/context/account-client-context'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 import { useDraft, useDrafts } from '@/features/outbox/hooks/use-draft'
+import { isDraftEmpty } from '@/features/outbox/utils/draft-content'
 import { reportError } from '@/lib/error-reporter'
 
 import { findCollidingReply } from '../utils/reply-collision'
@@ -30,7 +31,7 @@ export function useCollisionGuard(chat: Chat, messages: TimelineMessage[]): Coll
   const [collision, setCollision] = useState<Collision | null>(null)
 
   // Stored with the draft, so the check also covers replies that arrive while the chat or the app is closed.
-  const isNewDraft = draft.text !== '' && draft.lastSeenMessageAt === null
+  const isNewDraft = !isDraftEmpty(draft) && draft.lastSeenMessageAt === null
   useEffect(() => {
     if (isNewDraft) drafts.updateDraft(chatId, 'reply', { lastSeenMessageAt: lastMessageAt })
   }, [chatId, drafts, isNewDraft, lastMessageAt])

@@ -3,7 +3,8 @@ import type { TextInput } from 'react-native'
 
 import { type Message, quotedMessageSchema } from '@/features/messages/schemas/message.schema'
 import { useDrafts } from '@/features/outbox/hooks/use-draft'
-import type { DraftKind } from '@/features/outbox/schemas/outbox.schema'
+import type { DraftKind } from '@/features/outbox/schemas/draft.schema'
+import { isDraftEmpty } from '@/features/outbox/utils/draft-content'
 
 export interface ComposerControls {
   mode: DraftKind
@@ -12,9 +13,6 @@ export interface ComposerControls {
   quoteMessage: (message: Message) => void
   openNote: () => void
   closeNote: () => void
-  /** Whether the reply composer holds a voice recording, which replacing that composer would discard. */
-  isRecording: boolean
-  setIsRecording: (isRecording: boolean) => void
 }
 
 /** The composer's mode and focus. It does not subscribe to the drafts, so a keystroke does not render its caller. */
@@ -22,9 +20,9 @@ export function useComposerControls(chatId: string, isWindowExpired: boolean): C
   const drafts = useDrafts()
   const inputRef = useRef<TextInput>(null)
   const [focusRequestCount, setFocusRequestCount] = useState(0)
-  const [isRecording, setIsRecording] = useState(false)
   const [mode, setMode] = useState<DraftKind>(() => {
-    const hasOnlyNoteDraft = drafts.getDraft(chatId, 'note').text !== '' && drafts.getDraft(chatId, 'reply').text === ''
+    const hasOnlyNoteDraft =
+      drafts.getDraft(chatId, 'note').text !== '' && isDraftEmpty(drafts.getDraft(chatId, 'reply'))
     return hasOnlyNoteDraft && !isWindowExpired ? 'note' : 'reply'
   })
 
@@ -48,14 +46,5 @@ export function useComposerControls(chatId: string, isWindowExpired: boolean): C
     focusInput()
   }
 
-  return {
-    mode,
-    inputRef,
-    focusInput,
-    quoteMessage,
-    openNote,
-    closeNote: () => setMode('reply'),
-    isRecording,
-    setIsRecording
-  }
+  return { mode, inputRef, focusInput, quoteMessage, openNote, closeNote: () => setMode('reply') }
 }

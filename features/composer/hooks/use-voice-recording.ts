@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next'
 import { AppState, Keyboard } from 'react-native'
 
 import { RECORDING_MIME } from '@/adapters/audio-recorder'
+import type { TemporaryFile } from '@/adapters/file-storage'
 import { showToast } from '@/components/ui/toast'
 import { useAdapters } from '@/context/adapters-context'
 import { useAccountFiles } from '@/features/media/hooks/use-account-files'
-import type { LocalFile } from '@/features/media/schemas/media.schema'
 import { playbackStore } from '@/features/media/store/playback-store'
 import { createRecordingStore, type RecordingStore } from '@/features/media/store/recording-store'
 import { showPermissionToast } from '@/features/media/utils/permission-toast'
+import { useDrafts } from '@/features/outbox/hooks/use-draft'
 import { reportError } from '@/lib/error-reporter'
 import { playHaptic } from '@/lib/ui/haptics'
 
@@ -20,34 +21,45 @@ export interface VoiceRecording {
   store: RecordingStore
   startRecording: () => void
   lockRecording: () => void
+  /** Keeps the recording in the draft. */
+  stopRecording: () => void
   sendRecording: () => void
   discardRecording: () => void
 }
 
 /** Stops the recording, and keeps it, when anything else takes over the screen or the audio session. */
 function useStopOnInterruption(store: RecordingStore): void {
-  useFocusEffect(useCallback(() => () => store.stopRecording(), [store]))
+  const stopRecording = useCallback(() => void store.stopRecording().catch(reportError), [store])
+  // The cleanup also runs on unmount.
+  useFocusEffect(useCallback(() => stopRecording, [stopRecording]))
 
   useEffect(() => {
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       // Android also reports `background` during the permission prompt, when nothing has been recorded yet.
-      if (appState === 'background' && store.getState().durationMs > 0) store.stopRecording()
+      if (appState === 'background' && store.getState().durationMs > 0) stopRecording()
     })
-    const unsubscribePlayback = playbackStore.subscribe(({ status }) => status === 'loading' && store.stopRecording())
+    const unsubscribePlayback = playbackStore.subscribe(({ status }) => status === 'loading' && stopRecording())
     return () => {
       appStateSubscription.remove()
       unsubscribePlayback()
     }
-  }, [store])
+  }, [stopRecording, store])
 }
 
-export function useVoiceRecording(onRecorded: (file: LocalFile) => void): VoiceRecording {
+/** Records into the reply draft of `chatId`. `onSend` sends the voice note of that draft. */
+export function useVoiceRecording(chatId: string, onSend: () => void): VoiceRecording {
   const { t } = useTranslation('media')
   const adapters = useAdapters().media
   const files = useAccountFiles()
-  const [store] = useState(() => createRecordingStore(adapters))
+  const drafts = useDrafts()
+
+  async function saveVoiceNote(file: TemporaryFile): Promise<void> {
+    const voiceNote = await files.storeTemporaryFile({ ...file, mime: RECORDING_MIME, fileName: VOICE_NOTE_FILE_NAME })
+    drafts.updateDraft(chatId, 'reply', { voiceNote })
+  }
+
+  const [store] = useState(() => createRecordingStore(adapters, saveVoiceNote))
   useStopOnInterruption(store)
-  useEffect(() => () => void store.discardRecording().catch(reportError), [store])
 
   function startRecording(): void {
     playbackStore.stopPlayback()
@@ -64,17 +76,16 @@ export function useVoiceRecording(onRecorded: (file: LocalFile) => void): VoiceR
     store.lockRecording()
   }
 
-  async function sendRecording(): Promise<void> {
-    const file = await store.finishRecording()
-    if (file === null) return showToast({ message: t('voice.tooShort') })
-    onRecorded(await files.storeTemporaryFile({ ...file, mime: RECORDING_MIME, fileName: VOICE_NOTE_FILE_NAME }))
+  function stopRecording(onSaved?: () => void): void {
+    store.stopRecording({ onSaved, onTooShort: () => showToast({ message: t('voice.tooShort') }) }).catch(reportError)
   }
 
   return {
     store,
     startRecording,
     lockRecording,
-    sendRecording: () => void sendRecording().catch(reportError),
+    stopRecording: () => stopRecording(),
+    sendRecording: () => stopRecording(onSend),
     discardRecording: () => void store.discardRecording().catch(reportError)
   }
 }

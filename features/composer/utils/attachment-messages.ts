@@ -1,4 +1,4 @@
-import { getSourceKey, isLocalFile, type MediaSource } from '@/features/media/schemas/media.schema'
+import { isLocalFile, type MediaSource } from '@/features/media/schemas/media.schema'
 import { getMediaType } from '@/features/media/utils/media-type'
 import type { QuotedMessage } from '@/features/messages/schemas/message.schema'
 import type { OutgoingMessage } from '@/features/outbox/schemas/outbox.schema'
@@ -6,12 +6,6 @@ import type { OutgoingMessage } from '@/features/outbox/schemas/outbox.schema'
 interface MessageOptions {
   caption: string
   replyTo: QuotedMessage | null
-}
-
-/** Appends `added` to `attachments`. A library item that is already attached is not repeated. */
-export function addAttachments(attachments: MediaSource[], added: MediaSource[]): MediaSource[] {
-  const attachedKeys = new Set(attachments.map(getSourceKey))
-  return [...attachments, ...added.filter((source) => !attachedKeys.has(getSourceKey(source)))]
 }
 
 function createMessage(source: MediaSource): OutgoingMessage {

@@ -27,7 +27,7 @@ export function Conversation({ chat }: { chat: Chat }): ReactElement {
   const isOnScreen = useIsOnScreen()
   useChatOnScreen(chat.id, isOnScreen)
 
-  const header = <ChatHeader chat={chat} onAddNote={controls.isRecording ? null : controls.openNote} />
+  const header = <ChatHeader chat={chat} onAddNote={controls.openNote} />
 
   return (
     // The keyboard covers the footer's safe-area padding, so the offset subtracts it.

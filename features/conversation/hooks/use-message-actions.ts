@@ -11,7 +11,7 @@ import { reportError } from '@/lib/error-reporter'
 
 import { getCopyableText, isQuotable } from '../utils/message-actions'
 
-type MessageAction = ComponentProps<typeof RoundAction>
+type MessageAction = ComponentProps<typeof RoundAction> & { isDeletingAttachment?: boolean }
 
 /** Returns the long-press actions that apply to `message`. */
 export function useMessageActions(
@@ -47,6 +47,7 @@ export function useMessageActions(
       icon: 'close-circle-outline',
       tone: 'danger',
       label: t('actions.cancelSending'),
+      isDeletingAttachment: Boolean(message.attachment),
       onPress: () => void outbox.discardMessage(message).catch(reportError)
     })
   }

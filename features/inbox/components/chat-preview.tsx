@@ -8,7 +8,7 @@ import type { ColorToken } from '@/constants/colors'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { DeliveryStatusIcon } from '@/features/messages/components/delivery-status-icon'
 import { useMessagePreview } from '@/features/messages/hooks/use-message-preview'
-import { useDraft } from '@/features/outbox/hooks/use-draft'
+import { useDraftPreview } from '@/features/outbox/hooks/use-draft'
 import { useTypingTeammate } from '@/features/sync/hooks/use-typing-teammate'
 
 import { useRowMessage } from '../hooks/use-row-message'
@@ -42,8 +42,8 @@ export function ChatPreview({ chat }: { chat: Chat }): ReactElement {
   const message = useRowMessage(chat)
   const messageText = useMessagePreview(message)
   const typingTeammate = useTypingTeammate(chat.id)
-  const replyDraft = useDraft(chat.id, 'reply').text.trim()
-  const noteDraft = useDraft(chat.id, 'note').text.trim()
+  const replyDraft = useDraftPreview(chat.id, 'reply')
+  const noteDraft = useDraftPreview(chat.id, 'note')
 
   if (message?.status === 'failed' && !message.isDismissed) {
     const icon = <Icon name='alert-circle' size={16} color='dangerText' />
@@ -53,7 +53,7 @@ export function ChatPreview({ chat }: { chat: Chat }): ReactElement {
     return <PreviewLine color='successText' text={t('row.replying', { name: typingTeammate.shortName })} />
   if (replyDraft || noteDraft) {
     const prefix = { text: t(replyDraft ? 'row.draft' : 'row.noteDraft'), color: 'actionText' } as const
-    return <PreviewLine prefix={prefix} text={(replyDraft || noteDraft).replace(/\s+/g, ' ')} />
+    return <PreviewLine prefix={prefix} text={replyDraft || noteDraft} />
   }
   if (!message) return <PreviewLine text={t('row.noMessages')} />
   if (message.isDismissed) return <PreviewLine text={t('row.deleted')} />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Circle } from 'react-native-svg'
@@ -9,6 +9,7 @@ import type { ColorToken } from '@/constants/colors'
 import { useThemeColors } from '@/context/theme-context'
 import { useFormatter } from '@/hooks/use-formatter'
 
+import { CancelUploadDialog } from './cancel-upload-dialog'
 import { CenteredLayer } from './centered-layer'
 
 const SIZE_DP = 44
@@ -66,12 +67,23 @@ export function TransferProgress({
   )
 }
 
+/** The progress of a queued attachment. It calls `onCancel` only after a confirmation. */
+export function UploadProgress({ progress, onCancel, color }: Omit<TransferProgressProps, 'direction'>): ReactElement {
+  const [isDialogOpen, setIsDialogOpen] = useState(false)
+  return (
+    <>
+      <TransferProgress progress={progress} direction='upload' color={color} onCancel={() => setIsDialogOpen(true)} />
+      {isDialogOpen && <CancelUploadDialog onConfirm={onCancel} onClose={() => setIsDialogOpen(false)} />}
+    </>
+  )
+}
+
 /** Covers an image while it is uploaded. */
 export function UploadCover(upload: ActiveTransfer): ReactElement {
   return (
     <CenteredLayer>
       <View className='rounded-full bg-surface p-0.5'>
-        <TransferProgress {...upload} direction='upload' />
+        <UploadProgress {...upload} />
       </View>
     </CenteredLayer>
   )

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query'
+import { useState } from 'react'
 import { useStore } from 'zustand'
 
 import { useAdapters } from '@/context/adapters-context'
@@ -20,7 +21,8 @@ export interface AudioClipControls extends ClipState {
 export function useAudioClip(source: MediaSource): AudioClipControls {
   const { audioPlayer } = useAdapters().media
   const files = useAccountFiles()
-  const clipKey = getSourceKey(source)
+  // A finished upload replaces `source` with the site's copy, while the clip may still be playing.
+  const [clipKey] = useState(getSourceKey(source))
   const clip = useStore(playbackStore, (state): ClipState => (state.clipKey === clipKey ? state : INITIAL_CLIP_STATE))
   const rate = useStore(playbackStore, (state) => state.rate)
   const { mutate: playClip, error } = useMutation({

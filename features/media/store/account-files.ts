@@ -22,9 +22,9 @@ interface DownloadOptions extends TransferOptions {
 
 /** One account's files on the device. It keeps no state in memory, so an account may have several instances. */
 export interface AccountFiles {
-  /** Moves a picked or recorded file into the account's cache. */
+  /** Moves a picked or recorded file into permanent storage. */
   storeTemporaryFile(file: IdentifiedFile): Promise<LocalFile>
-  /** Copies `file` into permanent storage, for the outbox. */
+  /** Copies `file` for the outbox, so that its owner can delete the original. */
   importFile(file: LocalFile): Promise<LocalFile>
   /** Copies the download of `media` into permanent storage, for the outbox. Resolves with null if there is none. */
   importDownload(media: Media): Promise<LocalFile | null>
@@ -33,6 +33,8 @@ export interface AccountFiles {
   /** Resolves with a URI on the device, after a download if `source` is on the site and not cached. */
   getFileUri(source: MediaSource, options?: DownloadOptions): Promise<string>
   deleteFile(file: LocalFile): Promise<void>
+  /** Deletes every picked or recorded file except `referencedFiles`. Call it before any screen can pick one. */
+  deleteOrphanedFiles(referencedFiles: LocalFile[]): Promise<void>
   deleteDownload(mediaId: string): Promise<void>
   clearDownloads(): Promise<void>
   deleteAllFiles(): Promise<void>
@@ -50,7 +52,7 @@ export function createAccountFiles(client: AccountClient, fileStorage: FileStora
   }
 
   async function importFile(file: LocalFile): Promise<LocalFile> {
-    const path = createLocalFilePath(directories.outbox, file)
+    const path = createLocalFilePath(directories.unsent, file)
     await fileStorage.copyFile(file.uri, path)
     return { ...file, uri: path }
   }
@@ -66,7 +68,7 @@ export function createAccountFiles(client: AccountClient, fileStorage: FileStora
 
   return {
     async storeTemporaryFile(file) {
-      const path = createLocalFilePath(directories.selected, file)
+      const path = createLocalFilePath(directories.unsent, file)
       await moveIntoAccount(client, fileStorage, { uri: file.uri, targetPath: path })
       return localFileSchema.parse({ ...file, uri: path })
     },
@@ -113,6 +115,15 @@ export function createAccountFiles(client: AccountClient, fileStorage: FileStora
 
     deleteFile: (file) => fileStorage.deleteDirectory(getParentDirectory(file.uri)),
 
+    async deleteOrphanedFiles(referencedFiles) {
+      // `listSubdirectories` rejects for a missing directory.
+      if ((await fileStorage.getDirectorySizeBytes(directories.unsent)) === 0) return
+      const referencedDirectories = new Set(referencedFiles.map(({ uri }) => getParentDirectory(uri)))
+      for (const { path } of await fileStorage.listSubdirectories(directories.unsent)) {
+        if (!referencedDirectories.has(path)) await fileStorage.deleteDirectory(path)
+      }
+    },
+
     async deleteDownload(mediaId) {
       await fileStorage.deleteDirectory(getDownloadDirectory(accountId, mediaId))
       void queryClient.resetQueries({ queryKey: mediaKeys.file(mediaId) })
@@ -125,12 +136,12 @@ export function createAccountFiles(client: AccountClient, fileStorage: FileStora
 
     async deleteAllFiles() {
       await fileStorage.deleteDirectory(directories.cache)
-      await fileStorage.deleteDirectory(directories.outbox)
+      await fileStorage.deleteDirectory(directories.unsent)
     },
 
     async getUsedBytes() {
       const cacheBytes = await fileStorage.getDirectorySizeBytes(directories.cache)
-      return cacheBytes + (await fileStorage.getDirectorySizeBytes(directories.outbox))
+      return cacheBytes + (await fileStorage.getDirectorySizeBytes(directories.unsent))
     }
   }
 }

@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand'
 import { type Recording, RECORDING_BITS_PER_SECOND } from '@/adapters/audio-recorder'
 import type { TemporaryFile } from '@/adapters/file-storage'
 import type { MediaAdapters } from '@/adapters/media'
+import { reportError } from '@/lib/error-reporter'
 
 import { MAX_SIZE_BYTES } from '../utils/media-type'
 
@@ -19,37 +20,45 @@ export const MAX_RECORDING_MS =
   ((MAX_SIZE_BYTES.audio * USABLE_SIZE_FRACTION * BITS_PER_BYTE) / RECORDING_BITS_PER_SECOND) * millisecondsInSecond
 
 interface RecordingState {
-  /** `held` ends on release. `locked` continues hands-free. `stopped` awaits the choice to send or delete. */
-  status: 'idle' | 'held' | 'locked' | 'stopped'
+  /** `held` ends on release. `locked` continues hands-free. `saving` lasts until `saveFile` has settled. */
+  status: 'idle' | 'held' | 'locked' | 'saving'
   durationMs: number
   /** The latest input levels from 0 to 1, oldest first. */
   levels: number[]
+}
+
+interface StopCallbacks {
+  /** Called after `saveFile` and before the status returns to `idle`. */
+  onSaved?: () => void
+  /** Called instead of `saveFile` for a recording shorter than `MIN_RECORDING_MS`, which is deleted. */
+  onTooShort?: () => void
 }
 
 export interface RecordingStore extends StoreApi<RecordingState> {
   /** Resolves with false if the microphone permission is denied. */
   startRecording(): Promise<boolean>
   lockRecording(): void
-  stopRecording(): void
-  /** Resolves with null if the recording is shorter than `MIN_RECORDING_MS`. */
-  finishRecording(): Promise<TemporaryFile | null>
+  /** Passes the recording in progress, if there is one, to `saveFile`. */
+  stopRecording(callbacks?: StopCallbacks): Promise<void>
   discardRecording(): Promise<void>
 }
 
 const IDLE_STATE: RecordingState = { status: 'idle', durationMs: 0, levels: Array<number>(LEVEL_COUNT).fill(0) }
 
-export function createRecordingStore(adapters: Pick<MediaAdapters, 'audioRecorder' | 'fileStorage'>): RecordingStore {
+export function createRecordingStore(
+  adapters: Pick<MediaAdapters, 'audioRecorder' | 'fileStorage'>,
+  saveFile: (file: TemporaryFile) => Promise<void>
+): RecordingStore {
   const { audioRecorder, fileStorage } = adapters
   const store = createStore<RecordingState>(() => IDLE_STATE)
   let pendingRecording: Promise<Recording | null> | null = null
-  let stoppedFile: Promise<TemporaryFile | null> | null = null
   let sampleTimer: ReturnType<typeof setInterval> | undefined
 
   function sampleRecording(recording: Recording): void {
     const { durationMs, levelDecibels } = recording.getStatus()
     const level = Math.min(1, Math.max(0, 1 - levelDecibels / QUIETEST_DECIBELS))
     store.setState(({ levels }) => ({ durationMs, levels: [...levels.slice(1), level] }))
-    if (durationMs >= MAX_RECORDING_MS) stopRecording()
+    if (durationMs >= MAX_RECORDING_MS) stopRecording().catch(reportError)
   }
 
   async function startRecording(): Promise<boolean> {
@@ -76,39 +85,44 @@ export function createRecordingStore(adapters: Pick<MediaAdapters, 'audioRecorde
     if (store.getState().status === 'held') store.setState({ status: 'locked' })
   }
 
-  function stopRecording(): void {
-    if (pendingRecording === null) return
-    clearInterval(sampleTimer)
-    stoppedFile = pendingRecording.then((recording) => recording?.stopRecording() ?? null)
-    pendingRecording = null
-    store.setState({ status: 'stopped' })
-  }
-
   function resetRecording(): void {
     pendingRecording = null
-    stoppedFile = null
     store.setState(IDLE_STATE)
   }
 
-  /** Resolves with the recorded file, or deletes it and resolves with null if it is shorter than `minDurationMs`. */
-  async function takeFile(minDurationMs: number): Promise<TemporaryFile | null> {
-    stopRecording()
-    const pendingFile = stoppedFile
-    resetRecording()
-    const file = await pendingFile
-    if (file === null || (file.durationMs ?? 0) >= minDurationMs) return file
-    await fileStorage.deleteTemporaryFile(file.uri)
-    return null
+  /** Resolves with the recorded file, or null if the microphone did not start. */
+  async function releaseMicrophone(): Promise<TemporaryFile | null> {
+    clearInterval(sampleTimer)
+    const start = pendingRecording
+    pendingRecording = null
+    return (await start)?.stopRecording() ?? null
   }
 
-  return {
-    ...store,
-    startRecording,
-    lockRecording,
-    stopRecording,
-    finishRecording: () => takeFile(MIN_RECORDING_MS),
-    discardRecording: async () => {
-      await takeFile(Infinity)
+  async function stopRecording({ onSaved, onTooShort }: StopCallbacks = {}): Promise<void> {
+    if (pendingRecording === null) return
+    store.setState({ status: 'saving' })
+    try {
+      const file = await releaseMicrophone()
+      if (file === null) return
+      if ((file.durationMs ?? 0) >= MIN_RECORDING_MS) {
+        await saveFile(file)
+        onSaved?.()
+      } else {
+        await fileStorage.deleteTemporaryFile(file.uri)
+        onTooShort?.()
+      }
+    } finally {
+      resetRecording()
     }
   }
+
+  async function discardRecording(): Promise<void> {
+    if (pendingRecording === null) return
+    const pendingFile = releaseMicrophone()
+    resetRecording()
+    const file = await pendingFile
+    if (file !== null) await fileStorage.deleteTemporaryFile(file.uri)
+  }
+
+  return { ...store, startRecording, lockRecording, stopRecording, discardRecording }
 }

@@ -7,13 +7,11 @@ import { getSafeFileName } from './file-name'
 export type MediaVariant = 'original' | 'thumbnail' | 'frame'
 
 interface AccountDirectories {
-  /** Attachments of queued messages. */
-  outbox: string
-  /** The parent of `downloads` and `selected`. */
+  /** Picked and recorded files, which the OS must not evict. */
+  unsent: string
+  /** The parent of `downloads`. */
   cache: string
   downloads: string
-  /** Files that the user has picked and not yet sent. */
-  selected: string
 }
 
 /** IDs are opaque and may be `..` or contain `/`. Distinct IDs yield distinct segments. */
@@ -24,12 +22,7 @@ function encodePathSegment(id: string): string {
 export function getAccountDirectories(accountId: string): AccountDirectories {
   const accountSegment = encodePathSegment(accountId)
   const cache = `cache/accounts/${accountSegment}`
-  return {
-    outbox: `documents/accounts/${accountSegment}`,
-    cache,
-    downloads: `${cache}/downloads`,
-    selected: `${cache}/selected`
-  }
+  return { unsent: `documents/accounts/${accountSegment}`, cache, downloads: `${cache}/downloads` }
 }
 
 export function getDownloadDirectory(accountId: string, mediaId: string): string {

@@ -17,7 +17,10 @@ export interface OutboxEntries {
   getEntry(entryId: string): OutboxEntry | undefined
   getAllEntries(): OutboxEntry[]
   getChatEntries(chatId: string): OutboxEntry[]
-  /** Stores all of `messages` or none. They become visible, and can be sent, only once stored. */
+  /**
+   * Stores all of `messages` or none. They become visible, and can be sent, only once stored. With a `draftId`, the
+   * entries take ownership of that draft's files; without one, they get copies.
+   */
   addEntries(chatId: string, messages: OutgoingMessage[], draftId: string | null): Promise<void>
   /** Does nothing if the entry has been deleted. */
   updateEntry(entryId: string, patch: Partial<OutboxEntry>): Promise<void>
@@ -65,14 +68,17 @@ export function createOutboxEntries(client: AccountClient, files: AccountFiles):
 
   async function storeEntries(chatId: string, messages: OutgoingMessage[], draftId: string | null): Promise<void> {
     const newEntries: OutboxEntry[] = []
+    const shouldCopyFiles = draftId === null
     try {
       for (const { clientMessageId: id = createId(), content, preview = {}, attachment: file } of messages) {
-        const attachment = file ? await files.importFile(file) : null
+        const attachment = file && shouldCopyFiles ? await files.importFile(file) : (file ?? null)
         newEntries.push({ id, chatId, content, preview, attachment, draftId, ...createQueuePosition() })
       }
       for (const entry of newEntries) await records.write(entry.id, entry)
     } catch (error) {
-      await Promise.allSettled(newEntries.map(deleteEntry))
+      await Promise.allSettled(
+        newEntries.map((entry) => (shouldCopyFiles ? deleteEntry(entry) : records.remove(entry.id)))
+      )
       throw error
     }
     newEntries.forEach((entry) => entries.setInMemory(entry.id, entry))

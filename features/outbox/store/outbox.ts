@@ -1,29 +1,25 @@
-import pLimit from 'p-limit'
 import type { StoreApi } from 'zustand/vanilla'
 import * as z from 'zod'
 
 import type { RemovedChat } from '@/features/chats/store/chat-cache'
+import { isLocalFile } from '@/features/media/schemas/media.schema'
 import type { AccountFiles } from '@/features/media/store/account-files'
 import type { MessageStore } from '@/features/messages/store/message-store'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 import { createEmitter, type Subscribe } from '@/lib/async/emitter'
-import { createId } from '@/lib/id'
+import { reportBackgroundError } from '@/lib/error-reporter'
 import type { AccountClient } from '@/lib/network/account-client'
-import { createRecordCollection, type RecordCollection } from '@/lib/storage/record-collection'
+import { createRecordCollection } from '@/lib/storage/record-collection'
 
-import {
-  DRAFT_KINDS,
-  unsentTextSchema,
-  type DraftKind,
-  type OutboxEntry,
-  type OutgoingMessage,
-  type UnsentText
-} from '../schemas/outbox.schema'
+import type { DraftKind } from '../schemas/draft.schema'
+import type { OutboxEntry, OutgoingMessage } from '../schemas/outbox.schema'
+import { getDraftSources } from '../utils/draft-content'
 import { createResendMessage, getUndeliveredMessageId } from '../utils/timeline'
-import { createDrafts, EMPTY_DRAFT, type Drafts } from './drafts'
+import { createDrafts, type Drafts } from './drafts'
 import { createEntryRequests, type EntryRequests } from './entry-requests'
 import { createOutboxEntries } from './outbox-entries'
 import { createOutboxSender, type OutboxSender } from './outbox-sender'
+import { createUnsentTexts, type UnsentTexts } from './unsent-texts'
 
 export interface Outbox extends Pick<
   OutboxSender,
@@ -34,10 +30,10 @@ export interface Outbox extends Pick<
   drafts: Drafts
   /** Undelivered messages that the user has deleted. The site keeps them; the app hides them. */
   dismissedMessageIds: StoreApi<ReadonlyMap<string, true>>
-  unsentTexts: RecordCollection<UnsentText>
+  unsentTexts: UnsentTexts
   /** Reads the stored queue and resumes sending it. */
   restore(): Promise<void>
-  /** Resolves once `messages` are stored. With `draftKind` it also clears that draft, unless it rejects. */
+  /** Resolves once `messages` are stored. With `draftKind` it removes their content from that draft, unless it rejects. */
   enqueueMessages(chatId: string, messages: OutgoingMessage[], draftKind?: DraftKind): Promise<void>
   /** Also retries the entries that failed together with `message`. */
   retryMessage(message: TimelineMessage): Promise<void>
@@ -53,18 +49,16 @@ export interface Outbox extends Pick<
 
 export function createOutbox(client: AccountClient, files: AccountFiles, messageStore: MessageStore): Outbox {
   const { storage } = client
-  const drafts = createDrafts(storage)
   const entries = createOutboxEntries(client, files)
+  const drafts = createDrafts(client, files, entries)
   const requests = createEntryRequests(client, entries, files)
   const sender = createOutboxSender({ client, entries, requests, messageStore })
   const dismissals = createRecordCollection(storage.openUserData('dismissed-messages', z.literal(true)))
-  const unsentTexts = createRecordCollection(storage.openUserData('unsent-texts', unsentTextSchema))
+  const unsentTexts = createUnsentTexts({ storage, drafts, entries, sender })
   const lateCancellations = createEmitter()
-  // An event and a sync can both report one removal.
-  const enqueueRecovery = pLimit(1)
 
   async function enqueueMessages(chatId: string, messages: OutgoingMessage[], draftKind?: DraftKind): Promise<void> {
-    if (draftKind) await drafts.consumeDraft(chatId, draftKind, (id) => entries.addEntries(chatId, messages, id))
+    if (draftKind) await drafts.queueDraft(chatId, draftKind, messages)
     else await entries.addEntries(chatId, messages, null)
     sender.sendChatEntries(chatId)
   }
@@ -82,20 +76,10 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
     await sender.discardEntry(entry)
   }
 
-  async function moveUnsentText({ chatId, chat }: RemovedChat): Promise<void> {
-    const chatEntries = entries.getChatEntries(chatId)
-    const draftKinds = DRAFT_KINDS.filter((kind) => drafts.getDraft(chatId, kind) !== EMPTY_DRAFT)
-    const entryTexts = chatEntries.flatMap(({ attachment, preview, content }) => [
-      (attachment ?? preview.media)?.fileName,
-      content.body
-    ])
-    const draftTexts = draftKinds.map((kind) => drafts.getDraft(chatId, kind).text)
-    const text = [...entryTexts, ...draftTexts].filter((part) => part?.trim()).join('\n\n')
-
-    const id = createId()
-    if (text !== '') await unsentTexts.setRecord(id, { id, contact: chat?.contact ?? null, text })
-    draftKinds.forEach((kind) => drafts.updateDraft(chatId, kind, EMPTY_DRAFT))
-    await Promise.all(chatEntries.map(sender.discardEntry))
+  function deleteOrphanedFiles(): Promise<void> {
+    const entryFiles = entries.getAllEntries().flatMap(({ attachment }) => attachment ?? [])
+    const draftFiles = [...drafts.state.getState().values()].flatMap(getDraftSources).filter(isLocalFile)
+    return files.deleteOrphanedFiles([...entryFiles, ...draftFiles])
   }
 
   return {
@@ -112,10 +96,11 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
     onMessageAccepted: sender.onMessageAccepted,
     onSendFailed: sender.onSendFailed,
     onLateCancellation: lateCancellations.subscribe,
-    recoverUnsentText: (removedChat) => enqueueRecovery(() => moveUnsentText(removedChat)),
+    recoverUnsentText: unsentTexts.recoverChat,
     async restore() {
       await Promise.all([entries.restore(), dismissals.restore(), unsentTexts.restore()])
-      await drafts.restore(new Set(entries.getAllEntries().map((entry) => entry.draftId)))
+      await drafts.restore()
+      await deleteOrphanedFiles().catch(reportBackgroundError)
       entries.getAllEntries().forEach((entry) => sender.sendChatEntries(entry.chatId))
     },
     async retryMessage(message) {

@@ -61,7 +61,7 @@ export function RecordingBar({ recording }: { recording: VoiceRecording }): Reac
       <View
         className={mergeClassNames(
           'h-2.5 w-2.5 rounded-full',
-          status === 'stopped' ? 'bg-control-border' : 'bg-danger-fill'
+          status === 'saving' ? 'bg-control-border' : 'bg-danger-fill'
         )}
       />
       <Text variant='row' role='timer' hasTabularDigits>
@@ -81,7 +81,7 @@ export function RecordingBar({ recording }: { recording: VoiceRecording }): Reac
           icon='stop-circle-outline'
           iconSize={28}
           label={t('voice.stop')}
-          onPress={() => recording.store.stopRecording()}
+          onPress={recording.stopRecording}
         />
       )}
     </View>

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 
@@ -8,22 +8,16 @@ import { Pressable } from '@/components/ui/pressable'
 import { showToast } from '@/components/ui/toast'
 import { getHitSlop } from '@/constants/layout'
 import { useCurrentUser } from '@/features/accounts/queries/use-queries'
-import type { LocalFile } from '@/features/media/schemas/media.schema'
 import { normalizeMime } from '@/features/media/utils/media-type'
 
-import { useVoiceRecording } from '../../hooks/use-voice-recording'
+import type { VoiceRecording } from '../../hooks/use-voice-recording'
 import { BUTTON_SIZE_DP } from '../send-button'
 import { RecordButton } from './record-button'
 import { RecordingBar } from './recording-bar'
+import { SendVoiceButton } from './send-voice-button'
 
 /** A site may name the codec or its container. */
 const AAC_MIMES = ['audio/aac', RECORDING_MIME]
-
-interface VoiceRecorderProps {
-  onRecorded: (file: LocalFile) => void
-  /** Reports whether a recording exists, which unmounting would discard. */
-  onActiveChange: (isActive: boolean) => void
-}
 
 /** A site that lists no types, or whose list is not known yet, is assumed to accept AAC. */
 function isAacAccepted(acceptedAudioTypes: string[] = []): boolean {
@@ -31,18 +25,11 @@ function isAacAccepted(acceptedAudioTypes: string[] = []): boolean {
 }
 
 /** The last child of the composer row. While recording, its bar covers that row. */
-export function VoiceRecorder({ onRecorded, onActiveChange }: VoiceRecorderProps): ReactElement {
+export function VoiceRecorder({ recording }: { recording: VoiceRecording }): ReactElement {
   const { t } = useTranslation('media')
   const acceptedAudioTypes = useCurrentUser().data?.acceptedAudioTypes
-  const recording = useVoiceRecording(onRecorded)
   const status = useStore(recording.store, (state) => state.status)
   const isActive = status !== 'idle'
-
-  useEffect(() => {
-    if (!isActive) return
-    onActiveChange(true)
-    return () => onActiveChange(false)
-  }, [isActive, onActiveChange])
 
   if (!isActive && !isAacAccepted(acceptedAudioTypes)) {
     return (
@@ -62,9 +49,7 @@ export function VoiceRecorder({ onRecorded, onActiveChange }: VoiceRecorderProps
       {status === 'idle' || status === 'held' ? (
         <RecordButton recording={recording} isHeld={status === 'held'} />
       ) : (
-        <Pressable aria-label={t('voice.send')} hitSlop={getHitSlop(BUTTON_SIZE_DP)} onPress={recording.sendRecording}>
-          <IconCircle icon='send' tone='actionFill' size={BUTTON_SIZE_DP} iconSize={18} />
-        </Pressable>
+        <SendVoiceButton onPress={recording.sendRecording} />
       )}
     </>
   )

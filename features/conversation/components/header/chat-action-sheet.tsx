@@ -11,7 +11,7 @@ import { useFormatter } from '@/hooks/use-formatter'
 
 interface ChatActionSheetProps {
   chat: Chat
-  onAddNote: (() => void) | null
+  onAddNote: () => void
   onOpenSheet: (sheetName: 'followUp' | 'topic') => void
   onClose: () => void
 }
@@ -55,11 +55,9 @@ export function ChatActionSheet({ chat, onAddNote, onOpenSheet, onClose }: ChatA
       label: t('menu.addReminder'),
       onPress: () => navigation.navigate('ReminderForm', { chatId })
     },
-    { icon: 'mail-unread-outline', label: t('menu.markUnread'), onPress: leaveAsUnread }
+    { icon: 'mail-unread-outline', label: t('menu.markUnread'), onPress: leaveAsUnread },
+    { icon: 'eye-off-outline', iconTone: 'note', label: t('menu.addNote'), onPress: onAddNote }
   ]
-  if (onAddNote) {
-    actions.push({ icon: 'eye-off-outline', iconTone: 'note', label: t('menu.addNote'), onPress: onAddNote })
-  }
   if (chatAi) {
     const translationLabel = t(chatAi.isTranslating ? 'ai:translation.hide' : 'ai:translation.show')
     actions.push(

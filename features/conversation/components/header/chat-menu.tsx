@@ -11,8 +11,7 @@ import { ChatActionSheet } from './chat-action-sheet'
 
 export interface ChatMenuProps {
   chat: Chat
-  /** Null hides the action. */
-  onAddNote: (() => void) | null
+  onAddNote: () => void
 }
 
 /** The header's overflow button and the sheets that it opens. */

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 
 import { RoundAction } from '@/components/ui/round-action'
 import { Sheet } from '@/components/ui/sheet'
+import { CancelUploadDialog } from '@/features/media/components/cancel-upload-dialog'
 import { MessageBubble } from '@/features/messages/components/message-bubble'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 
@@ -30,6 +31,10 @@ export function MessageActionSheet({
 }: MessageActionSheetProps): ReactElement {
   const { height } = useWindowDimensions()
   const actions = useMessageActions(message, isWindowExpired, onReply)
+  const [isConfirming, setIsConfirming] = useState(false)
+
+  const deletion = actions.find(({ isDeletingAttachment }) => isDeletingAttachment)
+  if (isConfirming && deletion) return <CancelUploadDialog onConfirm={deletion.onPress} onClose={onClose} />
 
   const accessory = (
     <View className='gap-2 px-3 pb-2'>
@@ -48,11 +53,12 @@ export function MessageActionSheet({
   return (
     <Sheet isOpen accessory={accessory} onClose={onClose}>
       <View className='flex-row flex-wrap justify-evenly px-3'>
-        {actions.map(({ onPress, ...action }) => (
+        {actions.map(({ onPress, isDeletingAttachment, ...action }) => (
           <RoundAction
             key={action.label}
             {...action}
             onPress={() => {
+              if (isDeletingAttachment) return setIsConfirming(true)
               onClose()
               onPress()
             }}

@@ -13,7 +13,7 @@ import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { type AudioClipControls, useAudioClip } from '../../hooks/use-audio-clip'
 import { useShareMedia } from '../../hooks/use-export-media'
-import { TransferProgress } from '../transfer-progress'
+import { UploadProgress } from '../transfer-progress'
 import { CARD_CLASSES, type ContentProps } from './content-props'
 import { DeletedContent } from './deleted-content'
 import { NoticeCard } from './notice-card'
@@ -65,24 +65,24 @@ export function AudioContent(props: AudioContentProps): ReactElement {
   const duration = clip.durationMs > 0 ? formatTimer(clip.durationMs) : t('types.audio')
   return (
     <View className='flex-row items-center gap-2 px-1.5 py-1'>
-      {upload ? (
-        <TransferProgress {...upload} direction='upload' color='bubbleLink' />
-      ) : (
-        <PlaybackButton clip={clip} onLongPress={onLongPress} />
-      )}
+      <PlaybackButton clip={clip} onLongPress={onLongPress} />
       <View className='w-[196px] shrink grow'>
         <View className='flex-row items-center gap-2'>
           <SeekBar positionMs={clip.positionMs} durationMs={clip.durationMs} onSeek={clip.seekTo} />
-          <Pressable
-            aria-label={t('audio.speedLabel', { rate: clip.rate })}
-            hitSlop={getHitSlop(24)}
-            onPress={clip.cycleRate}
-            className={mergeClassNames('min-w-9 items-center rounded-full px-1.5 py-1', CARD_CLASSES[direction])}
-          >
-            <Text variant='caption' className='font-semibold'>
-              {t('audio.speed', { rate: clip.rate })}
-            </Text>
-          </Pressable>
+          {upload ? (
+            <UploadProgress {...upload} color='bubbleLink' />
+          ) : (
+            <Pressable
+              aria-label={t('audio.speedLabel', { rate: clip.rate })}
+              hitSlop={getHitSlop(24)}
+              onPress={clip.cycleRate}
+              className={mergeClassNames('min-w-9 items-center rounded-full px-1.5 py-1', CARD_CLASSES[direction])}
+            >
+              <Text variant='caption' className='font-semibold'>
+                {t('audio.speed', { rate: clip.rate })}
+              </Text>
+            </Pressable>
+          )}
         </View>
         <View className='flex-row flex-wrap items-center justify-between gap-x-2'>
           <Text variant='caption' color='bubbleMetadata' hasTabularDigits className='font-normal'>

@@ -12,7 +12,7 @@ import { mergeClassNames } from '@/lib/ui/class-names'
 import { useOpenFile } from '../../hooks/use-export-media'
 import { getExtension, getFileName } from '../../utils/file-name'
 import { BUBBLE_CONTENT_WIDTH_DP } from '../../utils/preview'
-import { TransferProgress } from '../transfer-progress'
+import { TransferProgress, UploadProgress } from '../transfer-progress'
 import { CARD_CLASSES, type ContentProps } from './content-props'
 import { DeletedContent } from './deleted-content'
 
@@ -55,7 +55,8 @@ export function FileContent({ source, direction, upload, onLongPress }: ContentP
           </View>
         )}
       </Pressable>
-      {transfer && <TransferProgress {...transfer} direction={upload ? 'upload' : 'download'} color='bubbleLink' />}
+      {upload && <UploadProgress {...upload} color='bubbleLink' />}
+      {!upload && download && <TransferProgress {...download} direction='download' color='bubbleLink' />}
     </View>
   )
 }

@@ -1,0 +1,229 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { setStringAsync } from 'expo-clipboard'
+
+import { setAppState } from '../helpers/app-state'
+import { CUSTOMER, openChat, renderChatScreen, typeDraft } from '../helpers/chat-screen'
+import { pressButton } from '../helpers/render-app'
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }))
+
+const MENU_FILE = { fileName: 'menu.pdf', mime: 'application/pdf' }
+const KEPT_DRAFT_TEXT = 'Your draft is kept for when the customer writes.'
+
+async function pickFile(app, file = MENU_FILE) {
+  app.adapters.media.filePicker.selectFiles([file])
+  await pressButton('Attach')
+  await pressButton('File')
+}
+
+async function renderWithPickedFile(file = MENU_FILE) {
+  const app = await renderChatScreen()
+  await pickFile(app, file)
+  await screen.findByLabelText(`Remove ${file.fileName}`)
+  return app
+}
+
+function startRecording() {
+  fireEvent(screen.getByLabelText('Record voice note', { includeHiddenElements: true }), 'accessibilityAction')
+}
+
+async function renderWithVoiceNote() {
+  const app = await renderChatScreen()
+  startRecording()
+  await pressButton('Stop recording')
+  await screen.findByLabelText('Play voice note')
+  return app
+}
+
+function expireWindow({ site, chatId }) {
+  return site.updateChat(chatId, { lastInboundAt: new Date(0).toISOString() })
+}
+
+describe('typed text', () => {
+  it.each([
+    ['the user leaves the chat', () => pressButton('Back')],
+    ['the app moves to the background', () => act(() => setAppState('background'))]
+  ])('is stored at once when %s', async (_event, leave) => {
+    const { values } = (await renderChatScreen()).adapters.keyValueStorage
+    await typeDraft('It')
+    await typeDraft('It left this morning')
+
+    await leave()
+    await act(() => new Promise(setImmediate))
+
+    expect([...values.values()].join()).toContain('It left this morning')
+  })
+
+  it('is copied without the note, which is labelled, when the user loses the chat', async () => {
+    const { site, chatId, getSession } = await renderChatScreen({ role: 'agent' })
+    await typeDraft('Refund sent')
+    act(() => getSession().outbox.drafts.updateDraft(chatId, 'note', { text: 'Second complaint' }))
+    await site.updateChat(chatId, { assigneeId: 'manager' })
+
+    await pressButton('Copy text')
+    await pressButton('Copy note')
+
+    expect(jest.mocked(setStringAsync).mock.calls).toEqual([['Refund sent'], ['Private note: Second complaint']])
+  })
+})
+
+describe('a picked file', () => {
+  it('marks the chat’s row as a draft after leaving', async () => {
+    await renderWithPickedFile()
+
+    await pressButton('Back')
+
+    expect(await screen.findByText('Draft:')).toBeOnTheScreen()
+    expect(screen.getByText('File')).toBeOnTheScreen()
+  })
+
+  it('returns after a restart', async () => {
+    const { restartApp } = await renderWithPickedFile()
+
+    await restartApp()
+    await openChat(CUSTOMER.name)
+
+    expect(screen.getByLabelText('Remove menu.pdf')).toBeOnTheScreen()
+  })
+
+  it('joins the draft if its conversion ends after the user has left', async () => {
+    const app = await renderChatScreen()
+    const { imageConverter, fileStorage } = app.adapters.media
+    let finishConversion
+    imageConverter.encodeJpeg = () => new Promise((resolve) => (finishConversion = resolve))
+    await pickFile(app, { fileName: 'roses.heic', mime: 'image/heic' })
+    await waitFor(() => expect(finishConversion).toBeDefined())
+    await pressButton('Dismiss')
+    await pressButton('Back')
+
+    finishConversion(fileStorage.createTemporaryFile())
+
+    expect(await screen.findByText('Draft:')).toBeOnTheScreen()
+  })
+
+  it('stays through a cache reset', async () => {
+    const { site, getSession } = await renderWithPickedFile()
+    await site.sendControl('cursor-expirations')
+
+    await getSession().sync.synchronize()
+
+    expect(screen.getByLabelText('Remove menu.pdf')).toBeOnTheScreen()
+  })
+
+  it('stays when a voice note that was recorded during its preparation is sent', async () => {
+    await pickFile(await renderChatScreen())
+    startRecording()
+    await screen.findByLabelText('Remove menu.pdf')
+
+    await pressButton('Send voice note')
+
+    await screen.findByLabelText('Sent')
+    expect(screen.getByLabelText('Remove menu.pdf')).toBeOnTheScreen()
+  })
+
+  it('returns when the customer reopens an expired window', async () => {
+    const app = await renderWithPickedFile()
+    await expireWindow(app)
+    await screen.findByText(KEPT_DRAFT_TEXT)
+
+    await app.addMessage({ body: 'Any news?' })
+
+    expect(await screen.findByLabelText('Remove menu.pdf')).toBeOnTheScreen()
+  })
+
+  it('can be deleted while the window is expired', async () => {
+    const app = await renderWithPickedFile()
+    await expireWindow(app)
+
+    await pressButton('Delete draft')
+    await pressButton('Delete')
+
+    await waitFor(() => expect(app.adapters.media.fileStorage.listPaths()).toEqual([]))
+  })
+})
+
+describe('a voice note in the draft', () => {
+  it('plays before it is sent', async () => {
+    const { audioPlayer } = (await renderWithVoiceNote()).adapters.media
+
+    await pressButton('Play voice note')
+
+    await waitFor(() => expect(audioPlayer.clips).toMatchObject([{ isPlaying: true }]))
+  })
+
+  it('can be sent after a restart', async () => {
+    const { restartApp, site, chatId } = await renderWithVoiceNote()
+    await restartApp()
+    await openChat(CUSTOMER.name)
+
+    await pressButton('Send voice note')
+
+    await screen.findByLabelText('Sent')
+    expect((await site.getMessages(chatId)).at(-1)).toMatchObject({ type: 'audio' })
+  })
+
+  it('results from leaving the chat while recording', async () => {
+    await renderChatScreen()
+    startRecording()
+
+    await pressButton('Back')
+
+    expect(await screen.findByText('Voice note')).toBeOnTheScreen()
+  })
+
+  it('results from the window expiring while recording', async () => {
+    const app = await renderChatScreen()
+    startRecording()
+
+    await expireWindow(app)
+
+    expect(await screen.findByText(KEPT_DRAFT_TEXT)).toBeOnTheScreen()
+  })
+})
+
+describe('a queued voice note', () => {
+  async function renderWithQueuedVoiceNote() {
+    const { adapters } = await renderWithVoiceNote()
+    act(() => adapters.connectivity.setOnline(false))
+    await pressButton('Send voice note')
+    await screen.findByLabelText('Cancel upload')
+    return adapters
+  }
+
+  it('plays', async () => {
+    const { media } = await renderWithQueuedVoiceNote()
+
+    await pressButton('Play voice note')
+
+    await waitFor(() => expect(media.audioPlayer.clips).toMatchObject([{ isPlaying: true }]))
+  })
+
+  it('can still be paused after its upload finishes', async () => {
+    const { connectivity } = await renderWithQueuedVoiceNote()
+    await pressButton('Play voice note')
+    await screen.findByLabelText('Pause voice note')
+
+    act(() => connectivity.setOnline(true))
+
+    await screen.findByLabelText('Sent')
+    expect(screen.getByLabelText('Pause voice note')).toBeOnTheScreen()
+  })
+
+  it('asks before its cancel button deletes it', async () => {
+    await renderWithQueuedVoiceNote()
+
+    await pressButton('Cancel upload')
+    await pressButton('Keep')
+
+    expect(await screen.findByLabelText('Play voice note')).toBeOnTheScreen()
+  })
+
+  it('asks before “Cancel sending” deletes it', async () => {
+    await renderWithQueuedVoiceNote()
+    fireEvent(screen.getByLabelText('Play voice note'), 'longPress')
+
+    await pressButton('Cancel sending')
+
+    expect(await screen.findByText('Delete this unsent file?')).toBeOnTheScreen()
+  })
+})
