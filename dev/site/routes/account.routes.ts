@@ -10,7 +10,7 @@ import { redeemPairingCode, revokeDevice } from '../services/pairing'
 import { getTeamMember } from '../services/team'
 import type { Site } from '../site'
 
-const pairingBodySchema = z.object({ pairingCode: z.string() })
+export const pairingBodySchema = z.object({ pairingCode: z.string() })
 
 export function createAccountRouter(site: Site): Router {
   const router = Router()

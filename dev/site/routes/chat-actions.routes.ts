@@ -14,8 +14,8 @@ import { getChatMessages } from '../services/messages'
 import { getTeamMember } from '../services/team'
 import type { Site } from '../site'
 
-const startChatBodySchema = z.object({ contactId: idSchema })
-const readBodySchema = z.object({ lastMessageId: idSchema.nullish() })
+export const startChatBodySchema = z.object({ contactId: idSchema })
+export const readBodySchema = z.object({ lastMessageId: idSchema.nullish() })
 
 function getPatchActions({ status, assigneeId, followUpAt, topic }: ChatPatch): ActivityAction[] {
   const actions: ActivityAction[] = []

@@ -12,7 +12,10 @@ import { getChangePage } from '../services/revisions'
 import { isChatVisible } from '../services/team'
 import type { Site } from '../site'
 
-const chatsQuerySchema = z.object({ filter: z.enum(CHAT_FILTERS).default('all'), topic: z.enum(TOPICS).optional() })
+export const chatsQuerySchema = z.object({
+  filter: z.enum(CHAT_FILTERS).default('all'),
+  topic: z.enum(TOPICS).optional()
+})
 
 function countChats(chats: Chat[], userId: string): ChatCounts {
   const counters = Object.entries(CHAT_FILTER_PREDICATES).map(([filter, isInFilter]) => ({

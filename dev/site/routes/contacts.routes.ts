@@ -21,7 +21,7 @@ import { findContactByPhone, getContactPage, searchContactIndex, storeContact } 
 import { createContactRecord } from '../services/records'
 import type { Site } from '../site'
 
-const contactsQuerySchema = pageQuerySchema.extend({
+export const contactsQuerySchema = pageQuerySchema.extend({
   query: z.string().max(MAX_QUERY_LENGTH).default(''),
   startLetter: z.enum(INDEX_LETTERS).optional()
 })

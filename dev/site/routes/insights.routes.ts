@@ -11,7 +11,7 @@ import type { Site } from '../site'
 const MAX_DAY_COUNT = 90
 const EMPTY_METRICS: Metrics = { chatCount: 0, responseSeconds: null }
 
-const insightsQuerySchema = z.object({
+export const insightsQuerySchema = z.object({
   dayCount: z.coerce.number().int().min(1).max(MAX_DAY_COUNT),
   timeZone: z.string().default('UTC')
 })

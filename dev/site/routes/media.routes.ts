@@ -28,8 +28,11 @@ import type { MediaFile, Site } from '../site'
 
 const MEDIA_ORDER: SortOrder<Media> = { getKey: (media) => media.createdAt, isDescending: true }
 
-const mediaQuerySchema = z.object({ type: z.enum(MEDIA_TYPES).optional(), source: z.enum(LIBRARY_SOURCES).optional() })
-const uploadFieldsSchema = z.object({
+export const mediaQuerySchema = z.object({
+  type: z.enum(MEDIA_TYPES).optional(),
+  source: z.enum(LIBRARY_SOURCES).optional()
+})
+export const uploadFieldsSchema = z.object({
   clientUploadId: z.string().optional(),
   chatId: createNullableSchema(idSchema),
   fileName: z.string().optional(),

@@ -12,7 +12,7 @@ import { getChatMessage, getChatMessages } from '../services/messages'
 import { sendMessage } from '../services/sending'
 import type { Site } from '../site'
 
-const messagesQuerySchema = pageQuerySchema.extend({ aroundMessageId: idSchema.optional() })
+export const messagesQuerySchema = pageQuerySchema.extend({ aroundMessageId: idSchema.optional() })
 
 export function createMessagesRouter(site: Site): Router {
   const router = Router()

@@ -12,7 +12,7 @@ import type { Site } from '../site'
 
 const EMPTY_GROUP = { items: [], nextCursor: null, totalCount: 0 }
 
-const searchQuerySchema = pageQuerySchema.extend({
+export const searchQuerySchema = pageQuerySchema.extend({
   query: z.string().max(MAX_QUERY_LENGTH),
   kind: z.enum(SEARCH_KINDS).optional()
 })
