@@ -1,4 +1,4 @@
-// Legend List's DOM build passes the props that only a phone knows to its element, and React warns about each.
+/* eslint-disable no-console -- Legend List's DOM build passes phone-only props to its element, and React warns about each. */
 
 const NATIVE_PROP_NAMES: unknown[] = ['keyboardDismissMode', 'keyboardShouldPersistTaps']
 
