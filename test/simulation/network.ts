@@ -3,13 +3,14 @@ import type { AxiosAdapter } from 'axios'
 import type { SiteEvent, SiteRequest } from './site-model'
 import { SimulatedSocket } from './socket'
 
-export const REQUEST_OUTCOMES = [
-  'success',
+export const OUTAGE_OUTCOMES = [
   'request-dropped',
   'response-dropped',
   '503-before-handling',
-  '502-after-handling'
+  '502-after-handling',
+  '500-before-handling'
 ] as const
+export const REQUEST_OUTCOMES = ['success', ...OUTAGE_OUTCOMES, 'reply-refused'] as const
 export type RequestOutcome = (typeof REQUEST_OUTCOMES)[number]
 
 const CONNECTION_ERROR = new Error('The connection was reset')
@@ -27,7 +28,10 @@ function takeItem<Item>(items: Item[], index: number): Item | undefined {
 export type Network = ReturnType<typeof createNetwork>
 
 /** Holds every request, response and event until a step delivers or drops it, in any order. */
-export function createNetwork(handleRequest: (request: SiteRequest) => unknown) {
+export function createNetwork(
+  handleRequest: (request: SiteRequest) => unknown,
+  onReplyError: (replyBody: string, statusCode: number) => void
+) {
   const requests: PendingRequest[] = []
   const responses: (() => void)[] = []
   const reorderedMessageIds = new Set<string>()
@@ -53,13 +57,20 @@ export function createNetwork(handleRequest: (request: SiteRequest) => unknown) 
       })
     })
 
+  function answerWithError(request: PendingRequest, statusCode: number) {
+    if (request.body?.clientMessageId) onReplyError(request.body.body, statusCode)
+    responses.push(() => request.sendResponse(statusCode, {}))
+  }
+
   function deliverRequest(index: number, outcome: RequestOutcome) {
     const request = takeItem(requests, index)
     if (!request || outcome === 'request-dropped') return
-    if (outcome === '503-before-handling') return void responses.push(() => request.sendResponse(503, {}))
+    if (outcome === '503-before-handling') return answerWithError(request, 503)
+    if (outcome === '500-before-handling') return answerWithError(request, 500)
+    if (outcome === 'reply-refused' && request.body?.clientMessageId) return answerWithError(request, 422)
 
     const body = handleRequest(request)
-    if (outcome === 'success') responses.push(() => request.sendResponse(200, body))
+    if (outcome === 'success' || outcome === 'reply-refused') responses.push(() => request.sendResponse(200, body))
     if (outcome === 'response-dropped') responses.push(request.resetConnection)
     if (outcome === '502-after-handling') responses.push(() => request.sendResponse(502, {}))
   }

@@ -12,6 +12,7 @@ import { openChatScreen, type ChatScreen } from './chat-screen'
 import { createDeliveryChecker } from './delivery-checker'
 import { createHistoryChecker } from './history-checker'
 import { createNetwork } from './network'
+import { runOutage } from './outage'
 import { createSiteModel, LONG_CHAT_ID } from './site-model'
 import type { Step } from './steps'
 
@@ -37,27 +38,28 @@ export type Simulation = Awaited<ReturnType<typeof startSimulation>>
 /** Starts a site, a network and an app that has the long chat open. */
 export async function startSimulation() {
   const adapters = createFakeAdapters()
-  const network = createNetwork((request): unknown => site.handleRequest(request))
+  const network = createNetwork(
+    (request): unknown => site.handleRequest(request),
+    (replyBody, statusCode): void => deliveryChecker.recordError(replyBody, statusCode)
+  )
   const site = createSiteModel(network.queueEvent)
   const searchResultIds = new Set<string>()
   const deliveryChecker = createDeliveryChecker(site, (id) => network.isEventReordered(id) || searchResultIds.has(id))
   const historyChecker = createHistoryChecker(site, network)
   jest.mocked(io).mockImplementation(network.createSocket as never)
   onlineManager.setOnline(true)
-  let app = await launchApp()
+  let app = await startAppProcess(adapters, network)
   let screen: ChatScreen | null = openChatScreen(app.session, LONG_CHAT_ID)
 
-  async function launchApp() {
-    const newApp = await startAppProcess(adapters, network)
-    newApp.session.outbox.onSendFailed(({ entry }) => deliveryChecker.recordFailure(entry.content.body))
-    return newApp
+  function getEntries() {
+    return [...app.session.outbox.entries.getState().values()]
   }
 
   async function relaunchApp() {
     if (app.hasCrashed()) deliveryChecker.clearShownStatuses()
     app.stopProcess()
     screen?.closeChat()
-    app = await launchApp()
+    app = await startAppProcess(adapters, network)
     // A restart during a cache reset finds no sync cursor, and drops the stored chats with their messages.
     if (app.session.chatCache.getChats().length === 0) deliveryChecker.recordCacheReset()
     screen &&= openChatScreen(app.session, screen.chatId)
@@ -72,7 +74,7 @@ export async function startSimulation() {
   function applyScreenStep(chat: ChatScreen, step: Step): unknown {
     switch (step.type) {
       case 'send': {
-        const reply = deliveryChecker.createReply(chat.chatId)
+        const reply = deliveryChecker.createReply(chat.chatId, getEntries())
         return void chat.sendText(reply.body).then(() => (reply.isQueued = true))
       }
       case 'retry': {
@@ -138,6 +140,8 @@ export async function startSimulation() {
         return
       case 'advance-time':
         return jest.advanceTimersByTimeAsync(step.durationMs)
+      case 'outage':
+        return runOutage(step, runStep, getEntries)
       case 'synchronize':
         return startTask(app.session.sync.synchronize())
       case 'reset-cache':
@@ -181,6 +185,7 @@ export async function startSimulation() {
 
     const chat = getLoadedScreen()
     if (chat) assertScreen(chat)
+    deliveryChecker.assertFailureCauses(getEntries())
     deliveryChecker.assertRowStatuses(app.session.chatCache.getChats())
   }
 

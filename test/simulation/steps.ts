@@ -1,7 +1,8 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants'
 import fc from 'fast-check'
 
 import { PAGE_SIZE } from './message-pages'
-import { REQUEST_OUTCOMES } from './network'
+import { OUTAGE_OUTCOMES, REQUEST_OUTCOMES } from './network'
 import { CHAT_IDS } from './site-model'
 
 const chatId = fc.constantFrom(...CHAT_IDS)
@@ -14,6 +15,11 @@ const eventIndex = fc.oneof(fc.constant(0), index)
 const outcome = fc.oneof(fc.constant('success' as const), fc.constantFrom(...REQUEST_OUTCOMES))
 /** Shorter than a backoff delay, longer than a cache flush, and longer than a request timeout. */
 const durationMs = fc.constantFrom(100, 1500, 20_000)
+const outageDurationMs = fc.oneof(
+  { weight: 5, arbitrary: fc.nat(30_000) },
+  { weight: 4, arbitrary: fc.nat(3 * millisecondsInMinute) },
+  { weight: 1, arbitrary: fc.nat(millisecondsInHour) }
+)
 
 function defineStep<const Type extends string, Fields>(
   type: Type,
@@ -41,6 +47,7 @@ const stepArbitrary = fc.oneof(
   defineStep('answer-all-requests', 6, { outcome }),
   defineStep('deliver-everything', 3, {}),
   defineStep('advance-time', 5, { durationMs }),
+  defineStep('outage', 1, { durationMs: outageDurationMs, outcome: fc.constantFrom(...OUTAGE_OUTCOMES) }),
   defineStep('synchronize', 3, {}),
   defineStep('reset-cache', 1, {}),
   defineStep('drop-socket', 2, {}),
