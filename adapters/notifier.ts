@@ -1,5 +1,5 @@
-/** `message` offers Reply, `reminder` offers Mark done, `notice` offers no action. */
-export const NOTIFICATION_KINDS = ['message', 'reminder', 'notice'] as const
+/** `message` offers Reply and `reminder` Mark done. A `notice` of a failure and a team's `activity` offer no action. */
+export const NOTIFICATION_KINDS = ['message', 'reminder', 'notice', 'activity'] as const
 type NotificationKind = (typeof NOTIFICATION_KINDS)[number]
 
 /** The fields that the system returns for a displayed or pressed notification. */
@@ -9,7 +9,7 @@ export interface NotificationReference {
   kind: NotificationKind
   accountId: string
   chatId: string | null
-  /** The ID of the push, reminder or outbox entry that the notification is about. */
+  /** The ID of the push, reminder, message or outbox entry that the notification is about. */
   sourceId: string
   /** When the notification is displayed; the trigger time of a scheduled one. */
   timestampMs: number

@@ -1,6 +1,14 @@
 import * as z from 'zod'
 
-import { booleanSchema, createLenientArraySchema, createNullableSchema, idSchema, stringSchema } from '@/lib/schemas'
+import {
+  booleanSchema,
+  createEnumSchema,
+  createLenientArraySchema,
+  createNullableSchema,
+  idSchema,
+  numberSchema,
+  stringSchema
+} from '@/lib/schemas'
 
 export const PUSH_SCOPES = ['mine', 'mine_and_unassigned', 'all'] as const
 export type PushScope = (typeof PUSH_SCOPES)[number]
@@ -13,15 +21,22 @@ export const pushRegistrationSchema = z.object({
 })
 export type PushRegistration = z.infer<typeof pushRegistrationSchema>
 
+const PUSH_KINDS = ['message', 'assignment', 'mention', 'send_failed', 'follow_up'] as const
+
 /** The payload of the `push` event. */
 export const pushPayloadSchema = z.object({
   id: idSchema,
+  /** Only a `message` follows the scope, and is dismissed when its chat is read. */
+  kind: createEnumSchema(PUSH_KINDS).catch('message'),
   accountId: idSchema,
   accountLabel: z.string(),
   /** Null in a test payload. */
   chatId: createNullableSchema(idSchema),
   title: z.string(),
-  body: stringSchema
+  body: stringSchema,
+  /** The reply that a `send_failed` push is about. */
+  messageId: createNullableSchema(idSchema).catch(null),
+  errorCode: createNullableSchema(numberSchema).catch(null)
 })
 export type PushPayload = z.infer<typeof pushPayloadSchema>
 

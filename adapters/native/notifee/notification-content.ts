@@ -75,6 +75,7 @@ function createKindOptions(
         actions: [{ title: labels.markDone, pressAction: { id: ACTION_IDS.markDone } }]
       }
     case 'notice':
+    case 'activity':
       return { channelId: accountId, style: { type: AndroidStyle.BIGTEXT, text } }
   }
 }

@@ -10,7 +10,7 @@ import type { Site } from '../site'
 import { updateChat } from './chats'
 import { getNextTimestamp } from './clock'
 import { indexMessage } from './message-indexes'
-import { sendMessagePushes } from './pushes'
+import { getPushBody, sendMessagePushes, sendUserPushes } from './pushes'
 import { applyNewestMessage, createMessagePreview, createMessageRecord, createQuotedMessage } from './records'
 import { incrementRevision } from './revisions'
 import { emitChatEvent } from './socket-events'
@@ -68,8 +68,20 @@ export function addMessage(site: Site, chat: Chat, fields: Partial<Message>): Me
   return message
 }
 
+/** Tells the author, and reopens the chat if the reply answered the customer's latest message. */
+function handleFailedReply(site: Site, chat: Chat, message: Message): void {
+  const { id: messageId, authorId, errorCode, createdAt } = message
+  if (!site.state.isBaseContract && chat.lastInboundAt !== null && createdAt >= chat.lastInboundAt) {
+    updateChat(site, chat, { needsReply: true, status: 'open' })
+  }
+  if (authorId !== null) {
+    sendUserPushes(site, authorId, chat, { kind: 'send_failed', body: getPushBody(message), messageId, errorCode })
+  }
+}
+
 /** Stores the highest status so far but emits `status` as given, as the platform reports statuses out of order. */
 export function reportMessageStatus(site: Site, message: Message, status: MessageStatus, errorCode?: number): void {
+  const isNewFailure = status === 'failed' && isHigherStatus(status, message.status)
   if (!isHigherStatus(message.status, status)) {
     message.status = status
     message.errorCode = errorCode ?? null
@@ -78,4 +90,5 @@ export function reportMessageStatus(site: Site, message: Message, status: Messag
   const chat = getRecord(site.state.chats, chatId)
   emitChatEvent(site, chat, 'message.status', { chatId, messageId, clientMessageId, status, errorCode })
   updateChat(site, chat, chat.lastMessage?.id === messageId ? { lastMessage: createMessagePreview(message) } : {})
+  if (isNewFailure) handleFailedReply(site, chat, message)
 }

@@ -13,6 +13,8 @@ import { incrementRevision } from './revisions'
 import { getConnections } from './socket-events'
 import { getTeamMember, isChatVisible } from './team'
 
+const PUSH_DEFAULTS = { kind: 'message', messageId: null, errorCode: null } as const
+
 const BODY_BY_MESSAGE_TYPE: Partial<Record<MessageType, string>> = {
   image: 'Photo',
   video: 'Video',
@@ -32,11 +34,11 @@ const SCOPE_PREDICATES: Record<PushScope, (user: TeamMember, chat: Chat) => bool
 export function sendPush(
   site: Site,
   device: Device,
-  content: Pick<PushPayload, 'chatId' | 'title' | 'body'>
+  content: Pick<PushPayload, 'chatId' | 'title' | 'body'> & Partial<PushPayload>
 ): PushPayload {
   if (!device.pushRegistration) throw new SiteError(409, 'push_not_registered', 'The device has no push registration')
   const { accountId, accountLabel } = device.pushRegistration
-  const payload = { id: randomUUID(), accountId, accountLabel, ...content }
+  const payload = { ...PUSH_DEFAULTS, id: randomUUID(), accountId, accountLabel, ...content }
   device.pushes.push({ revision: incrementRevision(site), payload })
   for (const connection of getConnections(site, '/push')) {
     if (connection.device === device) connection.socket.emit('push', limitToContract(site, payload))
@@ -44,8 +46,27 @@ export function sendPush(
   return payload
 }
 
+export function getPushBody(message: Message): string {
+  return message.body ?? BODY_BY_MESSAGE_TYPE[message.type] ?? 'New message'
+}
+
+/** Sends a push of a kind other than `message` to each device of `userId`, whatever its scope. */
+export function sendUserPushes(
+  site: Site,
+  userId: string,
+  chat: Chat,
+  content: Pick<PushPayload, 'kind' | 'body'> & Partial<PushPayload>
+): void {
+  if (site.state.isBaseContract) return
+  for (const device of site.devicesByToken.values()) {
+    if (device.userId === userId && device.pushRegistration && isChatVisible(getTeamMember(site, userId), chat)) {
+      sendPush(site, device, { chatId: chat.id, title: getContactName(chat.contact), ...content })
+    }
+  }
+}
+
 export function sendMessagePushes(site: Site, chat: Chat, message: Message): void {
-  const body = message.body ?? BODY_BY_MESSAGE_TYPE[message.type] ?? 'New message'
+  const body = getPushBody(message)
   for (const device of site.devicesByToken.values()) {
     const scope = device.pushRegistration?.scope
     if (scope && SCOPE_PREDICATES[scope](getTeamMember(site, device.userId), chat)) {

@@ -4,6 +4,7 @@ export const FAILURE_REASONS = [
   'marketing_held',
   'opted_out',
   'file_refused',
+  'file_too_large',
   'file_deleted',
   'template_mismatch',
   'template_unavailable',

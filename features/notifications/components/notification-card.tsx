@@ -51,10 +51,10 @@ export function NotificationCard({ notification, onPress, onClose }: Notificatio
       <GestureDetector gesture={swipeUp}>
         <View className='mx-2 mt-1 flex-row items-center rounded-2xl border border-control-border/40 bg-surface-elevated shadow-lg'>
           <Pressable aria-label={label} onPress={onPress} className='flex-1 flex-row items-center gap-3 py-2.5 ps-3'>
-            {kind === 'message' ? (
-              <Avatar name={title} />
-            ) : (
+            {kind === 'notice' ? (
               <IconCircle icon='alert-circle' tone='danger' size={44} iconSize={24} />
+            ) : (
+              <Avatar name={title} />
             )}
             <View className='flex-1'>
               <Text variant='caption' color='actionText' numberOfLines={1}>

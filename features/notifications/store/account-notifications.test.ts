@@ -179,3 +179,41 @@ describe('dismissal', () => {
     await waitFor(() => expect(app.system.displayed).toEqual([]))
   })
 })
+
+describe('push kinds', () => {
+  it.each([
+    ['assignment', 'This chat was assigned to you'],
+    ['mention', 'You were mentioned in a note'],
+    ['follow_up', 'A follow-up is due'],
+    ['send_failed', 'The message couldn’t be sent.'],
+    ['a_future_kind', 'New message']
+  ])('names only the kind %s while the text is hidden', async (kind, expectedBody) => {
+    const app = await startAccount()
+    await app.notifications.settings.updateSettings({ isTextHidden: true })
+
+    await app.emitPush({ kind })
+
+    expect(getDisplayedBodies(app.adapters)).toEqual([expectedBody])
+  })
+
+  it('dismisses only the message when a teammate reads the chat', async () => {
+    const app = await startAccount()
+    await app.emitPush({ kind: 'mention', body: 'Can you take this?' })
+    await app.emitPush()
+
+    app.getSession().chatCache.upsertChats([await app.site.updateChat('chat-1', { unreadCount: 0 })])
+
+    await waitFor(() => expect(getDisplayedBodies(app.adapters)).toEqual(['Can you take this?']))
+  })
+
+  it('dismisses a mention when the user loses its chat', async () => {
+    const app = await startAccount({ role: 'agent' })
+    const { chatCache } = app.getSession()
+    await chatCache.loadChat('chat-8')
+    await app.emitPush({ kind: 'mention', chatId: 'chat-8' })
+
+    chatCache.upsertChats([await app.site.updateChat('chat-8', { assigneeId: 'admin' })])
+
+    await waitFor(() => expect(app.system.displayed).toEqual([]))
+  })
+})

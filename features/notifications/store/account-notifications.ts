@@ -5,11 +5,10 @@ import type { PushGateway, PushSource, PushStatus } from '@/adapters/push-gatewa
 import type { PushPayload } from '@/adapters/push.schema'
 import { i18n } from '@/i18n/i18n'
 import { reportError } from '@/lib/error-reporter'
-import { stripFormatting } from '@/lib/text/text-formatting'
-import { truncateText } from '@/lib/text/truncate-text'
 
 import { requestTestPush } from '../api/push.api'
 import { createLocalNotification } from '../utils/local-notification'
+import { getPushContent } from '../utils/notification-text'
 import { collapsePushBacklog } from '../utils/push-backlog'
 import { isWithinQuietHours } from '../utils/quiet-hours'
 import {
@@ -22,8 +21,6 @@ import { MAX_MESSAGE_THREAD_COUNT } from './presenter'
 import { createPushHistory } from './push-history'
 import { createPushRegistration } from './push-registration'
 import { createSettingsStore, type SettingsStore } from './settings-store'
-
-const MAX_BODY_LENGTH = 500
 
 /** One account's notifications. They run whether or not the account is active. */
 export interface AccountNotifications
@@ -43,7 +40,7 @@ interface AccountNotificationDependencies extends ChatNotificationDependencies, 
 }
 
 export function createAccountNotifications(dependencies: AccountNotificationDependencies): AccountNotifications {
-  const { client, accountStore, pushGateway, notifier } = dependencies
+  const { client, accountStore, outbox, pushGateway, notifier } = dependencies
   const { accountId } = client
   const settings = createSettingsStore(client.storage)
   const history = createPushHistory(client.storage)
@@ -64,19 +61,29 @@ export function createAccountNotifications(dependencies: AccountNotificationDepe
     return notifier.display(createLocalNotification({ ...source, ...text, kind: 'notice' }))
   }
 
-  function showMessagePush({ id, chatId, title, body }: PushPayload, shouldAlert: boolean): Promise<void> {
-    const source = { accountId, accountLabel: getAccountLabel(), chatId, sourceId: id }
+  function showChatPush(push: PushPayload, shouldAlert: boolean): Promise<void> {
+    const source = { accountId, accountLabel: getAccountLabel(), chatId: push.chatId, sourceId: push.id }
     const { isTextHidden, quietHours } = settings.state.getState()
-    const previewText = isTextHidden ? '' : truncateText(stripFormatting(body).trim(), MAX_BODY_LENGTH)
-    return chatNotifications.present(
-      createLocalNotification({
-        ...source,
-        kind: 'message',
-        title: title.trim() || source.accountLabel,
-        body: previewText || i18n.t('notifications:newMessage'),
-        isSilent: !shouldAlert || isWithinQuietHours(quietHours, new Date())
-      })
-    )
+    const content = getPushContent(push, source.accountLabel, isTextHidden)
+    const isSilent = !shouldAlert || isWithinQuietHours(quietHours, new Date())
+    return chatNotifications.present(createLocalNotification({ ...source, ...content, isSilent }))
+  }
+
+  /** Records a `send_failed` push in the outbox. Resolves with true if the user already knows of that failure. */
+  async function recordFailurePush({ kind, chatId, messageId, errorCode, body }: PushPayload): Promise<boolean> {
+    if (kind !== 'send_failed' || chatId === null || messageId === null) return false
+    return !(await outbox.undeliveredReplies.receivePush({ chatId, messageId, errorCode }, body))
+  }
+
+  /** Messages come first, so that a backlog of them displaces no push of another kind. */
+  async function selectShownPushes(chatPushes: PushPayload[], source: PushSource): Promise<PushPayload[]> {
+    const messagePushes = chatPushes.filter(({ kind }) => kind === 'message')
+    const pushes = source === 'missed' ? await chatNotifications.filterUnread(messagePushes) : messagePushes
+    for (const push of chatPushes.filter(({ kind }) => kind !== 'message')) {
+      const isKnown = await recordFailurePush(push)
+      if (!isKnown) pushes.push(push)
+    }
+    return collapsePushBacklog(pushes, MAX_MESSAGE_THREAD_COUNT)
   }
 
   async function receivePushes(pushes: PushPayload[], source: PushSource): Promise<void> {
@@ -84,10 +91,9 @@ export function createAccountNotifications(dependencies: AccountNotificationDepe
     if (!settings.state.getState().isEnabled || newPushes.length === 0 || client.signal.aborted) return
 
     for (const push of newPushes) if (push.chatId === null) await showTestPush(push)
-    const messagePushes = newPushes.filter(({ chatId }) => chatId !== null)
-    const unreadPushes = source === 'missed' ? await chatNotifications.filterUnread(messagePushes) : messagePushes
-    const shownPushes = collapsePushBacklog(unreadPushes, MAX_MESSAGE_THREAD_COUNT)
-    for (const push of shownPushes) await showMessagePush(push, push === shownPushes.at(-1))
+    const chatPushes = newPushes.filter(({ chatId }) => chatId !== null)
+    const shownPushes = await selectShownPushes(chatPushes, source)
+    for (const push of shownPushes) await showChatPush(push, push === shownPushes.at(-1))
     await history.recordPushes(newPushes.map(({ id }) => id))
   }
 

@@ -43,6 +43,7 @@ export function createChatNotifications(dependencies: ChatNotificationDependenci
   const { client, accountStore, chatCache, sync, notifier, presenter } = dependencies
   /** Lists the chats that may have a notification, so that other chats' changes cost no native call. */
   const notifiedAtMsByChatId = new Map<string, number>()
+  const chatIdsWithActivity = new Set<string>()
   const chatIdsOnScreen = new Set<string | null>()
 
   /** Sync keeps the read states of the active account current in the foreground. */
@@ -54,8 +55,10 @@ export function createChatNotifications(dependencies: ChatNotificationDependenci
     return isSyncRunning() && (chatCache.getChat(chatId)?.unreadCount ?? 0) > 0
   }
 
-  function trackNotification({ accountId, chatId, timestampMs }: NotificationReference): void {
-    if (accountId === client.accountId && chatId !== null) notifiedAtMsByChatId.set(chatId, timestampMs)
+  function trackNotification({ kind, accountId, chatId, timestampMs }: NotificationReference): void {
+    if (accountId !== client.accountId || chatId === null) return
+    notifiedAtMsByChatId.set(chatId, timestampMs)
+    if (kind === 'activity') chatIdsWithActivity.add(chatId)
   }
 
   function dismissMatching(predicate: NotificationPredicate): void {
@@ -67,6 +70,12 @@ export function createChatNotifications(dependencies: ChatNotificationDependenci
   function dismissMessages(dismissedChatId: string): void {
     if (!notifiedAtMsByChatId.delete(dismissedChatId)) return
     dismissMatching(({ kind, chatId }) => kind === 'message' && chatId === dismissedChatId)
+  }
+
+  function dismissLostChat(lostChatId: string): void {
+    dismissMessages(lostChatId)
+    if (!chatIdsWithActivity.delete(lostChatId)) return
+    dismissMatching(({ kind, chatId }) => kind === 'activity' && chatId === lostChatId)
   }
 
   async function syncReadStates(): Promise<void> {
@@ -89,7 +98,7 @@ export function createChatNotifications(dependencies: ChatNotificationDependenci
   return {
     syncReadStates,
     async start() {
-      chatCache.onChatRemoved(({ chatId }) => dismissMessages(chatId))
+      chatCache.onChatRemoved(({ chatId }) => dismissLostChat(chatId))
       chatCache.onChatChanged((chat) => {
         if (chat.unreadCount === 0) dismissMessages(chat.id)
       })

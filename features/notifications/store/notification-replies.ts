@@ -12,6 +12,7 @@ import { reportBackgroundError, reportError } from '@/lib/error-reporter'
 import type { AccountClient } from '@/lib/network/account-client'
 
 import { createLocalNotification } from '../utils/local-notification'
+import { getErrorCodeText, getNotSentTitle } from '../utils/notification-text'
 import { getSendResult, waitForSendResult } from '../utils/send-result'
 import type { ChatNotifications } from './chat-notifications'
 import type { Presenter } from './presenter'
@@ -44,11 +45,9 @@ export function createNotificationReplies(
   chatNotifications: ChatNotifications,
   getAccountLabel: () => string
 ): NotificationReplies {
-  function presentNotice({ id, chatId }: OutboxEntry, body: string): Promise<void> {
+  function presentNotice({ id, chatId }: Pick<OutboxEntry, 'id' | 'chatId'>, body: string): Promise<void> {
     const contact = chatCache.getChat(chatId)?.contact
-    const title = contact
-      ? i18n.t('notifications:notSent.titleWithName', { name: getContactName(contact) })
-      : i18n.t('notifications:notSent.title')
+    const title = getNotSentTitle(contact && getContactName(contact))
     const account = { accountId: client.accountId, accountLabel: getAccountLabel() }
     return chatNotifications.present(
       createLocalNotification({ ...account, kind: 'notice', chatId, sourceId: id, title, body })
@@ -85,6 +84,9 @@ export function createNotificationReplies(
       outbox.onSendFailed(({ entry, reason }) => {
         if (entry.content.type === 'reaction' || reason === 'earlier_failed') return
         presentNotice(entry, i18n.t(`outbox:failure.${reason}`)).catch(reportError)
+      })
+      outbox.undeliveredReplies.onFailureStatus(({ messageId, chatId, errorCode }) => {
+        presentNotice({ id: messageId, chatId }, getErrorCodeText(errorCode)).catch(reportError)
       })
     },
     async sendReply(chatId, text) {

@@ -24,7 +24,7 @@ export interface OutboxEntries {
   addEntries(chatId: string, messages: OutgoingMessage[], draftId: string | null): Promise<void>
   /** Does nothing if the entry has been deleted. */
   updateEntry(entryId: string, patch: Partial<OutboxEntry>): Promise<void>
-  /** Marks `entry` and the `laterEntries` that must not overtake it as one failure group. */
+  /** Marks `entry` and the `laterEntries` that must not overtake it as one failure group, no older than `entry`. */
   failEntries(entry: OutboxEntry, reason: FailureReason, laterEntries: OutboxEntry[]): Promise<void>
   /** Makes a failed entry and its failure group pending again, in their original order. */
   requeueEntries(entryId: string): Promise<void>
@@ -86,11 +86,13 @@ export function createOutboxEntries(client: AccountClient, files: AccountFiles):
 
   /** Writes the last entry first, so a restart in between leaves no pending entry behind a failed one. */
   async function failEntries(entry: OutboxEntry, reason: FailureReason, laterEntries: OutboxEntry[]): Promise<void> {
-    const writes = [entry, ...laterEntries]
-      .reverse()
-      .map(({ id }) =>
-        updateEntry(id, { failureReason: id === entry.id ? reason : 'earlier_failed', failureGroupId: entry.id })
-      )
+    const writes = [entry, ...laterEntries].reverse().map(({ id, queuedAt }) =>
+      updateEntry(id, {
+        queuedAt: queuedAt > entry.queuedAt ? queuedAt : entry.queuedAt,
+        failureReason: id === entry.id ? reason : 'earlier_failed',
+        failureGroupId: entry.id
+      })
+    )
     await Promise.all(writes)
   }
 

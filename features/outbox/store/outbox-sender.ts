@@ -11,7 +11,13 @@ import type { AccountClient } from '@/lib/network/account-client'
 import { subscribeToResume } from '@/lib/network/resume-events'
 
 import type { OutboxEntry } from '../schemas/outbox.schema'
-import { classifyAttempt, needsSiteCheck, type Wait } from '../utils/attempt-result'
+import {
+  classifyAttempt,
+  needsSiteCheck,
+  PENDING_TIMEOUT_RESULT,
+  type Failure,
+  type Wait
+} from '../utils/attempt-result'
 import { getRemainingPendingMs, hasBubble, isPending } from '../utils/outbox-entry'
 import { waitForRetry } from '../utils/retry-delay'
 import type { EntryRequests } from './entry-requests'
@@ -87,11 +93,24 @@ export function createOutboxSender({ client, entries, requests, messageStore }: 
     await entries.deleteEntry(entry)
   }
 
-  async function failEntries(entry: OutboxEntry, reason: FailureReason, laterEntries: OutboxEntry[]): Promise<void> {
+  /** A failed entry is sorted by its time, so it must not be older than the replies that were sent while it waited. */
+  async function getFailureTimestamp({ chatId, queuedAt }: OutboxEntry): Promise<string> {
+    const messages = await messageStore.readMessages(chatId).catch(reportError)
+    const lastSentAt = messages?.findLast(({ authorId }) => authorId === client.userId)?.createdAt ?? queuedAt
+    return lastSentAt > queuedAt ? lastSentAt : queuedAt
+  }
+
+  async function failEntry(entry: OutboxEntry, { type, reason }: Failure): Promise<void> {
+    const queuedAt = await getFailureTimestamp(entry)
+    if (!entries.getEntry(entry.id)) return
     failures.emit({ entry, reason })
     if (!hasBubble(entry)) return entries.deleteEntry(entry)
+
+    const laterEntries = getPendingEntries(entry.chatId).filter(
+      (other) => type === 'failure' && other.sequence > entry.sequence && hasBubble(other)
+    )
     laterEntries.forEach((laterEntry) => failures.emit({ entry: laterEntry, reason: 'earlier_failed' }))
-    await entries.failEntries(entry, reason, laterEntries)
+    await entries.failEntries({ ...entry, queuedAt }, reason, laterEntries)
   }
 
   function checkIsSiteDown(): Promise<boolean> {
@@ -115,10 +134,7 @@ export function createOutboxSender({ client, entries, requests, messageStore }: 
       uploadedBytes: delivery.uploadedBytes,
       isForeground: focusManager.isFocused()
     })
-    if (result.type !== 'wait') {
-      const laterEntries = getPendingEntries(entry.chatId).filter(({ sequence }) => sequence > entry.sequence)
-      return failEntries(entry, result.reason, result.type === 'failure' ? laterEntries.filter(hasBubble) : [])
-    }
+    if (result.type !== 'wait') return failEntry(entry, result)
 
     // The backoff includes the attempt's duration, so a timeout does not add to the longest pause.
     const backoffMs = getBackoffDelayMs(delivery.waits.length) - (performance.now() - startedAtMs)
@@ -146,7 +162,7 @@ export function createOutboxSender({ client, entries, requests, messageStore }: 
     while (!delivery.controller.signal.aborted) {
       const [entry] = getPendingEntries(chatId)
       if (entry?.id !== delivery.entryId) return
-      if (getRemainingPendingMs(entry, client.getSiteTimeMs()) === 0) return failEntries(entry, 'timed_out', [])
+      if (getRemainingPendingMs(entry, client.getSiteTimeMs()) === 0) return failEntry(entry, PENDING_TIMEOUT_RESULT)
 
       const startedAtMs = performance.now()
       await attemptEntry(entry, delivery).catch((error: unknown) => handleError(delivery, error, startedAtMs))

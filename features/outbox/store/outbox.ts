@@ -19,6 +19,7 @@ import { createDrafts, type Drafts } from './drafts'
 import { createEntryRequests, type EntryRequests } from './entry-requests'
 import { createOutboxEntries } from './outbox-entries'
 import { createOutboxSender, type OutboxSender } from './outbox-sender'
+import { createUndeliveredReplies, type UndeliveredReplies } from './undelivered-replies'
 import { createUnsentTexts, type UnsentTexts } from './unsent-texts'
 
 export interface Outbox extends Pick<
@@ -30,6 +31,7 @@ export interface Outbox extends Pick<
   drafts: Drafts
   /** Undelivered messages that the user has deleted. The site keeps them; the app hides them. */
   dismissedMessageIds: StoreApi<ReadonlyMap<string, true>>
+  undeliveredReplies: UndeliveredReplies
   unsentTexts: UnsentTexts
   /** Reads the stored queue and resumes sending it. */
   restore(): Promise<void>
@@ -41,7 +43,7 @@ export interface Outbox extends Pick<
   discardMessage(message: TimelineMessage): Promise<void>
   /** Reports the cancellation of a message that the site may already have. */
   onLateCancellation: Subscribe<void>
-  /** Returns the chats that have a draft or an entry. */
+  /** Returns the chats that have a draft, an entry or an undelivered reply. */
   getUnsentChatIds(): string[]
   /** Moves the text of an inaccessible chat's drafts and entries to `unsentTexts`. */
   recoverUnsentText(removedChat: RemovedChat): Promise<void>
@@ -54,6 +56,12 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
   const requests = createEntryRequests(client, entries, files)
   const sender = createOutboxSender({ client, entries, requests, messageStore })
   const dismissals = createRecordCollection(storage.openUserData('dismissed-messages', z.literal(true)))
+  const undeliveredReplies = createUndeliveredReplies({
+    client,
+    entries,
+    messageStore,
+    dismissedMessageIds: dismissals.state
+  })
   const unsentTexts = createUnsentTexts({ storage, drafts, entries, sender })
   const lateCancellations = createEmitter()
 
@@ -61,6 +69,14 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
     if (draftKind) await drafts.queueDraft(chatId, draftKind, messages)
     else await entries.addEntries(chatId, messages, null)
     sender.sendChatEntries(chatId)
+  }
+
+  async function retryMessage(message: TimelineMessage): Promise<void> {
+    const { id, chatId, outboxEntryId } = message
+    if (outboxEntryId !== null) return entries.requeueEntries(outboxEntryId).finally(() => sender.sendNow(chatId))
+    // The site omits the record of a deleted file, which is needed to find the device's copy.
+    const media = message.media ?? undeliveredReplies.state.getState().get(id)?.media ?? null
+    await enqueueMessages(chatId, [createResendMessage({ ...message, media })])
   }
 
   async function discardMessage({ id, outboxEntryId }: TimelineMessage): Promise<void> {
@@ -85,7 +101,9 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
   return {
     drafts,
     unsentTexts,
+    undeliveredReplies,
     enqueueMessages,
+    retryMessage,
     discardMessage,
     entries: entries.state,
     dismissedMessageIds: dismissals.state,
@@ -96,19 +114,22 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
     onMessageAccepted: sender.onMessageAccepted,
     onSendFailed: sender.onSendFailed,
     onLateCancellation: lateCancellations.subscribe,
-    recoverUnsentText: unsentTexts.recoverChat,
+    recoverUnsentText(removedChat) {
+      undeliveredReplies.deleteChatReplies(removedChat.chatId)
+      return unsentTexts.recoverChat(removedChat)
+    },
     async restore() {
-      await Promise.all([entries.restore(), dismissals.restore(), unsentTexts.restore()])
+      await Promise.all([entries.restore(), dismissals.restore(), undeliveredReplies.restore(), unsentTexts.restore()])
       await drafts.restore()
       await deleteOrphanedFiles().catch(reportBackgroundError)
       entries.getAllEntries().forEach((entry) => sender.sendChatEntries(entry.chatId))
     },
-    async retryMessage(message) {
-      if (message.outboxEntryId === null) return enqueueMessages(message.chatId, [createResendMessage(message)])
-      await entries.requeueEntries(message.outboxEntryId).finally(() => sender.sendNow(message.chatId))
-    },
     getUnsentChatIds() {
-      const unsentItems = [...entries.getAllEntries(), ...drafts.state.getState().values()]
+      const unsentItems = [
+        ...entries.getAllEntries(),
+        ...drafts.state.getState().values(),
+        ...undeliveredReplies.state.getState().values()
+      ]
       return [...new Set(unsentItems.map(({ chatId }) => chatId))]
     }
   }

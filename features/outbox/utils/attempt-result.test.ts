@@ -62,7 +62,7 @@ describe('a refusal', () => {
     ['not_allowed', createPluginError(403)],
     ['window_expired', createPluginError(409, { code: 'window_expired' })],
     ['unknown', createPluginError(422)],
-    ['file_refused', createHostError(413)]
+    ['file_too_large', createHostError(413)]
   ])('is final at once with the reason %s', (reason, error) => {
     expect(classifyError(error)).toEqual({ type: 'refusal', reason })
   })

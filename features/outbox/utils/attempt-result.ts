@@ -29,13 +29,16 @@ export interface Wait {
   delayMs: number | null
 }
 
-interface Failure {
+export interface Failure {
   /** After a `refusal`, later entries continue. After a `failure`, they fail too, so that none overtakes this one. */
   type: 'refusal' | 'failure'
   reason: FailureReason
 }
 
 export type AttemptResult = Wait | Failure
+
+/** Each entry has its own 24 hours, so later ones continue. */
+export const PENDING_TIMEOUT_RESULT: Failure = { type: 'refusal', reason: 'timed_out' }
 
 export interface FailedAttempt {
   entry: OutboxEntry
@@ -84,7 +87,7 @@ function getRefusalReason({ entry, error }: FailedAttempt): FailureReason {
   const platformReason = error instanceof ApiError && getReasonForErrorCode(error.code)
   if (platformReason) return platformReason
   if (isApiError(error, 'forbidden')) return 'not_allowed'
-  if (isApiError(error, 'too_large')) return 'file_refused'
+  if (isApiError(error, 'too_large')) return 'file_too_large'
   if (isDeletedFileError(entry, error)) return 'file_deleted'
   return isUploadRequired(entry) ? 'upload_failed' : 'unknown'
 }

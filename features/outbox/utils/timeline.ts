@@ -41,7 +41,7 @@ export function convertEntryToMessage(entry: OutboxEntry, userId: string): Timel
 }
 
 /** Every teammate's app derives the same ID, so the site sends a message once however many of them retry it. */
-function getResendId(undeliveredMessageId: string): string {
+export function getResendId(undeliveredMessageId: string): string {
   return RESEND_ID_PREFIX + undeliveredMessageId
 }
 

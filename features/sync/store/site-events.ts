@@ -1,6 +1,6 @@
 import { chatAssignmentSchema } from '@/features/chats/schemas/chat.schema'
 import type { ChatCache } from '@/features/chats/store/chat-cache'
-import { statusUpdateSchema } from '@/features/messages/schemas/message.schema'
+import { statusUpdateSchema, type StatusUpdate } from '@/features/messages/schemas/message.schema'
 import type { MessageStore } from '@/features/messages/store/message-store'
 
 import { chatUpdatedEventSchema, newMessageEventSchema, typingEventSchema } from '../schemas/event.schema'
@@ -11,6 +11,8 @@ export interface EventTargets {
   chatCache: ChatCache
   messageStore: MessageStore
   typing: TypingStore
+  /** Receives each status after the message store has applied it. */
+  onStatus(update: StatusUpdate): Promise<void>
   /** Fetches what an event did not carry. */
   schedulePull(): void
 }
@@ -29,7 +31,8 @@ export async function applySiteEvent(targets: EventTargets, eventName: string, p
     case 'message.status': {
       const update = statusUpdateSchema.parse(payload)
       chatCache.applyMessageStatus(update)
-      return messageStore.receiveStatus(update)
+      await messageStore.receiveStatus(update)
+      return targets.onStatus(update)
     }
     case 'chat.updated':
       return chatCache.upsertChats([chatUpdatedEventSchema.parse(payload).chat])

@@ -135,7 +135,8 @@ export function createSync(dependencies: SyncDependencies): Sync {
   function startSync(): void {
     if (socket || signal.aborted) return
     handleResume()
-    const eventTargets = { userId: client.userId, chatCache, messageStore, typing, schedulePull }
+    const onStatus = outbox.undeliveredReplies.receiveStatus
+    const eventTargets = { userId: client.userId, chatCache, messageStore, typing, onStatus, schedulePull }
     socket = openSiteSocket({ client, outbox, eventTargets, onConnectionChange: handleConnectionChange })
     cleanups = [
       socket.close,

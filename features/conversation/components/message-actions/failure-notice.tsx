@@ -2,16 +2,19 @@ import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { useStore } from 'zustand'
 
 import { copyText } from '@/components/common/copy-text'
 import { Chip } from '@/components/ui/chip'
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { Text } from '@/components/ui/text'
+import { useAccountClient } from '@/context/account-client-context'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import { useMessagePreview } from '@/features/messages/hooks/use-message-preview'
 import { isPermanentFailure, isTemplateFailure } from '@/features/messages/utils/failure-reason'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 import { useOutbox } from '@/features/outbox/hooks/use-outbox'
+import { useFormatter } from '@/hooks/use-formatter'
 import { reportError } from '@/lib/error-reporter'
 
 import { canRetryMessage, getCopyableText, requiresOpenWindow } from '../../utils/message-actions'
@@ -30,6 +33,8 @@ export function FailureNotice({ message, isWindowExpired }: FailureNoticeProps):
   const navigation = useNavigation()
   const outbox = useOutbox()
   const canSendTemplates = usePermission('sendTemplates')
+  const { formatByteSize } = useFormatter()
+  const { maxUploadBytes } = useStore(useAccountClient().siteProfile)
   const preview = useMessagePreview(message)
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false)
 
@@ -41,8 +46,11 @@ export function FailureNotice({ message, isWindowExpired }: FailureNoticeProps):
   const isPermanent = isPermanentFailure(reason)
   const shouldOfferTemplate = canSendTemplates && (isBlockedByWindow || isTemplateFailure(reason))
 
-  /** The window may have closed or reopened since the failure, which makes the text of two reasons wrong. */
   function getReasonText(): string {
+    if (reason === 'file_too_large' && maxUploadBytes && (message.attachment?.sizeBytes ?? 0) > maxUploadBytes) {
+      return t('outbox:uploadLimit', { limit: formatByteSize(maxUploadBytes) })
+    }
+    // The window may have closed or reopened since the failure, which makes the text of two reasons wrong.
     if (reason === 'window_expired' && !isBlockedByWindow) return t('actions.windowWasClosed')
     if (reason === 'rate_limited' && isBlockedByWindow) return t('outbox:failure.window_expired')
     return t(`outbox:failure.${reason}`)
