@@ -2,18 +2,19 @@ import pLimit from 'p-limit'
 
 import type { Adapters } from '@/adapters/adapters'
 import { revokeDeviceToken } from '@/features/accounts/api/accounts.api'
-import { requestPairing } from '@/features/accounts/api/pairing.api'
 import type { AccountActions } from '@/features/accounts/hooks/use-accounts'
-import type { Account, PairingRequest } from '@/features/accounts/schemas/account.schema'
+import type { Account } from '@/features/accounts/schemas/account.schema'
 import type { AccountStore } from '@/features/accounts/store/account-store'
 import { createTokenStore } from '@/features/accounts/store/token-store'
-import { createPairedAccount } from '@/features/accounts/utils/paired-account'
-import { PairingError } from '@/features/accounts/utils/pairing-error'
+import { countUserData } from '@/features/accounts/store/user-data-counts'
 import { reportError } from '@/lib/error-reporter'
 import type { AccountClient } from '@/lib/network/account-client'
-import { writeStorageVersion } from '@/lib/storage/storage-version'
+import { isApiError } from '@/lib/network/api-error'
+import type { DeletionScope } from '@/lib/storage/account-storage'
+import { deleteAllExceptDeviceSettings } from '@/lib/storage/device-settings'
 import type { AppConfig } from '@/types/app-config'
 
+import { createAccountPairing } from './account-pairing'
 import type { AccountSession } from './account-session'
 import type { SessionRegistry } from './session-registry'
 
@@ -22,6 +23,8 @@ export interface AccountLifecycle extends AccountActions {
   restoreAccounts(): Promise<void>
   /** Marks the account "Reconnect" and deletes its data, unless `session` has been replaced by a new pairing. */
   revokeSession(session: AccountSession): Promise<void>
+  /** Resolves once the pairings and revocations in progress have finished. */
+  waitUntilIdle(): Promise<void>
 }
 
 interface LifecycleDependencies {
@@ -32,46 +35,55 @@ interface LifecycleDependencies {
   /** Runs during a removal, while `client` still has a valid token. */
   unregisterPush(account: Account, client: AccountClient): Promise<void>
   /** Removes the account's displayed and scheduled notifications. */
-  clearNotifications(accountId: string): Promise<void>
+  clearNotifications(accountId: string, scope: DeletionScope): Promise<void>
+  /** Runs during a revocation, while the account's session is still open. */
+  announceRevocation(account: Account): Promise<void>
+}
+
+/** Deleting an account's data needs only its ID, which is all that remains of a corrupt record. */
+const BLANK_ACCOUNT: Omit<Account, 'id'> = {
+  siteUrl: '',
+  label: '',
+  role: 'support',
+  userId: '',
+  pushRegistered: false,
+  addedAt: '',
+  status: 'removing'
 }
 
 export function createAccountLifecycle(dependencies: LifecycleDependencies): AccountLifecycle {
   const { adapters, config, accountStore, sessions } = dependencies
   const { keyValueStorage } = adapters
   const tokens = createTokenStore(adapters.secureStorage)
-  // Pairing again invalidates the old token, so that token's 401 must wait until the pairing has finished.
   const enqueueTask = pLimit(1)
+  const pairing = createAccountPairing({ config, keyValueStorage, accountStore, tokens, sessions, enqueueTask })
 
-  async function pairAccount(request: PairingRequest): Promise<Account> {
-    const response = await requestPairing(request, config)
-    const account = createPairedAccount(request.siteUrl, response, accountStore.state.getState().accounts)
-    const previousRole = accountStore.getAccount(account.id)?.role ?? account.role
-    try {
-      await writeStorageVersion(keyValueStorage)
-      await tokens.writeToken(account.id, response.deviceToken)
-      await accountStore.saveAccount(account)
-      await sessions.openSession(account, response.deviceToken)
-      if (previousRole !== account.role) await sessions.getSession(account.id)?.resetCache()
-      await accountStore.selectAccount(account.id)
-    } catch (error) {
-      throw new PairingError('storage_failed', error)
-    }
-    return account
+  /** Pairing again invalidates the old token, so that token's 401 must wait until the pairing has finished. */
+  async function enqueueAfterPairings(task: () => Promise<void>): Promise<void> {
+    await pairing.waitForPairings()
+    await enqueueTask(task)
   }
 
-  async function deleteAccountData(account: Account): Promise<void> {
-    const session = sessions.getSession(account.id) ?? sessions.createSession(account, null)
-    sessions.closeSession(account.id)
-    await Promise.all([session.deleteData(), dependencies.clearNotifications(account.id)])
+  async function deleteAccountData(accountId: string, scope: DeletionScope): Promise<void> {
+    const session = sessions.getSession(accountId) ?? sessions.createSession({ ...BLANK_ACCOUNT, id: accountId }, null)
+    sessions.closeSession(accountId)
+    await Promise.all([session.deleteData(scope), dependencies.clearNotifications(accountId, scope)])
+  }
+
+  async function markRevoked(account: Account): Promise<void> {
+    // A failed read must not keep the account connected.
+    const [counting] = await Promise.allSettled([countUserData(keyValueStorage, account.id)])
+    const deletedCounts = counting.status === 'fulfilled' ? counting.value : undefined
+    await dependencies.announceRevocation({ ...account, deletedCounts }).catch(reportError)
+    await accountStore.updateAccount(account.id, { status: 'revoked', pushRegistered: false, deletedCounts })
   }
 
   async function revokeAccount(account: Account): Promise<void> {
     try {
       // Every launch repeats this for a revoked account, and must also succeed on a full disk.
-      if (account.status === 'revoked') return
-      await accountStore.updateAccount(account.id, { status: 'revoked', pushRegistered: false })
+      if (account.status !== 'revoked') await markRevoked(account)
     } finally {
-      await Promise.all([deleteAccountData(account), tokens.deleteToken(account.id)])
+      await Promise.all([deleteAccountData(account.id, 'content'), tokens.deleteToken(account.id)])
     }
   }
 
@@ -84,17 +96,22 @@ export function createAccountLifecycle(dependencies: LifecycleDependencies): Acc
     await Promise.allSettled([dependencies.unregisterPush(account, client)])
     const [revocation] = await Promise.allSettled([revokeDeviceToken(client)])
     client.dispose()
-    return revocation.status === 'fulfilled'
+    return revocation.status === 'fulfilled' || isApiError(revocation.reason, 'unauthorized')
+  }
+
+  /** The record goes last, so that the next launch finds an interrupted removal. */
+  async function deleteTokenAndRecord(accountId: string): Promise<void> {
+    await tokens.deleteToken(accountId)
+    await enqueueTask(async () => {
+      const remainingCount = await accountStore.deleteAccountRecord(accountId)
+      if (remainingCount === 0) await deleteAllExceptDeviceSettings(keyValueStorage)
+    })
   }
 
   async function finishRemoval(account: Account): Promise<{ isRevokedOnSite: boolean }> {
-    await deleteAccountData(account)
+    await deleteAccountData(account.id, 'all')
     const isRevokedOnSite = await revokeOnSite(account)
-    await tokens.deleteToken(account.id)
-    await enqueueTask(async () => {
-      const remainingCount = await accountStore.deleteAccountRecord(account.id)
-      if (remainingCount === 0) await keyValueStorage.multiRemove(await keyValueStorage.getAllKeys())
-    })
+    await deleteTokenAndRecord(account.id)
     return { isRevokedOnSite }
   }
 
@@ -110,9 +127,10 @@ export function createAccountLifecycle(dependencies: LifecycleDependencies): Acc
     async restoreAccounts() {
       await Promise.all((await accountStore.restoreAccounts()).map(restoreAccount))
     },
-    pairAccount: (request) => enqueueTask(() => pairAccount(request)),
+    pairAccount: pairing.pairAccount,
+    waitUntilIdle: () => enqueueAfterPairings(() => Promise.resolve()),
     revokeSession: (session) =>
-      enqueueTask(async () => {
+      enqueueAfterPairings(async () => {
         const account = accountStore.getAccount(session.client.accountId)
         if (account && sessions.getSession(account.id) === session) await revokeAccount(account)
       }),
@@ -121,6 +139,10 @@ export function createAccountLifecycle(dependencies: LifecycleDependencies): Acc
       if (!account) throw new Error(`Cannot remove an unknown account: accountId=${accountId}`)
       await accountStore.updateAccount(accountId, { status: 'removing' })
       return finishRemoval(account)
+    },
+    async removeDamagedAccount(accountId) {
+      await deleteAccountData(accountId, 'all')
+      await deleteTokenAndRecord(accountId)
     },
     activateAccount: accountStore.selectAccount,
     renameAccount: (accountId, label) => accountStore.updateAccount(accountId, { label }),

@@ -26,6 +26,7 @@ import { reportBackgroundError, reportError } from '@/lib/error-reporter'
 import { createId } from '@/lib/id'
 import { createAccountClient, type AccountClient } from '@/lib/network/account-client'
 import type { SiteProfile } from '@/lib/network/site-profile'
+import type { DeletionScope } from '@/lib/storage/account-storage'
 import type { AppConfig } from '@/types/app-config'
 
 const STORE_QUERY_KEYS = [chatKeys.all, chatKeys.lists, chatKeys.counts, messageKeys.histories, messageKeys.requests]
@@ -54,7 +55,7 @@ export interface AccountSession {
   /** Fetches everything from the site again, and at once drops what the role may not see. User data stays. */
   resetCache(): Promise<void>
   /** Ends the session and deletes the account's records and files. */
-  deleteData(): Promise<void>
+  deleteData(scope: DeletionScope): Promise<void>
 }
 
 export interface SessionDependencies {
@@ -170,10 +171,10 @@ export function createAccountSession(
       })
       sync.pollWhileInactive()
     },
-    async deleteData() {
+    async deleteData(scope) {
       client.dispose()
       accountStore.setUnreadCount(account.id, 0)
-      await Promise.all([client.storage.deleteAllRecords(), files.deleteAllFiles()])
+      await Promise.all([client.storage.deleteRecords(scope), files.deleteAllFiles()])
     }
   }
   return session

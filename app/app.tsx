@@ -19,7 +19,7 @@ import { useErrorToasts } from './use-error-toasts'
 
 export function App({ services }: { services: Services }): ReactElement {
   const isRestored = useStore(services.startup.state, (state) => state.status === 'ready')
-  useErrorToasts()
+  useErrorToasts(services.accountStore)
 
   return (
     <GestureHandlerRootView>

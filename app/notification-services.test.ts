@@ -120,8 +120,8 @@ describe('several accounts', () => {
 
     await endAccount(app, endedAccount.id)
 
-    await waitFor(() =>
-      expect(app.adapters.notifier.state).toMatchObject({ displayed: [{ accountId }], scheduled: [{ accountId }] })
-    )
+    const { state } = app.adapters.notifier
+    await waitFor(() => expect(state.displayed.filter(({ kind }) => kind === 'message')).toMatchObject([{ accountId }]))
+    expect(state.scheduled).toMatchObject([{ accountId }])
   })
 })

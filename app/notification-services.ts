@@ -3,25 +3,30 @@ import { createStore } from 'zustand/vanilla'
 
 import type { Adapters } from '@/adapters/adapters'
 import type { NotificationReference } from '@/adapters/notifier'
-import type { AccountStore } from '@/features/accounts/store/account-store'
-import type { Notifications } from '@/features/notifications/hooks/use-notifications'
+import type { Account } from '@/features/accounts/schemas/account.schema'
+import { getActiveAccount, type AccountStore } from '@/features/accounts/store/account-store'
+import type { Notifications, PressTarget } from '@/features/notifications/hooks/use-notifications'
 import type { AccountNotifications } from '@/features/notifications/store/account-notifications'
 import { startBackgroundDelivery, stopBackgroundDelivery } from '@/features/notifications/store/background-delivery'
 import { watchPendingEntries } from '@/features/notifications/store/background-sending'
 import type { Presenter } from '@/features/notifications/store/presenter'
 import { createSystemStatus } from '@/features/notifications/store/system-status'
+import { createRevocationNotice, isRevocationNotice } from '@/features/notifications/utils/revocation-notice'
 import { scheduleReminders } from '@/features/reminders/store/reminder-scheduler'
 import { i18n } from '@/i18n/i18n'
 import { createCoalescedTask } from '@/lib/async/task-queue'
 import { reportError } from '@/lib/error-reporter'
+import type { DeletionScope } from '@/lib/storage/account-storage'
 
 import type { AccountSession } from './account-session'
 import type { SessionRegistry } from './session-registry'
 import type { Startup } from './startup'
 
 export interface NotificationServices extends Notifications {
-  /** Removes the account's displayed and scheduled notifications and its Android channel. */
-  clearAccount(accountId: string): Promise<void>
+  /** Removes the account's displayed and scheduled notifications. `content` keeps its revocation notice and channel. */
+  clearAccount(accountId: string, scope: DeletionScope): Promise<void>
+  /** Notifies the user that the site has signed `account` out, unless the Reconnect screen is about to. */
+  announceRevocation(account: Account): Promise<void>
   /** Applies all accounts to what they share: scheduled reminders, background delivery and the app badge. */
   updateSystemState(): Promise<void>
   dispose(): void
@@ -92,7 +97,9 @@ export function createNotificationServices(dependencies: NotificationDependencie
     notifications.settings.state.subscribe(requestUpdate)
     reminders.state.subscribe(requestUpdate)
     // After start-up, only pairing opens a session.
-    if (isRestored()) systemStatus.requestPermission().catch(reportError)
+    if (!isRestored()) return
+    presenter.dismiss((notification) => isRevocationNotice(notification, client.accountId)).catch(reportError)
+    systemStatus.requestPermission().catch(reportError)
   }
 
   updateLabels()
@@ -120,14 +127,18 @@ export function createNotificationServices(dependencies: NotificationDependencie
     systemStatus,
     accounts,
     updateSystemState,
-    pendingPress: createStore<NotificationReference | null>(() => null),
-    async clearAccount(removedAccountId) {
-      const isFromAccount = ({ accountId }: NotificationReference): boolean => accountId === removedAccountId
-      await Promise.all([
-        presenter.dismiss(isFromAccount),
-        notifier.cancelScheduled(isFromAccount),
-        notifier.deleteAccountChannel(removedAccountId)
-      ])
+    pendingPress: createStore<PressTarget | null>(() => null),
+    async clearAccount(accountId, scope) {
+      const isCleared = (notification: NotificationReference): boolean =>
+        notification.accountId === accountId && (scope === 'all' || !isRevocationNotice(notification, accountId))
+      await Promise.all([presenter.dismiss(isCleared), notifier.cancelScheduled(isCleared)])
+      if (scope === 'all') await notifier.deleteAccountChannel(accountId)
+    },
+    async announceRevocation(account) {
+      const isActive = getActiveAccount(accountStore.state.getState())?.id === account.id
+      if (isActive && focusManager.isFocused()) return
+      const settings = accounts.getState().get(account.id)?.settings.state.getState()
+      await presenter.present(createRevocationNotice(account, settings))
     },
     dispose: () => cleanups.forEach((cleanUp) => cleanUp())
   }

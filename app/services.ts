@@ -2,7 +2,6 @@ import { focusManager, onlineManager } from '@tanstack/react-query'
 import { AppState } from 'react-native'
 
 import type { Adapters } from '@/adapters/adapters'
-import type { AccountActions } from '@/features/accounts/hooks/use-accounts'
 import { createAccountStore, type AccountStore } from '@/features/accounts/store/account-store'
 import { createPresenter } from '@/features/notifications/store/presenter'
 import { createPreferencesStore, type PreferencesStore } from '@/features/settings/store/preferences-store'
@@ -12,7 +11,7 @@ import { checkStorageVersion } from '@/lib/storage/storage-version'
 import { tickClock } from '@/lib/time/clock'
 import type { AppConfig } from '@/types/app-config'
 
-import { createAccountLifecycle } from './account-lifecycle'
+import { createAccountLifecycle, type AccountLifecycle } from './account-lifecycle'
 import { logAppErrors } from './app-error-logging'
 import { createNotificationServices, type NotificationServices } from './notification-services'
 import { createSessionRegistry, type SessionRegistry } from './session-registry'
@@ -23,7 +22,7 @@ export interface Services {
   adapters: Adapters
   config: AppConfig
   accountStore: AccountStore
-  accountActions: AccountActions
+  accountActions: AccountLifecycle
   sessions: SessionRegistry
   preferences: PreferencesStore
   startup: Startup
@@ -50,7 +49,8 @@ export function createServices(entryAdapters: Adapters, config: AppConfig): Serv
     accountStore,
     sessions,
     unregisterPush: ({ id }, client) => adapters.pushGateway.unregister({ id, client }),
-    clearNotifications: (accountId) => notifications.clearAccount(accountId)
+    clearNotifications: (accountId, scope) => notifications.clearAccount(accountId, scope),
+    announceRevocation: (account) => notifications.announceRevocation(account)
   })
   const startup = createStartup(async () => {
     await checkStorageVersion(adapters.keyValueStorage)

@@ -1,7 +1,7 @@
 import { CancelledError } from '@tanstack/react-query'
 
 import { createEmitter } from './async/emitter'
-import { isApiError } from './network/api-error'
+import { ApiError, isApiError } from './network/api-error'
 
 const reportedErrors = createEmitter<unknown>()
 
@@ -13,8 +13,10 @@ export function reportError(error: unknown): void {
   reportedErrors.emit(error)
 }
 
-/** Like `reportError`, for work that the user did not start. The banner already shows connection errors. */
+/**
+ * Like `reportError`, for work that the user did not start. It shows only faults of the phone, such as a full disk.
+ * A failed request is left to its account's banner and problem log.
+ */
 export function reportBackgroundError(error: unknown): void {
-  if (isApiError(error, 'offline', 'unreachable', 'unauthorized', 'host_unauthorized')) return
-  reportError(error)
+  if (!(error instanceof ApiError)) reportError(error)
 }

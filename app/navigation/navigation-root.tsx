@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react'
 
 import { OverlayHost } from '@/components/ui/overlay'
 import { useActiveColorScheme, useThemeColors } from '@/context/theme-context'
+import { DamagedAccountDialog } from '@/features/accounts/components/damaged-account-dialog'
 import { NotificationHost } from '@/features/notifications/components/notification-host'
 import { useIsRtl } from '@/hooks/use-is-rtl'
 
@@ -26,7 +27,10 @@ export function NavigationRoot({ children }: { children: ReactNode }): ReactElem
 
   return (
     <NavigationContainer theme={theme} direction={isRtl ? 'rtl' : 'ltr'} onReady={() => setIsReady(true)}>
-      <OverlayHost>{children}</OverlayHost>
+      <OverlayHost>
+        {children}
+        <DamagedAccountDialog />
+      </OverlayHost>
       {isReady && <NotificationHost />}
     </NavigationContainer>
   )

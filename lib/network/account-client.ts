@@ -43,6 +43,9 @@ export function createAccountClient(options: AccountClientOptions): AccountClien
   const siteClient = createSiteClient(options, siteClock, disposal.signal)
   const queryClient = createQueryClient()
   queryClient.mount()
+  siteClient.onRequestSettled(({ error }) => {
+    if (error) error.accountId = account.id
+  })
 
   function createSocket(namespace: string): Socket {
     // socket.io-client reads a URL's path as the namespace, so the site's subdirectory goes in `path`.

@@ -62,6 +62,8 @@ export class ApiError extends Error {
   readonly body: unknown
   readonly defect: BodyDefect | null
   readonly retryAfterMs: number | null
+  /** The account whose request failed, set by its client. Null for a request that was never sent. */
+  accountId: string | null = null
 
   constructor(kind: ApiErrorKind, { response, source, defect, cause }: ApiErrorDetails = {}) {
     super(`Site request failed: kind=${kind}, statusCode=${response?.statusCode ?? 'none'}`, { cause })

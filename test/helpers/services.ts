@@ -42,7 +42,9 @@ export async function startServices({ role = 'admin', siteData, config, prepare 
 
   /** Adds an account and makes it the active one. */
   async function pairAccount(targetSite: SiteControl, userRole: Role) {
-    return services.accountActions.pairAccount(await targetSite.createPairingCode(userRole))
+    const account = await services.accountActions.pairAccount(await targetSite.createPairingCode(userRole))
+    await services.accountActions.activateAccount(account.id)
+    return account
   }
 
   function getSession(accountId = getActiveAccount(services.accountStore.state.getState())?.id) {

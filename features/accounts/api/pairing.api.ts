@@ -1,5 +1,6 @@
+import { reportBackgroundError } from '@/lib/error-reporter'
 import { ApiError } from '@/lib/network/api-error'
-import { createHttpClient, type HttpClient } from '@/lib/network/http'
+import { createHttpClient, overrideMethod, type HttpClient, type HttpRequest } from '@/lib/network/http'
 import { parseResponse } from '@/lib/network/parse-response'
 import { BASE_SITE_PROFILE, readSiteProfile, type SiteProfile } from '@/lib/network/site-profile'
 import { hasApiHeader } from '@/lib/network/site-response'
@@ -13,6 +14,22 @@ import {
   type PairingResult
 } from '../schemas/account.schema'
 import { getPairingFailureReason, getTokenFailureReason, PairingError } from '../utils/pairing-error'
+
+/** Asks the site to revoke a token that no account holds. Nothing waits for the answer. */
+export function discardToken(
+  siteUrl: string,
+  { deviceToken, siteProfile = BASE_SITE_PROFILE }: { deviceToken: string; siteProfile?: SiteProfile },
+  config: AppConfig
+): void {
+  const request: HttpRequest = {
+    method: 'DELETE',
+    path: '/me/device',
+    headers: { Authorization: `Bearer ${deviceToken}` }
+  }
+  createHttpClient(siteUrl, config)
+    .sendRequest(siteProfile.capabilities.includes('method_override') ? overrideMethod(request) : request)
+    .catch(reportBackgroundError)
+}
 
 /** Tries the new token on `/me`, so that a host which makes it unusable fails the pairing and is named. */
 async function fetchSiteProfile(
@@ -49,7 +66,11 @@ export async function requestPairing(
     )
     if (apiVersion !== SITE_API_VERSION) throw new PairingError('wrong_plugin_version')
     const pairing = parseResponse(response, pairingResponseSchema, isApiHeaderExpected)
-    return { ...pairing, siteProfile: await fetchSiteProfile(http, pairing, isApiHeaderExpected) }
+    const siteProfile = await fetchSiteProfile(http, pairing, isApiHeaderExpected).catch((error: unknown) => {
+      discardToken(siteUrl, pairing, config)
+      throw error
+    })
+    return { ...pairing, siteProfile }
   } catch (error) {
     throw error instanceof ApiError ? new PairingError(getPairingFailureReason(error), error) : error
   }

@@ -7,20 +7,26 @@ import { Icon } from '@/components/ui/icon'
 import { Pressable } from '@/components/ui/pressable'
 import { Text } from '@/components/ui/text'
 
-import { useActiveAccount, useHasUnreadInOtherAccount } from '../hooks/use-accounts'
+import { useAccounts, useActiveAccount, useHasUnreadInOtherAccount } from '../hooks/use-accounts'
 import { AccountSheet } from './account-sheet'
 
 /** The active account in a header; pressing it lists the others. */
 export function AccountSwitcher(): ReactElement {
   const { t } = useTranslation('accounts')
-  const { label } = useActiveAccount()
+  const { id, label } = useActiveAccount()
   const hasUnreadElsewhere = useHasUnreadInOtherAccount()
+  const hasRevokedElsewhere = useAccounts().some((account) => account.id !== id && account.status === 'revoked')
   const [isSheetOpen, setIsSheetOpen] = useState(false)
+
+  function getAccessibleLabel(): string {
+    if (hasRevokedElsewhere) return t('list.switchWithRevoked', { label })
+    return t(hasUnreadElsewhere ? 'list.switchWithUnread' : 'list.switch', { label })
+  }
 
   return (
     <>
       <Pressable
-        aria-label={t(hasUnreadElsewhere ? 'list.switchWithUnread' : 'list.switch', { label })}
+        aria-label={getAccessibleLabel()}
         onPress={() => setIsSheetOpen(true)}
         className='min-h-11 max-w-full flex-row items-center gap-1.5 self-start'
       >
@@ -29,7 +35,12 @@ export function AccountSwitcher(): ReactElement {
           {label}
         </Text>
         <Icon name='chevron-down' size={16} color='onHeader' />
-        {hasUnreadElsewhere && (
+        {hasRevokedElsewhere && (
+          <View className='h-5 w-5 items-center justify-center rounded-full border-[1.5px] border-on-header bg-danger-fill'>
+            <Icon name='alert' size={14} color='onFill' />
+          </View>
+        )}
+        {hasUnreadElsewhere && !hasRevokedElsewhere && (
           <View className='h-[11px] w-[11px] rounded-full border-[1.5px] border-on-header bg-danger-fill' />
         )}
       </Pressable>

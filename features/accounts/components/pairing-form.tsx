@@ -10,7 +10,7 @@ import { FormTextField } from '@/components/ui/form-text-field'
 import { Notice } from '@/components/ui/notice'
 import { useAppConfig } from '@/context/config-context'
 
-import { usePairing } from '../hooks/use-pairing'
+import { usePairing, type PairingFailure } from '../hooks/use-pairing'
 import { createPairingRequestSchema, type PairingInputError } from '../utils/pairing-input'
 
 interface PairingFormProps {
@@ -36,6 +36,12 @@ export function PairingForm({ introduction }: PairingFormProps): ReactElement {
     return t(`manual.errors.${message as PairingInputError}`)
   }
 
+  /** A site answers a mistyped code like an expired or refused one. */
+  function getFailureMessage({ reason, host, field }: PairingFailure): string {
+    const message = t(`pairingErrors.${reason}.message`, { host, field })
+    return reason === 'code_expired' || reason === 'refused' ? t('manual.checkCode', { message }) : message
+  }
+
   const connectButton = (
     <Button
       label={state.status === 'connecting' ? t('scanner.connecting', { host: state.host }) : t('manual.connect')}
@@ -51,7 +57,7 @@ export function PairingForm({ introduction }: PairingFormProps): ReactElement {
           tone='danger'
           icon='alert-circle'
           title={t(`pairingErrors.${state.reason}.title`)}
-          message={t(`pairingErrors.${state.reason}.message`, { host: state.host, field: state.field })}
+          message={getFailureMessage(state)}
         />
       ) : (
         introduction

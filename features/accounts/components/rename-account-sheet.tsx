@@ -10,8 +10,9 @@ import { FormTextField } from '@/components/ui/form-text-field'
 import { Sheet } from '@/components/ui/sheet'
 import { reportError } from '@/lib/error-reporter'
 
-import { useAccountActions } from '../hooks/use-accounts'
+import { useAccountActions, useAccounts } from '../hooks/use-accounts'
 import type { Account } from '../schemas/account.schema'
+import { isLabelTaken, isLabelVisible } from '../utils/account-label'
 
 const MAX_LABEL_LENGTH = 60
 
@@ -23,11 +24,13 @@ interface RenameAccountProps {
 function RenameAccountForm({ account, onClose }: RenameAccountProps): ReactElement {
   const { t } = useTranslation(['accounts', 'common'])
   const { renameAccount } = useAccountActions()
+  const otherAccounts = useAccounts().filter(({ id }) => id !== account.id)
   const labelSchema = z
     .string()
     .trim()
-    .min(1, t('rename.missing'))
     .max(MAX_LABEL_LENGTH, t('rename.tooLong', { limit: MAX_LABEL_LENGTH }))
+    .refine(isLabelVisible, t('rename.missing'))
+    .refine((label) => !isLabelTaken(label, otherAccounts), t('rename.taken'))
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ label: labelSchema })),
     defaultValues: { label: account.label }

@@ -8,12 +8,17 @@ import type { Account, PairingRequest } from '../schemas/account.schema'
 import type { AccountStore } from '../store/account-store'
 
 export interface AccountActions {
-  /** Adds the account, or replaces its token, and makes it active. Rejects with a `PairingError`. */
-  pairAccount(request: PairingRequest): Promise<Account>
+  /**
+   * Adds the account or replaces its token, without activating it. Rejects with a `PairingError`. If `signal` aborts
+   * before the site has answered, it revokes the issued token and resolves to null.
+   */
+  pairAccount(request: PairingRequest, signal?: AbortSignal): Promise<Account | null>
   activateAccount(accountId: string): Promise<void>
   renameAccount(accountId: string, label: string): Promise<void>
   /** `isRevokedOnSite` is false if the site could not be told; the user must then revoke the device there. */
   removeAccount(accountId: string): Promise<{ isRevokedOnSite: boolean }>
+  /** Deletes everything stored under the ID of a corrupt record. Its site is unknown and cannot be told. */
+  removeDamagedAccount(accountId: string): Promise<void>
   clearCaches(): Promise<void>
   /** Returns undefined unless the account is connected. */
   getClient(accountId: string): AccountClient | undefined

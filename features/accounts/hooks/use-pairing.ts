@@ -1,15 +1,18 @@
-import { useRef, useState } from 'react'
+import { NavigationContext } from '@react-navigation/native'
+import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo } from 'react-native'
 
+import { showToast } from '@/components/ui/toast'
 import { useAppConfig } from '@/context/config-context'
+import { reportError } from '@/lib/error-reporter'
 import { playHaptic } from '@/lib/ui/haptics'
 
-import type { PairingRequest } from '../schemas/account.schema'
+import type { Account, PairingRequest } from '../schemas/account.schema'
 import { PairingError, type PairingFailureReason } from '../utils/pairing-error'
 import { parseQrPayload, type QrPayloadError } from '../utils/pairing-input'
 import { getSiteHost } from '../utils/site-host'
-import { useAccountActions } from './use-accounts'
+import { useAccountActions, useAccounts } from './use-accounts'
 
 export interface PairingFailure {
   reason: PairingFailureReason | QrPayloadError
@@ -29,13 +32,20 @@ interface Pairing {
   clearFailure: () => void
 }
 
-export function usePairing(): Pairing {
+/**
+ * Runs one pairing at a time and passes its account's ID to `openAccount`, which by default activates it. Unmounting,
+ * or leaving the screen, cancels the pairing.
+ */
+export function usePairing(openAccount?: (accountId: string) => void): Pairing {
   const { t } = useTranslation('accounts')
   const { isHttpAllowed } = useAppConfig()
-  const { pairAccount } = useAccountActions()
+  const { pairAccount, activateAccount } = useAccountActions()
+  const knownAccounts = useAccounts()
+  const screenNavigation = useContext(NavigationContext)
   const [state, setState] = useState<PairingState>({ status: 'idle' })
   // The camera can report a code again before the next render, and a code is valid only once.
   const statusRef = useRef(state.status)
+  const cancellationRef = useRef<AbortController | null>(null)
 
   function enterState(nextState: PairingState): void {
     statusRef.current = nextState.status
@@ -48,14 +58,25 @@ export function usePairing(): Pairing {
     AccessibilityInfo.announceForAccessibility(t(`pairingErrors.${failure.reason}.title`))
   }
 
+  function reportSuccess({ id, label }: Account): void {
+    playHaptic('success')
+    const wasConnected = knownAccounts.some((account) => account.id === id && account.status === 'connected')
+    if (wasConnected) showToast({ message: t('scanner.alreadyConnected', { label }) })
+    if (openAccount) openAccount(id)
+    else activateAccount(id).catch(reportError)
+  }
+
   async function submitRequest(request: PairingRequest): Promise<void> {
     if (statusRef.current === 'connecting') return
     const host = getSiteHost(request.siteUrl)
+    const cancellation = new AbortController()
+    cancellationRef.current = cancellation
     enterState({ status: 'connecting', host })
     try {
-      await pairAccount(request)
-      playHaptic('success')
+      const account = await pairAccount(request, cancellation.signal)
+      if (account) reportSuccess(account)
     } catch (error) {
+      if (cancellation.signal.aborted) return
       const { reason, field } = error instanceof PairingError ? error : new PairingError('unreachable', error)
       reportFailure({ reason, field, host })
     }
@@ -71,6 +92,13 @@ export function usePairing(): Pairing {
   function clearFailure(): void {
     if (statusRef.current === 'failed') enterState({ status: 'idle' })
   }
+
+  const cancelPairing = useEffectEvent(() => {
+    cancellationRef.current?.abort()
+    enterState({ status: 'idle' })
+  })
+  useEffect(() => screenNavigation?.addListener('blur', () => cancelPairing()), [screenNavigation])
+  useEffect(() => () => cancelPairing(), [])
 
   return { state, submitRequest, submitQrCode, clearFailure }
 }

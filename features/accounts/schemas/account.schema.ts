@@ -5,6 +5,10 @@ import { createNullableSchema, idSchema, numberSchema, timestampSchema } from '@
 
 import { roleSchema } from './team.schema'
 
+/** How many records of each kind exist only on this phone. */
+const userDataCountsSchema = z.object({ unsentMessages: z.int(), drafts: z.int(), reminders: z.int() })
+export type UserDataCounts = z.infer<typeof userDataCountsSchema>
+
 /** The stored account. Its device token is kept apart, in secure storage. */
 export const accountSchema = z.object({
   id: idSchema,
@@ -19,7 +23,9 @@ export const accountSchema = z.object({
   /** Absent in a record of version 1.1 until the site has answered `/me`. */
   siteProfile: siteProfileSchema.optional(),
   /** Since when the host has answered 401 in place of the plugin. The account's content is hidden meanwhile. */
-  pausedAt: timestampSchema.optional()
+  pausedAt: timestampSchema.optional(),
+  /** What the revocation deleted. Absent unless `status` is `revoked`, and in a record of version 1.1. */
+  deletedCounts: userDataCountsSchema.optional()
 })
 export type Account = z.infer<typeof accountSchema>
 

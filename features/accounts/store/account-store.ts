@@ -7,13 +7,21 @@ import { evictCacheWhenFull } from '@/lib/storage/account-storage'
 import { createRecordStore, getKeysWithPrefix } from '@/lib/storage/record-store'
 import { compareTimestamps } from '@/lib/time/timestamps'
 
-import { accountSchema, type Account } from '../schemas/account.schema'
+import { accountSchema, type Account, type UserDataCounts } from '../schemas/account.schema'
+import { countUserData } from './user-data-counts'
 
 const ACCOUNT_PREFIX = 'account:'
+
+/** An account whose record is corrupt. Its data stays until the user removes it. */
+interface DamagedAccount {
+  id: string
+  counts: UserDataCounts
+}
 
 interface AccountsState {
   /** Oldest first, without the accounts that are being removed. */
   accounts: Account[]
+  damagedAccounts: DamagedAccount[]
   selectedAccountId: string | null
   /** Unread chats by account ID. Not stored. */
   unreadCounts: Record<string, number>
@@ -21,7 +29,7 @@ interface AccountsState {
 
 export interface AccountStore {
   state: StoreApi<AccountsState>
-  /** Returns every stored account, including those whose removal was interrupted. */
+  /** Returns every readable account, including those whose removal was interrupted. */
   restoreAccounts(): Promise<Account[]>
   getAccount(accountId: string): Account | undefined
   saveAccount(account: Account): Promise<void>
@@ -29,6 +37,8 @@ export interface AccountStore {
   updateAccount(accountId: string, patch: Partial<Account>): Promise<void>
   /** Resolves to the number of account records that remain. */
   deleteAccountRecord(accountId: string): Promise<number>
+  /** Stops listing a damaged account until the next launch. */
+  dismissDamagedAccount(accountId: string): void
   selectAccount(accountId: string): Promise<void>
   setUnreadCount(accountId: string, unreadCount: number): void
 }
@@ -40,7 +50,12 @@ export function getActiveAccount({ accounts, selectedAccountId }: AccountsState)
 export function createAccountStore(storage: KeyValueStorage): AccountStore {
   const accountRecords = createRecordStore(evictCacheWhenFull(storage), ACCOUNT_PREFIX, accountSchema)
   const selectionRecords = createRecordStore(storage, 'selection:', z.string())
-  const state = createStore<AccountsState>(() => ({ accounts: [], selectedAccountId: null, unreadCounts: {} }))
+  const state = createStore<AccountsState>(() => ({
+    accounts: [],
+    damagedAccounts: [],
+    selectedAccountId: null,
+    unreadCounts: {}
+  }))
   const enqueueTask = pLimit(1)
 
   function getAccount(accountId: string): Account | undefined {
@@ -59,13 +74,23 @@ export function createAccountStore(storage: KeyValueStorage): AccountStore {
     setInMemory(account)
   }
 
+  async function listStoredIds(): Promise<string[]> {
+    return (await getKeysWithPrefix(storage, ACCOUNT_PREFIX)).map((key) => key.slice(ACCOUNT_PREFIX.length))
+  }
+
+  async function findDamagedAccounts(readableAccounts: Account[]): Promise<DamagedAccount[]> {
+    const damagedIds = (await listStoredIds()).filter((id) => !readableAccounts.some((account) => account.id === id))
+    return Promise.all(damagedIds.map(async (id) => ({ id, counts: await countUserData(storage, id) })))
+  }
+
   return {
     state,
     getAccount,
     async restoreAccounts() {
       const accounts = [...(await accountRecords.readAll()).values()]
       const selectedAccountId = await selectionRecords.read('account')
-      state.setState({ accounts: listVisibleAccounts(accounts), selectedAccountId })
+      const damagedAccounts = await findDamagedAccounts(accounts)
+      state.setState({ accounts: listVisibleAccounts(accounts), damagedAccounts, selectedAccountId })
       return accounts
     },
     saveAccount: (account) => enqueueTask(() => writeAccount(account)),
@@ -76,7 +101,10 @@ export function createAccountStore(storage: KeyValueStorage): AccountStore {
       }),
     async deleteAccountRecord(accountId) {
       await accountRecords.remove(accountId)
-      return (await getKeysWithPrefix(storage, ACCOUNT_PREFIX)).length
+      return (await listStoredIds()).length
+    },
+    dismissDamagedAccount(accountId) {
+      state.setState({ damagedAccounts: state.getState().damagedAccounts.filter(({ id }) => id !== accountId) })
     },
     selectAccount(accountId) {
       state.setState({ selectedAccountId: accountId })

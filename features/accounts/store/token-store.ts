@@ -2,7 +2,7 @@ import type { SecureStorage } from '@/adapters/secure-storage'
 
 const KEY_PREFIX = 'device-token.'
 
-interface TokenStore {
+export interface TokenStore {
   readToken(accountId: string): Promise<string | null>
   writeToken(accountId: string, deviceToken: string): Promise<void>
   deleteToken(accountId: string): Promise<void>

@@ -9,14 +9,17 @@ import type { AccountNotifications } from '../store/account-notifications'
 import type { Presenter } from '../store/presenter'
 import type { SystemStatus, SystemStatusState } from '../store/system-status'
 
+/** The account to show, and the chat to open in it. */
+export type PressTarget = Pick<NotificationReference, 'accountId' | 'chatId'>
+
 /** The app-wide notification services. */
 export interface Notifications {
   presenter: Presenter
   systemStatus: SystemStatus
   /** The connected accounts, by account ID. */
   accounts: StoreApi<ReadonlyMap<string, AccountNotifications>>
-  /** A pressed notification. It stays here until the navigator of its account has opened it. */
-  pendingPress: StoreApi<NotificationReference | null>
+  /** The target of a pressed notification. It stays here until a navigator is ready to take it. */
+  pendingPress: StoreApi<PressTarget | null>
 }
 
 export const [NotificationsContext, useNotifications] = createRequiredContext<Notifications>('Notifications')

@@ -8,12 +8,12 @@ import { useContext, useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 
-import type { NotificationReference } from '@/adapters/notifier'
 import { showToast } from '@/components/ui/toast'
 import { ActiveAccountContext, useAccountStore } from '@/features/accounts/hooks/use-accounts'
 import { reportError } from '@/lib/error-reporter'
+import { createId } from '@/lib/id'
 
-import { useNotifications } from './use-notifications'
+import { useNotifications, type PressTarget } from './use-notifications'
 
 type Navigation = NavigationContainerRef<ParamListBase>
 
@@ -24,17 +24,23 @@ function openChat(navigation: Navigation, chatId: string): void {
 }
 
 /**
- * Closes every screen above the first, so that a form with unsaved changes can ask before it is lost. Calls `onClosed`
- * once they are closed. Returns a function that stops waiting for that.
+ * Closes every screen above the first, so that a form with unsaved changes can ask before it is lost. The action carries
+ * an ID, so `onClosed` runs only if this action is applied, and never when the user leaves that form later.
  */
-function closeScreens(navigation: Navigation, onClosed: () => void): () => void {
-  const hasOpenScreens = (): boolean => (navigation.getRootState()?.index ?? 0) > 0
-  const unsubscribe = navigation.addListener('state', () => {
-    if (!hasOpenScreens()) onClosed()
+function closeScreens(navigation: Navigation, onClosed: () => void): void {
+  const firstRoute = navigation.getRootState()?.routes[0]
+  if (!firstRoute) return onClosed()
+
+  const closeActionId = createId()
+  const unsubscribe = navigation.addListener('state', ({ data }) => {
+    const isApplied = data.state?.routes.some(
+      ({ params = {} }) => 'closeActionId' in params && params.closeActionId === closeActionId
+    )
+    if (!isApplied) return
+    unsubscribe()
+    onClosed()
   })
-  if (hasOpenScreens()) navigation.dispatch(StackActions.popToTop())
-  else onClosed()
-  return unsubscribe
+  navigation.dispatch(StackActions.popTo(firstRoute.name, { closeActionId }))
 }
 
 /** Opens the chat of a pressed notification. Call it inside a navigation container that is ready. */
@@ -44,21 +50,25 @@ export function usePendingPress(): void {
   const accountStore = useAccountStore()
   const navigatorAccountId = useContext(ActiveAccountContext)?.id
   const { pendingPress } = useNotifications()
-  const pressedNotification = useStore(pendingPress)
+  const pressTarget = useStore(pendingPress)
 
-  const handlePress = useEffectEvent((navigation: Navigation, { accountId, chatId }: NotificationReference) => {
-    const account = accountStore.getAccount(accountId)
-    if (account && accountId !== navigatorAccountId) {
-      // Switching mounts that account's navigator, which then finds the press still pending.
-      return closeScreens(navigation, () => void accountStore.selectAccount(accountId).catch(reportError))
-    }
+  const handlePress = useEffectEvent((navigation: Navigation, { accountId, chatId }: PressTarget) => {
     pendingPress.setState(null)
-    if (!account) showToast({ message: t('press.accountRemoved') })
-    else if (account.status === 'revoked') showToast({ message: t('press.accountRevoked', { label: account.label }) })
-    else if (chatId !== null && !account.pausedAt) openChat(navigation, chatId)
+    const account = accountStore.getAccount(accountId)
+    if (!account) return showToast({ message: t('press.accountRemoved') })
+    if (accountId !== navigatorAccountId) {
+      return closeScreens(navigation, () => {
+        // Switching mounts that account's navigator, which takes the press from here.
+        accountStore.selectAccount(accountId).catch(reportError)
+        pendingPress.setState({ accountId, chatId }, true)
+      })
+    }
+    if (chatId === null) return
+    if (account.status === 'revoked') showToast({ message: t('press.accountRevoked', { label: account.label }) })
+    else if (!account.pausedAt) openChat(navigation, chatId)
   })
 
   useEffect(() => {
-    if (rootNavigation && pressedNotification) return handlePress(rootNavigation, pressedNotification)
-  }, [rootNavigation, pressedNotification])
+    if (rootNavigation && pressTarget) handlePress(rootNavigation, pressTarget)
+  }, [rootNavigation, pressTarget])
 }

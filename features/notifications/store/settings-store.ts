@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-import type { AccountStorage } from '@/lib/storage/account-storage'
+import { ACCOUNT_SETTINGS_NAME, type AccountStorage } from '@/lib/storage/account-storage'
 
 import {
   DEFAULT_NOTIFICATION_SETTINGS,
@@ -18,7 +18,7 @@ export interface SettingsStore {
 }
 
 export function createSettingsStore(storage: AccountStorage): SettingsStore {
-  const records = storage.openUserData('notification-settings', notificationSettingsSchema)
+  const records = storage.openUserData(ACCOUNT_SETTINGS_NAME, notificationSettingsSchema)
   const state = createStore(() => DEFAULT_NOTIFICATION_SETTINGS)
 
   return {

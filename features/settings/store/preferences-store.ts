@@ -8,7 +8,7 @@ import type { LayoutDirection } from '@/adapters/layout-direction'
 import { THEME_MODES } from '@/constants/colors'
 import { applyLanguage } from '@/i18n/i18n'
 import { findDeviceLanguage, isRtlLanguage, type Language, LANGUAGES } from '@/i18n/languages'
-import { createRecordStore } from '@/lib/storage/record-store'
+import { openDeviceSettings } from '@/lib/storage/device-settings'
 
 const RECORD_ID = 'preferences'
 
@@ -31,7 +31,7 @@ export interface PreferencesStore {
 }
 
 export function createPreferencesStore(storage: KeyValueStorage, layoutDirection: LayoutDirection): PreferencesStore {
-  const records = createRecordStore(storage, 'settings:', preferencesSchema)
+  const records = openDeviceSettings(storage, preferencesSchema)
   const state = createStore(() => preferencesSchema.parse({}))
   const enqueueTask = pLimit(1)
 
