@@ -170,6 +170,42 @@ describe('viewing', () => {
     expect(await screen.findByText('This photo was deleted')).toBeOnTheScreen()
   })
 
+  it('saves a pending photo whose upload finishes while the viewer is open', async () => {
+    const app = await renderChatScreen()
+    const { fileExporter, fileStorage } = app.adapters.media
+    act(() => app.adapters.connectivity.setOnline(false))
+    await attachFiles(app, 'Photo', [createPhoto('roses.jpg')])
+    await sendAttachments()
+    await pressButton('Photo')
+    act(() => app.adapters.connectivity.setOnline(true))
+    await waitFor(() => expect(fileStorage.listPaths('documents/')).toEqual([]))
+
+    await pressButton('Save')
+
+    await waitFor(() => expect(fileExporter.exports).toMatchObject([{ action: 'save', content: 'roses.jpg' }]))
+  })
+
+  it('plays a pending video whose upload finishes while the viewer is open', async () => {
+    const app = await renderChatScreen()
+    const { fileStorage } = app.adapters.media
+    const playerSpy = jest.spyOn(app.adapters.media, 'VideoPlayer')
+    act(() => app.adapters.connectivity.setOnline(false))
+    await attachFiles(app, 'File', [
+      createPhoto('roses.jpg'),
+      { fileName: 'tour.mp4', mime: 'video/mp4', content: 'tour' }
+    ])
+    await sendAttachments()
+    await pressButton('Photo')
+    act(() => app.adapters.connectivity.setOnline(true))
+    await waitFor(() => expect(fileStorage.listPaths('documents/')).toEqual([]))
+
+    await pressButton('Next')
+    await pressButton('Play video')
+
+    await waitFor(() => expect(playerSpy).toHaveBeenCalled())
+    expect(fileStorage.readText(playerSpy.mock.lastCall[0].uri)).toBe('tour')
+  })
+
   it('saves a photo from the viewer', async () => {
     const { media } = await renderFixtureChat('Maya Collins')
     await pressButton('Photo')

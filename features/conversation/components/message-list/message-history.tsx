@@ -3,8 +3,7 @@ import { type ReactElement, useState } from 'react'
 import { useChatAi } from '@/features/chat-ai/components/chat-ai-context'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { getContactName } from '@/features/contacts/utils/contact-name'
-import { MediaViewerProvider } from '@/features/media/components/viewer/media-viewer-provider'
-import type { MediaSource } from '@/features/media/schemas/media.schema'
+import { MediaViewerProvider, type ViewerItem } from '@/features/media/components/viewer/media-viewer-provider'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 import type { Timeline } from '@/features/outbox/hooks/use-timeline'
 import { playHaptic } from '@/lib/ui/haptics'
@@ -35,15 +34,18 @@ export function MessageHistory({ chat, timeline, isWindowExpired, onReply }: Mes
     setSelectedMessageKey(message.key)
   }
 
-  function getMediaSources(): MediaSource[] {
-    return timeline.messages.flatMap((message) => message.media ?? message.attachment ?? [])
+  function getViewerItems(): ViewerItem[] {
+    return timeline.messages.flatMap(({ key, media, attachment }) => {
+      const source = media ?? attachment
+      return source ? { key, source } : []
+    })
   }
 
   if (timeline.messages.length === 0) return <HistoryPlaceholder timeline={timeline} contactName={contactName} />
 
   return (
     <>
-      <MediaViewerProvider getSources={getMediaSources}>
+      <MediaViewerProvider getItems={getViewerItems}>
         <TimelineView
           chat={chat}
           timeline={timeline}

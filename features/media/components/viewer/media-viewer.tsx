@@ -18,6 +18,8 @@ const RENDERED_PAGE_COUNT = 3
 interface MediaViewerProps {
   openedSource: MediaSource
   getSources: () => MediaSource[]
+  /** Returns the source that has replaced a page's source since the viewer opened, if there is one. */
+  findReplacement?: (source: MediaSource) => MediaSource | undefined
   onClose: () => void
 }
 
@@ -32,10 +34,11 @@ function renderPage(source: MediaSource): ReactElement {
   return <ViewerPage source={source} />
 }
 
-function ViewerContent({ openedSource, getSources, onClose }: MediaViewerProps): ReactElement {
+function ViewerContent({ openedSource, getSources, findReplacement, onClose }: MediaViewerProps): ReactElement {
   // Fixed at opening, so that an arriving message does not shift the pages.
-  const [pages] = useState(() => createPages(openedSource, getSources()))
-  const initialIndex = pages.indexOf(openedSource)
+  const [initialPages] = useState(() => createPages(openedSource, getSources()))
+  const pages = initialPages.map((page) => findReplacement?.(page) ?? page)
+  const initialIndex = initialPages.indexOf(openedSource)
   const [index, setIndex] = useState(initialIndex)
   const [areControlsHidden, setAreControlsHidden] = useState(false)
   const galleryRef = useRef<GalleryRefType>(null)
