@@ -43,6 +43,18 @@ describe('the site’s capabilities', () => {
   })
 })
 
+describe('a site with media_sources', () => {
+  it('stores an attachment with its chat and not in the library', async () => {
+    const { app, site } = await startWithOpenChat()
+
+    await sendFile(app, 'receipt.pdf')
+    await waitUntil(async () => expect(await getSentBodies(site)).toHaveLength(1))
+
+    const { items } = await fetchMediaPage(app.getSession().client, { source: 'chats', type: 'file', cursor: null })
+    expect(items[0]).toMatchObject({ fileName: 'receipt.pdf', chatId: CHAT_ID, contactName: 'José Álvarez' })
+  })
+})
+
 describe('a site with only the base contract', () => {
   async function startWithBaseSite() {
     const context = await startWithOpenChat({ prepare: ({ site }) => site.limitToBaseContract() })

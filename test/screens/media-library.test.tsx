@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { openTab, pressButton, pressText, renderApp } from '../helpers/render-app'
 
 const PHOTO_LABEL = 'Photo: bouquet-lilac.jpg'
+const PROFILE_PHOTO_LABEL = 'Photo: florist-logo.png'
 
 async function openLibrary(options?) {
   const app = await renderApp(options)
@@ -23,7 +24,7 @@ it('lists only documents under Files', async () => {
 
   await pressButton('Files')
 
-  expect(await screen.findByLabelText('File: Wedding quote.pdf')).toBeOnTheScreen()
+  expect(await screen.findByLabelText(/^File: Price list.pdf/)).toBeOnTheScreen()
   await waitFor(() => expect(screen.queryAllByLabelText(/^(Photo|Video|Audio):/).length).toBe(0))
 })
 
@@ -34,7 +35,7 @@ it('lists a file whose upload succeeds on retry', async () => {
 
   await pressButton('Retry uploading menu.pdf')
 
-  expect(await screen.findByLabelText('File: menu.pdf')).toBeOnTheScreen()
+  expect(await screen.findByLabelText(/^File: menu.pdf/)).toBeOnTheScreen()
 })
 
 it('deletes an item after a confirmation that names it', async () => {
@@ -55,4 +56,56 @@ it('offers an Agent no selection to delete', async () => {
   fireEvent(screen.getByLabelText(PHOTO_LABEL), 'longPress')
 
   expect(screen.queryByLabelText(/^(Delete|Select items)$/)).toBeNull()
+})
+
+it("opens on the team's own files", async () => {
+  await openLibrary()
+
+  expect(screen.queryByLabelText(/invoice.pdf/)).toBeNull()
+})
+
+it("shows a chat's file in its chat", async () => {
+  await openLibrary()
+  await pressText('From chats')
+  fireEvent.press(await screen.findByLabelText(/^File: Wedding quote.pdf, Priya Nair/))
+
+  await pressText('Show in chat')
+
+  expect(await screen.findByText('Here’s your quote, Priya.')).toBeOnTheScreen()
+})
+
+it('lists all files together for a site with only the base contract', async () => {
+  const app = await openLibrary({ prepare: ({ site }) => site.limitToBaseContract() })
+
+  expect(screen.getByLabelText('File: Wedding quote.pdf')).toBeOnTheScreen()
+  expect(screen.queryByText('From chats')).toBeNull()
+  expect(await app.site.getUnknownRequests()).toEqual([])
+})
+
+it.each(['Files', 'From chats'])('deselects a photo that %s hides', async (filterLabel) => {
+  await openLibrary()
+  fireEvent(screen.getByLabelText(PHOTO_LABEL), 'longPress')
+  await screen.findByText('1 selected')
+
+  await pressText(filterLabel)
+
+  expect(screen.getByLabelText('Delete')).toBeDisabled()
+})
+
+it('tells a Manager why the profile photo cannot be deleted', async () => {
+  await openLibrary({ role: 'manager' })
+
+  fireEvent(await screen.findByLabelText(PROFILE_PHOTO_LABEL), 'longPress')
+
+  expect(await screen.findByText(/Only an Admin can delete it/)).toBeOnTheScreen()
+  expect(screen.queryByText('1 selected')).toBeNull()
+})
+
+it('warns an Admin who deletes the profile photo', async () => {
+  await openLibrary()
+  fireEvent(await screen.findByLabelText(PROFILE_PHOTO_LABEL), 'longPress')
+
+  await pressButton('Delete')
+
+  expect(await screen.findByText(/The profile will have no photo/)).toBeOnTheScreen()
 })

@@ -167,14 +167,14 @@ test('library paging', async ({ app, page, site, captureScreen }) => {
   await scrollToEnd()
   await captureScreen('library-page-error')
   await app.pressButton('Retry')
-  await expect.poll(() => scrollToEnd().then(() => app.locateButton(/flower-sticker/).count())).toBe(1)
+  await expect.poll(() => scrollToEnd().then(() => app.locateButton(/florist-logo/).count())).toBe(1)
   await captureScreen('library-second-page')
 })
 
 test('library @arabic', async ({ app, page, captureScreen }) => {
   await openLibrary(app)
   await captureScreen('library')
-  await app.pressButton(/Wedding quote/)
+  await app.pressButton(/Price list/)
   await captureScreen('library-file')
   await app.dismissSheet()
   await app.pressButton(app.getText('media:library.selectItems'))

@@ -5,22 +5,27 @@ import { isApiError } from '@/lib/network/api-error'
 import { encodePath } from '@/lib/network/url-path'
 import type { Page } from '@/lib/schemas'
 
-import { type Media, mediaPageSchema } from '../schemas/media.schema'
+import { type LibraryItem, type LibrarySource, mediaPageSchema } from '../schemas/media.schema'
 import type { MediaType } from '../utils/media-type'
 
 const PAGE_SIZE = 60
 
-interface MediaPageRequest {
+export interface LibraryFilter {
+  /** Null unless the site has the capability `media_sources`. */
+  source: LibrarySource | null
   type: MediaType | null
+}
+
+interface MediaPageRequest extends LibraryFilter {
   cursor: string | null
   signal: AbortSignal
 }
 
 export function fetchMediaPage(
   client: AccountClient,
-  { type, cursor, signal }: MediaPageRequest
-): Promise<Page<Media>> {
-  return client.request({ path: '/media', params: { type, cursor, limit: PAGE_SIZE }, schema: mediaPageSchema, signal })
+  { signal, ...params }: MediaPageRequest
+): Promise<Page<LibraryItem>> {
+  return client.request({ path: '/media', params: { ...params, limit: PAGE_SIZE }, schema: mediaPageSchema, signal })
 }
 
 /** Also resolves if a teammate has already deleted the item. */

@@ -4,29 +4,43 @@ import { useTranslation } from 'react-i18next'
 import { Header } from '@/components/common/header'
 import { Screen } from '@/components/common/screen'
 import { IconButton } from '@/components/ui/icon-button'
+import { Tabs } from '@/components/ui/tabs'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
+import { useCapability } from '@/hooks/use-capability'
 
 import { LibraryGrid } from '../components/library/library-grid'
 import { SelectionHeader } from '../components/library/selection-header'
 import { TypeChips } from '../components/library/type-chips'
 import { UploadStrip } from '../components/library/upload-strip'
 import { OriginSheet } from '../components/picker/origin-sheet'
+import { useLibrarySelection } from '../hooks/use-library-selection'
 import { useLibraryUploads } from '../hooks/use-library-uploads'
-import { isLocalFile, type Media } from '../schemas/media.schema'
+import { useMediaLibrary } from '../queries/use-queries'
+import { isLocalFile, LIBRARY_SOURCES, type LibrarySource } from '../schemas/media.schema'
 import { DEVICE_ORIGINS } from '../utils/media-origins'
 import type { MediaType } from '../utils/media-type'
-import { toggleSelection } from '../utils/selection'
 
 export function MediaLibraryScreen(): ReactElement {
   const { t } = useTranslation('media')
   const canDelete = usePermission('deleteMedia')
   const uploads = useLibraryUploads()
+  const hasSources = useCapability('media_sources')
+  const [source, setSource] = useState<LibrarySource>('library')
   const [type, setType] = useState<MediaType | null>(null)
-  const [selection, setSelection] = useState<Media[] | null>(null)
   const [isUploadSheetOpen, setIsUploadSheetOpen] = useState(false)
+  const query = useMediaLibrary(source, type)
+  const selection = useLibrarySelection(query.data ?? [])
 
-  const openUploadSheet = (): void => setIsUploadSheetOpen(true)
-  const toggleItem = (item: Media): void => setSelection((items) => toggleSelection(items ?? [], item))
+  function changeFilter(nextSource: LibrarySource, nextType: MediaType | null): void {
+    setSource(nextSource)
+    setType(nextType)
+    if (selection.items !== null) selection.startSelection()
+  }
+
+  function openUploadSheet(): void {
+    setSource('library')
+    setIsUploadSheetOpen(true)
+  }
 
   const actions = (
     <>
@@ -35,27 +49,37 @@ export function MediaLibraryScreen(): ReactElement {
           icon='checkmark-circle-outline'
           color='onHeader'
           label={t('library.selectItems')}
-          onPress={() => setSelection([])}
+          onPress={selection.startSelection}
         />
       )}
       <IconButton icon='cloud-upload-outline' color='onHeader' label={t('library.upload')} onPress={openUploadSheet} />
     </>
   )
   const header =
-    selection === null ? (
+    selection.items === null ? (
       <Header title={t('library.title')} hasBackButton actions={actions} />
     ) : (
-      <SelectionHeader selection={selection} onClose={() => setSelection(null)} />
+      <SelectionHeader selection={selection.items} onClose={selection.endSelection} />
     )
 
   return (
     <Screen header={header}>
-      <TypeChips selectedType={type} onSelect={setType} />
-      <UploadStrip />
+      {hasSources && (
+        <Tabs
+          tabs={LIBRARY_SOURCES}
+          selectedTab={source}
+          getLabel={(tab) => t(`library.sources.${tab}`)}
+          onSelect={(nextSource) => changeFilter(nextSource, type)}
+        />
+      )}
+      <TypeChips selectedType={type} onSelect={(nextType) => changeFilter(source, nextType)} />
+      {source === 'library' && <UploadStrip />}
       <LibraryGrid
+        query={query}
+        source={source}
         type={type}
-        selection={selection}
-        onToggleSelection={canDelete ? toggleItem : undefined}
+        selection={selection.items}
+        onToggleSelection={canDelete ? selection.toggleItem : undefined}
         onUpload={openUploadSheet}
       />
       <OriginSheet

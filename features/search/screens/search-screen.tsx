@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { Header } from '@/components/common/header'
 import { Screen } from '@/components/common/screen'
 import { SearchField } from '@/components/ui/search-field'
+import { Tabs } from '@/components/ui/tabs'
 import { useOpenContact } from '@/features/contact-directory/hooks/use-open-contact'
 import type { Message } from '@/features/messages/schemas/message.schema'
 import { useMessageStore } from '@/features/messages/store/message-store'
@@ -13,11 +14,10 @@ import { reportError } from '@/lib/error-reporter'
 import { MAX_QUERY_LENGTH } from '@/lib/text/text-search'
 
 import { SearchHistory } from '../components/search-history'
-import { SearchTabs } from '../components/search-tabs'
 import { SiteResults } from '../components/site-results'
 import { useRecentSearches } from '../hooks/use-recent-searches'
 import { addRecentSearch } from '../utils/recent-searches'
-import type { SearchResult, SearchTab } from '../utils/result-items'
+import { SEARCH_TABS, type SearchResult, type SearchTab } from '../utils/result-items'
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation('search')
@@ -80,7 +80,7 @@ export function SearchScreen(): ReactElement {
 
   return (
     <Screen header={header}>
-      <SearchTabs selectedTab={tab} onSelect={setTab} />
+      <Tabs tabs={SEARCH_TABS} selectedTab={tab} getLabel={(name) => t(`tabs.${name}`)} onSelect={setTab} />
       <SiteResults
         inputText={text.trim()}
         searchText={debouncedText}

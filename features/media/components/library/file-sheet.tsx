@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -8,14 +9,14 @@ import { Text } from '@/components/ui/text'
 import { useFormatter } from '@/hooks/use-formatter'
 
 import { useShareMedia } from '../../hooks/use-export-media'
-import type { Media } from '../../schemas/media.schema'
+import type { LibraryItem } from '../../schemas/media.schema'
 import { playbackStore } from '../../store/playback-store'
 import { getFileName } from '../../utils/file-name'
 import { getMediaType } from '../../utils/media-type'
 import { MediaContent } from '../media-content'
 
 interface FileSheetProps {
-  item: Media
+  item: LibraryItem
   onClose: () => void
 }
 
@@ -23,9 +24,17 @@ interface FileSheetProps {
 export function FileSheet({ item, onClose }: FileSheetProps): ReactElement {
   const { t } = useTranslation(['media', 'common'])
   const { formatFullDate } = useFormatter()
+  const navigation = useNavigation()
   const shareMedia = useShareMedia()
   const type = getMediaType(item.mime)
   useEffect(() => () => playbackStore.stopPlayback(), [])
+
+  const { chatId, messageId, contactName } = item
+
+  function showInChat(targetChatId: string): void {
+    onClose()
+    navigation.navigate('Chat', { chatId: targetChatId, messageId: messageId ?? undefined })
+  }
 
   return (
     <Sheet isOpen title={type === 'file' ? t('types.file') : getFileName(item)} onClose={onClose}>
@@ -35,6 +44,14 @@ export function FileSheet({ item, onClose }: FileSheetProps): ReactElement {
         </Text>
         <MediaContent type={type} media={item} direction='in' />
       </View>
+      {chatId !== null && (
+        <ListRow
+          icon='chatbubble-outline'
+          title={t('library.showInChat')}
+          subtitle={contactName ?? undefined}
+          onPress={() => showInChat(chatId)}
+        />
+      )}
       <ListRow icon='share-outline' title={t('common:actions.share')} onPress={() => shareMedia(item)} />
     </Sheet>
   )

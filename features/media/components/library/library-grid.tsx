@@ -1,3 +1,4 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -5,8 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { EmptyState } from '@/components/common/empty-state'
 import { playHaptic } from '@/lib/ui/haptics'
 
-import { useMediaLibrary } from '../../queries/use-queries'
-import type { Media } from '../../schemas/media.schema'
+import type { LibraryItem, LibrarySource } from '../../schemas/media.schema'
 import { MEDIA_ICONS } from '../../utils/media-origins'
 import { isImageOrVideo, type MediaType } from '../../utils/media-type'
 import { MediaViewer } from '../viewer/media-viewer'
@@ -14,23 +14,31 @@ import { FileSheet } from './file-sheet'
 import { MediaGrid } from './media-grid'
 
 interface LibraryGridProps {
+  query: UseInfiniteQueryResult<LibraryItem[]>
+  source: LibrarySource
   type: MediaType | null
   /** Null when the screen is not in selection mode. */
-  selection: Media[] | null
+  selection: LibraryItem[] | null
   /** Undefined for a role that cannot delete. */
-  onToggleSelection?: (item: Media) => void
+  onToggleSelection?: (item: LibraryItem) => void
   onUpload: () => void
 }
 
 /** The grid of the Media library screen, in which a tap opens the item. */
-export function LibraryGrid({ type, selection, onToggleSelection, onUpload }: LibraryGridProps): ReactElement {
+export function LibraryGrid({
+  query,
+  source,
+  type,
+  selection,
+  onToggleSelection,
+  onUpload
+}: LibraryGridProps): ReactElement {
   const { t } = useTranslation('media')
   const insets = useSafeAreaInsets()
-  const query = useMediaLibrary(type)
-  const [openedItem, setOpenedItem] = useState<Media | null>(null)
+  const [openedItem, setOpenedItem] = useState<LibraryItem | null>(null)
   const closeItem = (): void => setOpenedItem(null)
 
-  function selectByLongPress(item: Media): void {
+  function selectByLongPress(item: LibraryItem): void {
     playHaptic('impact')
     onToggleSelection?.(item)
   }
@@ -38,7 +46,7 @@ export function LibraryGrid({ type, selection, onToggleSelection, onUpload }: Li
   return (
     <>
       <MediaGrid
-        key={type}
+        key={`${source}:${type}`}
         query={query}
         selection={selection}
         bottomInsetDp={insets.bottom}
@@ -48,8 +56,8 @@ export function LibraryGrid({ type, selection, onToggleSelection, onUpload }: Li
           <EmptyState
             icon={MEDIA_ICONS[type ?? 'library']}
             title={t(`library.emptyTitle.${type ?? 'all'}`)}
-            message={t('library.emptyMessage')}
-            action={{ label: t('library.uploadFiles'), onPress: onUpload }}
+            message={source === 'library' ? t('library.emptyMessage') : t('library.emptyChatsMessage')}
+            action={source === 'library' ? { label: t('library.uploadFiles'), onPress: onUpload } : undefined}
           />
         }
       />

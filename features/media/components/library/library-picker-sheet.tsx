@@ -26,7 +26,7 @@ function LibraryPicker({ type, isMultiple, onSelect, onClose }: LibraryPickerShe
   const { t } = useTranslation(['media', 'common'])
   const [listedType, setListedType] = useState(type ?? null)
   const [selection, setSelection] = useState<Media[]>([])
-  const query = useMediaLibrary(listedType, isSendable)
+  const query = useMediaLibrary('library', listedType, isSendable)
 
   return (
     <>

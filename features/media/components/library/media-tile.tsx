@@ -2,23 +2,22 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { Icon } from '@/components/ui/icon'
 import { Pressable } from '@/components/ui/pressable'
-import { mergeClassNames } from '@/lib/ui/class-names'
 
-import type { Media } from '../../schemas/media.schema'
+import type { LibraryItem } from '../../schemas/media.schema'
 import { getFileName } from '../../utils/file-name'
 import { getMediaType } from '../../utils/media-type'
 import { MediaThumbnail } from '../media-thumbnail'
+import { SelectionMark } from '../selection-mark'
 import { VideoBadge } from '../video-badge'
 
 export interface MediaTileProps {
-  item: Media
+  item: LibraryItem
   size: number
   /** Makes the tile a checkbox. */
   isSelected?: boolean
-  onPress: (item: Media) => void
-  onLongPress?: (item: Media) => void
+  onPress: (item: LibraryItem) => void
+  onLongPress?: (item: LibraryItem) => void
 }
 
 export function MediaTile({ item, size, isSelected, onPress, onLongPress }: MediaTileProps): ReactElement {
@@ -35,16 +34,7 @@ export function MediaTile({ item, size, isSelected, onPress, onLongPress }: Medi
       <MediaThumbnail source={item} size={size} />
       {type === 'video' && <VideoBadge source={item} />}
       {isSelected && <View className='absolute inset-0 border-[3px] border-action-fill bg-action-fill/10' />}
-      {isSelected !== undefined && (
-        <View
-          className={mergeClassNames(
-            'absolute end-2 top-2 h-6 w-6 items-center justify-center rounded-full border-[1.5px]',
-            isSelected ? 'border-on-fill bg-action-fill' : 'border-control-border bg-surface/80'
-          )}
-        >
-          {isSelected && <Icon name='checkmark' size={16} color='onFill' />}
-        </View>
-      )}
+      {isSelected !== undefined && <SelectionMark isSelected={isSelected} className='absolute end-2 top-2' />}
     </Pressable>
   )
 }

@@ -8,27 +8,36 @@ import { showToast } from '@/components/ui/toast'
 import { useAndroidBack } from '@/hooks/use-android-back'
 
 import { useDeleteMedia } from '../../queries/use-mutations'
-import type { Media } from '../../schemas/media.schema'
+import type { LibraryItem } from '../../schemas/media.schema'
 import { getFileName } from '../../utils/file-name'
 
 interface SelectionHeaderProps {
-  selection: Media[]
+  selection: LibraryItem[]
   onClose: () => void
 }
 
 export function SelectionHeader({ selection, onClose }: SelectionHeaderProps): ReactElement {
   const { t } = useTranslation(['media', 'common'])
   const deletion = useDeleteMedia()
+  // A copy, so that a refetch cannot change what the open dialog names and deletes.
+  const [itemsToDelete, setItemsToDelete] = useState<LibraryItem[]>([])
   const [isConfirming, setIsConfirming] = useState(false)
   useAndroidBack(onClose)
   const count = selection.length
-  const onlyItem = count === 1 ? selection[0] : undefined
+  const onlyItem = itemsToDelete.length === 1 ? itemsToDelete[0] : undefined
+  const profilePhoto = itemsToDelete.find(({ isProfilePhoto }) => isProfilePhoto)
+  const warning = profilePhoto && t('library.profilePhoto.warning', { fileName: getFileName(profilePhoto) })
+
+  function requestConfirmation(): void {
+    setItemsToDelete(selection)
+    setIsConfirming(true)
+  }
 
   function deleteSelection(): void {
-    deletion.mutate(selection, {
+    deletion.mutate(itemsToDelete, {
       onError: () => setIsConfirming(false),
       onSuccess() {
-        showToast({ message: t('library.deleted', { count }) })
+        showToast({ message: t('library.deleted', { count: itemsToDelete.length }) })
         onClose()
       }
     })
@@ -45,7 +54,7 @@ export function SelectionHeader({ selection, onClose }: SelectionHeaderProps): R
             color='onHeader'
             label={t('common:actions.delete')}
             isDisabled={count === 0}
-            onPress={() => setIsConfirming(true)}
+            onPress={requestConfirmation}
           />
         }
       />
@@ -54,9 +63,9 @@ export function SelectionHeader({ selection, onClose }: SelectionHeaderProps): R
         title={
           onlyItem
             ? t('library.deleteFileTitle', { fileName: getFileName(onlyItem) })
-            : t('library.deleteTitle', { count })
+            : t('library.deleteTitle', { count: itemsToDelete.length })
         }
-        message={t('library.deleteMessage')}
+        message={[warning, t('library.deleteMessage')].filter(Boolean).join('\n\n')}
         confirmLabel={t('common:actions.delete')}
         isDestructive
         isLoading={deletion.isPending}

@@ -1,22 +1,21 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 
-import { Pressable } from '@/components/ui/pressable'
-import { Separator } from '@/components/ui/separator'
-import { Text } from '@/components/ui/text'
 import { playHaptic } from '@/lib/ui/haptics'
 
-import { SEARCH_TABS, type SearchTab } from '../utils/result-items'
+import { Pressable } from './pressable'
+import { Separator } from './separator'
+import { Text } from './text'
 
-interface SearchTabsProps {
-  selectedTab: SearchTab
-  onSelect: (tab: SearchTab) => void
+interface TabsProps<Tab> {
+  tabs: readonly Tab[]
+  selectedTab: Tab
+  getLabel: (tab: Tab) => string
+  onSelect: (tab: Tab) => void
 }
 
-export function SearchTabs({ selectedTab, onSelect }: SearchTabsProps): ReactElement {
-  const { t } = useTranslation('search')
-
+/** Underlined tabs below a header. They scroll if their labels do not fit. */
+export function Tabs<Tab extends string>({ tabs, selectedTab, getLabel, onSelect }: TabsProps<Tab>): ReactElement {
   return (
     <View>
       <ScrollView
@@ -27,7 +26,7 @@ export function SearchTabs({ selectedTab, onSelect }: SearchTabsProps): ReactEle
         keyboardShouldPersistTaps='always'
         contentContainerClassName='grow'
       >
-        {SEARCH_TABS.map((tab) => (
+        {tabs.map((tab) => (
           <Pressable
             key={tab}
             feedback='highlight'
@@ -40,7 +39,7 @@ export function SearchTabs({ selectedTab, onSelect }: SearchTabsProps): ReactEle
             className='min-h-11 min-w-[72px] grow items-center justify-center px-2'
           >
             <Text variant='preview' color={tab === selectedTab ? 'actionText' : 'textMuted'} className='font-medium'>
-              {t(`tabs.${tab}`)}
+              {getLabel(tab)}
             </Text>
             {tab === selectedTab && (
               <View className='absolute inset-x-4 bottom-0 h-[3px] rounded-full bg-action-fill' />
