@@ -61,6 +61,17 @@ describe('a members-only plugin that answers 401', () => {
     await waitUntil(async () => expect(await getSentBodies(site)).toEqual(['Refund sent']))
   })
 
+  it('resumes the account when the plugin itself answers with an error', async () => {
+    const { app, site } = await startPaused()
+    app.adapters.connectivity.setOnline(false)
+    await site.removeFaults()
+    await site.addFault({ statusCode: 500, requestCount: 1000 })
+
+    app.adapters.connectivity.setOnline(true)
+
+    await waitUntil(() => expect(app.getAccounts()[0].pausedAt).toBeUndefined())
+  })
+
   it('revokes the account after 24 hours', async () => {
     const { app } = await startPaused()
     const pausedAt = new Date(Date.now() - MAX_PAUSE_MS).toISOString()

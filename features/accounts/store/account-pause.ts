@@ -11,6 +11,10 @@ import type { AccountStore } from './account-store'
 
 export const MAX_PAUSE_MS = millisecondsInDay
 
+function isTokenAccepted({ error }: RequestOutcome): boolean {
+  return error === null || (error.source === 'plugin' && error.kind !== 'unauthorized')
+}
+
 /**
  * Sets the account's `pausedAt` while the host answers `/me` with 401, and calls `onExpired` if it still does after
  * `MAX_PAUSE_MS`. Only `/me` decides, so a rule that guards a single path cannot pause and resume the account in a loop.
@@ -44,7 +48,7 @@ export function watchAccountPause(client: AccountClient, accountStore: AccountSt
   function handleOutcome(outcome: RequestOutcome): void {
     const isCheck = outcome === client.siteState.getState().lastCheck
     const isRefused = outcome.error?.kind === 'host_unauthorized'
-    const contradictsState = pausedAt ? outcome.error === null : isRefused
+    const contradictsState = pausedAt ? isTokenAccepted(outcome) : isRefused
 
     if (!isCheck) {
       if (contradictsState) void checkSite()
