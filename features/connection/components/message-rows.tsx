@@ -46,7 +46,11 @@ export function MessageRows({ connection }: { connection: Connection }): ReactEl
         subtitle={t(`updates.${mode}.message`)}
       />
       <ListRow icon='sync-outline' title={t('lastSync')} value={syncTime ?? t('notYet')} />
-      <ListRow icon='paper-plane-outline' title={t('queued')} value={formatNumber(queuedCount)} />
+      <ListRow
+        icon='paper-plane-outline'
+        title={t('queued')}
+        value={queuedCount === 0 ? t('none') : formatNumber(queuedCount)}
+      />
       {failedCount > 0 && (
         <ListRow icon='alert-circle-outline' iconTone='danger' title={t('failed')} value={formatNumber(failedCount)} />
       )}
