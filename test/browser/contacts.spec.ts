@@ -29,6 +29,19 @@ test('the first index letter returns to the start of the list', async ({ app, pa
   await expect(app.locateText('Aisha Adams')).toBeInViewport()
 })
 
+test('a letter stays at the top while its contacts scroll', async ({ app, page, site }) => {
+  await site.resetData({ chatCount: 3, contactCount: 2000 })
+  await app.signIn()
+  await app.openTab('Contacts')
+  const heading = page.getByRole('heading', { name: 'A', exact: true })
+  await app.locateText('Aisha Adams').hover()
+
+  await page.mouse.wheel(0, 1500)
+
+  await expect(app.locateText('Aisha Adams')).not.toBeInViewport()
+  await expect(heading).toBeInViewport()
+})
+
 test('one tap on a contact without a chat leads through the template picker to a new chat', async ({ app }) => {
   await app.signIn('Agent')
   await app.openTab('Contacts')

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native'
 
 import type { AccountSession } from '@/app/account-session'
 
+import { setAppState } from '../helpers/app-state'
 import { CUSTOMER, openChat, renderChatScreen, sendTextMessage } from '../helpers/chat-screen'
 import { pressButton, renderApp } from '../helpers/render-app'
 
@@ -81,6 +82,28 @@ it('shows no gap above a reply that a site without sockets has just accepted', a
   await screen.findByLabelText('Sent')
 
   expect(screen.queryByTestId('message-gap')).not.toBeOnTheScreen()
+})
+
+it('fetches one page on return from another app, with ten pages loaded', async () => {
+  const { site, getSession } = await renderApp({ siteData: { chatCount: 1, messagesPerChat: 600 } })
+  const { client, messageStore } = getSession()
+  await waitForConnection(getSession())
+  await openChat((await site.getChat('chat-1')).contact.name)
+  await messageStore.refreshChat('chat-1')
+  for (let pageCount = 1; pageCount < 10; pageCount += 1) {
+    const { ranges } = await messageStore.readHistory('chat-1')
+    await messageStore.loadPage('chat-1', { cursor: ranges[0].olderCursor })
+  }
+  await site.addInboundMessage({ chatId: 'chat-1', body: 'Any news?' })
+  await screen.findByText('Any news?')
+  const requestSpy = jest.spyOn(client, 'request')
+
+  act(() => setAppState('background'))
+  act(() => setAppState('active'))
+  await waitForConnection(getSession())
+  await messageStore.refreshChat('chat-1')
+
+  expect(requestSpy.mock.calls.filter(([{ path }]) => path === '/chats/chat-1/messages')).toHaveLength(1)
 })
 
 it('leaves the messages below the viewport unread', async () => {
