@@ -10,6 +10,7 @@ import { chatKeys } from '@/features/chats/queries/keys'
 import { createChatActions, type ChatActions } from '@/features/chats/store/chat-actions'
 import { createChatCache, type ChatCache } from '@/features/chats/store/chat-cache'
 import { watchChatCounts } from '@/features/chats/store/count-watcher'
+import { removeChatFiles } from '@/features/media/queries/remove-chat-files'
 import { createAccountFiles, type AccountFiles } from '@/features/media/store/account-files'
 import { messageKeys } from '@/features/messages/queries/keys'
 import { createMessageStore, type MessageStore } from '@/features/messages/store/message-store'
@@ -106,6 +107,7 @@ export function createAccountSession(
   chatCache.onChatRemoved((removedChat) => {
     messageStore.deleteChat(removedChat.chatId)
     aiStore.deleteChatResults(removedChat.chatId)
+    removeChatFiles(client.queryClient, removedChat.chatId)
     outbox.recoverUnsentText(removedChat).catch(reportError)
   })
 

@@ -74,6 +74,37 @@ it("shows a chat's file in its chat", async () => {
   expect(await screen.findByText('Here’s your quote, Priya.')).toBeOnTheScreen()
 })
 
+it("shows a chat's photo in its chat", async () => {
+  await openLibrary()
+  await pressText('From chats')
+  await pressButton('Photo: flower-sticker.png')
+
+  await pressButton('Show in chat')
+
+  expect(await screen.findByText('Ready to go!')).toBeOnTheScreen()
+})
+
+it('removes the files of a chat that an Agent loses', async () => {
+  const app = await openLibrary({ role: 'agent' })
+  await pressText('From chats')
+  await screen.findByLabelText(/^File: invoice.pdf, Ben Hartley/)
+
+  await app.site.updateChat('chat-10', { assigneeId: 'manager' })
+
+  expect(await screen.findByText('No media yet')).toBeOnTheScreen()
+})
+
+it("offers only the team's own files in the composer's picker", async () => {
+  await renderApp()
+  await pressText('Maya Collins')
+  await pressButton('Attach')
+
+  await pressText('Library')
+
+  expect(await screen.findByLabelText(/^File: Price list.pdf/)).toBeOnTheScreen()
+  expect(screen.queryByLabelText(/invoice.pdf/)).toBeNull()
+})
+
 it('lists all files together for a site with only the base contract', async () => {
   const app = await openLibrary({ prepare: ({ site }) => site.limitToBaseContract() })
 

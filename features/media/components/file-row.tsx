@@ -48,11 +48,19 @@ export function FileRow({ file, senderName, isSelected, hasSeparator, ...handler
         </Text>
         {/* Separate texts keep their order when the name and the date have different directions. */}
         <View className='max-w-full flex-row flex-wrap gap-x-1'>
-          {(senderName ? [senderName, '·', details] : [details]).map((text, index) => (
-            <Text key={index} variant='footnote' color='textMuted' numberOfLines={1} className='max-w-full'>
-              {text}
-            </Text>
-          ))}
+          {senderName !== null && (
+            <View className='max-w-full flex-row gap-1'>
+              <Text variant='footnote' color='textMuted' numberOfLines={1} className='shrink'>
+                {senderName}
+              </Text>
+              <Text variant='footnote' color='textMuted'>
+                ·
+              </Text>
+            </View>
+          )}
+          <Text variant='footnote' color='textMuted'>
+            {details}
+          </Text>
         </View>
       </View>
       {isSelected === undefined ? (

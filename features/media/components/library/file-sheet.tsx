@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -17,24 +16,18 @@ import { MediaContent } from '../media-content'
 
 interface FileSheetProps {
   item: LibraryItem
+  /** Null for a file that belongs to no chat. */
+  onShowInChat: (() => void) | null
   onClose: () => void
 }
 
 /** Plays an audio item or opens a document. Photos and videos use the viewer instead. */
-export function FileSheet({ item, onClose }: FileSheetProps): ReactElement {
+export function FileSheet({ item, onShowInChat, onClose }: FileSheetProps): ReactElement {
   const { t } = useTranslation(['media', 'common'])
   const { formatFullDate } = useFormatter()
-  const navigation = useNavigation()
   const shareMedia = useShareMedia()
   const type = getMediaType(item.mime)
   useEffect(() => () => playbackStore.stopPlayback(), [])
-
-  const { chatId, messageId, contactName } = item
-
-  function showInChat(targetChatId: string): void {
-    onClose()
-    navigation.navigate('Chat', { chatId: targetChatId, messageId: messageId ?? undefined })
-  }
 
   return (
     <Sheet isOpen title={type === 'file' ? t('types.file') : getFileName(item)} onClose={onClose}>
@@ -44,12 +37,12 @@ export function FileSheet({ item, onClose }: FileSheetProps): ReactElement {
         </Text>
         <MediaContent type={type} media={item} direction='in' />
       </View>
-      {chatId !== null && (
+      {onShowInChat && (
         <ListRow
           icon='chatbubble-outline'
           title={t('library.showInChat')}
-          subtitle={contactName ?? undefined}
-          onPress={() => showInChat(chatId)}
+          subtitle={item.contactName ?? undefined}
+          onPress={onShowInChat}
         />
       )}
       <ListRow icon='share-outline' title={t('common:actions.share')} onPress={() => shareMedia(item)} />

@@ -1,12 +1,14 @@
+import { useNavigation } from '@react-navigation/native'
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { EmptyState } from '@/components/common/empty-state'
+import { IconButton } from '@/components/ui/icon-button'
 import { playHaptic } from '@/lib/ui/haptics'
 
-import type { LibraryItem, LibrarySource } from '../../schemas/media.schema'
+import { getSourceKey, type LibraryItem, type LibrarySource, type MediaSource } from '../../schemas/media.schema'
 import { MEDIA_ICONS } from '../../utils/media-origins'
 import { isImageOrVideo, type MediaType } from '../../utils/media-type'
 import { MediaViewer } from '../viewer/media-viewer'
@@ -34,6 +36,7 @@ export function LibraryGrid({
   onUpload
 }: LibraryGridProps): ReactElement {
   const { t } = useTranslation('media')
+  const navigation = useNavigation()
   const insets = useSafeAreaInsets()
   const [openedItem, setOpenedItem] = useState<LibraryItem | null>(null)
   const closeItem = (): void => setOpenedItem(null)
@@ -41,6 +44,24 @@ export function LibraryGrid({
   function selectByLongPress(item: LibraryItem): void {
     playHaptic('impact')
     onToggleSelection?.(item)
+  }
+
+  function createShowInChatHandler(item: LibraryItem | undefined): (() => void) | null {
+    if (!item?.chatId) return null
+    const params = { chatId: item.chatId, messageId: item.messageId ?? undefined }
+    return () => {
+      closeItem()
+      navigation.navigate('Chat', params)
+    }
+  }
+
+  function renderViewerAction(page: MediaSource): ReactElement | null {
+    const showInChat = createShowInChatHandler(query.data?.find(({ id }) => id === getSourceKey(page)))
+    return (
+      showInChat && (
+        <IconButton icon='chatbubble-outline' color='onFill' label={t('library.showInChat')} onPress={showInChat} />
+      )
+    )
   }
 
   return (
@@ -62,9 +83,16 @@ export function LibraryGrid({
         }
       />
       {openedItem && isImageOrVideo(openedItem.mime) && (
-        <MediaViewer openedSource={openedItem} getSources={() => query.data ?? []} onClose={closeItem} />
+        <MediaViewer
+          openedSource={openedItem}
+          getSources={() => query.data ?? []}
+          renderAction={renderViewerAction}
+          onClose={closeItem}
+        />
       )}
-      {openedItem && !isImageOrVideo(openedItem.mime) && <FileSheet item={openedItem} onClose={closeItem} />}
+      {openedItem && !isImageOrVideo(openedItem.mime) && (
+        <FileSheet item={openedItem} onShowInChat={createShowInChatHandler(openedItem)} onClose={closeItem} />
+      )}
     </>
   )
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react'
+import { type ReactElement, type ReactNode, useRef, useState } from 'react'
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit'
 
 import { useIsRtl } from '@/hooks/use-is-rtl'
@@ -20,6 +20,8 @@ interface MediaViewerProps {
   getSources: () => MediaSource[]
   /** Returns the source that has replaced a page's source since the viewer opened, if there is one. */
   findReplacement?: (source: MediaSource) => MediaSource | undefined
+  /** Adds a button for the current page to the toolbar. */
+  renderAction?: (source: MediaSource) => ReactNode
   onClose: () => void
 }
 
@@ -34,7 +36,13 @@ function renderPage(source: MediaSource): ReactElement {
   return <ViewerPage source={source} />
 }
 
-function ViewerContent({ openedSource, getSources, findReplacement, onClose }: MediaViewerProps): ReactElement {
+function ViewerContent({
+  openedSource,
+  getSources,
+  findReplacement,
+  renderAction,
+  onClose
+}: MediaViewerProps): ReactElement {
   // Fixed at opening, so that an arriving message does not shift the pages.
   const [initialPages] = useState(() => createPages(openedSource, getSources()))
   const pages = initialPages.map((page) => findReplacement?.(page) ?? page)
@@ -69,7 +77,7 @@ function ViewerContent({ openedSource, getSources, findReplacement, onClose }: M
       )}
       {!(isImage && areControlsHidden) && (
         <>
-          <ViewerToolbar source={source} onClose={onClose} />
+          <ViewerToolbar source={source} extraAction={renderAction?.(source)} onClose={onClose} />
           <ViewerPager
             index={index}
             pageCount={pages.length}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -14,10 +14,11 @@ import { getMediaType } from '../../utils/media-type'
 
 interface ViewerToolbarProps {
   source: MediaSource
+  extraAction?: ReactNode
   onClose: () => void
 }
 
-export function ViewerToolbar({ source, onClose }: ViewerToolbarProps): ReactElement {
+export function ViewerToolbar({ source, extraAction, onClose }: ViewerToolbarProps): ReactElement {
   const { t } = useTranslation(['media', 'common'])
   const { formatByteSize, formatFullDate } = useFormatter()
   const insets = useSafeAreaInsets()
@@ -37,6 +38,7 @@ export function ViewerToolbar({ source, onClose }: ViewerToolbarProps): ReactEle
             {isLocalFile(source) ? size : t('viewer.details', { date: formatFullDate(source.createdAt), size })}
           </Text>
         </View>
+        {extraAction}
         <IconButton
           icon='download-outline'
           color='onFill'
