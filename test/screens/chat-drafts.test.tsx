@@ -101,6 +101,20 @@ describe('a picked file', () => {
     expect(await screen.findByText('Draft:')).toBeOnTheScreen()
   })
 
+  it('is reported if it is refused after the user has left', async () => {
+    const app = await renderChatScreen()
+    let finishCodecCheck
+    app.adapters.media.videoDecoder.isH264 = () => new Promise((resolve) => (finishCodecCheck = resolve))
+    await pickFile(app, { fileName: 'tour.mp4', mime: 'video/mp4' })
+    await waitFor(() => expect(finishCodecCheck).toBeDefined())
+    await pressButton('Dismiss')
+    await pressButton('Back')
+
+    finishCodecCheck(false)
+
+    expect(await screen.findByText('This file can’t be added')).toBeOnTheScreen()
+  })
+
   it('stays through a cache reset', async () => {
     const { site, getSession } = await renderWithPickedFile()
     await site.sendControl('cursor-expirations')

@@ -1,7 +1,9 @@
 import { useMutation } from '@tanstack/react-query'
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useEffect, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 
 import type { TemporaryFile } from '@/adapters/file-storage'
+import { showToast } from '@/components/ui/toast'
 import { useAdapters } from '@/context/adapters-context'
 
 import { CameraOverlay } from '../components/camera/camera-overlay'
@@ -32,11 +34,20 @@ interface MediaPicker {
 }
 
 export function useMediaPicker({ type, isMultiple = false, onSelect }: MediaPickerOptions): MediaPicker {
+  const { t } = useTranslation('media')
   const adapters = useAdapters().media
   const files = useAccountFiles()
   const maxUploadBytes = useMaxUploadBytes()
   const [openOverlay, setOpenOverlay] = useState<'camera' | 'library' | null>(null)
   const [refusals, setRefusals] = useState<Refusal[]>([])
+  const isMountedRef = useRef(false)
+
+  useEffect(() => {
+    isMountedRef.current = true
+    return () => {
+      isMountedRef.current = false
+    }
+  }, [])
 
   const preparation = useMutation({
     async mutationFn(pickedFiles: TemporaryFile[]) {
@@ -51,7 +62,9 @@ export function useMediaPicker({ type, isMultiple = false, onSelect }: MediaPick
       return { sources, newRefusals }
     },
     onSuccess({ sources, newRefusals }) {
-      setRefusals(newRefusals)
+      // A preparation continues after the user has left the screen that would show the refusal sheet.
+      if (isMountedRef.current) setRefusals(newRefusals)
+      else if (newRefusals.length > 0) showToast({ message: t('refusal.title', { count: newRefusals.length }) })
       if (sources.length > 0) onSelect(sources)
     }
   })
