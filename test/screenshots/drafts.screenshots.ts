@@ -30,9 +30,10 @@ test('draft after the reply window @arabic', async ({ app, page, site, captureSc
   await captureScreen('inbox-row')
 })
 
-test('note of a lost chat', async ({ app, page, site, captureScreen }) => {
+test('reply and note of a lost chat', async ({ app, page, site, captureScreen }) => {
   await app.signIn('Agent')
   await app.pressText('José Álvarez')
+  await page.getByPlaceholder('Message').fill('Yes, we can deliver on Saturday.')
   await app.pressButton('Attach')
   await app.pressButton('Note')
   await page.getByPlaceholder('Write a note').fill('Second late delivery this month.')

@@ -27,9 +27,9 @@ export type Draft = z.infer<typeof draftSchema>
 /** What was unsent when the user lost access to its chat. It is kept until they copy or discard it. */
 export const unsentTextSchema = z.object({
   id: idSchema,
-  kind: z.enum(DRAFT_KINDS).default('reply'),
   contact: contactSchema.nullable(),
-  /** Each attachment is represented by its file name. */
-  text: z.string()
+  /** The replies. Each attachment is represented by its file name. */
+  text: z.string(),
+  noteText: z.string().default('')
 })
 export type UnsentText = z.infer<typeof unsentTextSchema>

@@ -5,13 +5,7 @@ import { createId } from '@/lib/id'
 import type { AccountStorage } from '@/lib/storage/account-storage'
 import { createRecordCollection, type RecordCollection } from '@/lib/storage/record-collection'
 
-import {
-  DRAFT_KINDS,
-  unsentTextSchema,
-  type DraftContent,
-  type DraftKind,
-  type UnsentText
-} from '../schemas/draft.schema'
+import { DRAFT_KINDS, unsentTextSchema, type DraftContent, type UnsentText } from '../schemas/draft.schema'
 import type { OutboxEntry } from '../schemas/outbox.schema'
 import { EMPTY_DRAFT, getDraftSources, isDraftEmpty } from '../utils/draft-content'
 import type { Drafts } from './drafts'
@@ -19,7 +13,7 @@ import type { OutboxEntries } from './outbox-entries'
 import type { OutboxSender } from './outbox-sender'
 
 export interface UnsentTexts extends RecordCollection<UnsentText> {
-  /** Replaces an inaccessible chat's drafts and entries with their text: one record for replies and one for notes. */
+  /** Replaces an inaccessible chat's drafts and entries with one record of their text. */
   recoverChat(removedChat: RemovedChat): Promise<void>
 }
 
@@ -30,8 +24,8 @@ interface UnsentTextDependencies {
   sender: OutboxSender
 }
 
-function getEntryKind({ content }: OutboxEntry): DraftKind {
-  return content.type === 'note' ? 'note' : 'reply'
+function isNote({ content }: OutboxEntry): boolean {
+  return content.type === 'note'
 }
 
 function joinTexts(entries: OutboxEntry[], draft: DraftContent): string {
@@ -48,22 +42,19 @@ export function createUnsentTexts({ storage, drafts, entries, sender }: UnsentTe
   // An event and a sync can both report one removal.
   const enqueueRecovery = pLimit(1)
 
-  async function recoverText({ chatId, chat }: RemovedChat, kind: DraftKind): Promise<void> {
-    const kindEntries = entries.getChatEntries(chatId).filter((entry) => getEntryKind(entry) === kind)
-    const draft = drafts.getDraft(chatId, kind)
-    const text = joinTexts(kindEntries, draft)
+  async function recoverChat({ chatId, chat }: RemovedChat): Promise<void> {
+    const chatEntries = entries.getChatEntries(chatId)
+    const replyEntries = chatEntries.filter((entry) => !isNote(entry))
+    const text = joinTexts(replyEntries, drafts.getDraft(chatId, 'reply'))
+    const noteText = joinTexts(chatEntries.filter(isNote), drafts.getDraft(chatId, 'note'))
 
     const id = createId()
-    if (text !== '') await unsentTexts.setRecord(id, { id, kind, contact: chat?.contact ?? null, text })
-    if (!isDraftEmpty(draft)) drafts.updateDraft(chatId, kind, EMPTY_DRAFT)
-    await Promise.all(kindEntries.map(sender.discardEntry))
+    if (text || noteText) await unsentTexts.setRecord(id, { id, contact: chat?.contact ?? null, text, noteText })
+    for (const kind of DRAFT_KINDS) {
+      if (!isDraftEmpty(drafts.getDraft(chatId, kind))) drafts.updateDraft(chatId, kind, EMPTY_DRAFT)
+    }
+    await Promise.all(chatEntries.map(sender.discardEntry))
   }
 
-  return {
-    ...unsentTexts,
-    recoverChat: (removedChat) =>
-      enqueueRecovery(async () => {
-        for (const kind of DRAFT_KINDS) await recoverText(removedChat, kind)
-      })
-  }
+  return { ...unsentTexts, recoverChat: (removedChat) => enqueueRecovery(() => recoverChat(removedChat)) }
 }
