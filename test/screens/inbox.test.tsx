@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import { RefreshControl } from 'react-native'
 
 import { pressButton, pressText, renderApp } from '../helpers/render-app'
@@ -100,4 +100,71 @@ it('clears a follow-up from its Due today row', async () => {
   await screen.findByText('Follow-up cleared')
 
   expect((await site.getChat('chat-6')).followUpAt).toBeNull()
+})
+
+it("says that Undo has left a teammate's newer assignment", async () => {
+  const { site } = await renderApp()
+  await openRowMenu('Priya Nair')
+  await pressButton('Assign')
+  await pressText('Sam Ortiz')
+  await screen.findByText('1 chat reassigned')
+  await site.updateChat('chat-3', { assigneeId: 'support' })
+
+  await pressButton('Undo')
+
+  expect(await screen.findByText('1 chat has changed since, so it wasn’t undone')).toBeOnTheScreen()
+})
+
+it('deselects a chat that leaves the list', async () => {
+  const { site } = await renderApp()
+  await pressText('Open')
+  await selectChats('Maya Collins', 'Priya Nair')
+  await screen.findByText('2 selected')
+
+  await site.updateChat('chat-3', { status: 'closed' })
+
+  expect(await screen.findByText('1 selected')).toBeOnTheScreen()
+})
+
+it('reopens a selection of closed chats', async () => {
+  await renderApp({
+    prepare: ({ site }) => Promise.all(['chat-1', 'chat-3'].map((id) => site.updateChat(id, { status: 'closed' })))
+  })
+  await selectChats('Maya Collins', 'Priya Nair')
+
+  await pressButton('Reopen')
+
+  expect(await screen.findByText('2 chats reopened')).toBeOnTheScreen()
+})
+
+it('sets the topic of a selection', async () => {
+  const { site } = await renderApp()
+  await selectChats('Maya Collins', 'Priya Nair')
+  await pressButton('More options')
+  await pressText('Set topic')
+
+  await pressText('Other')
+
+  await screen.findByText('Topic changed for 2 chats')
+  expect((await site.getChat('chat-3')).topic).toBe('other')
+})
+
+it('shows that a chat under Due today is closed and unread', async () => {
+  await renderApp({ prepare: ({ site }) => site.updateChat('chat-6', { status: 'closed', unreadCount: 2 }) })
+
+  const [row] = await screen.findAllByTestId('due-today-row')
+
+  expect(within(row).getByText('Closed')).toBeOnTheScreen()
+  expect(within(row).getByLabelText('2 unread messages')).toBeOnTheScreen()
+})
+
+it('selects a chat from its Due today row', async () => {
+  await renderApp()
+  await openRowMenu('Maya Collins')
+  await pressButton('Select')
+  const [row] = await screen.findAllByTestId('due-today-row')
+
+  fireEvent.press(within(row).getByRole('checkbox'))
+
+  expect(await screen.findByText('2 selected')).toBeOnTheScreen()
 })

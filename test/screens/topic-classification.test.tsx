@@ -1,7 +1,7 @@
-import { waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { createFakeLocalAI } from '../fakes/local-ai'
-import { renderApp } from '../helpers/render-app'
+import { pressButton, pressText, renderApp } from '../helpers/render-app'
 
 /** Shows one chat without a topic, on a site that answers no request for messages. */
 async function renderUnlabelledChat() {
@@ -35,4 +35,20 @@ it('labels a chat from the messages that have reached the phone', async () => {
   await site.addInboundMessage({ chatId: 'chat-1', body: 'For six' })
 
   await waitForTranscript(['I need a table', 'For six'])
+})
+
+it('keeps the label removed after "No topic", a restart and a new message', async () => {
+  const { site, restartApp, waitForTranscript } = await renderUnlabelledChat()
+  fireEvent(await screen.findByText('Booking'), 'longPress')
+  await pressButton('Set topic')
+
+  await pressText('No topic')
+  await restartApp()
+  await site.addInboundMessage({ chatId: 'chat-1', body: 'I need a table' })
+  await screen.findByText('I need a table')
+  // A later chat is classified only once the first has had its turn.
+  await site.addInboundMessage({ contact: { name: 'Leo Park', phone: '+12025550191' }, body: 'Hello' })
+  await waitForTranscript(['Hello'])
+
+  expect(screen.getByRole('button', { name: /Ida Berg/ })).not.toHaveTextContent(/Booking/)
 })

@@ -29,6 +29,22 @@ test('selection', async ({ app, site, captureScreen }) => {
   await captureScreen('triage-report')
 })
 
+test('selection with a closed chat', async ({ app, page, site, captureScreen }) => {
+  await site.updateChat('chat-6', { status: 'closed', unreadCount: 2 })
+  await app.signIn()
+  await app.longPress(app.locateText('Maya Collins'))
+  await app.pressButton(app.getText('inbox:actions.select'))
+  await page.getByTestId('due-today-row').first().click()
+  await captureScreen('due-today-selected')
+
+  await app.pressButton(app.getText('actions.moreOptions'))
+  await captureScreen('selection-menu')
+
+  await app.pressText(app.getText('inbox:actions.reopen'))
+  await app.longPress(app.locateText('Maya Collins'))
+  await captureScreen('toast-with-sheet')
+})
+
 test('filters', async ({ app, site, captureScreen }) => {
   await site.resetData({ chatCount: 0 })
   await app.signIn()

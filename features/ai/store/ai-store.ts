@@ -11,7 +11,9 @@ const classificationSchema = z.object({
   /** Null if the chat is in Arabic or the model has given no topic. */
   topic: z.enum(TOPICS).nullable(),
   /** The chat's value when it was classified. A newer inbound message makes the classification stale. */
-  lastInboundAt: z.string()
+  lastInboundAt: z.string().nullable(),
+  /** Whether the user has chosen "No topic", after which the chat is not classified again. */
+  isDismissed: z.boolean().optional()
 })
 export type Classification = z.infer<typeof classificationSchema>
 
@@ -23,6 +25,8 @@ export interface AiStore {
   saveClassification(chatId: string, classification: Classification): void
   /** Keeps the chat's topic, and prevents another attempt until its next inbound message or the next launch. */
   skipClassification(chatId: string, lastInboundAt: string): void
+  /** Removes the chat's topic and prevents any further classification of the chat. */
+  dismissTopic(chatId: string): void
   deleteChatResults(chatId: string): void
   /** Empties the copy in memory, for use when the account's cache is cleared. */
   clear(): void
@@ -33,6 +37,11 @@ export const [AiStoreContext, useAiStore] = createRequiredContext<AiStore>('AiSt
 export function createAiStore({ storage, queryClient }: Pick<AccountClient, 'storage' | 'queryClient'>): AiStore {
   const records = storage.openCache('ai-topics', classificationSchema)
   const classifications = createStore<Record<string, Classification>>(() => ({}))
+
+  function saveClassification(chatId: string, classification: Classification): void {
+    classifications.setState({ [chatId]: classification })
+    records.write(chatId, classification)
+  }
 
   return {
     classifications,
@@ -45,10 +54,8 @@ export function createAiStore({ storage, queryClient }: Pick<AccountClient, 'sto
       }
       classifications.setState(Object.fromEntries(stored))
     },
-    saveClassification(chatId, classification) {
-      classifications.setState({ [chatId]: classification })
-      records.write(chatId, classification)
-    },
+    saveClassification,
+    dismissTopic: (chatId) => saveClassification(chatId, { topic: null, lastInboundAt: null, isDismissed: true }),
     skipClassification(chatId, lastInboundAt) {
       classifications.setState((state) => ({ [chatId]: { topic: state[chatId]?.topic ?? null, lastInboundAt } }))
     },

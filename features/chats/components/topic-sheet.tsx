@@ -9,7 +9,8 @@ import { TOPIC_ICONS } from '../utils/chat-appearance'
 interface TopicSheetProps {
   isOpen: boolean
   onClose: () => void
-  topic: Topic | null
+  /** Undefined selects nothing, for several chats at once. */
+  topic: Topic | null | undefined
   onSelect: (topic: Topic | null) => void
   /** The label of the null option. By default, "No topic". */
   emptyLabel?: string

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react'
+import { useLayoutEffect, useState, type ReactElement } from 'react'
 
 import { RecyclerList } from '@/components/common/recycler-list'
 import { GroupGap } from '@/components/ui/separator'
@@ -22,6 +22,10 @@ type ListItem = Chat | { dueChat: FollowUpChat; isLast: boolean }
 
 function getItemType(item: ListItem): string {
   return 'dueChat' in item ? 'due' : 'chat'
+}
+
+function getChatId(item: ListItem): string {
+  return 'dueChat' in item ? item.dueChat.id : item.id
 }
 
 /** The scroll position follows a key, so a chat gets a new one when it moves to the top or to another list. */
@@ -52,6 +56,10 @@ export function ChatList(): ReactElement {
   const items = [...dueItems, ...chats]
   const listName = listParams.topic ?? listParams.filter
   const scrollProps = useListScroll(listName)
+
+  // A teammate's change can remove a selected chat from the list, and an action must not reach a hidden chat.
+  const restrictSelection = useInbox((state) => state.restrictSelection)
+  useLayoutEffect(() => restrictSelection(items.map(getChatId)))
 
   return (
     <>

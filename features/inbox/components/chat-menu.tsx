@@ -6,11 +6,11 @@ import { RoundAction } from '@/components/ui/round-action'
 import { Sheet } from '@/components/ui/sheet'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
+import type { TriageAction } from '@/features/chats/utils/triage'
 
 import { useTriage } from '../hooks/use-triage'
 import { useInbox } from '../store/inbox-store'
 import { getReadAction, getStatusAction } from '../utils/row-actions'
-import type { TriageAction } from '../utils/triage'
 import { ChatSummary } from './chat-summary'
 
 /** The long-press menu, with the row lifted above it. */
@@ -52,14 +52,14 @@ export function ChatMenu({ chat, onClose }: { chat: Chat; onClose: () => void })
           className='w-1/3'
           icon='alarm-outline'
           label={t('actions.followUp')}
-          onPress={() => setChatSheet({ type: 'followUp', chat })}
+          onPress={() => setChatSheet({ type: 'followUp', chatId: chat.id })}
         />
         {canAssign && (
           <RoundAction
             className='w-1/3'
             icon='person-add-outline'
             label={t('actions.assign')}
-            onPress={() => setChatSheet({ type: 'assign', chat })}
+            onPress={() => setChatSheet({ type: 'assign', chatId: chat.id })}
           />
         )}
         <RoundAction
@@ -72,7 +72,7 @@ export function ChatMenu({ chat, onClose }: { chat: Chat; onClose: () => void })
           className='w-1/3'
           icon='pricetag-outline'
           label={t('actions.setTopic')}
-          onPress={() => setChatSheet({ type: 'topic', chat })}
+          onPress={() => setChatSheet({ type: 'topic', chatId: chat.id })}
         />
         <RoundAction className='w-1/3' icon='checkbox-outline' label={t('actions.select')} onPress={startSelection} />
       </View>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -6,38 +5,25 @@ import { SwipeableRow, type SwipeAction } from '@/components/common/swipeable-ro
 import { Pressable } from '@/components/ui/pressable'
 import { Separator } from '@/components/ui/separator'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
-import { playHaptic } from '@/lib/ui/haptics'
 
+import { useRowPress } from '../hooks/use-row-press'
 import { useTriage } from '../hooks/use-triage'
-import { useInbox, useIsSelecting } from '../store/inbox-store'
+import { useInbox } from '../store/inbox-store'
 import { getStatusAction } from '../utils/row-actions'
 import { ChatSummary } from './chat-summary'
 
 export function ChatRow({ chat }: { chat: Chat }): ReactElement {
-  const { t } = useTranslation(['inbox', 'common'])
-  const navigation = useNavigation()
+  const { t } = useTranslation('inbox')
   const triageChats = useTriage()
-  const isSelecting = useIsSelecting()
-  const isSelected = useInbox((state) => state.selectedChatIds.includes(chat.id))
-  const toggleSelection = useInbox((state) => state.toggleSelection)
+  const { isSelecting, isSelected, pressableProps } = useRowPress(chat)
   const setChatSheet = useInbox((state) => state.setChatSheet)
-
-  function handlePress(): void {
-    if (isSelecting) toggleSelection(chat.id)
-    else navigation.navigate('Chat', { chatId: chat.id })
-  }
-
-  function openMenu(): void {
-    playHaptic('impact')
-    setChatSheet({ type: 'menu', chat })
-  }
 
   const statusAction = getStatusAction(chat)
   const followUpSwipe: SwipeAction = {
     icon: 'alarm-outline',
     label: t('actions.followUp'),
     className: 'bg-action-fill',
-    onSwipe: () => setChatSheet({ type: 'followUp', chat })
+    onSwipe: () => setChatSheet({ type: 'followUp', chatId: chat.id })
   }
   const statusSwipe: SwipeAction = {
     icon: statusAction.icon,
@@ -56,12 +42,7 @@ export function ChatRow({ chat }: { chat: Chat }): ReactElement {
       <Pressable
         testID='chat-row'
         feedback='highlight'
-        accessibilityRole={isSelecting ? 'checkbox' : 'button'}
-        aria-checked={isSelecting ? isSelected : undefined}
-        accessibilityActions={[{ name: 'longpress', label: t('common:actions.moreOptions') }]}
-        onAccessibilityAction={openMenu}
-        onPress={handlePress}
-        onLongPress={isSelecting ? undefined : openMenu}
+        {...pressableProps}
         className={isSelected ? 'bg-action-container' : 'bg-surface'}
       >
         <ChatSummary chat={chat} isSelected={isSelected} />

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react'
+import { useEffect, type ReactElement } from 'react'
 
 import { AssignSheet } from '@/features/chats/components/assign-sheet'
 import { FollowUpSheet } from '@/features/chats/components/follow-up-sheet'
 import { TopicSheet } from '@/features/chats/components/topic-sheet'
-import { useUpdateChat } from '@/features/chats/queries/use-mutations'
+import { useCachedChats } from '@/features/chats/queries/use-queries'
 
 import { useTriage } from '../hooks/use-triage'
 import { useInbox } from '../store/inbox-store'
@@ -14,10 +14,15 @@ export function ChatSheets(): ReactElement | null {
   const chatSheet = useInbox((state) => state.chatSheet)
   const setChatSheet = useInbox((state) => state.setChatSheet)
   const triageChats = useTriage()
-  const { mutate: updateChat } = useUpdateChat()
-  if (!chatSheet) return null
+  const chat = useCachedChats().find(({ id }) => id === chatSheet?.chatId)
+  const isChatRemoved = chatSheet !== null && chat === undefined
 
-  const { chat } = chatSheet
+  useEffect(() => {
+    if (isChatRemoved) setChatSheet(null)
+  }, [isChatRemoved, setChatSheet])
+
+  if (!chatSheet || !chat) return null
+
   const closeSheet = (): void => setChatSheet(null)
 
   switch (chatSheet.type) {
@@ -40,7 +45,7 @@ export function ChatSheets(): ReactElement | null {
           isOpen
           topic={chat.topic}
           onClose={closeSheet}
-          onSelect={(topic) => updateChat({ chatId: chat.id, patch: { topic } })}
+          onSelect={(topic) => triageChats([chat], { type: 'setTopic', topic })}
         />
       )
   }

@@ -16,6 +16,7 @@ const MAX_CHAT_COUNT = 50
 const CONTEXT_MESSAGE_COUNT = 8
 
 function needsClassification(chat: Chat, classification: Classification | undefined): boolean {
+  if (classification?.isDismissed) return false
   return chat.topic === null && chat.lastInboundAt !== null && chat.lastInboundAt !== classification?.lastInboundAt
 }
 

@@ -1,14 +1,12 @@
 import { createStore, useStore, type StoreApi } from 'zustand'
 
 import type { ChatListParams } from '@/features/chats/api/chats.api'
-import type { Chat } from '@/features/chats/schemas/chat.schema'
+import type { TriageFailure } from '@/features/chats/utils/triage'
 import { createRequiredContext } from '@/lib/ui/required-context'
-
-import type { TriageFailure } from '../utils/triage'
 
 interface ChatSheet {
   type: 'menu' | 'followUp' | 'assign' | 'topic'
-  chat: Chat
+  chatId: string
 }
 
 interface InboxState {
@@ -20,6 +18,8 @@ interface InboxState {
   setListParams(listParams: ChatListParams): void
   toggleSelection(chatId: string): void
   clearSelection(): void
+  /** Deselects every chat that is not in `listedChatIds`. */
+  restrictSelection(listedChatIds: string[]): void
   setChatSheet(chatSheet: ChatSheet | null): void
   setTriageFailures(triageFailures: TriageFailure[]): void
 }
@@ -38,6 +38,11 @@ export function createInboxStore(): StoreApi<InboxState> {
           : [...selectedChatIds, chatId]
       })),
     clearSelection: () => setState({ selectedChatIds: [] }),
+    restrictSelection: (listedChatIds) =>
+      setState((state) => {
+        const selectedChatIds = state.selectedChatIds.filter((id) => listedChatIds.includes(id))
+        return selectedChatIds.length === state.selectedChatIds.length ? state : { selectedChatIds }
+      }),
     setChatSheet: (chatSheet) => setState({ chatSheet }),
     setTriageFailures: (triageFailures) => setState({ triageFailures })
   }))

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/ui/icon-button'
 import { FollowUpSheet } from '@/features/chats/components/follow-up-sheet'
 import { TopicSheet } from '@/features/chats/components/topic-sheet'
-import { useUpdateChat } from '@/features/chats/queries/use-mutations'
+import { useChatTriage } from '@/features/chats/hooks/use-chat-triage'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 
 import { ChatActionSheet } from './chat-action-sheet'
@@ -17,7 +17,7 @@ export interface ChatMenuProps {
 /** The header's overflow button and the sheets that it opens. */
 export function ChatMenu({ chat, onAddNote }: ChatMenuProps): ReactElement {
   const { t } = useTranslation()
-  const { mutate: updateChat } = useUpdateChat()
+  const triageChats = useChatTriage()
   const [sheetName, setSheetName] = useState<'actions' | 'followUp' | 'topic' | null>(null)
 
   function closeSheet(): void {
@@ -40,7 +40,7 @@ export function ChatMenu({ chat, onAddNote }: ChatMenuProps): ReactElement {
         <TopicSheet
           isOpen
           topic={chat.topic}
-          onSelect={(topic) => updateChat({ chatId: chat.id, patch: { topic } })}
+          onSelect={(topic) => void triageChats([chat], { type: 'setTopic', topic })}
           onClose={closeSheet}
         />
       )}
