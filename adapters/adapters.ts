@@ -1,3 +1,4 @@
+import type { AppLinks } from './app-links'
 import type { BackgroundTasks } from './background-tasks'
 import type { Connectivity } from './connectivity'
 import type { DatePicker } from './date-picker'
@@ -18,6 +19,7 @@ export interface Adapters {
   connectivity: Connectivity
   layoutDirection: LayoutDirection
   qrScanner: QrScanner
+  appLinks: AppLinks
   DatePicker: DatePicker
   media: MediaAdapters
   notifier: Notifier

@@ -1,4 +1,5 @@
 import type { DeviceAdapters } from '../adapters'
+import { nativeAppLinks } from './app-links'
 import { createNativeBackgroundTasks } from './background-tasks'
 import { nativeConnectivity } from './connectivity'
 import { NativeDatePicker } from './date-picker'
@@ -19,6 +20,7 @@ export const nativeAdapters: DeviceAdapters = {
   connectivity: nativeConnectivity,
   layoutDirection: createNativeLayoutDirection(connectionService),
   qrScanner: nativeQrScanner,
+  appLinks: nativeAppLinks,
   DatePicker: NativeDatePicker,
   media: nativeMediaAdapters,
   notifier: createNativeNotifier(),

@@ -4,6 +4,7 @@ import { useState, type ReactElement, type ReactNode } from 'react'
 import { OverlayHost } from '@/components/ui/overlay'
 import { useActiveColorScheme, useThemeColors } from '@/context/theme-context'
 import { DamagedAccountDialog } from '@/features/accounts/components/damaged-account-dialog'
+import { PairingLinkDialog } from '@/features/accounts/components/pairing-link-dialog'
 import { NotificationHost } from '@/features/notifications/components/notification-host'
 import { useIsRtl } from '@/hooks/use-is-rtl'
 
@@ -30,6 +31,7 @@ export function NavigationRoot({ children }: { children: ReactNode }): ReactElem
       <OverlayHost>
         {children}
         <DamagedAccountDialog />
+        <PairingLinkDialog />
       </OverlayHost>
       {isReady && <NotificationHost />}
     </NavigationContainer>

@@ -1,6 +1,7 @@
 import type { Adapters } from '@/adapters/adapters'
 import { createSitePushGateway } from '@/features/notifications/push/site-push-gateway'
 
+import { previewAppLinks } from './app-links'
 import { previewConnectivity } from './connectivity'
 import { PreviewDatePicker } from './date-picker'
 import { previewLayoutDirection } from './layout-direction'
@@ -16,6 +17,7 @@ export const previewAdapters: Adapters = {
   connectivity: previewConnectivity,
   layoutDirection: previewLayoutDirection,
   qrScanner: previewQrScanner,
+  appLinks: previewAppLinks,
   DatePicker: PreviewDatePicker,
   media: previewMediaAdapters,
   notifier: createPreviewNotifier(),

@@ -3,6 +3,7 @@ import { createFakeBackgroundTasks } from '@/dev/fakes/background-tasks'
 import { createFakeNotifier } from '@/dev/fakes/notifier'
 import { createFakePushGateway } from '@/dev/fakes/push-gateway'
 
+import { createFakeAppLinks } from './app-links'
 import { createFakeConnectivity } from './connectivity'
 import { FakeDatePicker } from './date-picker'
 import { createFakeKeyValueStorage } from './key-value-storage'
@@ -21,6 +22,7 @@ export function createFakeAdapters() {
     connectivity: createFakeConnectivity(),
     layoutDirection: createFakeLayoutDirection(),
     qrScanner: createFakeQrScanner(),
+    appLinks: createFakeAppLinks(),
     DatePicker: FakeDatePicker,
     media: createFakeMediaAdapters(),
     notifier: createFakeNotifier(),

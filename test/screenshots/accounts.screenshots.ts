@@ -1,4 +1,16 @@
+import type { Page } from '@playwright/test'
+
 import { expect, test } from './helpers/fixtures'
+
+/** Stores records that only the counts read, and returns the active account's ID. */
+function storeUserData(page: Page) {
+  return page.evaluate(() => {
+    const accountId = JSON.parse(localStorage['selection:account'])
+    for (const key of ['outbox:1', 'outbox:2', 'drafts:1', 'reminders:1', 'reminders:2', 'reminders:3'])
+      localStorage.setItem(`data:${accountId}:${key}`, '{"done":false}')
+    return accountId
+  })
+}
 
 test('accounts', async ({ app, site, captureScreen }) => {
   await app.signIn('Admin')
@@ -31,4 +43,35 @@ test('accounts', async ({ app, site, captureScreen }) => {
 
   await app.pressButton('Switch account')
   await captureScreen('switcher-revoked')
+})
+
+test('revocation of an inactive account @arabic', async ({ app, page, site, captureScreen }) => {
+  await app.signIn('Admin')
+  await storeUserData(page)
+  await app.pressText(/Fern & Field Florist/)
+  await app.pressButton(app.getText('accounts:list.add'))
+  await app.pressText('Second site')
+  await expect(app.locateText(/Henry Adams/)).toBeVisible()
+
+  await site.revokeUser('admin')
+  const notice = app.locateText(app.getText('accounts:reconnect.noticeTitle'))
+  await expect(notice).toBeVisible()
+  await captureScreen('revocation-notice')
+
+  await notice.click()
+  await expect(app.locateText(app.getText('accounts:reconnect.deletedTitle'))).toBeVisible()
+  await captureScreen('reconnect-deleted')
+
+  await app.pressButton(app.getText('accounts:reconnect.switch'))
+  await app.pressText(/Harbor Dental/)
+  await captureScreen('switcher-mark')
+})
+
+test('damaged account @arabic', async ({ app, page, captureScreen }) => {
+  await app.signIn('Admin')
+  const accountId = await storeUserData(page)
+  await page.addInitScript((id) => localStorage.setItem(`account:${id}`, '{'), accountId)
+  await page.reload()
+  await expect(app.locateText(app.getText('accounts:damaged.title'))).toBeVisible()
+  await captureScreen('damaged')
 })

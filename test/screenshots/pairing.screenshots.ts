@@ -1,3 +1,4 @@
+import { createPairingLink } from '../helpers/pairing-link'
 import { expect, test } from './helpers/fixtures'
 
 test('welcome and scanner @arabic', async ({ app, site, captureScreen }) => {
@@ -44,3 +45,25 @@ for (const fault of ['denied', 'unavailable']) {
     await captureScreen(`camera-${fault}`)
   })
 }
+
+test('pairing link @arabic', async ({ app, page, site, captureScreen }) => {
+  await app.openApp()
+  const previewUrl = page.url()
+  const openLink = (siteUrl: string) =>
+    page.goto(`${previewUrl}#${createPairingLink({ siteUrl, pairingCode: 'K7M2' })}`)
+
+  await site.addFault({ pathSubstring: '/pair', delayMs: 3000 })
+  await openLink(site.siteUrl)
+  await app.pressButton(app.getText('accounts:manual.connect'))
+  await captureScreen('link-connecting')
+
+  await expect(app.locateText(app.getText('accounts:pairingErrors.code_expired.title'))).toBeVisible()
+  await captureScreen('link-expired')
+
+  await openLink('https://fernandfield.example/wp-json/shopbell')
+  await expect(app.locateText(app.getText('accounts:link.title'))).toBeVisible()
+  await captureScreen('link')
+
+  await openLink('https://fernandfield.example.mobile-app-settings.sign-in.sh\u043Ep.example')
+  await captureScreen('link-long-host')
+})

@@ -49,6 +49,15 @@
         background: #e5f1ff;
         cursor: pointer;
       }
+      a {
+        display: block;
+        margin-bottom: 8px;
+        padding: 11px 16px;
+        border-radius: 22px;
+        color: white;
+        background: #0068ff;
+        text-decoration: none;
+      }
       output:not(:empty) {
         position: fixed;
         bottom: 16px;
@@ -72,7 +81,10 @@
   </head>
   <body>
     <h1>Mobile app settings</h1>
-    <p>Scan a code with Shopbell. Each code works once, for ten minutes. Reload this page for new codes.</p>
+    <p>
+      Scan a code with Shopbell, or open its link on the phone. Each code works once, for ten minutes. Reload this page
+      for new codes.
+    </p>
     <!-- sites -->
     <output></output>
     <script>

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises'
 import path from 'node:path'
 
 import { millisecondsInDay } from 'date-fns/constants'
+import escapeHtml from 'escape-html'
 import type { Request } from 'express'
 import { toString as renderQrCode } from 'qrcode'
 
@@ -39,10 +40,12 @@ function renderButton(site: Site, [label, controlName, body]: ControlButton): st
 
 async function renderLogin(site: Site, member: TeamMember, request: Request): Promise<string> {
   const pairingRequest = createPairingCode(site, member.id, request)
+  const linkQuery = new URLSearchParams({ ...pairingRequest })
   return `<article>
     <h3>${member.name} <small>${member.role}</small></h3>
     ${await renderQrCode(JSON.stringify(pairingRequest), { type: 'svg', margin: 2 })}
     <p>${pairingRequest.siteUrl}<br><code>${pairingRequest.pairingCode}</code></p>
+    <a href="${escapeHtml(`shopbell://pair?${linkQuery}`)}">Open in Shopbell</a>
     ${renderButton(site, ['Revoke devices', 'revocations', { userId: member.id }])}
   </article>`
 }

@@ -11,7 +11,7 @@ import { formatUserDataCounts } from '../utils/user-data-summary'
 
 /** Reports an account whose record is corrupt, at each launch until the user removes it. */
 export function DamagedAccountDialog(): ReactElement | null {
-  const { t } = useTranslation('accounts')
+  const { t } = useTranslation(['accounts', 'common'])
   const { state, dismissDamagedAccount } = useAccountStore()
   const { removeDamagedAccount } = useAccountActions()
   const account = useStore(state, ({ damagedAccounts }) => damagedAccounts[0])
@@ -30,7 +30,7 @@ export function DamagedAccountDialog(): ReactElement | null {
       isChoiceRequired
       title={t('damaged.title')}
       message={t('damaged.message')}
-      confirmLabel={t('damaged.remove')}
+      confirmLabel={t('common:actions.remove')}
       cancelLabel={t('damaged.later')}
       onConfirm={() => removeAccount(account.id)}
       onCancel={() => dismissDamagedAccount(account.id)}

@@ -11,14 +11,15 @@ import type { PairingFailure } from '../hooks/use-pairing'
 
 interface PairingFailureSheetProps {
   failure: PairingFailure
-  onScanAgain: () => void
+  closeLabel: string
+  onClose: () => void
 }
 
-export function PairingFailureSheet({ failure, onScanAgain }: PairingFailureSheetProps): ReactElement {
+export function PairingFailureSheet({ failure, closeLabel, onClose }: PairingFailureSheetProps): ReactElement {
   const { t } = useTranslation('accounts')
 
   return (
-    <Sheet isOpen onClose={onScanAgain}>
+    <Sheet isOpen onClose={onClose}>
       <View className='items-center gap-2 px-6 pt-4'>
         <IconCircle icon='alert-circle-outline' tone='danger' size={64} iconSize={32} />
         <Text variant='title' role='heading' className='mt-2 text-center'>
@@ -27,7 +28,7 @@ export function PairingFailureSheet({ failure, onScanAgain }: PairingFailureShee
         <Text variant='preview' color='textMuted' className='text-center'>
           {t(`pairingErrors.${failure.reason}.message`, { host: failure.host, field: failure.field })}
         </Text>
-        <Button label={t('scanner.scanAgain')} onPress={onScanAgain} className='mt-4 self-stretch' />
+        <Button label={closeLabel} onPress={onClose} className='mt-4 self-stretch' />
       </View>
     </Sheet>
   )

@@ -32,11 +32,8 @@ interface Pairing {
   clearFailure: () => void
 }
 
-/**
- * Runs one pairing at a time and passes its account's ID to `openAccount`, which by default activates it. Unmounting,
- * or leaving the screen, cancels the pairing.
- */
-export function usePairing(openAccount?: (accountId: string) => void): Pairing {
+/** Runs one pairing at a time and activates its account. Unmounting, or leaving the screen, cancels the pairing. */
+export function usePairing(): Pairing {
   const { t } = useTranslation('accounts')
   const { isHttpAllowed } = useAppConfig()
   const { pairAccount, activateAccount } = useAccountActions()
@@ -62,8 +59,7 @@ export function usePairing(openAccount?: (accountId: string) => void): Pairing {
     playHaptic('success')
     const wasConnected = knownAccounts.some((account) => account.id === id && account.status === 'connected')
     if (wasConnected) showToast({ message: t('scanner.alreadyConnected', { label }) })
-    if (openAccount) openAccount(id)
-    else activateAccount(id).catch(reportError)
+    activateAccount(id).catch(reportError)
   }
 
   async function submitRequest(request: PairingRequest): Promise<void> {

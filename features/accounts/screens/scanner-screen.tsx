@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Linking, View } from 'react-native'
 
 import { useAdapters } from '@/context/adapters-context'
@@ -14,6 +15,7 @@ import { useCameraPermission } from '../hooks/use-camera-permission'
 import { usePairing } from '../hooks/use-pairing'
 
 export function ScannerScreen({ navigation }: RootScreenProps<'Scanner'>): ReactElement {
+  const { t } = useTranslation('accounts')
   const { ScannerView } = useAdapters().qrScanner
   const permission = useCameraPermission()
   const isFocused = useIsFocused()
@@ -38,7 +40,9 @@ export function ScannerScreen({ navigation }: RootScreenProps<'Scanner'>): React
         onEnterCode={() => navigation.navigate('ManualPairing')}
         onClose={() => navigation.goBack()}
       />
-      {state.status === 'failed' && isFocused && <PairingFailureSheet failure={state} onScanAgain={clearFailure} />}
+      {state.status === 'failed' && isFocused && (
+        <PairingFailureSheet failure={state} closeLabel={t('scanner.scanAgain')} onClose={clearFailure} />
+      )}
     </View>
   )
 }

@@ -1,4 +1,4 @@
-import { createPairingRequestSchema, parseQrPayload } from './pairing-input'
+import { createPairingRequestSchema, isPairingLink, parsePairingLink, parseQrPayload } from './pairing-input'
 
 function parseTypedInput(input: { siteUrl?: string; pairingCode?: string }, isHttpAllowed = false) {
   return createPairingRequestSchema(isHttpAllowed).safeParse({ siteUrl: 'shop.example', pairingCode: 'K7M2', ...input })
@@ -89,4 +89,34 @@ describe('a QR payload', () => {
 
     expect(parseQrPayload(text, false)).toEqual({ error: 'insecure_address' })
   })
+})
+
+describe('a pairing link', () => {
+  it.each([
+    'shopbell://pair?siteUrl=https%3A%2F%2Fshop.example%2Finbox&pairingCode=K7M2',
+    'shopbell://pair/?pairingCode=K7M2&siteUrl=https://Shop.Example/inbox/',
+    'SHOPBELL://PAIR?siteUrl=shop.example/inbox&pairingCode=%20K7M2&utm_source=mail#top'
+  ])('yields the normalised request for %s', (url) => {
+    expect(isPairingLink(url)).toBe(true)
+    expect(parsePairingLink(url, false)).toEqual({
+      request: { siteUrl: 'https://shop.example/inbox', pairingCode: 'K7M2' }
+    })
+  })
+
+  it.each([
+    ['siteUrl=http://shop.example&pairingCode=K7M2', 'insecure_address'],
+    ['siteUrl=https://shop.example/?rest_route=/inbox&pairingCode=K7M2', 'query_address'],
+    ['siteUrl=https://shop.example@other.example&pairingCode=K7M2', 'damaged_code'],
+    ['siteUrl=https://shop.example', 'damaged_code'],
+    ['', 'damaged_code']
+  ])('refuses the query %j as %s', (query, error) => {
+    expect(parsePairingLink(`shopbell://pair?${query}`, false)).toEqual({ error })
+  })
+
+  it.each(['shopbell://expo-development-client/?url=x', 'shopbell://pairs?siteUrl=x', 'https://pair?siteUrl=x'])(
+    'is not %s',
+    (url) => {
+      expect(isPairingLink(url)).toBe(false)
+    }
+  )
 })

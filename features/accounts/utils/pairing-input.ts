@@ -5,6 +5,7 @@ import { parseWebAddress, trimInput } from '@/lib/text/user-input'
 import type { PairingRequest } from '../schemas/account.schema'
 
 const MAX_PAIRING_CODE_LENGTH = 512
+const PAIRING_LINK_PATTERN = /^shopbell:\/\/pair\/?(\?|$)/i
 
 /** The validation messages of `createPairingRequestSchema`; each is a translation key. */
 export type PairingInputError =
@@ -45,18 +46,34 @@ const qrPayloadSchema = z.object({
   pairingCode: z.union([z.string(), z.int().transform(String)])
 })
 
-type QrPayloadResult = { request: PairingRequest; error?: never } | { request?: never; error: QrPayloadError }
+export type PayloadResult = { request: PairingRequest; error?: never } | { request?: never; error: QrPayloadError }
 
-export function parseQrPayload(text: string, isHttpAllowed: boolean): QrPayloadResult {
+function validatePayload(payload: unknown, isHttpAllowed: boolean): PayloadResult {
+  const result = createPairingRequestSchema(isHttpAllowed).safeParse(payload)
+  if (result.success) return { request: result.data }
+  const message = result.error.issues[0]?.message
+  return { error: message === 'insecure_address' || message === 'query_address' ? message : 'damaged_code' }
+}
+
+export function parseQrPayload(text: string, isHttpAllowed: boolean): PayloadResult {
   let payload: PairingRequest
   try {
     payload = qrPayloadSchema.parse(JSON.parse(trimInput(text)))
   } catch {
     return { error: text.includes('pairingCode') ? 'damaged_code' : 'foreign_code' }
   }
+  return validatePayload(payload, isHttpAllowed)
+}
 
-  const result = createPairingRequestSchema(isHttpAllowed).safeParse(payload)
-  if (result.success) return { request: result.data }
-  const message = result.error.issues[0]?.message
-  return { error: message === 'insecure_address' || message === 'query_address' ? message : 'damaged_code' }
+export function isPairingLink(url: string): boolean {
+  return PAIRING_LINK_PATTERN.test(url)
+}
+
+/** `url` must satisfy `isPairingLink`. */
+export function parsePairingLink(url: string, isHttpAllowed: boolean): PayloadResult {
+  const { searchParams } = new URL(url)
+  return validatePayload(
+    { siteUrl: searchParams.get('siteUrl'), pairingCode: searchParams.get('pairingCode') },
+    isHttpAllowed
+  )
 }

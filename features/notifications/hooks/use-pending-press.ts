@@ -11,7 +11,7 @@ import { useStore } from 'zustand'
 import { showToast } from '@/components/ui/toast'
 import { ActiveAccountContext, useAccountStore } from '@/features/accounts/hooks/use-accounts'
 import { reportError } from '@/lib/error-reporter'
-import { createId } from '@/lib/id'
+import { closeScreens } from '@/lib/ui/close-screens'
 
 import { useNotifications, type PressTarget } from './use-notifications'
 
@@ -21,26 +21,6 @@ function openChat(navigation: Navigation, chatId: string): void {
   const { name, params = {} } = navigation.getCurrentRoute() ?? {}
   const isAlreadyOpen = name === 'Chat' && 'chatId' in params && params.chatId === chatId
   if (!isAlreadyOpen) navigation.dispatch(StackActions.push('Chat', { chatId }))
-}
-
-/**
- * Closes every screen above the first, so that a form with unsaved changes can ask before it is lost. The action carries
- * an ID, so `onClosed` runs only if this action is applied, and never when the user leaves that form later.
- */
-function closeScreens(navigation: Navigation, onClosed: () => void): void {
-  const firstRoute = navigation.getRootState()?.routes[0]
-  if (!firstRoute) return onClosed()
-
-  const closeActionId = createId()
-  const unsubscribe = navigation.addListener('state', ({ data }) => {
-    const isApplied = data.state?.routes.some(
-      ({ params = {} }) => 'closeActionId' in params && params.closeActionId === closeActionId
-    )
-    if (!isApplied) return
-    unsubscribe()
-    onClosed()
-  })
-  navigation.dispatch(StackActions.popTo(firstRoute.name, { closeActionId }))
 }
 
 /** Opens the chat of a pressed notification. Call it inside a navigation container that is ready. */

@@ -106,6 +106,7 @@ export function createExpoModules() {
     ExpoImage: {},
     ExpoImageManipulator: {},
     ExpoKeepAwake: {},
+    ExpoLinking: { getLinkingURL: () => null },
     ExpoLocalization: {
       getCalendars: () => [{ timeZone: 'UTC', uses24hourClock: false }],
       getLocales: () => [{ languageTag: 'en-US', languageCode: 'en', regionCode: 'US' }]
