@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView } from 'react-native'
+import { ScrollView, View } from 'react-native'
 
 import type { Tone } from '@/constants/tones'
 
@@ -10,7 +10,7 @@ import { IconCircle } from '../ui/icon-circle'
 import { Text } from '../ui/text'
 
 interface EmptyStateProps {
-  icon: IconName
+  icon: IconName | null
   title: string
   message: string
   tone?: Tone
@@ -26,8 +26,12 @@ export function EmptyState({ icon, title, message, tone, action, children }: Emp
       keyboardShouldPersistTaps='handled'
       contentContainerClassName='grow items-center justify-center px-8 pb-12 pt-8'
     >
-      <IconCircle icon={icon} tone={tone} size={88} iconSize={40} />
-      <Text variant='title' role='heading' className='mt-6 text-center'>
+      {icon && (
+        <View className='mb-6'>
+          <IconCircle icon={icon} tone={tone} size={88} iconSize={40} />
+        </View>
+      )}
+      <Text variant='title' role='heading' className='text-center'>
         {title}
       </Text>
       <Text variant='preview' color='textMuted' className='mt-2 max-w-72 text-center'>
