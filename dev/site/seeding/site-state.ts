@@ -37,7 +37,7 @@ function seedDailyMetrics({ dailyChatCounts, dailyResponseMinutes }: SiteFixture
 export function createSiteState(baseFixture: SiteFixture, revision: number, options: ResetOptions = {}): SiteState {
   const fixture = generateFixture(baseFixture, options)
   const nowMs = Date.now()
-  const team = ROLES.map((role) => ({ id: role, name: fixture.userNames[role], role }))
+  const team = ROLES.map((role) => ({ id: role, name: fixture.userNames[role], role, isAway: false, awayUntil: null }))
   const mediaFiles = seedMediaFiles(fixture.media, nowMs)
   const seededChats = fixture.chats.map((chat, index) => seedChat(chat, index + 1, { nowMs, revision, mediaFiles }))
   const chats = seededChats.map(({ chat }) => chat)

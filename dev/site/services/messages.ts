@@ -11,7 +11,13 @@ import { updateChat } from './chats'
 import { getNextTimestamp } from './clock'
 import { indexMessage } from './message-indexes'
 import { getPushBody, sendMessagePushes, sendUserPushes } from './pushes'
-import { applyNewestMessage, createMessagePreview, createMessageRecord, createQuotedMessage } from './records'
+import {
+  applyNewestMessage,
+  createMessagePreview,
+  createMessageRecord,
+  createQuotedMessage,
+  findWaitingSince
+} from './records'
 import { incrementRevision } from './revisions'
 import { emitChatEvent } from './socket-events'
 
@@ -72,7 +78,8 @@ export function addMessage(site: Site, chat: Chat, fields: Partial<Message>): Me
 function handleFailedReply(site: Site, chat: Chat, message: Message): void {
   const { id: messageId, authorId, errorCode, createdAt } = message
   if (!site.state.isBaseContract && chat.lastInboundAt !== null && createdAt >= chat.lastInboundAt) {
-    updateChat(site, chat, { needsReply: true, status: 'open' })
+    const waitingSince = findWaitingSince(getChatMessages(site, chat.id)) ?? chat.lastInboundAt
+    updateChat(site, chat, { needsReply: true, waitingSince, status: 'open' })
   }
   if (authorId !== null) {
     sendUserPushes(site, authorId, chat, { kind: 'send_failed', body: getPushBody(message), messageId, errorCode })

@@ -1,6 +1,7 @@
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import type { Message, MessagePreview, QuotedMessage } from '@/features/messages/schemas/message.schema'
+import { isTeamOnly } from '@/features/messages/utils/message-audience'
 import { type Template, templateSchema } from '@/features/templates/schemas/template.schema'
 
 type MessageFields = Pick<Message, 'id' | 'chatId' | 'direction' | 'createdAt'> & Partial<Message>
@@ -19,6 +20,8 @@ export function createChatRecord(id: string, contact: Contact, revision: number,
     assigneeId: null,
     unreadCount: 0,
     needsReply: false,
+    waitingSince: null,
+    mentionedUserIds: [],
     lastMessage: null,
     lastMessageAt: createdAt,
     lastInboundAt: null,
@@ -42,6 +45,8 @@ export function createMessageRecord(fields: MessageFields): Message {
     replyTo: null,
     reactionEmoji: null,
     reactions: [],
+    mentionedUserIds: [],
+    event: null,
     template: null,
     location: null,
     contactCard: null,
@@ -70,8 +75,21 @@ export function createQuotedMessage(message: Message): QuotedMessage {
 
 /** Updates the fields that `chat` derives from its newest message. */
 export function applyNewestMessage(chat: Chat, message: Message): void {
+  if (message.type === 'event') return
   chat.lastMessage = createMessagePreview(message)
   chat.lastMessageAt = message.createdAt
   if (message.direction === 'in') chat.lastInboundAt = message.createdAt
-  if (message.type !== 'note') chat.needsReply = message.direction === 'in'
+  if (isTeamOnly(message)) return
+  chat.needsReply = message.direction === 'in'
+  chat.waitingSince = chat.needsReply ? (chat.waitingSince ?? message.createdAt) : null
+}
+
+export function isAcceptedReply(message: Message): boolean {
+  return message.direction === 'out' && !isTeamOnly(message) && message.status !== 'failed'
+}
+
+/** Returns the time of the first customer message after the last accepted reply. `messages` are oldest first. */
+export function findWaitingSince(messages: Message[]): string | null {
+  const unansweredMessages = messages.slice(messages.findLastIndex(isAcceptedReply) + 1)
+  return unansweredMessages.find(({ direction }) => direction === 'in')?.createdAt ?? null
 }

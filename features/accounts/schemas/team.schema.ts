@@ -2,18 +2,33 @@ import * as z from 'zod'
 
 import { siteDeclarationSchema } from '@/lib/network/site-profile'
 import { ROLES } from '@/lib/permissions'
-import { createArraySchema, createNullableSchema, idSchema } from '@/lib/schemas'
+import { booleanSchema, createArraySchema, createNullableSchema, idSchema, timestampSchema } from '@/lib/schemas'
 
 /** An unknown role gets the fewest permissions. */
 export const roleSchema = z.string().toLowerCase().pipe(z.enum(ROLES).catch('support'))
 
-export const teamMemberSchema = z.object({ id: idSchema, name: z.string(), role: roleSchema })
+/** The body of `PATCH /me`. A null `awayUntil` lasts until the user changes it. */
+export const availabilitySchema = z.object({ isAway: booleanSchema, awayUntil: createNullableSchema(timestampSchema) })
+export type Availability = z.infer<typeof availabilitySchema>
+
+const optionalAvailabilityFields = {
+  isAway: booleanSchema.default(false).catch(false),
+  awayUntil: createNullableSchema(timestampSchema).catch(null)
+}
+
+export const teamMemberSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  role: roleSchema,
+  ...optionalAvailabilityFields
+})
 export type TeamMember = z.infer<typeof teamMemberSchema>
 
 export const currentUserSchema = siteDeclarationSchema.extend({
   name: z.string(),
   role: roleSchema,
   siteName: createNullableSchema(z.string()),
-  acceptedAudioTypes: createArraySchema(z.string()).default([])
+  acceptedAudioTypes: createArraySchema(z.string()).default([]),
+  ...optionalAvailabilityFields
 })
 export type CurrentUser = z.infer<typeof currentUserSchema>

@@ -1,7 +1,7 @@
 import * as z from 'zod'
 
 import { contactSchema } from '@/features/contacts/schemas/contact.schema'
-import { messagePreviewSchema } from '@/features/messages/schemas/message.schema'
+import { mentionedUserIdsSchema, messagePreviewSchema } from '@/features/messages/schemas/message.schema'
 import {
   booleanSchema,
   createEnumSchema,
@@ -23,6 +23,10 @@ export const chatSchema = z.object({
   assigneeId: createNullableSchema(idSchema),
   unreadCount: numberSchema,
   needsReply: booleanSchema.default(false),
+  /** The time of the oldest unanswered customer message. A site may omit it although `needsReply` is true. */
+  waitingSince: createNullableSchema(timestampSchema).catch(null),
+  /** The users who have not read the chat since a note mentioned them. */
+  mentionedUserIds: mentionedUserIdsSchema,
   lastMessage: createNullableSchema(messagePreviewSchema).catch(null),
   lastMessageAt: timestampSchema,
   lastInboundAt: createNullableSchema(timestampSchema),

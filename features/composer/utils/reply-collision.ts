@@ -1,3 +1,4 @@
+import { isTeamOnly } from '@/features/messages/utils/message-audience'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 
 interface CollisionCriteria {
@@ -25,5 +26,5 @@ export function findCollidingReply(messages: TimelineMessage[], criteria: Collis
 
 /** A message without an author was sent by an automation. */
 function isTeamReply({ direction, type, status, authorId }: TimelineMessage): boolean {
-  return direction === 'out' && authorId !== null && type !== 'note' && status !== 'failed'
+  return direction === 'out' && authorId !== null && !isTeamOnly({ type }) && status !== 'failed'
 }

@@ -1,6 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants'
 import { isSameDay } from 'date-fns/isSameDay'
 
+import { isTeamOnly } from '@/features/messages/utils/message-audience'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 import type { TimelineItem } from '@/features/outbox/utils/timeline'
 
@@ -21,8 +22,8 @@ export function getRowGrouping(message: TimelineMessage, previousItem: TimelineI
 
 function isSameGroup(previousMessage: TimelineMessage, message: TimelineMessage): boolean {
   return (
-    previousMessage.type !== 'note' &&
-    message.type !== 'note' &&
+    !isTeamOnly(previousMessage) &&
+    !isTeamOnly(message) &&
     previousMessage.direction === message.direction &&
     previousMessage.authorId === message.authorId &&
     Date.parse(message.createdAt) - Date.parse(previousMessage.createdAt) <= MAX_GROUP_INTERVAL_MS

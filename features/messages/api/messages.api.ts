@@ -41,9 +41,12 @@ export async function fetchMessagePage(
 export function postMessage(
   client: AccountClient,
   chatId: string,
-  body: SendMessageRequest,
+  { mentionedUserIds, ...content }: SendMessageRequest,
   signal: AbortSignal
 ): Promise<Message> {
   const path = encodePath`/chats/${chatId}/messages`
+  // The site may have dropped the capability while the note was queued.
+  const canMention = content.type === 'note' && client.hasCapability('mentions')
+  const body = canMention ? { ...content, mentionedUserIds } : content
   return client.request({ method: 'POST', path, body, schema: messageSchema, signal })
 }

@@ -86,7 +86,11 @@ function BubbleContent({ hasHeading, ...props }: MessageContentProps & { hasHead
       return <LocationContent {...props} />
     case 'contact':
       return <ContactCardContent {...props} />
-    default:
+    // A note, an event and a reaction have no bubble, so they do not get here.
+    case 'note':
+    case 'event':
+    case 'reaction':
+    case 'unknown':
       return <UnsupportedContent {...props} />
   }
 }

@@ -3,6 +3,7 @@ import * as z from 'zod'
 import { mediaSchema } from '@/features/media/schemas/media.schema'
 import { renderedTemplateSchema, templateParametersSchema } from '@/features/templates/schemas/template.schema'
 import {
+  createArraySchema,
   createEnumSchema,
   createLenientArraySchema,
   createNullableSchema,
@@ -18,9 +19,14 @@ export const MAX_CAPTION_LENGTH = 1024
 
 const SENDABLE_TYPES = ['text', 'image', 'video', 'file', 'audio', 'template', 'reaction', 'note'] as const
 
-const messageTypeSchema = createEnumSchema([...SENDABLE_TYPES, 'location', 'contact', 'sticker', 'unknown']).catch(
+const messageTypeSchema = createEnumSchema([
+  ...SENDABLE_TYPES,
+  'location',
+  'contact',
+  'sticker',
+  'event',
   'unknown'
-)
+]).catch('unknown')
 export type MessageType = z.infer<typeof messageTypeSchema>
 
 const messageStatusSchema = createEnumSchema(['pending', 'sent', 'failed', 'delivered', 'read'])
@@ -53,6 +59,17 @@ const locationSchema = z.object({
 })
 const contactCardSchema = z.object({ name: createNullableSchema(z.string()), phone: createNullableSchema(z.string()) })
 
+export const mentionedUserIdsSchema = createArraySchema(idSchema).default([]).catch([])
+
+const chatEventSchema = z.object({
+  kind: createEnumSchema(['assigned', 'closed', 'reopened', 'number_changed']),
+  /** Null if no user caused the event. */
+  actorId: createNullableSchema(idSchema),
+  /** The new assignee. Null if the chat became unassigned, and for the other kinds. */
+  targetUserId: createNullableSchema(idSchema)
+})
+export type ChatEvent = z.infer<typeof chatEventSchema>
+
 /** An invalid nested record parses as null, so the message still has a bubble. */
 export const messageSchema = quotedMessageSchema.extend({
   chatId: idSchema,
@@ -64,6 +81,8 @@ export const messageSchema = quotedMessageSchema.extend({
   replyToId: createNullableSchema(idSchema),
   replyTo: createNullableSchema(quotedMessageSchema).catch(null),
   reactionEmoji: createNullableSchema(z.string()),
+  mentionedUserIds: mentionedUserIdsSchema,
+  event: createNullableSchema(chatEventSchema).catch(null),
   reactions: createLenientArraySchema(reactionSchema, { shouldReportDrops: false }).default([]).catch([]),
   template: createNullableSchema(renderedTemplateSchema).catch(null),
   location: createNullableSchema(locationSchema).catch(null),
@@ -83,6 +102,8 @@ export const messageContentSchema = z.object({
   mediaId: idSchema.nullish(),
   replyToId: idSchema.nullish(),
   reactionEmoji: z.string().nullish(),
+  /** Only for a note, on a site with the `mentions` capability. */
+  mentionedUserIds: z.array(idSchema).optional(),
   template: templateParametersSchema.nullish()
 })
 export type MessageContent = z.infer<typeof messageContentSchema>

@@ -1,6 +1,7 @@
 import type { Transcript, TranscriptEntry } from '@/adapters/local-ai'
 
 import type { Message, MessagePreview } from '../schemas/message.schema'
+import { isTeamOnly } from './message-audience'
 
 const TEXT_TYPES: Message['type'][] = ['text', 'template', 'note']
 
@@ -19,7 +20,7 @@ export function createTranscript<Item extends MessagePreview>(
   getAuthorName?: (message: Item) => string | null
 ): Transcript {
   return messages
-    .filter((message) => message.type !== 'reaction' && message.status !== 'failed')
+    .filter(({ type, status }) => type !== 'reaction' && type !== 'event' && status !== 'failed')
     .map((message) => ({
       role: getRole(message),
       authorName: getAuthorName?.(message) ?? null,
@@ -35,7 +36,7 @@ export function getInboundTexts(messages: MessagePreview[]): string[] {
 /** Returns the team's last uninterrupted run of messages before `messageId` as one text, or null if there is none. */
 export function getPrecedingTeamText(messages: Message[], messageId: string): string | null {
   const index = messages.findLastIndex((message) => message.id === messageId)
-  const earlier = messages.slice(0, Math.max(0, index)).filter((message) => message.type !== 'note')
+  const earlier = messages.slice(0, Math.max(0, index)).filter((message) => !isTeamOnly(message))
   const endIndex = earlier.findLastIndex((message) => message.direction === 'out') + 1
   const startIndex = earlier.slice(0, endIndex).findLastIndex((message) => message.direction === 'in') + 1
   const bodies = earlier.slice(startIndex, endIndex).map((message) => message.body)

@@ -34,6 +34,8 @@ export function convertEntryToMessage(entry: OutboxEntry, userId: string): Timel
     replyTo: preview.replyTo ?? null,
     reactionEmoji: content.reactionEmoji ?? null,
     reactions: [],
+    mentionedUserIds: content.mentionedUserIds ?? [],
+    event: null,
     template: preview.template ?? null,
     location: null,
     contactCard: null
@@ -72,7 +74,7 @@ export type TimelineItem = TimelineMessage | MessageGap
 export interface TimelineContent {
   /** One item per bubble or gap, oldest first. Failed entries keep their time; pending ones come last. */
   items: TimelineItem[]
-  /** `items` without the gaps. */
+  /** `items` without the gaps and event lines. */
   messages: TimelineMessage[]
   /** See `findUnreadMessages`. */
   unreadMessages: Message[]
@@ -114,7 +116,7 @@ export function buildTimeline(sources: TimelineSources): TimelineContent {
 
   return {
     items,
-    messages: items.filter((item) => item.type !== 'gap'),
+    messages: items.filter((item) => item.type !== 'gap').filter(({ type }) => type !== 'event'),
     unreadMessages: findUnreadMessages(history, chat, connectionId)
   }
 }

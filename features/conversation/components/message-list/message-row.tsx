@@ -3,6 +3,7 @@ import { View } from 'react-native'
 
 import { MessageAiChips } from '@/features/chat-ai/components/message-ai-chips'
 import { MessageTranslation } from '@/features/chat-ai/components/message-translation'
+import { EventLine } from '@/features/messages/components/event-line'
 import { MessageBubble } from '@/features/messages/components/message-bubble'
 import { ReactionPill } from '@/features/messages/components/reaction-pill'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
@@ -60,10 +61,25 @@ export function MessageRow({
     onOpenActions(message)
   }
 
-  return (
-    <View className='px-3'>
+  const dividers = (
+    <>
       {isFirstOfDay && <DaySeparator timestamp={message.createdAt} />}
       {unreadCount > 0 && <UnreadDivider count={unreadCount} />}
+    </>
+  )
+
+  if (message.type === 'event') {
+    return (
+      <View className='px-3'>
+        {dividers}
+        <EventLine message={message} />
+      </View>
+    )
+  }
+
+  return (
+    <View className='px-3'>
+      {dividers}
       <View className={isFirstInGroup || unreadCount > 0 ? 'mt-2' : 'mt-0.5'} style={{ opacity: isSelected ? 0 : 1 }}>
         {isHighlighted && (
           <View testID='message-highlight' className='absolute -inset-x-3 -inset-y-1 bg-action-fill/25' />
