@@ -17,7 +17,7 @@ const FIXES_BY_STATUS: Record<number, string> = {
   403: 'Allow the request for this role, and exempt it from the firewall.',
   404: 'Implement the route under siteUrl, or pass the ID of an existing record.',
   405: 'Allow the method on the host, or declare the capability method_override.',
-  410: 'Accept a new pairing code or cursor. Each run needs its own pairing code.'
+  410: 'Use a new pairing code for each run. The site must accept a code or cursor that it has just issued.'
 }
 
 export interface RequestOptions {

@@ -49,12 +49,12 @@ export function FileRow({ file, senderName, isSelected, hasSeparator, ...handler
         {/* Separate texts keep their order when the name and the date have different directions. */}
         <View className='max-w-full flex-row flex-wrap gap-x-1'>
           {senderName !== null && (
-            <View className='max-w-full flex-row gap-1'>
+            <View className='max-w-full flex-row'>
               <Text variant='footnote' color='textMuted' numberOfLines={1} className='shrink'>
                 {senderName}
               </Text>
               <Text variant='footnote' color='textMuted'>
-                ·
+                {t('library.senderSeparator')}
               </Text>
             </View>
           )}
