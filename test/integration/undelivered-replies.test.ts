@@ -1,6 +1,6 @@
 import { createPush } from '../helpers/pushes'
 import { waitUntil } from '../helpers/wait-until'
-import { CHAT_ID, findStoredKeys, startWithOpenChat, waitForBubble, waitForSocket } from './helpers'
+import { CHAT_ID, findStoredKeys, SEND_REQUEST, startWithOpenChat, waitForBubble, waitForSocket } from './helpers'
 
 const RATE_LIMIT_CODE = 131056
 const EXPECTED_NOTIFICATION = {
@@ -60,6 +60,17 @@ describe('the author of an undelivered reply', () => {
 
     expect(display).not.toHaveBeenCalled()
   })
+})
+
+it('notifies of a reply that the site’s response already shows as failed', async () => {
+  const { site, chat, notifier } = await startWithOpenChat()
+  const reply = { id: 'reply-1', chatId: CHAT_ID, direction: 'out', type: 'text', authorId: 'admin' }
+  const failure = { status: 'failed', errorCode: RATE_LIMIT_CODE, createdAt: new Date().toISOString() }
+  await site.addFault({ ...SEND_REQUEST, body: { ...reply, ...failure } })
+
+  await chat.sendText('one')
+
+  await waitUntil(() => expect(notifier.state.displayed).toMatchObject([EXPECTED_NOTIFICATION]))
 })
 
 it('does not notify of a teammate’s undelivered reply', async () => {

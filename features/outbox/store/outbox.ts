@@ -65,6 +65,11 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
   const unsentTexts = createUnsentTexts({ storage, drafts, entries, sender })
   const lateCancellations = createEmitter()
 
+  // The platform may fail a message before the site has answered, and then no status event follows.
+  sender.onMessageAccepted((message) => {
+    undeliveredReplies.receiveStatus({ ...message, messageId: message.id }).catch(reportBackgroundError)
+  })
+
   async function enqueueMessages(chatId: string, messages: OutgoingMessage[], draftKind?: DraftKind): Promise<void> {
     if (draftKind) await drafts.queueDraft(chatId, draftKind, messages)
     else await entries.addEntries(chatId, messages, null)
