@@ -47,6 +47,15 @@ it.each([
 })
 
 it.each([
+  [59_000, '59s'],
+  [119_000, '1m 59s'],
+  [120_000, '2m'],
+  [3_719_000, '1h 1m']
+])('formats a precise duration of %d ms as %s', (durationMs, expected) => {
+  expect(createEnglishFormatter().formatPreciseDuration(durationMs)).toBe(expected)
+})
+
+it.each([
   [7_900, '0:07'],
   [754_000, '12:34']
 ])('formats a timer at %d ms as %s', (durationMs, expected) => {

@@ -10,6 +10,8 @@ export interface NumberFormatter {
   formatPercent: (fraction: number) => string
   /** "45s", "42m", "5h" or "5h 12m"; rounded down. */
   formatDuration: (durationMs: number) => string
+  /** Like `formatDuration`, but keeps the seconds under one hour: "1m 59s". */
+  formatPreciseDuration: (durationMs: number) => string
   /** A playback or recording position: "0:07". */
   formatTimer: (durationMs: number) => string
   /** "240 KB" or "4.8 MB". */
@@ -51,6 +53,14 @@ export function createNumberFormatter(locale: string, t: TFunction): NumberForma
     return t('duration.hoursAndMinutes', { hours, minutes })
   }
 
+  function formatPreciseDuration(durationMs: number): string {
+    const totalSeconds = Math.floor(durationMs / millisecondsInSecond)
+    const minutes = Math.floor(totalSeconds / secondsInMinute)
+    const seconds = totalSeconds % secondsInMinute
+    if (minutes === 0 || minutes >= minutesInHour || seconds === 0) return formatDuration(durationMs)
+    return t('duration.minutesAndSeconds', { minutes: formatNumber(minutes), seconds: formatNumber(seconds) })
+  }
+
   function formatTimer(durationMs: number): string {
     const totalSeconds = Math.floor(durationMs / millisecondsInSecond)
     const minutes = formatNumber(Math.floor(totalSeconds / secondsInMinute))
@@ -68,5 +78,13 @@ export function createNumberFormatter(locale: string, t: TFunction): NumberForma
     return t('size.gigabytes', { size: formatNumber(size) })
   }
 
-  return { formatNumber, formatBadgeCount, formatPercent, formatDuration, formatTimer, formatByteSize }
+  return {
+    formatNumber,
+    formatBadgeCount,
+    formatPercent,
+    formatDuration,
+    formatPreciseDuration,
+    formatTimer,
+    formatByteSize
+  }
 }

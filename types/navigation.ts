@@ -8,6 +8,9 @@ export type TabParamList = {
   More: undefined
 }
 
+/** An existing chat, or a contact who has none yet. */
+type TemplateTarget = { chatId: string; contactId?: undefined } | { chatId?: undefined; contactId: string }
+
 /** Params hold IDs only; a screen reads its records from the active account. */
 export type RootStackParamList = {
   Welcome: undefined
@@ -17,8 +20,8 @@ export type RootStackParamList = {
   ManualPairing: undefined
   Tabs: NavigatorScreenParams<TabParamList> | undefined
   Chat: { chatId: string; messageId?: string }
-  TemplatePicker: { chatId: string }
-  TemplateForm: { chatId: string; templateId: string }
+  TemplatePicker: TemplateTarget
+  TemplateForm: TemplateTarget & { templateId: string }
   ContactDetail: { contactId: string }
   ContactForm: { contactId?: string }
   Reminders: undefined

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto'
-
 import { Router } from 'express'
 
 import type { ActivityAction } from '@/features/activity-log/schemas/activity-event.schema'
@@ -8,6 +6,7 @@ import { type Automation, automationSchema } from '@/features/automations/schema
 import { authorizeUser } from '../http/authorization'
 import { getRecord } from '../http/site-error'
 import { createTarget, recordActivity } from '../services/activity'
+import { getNewRecordId } from '../services/client-requests'
 import type { Site } from '../site'
 
 function getUpdateAction(previous: Automation, updated: Automation): ActivityAction {
@@ -26,10 +25,13 @@ export function createAutomationsRouter(site: Site): Router {
 
   router.post('/automations', (request, response) => {
     const user = authorizeUser(site, request, 'editAutomations')
-    const automation = automationSchema.parse({ ...request.body, id: randomUUID() })
+    const id = getNewRecordId(user.id, request.body)
+    if (site.state.automations.has(id)) return response.json(site.state.automations.get(id))
+
+    const automation = automationSchema.parse({ ...request.body, id })
     site.state.automations.set(automation.id, automation)
     recordActivity(site, user, 'automation_created', createTarget(automation.id, automation.name))
-    response.status(201).json(automation)
+    return response.status(201).json(automation)
   })
 
   router.patch('/automations/:id', (request, response) => {

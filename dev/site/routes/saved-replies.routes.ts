@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto'
-
 import { Router } from 'express'
 
 import { type SavedReply, savedReplySchema } from '@/features/saved-replies/schemas/saved-reply.schema'
@@ -9,6 +7,7 @@ import { paginateItems } from '../http/pagination'
 import type { SortOrder } from '../services/sorting'
 import { getRecord, SiteError } from '../http/site-error'
 import { createTarget, recordActivity } from '../services/activity'
+import { getNewRecordId } from '../services/client-requests'
 import type { Site } from '../site'
 
 const SAVED_REPLY_ORDER: SortOrder<SavedReply> = { getKey: (reply) => reply.shortcut, isDescending: false }
@@ -33,9 +32,12 @@ export function createSavedRepliesRouter(site: Site): Router {
 
   router.post('/saved-replies', (request, response) => {
     const user = authorizeUser(site, request, 'editSavedReplies')
-    const reply = storeSavedReply(site, { ...request.body, id: randomUUID() })
+    const id = getNewRecordId(user.id, request.body)
+    if (site.state.savedReplies.has(id)) return response.json(site.state.savedReplies.get(id))
+
+    const reply = storeSavedReply(site, { ...request.body, id })
     recordActivity(site, user, 'saved_reply_created', createTarget(reply.id, reply.shortcut))
-    response.status(201).json(reply)
+    return response.status(201).json(reply)
   })
 
   router.patch('/saved-replies/:id', (request, response) => {

@@ -1,6 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import type { ReactElement } from 'react'
-import { useForm } from 'react-hook-form'
+import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -13,6 +12,7 @@ import { FieldError } from '@/components/ui/field'
 import { GroupGap } from '@/components/ui/separator'
 import { showToast } from '@/components/ui/toast'
 import { useErrorMessage } from '@/hooks/use-error-message'
+import { useRecordForm } from '@/hooks/use-record-form'
 
 import { useSaveAutomation } from '../queries/use-mutations'
 import type { Automation, AutomationRule } from '../schemas/automation.schema'
@@ -25,24 +25,27 @@ import { TriggerFields } from './trigger-fields'
 interface AutomationFormProps {
   /** Undefined for a new rule. */
   automation?: Automation
-  defaultValues: AutomationFormValues
+  values: AutomationFormValues
 }
 
-export function AutomationForm({ automation, defaultValues }: AutomationFormProps): ReactElement {
+export function AutomationForm({ automation, values }: AutomationFormProps): ReactElement {
   const { t } = useTranslation(['automations', 'common'])
   const getErrorMessage = useErrorMessage()
-  const mutation = useSaveAutomation(automation?.id)
-  const { control, handleSubmit, formState } = useForm({
-    defaultValues,
-    resolver: zodResolver(automationFormSchema)
-  })
+  const mutation = useSaveAutomation()
+  const { form, uneditedOutput } = useRecordForm(automationFormSchema, values)
+  const { control, handleSubmit } = form
+  const formState = useFormState({ control })
   const { discardDialog, leaveScreen } = useDiscardGuard(formState.isDirty)
   const hasInvalidField = Object.keys(formState.errors).length > 0
 
   function saveRule(rule: AutomationRule): void {
-    mutation.mutate(rule, {
-      onSuccess: () => {
-        showToast({ message: t('form.saved') })
+    const edit = {
+      original: automation && { ...automation, ...uneditedOutput },
+      edited: { ...rule, enabled: automation?.enabled ?? true }
+    }
+    mutation.mutate(edit, {
+      onSuccess: ({ id }) => {
+        showToast({ message: t(automation && automation.id !== id ? 'common:savedAsNew' : 'form.saved') })
         leaveScreen()
       }
     })

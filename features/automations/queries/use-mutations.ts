@@ -1,10 +1,12 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query'
+import { useState } from 'react'
 
 import { useAccountClient } from '@/context/account-client-context'
 import type { AccountClient } from '@/lib/network/account-client'
+import { createRecordSaver, type RecordEdit } from '@/lib/network/shared-records'
 
-import { createAutomation, deleteAutomation, updateAutomation } from '../api/automations.api'
-import type { Automation, AutomationRule } from '../schemas/automation.schema'
+import { AUTOMATIONS_ENDPOINT, deleteAutomation, setAutomationEnabled } from '../api/automations.api'
+import type { Automation, AutomationInput } from '../schemas/automation.schema'
 import { automationKeys } from './keys'
 import { getAutomationsOptions } from './options'
 
@@ -28,14 +30,14 @@ function cacheAutomation(client: AccountClient, automation: Automation): void {
   )
 }
 
-/** Creates an enabled rule when `automationId` is undefined. */
-export function useSaveAutomation(automationId?: string): UseMutationResult<Automation, Error, AutomationRule> {
+/** Saves one form's rule. */
+export function useSaveAutomation(): UseMutationResult<Automation, Error, RecordEdit<AutomationInput>> {
   const client = useAccountClient()
+  const [saveAutomation] = useState(() =>
+    createRecordSaver(client, AUTOMATIONS_ENDPOINT, client.queryClient.getQueryData(automationKeys.list))
+  )
   return useMutation({
-    mutationFn: (rule) =>
-      automationId === undefined
-        ? createAutomation(client, { ...rule, enabled: true })
-        : updateAutomation(client, automationId, rule),
+    mutationFn: saveAutomation,
     onSuccess: (automation) => cacheAutomation(client, automation),
     onSettled: () => refetchList(client),
     meta: { hasInlineError: true }
@@ -47,7 +49,7 @@ export function useSetAutomationEnabled(automationId: string): UseMutationResult
   return useMutation({
     // The scope sends quick successive changes in order.
     scope: { id: `automation:${automationId}` },
-    mutationFn: (enabled) => updateAutomation(client, automationId, { enabled }),
+    mutationFn: (enabled) => setAutomationEnabled(client, automationId, enabled),
     onSuccess: (automation) => cacheAutomation(client, automation),
     onSettled: () => refetchList(client)
   })

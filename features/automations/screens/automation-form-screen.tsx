@@ -1,9 +1,10 @@
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { EmptyState } from '@/components/common/empty-state'
 import { Header } from '@/components/common/header'
 import { Screen } from '@/components/common/screen'
+import { useLastDefined } from '@/hooks/use-last-defined'
 import type { RootScreenProps } from '@/types/navigation'
 
 import { AutomationForm } from '../components/automation-form'
@@ -13,13 +14,11 @@ import { getAutomationFormValues, NEW_AUTOMATION_VALUES } from '../schemas/autom
 export function AutomationFormScreen({ route, navigation }: RootScreenProps<'AutomationForm'>): ReactElement {
   const { automationId } = route.params
   const { t } = useTranslation('automations')
-  const { data: automations } = useAutomations()
-  // The list has loaded the rule. It is read once, so a refetch cannot replace the form while it is being edited.
-  const [automation] = useState(automations?.find(({ id }) => id === automationId))
-  if (automationId === undefined) return <AutomationForm defaultValues={NEW_AUTOMATION_VALUES} />
+  const automation = useLastDefined(useAutomations().data?.find(({ id }) => id === automationId))
+  if (automationId === undefined) return <AutomationForm values={NEW_AUTOMATION_VALUES} />
 
-  const defaultValues = automation && getAutomationFormValues(automation)
-  if (defaultValues) return <AutomationForm automation={automation} defaultValues={defaultValues} />
+  const values = automation && getAutomationFormValues(automation)
+  if (values) return <AutomationForm automation={automation} values={values} />
 
   return (
     <Screen header={<Header hasBackButton title={t('editRule')} />}>

@@ -6,10 +6,16 @@ import {
   businessProfileSchema
 } from '../schemas/business-profile.schema'
 
-export function fetchBusinessProfile(client: AccountClient, signal: AbortSignal): Promise<BusinessProfile> {
+export function fetchBusinessProfile(client: AccountClient, signal?: AbortSignal): Promise<BusinessProfile> {
   return client.request({ path: '/business-profile', schema: businessProfileSchema, signal })
 }
 
-export function saveBusinessProfile(client: AccountClient, body: BusinessProfileInput): Promise<BusinessProfile> {
+/** `PUT` replaces the whole profile, so `changes` are merged into the site's current one. */
+export async function updateBusinessProfile(
+  client: AccountClient,
+  changes: Partial<BusinessProfileInput>
+): Promise<BusinessProfile> {
+  const { about, description, email, websites, photoMediaId } = await fetchBusinessProfile(client)
+  const body: BusinessProfileInput = { about, description, email, websites, photoMediaId, ...changes }
   return client.request({ method: 'PUT', path: '/business-profile', body, schema: businessProfileSchema })
 }

@@ -1,6 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import { type ReactElement, useState } from 'react'
-import { useForm } from 'react-hook-form'
+import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, View } from 'react-native'
 
@@ -12,6 +11,8 @@ import { TextButton } from '@/components/ui/text-button'
 import { showToast } from '@/components/ui/toast'
 import { useUploadMedia } from '@/features/media/queries/use-mutations'
 import type { MediaSource } from '@/features/media/schemas/media.schema'
+import { useRecordForm } from '@/hooks/use-record-form'
+import { getChangedFields } from '@/lib/changed-fields'
 
 import { useSaveBusinessProfile } from '../queries/use-mutations'
 import type { BusinessProfile, BusinessProfileInput } from '../schemas/business-profile.schema'
@@ -28,20 +29,19 @@ export function ProfileForm({ profile }: { profile: BusinessProfile }): ReactEle
   const [newPhoto, setNewPhoto] = useState<MediaSource | null>(null)
   const uploadMutation = useUploadMedia()
   const saveMutation = useSaveBusinessProfile()
-  const { control, handleSubmit, reset, formState } = useForm({
-    values: getProfileFormValues(profile),
-    resetOptions: { keepDirtyValues: true, keepErrors: true },
-    resolver: zodResolver(profileFormSchema),
+  const { form, uneditedOutput } = useRecordForm(profileFormSchema, getProfileFormValues(profile), {
     mode: 'onChange',
     delayError: ERROR_DELAY_MS
   })
+  const { control, handleSubmit, reset } = form
+  const formState = useFormState({ control })
   const hasChanges = formState.isDirty || newPhoto !== null
   const hasErrors = Object.keys(formState.errors).length > 0
   const isSaving = uploadMutation.isPending || saveMutation.isPending
   const { discardDialog } = useDiscardGuard(hasChanges)
 
-  function saveProfile(input: BusinessProfileInput): void {
-    saveMutation.mutate(input, {
+  function saveProfile(changes: Partial<BusinessProfileInput>): void {
+    saveMutation.mutate(changes, {
       onSuccess: (savedProfile) => {
         reset(getProfileFormValues(savedProfile), { keepDirtyValues: false })
         setNewPhoto(null)
@@ -52,12 +52,13 @@ export function ProfileForm({ profile }: { profile: BusinessProfile }): ReactEle
 
   function submitForm(fields: ProfileFormOutput): void {
     Keyboard.dismiss()
-    if (newPhoto === null) return saveProfile({ ...fields, photoMediaId: profile.photoMediaId })
+    const changes = getChangedFields(uneditedOutput ?? profile, fields)
+    if (newPhoto === null) return saveProfile(changes)
     uploadMutation.mutate(newPhoto, {
       onSuccess: (media) => {
         // If the save fails, the next attempt reuses this upload.
         setNewPhoto(media)
-        saveProfile({ ...fields, photoMediaId: media.id })
+        saveProfile({ ...changes, photoMediaId: media.id })
       }
     })
   }

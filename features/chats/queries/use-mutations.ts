@@ -17,12 +17,13 @@ export function useMarkChatUnread(): UseMutationResult<void, Error, { chatId: st
   return useMutation({ mutationFn: ({ chatId }) => actions.markUnread(chatId) })
 }
 
-/** Resolves to the contact's existing chat, or a new one. */
+/** Resolves to the contact's existing chat, or a new one. The caller reports a failure. */
 export function useStartChat(): UseMutationResult<Chat, Error, { contactId: string }> {
   const client = useAccountClient()
   const chatCache = useChatCache()
   return useMutation({
     mutationFn: ({ contactId }) => startChat(client, contactId),
-    onSuccess: (chat) => chatCache.upsertChats([chat])
+    onSuccess: (chat) => chatCache.upsertChats([chat]),
+    meta: { hasInlineError: true }
   })
 }

@@ -1,6 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import type { ReactElement } from 'react'
-import { useForm, useFormState } from 'react-hook-form'
+import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { useDiscardGuard } from '@/components/common/discard-guard'
@@ -10,6 +9,7 @@ import { FormTextField } from '@/components/ui/form-text-field'
 import { showToast } from '@/components/ui/toast'
 import { useUpdateContact } from '@/features/contacts/queries/use-mutations'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
+import { useRecordForm } from '@/hooks/use-record-form'
 
 import { createNameFormSchema } from '../schemas/contact-form.schema'
 import { NAME_INPUT_PROPS } from './name-input-props'
@@ -17,10 +17,7 @@ import { NAME_INPUT_PROPS } from './name-input-props'
 export function ContactNameForm({ contact }: { contact: Contact }): ReactElement {
   const { t } = useTranslation(['contact-directory', 'common'])
   const update = useUpdateContact()
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(createNameFormSchema(t)),
-    defaultValues: { name: contact.name ?? '' }
-  })
+  const { control, handleSubmit } = useRecordForm(createNameFormSchema(t), { name: contact.name ?? '' }).form
   const { isDirty } = useFormState({ control })
   const { discardDialog, leaveScreen } = useDiscardGuard(isDirty)
 

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
 
-import { Button } from '@/components/ui/button'
 import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
@@ -12,7 +11,7 @@ import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import { getContactName, getSavedName } from '@/features/contacts/utils/contact-name'
 import { mergeClassNames } from '@/lib/ui/class-names'
 
-import { useMessageContact } from '../hooks/use-message-contact'
+import { MessageButton } from './message-button'
 
 /** The average width of a character in the `display` text variant. */
 const DISPLAY_CHARACTER_WIDTH_DP = 15
@@ -24,7 +23,6 @@ export function ContactSummary({ contact }: { contact: Contact }): ReactElement 
   const navigation = useNavigation()
   const canEditContacts = usePermission('editContacts')
   const canStartChats = usePermission('startChats')
-  const { messageContact, pendingContactId } = useMessageContact()
   const { width, fontScale } = useWindowDimensions()
   const name = getContactName(contact)
   const isLongName = name.length * DISPLAY_CHARACTER_WIDTH_DP * fontScale > width - NAME_MARGINS_DP
@@ -47,15 +45,7 @@ export function ContactSummary({ contact }: { contact: Contact }): ReactElement 
           />
         )}
       </View>
-      {canStartChats && (
-        <Button
-          icon='chatbubble-outline'
-          label={t('detail.message')}
-          isLoading={pendingContactId !== null}
-          onPress={() => messageContact(contact)}
-          className='mt-1 self-stretch'
-        />
-      )}
+      {canStartChats && <MessageButton contact={contact} />}
     </View>
   )
 }

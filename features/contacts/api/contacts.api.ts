@@ -36,8 +36,15 @@ export function fetchContact(client: AccountClient, contactId: string, signal: A
   return client.request({ path: encodePath`/contacts/${contactId}`, schema: contactSchema, signal })
 }
 
-export function createContact(client: AccountClient, contact: NewContact): Promise<Contact> {
-  return client.request({ method: 'POST', path: '/contacts', body: contact, schema: contactSchema })
+/** A duplicate with the same name counts as created, so that a retry after a lost response succeeds. */
+export async function createContact(client: AccountClient, contact: NewContact): Promise<Contact> {
+  try {
+    return await client.request({ method: 'POST', path: '/contacts', body: contact, schema: contactSchema })
+  } catch (error) {
+    const duplicate = getDuplicateContact(error)
+    if (duplicate?.name === contact.name) return duplicate
+    throw error
+  }
 }
 
 export function updateContact(client: AccountClient, contactId: string, patch: ContactPatch): Promise<Contact> {

@@ -94,10 +94,10 @@ export function useChatCountReport(insights: Insights): MetricReport {
 
 export function useResponseTimeReport(insights: Insights): MetricReport {
   const { t } = useTranslation('insights')
-  const { formatDuration } = useFormatter()
+  const { formatPreciseDuration } = useFormatter()
 
   function formatSeconds(seconds: number): string {
-    return formatDuration(seconds * millisecondsInSecond)
+    return formatPreciseDuration(seconds * millisecondsInSecond)
   }
 
   return useMetricReport(insights, 'responseSeconds', {

@@ -1,31 +1,21 @@
-import * as z from 'zod'
-
 import type { AccountClient } from '@/lib/network/account-client'
 import { ApiError } from '@/lib/network/api-error'
 import { fetchAllPages } from '@/lib/network/paging'
-import { encodePath } from '@/lib/network/url-path'
+import { deleteRecord, type RecordEndpoint } from '@/lib/network/shared-records'
 
 import { savedReplySchema, type SavedReply, type SavedReplyInput } from '../schemas/saved-reply.schema'
 
+export const SAVED_REPLIES_ENDPOINT: RecordEndpoint<SavedReplyInput> = {
+  path: '/saved-replies',
+  schema: savedReplySchema
+}
+
 export function fetchSavedReplies(client: AccountClient): Promise<SavedReply[]> {
-  return fetchAllPages(client, { path: '/saved-replies', itemSchema: savedReplySchema })
+  return fetchAllPages(client, { path: SAVED_REPLIES_ENDPOINT.path, itemSchema: savedReplySchema })
 }
 
-export function createSavedReply(client: AccountClient, input: SavedReplyInput): Promise<SavedReply> {
-  return client.request({ method: 'POST', path: '/saved-replies', body: input, schema: savedReplySchema })
-}
-
-export function updateSavedReply(client: AccountClient, id: string, input: SavedReplyInput): Promise<SavedReply> {
-  return client.request({
-    method: 'PATCH',
-    path: encodePath`/saved-replies/${id}`,
-    body: input,
-    schema: savedReplySchema
-  })
-}
-
-export async function deleteSavedReply(client: AccountClient, id: string): Promise<void> {
-  await client.request({ method: 'DELETE', path: encodePath`/saved-replies/${id}`, schema: z.unknown() })
+export function deleteSavedReply(client: AccountClient, id: string): Promise<void> {
+  return deleteRecord(client, SAVED_REPLIES_ENDPOINT.path, id)
 }
 
 export function isDuplicateShortcutError(error: unknown): boolean {

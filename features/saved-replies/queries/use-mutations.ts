@@ -1,16 +1,14 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query'
+import { useState } from 'react'
 
 import { useAccountClient } from '@/context/account-client-context'
 import { reportError } from '@/lib/error-reporter'
 import type { AccountClient } from '@/lib/network/account-client'
+import { createRecordSaver, type RecordEdit } from '@/lib/network/shared-records'
 
-import {
-  createSavedReply,
-  deleteSavedReply,
-  isDuplicateShortcutError,
-  updateSavedReply
-} from '../api/saved-replies.api'
+import { deleteSavedReply, isDuplicateShortcutError, SAVED_REPLIES_ENDPOINT } from '../api/saved-replies.api'
 import type { SavedReply, SavedReplyInput } from '../schemas/saved-reply.schema'
+import { savedReplyKeys } from './keys'
 import { getSavedRepliesOptions } from './options'
 
 async function replaceCachedReply(client: AccountClient, id: string, replacement: SavedReply | null): Promise<void> {
@@ -24,11 +22,14 @@ async function replaceCachedReply(client: AccountClient, id: string, replacement
   void queryClient.invalidateQueries({ queryKey })
 }
 
-/** Creates a reply, or updates `id`. Reports every failure except a duplicate shortcut, which is a field error. */
-export function useUpsertSavedReply(): UseMutationResult<SavedReply, Error, { id?: string; input: SavedReplyInput }> {
+/** Saves one form's reply. Reports every failure except a duplicate shortcut, which is a field error. */
+export function useUpsertSavedReply(): UseMutationResult<SavedReply, Error, RecordEdit<SavedReplyInput>> {
   const client = useAccountClient()
+  const [saveReply] = useState(() =>
+    createRecordSaver(client, SAVED_REPLIES_ENDPOINT, client.queryClient.getQueryData(savedReplyKeys.all))
+  )
   return useMutation({
-    mutationFn: ({ id, input }) => (id ? updateSavedReply(client, id, input) : createSavedReply(client, input)),
+    mutationFn: saveReply,
     onSuccess: (reply) => replaceCachedReply(client, reply.id, reply),
     onError(error) {
       if (!isDuplicateShortcutError(error)) reportError(error)

@@ -1,6 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import type { ReactElement } from 'react'
-import { useForm, useFormState } from 'react-hook-form'
+import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { useDiscardGuard } from '@/components/common/discard-guard'
@@ -10,6 +9,8 @@ import { Screen } from '@/components/common/screen'
 import { Button } from '@/components/ui/button'
 import { FormTextField } from '@/components/ui/form-text-field'
 import { showToast } from '@/components/ui/toast'
+import { useLastDefined } from '@/hooks/use-last-defined'
+import { useRecordForm } from '@/hooks/use-record-form'
 import type { RootScreenProps } from '@/types/navigation'
 
 import { isDuplicateShortcutError } from '../api/saved-replies.api'
@@ -24,12 +25,12 @@ export function SavedReplyFormScreen({ route }: RootScreenProps<'SavedReplyForm'
   const { t } = useTranslation('saved-replies')
   const { t: translateCommon } = useTranslation()
   const { savedReplyId } = route.params
-  // If a teammate deletes the reply meanwhile, the form keeps its text and saves it as a new reply.
-  const reply = useSavedReplies().data?.find(({ id }) => id === savedReplyId)
-  const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(createSavedReplyFormSchema(t)),
-    defaultValues: { shortcut: reply?.shortcut ?? '', text: reply?.text ?? '' }
+  const reply = useLastDefined(useSavedReplies().data?.find(({ id }) => id === savedReplyId))
+  const { form, uneditedOutput } = useRecordForm(createSavedReplyFormSchema(t), {
+    shortcut: reply?.shortcut ?? '',
+    text: reply?.text ?? ''
   })
+  const { control, handleSubmit, setError } = form
   const { discardDialog, leaveScreen } = useDiscardGuard(useFormState({ control }).isDirty)
   const upsert = useUpsertSavedReply()
   const deletion = useDeleteSavedReply()
@@ -39,12 +40,12 @@ export function SavedReplyFormScreen({ route }: RootScreenProps<'SavedReplyForm'
     leaveScreen()
   }
 
-  function saveReply(input: SavedReplyInput): void {
+  function saveReply(edited: SavedReplyInput): void {
     upsert.mutate(
-      { id: reply?.id, input },
+      { original: reply && { ...reply, ...uneditedOutput }, edited },
       {
-        onSuccess() {
-          showToast({ message: translateCommon('saved') })
+        onSuccess({ id }) {
+          showToast({ message: translateCommon(reply && reply.id !== id ? 'savedAsNew' : 'saved') })
           leaveScreen()
         },
         onError(error) {

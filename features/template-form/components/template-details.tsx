@@ -15,16 +15,16 @@ import { getHeaderMediaType, getTemplateTextFields } from '@/features/templates/
 
 import { FillFromChatButton } from './fill-from-chat-button'
 
-interface TemplateDetailsProps {
-  chat: Chat
-  messages: Message[]
+export interface TemplateDetailsProps {
+  /** The source for "Fill from chat". Undefined for a contact without a chat. */
+  conversation?: { chat: Chat; messages: Message[] }
   template: Template
   form: UseFormReturn<TemplateFormValues>
   /** By field key. */
   errors: ReadonlyMap<string, string>
 }
 
-export function TemplateDetails({ chat, messages, template, form, errors }: TemplateDetailsProps): ReactElement {
+export function TemplateDetails({ conversation, template, form, errors }: TemplateDetailsProps): ReactElement {
   const { t } = useTranslation('templates')
   const mediaType = getHeaderMediaType(template)
   const textFields = getTemplateTextFields(template)
@@ -52,10 +52,9 @@ export function TemplateDetails({ chat, messages, template, form, errors }: Temp
         <Text variant='title' role='heading'>
           {t('form.details')}
         </Text>
-        {textFields.length > 0 && (
+        {conversation && textFields.length > 0 && (
           <FillFromChatButton
-            chat={chat}
-            messages={messages}
+            {...conversation}
             getEmptyFields={getEmptyFields}
             onFill={(key, value) => form.setValue(`texts.${key}`, value, { shouldDirty: true })}
           />

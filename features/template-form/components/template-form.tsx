@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { StackActions, useNavigation } from '@react-navigation/native'
 import { useRef, type ReactElement } from 'react'
 import { useForm, useFormState, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -7,11 +6,9 @@ import { useTranslation } from 'react-i18next'
 import { useDiscardGuard } from '@/components/common/discard-guard'
 import { FormScrollView } from '@/components/common/form-scroll-view'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
-import { CollisionDialog } from '@/features/composer/components/collision-dialog'
-import { useCollisionGuard } from '@/features/composer/hooks/use-collision-guard'
 import { usePickedFileCleanup } from '@/features/composer/utils/picked-files'
+import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import { useOutbox } from '@/features/outbox/hooks/use-outbox'
-import { useTimeline } from '@/features/outbox/hooks/use-timeline'
 import {
   createEmptyFormValues,
   createTemplateFormSchema,
@@ -23,16 +20,29 @@ import type { Template } from '@/features/templates/schemas/template.schema'
 import { reportError } from '@/lib/error-reporter'
 
 import { createTemplateMessage } from '../utils/template-message'
-import { TemplateDetails } from './template-details'
+import { TemplateDetails, type TemplateDetailsProps } from './template-details'
 import { TemplatePreview } from './template-preview'
 import { TemplateSendBar } from './template-send-bar'
 
-export function TemplateForm({ chat, template }: { chat: Chat; template: Template }): ReactElement {
+interface TemplateFormProps extends Pick<TemplateDetailsProps, 'template' | 'conversation'> {
+  recipient: Contact
+  /** Calls `send` once the user has answered any question about it. The default asks none. */
+  confirmSend?: (send: () => Promise<void>) => void
+  /** Called on Send, for the chat that receives the message. */
+  resolveChat: () => Promise<Chat>
+  onSent: (chatId: string) => void
+}
+
+export function TemplateForm({
+  template,
+  recipient,
+  conversation,
+  confirmSend = (send) => void send(),
+  resolveChat,
+  onSent
+}: TemplateFormProps): ReactElement {
   const { t } = useTranslation('templates')
-  const navigation = useNavigation()
   const outbox = useOutbox()
-  const { messages } = useTimeline(chat)
-  const { collision, sendWithConfirmation } = useCollisionGuard(chat, messages)
   const schema = createTemplateFormSchema(template, t)
   const form = useForm({ resolver: zodResolver(schema), defaultValues: createEmptyFormValues(template) })
   const { isDirty, isSubmitting } = useFormState({ control: form.control })
@@ -50,9 +60,10 @@ export function TemplateForm({ chat, template }: { chat: Chat; template: Templat
     if (hasEnqueuedRef.current) return
     hasEnqueuedRef.current = true
     try {
+      const chat = await resolveChat()
       await outbox.enqueueMessages(chat.id, [createTemplateMessage(template, values)])
       allowLeaving()
-      navigation.dispatch(StackActions.popTo('Chat', { chatId: chat.id }))
+      onSent(chat.id)
     } catch (error) {
       hasEnqueuedRef.current = false
       reportError(error)
@@ -61,19 +72,18 @@ export function TemplateForm({ chat, template }: { chat: Chat; template: Templat
 
   const sendBar = (
     <TemplateSendBar
-      recipient={chat.contact}
+      recipient={recipient}
       issues={issues}
       isSending={isSubmitting}
-      onSend={() => sendWithConfirmation(form.handleSubmit(sendTemplate))}
+      onSend={() => confirmSend(form.handleSubmit(sendTemplate))}
     />
   )
 
   return (
     <FormScrollView footer={sendBar} className='gap-0 p-0'>
       <TemplatePreview template={template} values={{ media, texts }} />
-      <TemplateDetails chat={chat} messages={messages} template={template} form={form} errors={errors} />
+      <TemplateDetails conversation={conversation} template={template} form={form} errors={errors} />
       {discardDialog}
-      {collision && <CollisionDialog {...collision} />}
     </FormScrollView>
   )
 }

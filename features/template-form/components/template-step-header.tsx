@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { Header } from '@/components/common/header'
 import { Text } from '@/components/ui/text'
 
-const STEP_COUNT = 2
+/** The picker and the form. */
+export const STEP_COUNT = 2
 
 export function TemplateStepHeader({ title, step }: { title: string; step: number }): ReactElement {
   const { t } = useTranslation('templates')

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/common/empty-state'
 import { QueryContent } from '@/components/common/query-content'
 import { Screen } from '@/components/common/screen'
 import { ListSkeleton } from '@/components/ui/skeleton'
-import { useChat } from '@/features/chats/queries/use-queries'
+import { useCachedChats } from '@/features/chats/queries/use-queries'
 import { TemplateList } from '@/features/templates/components/template-list'
 import { useTemplates } from '@/features/templates/queries/use-queries'
 import { useRefreshControl } from '@/hooks/use-refresh-control'
@@ -16,8 +16,7 @@ import { TemplateStepHeader } from '../components/template-step-header'
 
 export function TemplatePickerScreen({ navigation, route }: RootScreenProps<'TemplatePicker'>): ReactElement {
   const { t } = useTranslation('templates')
-  const { chatId } = route.params
-  const { chat } = useChat(chatId)
+  const chat = useCachedChats().find(({ id }) => id === route.params.chatId)
   const templatesQuery = useTemplates()
   const refreshTemplates = (): Promise<unknown> => templatesQuery.refetch({ throwOnError: true })
   const refreshControl = useRefreshControl(refreshTemplates)
@@ -42,7 +41,7 @@ export function TemplatePickerScreen({ navigation, route }: RootScreenProps<'Tem
               templates={templates}
               chatLanguage={chat?.language ?? null}
               refreshControl={refreshControl}
-              onSelect={(template) => navigation.navigate('TemplateForm', { chatId, templateId: template.id })}
+              onSelect={(template) => navigation.navigate('TemplateForm', { ...route.params, templateId: template.id })}
             />
           )
         }
