@@ -1,9 +1,14 @@
-import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs'
+import {
+  createBottomTabNavigator,
+  type BottomTabBarButtonProps,
+  type BottomTabNavigationOptions
+} from '@react-navigation/bottom-tabs'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Icon, type IconName } from '@/components/ui/icon'
+import { Pressable } from '@/components/ui/pressable'
 import { Text } from '@/components/ui/text'
 import { TAB_BAR_HEIGHT_DP } from '@/constants/layout'
 import { useThemeColors } from '@/context/theme-context'
@@ -16,6 +21,23 @@ import { useFormatter } from '@/hooks/use-formatter'
 import type { TabParamList } from '@/types/navigation'
 
 const Tab = createBottomTabNavigator<TabParamList>()
+
+/** The default button would accept the second tap of a double tap that closed a sheet above it. */
+function renderTabButton(props: BottomTabBarButtonProps): ReactElement {
+  return (
+    <Pressable
+      role={props.role}
+      aria-label={props['aria-label']}
+      aria-selected={props['aria-selected']}
+      accessibilityLargeContentTitle={props.accessibilityLargeContentTitle}
+      accessibilityShowsLargeContentViewer
+      style={props.style}
+      onPress={props.onPress}
+    >
+      {props.children}
+    </Pressable>
+  )
+}
 
 function getTabOptions(title: string, activeIcon: IconName, idleIcon: IconName): BottomTabNavigationOptions {
   return {
@@ -42,6 +64,7 @@ export function TabNavigator(): ReactElement {
 
   const screenOptions: BottomTabNavigationOptions = {
     headerShown: false,
+    tabBarButton: renderTabButton,
     tabBarLabelPosition: 'below-icon',
     // Applies only to the badge, whose fixed height would clip a scaled number.
     tabBarAllowFontScaling: false,

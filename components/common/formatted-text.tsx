@@ -5,6 +5,7 @@ import { useIsRtl } from '@/hooks/use-is-rtl'
 import { getTextDirection } from '@/lib/text/text-direction'
 import { parseFormattedText, type SpanStyle } from '@/lib/text/text-formatting'
 import { mergeClassNames } from '@/lib/ui/class-names'
+import { ignoreDoubleTap } from '@/lib/ui/double-tap'
 
 import { Text, type TextProps, TextSpan } from '../ui/text'
 import { openLink } from './open-link'
@@ -56,7 +57,7 @@ export function FormattedText({
               role='link'
               color='bubbleLink'
               style={[spanStyles, LINK_STYLE]}
-              onPress={() => openLink(url)}
+              onPress={ignoreDoubleTap(() => openLink(url))}
               onLongPress={onLinkLongPress}
             >
               {content}

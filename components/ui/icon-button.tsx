@@ -4,9 +4,9 @@ import type { ColorToken } from '@/constants/colors'
 import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { Icon, type IconName } from './icon'
-import { Pressable } from './pressable'
+import { Pressable, type PressableProps } from './pressable'
 
-interface IconButtonProps {
+interface IconButtonProps extends Pick<PressableProps, 'isRepeatable'> {
   icon: IconName
   /** Read by screen readers. */
   label: string
@@ -24,12 +24,14 @@ export function IconButton({
   color = 'textMuted',
   iconSize = 24,
   isDisabled = false,
+  isRepeatable,
   className
 }: IconButtonProps): ReactElement {
   return (
     <Pressable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       className={mergeClassNames(
         'h-11 w-11 items-center justify-center rounded-full',

@@ -9,6 +9,9 @@ import { create } from 'zustand'
 import { MENU_DURATION_MS, SCRIM_DURATION_MS } from '@/constants/motion'
 import { useAndroidBack } from '@/hooks/use-android-back'
 import { mergeClassNames } from '@/lib/ui/class-names'
+import { ignoreDoubleTap } from '@/lib/ui/double-tap'
+
+import { useTopToastPosition } from './toast'
 
 /** The IDs of the mounted overlays, topmost last. */
 const useOverlayIds = create<string[]>(() => [])
@@ -78,13 +81,14 @@ interface ScrimProps {
 /** Dims what is behind an overlay. */
 export function Scrim({ onPress, isDarker = false }: ScrimProps): ReactElement {
   const { t } = useTranslation()
+  useTopToastPosition()
 
   return (
     <Animated.View entering={FadeIn.duration(SCRIM_DURATION_MS)} style={StyleSheet.absoluteFill}>
       <Pressable
         role='button'
         aria-label={t('actions.dismiss')}
-        onPress={() => onPress()}
+        onPress={ignoreDoubleTap(() => onPress())}
         className={mergeClassNames('flex-1', isDarker ? 'bg-scrim/75' : 'bg-scrim/50')}
       />
     </Animated.View>

@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native'
-import { type ReactElement, useCallback } from 'react'
+import { type ReactElement, useCallback, useEffect } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
+import Toast, { type ToastConfig, type ToastConfigParams, type ToastPosition } from 'react-native-toast-message'
 import { create } from 'zustand'
 
 import { TAB_BAR_HEIGHT_DP } from '@/constants/layout'
@@ -22,14 +22,30 @@ interface ToastOptions {
   action?: { label: string; onPress: () => void }
 }
 
-const useToastStore = create(() => ({ bottomBarHeightDp: TAB_BAR_HEIGHT_DP }))
+const useToastStore = create(() => ({ bottomBarHeightDp: TAB_BAR_HEIGHT_DP, topRequestCount: 0 }))
+
+function selectPosition({ topRequestCount }: { topRequestCount: number }): ToastPosition {
+  return topRequestCount > 0 ? 'top' : 'bottom'
+}
+
+function presentToast(options: ToastOptions): void {
+  const minDurationMs = options.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS
+  const visibilityTime = Math.max(minDurationMs, options.message.length * READING_MS_PER_CHARACTER)
+  Toast.show({ type: 'pill', props: options, visibilityTime, position: selectPosition(useToastStore.getState()) })
+}
 
 /** Replaces the toast that is showing, if any. */
 export function showToast(options: ToastOptions): void {
-  const minDurationMs = options.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS
-  const visibilityTime = Math.max(minDurationMs, options.message.length * READING_MS_PER_CHARACTER)
-  Toast.show({ type: 'pill', props: options, visibilityTime })
+  presentToast(options)
   AccessibilityInfo.announceForAccessibility(options.message)
+}
+
+/** Moves toasts to the top of the screen while the caller is mounted, clear of a sheet's or a dialog's controls. */
+export function useTopToastPosition(): void {
+  useEffect(() => {
+    useToastStore.setState((state) => ({ topRequestCount: state.topRequestCount + 1 }))
+    return () => useToastStore.setState((state) => ({ topRequestCount: state.topRequestCount - 1 }))
+  }, [])
 }
 
 /** Keeps toasts above a bar of `bottomBarHeightDp`, excluding the safe area, while the calling screen is focused. */
@@ -42,10 +58,16 @@ export function useToastOffset(bottomBarHeightDp: number): void {
   )
 }
 
-function ToastPill({ message, action }: ToastOptions): ReactElement {
+function ToastPill({ message, action, position }: ToastOptions & { position: ToastPosition }): ReactElement {
   const insets = useSafeAreaInsets()
   const keyboardHeightDp = useKeyboardState((state) => (state.isVisible ? state.height : 0))
   const bottomBarHeightDp = useToastStore((state) => state.bottomBarHeightDp)
+  const expectedPosition = useToastStore(selectPosition)
+
+  // The library reads the position only when a toast is shown.
+  useEffect(() => {
+    if (position !== expectedPosition) presentToast({ message, action })
+  }, [action, expectedPosition, message, position])
 
   return (
     <View
@@ -53,7 +75,11 @@ function ToastPill({ message, action }: ToastOptions): ReactElement {
         'mx-4 min-h-12 max-w-[92%] flex-row items-center rounded-3xl bg-surface-inverse',
         !action && 'pointer-events-none'
       )}
-      style={{ marginBottom: Math.max(insets.bottom, keyboardHeightDp) + bottomBarHeightDp + MARGIN_DP }}
+      style={
+        position === 'top'
+          ? { marginTop: insets.top + MARGIN_DP }
+          : { marginBottom: Math.max(insets.bottom, keyboardHeightDp) + bottomBarHeightDp + MARGIN_DP }
+      }
     >
       <Text variant='preview' color='onInverse' className='shrink px-5 py-3'>
         {message}
@@ -76,10 +102,13 @@ function ToastPill({ message, action }: ToastOptions): ReactElement {
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  pill: ({ isVisible, props }: ToastConfigParams<ToastOptions>) => isVisible && <ToastPill {...props} />
+  pill: ({ isVisible, position, props }: ToastConfigParams<ToastOptions>) =>
+    isVisible && <ToastPill {...props} position={position} />
 }
 
 /** Mounted once, after the navigator and its overlays. */
 export function ToastHost(): ReactElement {
-  return <Toast config={TOAST_CONFIG} type='pill' position='bottom' bottomOffset={0} avoidKeyboard={false} />
+  return (
+    <Toast config={TOAST_CONFIG} type='pill' position='bottom' topOffset={0} bottomOffset={0} avoidKeyboard={false} />
+  )
 }

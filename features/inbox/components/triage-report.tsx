@@ -28,8 +28,7 @@ export function TriageReport(): ReactElement {
           subtitle={getErrorMessage(error)}
         />
       ))}
-      {/* The margin leaves room for the Undo toast of the chats that did change. */}
-      <Button label={t('common:actions.done')} onPress={closeReport} className='mx-4 mt-20' />
+      <Button label={t('common:actions.done')} onPress={closeReport} className='mx-4 mt-4' />
     </Sheet>
   )
 }

@@ -4,6 +4,7 @@ import { findDeviceLanguage } from '@/i18n/languages'
 
 import { startSites, type SiteControl } from '../../helpers/site'
 import { createAppDriver, type AppDriver } from './app-driver'
+import { separateClickTimestamps } from './click-timestamps'
 import { startPreviewServer } from './preview-server'
 import { createTextLookup } from './translations'
 
@@ -50,6 +51,7 @@ export const test = baseTest.extend<TestFixtures, { previewOrigin: string }>({
     page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message))
     page.on('console', (message) => isAppWarning(message) && pageErrors.push(message.text()))
 
+    await separateClickTimestamps(page)
     const devTools = await page.context().newCDPSession(page)
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets })
 

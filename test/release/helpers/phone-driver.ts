@@ -38,8 +38,13 @@ export function createPhoneDriver(viewTree: ViewTree) {
     })
   }
 
+  let pressCount = 0
+
   function pressView(view: NativeView) {
-    const touch = { identifier: 0, target: view.tag, pageX: 0, pageY: 0, timestamp: performance.now() }
+    // Every touch has the same position, so the events are a second apart to be no double tap.
+    pressCount += 1
+    const timeStamp = performance.now() + pressCount * 1000
+    const touch = { identifier: 0, target: view.tag, pageX: 0, pageY: 0, timestamp: timeStamp, timeStamp }
     viewTree.dispatchEvent(view, 'topTouchStart', { ...touch, touches: [touch], changedTouches: [touch] })
     viewTree.dispatchEvent(view, 'topTouchEnd', { ...touch, touches: [], changedTouches: [touch] })
   }

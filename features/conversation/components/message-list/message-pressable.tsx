@@ -4,6 +4,7 @@ import { type AccessibilityProps, Pressable, View } from 'react-native'
 
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 import { findWebLinks } from '@/lib/text/web-links'
+import { ignoreDoubleTap } from '@/lib/ui/double-tap'
 
 const LONG_PRESS_DELAY_MS = 350
 /** Extends a one-line bubble to a 44 dp target. */
@@ -43,7 +44,7 @@ export function MessagePressable({
       {...(isGrouped ? actionProps : { accessible: false })}
       hitSlop={HIT_SLOP}
       delayLongPress={LONG_PRESS_DELAY_MS}
-      onPress={message.status === 'pending' ? onOpenActions : undefined}
+      onPress={message.status === 'pending' ? ignoreDoubleTap(onOpenActions) : undefined}
       onLongPress={onOpenActions}
       className='active:opacity-80'
     >

@@ -75,6 +75,7 @@ export function AudioContent(props: AudioContentProps): ReactElement {
             <Pressable
               aria-label={t('audio.speedLabel', { rate: clip.rate })}
               hitSlop={getHitSlop(24)}
+              isRepeatable
               onPress={clip.cycleRate}
               className={mergeClassNames('min-w-9 items-center rounded-full px-1.5 py-1', CARD_CLASSES[direction])}
             >
