@@ -35,6 +35,7 @@ import { insightsQuerySchema } from '../site/routes/insights.routes'
 import { mediaQuerySchema, uploadFieldsSchema } from '../site/routes/media.routes'
 import { messagesQuerySchema } from '../site/routes/messages.routes'
 import { searchQuerySchema } from '../site/routes/search.routes'
+import { clientRequestSchema } from '../site/services/client-requests'
 
 export interface Endpoint {
   summary: string
@@ -144,7 +145,7 @@ export const ENDPOINTS = {
   },
   'POST /saved-replies': {
     summary: 'Create a saved reply',
-    body: savedReplyInputSchema,
+    body: savedReplyInputSchema.extend(clientRequestSchema.shape),
     response: savedReplySchema,
     permission: 'editSavedReplies'
   },
@@ -164,7 +165,7 @@ export const ENDPOINTS = {
   },
   'POST /automations': {
     summary: 'Create an automation',
-    body: automationInputSchema,
+    body: automationInputSchema.extend(clientRequestSchema.shape),
     response: automationSchema,
     permission: 'editAutomations'
   },
