@@ -21,6 +21,8 @@ function unwrapSchema(schema: z.core.$ZodType): z.core.$ZodType {
 }
 
 function removeFallback(schema: z.core.$ZodType, value: unknown): z.core.$ZodType {
+  // The OpenAPI document marks a field that has a fallback as optional.
+  if (value === undefined) return schema
   const isAllowed = typeof value === 'string' && OPEN_ENUM_FALLBACKS.includes(z.safeParse(schema, value).data)
   if (schema instanceof z.ZodCatch && !isAllowed) return schema.unwrap()
   if (schema instanceof z.ZodPipe) return z.pipe(schema.in, removeFallback(schema.out, value))
