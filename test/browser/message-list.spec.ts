@@ -14,6 +14,20 @@ import {
 
 const PAGE_PATTERN = /\/messages\?.*cursor=/
 
+test('shows each reply in a chat that barely fills the list', async ({ app, page }) => {
+  await app.signIn()
+  await app.pressText('Maya Collins')
+  await app.locateText('1 unread message').waitFor()
+
+  for (const text of ['Please pay to account 4512.', 'Thank you, Maya!', 'See you']) {
+    await page.getByRole('textbox', { name: 'Message' }).fill(text)
+    await app.pressButton('Send')
+
+    await getSettledBottom(locateMessage(page, text))
+    await expect(locateMessage(page, text)).toBeInViewport({ ratio: 1 })
+  }
+})
+
 test.describe('jumps', () => {
   test('centres search results among messages of mixed length', async ({ app, page, site }) => {
     await addLongChat(site, 120)
@@ -147,6 +161,16 @@ test.describe('in a long chat', () => {
 
     await expect(locateMessage(page, 'New 2')).toBeInViewport({ ratio: 1 })
     await expect.poll(async () => (await site.getChat(chatId)).unreadCount).toBe(0)
+  })
+
+  test('a reply moves the list to its end', async ({ app, page }) => {
+    await scrollUntilVisible(page, locateLine(page, 50), 'up')
+    await page.getByRole('textbox', { name: 'Message' }).fill('On its way')
+
+    await app.pressButton('Send')
+
+    await getSettledBottom(locateMessage(page, 'On its way'))
+    await expect(locateMessage(page, 'On its way')).toBeInViewport({ ratio: 1 })
   })
 
   test('a list at its end stops at the first of many missed messages', async ({ app, page, site, context }) => {

@@ -69,7 +69,8 @@ export function TimelineView({ chat, timeline, jump, rowProps, selectedMessageKe
 
   useMessageQueued(chat.id, () => {
     hideDivider()
-    scrollToLatest()
+    // The list's end moves only once the new row has been laid out.
+    requestAnimationFrame(scrollToLatest)
   })
 
   function renderItem({ item, index }: LegendListRenderItemProps<TimelineItem>): ReactElement {
