@@ -24,9 +24,12 @@ const INACTIVE_POLL_INTERVAL_MS = millisecondsInMinute
 /** Events carry no cursor. Advancing it this often keeps the next replay short. */
 const CURSOR_INTERVAL_MS = 5 * millisecondsInMinute
 /** Not every site closes a demoted user's socket, and their chats must be gone within a minute. */
-const ROLE_INTERVAL_MS = 55_000
+const ROLE_MAX_AGE_MS = 52_000
+const ROLE_TIMER_INTERVAL_MS = 5000
 /** Each connection starts with a pull. If the socket connects within this time, no earlier pull is needed. */
 const CONNECTION_WAIT_MS = 500
+/** At launch, Chats fetches its newest rows itself, so the pull can wait longer. */
+const FIRST_CONNECTION_WAIT_MS = 3000
 // An event reaches a whole team at once, so each phone waits for a random part of these delays.
 const EVENT_PULL_DELAY_MS = 2000
 const EVENT_PREFETCH_DELAY_MS = millisecondsInMinute
@@ -85,6 +88,7 @@ export function createSync(dependencies: SyncDependencies): Sync {
   /** Null while sync is stopped. */
   let socket: SiteSocket | null = null
   let connectionTimer: ReturnType<typeof setTimeout> | undefined
+  let roleCheckedAtMs = -Infinity
   let cleanups: (() => void)[] = []
 
   /** The site answers, so whatever has been waiting for it continues without a tap. */
@@ -103,7 +107,13 @@ export function createSync(dependencies: SyncDependencies): Sync {
 
   /** A failure is not reported: the next check follows within a minute. */
   function checkRole(): void {
+    roleCheckedAtMs = Date.now()
     void Promise.allSettled([refreshRole()])
+  }
+
+  function checkRoleIfDue(): void {
+    // The user may have set the clock back.
+    if (Math.abs(Date.now() - roleCheckedAtMs) > ROLE_MAX_AGE_MS) checkRole()
   }
 
   async function pullMissedChanges(): Promise<void> {
@@ -126,27 +136,34 @@ export function createSync(dependencies: SyncDependencies): Sync {
     outbox.skipBackoff()
   }
 
-  function handleResume(): void {
+  function handleOnlineChange(isOnline: boolean): void {
+    if (!isOnline) return
     checkRole()
+    pullUnlessConnectedSoon()
+  }
+
+  function pullUnlessConnectedSoon(): void {
+    const waitMs = state.getState().lastSyncedAt === null ? FIRST_CONNECTION_WAIT_MS : CONNECTION_WAIT_MS
     clearTimeout(connectionTimer)
-    connectionTimer = setTimeout(puller.requestPull, CONNECTION_WAIT_MS)
+    connectionTimer = setTimeout(puller.requestPull, waitMs)
   }
 
   function startSync(): void {
     if (socket || signal.aborted) return
-    handleResume()
+    checkRoleIfDue()
+    pullUnlessConnectedSoon()
     const onStatus = outbox.undeliveredReplies.receiveStatus
     const eventTargets = { userId: client.userId, chatCache, messageStore, typing, onStatus, schedulePull }
     socket = openSiteSocket({ client, outbox, eventTargets, onConnectionChange: handleConnectionChange })
     cleanups = [
       socket.close,
-      onlineManager.subscribe((isOnline) => isOnline && handleResume()),
+      onlineManager.subscribe(handleOnlineChange),
       // Without a socket, no echo updates the row of the chat.
       outbox.onMessageAccepted(pullMissedChanges),
       chatCache.onChatChanged(schedulePrefetch),
       startInterval(pullMissedChanges, POLL_INTERVAL_MS),
       startInterval(() => state.getState().isLive && puller.requestPull(), CURSOR_INTERVAL_MS),
-      startInterval(checkRole, ROLE_INTERVAL_MS),
+      startInterval(checkRoleIfDue, ROLE_TIMER_INTERVAL_MS),
       () => clearTimeout(connectionTimer),
       () => setLive(false)
     ]
