@@ -6,7 +6,7 @@ const importZones = require('./dev/import-zones')
 const missingHermesApis = require('./dev/missing-hermes-apis')
 
 const TYPESCRIPT_FILES = ['**/*.{ts,tsx}']
-const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}']
+const TEST_FILES = ['test/**', 'bench/requests/**', '**/*.test.{ts,tsx}']
 const NODE_FILES = ['dev/site/**', 'dev/scripts/**', 'bench/**', 'plugins/**', '**/*.config.ts']
 
 const HERMES_MESSAGE = 'Hermes does not implement it.'
