@@ -2,7 +2,7 @@ import * as z from 'zod'
 
 import { missedPushesSchema, pushPayloadSchema, pushRegistrationSchema } from '@/adapters/push.schema'
 import { pairingResponseSchema } from '@/features/accounts/schemas/account.schema'
-import { currentUserSchema, teamMemberSchema } from '@/features/accounts/schemas/team.schema'
+import { availabilitySchema, currentUserSchema, teamMemberSchema } from '@/features/accounts/schemas/team.schema'
 import { activityEventSchema } from '@/features/activity-log/schemas/activity-event.schema'
 import { automationSchema } from '@/features/automations/schemas/automation.schema'
 import {
@@ -10,6 +10,7 @@ import {
   businessProfileSchema
 } from '@/features/business-profile/schemas/business-profile.schema'
 import { chatChangesSchema, chatCountsSchema, chatPatchSchema, chatSchema } from '@/features/chats/schemas/chat.schema'
+import { workloadSchema } from '@/features/chats/schemas/workload.schema'
 import {
   contactPageSchema,
   contactPatchSchema,
@@ -35,6 +36,7 @@ import { insightsQuerySchema } from '../site/routes/insights.routes'
 import { mediaQuerySchema, uploadFieldsSchema } from '../site/routes/media.routes'
 import { messagesQuerySchema } from '../site/routes/messages.routes'
 import { searchQuerySchema } from '../site/routes/search.routes'
+import { workloadQuerySchema } from '../site/routes/team.routes'
 import { clientRequestSchema } from '../site/services/client-requests'
 
 export interface Endpoint {
@@ -65,8 +67,21 @@ export const ENDPOINTS = {
     isPublic: true
   },
   'GET /me': { summary: 'Read the user and what the site supports', response: currentUserSchema },
+  'PATCH /me': {
+    summary: 'Set the user available or away',
+    body: availabilitySchema,
+    response: teamMemberSchema,
+    capability: 'availability'
+  },
   'DELETE /me/device': { summary: "Revoke the request's token" },
   'GET /team': { summary: 'List the team', query: pageQuerySchema, response: createPageSchema(teamMemberSchema) },
+  'GET /team/workload': {
+    summary: 'Read the open and waiting chats of each user',
+    query: workloadQuerySchema,
+    response: workloadSchema,
+    permission: 'assignChats',
+    capability: 'workload'
+  },
 
   'PUT /me/push': { summary: 'Register the device for pushes', body: pushRegistrationSchema },
   'DELETE /me/push': { summary: "Stop the device's pushes" },

@@ -2,12 +2,20 @@ import { CAPABILITIES, type Capability } from '@/lib/network/site-profile'
 
 import { assertRule, CheckError } from '../assertions'
 import type { CheckGroup } from '../check'
+import { ASSIGN_ON_REPLY_CHECKS } from './capabilities/assign-on-reply'
+import { AVAILABILITY_CHECKS } from './capabilities/availability'
 import { MEDIA_SOURCES_CHECKS } from './capabilities/media-sources'
+import { MENTIONS_CHECKS } from './capabilities/mentions'
 import { METHOD_OVERRIDE_CHECKS } from './capabilities/method-override'
+import { WORKLOAD_CHECKS } from './capabilities/workload'
 
 const CHECKS_BY_CAPABILITY: Partial<Record<Capability, CheckGroup>> = {
+  assign_on_reply: ASSIGN_ON_REPLY_CHECKS,
+  availability: AVAILABILITY_CHECKS,
   media_sources: MEDIA_SOURCES_CHECKS,
-  method_override: METHOD_OVERRIDE_CHECKS
+  mentions: MENTIONS_CHECKS,
+  method_override: METHOD_OVERRIDE_CHECKS,
+  workload: WORKLOAD_CHECKS
 }
 
 /** Returns the checks of a name in the `capabilities` of `/me`. A name without checks still gets a line. */

@@ -11,6 +11,7 @@ import { ROLES } from '@/lib/permissions'
 
 import { getRecord, requireRecord } from '../http/site-error'
 import { createSiteState } from '../seeding/site-state'
+import { seedTeamwork } from '../seeding/teamwork'
 import { findOrCreateChat, updateChat } from '../services/chats'
 import { findContactByPhone, storeContact } from '../services/contacts'
 import { addMessage, reportMessageStatus } from '../services/messages'
@@ -72,6 +73,11 @@ export function createDataControlRouter(site: Site): Router {
   router.post('/chat-updates', (request, response) => {
     const { chatId, ...changes } = request.body
     response.json(updateChat(site, getRecord(site.state.chats, chatId), changes))
+  })
+
+  router.post('/teamwork', (_request, response) => {
+    seedTeamwork(site)
+    response.json({})
   })
 
   router.post('/templates', (request, response) => {

@@ -1,3 +1,4 @@
+import { seedTeamwork } from '../seeding/teamwork'
 import { addMessage, reportMessageStatus } from '../services/messages'
 import type { Site } from '../site'
 
@@ -23,6 +24,7 @@ function receiveScriptedMessage(site: Site, index: number): void {
 export function startEventScript(sites: Site[]): () => void {
   const messageCounts = new Map<Site, number>()
   let tickCount = 0
+  sites.forEach(seedTeamwork)
 
   const statusTimer = setInterval(() => sites.forEach(advanceStatuses), STATUS_INTERVAL_MS)
   const inboundTimer = setInterval(() => {

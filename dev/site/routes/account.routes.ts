@@ -24,9 +24,9 @@ export function createAccountRouter(site: Site): Router {
   })
 
   router.get('/me', (request, response) => {
-    const { id, name, role } = authorizeUser(site, request)
+    const { id, ...member } = authorizeUser(site, request)
     const { acceptedAudioTypes, capabilities, maxUploadBytes } = site.state
-    response.json({ userId: id, name, role, siteName, acceptedAudioTypes, capabilities, maxUploadBytes })
+    response.json({ userId: id, ...member, siteName, acceptedAudioTypes, capabilities, maxUploadBytes })
   })
 
   router.delete('/me/device', (request, response) => {

@@ -14,7 +14,7 @@ function getUpdateAction(previous: Automation, updated: Automation): ActivityAct
   return updated.enabled ? 'automation_enabled' : 'automation_disabled'
 }
 
-/** The stand-in stores rules and does not run them. */
+/** The stand-in stores every rule, but runs only the one in `assignToReplyAuthor`. */
 export function createAutomationsRouter(site: Site): Router {
   const router = Router()
 

@@ -9,7 +9,9 @@ import { idSchema } from '@/lib/schemas'
 import { assertPermission, authorizeUser } from '../http/authorization'
 import { getRecord } from '../http/site-error'
 import { createChatTarget, recordActivity } from '../services/activity'
+import { updateChatAsUser } from '../services/chat-events'
 import { findOrCreateChat, getVisibleChat, updateChat } from '../services/chats'
+import { getRemainingMentions } from '../services/mentions'
 import { getChatMessages } from '../services/messages'
 import { getTeamMember } from '../services/team'
 import type { Site } from '../site'
@@ -26,9 +28,8 @@ function getPatchActions({ status, assigneeId, followUpAt, topic }: ChatPatch): 
   return actions
 }
 
-function countInboundAfter(messages: Message[], messageId: string): number {
-  const index = messages.findIndex(({ id }) => id === messageId)
-  return messages.slice(index + 1).filter(({ direction }) => direction === 'in').length
+function getMessagesAfter(messages: Message[], messageId: string): Message[] {
+  return messages.slice(messages.findIndex(({ id }) => id === messageId) + 1)
 }
 
 export function createChatActionsRouter(site: Site): Router {
@@ -51,14 +52,17 @@ export function createChatActionsRouter(site: Site): Router {
     if (patch.assigneeId !== undefined) assertPermission(user, 'assignChats')
     const target = createChatTarget(chat, patch.assigneeId ? getTeamMember(site, patch.assigneeId).name : null)
     for (const action of getPatchActions(patch)) recordActivity(site, user, action, target)
-    response.json(updateChat(site, chat, patch))
+    response.json(updateChatAsUser(site, user, chat, patch))
   })
 
   router.post('/chats/:id/read', (request, response) => {
-    const chat = getVisibleChat(site, authorizeUser(site, request), request.params.id)
+    const user = authorizeUser(site, request)
+    const chat = getVisibleChat(site, user, request.params.id)
     const { lastMessageId } = readBodySchema.parse(request.body)
-    const newerCount = lastMessageId ? countInboundAfter(getChatMessages(site, chat.id), lastMessageId) : 0
-    response.json(updateChat(site, chat, { unreadCount: Math.min(chat.unreadCount, newerCount) }))
+    const newerMessages = lastMessageId ? getMessagesAfter(getChatMessages(site, chat.id), lastMessageId) : []
+    const unreadCount = Math.min(chat.unreadCount, newerMessages.filter(({ direction }) => direction === 'in').length)
+    const mentionedUserIds = getRemainingMentions(chat, user.id, newerMessages)
+    response.json(updateChat(site, chat, { unreadCount, mentionedUserIds }))
   })
 
   router.post('/chats/:id/unread', (request, response) => {

@@ -3,9 +3,11 @@ import * as z from 'zod'
 
 import { type Chat, CHAT_FILTERS, type ChatCounts } from '@/features/chats/schemas/chat.schema'
 import { CHAT_FILTER_PREDICATES } from '@/features/chats/utils/chat-filters'
+import { idSchema } from '@/lib/schemas'
 import { TOPICS } from '@/types/topic'
 
 import { authorizeUser } from '../http/authorization'
+import { assertCapability } from '../http/capabilities'
 import { paginateItems } from '../http/pagination'
 import { CHAT_ORDER, getVisibleChat, getVisibleChats } from '../services/chats'
 import { getChangePage } from '../services/revisions'
@@ -14,7 +16,8 @@ import type { Site } from '../site'
 
 export const chatsQuerySchema = z.object({
   filter: z.enum(CHAT_FILTERS).default('all'),
-  topic: z.enum(TOPICS).optional()
+  topic: z.enum(TOPICS).optional(),
+  assigneeId: idSchema.optional()
 })
 
 function countChats(chats: Chat[], userId: string): ChatCounts {
@@ -36,10 +39,14 @@ export function createChatsRouter(site: Site): Router {
 
   router.get('/chats', (request, response) => {
     const user = authorizeUser(site, request)
-    const { filter, topic } = chatsQuerySchema.parse(request.query)
+    const { filter, topic, assigneeId } = chatsQuerySchema.parse(request.query)
+    if (assigneeId !== undefined) assertCapability(site, request, 'workload')
     const isInFilter = CHAT_FILTER_PREDICATES[filter]
     const chats = getVisibleChats(site, user).filter(
-      (chat) => isInFilter(chat, user.id) && (topic === undefined || chat.topic === topic)
+      (chat) =>
+        isInFilter(chat, user.id) &&
+        (topic === undefined || chat.topic === topic) &&
+        (assigneeId === undefined || chat.assigneeId === assigneeId)
     )
     response.json(paginateItems(chats, CHAT_ORDER, request.query))
   })

@@ -4,6 +4,7 @@ import { sendMessageRequestSchema } from '@/features/messages/schemas/message.sc
 import { idSchema } from '@/lib/schemas'
 
 import { authorizeUser } from '../http/authorization'
+import { assertCapability } from '../http/capabilities'
 import { getPage, pageQuerySchema } from '../http/pagination'
 import { sortItems } from '../services/sorting'
 import { getVisibleChat } from '../services/chats'
@@ -34,6 +35,7 @@ export function createMessagesRouter(site: Site): Router {
       return response.json(storedMessage)
     }
 
+    if (request.body.mentionedUserIds !== undefined) assertCapability(site, request, 'mentions')
     const chat = getVisibleChat(site, user, request.params.id)
     return response.status(201).json(sendMessage(site, user, chat, sendMessageRequestSchema.parse(request.body)))
   })

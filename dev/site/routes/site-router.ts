@@ -23,6 +23,7 @@ import { createMessagesRouter } from './messages.routes'
 import { createPushRouter } from './push.routes'
 import { createSavedRepliesRouter } from './saved-replies.routes'
 import { createSearchRouter } from './search.routes'
+import { createTeamRouter } from './team.routes'
 import { createTemplatesRouter } from './templates.routes'
 
 export function createSiteRouter(site: Site): Router {
@@ -40,6 +41,7 @@ export function createSiteRouter(site: Site): Router {
     createFaultMiddleware(site),
     createBaseRequestRouter(site),
     createAccountRouter(site),
+    createTeamRouter(site),
     createChatsRouter(site),
     createChatActionsRouter(site),
     createMessagesRouter(site),

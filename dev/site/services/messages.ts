@@ -9,6 +9,7 @@ import { getRecord, requireRecord } from '../http/site-error'
 import type { Site } from '../site'
 import { updateChat } from './chats'
 import { getNextTimestamp } from './clock'
+import { applyMentions } from './mentions'
 import { indexMessage } from './message-indexes'
 import { getPushBody, sendMessagePushes, sendUserPushes } from './pushes'
 import {
@@ -40,6 +41,7 @@ function applyReaction(site: Site, { chatId, replyToId, direction, reactionEmoji
 function appendMessage(site: Site, chat: Chat, message: Message): void {
   getChatMessages(site, chat.id).push(message)
   indexMessage(site.state, message)
+  applyMentions(site, chat, message)
   // A control call may store a backdated or invalid `createdAt`, which must not reach the chat.
   const createdAt = timestampSchema.safeParse(message.createdAt).data
   if (createdAt && (chat.lastMessage === null || createdAt >= chat.lastMessageAt)) {
@@ -53,6 +55,12 @@ function appendMessage(site: Site, chat: Chat, message: Message): void {
   }
 }
 
+/** An event line does not advance `lastMessageAt`. */
+function getLatestTimestamp(chat: Chat, messages: Message[]): string {
+  const lastEventAt = messages.findLast(({ type }) => type === 'event')?.createdAt ?? ''
+  return lastEventAt > chat.lastMessageAt ? lastEventAt : chat.lastMessageAt
+}
+
 /** Stores a message without validating `fields` and emits `message.new`. The default direction is inbound. */
 export function addMessage(site: Site, chat: Chat, fields: Partial<Message>): Message {
   const messages = getChatMessages(site, chat.id)
@@ -61,7 +69,7 @@ export function addMessage(site: Site, chat: Chat, fields: Partial<Message>): Me
     id: randomUUID(),
     chatId: chat.id,
     direction: 'in',
-    createdAt: getNextTimestamp(site, chat.lastMessageAt),
+    createdAt: getNextTimestamp(site, getLatestTimestamp(chat, messages)),
     media: site.state.mediaFiles.get(fields.mediaId ?? '')?.media ?? null,
     replyTo: quotedMessage ? createQuotedMessage(quotedMessage) : null,
     ...fields

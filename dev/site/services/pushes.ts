@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import type { PushPayload, PushScope } from '@/adapters/push.schema'
 import type { TeamMember } from '@/features/accounts/schemas/team.schema'
+import { isAwayAt } from '@/features/accounts/utils/availability'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { getContactName } from '@/features/contacts/utils/contact-name'
 import type { Message, MessageType } from '@/features/messages/schemas/message.schema'
@@ -9,6 +10,7 @@ import type { Message, MessageType } from '@/features/messages/schemas/message.s
 import { limitToContract } from '../http/base-records'
 import { SiteError } from '../http/site-error'
 import type { Device, Site } from '../site'
+import { getSiteTimeMs } from './clock'
 import { incrementRevision } from './revisions'
 import { getConnections } from './socket-events'
 import { getTeamMember, isChatVisible } from './team'
@@ -69,7 +71,8 @@ export function sendMessagePushes(site: Site, chat: Chat, message: Message): voi
   const body = getPushBody(message)
   for (const device of site.devicesByToken.values()) {
     const scope = device.pushRegistration?.scope
-    if (scope && SCOPE_PREDICATES[scope](getTeamMember(site, device.userId), chat)) {
+    const user = getTeamMember(site, device.userId)
+    if (scope && SCOPE_PREDICATES[scope](user, chat) && !isAwayAt(user, getSiteTimeMs(site))) {
       sendPush(site, device, { chatId: chat.id, title: getContactName(chat.contact), body })
     }
   }

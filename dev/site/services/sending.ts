@@ -13,8 +13,10 @@ import { assertPermission } from '../http/authorization'
 import { SiteError } from '../http/site-error'
 import type { Site } from '../site'
 import { createChatTarget, getMessageAction, recordActivity } from './activity'
+import { assignToReplyAuthor } from './chat-events'
 import { getSiteTimeMs } from './clock'
 import { getVisibleMediaFile } from './media'
+import { filterMentionableUserIds } from './mentions'
 import { addMessage, getChatMessage } from './messages'
 import { renderTemplateMessage } from './templates'
 
@@ -26,6 +28,9 @@ function assertBodyLength({ body }: SendMessageRequest, minLength: number, maxLe
 }
 
 function assertSendable(site: Site, user: TeamMember, chat: Chat, request: SendMessageRequest): void {
+  if (request.type !== 'note' && request.mentionedUserIds?.length) {
+    throw new SiteError(422, 'invalid_request', `A message of type ${request.type} cannot have mentionedUserIds`)
+  }
   // A message of any type returns the record of its `mediaId`.
   if (request.mediaId) getVisibleMediaFile(site, user, request.mediaId)
   if (request.type === 'template') return assertPermission(user, 'sendTemplates')
@@ -56,11 +61,13 @@ export function sendMessage(site: Site, user: TeamMember, chat: Chat, request: S
     mediaId: request.mediaId ?? null,
     replyToId: request.replyToId ?? null,
     reactionEmoji: request.reactionEmoji ?? null,
+    mentionedUserIds: filterMentionableUserIds(site, chat, user.id, request.mentionedUserIds),
     ...(request.type === 'template' && renderTemplateMessage(site, request))
   })
   site.state.messagesByClientId.set(request.clientMessageId, message)
   if (message.type !== 'reaction') {
     recordActivity(site, user, getMessageAction(message.type), createChatTarget(chat, message.template?.name))
   }
+  if (message.type !== 'reaction' && message.type !== 'note') assignToReplyAuthor(site, user, chat)
   return message
 }
