@@ -41,6 +41,51 @@ test("a double tap on a reminder's circle completes one reminder", async ({ app,
   await expect(openReminders).toHaveCount(1)
 })
 
+test('a double tap on Save creates one rule', async ({ app, page, site }) => {
+  await app.signIn()
+  await app.openMoreItem('Automations')
+  await app.pressButton('New rule')
+  await page.getByRole('textbox', { name: 'Name' }).fill('Parking')
+  await page.getByRole('textbox', { name: 'Message' }).fill('Behind the shop')
+
+  await app.locateButton('Save').dblclick(DOUBLE_TAP)
+
+  await page.getByRole('switch', { name: 'Parking' }).hover()
+  const { items } = await site.requestAsAdmin('GET', '/automations')
+  expect(items.filter(({ name }) => name === 'Parking')).toHaveLength(1)
+})
+
+test("a double tap on a message's Retry opens no menu", async ({ app, page, site }) => {
+  await app.signIn()
+  await app.openChat('Maya Collins')
+  await site.addFault({ method: 'POST', pathSubstring: '/messages', statusCode: 400 })
+  await page.getByRole('textbox', { name: 'Message' }).fill('Your order is ready and it will arrive by noon')
+  await app.pressButton('Send')
+  await app.locateButton('Retry').waitFor()
+  await site.addFault({ method: 'POST', pathSubstring: '/messages', delayMs: 1000 })
+
+  await app.locateButton('Retry').dblclick(DOUBLE_TAP)
+
+  await expect.poll(async () => (await site.getChat('chat-1')).lastMessage.body).toContain('by noon')
+  await expect(app.locateButton('Dismiss')).toBeHidden()
+})
+
+test("a double tap on an upload's Retry does not cancel it", async ({ app, page, site }) => {
+  await app.signIn()
+  await app.openMoreItem('Media library')
+  await site.addFault({ method: 'POST', pathSubstring: '/media', statusCode: 500 })
+  await app.pressButton('Upload')
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.pressText('Browse files')])
+  await chooser.setFiles({ name: 'menu.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.4') })
+  const retryButton = app.locateButton('Retry uploading menu.pdf')
+  await retryButton.waitFor()
+  await site.addFault({ method: 'POST', pathSubstring: '/media', delayMs: 5000 })
+
+  await retryButton.dblclick(DOUBLE_TAP)
+
+  await expect(app.locateButton(/^Cancel/)).toBeVisible()
+})
+
 test('the Undo toast moves above a sheet that opens', async ({ app, page }) => {
   await app.signIn()
   await app.longPress(app.locateText('Maya Collins'))

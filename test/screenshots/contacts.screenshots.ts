@@ -98,3 +98,11 @@ test('a last chat that fails to load', async ({ app, page, site, captureScreen }
   await app.locateButton('Retry').waitFor()
   await captureScreen('last-chat-error')
 })
+
+test("a teammate's chat", async ({ app, page, captureScreen }) => {
+  await app.signIn('Agent')
+  await app.openTab('Contacts')
+  await page.getByRole('searchbox').fill('Priya')
+  await app.pressButton('Message Priya Nair')
+  await captureScreen('teammate-chat')
+})

@@ -29,7 +29,7 @@ test('selection', async ({ app, site, captureScreen }) => {
   await captureScreen('triage-report')
 })
 
-test('selection with a closed chat', async ({ app, page, site, captureScreen }) => {
+test('selection with a closed chat @arabic', async ({ app, page, site, captureScreen }) => {
   await site.updateChat('chat-6', { status: 'closed', unreadCount: 2 })
   await app.signIn()
   await app.longPress(app.locateText('Maya Collins'))

@@ -30,3 +30,12 @@ test('explanations and periods', async ({ app, page, site, captureScreen }) => {
   await app.pressButton('7 days')
   await captureScreen('single-point')
 })
+
+test('response time with seconds @arabic', async ({ app, page, site, captureScreen }) => {
+  const days = Array.from({ length: 14 }, (_, index) => ({ chatCount: 5, responseSeconds: index < 7 ? 2759 : 1432 }))
+  await site.sendControl('daily-metrics', { days })
+  await app.signIn()
+  await app.openMoreItem(app.getText('insights:title'))
+  await page.getByRole('slider').first().waitFor()
+  await captureScreen('response-seconds')
+})

@@ -40,11 +40,16 @@ export function DueTodayRow({ chat }: { chat: FollowUpChat }): ReactElement {
       )}
     >
       <Pressable {...pressableProps} className='min-h-14 min-w-48 flex-1 flex-row items-center gap-5 py-1.5 ps-6'>
-        {isSelected ? (
-          <IconCircle icon='checkmark' tone='actionFill' size={36} iconSize={20} />
-        ) : (
-          <ContactAvatar contact={chat.contact} size={36} />
-        )}
+        <View>
+          {isSelected ? (
+            <IconCircle icon='checkmark' tone='actionFill' size={36} iconSize={20} />
+          ) : (
+            <ContactAvatar contact={chat.contact} size={36} />
+          )}
+          <View className='absolute -end-2.5 -top-1'>
+            <CountBadge count={chat.unreadCount} accessibilityLabel={t('row.unread', { count: chat.unreadCount })} />
+          </View>
+        </View>
         <View className='flex-1'>
           <Text numberOfLines={1} largeTextLineCount={2} className={isUnread ? 'font-bold' : 'font-medium'}>
             {getContactName(chat.contact)}
@@ -59,7 +64,6 @@ export function DueTodayRow({ chat }: { chat: FollowUpChat }): ReactElement {
             >
               {preview}
             </Text>
-            <CountBadge count={chat.unreadCount} accessibilityLabel={t('row.unread', { count: chat.unreadCount })} />
           </View>
         </View>
       </Pressable>

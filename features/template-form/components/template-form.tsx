@@ -16,7 +16,6 @@ import {
   validateFormValues,
   type TemplateFormValues
 } from '@/features/templates/schemas/template-form.schema'
-import type { Template } from '@/features/templates/schemas/template.schema'
 import { reportError } from '@/lib/error-reporter'
 
 import { createTemplateMessage } from '../utils/template-message'
