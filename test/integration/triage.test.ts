@@ -22,6 +22,7 @@ it('does not count a closed chat as closed again', async () => {
 it.each([
   [{ type: 'assign', assigneeId: 'agent' }, { assigneeId: 'manager' }],
   [{ type: 'setTopic', topic: 'order' }, { topic: 'booking' }],
+  [{ type: 'setFollowUp', followUpAt: '2030-01-01T09:00:00.000Z' }, { followUpAt: null }],
   [{ type: 'close' }, { status: 'open' }],
   [{ type: 'reopen' }, { status: 'closed' }],
   [{ type: 'markRead' }, { unreadCount: 1 }],
@@ -37,7 +38,8 @@ it.each([
 
 it.each([
   [{ type: 'assign', assigneeId: 'agent' }, { assigneeId: 'support' }],
-  [{ type: 'setTopic', topic: 'order' }, { topic: 'complaint' }]
+  [{ type: 'setTopic', topic: 'order' }, { topic: 'complaint' }],
+  [{ type: 'setFollowUp', followUpAt: '2030-01-01T09:00:00.000Z' }, { followUpAt: '2030-01-02T09:00:00.000Z' }]
 ])("does not undo %j over a teammate's %j", async (action, newerFields) => {
   const { site, undoAction } = await applyAction(action, { topic: null })
   await site.updateChat(CHAT_ID, newerFields)

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { showToast } from '@/components/ui/toast'
 import { useAiStore } from '@/features/ai/store/ai-store'
+import { useFormatter } from '@/hooks/use-formatter'
 import { reportError } from '@/lib/error-reporter'
 
 import type { Chat } from '../schemas/chat.schema'
@@ -18,9 +19,16 @@ type TriageChats = (chats: Chat[], action: TriageAction) => Promise<boolean>
  */
 export function useChatTriage(onBatchFailures?: (failures: TriageFailure[]) => void): TriageChats {
   const { t } = useTranslation(['chats', 'common'])
+  const { formatDateTime } = useFormatter()
   const actions = useChatActions()
   const chatCache = useChatCache()
   const aiStore = useAiStore()
+
+  function getResultMessage(action: TriageAction, chatCount: number): string {
+    if (action.type !== 'setFollowUp') return t(`triage.${action.type}`, { count: chatCount })
+    if (action.followUpAt === null) return t('followUp.cleared')
+    return t('followUp.saved', { time: formatDateTime(action.followUpAt, new Date()) })
+  }
 
   function reportFailures(failures: TriageFailure[], chatCount: number): void {
     if (onBatchFailures && chatCount > 1) onBatchFailures(failures)
@@ -40,7 +48,7 @@ export function useChatTriage(onBatchFailures?: (failures: TriageFailure[]) => v
     const { changedChats, failures } = await applyTriage(actions, chats, action)
     if (changedChats.length > 0) {
       showToast({
-        message: t(`triage.${action.type}`, { count: changedChats.length }),
+        message: getResultMessage(action, changedChats.length),
         action: { label: t('common:actions.undo'), onPress: () => void undoAction(changedChats, action) }
       })
     }

@@ -1,3 +1,5 @@
+import { isSameMinute } from 'date-fns/isSameMinute'
+
 import type { Topic } from '@/types/topic'
 
 import type { Chat } from '../schemas/chat.schema'
@@ -8,10 +10,16 @@ export type TriageAction =
   | { type: 'close' | 'reopen' | 'markRead' | 'markUnread' }
   | { type: 'assign'; assigneeId: string | null }
   | { type: 'setTopic'; topic: Topic | null }
+  | { type: 'setFollowUp'; followUpAt: string | null }
 
 export interface TriageFailure {
   chat: Chat
   error: unknown
+}
+
+/** A site may store a time without its seconds or milliseconds. */
+function isSameFollowUp(first: string | null, second: string | null): boolean {
+  return first === null || second === null ? first === second : isSameMinute(first, second)
 }
 
 /** Returns whether `chat` is already in the state that `action` produces. */
@@ -21,6 +29,8 @@ export function isActionApplied(chat: Chat, action: TriageAction): boolean {
       return chat.assigneeId === action.assigneeId
     case 'setTopic':
       return chat.topic === action.topic
+    case 'setFollowUp':
+      return isSameFollowUp(chat.followUpAt, action.followUpAt)
     case 'close':
       return chat.status === 'closed'
     case 'reopen':
@@ -38,6 +48,8 @@ function getUndoAction(previousChat: Chat, action: TriageAction): TriageAction {
       return { type: 'assign', assigneeId: previousChat.assigneeId }
     case 'setTopic':
       return { type: 'setTopic', topic: previousChat.topic }
+    case 'setFollowUp':
+      return { type: 'setFollowUp', followUpAt: previousChat.followUpAt }
     case 'close':
       return { type: 'reopen' }
     case 'reopen':
@@ -55,6 +67,8 @@ async function sendAction(actions: ChatActions, chat: Chat, action: TriageAction
       return actions.updateChat(chat.id, { assigneeId: action.assigneeId })
     case 'setTopic':
       return actions.updateChat(chat.id, { topic: action.topic })
+    case 'setFollowUp':
+      return actions.updateChat(chat.id, { followUpAt: action.followUpAt })
     case 'close':
       return actions.updateChat(chat.id, { status: 'closed' })
     case 'reopen':
