@@ -51,18 +51,21 @@ function PresetButton({ preset, isSelected, onPress }: PresetButtonProps): React
 interface DueTimeChooserProps {
   value: Date
   onChange: (date: Date) => void
+  /** Receives a preset's time in place of `onChange`. */
+  onSelectPreset?: (date: Date) => void
   error?: string
 }
 
 /** Chooses when a follow-up or reminder is due, from a preset or with the system's pickers. */
-export function DueTimeChooser({ value, onChange, error }: DueTimeChooserProps): ReactElement {
+export function DueTimeChooser({ value, onChange, onSelectPreset, error }: DueTimeChooserProps): ReactElement {
   const { t } = useTranslation()
   // Fixed at mount, so that a selected preset stays selected as time passes.
   const [mountedAt] = useState(() => new Date())
 
   function selectPreset({ date }: DueTimePreset): void {
     playHaptic('selection')
-    onChange(date)
+    if (onSelectPreset) onSelectPreset(date)
+    else onChange(date)
   }
 
   return (

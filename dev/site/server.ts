@@ -16,6 +16,7 @@ import { FLORIST } from './fixtures/florist'
 import type { SiteFixture } from './fixtures/site-fixture'
 import { createSiteRouter } from './routes/site-router'
 import { createSiteState } from './seeding/site-state'
+import { checkFollowUps } from './services/follow-ups'
 import { attachSocketServer } from './services/socket-server'
 import type { Site } from './site'
 
@@ -43,7 +44,8 @@ function createSite(fixture: SiteFixture): Site {
     devicesByToken: new Map(),
     pairingCodes: new Map(),
     revision,
-    oldestCursorRevision: revision
+    oldestCursorRevision: revision,
+    followUpCheck: { checkedAtMs: Date.now() }
   }
 }
 
@@ -62,13 +64,17 @@ export async function startSiteServer(options: SiteServerOptions): Promise<SiteS
   httpServer.listen(options.port, options.isLanEnabled ? '0.0.0.0' : LOOPBACK_ADDRESS)
   await once(httpServer, 'listening')
   const { port } = httpServer.address() as AddressInfo
+  sites.forEach(checkFollowUps)
   const stopEventScript = options.shouldRunEventScript ? startEventScript(sites) : null
 
   return {
     origin: `http://${LOOPBACK_ADDRESS}:${port}`,
     close: async () => {
       stopEventScript?.()
-      for (const site of sites) site.socketServer.engine.close()
+      for (const site of sites) {
+        clearTimeout(site.followUpCheck.timer)
+        site.socketServer.engine.close()
+      }
       httpServer.close()
       httpServer.closeAllConnections()
       await once(httpServer, 'close')

@@ -82,4 +82,6 @@ export interface Site {
   /** One counter numbers every chat change and push, so a sync cursor is a value of it. */
   revision: number
   oldestCursorRevision: number
+  /** The site's time at the last check for due follow-ups, and the timer of the next one. */
+  followUpCheck: { checkedAtMs: number; timer?: ReturnType<typeof setTimeout> }
 }

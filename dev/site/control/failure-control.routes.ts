@@ -1,6 +1,7 @@
 import { Router } from 'express'
 import * as z from 'zod'
 
+import { checkFollowUps } from '../services/follow-ups'
 import { revokeDevice } from '../services/pairing'
 import { expireSyncCursors } from '../services/revisions'
 import { closeSockets, NAMESPACES } from '../services/socket-events'
@@ -60,6 +61,7 @@ export function createFailureControlRouter(site: Site): Router {
 
   router.post('/clock-offsets', (request, response) => {
     site.state.clockOffsetMs = z.number().parse(request.body.offsetMs)
+    checkFollowUps(site)
     response.json({})
   })
 

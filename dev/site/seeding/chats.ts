@@ -61,7 +61,10 @@ export function seedChat(fixture: ChatFixture, chatNumber: number, context: Seed
   const contact = createContactRecord({ id: `contact-${chatNumber}`, lastChatId: chatId, ...contactFields })
   const chat = createChatRecord(chatId, contact, context.revision, new Date(context.nowMs).toISOString())
   Object.assign(chat, { language: 'en' }, chatFields)
-  if (followUpInMinutes !== undefined) chat.followUpAt = getFollowUpTimestamp(followUpInMinutes, context.nowMs)
+  if (followUpInMinutes !== undefined) {
+    chat.followUpAt = getFollowUpTimestamp(followUpInMinutes, context.nowMs)
+    chat.followUpSetAt = new Date(context.nowMs).toISOString()
+  }
   const messages = seedMessages(messageFixtures, chatNumber, context)
   for (const message of messages) applyNewestMessage(chat, message)
   return { chat, messages }

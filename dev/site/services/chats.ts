@@ -5,7 +5,8 @@ import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import type { SortOrder } from './sorting'
 import { getRecord, SiteError } from '../http/site-error'
 import type { Site } from '../site'
-import { getSiteTimestamp } from './clock'
+import { getNextTimestamp, getSiteTimestamp } from './clock'
+import { checkFollowUps } from './follow-ups'
 import { createChatRecord } from './records'
 import { incrementRevision } from './revisions'
 import { emitChatEvent, getConnections } from './socket-events'
@@ -46,6 +47,10 @@ function emitAssignment(site: Site, chat: Chat, previousAssigneeId: string | nul
 export function updateChat(site: Site, chat: Chat, changes: Partial<Chat> = {}): Chat {
   const previousAssigneeId = chat.assigneeId
   Object.assign(chat, changes, { revision: incrementRevision(site) })
+  if (changes.followUpAt !== undefined) {
+    chat.followUpSetAt = changes.followUpAt === null ? null : getNextTimestamp(site, chat.lastMessageAt)
+    checkFollowUps(site)
+  }
   if (chat.assigneeId !== previousAssigneeId) emitAssignment(site, chat, previousAssigneeId)
   emitChatEvent(site, chat, 'chat.updated', { chat })
   return chat

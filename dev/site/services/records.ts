@@ -27,6 +27,7 @@ export function createChatRecord(id: string, contact: Contact, revision: number,
     lastInboundAt: null,
     topic: null,
     followUpAt: null,
+    followUpSetAt: null,
     language: null
   }
 }

@@ -48,7 +48,12 @@ function FollowUpForm({ chat, onClose }: FollowUpFormProps): ReactElement {
 
   return (
     <View className='gap-3 px-4 pt-1'>
-      <DueTimeChooser value={time} onChange={setTime} error={isPast ? t('followUp.pastTime') : undefined} />
+      <DueTimeChooser
+        value={time}
+        onChange={setTime}
+        onSelectPreset={(date) => saveFollowUp(date.toISOString())}
+        error={isPast ? t('followUp.pastTime') : undefined}
+      />
       <Button
         label={t('followUp.set')}
         isDisabled={isPast}

@@ -11,7 +11,7 @@ import { WINDOW_APPEARANCES } from '../utils/chat-appearance'
 
 interface WindowTagProps {
   lastInboundAt: string | null
-  /** `tag` reads "5h 12m" in a chat row; `chip` reads "5h 12m left" in the chat's strip. */
+  /** `tag` suits a chat row, and `chip` the chat's strip. */
   variant?: 'tag' | 'chip'
 }
 
@@ -21,11 +21,10 @@ export function WindowTag({ lastInboundAt, variant = 'tag' }: WindowTagProps): R
   const { formatDuration } = useFormatter()
   const { state, remainingMinutes } = useReplyWindow(lastInboundAt)
   const duration = formatDuration(remainingMinutes * millisecondsInMinute)
-  const countdown = variant === 'chip' ? t('window.left', { duration }) : duration
 
   const props = {
     ...WINDOW_APPEARANCES[state],
-    label: state === 'expired' ? t('window.expired') : countdown,
+    label: state === 'expired' ? t('window.expired') : t('window.left', { duration }),
     accessibilityLabel: state === 'expired' ? t('window.expiredLabel') : t('window.leftLabel', { duration })
   }
   return variant === 'chip' ? <Chip size='small' {...props} /> : <Tag {...props} />

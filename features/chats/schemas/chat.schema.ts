@@ -32,6 +32,8 @@ export const chatSchema = z.object({
   lastInboundAt: createNullableSchema(timestampSchema),
   topic: createNullableSchema(createEnumSchema(TOPICS).catch('other')),
   followUpAt: createNullableSchema(timestampSchema),
+  /** When `followUpAt` was last set. Null on a site that does not report it. */
+  followUpSetAt: createNullableSchema(timestampSchema).catch(null),
   language: createNullableSchema(z.string())
 })
 export type Chat = z.infer<typeof chatSchema>
