@@ -5,6 +5,7 @@ import { View } from 'react-native'
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { IconCircle } from '@/components/ui/icon-circle'
+import { Spinner } from '@/components/ui/spinner'
 import { Text } from '@/components/ui/text'
 import { useAppConfig } from '@/context/config-context'
 import { closeScreens } from '@/lib/ui/close-screens'
@@ -24,12 +25,14 @@ interface LinkConfirmationProps {
 }
 
 /** The host is never truncated, and stands apart from the path, which can be written to look like another host. */
-function SiteCard({ siteUrl }: { siteUrl: string }): ReactElement {
+function SiteCard({ siteUrl, isConnecting }: { siteUrl: string; isConnecting: boolean }): ReactElement {
   const { pathname } = new URL(siteUrl)
 
   return (
     <View className='my-2 items-center gap-1 rounded-2xl bg-surface-grouped px-3 py-4' style={{ direction: 'ltr' }}>
-      <IconCircle icon='globe-outline' size={44} iconSize={24} />
+      <View className='h-11 justify-center'>
+        {isConnecting ? <Spinner size='large' /> : <IconCircle icon='globe-outline' size={44} iconSize={24} />}
+      </View>
       <Text variant='title' className='mt-1 self-stretch text-center'>
         {getAsciiHost(siteUrl)}
       </Text>
@@ -48,6 +51,7 @@ function LinkConfirmation({ url, onSubmit, onClose }: LinkConfirmationProps): Re
   const { state, submitRequest } = usePairing()
   const navigation = useContext(NavigationContainerRefContext)
   const stopWaitingRef = useRef<(() => void) | null>(null)
+  const isConnecting = state.status === 'connecting'
   const closeLabel = t('common:actions.close')
   useEffect(() => () => stopWaitingRef.current?.(), [])
 
@@ -69,12 +73,11 @@ function LinkConfirmation({ url, onSubmit, onClose }: LinkConfirmationProps): Re
       isOpen
       title={t('link.title')}
       confirmLabel={t('manual.connect')}
-      isLoading={state.status === 'connecting'}
-      isChoiceRequired={state.status === 'connecting'}
+      isChoiceRequired={isConnecting}
       onConfirm={() => confirmLink(request)}
       onCancel={onClose}
     >
-      <SiteCard siteUrl={request.siteUrl} />
+      <SiteCard siteUrl={request.siteUrl} isConnecting={isConnecting} />
       <Text variant='preview' color='textMuted' className='text-center'>
         {t('link.message')}
       </Text>
