@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import type { IconName } from '@/components/ui/icon'
+import { ListRow } from '@/components/ui/list-row'
+import { Text } from '@/components/ui/text'
 import { TOPIC_ICONS } from '@/features/chats/utils/chat-appearance'
 import { MAX_TEXT_LENGTH } from '@/features/messages/schemas/message.schema'
 import { TOPICS } from '@/types/topic'
@@ -19,9 +22,28 @@ const ACTION_ICONS: Record<AutomationAction, IconName> = {
   close_chat: 'checkmark-circle-outline'
 }
 
+function FirstReplyAction(): ReactElement {
+  const { t } = useTranslation('automations')
+  return (
+    <View>
+      <Text variant='label' color='textMuted'>
+        {t('then')}
+      </Text>
+      <ListRow
+        icon='person-outline'
+        title={t('actions.assign_to_author')}
+        subtitle={t('form.firstReplyHint')}
+        className='px-0'
+      />
+    </View>
+  )
+}
+
 export function ActionFields({ control }: { control: RuleControl }): ReactElement {
   const { t } = useTranslation(['automations', 'common'])
   const action = useWatch({ control, name: 'action' })
+  const trigger = useWatch({ control, name: 'trigger' })
+  if (trigger === 'first_reply') return <FirstReplyAction />
 
   const actionOptions = AUTOMATION_ACTIONS.map((value) => ({
     value,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { DateTimeField } from '@/components/common/date-time-field'
 import type { IconName } from '@/components/ui/icon'
+import { useCapability } from '@/hooks/use-capability'
 
 import { AUTOMATION_TRIGGERS, type AutomationTrigger } from '../schemas/automation.schema'
 import { MAX_KEYWORD_LENGTH } from '../schemas/automation-form.schema'
@@ -23,7 +24,8 @@ const TRIGGER_ICONS: Record<AutomationTrigger, IconName> = {
   keyword: 'text-outline',
   outside_hours: 'moon-outline',
   no_reply: 'hourglass-outline',
-  chat_closed: 'checkmark-circle-outline'
+  chat_closed: 'checkmark-circle-outline',
+  first_reply: 'arrow-undo-outline'
 }
 
 function OpeningHoursFields({ control }: { control: RuleControl }): ReactElement {
@@ -70,7 +72,9 @@ function HourCountField({ control }: { control: RuleControl }): ReactElement {
 export function TriggerFields({ control }: { control: RuleControl }): ReactElement {
   const { t } = useTranslation('automations')
   const trigger = useWatch({ control, name: 'trigger' })
-  const options = AUTOMATION_TRIGGERS.map((value) => ({
+  const canAssignOnReply = useCapability('assign_on_reply')
+  const triggers = AUTOMATION_TRIGGERS.filter((value) => value !== 'first_reply' || canAssignOnReply)
+  const options = triggers.map((value) => ({
     value,
     label: t(`triggers.${value}`),
     icon: TRIGGER_ICONS[value]

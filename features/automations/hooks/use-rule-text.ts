@@ -19,6 +19,7 @@ export function useTriggerText({ trigger, triggerValue }: AutomationRule): strin
   switch (trigger) {
     case 'new_chat':
     case 'chat_closed':
+    case 'first_reply':
       return t(`triggers.${trigger}`)
     case 'keyword':
       return t('sentences.keyword', { keyword: value })
@@ -55,7 +56,8 @@ export function useActionText({ action, actionValue }: AutomationRule): string {
     case 'set_topic':
       return t('sentences.set_topic', { topic: t(`common:topics.${topic}`) })
     case 'close_chat':
-      return t('actions.close_chat')
+    case 'assign_to_author':
+      return t(`actions.${action}`)
     default:
       return formatIdentifier(action)
   }

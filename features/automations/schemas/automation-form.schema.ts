@@ -6,7 +6,7 @@ import { MAX_TEXT_LENGTH } from '@/features/messages/schemas/message.schema'
 import { countCharacters } from '@/lib/text/text-length'
 
 import { DEFAULT_OPENING_HOURS, parseOpeningHours, serializeOpeningHours } from '../utils/opening-hours'
-import { AUTOMATION_ACTIONS, AUTOMATION_TRIGGERS, type AutomationRule } from './automation.schema'
+import { AUTOMATION_ACTIONS, AUTOMATION_TRIGGERS, type AutomationRule, FIRST_REPLY_ACTION } from './automation.schema'
 
 export const MAX_NAME_LENGTH = 60
 export const MAX_KEYWORD_LENGTH = 60
@@ -35,7 +35,8 @@ export const NEW_AUTOMATION_VALUES: AutomationFormValues = {
     keyword: '',
     outside_hours: serializeOpeningHours(DEFAULT_OPENING_HOURS),
     no_reply: '4',
-    chat_closed: ''
+    chat_closed: '',
+    first_reply: ''
   },
   action: 'send_text',
   actionValues: { send_text: '', send_template: '', assign: '', set_topic: '', close_chat: '' }
@@ -62,7 +63,8 @@ function validateAction({ trigger, triggerValues, action }: AutomationFormValues
   return isWindowExpired && action === 'send_text' ? 'outsideWindow' : null
 }
 
-function validateActionValue({ action, actionValues }: AutomationFormValues): AutomationFormError | null {
+function validateActionValue({ trigger, action, actionValues }: AutomationFormValues): AutomationFormError | null {
+  if (trigger === 'first_reply') return null
   if (action === 'send_text') return validateText(actionValues.send_text, MAX_TEXT_LENGTH)
   return action !== 'close_chat' && actionValues[action] === '' ? 'notChosen' : null
 }
@@ -83,12 +85,18 @@ export const automationFormSchema = formValuesSchema
     name,
     trigger,
     triggerValue: triggerValues[trigger] || null,
-    action,
-    actionValue: actionValues[action] || null
+    ...(trigger === 'first_reply'
+      ? { action: FIRST_REPLY_ACTION, actionValue: null }
+      : { action, actionValue: actionValues[action] || null })
   }))
 
 /** Returns null for a rule with an unknown trigger, action or opening hours format. */
 export function getAutomationFormValues(rule: AutomationRule): AutomationFormValues | null {
+  if (rule.trigger === 'first_reply') {
+    return rule.action === FIRST_REPLY_ACTION
+      ? { ...NEW_AUTOMATION_VALUES, name: rule.name, trigger: rule.trigger }
+      : null
+  }
   if (rule.trigger === 'outside_hours' && parseOpeningHours(rule.triggerValue ?? '') === null) return null
   const result = formValuesSchema.safeParse({
     ...rule,

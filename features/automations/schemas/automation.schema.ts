@@ -2,11 +2,21 @@ import * as z from 'zod'
 
 import { booleanSchema, createNullableSchema, idSchema } from '@/lib/schemas'
 
-export const AUTOMATION_TRIGGERS = ['new_chat', 'keyword', 'outside_hours', 'no_reply', 'chat_closed'] as const
+export const AUTOMATION_TRIGGERS = [
+  'new_chat',
+  'keyword',
+  'outside_hours',
+  'no_reply',
+  'chat_closed',
+  'first_reply'
+] as const
 export type AutomationTrigger = (typeof AUTOMATION_TRIGGERS)[number]
 
 export const AUTOMATION_ACTIONS = ['send_text', 'send_template', 'assign', 'set_topic', 'close_chat'] as const
 export type AutomationAction = (typeof AUTOMATION_ACTIONS)[number]
+
+/** The only action of the trigger `first_reply`. Both need the `assign_on_reply` capability. */
+export const FIRST_REPLY_ACTION = 'assign_to_author'
 
 /** `trigger` and `action` are plain strings, so a rule of an unknown kind is still listed and can be switched. */
 export const automationSchema = z.object({
