@@ -20,6 +20,8 @@ const chatPageSchema = createPageSchema(chatSchema)
 export interface ChatListParams {
   filter: ChatFilter
   topic: Topic | null
+  /** Only for a site with the `workload` capability. */
+  assigneeId?: string
 }
 
 export function fetchChatPage(

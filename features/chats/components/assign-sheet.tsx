@@ -3,8 +3,29 @@ import { useTranslation } from 'react-i18next'
 
 import { Avatar } from '@/components/ui/avatar'
 import { OptionSheet, type SheetOption } from '@/components/ui/option-sheet'
+import { Text } from '@/components/ui/text'
+import { AvailabilityAvatar } from '@/features/accounts/components/availability-avatar'
 import { useActiveAccount } from '@/features/accounts/hooks/use-accounts'
+import { useAwayText } from '@/features/accounts/hooks/use-availability'
 import { useTeam } from '@/features/accounts/queries/use-queries'
+import type { TeamMember } from '@/features/accounts/schemas/team.schema'
+import { useFormatter } from '@/hooks/use-formatter'
+
+import { useWorkload } from '../queries/use-workload'
+
+/** The role, then the absence and the number of open chats if the site reports them. */
+function MemberDetails({ member, openCount }: { member: TeamMember; openCount: number | undefined }): ReactElement {
+  const { t } = useTranslation(['chats', 'common'])
+  const { formatNumber } = useFormatter()
+  const awayText = useAwayText(member)
+  const openText = openCount !== undefined && t('assignment.openChats', { number: formatNumber(openCount) })
+
+  return (
+    <Text variant='footnote' color='textMuted'>
+      {[t(`common:roles.${member.role}`), openText, awayText].filter(Boolean).join(' · ')}
+    </Text>
+  )
+}
 
 interface AssignSheetProps {
   isOpen: boolean
@@ -18,14 +39,17 @@ export function AssignSheet({ assigneeId, ...sheetProps }: AssignSheetProps): Re
   const { t } = useTranslation(['chats', 'common'])
   const { userId } = useActiveAccount()
   const team = useTeam().data ?? []
+  const workloads = useWorkload(sheetProps.isOpen).data?.items
   const members = [...team.filter(({ id }) => id === userId), ...team.filter(({ id }) => id !== userId)]
 
   const options: SheetOption<string | null>[] = [
-    ...members.map(({ id, name, role }) => ({
-      value: id,
-      label: id === userId ? t('assignment.you', { name }) : name,
-      subtitle: t(`common:roles.${role}`),
-      leading: <Avatar name={name} size={36} />
+    ...members.map((member) => ({
+      value: member.id,
+      label: member.id === userId ? t('assignment.you', { name: member.name }) : member.name,
+      subtitle: (
+        <MemberDetails member={member} openCount={workloads?.find((item) => item.userId === member.id)?.openCount} />
+      ),
+      leading: <AvailabilityAvatar name={member.name} availability={member} size={36} />
     })),
     { value: null, label: t('assignment.unassigned'), leading: <Avatar name={null} size={36} /> }
   ]

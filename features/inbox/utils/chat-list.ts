@@ -16,12 +16,13 @@ export interface ChatListCriteria extends ChatListParams {
 /** Returns the matching chats in their given order. */
 export function filterChats(
   chats: Chat[],
-  { filter, topic, userId, oldestLoadedMessageAt, aiTopics }: ChatListCriteria
+  { filter, topic, assigneeId, userId, oldestLoadedMessageAt, aiTopics }: ChatListCriteria
 ): Chat[] {
   const matchesFilter = CHAT_FILTER_PREDICATES[filter]
   return chats.filter(
     (chat) =>
       matchesFilter(chat, userId) &&
+      (assigneeId === undefined || chat.assigneeId === assigneeId) &&
       (topic === null || (chat.topic ?? aiTopics[chat.id]) === topic) &&
       (oldestLoadedMessageAt === null || chat.lastMessageAt >= oldestLoadedMessageAt)
   )

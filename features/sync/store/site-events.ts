@@ -1,9 +1,15 @@
+import type { TeamMember } from '@/features/accounts/schemas/team.schema'
 import { chatAssignmentSchema } from '@/features/chats/schemas/chat.schema'
 import type { ChatCache } from '@/features/chats/store/chat-cache'
 import { statusUpdateSchema, type StatusUpdate } from '@/features/messages/schemas/message.schema'
 import type { MessageStore } from '@/features/messages/store/message-store'
 
-import { chatUpdatedEventSchema, newMessageEventSchema, typingEventSchema } from '../schemas/event.schema'
+import {
+  chatUpdatedEventSchema,
+  newMessageEventSchema,
+  teamUpdatedEventSchema,
+  typingEventSchema
+} from '../schemas/event.schema'
 import type { TypingStore } from './typing-store'
 
 export interface EventTargets {
@@ -13,6 +19,7 @@ export interface EventTargets {
   typing: TypingStore
   /** Receives each status after the message store has applied it. */
   onStatus(update: StatusUpdate): Promise<void>
+  onTeamMember(member: TeamMember): void
   /** Fetches what an event did not carry. */
   schedulePull(): void
 }
@@ -39,6 +46,8 @@ export async function applySiteEvent(targets: EventTargets, eventName: string, p
     case 'chat.assigned':
       if (chatCache.applyAssignment(chatAssignmentSchema.parse(payload)).isChatMissing) targets.schedulePull()
       return
+    case 'team.updated':
+      return targets.onTeamMember(teamUpdatedEventSchema.parse(payload).member)
     case 'chat.typing': {
       const { chatId, userId } = typingEventSchema.parse(payload)
       if (userId !== targets.userId) typing.startTyping(chatId, userId)

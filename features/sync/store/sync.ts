@@ -2,6 +2,8 @@ import { focusManager, onlineManager } from '@tanstack/react-query'
 import { millisecondsInMinute } from 'date-fns/constants'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
+import { applyTeamMember } from '@/features/accounts/queries/team-cache'
+import type { TeamMember } from '@/features/accounts/schemas/team.schema'
 import type { ChatCache } from '@/features/chats/store/chat-cache'
 import type { ReadMarks } from '@/features/chats/store/read-marks'
 import type { MessageStore } from '@/features/messages/store/message-store'
@@ -153,7 +155,16 @@ export function createSync(dependencies: SyncDependencies): Sync {
     checkRoleIfDue()
     pullUnlessConnectedSoon()
     const onStatus = outbox.undeliveredReplies.receiveStatus
-    const eventTargets = { userId: client.userId, chatCache, messageStore, typing, onStatus, schedulePull }
+    const onTeamMember = (member: TeamMember): void => applyTeamMember(client, member)
+    const eventTargets = {
+      userId: client.userId,
+      chatCache,
+      messageStore,
+      typing,
+      onStatus,
+      onTeamMember,
+      schedulePull
+    }
     socket = openSiteSocket({ client, outbox, eventTargets, onConnectionChange: handleConnectionChange })
     cleanups = [
       socket.close,
