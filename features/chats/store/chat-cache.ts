@@ -43,7 +43,7 @@ export interface ChatCache {
   removeForbiddenChats(): void
   applyAssignment(assignment: ChatAssignment): { isChatMissing: boolean }
   applyMessageStatus(update: StatusUpdate): void
-  /** Clears the unread count if `lastMessageId` is the chat's last message. */
+  /** Clears the unread count and the user's mention if `lastMessageId` is the chat's last message. */
   applyReadMark(chatId: string, lastMessageId: string): void
   onChatChanged: Subscribe<Chat>
   /** Reports a chat that the user can no longer access. */
@@ -168,7 +168,9 @@ export function createChatCache(client: AccountClient, getViewer: () => Viewer):
     },
     applyReadMark(chatId, lastMessageId) {
       const chat = getChat(chatId)
-      if (chat?.lastMessage?.id === lastMessageId) saveChats([{ ...chat, unreadCount: 0 }])
+      if (chat?.lastMessage?.id !== lastMessageId) return
+      const mentionedUserIds = chat.mentionedUserIds.filter((userId) => userId !== client.userId)
+      saveChats([{ ...chat, unreadCount: 0, mentionedUserIds }])
     }
   }
 }

@@ -35,7 +35,7 @@ export function ChatFooter({ chat, messages, isWindowExpired, controls }: ChatFo
       style={{ paddingBottom: insets.bottom }}
       onLayout={({ nativeEvent }) => setHeightDp(nativeEvent.layout.height - insets.bottom)}
     >
-      {mode === 'note' && <NoteComposer chatId={chat.id} inputRef={inputRef} onClose={closeNote} />}
+      {mode === 'note' && <NoteComposer chat={chat} inputRef={inputRef} onClose={closeNote} />}
       {mode === 'reply' && isWindowExpired && <ExpiredWindowBar chat={chat} />}
       {mode === 'reply' && !isWindowExpired && <ReplyComposer chat={chat} messages={messages} controls={controls} />}
     </View>

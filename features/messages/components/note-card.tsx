@@ -9,6 +9,7 @@ import { useFormatter } from '@/hooks/use-formatter'
 
 import { useAuthorName } from '../hooks/use-author-name'
 import { DeliveryStatusIcon } from './delivery-status-icon'
+import { MentionSpans } from './mention-spans'
 import type { MessageContentProps } from './message-content-props'
 
 export function NoteCard({ message, onLongPress }: MessageContentProps): ReactElement {
@@ -30,7 +31,12 @@ export function NoteCard({ message, onLongPress }: MessageContentProps): ReactEl
         </Text>
         {isUnsent && <DeliveryStatusIcon status={message.status} />}
       </View>
-      <FormattedText text={message.body ?? ''} color='noteText' onLinkLongPress={onLongPress} />
+      <FormattedText
+        text={message.body ?? ''}
+        color='noteText'
+        renderText={(text) => <MentionSpans text={text} mentionedUserIds={message.mentionedUserIds} />}
+        onLinkLongPress={onLongPress}
+      />
     </View>
   )
 }
