@@ -37,5 +37,6 @@ export const NAMED_SCHEMAS: Record<string, z.ZodType> = {
   'SocketEvent.chat.typing': typingEventSchema,
   'SocketEvent.chat.updated': chatUpdatedEventSchema,
   'SocketEvent.message.new': newMessageEventSchema,
-  'SocketEvent.message.status': statusUpdateSchema
+  'SocketEvent.message.status': statusUpdateSchema,
+  'SocketEvent.message.updated': newMessageEventSchema
 }

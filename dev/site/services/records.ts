@@ -2,6 +2,7 @@ import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import type { Message, MessagePreview, QuotedMessage } from '@/features/messages/schemas/message.schema'
 import { isTeamOnly } from '@/features/messages/utils/message-audience'
+import { EMPTY_CONTENT } from '@/features/messages/utils/message-edits'
 import { type Template, templateSchema } from '@/features/templates/schemas/template.schema'
 
 type MessageFields = Pick<Message, 'id' | 'chatId' | 'direction' | 'createdAt'> & Partial<Message>
@@ -34,23 +35,17 @@ export function createChatRecord(id: string, contact: Contact, revision: number,
 
 export function createMessageRecord(fields: MessageFields): Message {
   return {
+    ...EMPTY_CONTENT,
     type: 'text',
-    body: null,
     status: fields.direction === 'in' ? 'delivered' : 'sent',
     authorId: null,
     clientMessageId: null,
     errorCode: null,
     mediaId: null,
-    media: null,
-    replyToId: null,
-    replyTo: null,
     reactionEmoji: null,
-    reactions: [],
     mentionedUserIds: [],
     event: null,
-    template: null,
-    location: null,
-    contactCard: null,
+    deletedAt: null,
     ...fields
   }
 }
@@ -66,8 +61,9 @@ export function createTemplateRecord(fields: object): Template {
   })
 }
 
-export function createMessagePreview({ id, direction, type, body, status, authorId }: Message): MessagePreview {
-  return { id, direction, type, body, status, authorId }
+export function createMessagePreview(message: Message): MessagePreview {
+  const { id, direction, type, body, status, authorId, editedAt, deletedAt } = message
+  return { id, direction, type, body, status, authorId, editedAt, deletedAt }
 }
 
 export function createQuotedMessage(message: Message): QuotedMessage {

@@ -2,12 +2,16 @@ import * as z from 'zod'
 
 import {
   booleanSchema,
+  createArraySchema,
   createNullableSchema,
   createPageSchema,
   idSchema,
   numberSchema,
   timestampSchema
 } from '@/lib/schemas'
+
+export const MAX_WAVEFORM_LEVEL = 100
+export const MAX_WAVEFORM_LENGTH = 64
 
 export const mediaSchema = z.object({
   id: idSchema,
@@ -19,7 +23,9 @@ export const mediaSchema = z.object({
   width: createNullableSchema(numberSchema),
   height: createNullableSchema(numberSchema),
   durationMs: createNullableSchema(numberSchema),
-  thumbnailUrl: createNullableSchema(z.string())
+  thumbnailUrl: createNullableSchema(z.string()),
+  /** The loudness of an audio file at equal intervals, from 0 to `MAX_WAVEFORM_LEVEL`. */
+  waveform: createArraySchema(numberSchema).nullish().catch(null)
 })
 export type Media = z.infer<typeof mediaSchema>
 
@@ -40,7 +46,7 @@ export const mediaPageSchema = createPageSchema(libraryItemSchema)
 
 /** A file on the device that has not been uploaded. `uri` is a relative `FileStorage` path. */
 export const localFileSchema = mediaSchema
-  .pick({ mime: true, sizeBytes: true, width: true, height: true, durationMs: true })
+  .pick({ mime: true, sizeBytes: true, width: true, height: true, durationMs: true, waveform: true })
   .extend({ uri: z.string(), fileName: z.string() })
 export type LocalFile = z.infer<typeof localFileSchema>
 

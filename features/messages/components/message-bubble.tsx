@@ -86,6 +86,9 @@ function BubbleContent({ hasHeading, ...props }: MessageContentProps & { hasHead
       return <LocationContent {...props} />
     case 'contact':
       return <ContactCardContent {...props} />
+    case 'order':
+    case 'form_reply':
+      return <UnsupportedContent {...props} />
     // A note, an event and a reaction have no bubble, so they do not get here.
     case 'note':
     case 'event':

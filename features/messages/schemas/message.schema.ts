@@ -3,6 +3,7 @@ import * as z from 'zod'
 import { mediaSchema } from '@/features/media/schemas/media.schema'
 import { renderedTemplateSchema, templateParametersSchema } from '@/features/templates/schemas/template.schema'
 import {
+  booleanSchema,
   createArraySchema,
   createEnumSchema,
   createLenientArraySchema,
@@ -14,6 +15,9 @@ import {
   timestampSchema
 } from '@/lib/schemas'
 
+import { removeDeletedContent } from '../utils/message-edits'
+import { contactCardSchema, formReplySchema, orderSchema, referralSchema } from './content.schema'
+
 export const MAX_TEXT_LENGTH = 4096
 export const MAX_CAPTION_LENGTH = 1024
 
@@ -24,12 +28,17 @@ const messageTypeSchema = createEnumSchema([
   'location',
   'contact',
   'sticker',
+  'order',
+  'form_reply',
   'event',
   'unknown'
 ]).catch('unknown')
 export type MessageType = z.infer<typeof messageTypeSchema>
 
-const messageStatusSchema = createEnumSchema(['pending', 'sent', 'failed', 'delivered', 'read'])
+/** A voice note that the customer has played counts as read. */
+const messageStatusSchema = createEnumSchema(['pending', 'sent', 'failed', 'delivered', 'read', 'played']).transform(
+  (status) => (status === 'played' ? 'read' : status)
+)
 export type MessageStatus = z.infer<typeof messageStatusSchema>
 
 const directionSchema = createEnumSchema(['in', 'out'])
@@ -38,15 +47,19 @@ const errorCodeSchema = createNullableSchema(z.coerce.number()).catch(null)
 const reactionSchema = z.object({ direction: directionSchema, emoji: z.string().min(1) })
 export type Reaction = z.infer<typeof reactionSchema>
 
-/** The fields that a chat row needs of its last message. */
-export const messagePreviewSchema = z.object({
-  id: idSchema,
-  direction: directionSchema,
-  type: messageTypeSchema,
-  body: createNullableSchema(stringSchema),
-  status: messageStatusSchema.catch('sent'),
-  authorId: createNullableSchema(idSchema)
-})
+/** The fields that a chat row needs of its last message. Content that a site sends for a deleted one is discarded. */
+export const messagePreviewSchema = z
+  .object({
+    id: idSchema,
+    direction: directionSchema,
+    type: messageTypeSchema,
+    body: createNullableSchema(stringSchema),
+    status: messageStatusSchema.catch('sent'),
+    authorId: createNullableSchema(idSchema),
+    editedAt: createNullableSchema(timestampSchema).catch(null),
+    deletedAt: createNullableSchema(timestampSchema).catch(null)
+  })
+  .overwrite(removeDeletedContent)
 export type MessagePreview = z.infer<typeof messagePreviewSchema>
 
 export const quotedMessageSchema = messagePreviewSchema.extend({ media: createNullableSchema(mediaSchema).catch(null) })
@@ -55,9 +68,9 @@ export type QuotedMessage = z.infer<typeof quotedMessageSchema>
 const locationSchema = z.object({
   latitude: numberSchema,
   longitude: numberSchema,
-  name: createNullableSchema(z.string())
+  name: createNullableSchema(z.string()),
+  address: createNullableSchema(z.string()).catch(null)
 })
-const contactCardSchema = z.object({ name: createNullableSchema(z.string()), phone: createNullableSchema(z.string()) })
 
 export const mentionedUserIdsSchema = createArraySchema(idSchema).default([]).catch([])
 
@@ -86,9 +99,18 @@ export const messageSchema = quotedMessageSchema.extend({
   reactions: createLenientArraySchema(reactionSchema, { shouldReportDrops: false }).default([]).catch([]),
   template: createNullableSchema(renderedTemplateSchema).catch(null),
   location: createNullableSchema(locationSchema).catch(null),
-  contactCard: createNullableSchema(contactCardSchema).catch(null)
+  /** The only contact of a site that sends no `contactCards`. Read both with `getContactCards`. */
+  contactCard: createNullableSchema(contactCardSchema).catch(null),
+  contactCards: createLenientArraySchema(contactCardSchema, { shouldReportDrops: false }).default([]).catch([]),
+  order: createNullableSchema(orderSchema).catch(null),
+  formReply: createNullableSchema(formReplySchema).catch(null),
+  referral: createNullableSchema(referralSchema).catch(null),
+  isForwarded: booleanSchema.default(false).catch(false)
 })
 export type Message = z.infer<typeof messageSchema>
+
+/** The latest version of an edited or deleted message. A deleted one keeps `mediaId`, which identifies its download. */
+export type MessageEdit = Pick<Message, 'id' | 'body' | 'mediaId' | 'editedAt' | 'deletedAt'>
 
 export const messagePageSchema = createPageSchema(messageSchema).extend({
   previousCursor: createNullableSchema(idSchema)

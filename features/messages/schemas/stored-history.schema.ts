@@ -14,12 +14,21 @@ const rangeSchema = z.object({
   connectionId: z.string().nullable()
 })
 
+const editSchema = z.object({
+  id: z.string(),
+  body: z.string().nullable(),
+  mediaId: z.string().nullable(),
+  editedAt: z.string().nullable(),
+  deletedAt: z.string().nullable()
+})
+
 const historySchema = z.object({
   ranges: z.array(rangeSchema),
   lastRefresh: z
     .object({ syncedRevision: z.number(), connectionId: z.string().nullable(), newestMessageAt: z.string() })
     .nullable(),
-  earlyStatuses: z.array(statusUpdateSchema)
+  earlyStatuses: z.array(statusUpdateSchema),
+  edits: z.array(editSchema).default([])
 })
 
 /** Storage format 1 holds a plain list, with reactions as items of their own. It opens as one stale range. */

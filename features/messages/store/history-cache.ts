@@ -1,16 +1,22 @@
 import { matchQuery, queryOptions, type UseQueryOptions } from '@tanstack/react-query'
 
+import { createEmitter, type Subscribe } from '@/lib/async/emitter'
 import type { AccountClient } from '@/lib/network/account-client'
 import { ApiError } from '@/lib/network/api-error'
 
 import { messageKeys } from '../queries/keys'
-import { invalidateHistory, type ChatHistory } from '../utils/chat-history'
+import type { MessageEdit } from '../schemas/message.schema'
+import { findMessage, invalidateHistory, type ChatHistory } from '../utils/chat-history'
 import { createMessageRecords, trimHistory } from './message-records'
 
 /** How long a closed chat's history stays in memory. After that it is read from storage again. */
 const MEMORY_RETENTION_MS = 10_000
 
 type HistoryUpdate = (history: ChatHistory) => ChatHistory
+
+export interface ChatMessageEdit extends MessageEdit {
+  chatId: string
+}
 
 /** Holds one query entry per chat, and writes each change through to storage. */
 export interface HistoryCache {
@@ -33,12 +39,15 @@ export interface HistoryCache {
     request: Promise<Response>,
     applyResponse: (history: ChatHistory, response: Response) => ChatHistory
   ): Promise<Response>
+  /** Reports each edit or deletion when a history first learns of it, so that copies elsewhere can follow. */
+  onMessageEdited: Subscribe<ChatMessageEdit>
 }
 
 export function createHistoryCache(client: AccountClient, hasChat: (chatId: string) => boolean): HistoryCache {
   const { queryClient } = client
   const records = createMessageRecords(client.storage)
   const concurrentUpdatesByChatId = new Map<string, HistoryUpdate[]>()
+  const editEmitter = createEmitter<ChatMessageEdit>()
 
   // A refresh does not cover old pages, so a reopened chat fetches them again, with their edits and reactions.
   queryClient.getQueryCache().subscribe(({ type, query }) => {
@@ -74,6 +83,9 @@ export function createHistoryCache(client: AccountClient, hasChat: (chatId: stri
     if (!updatedHistory || updatedHistory === history) return
     queryClient.setQueryData(messageKeys.history(chatId), updatedHistory)
     if (hasChat(chatId)) records.writeHistory(chatId, updatedHistory)
+    for (const edit of updatedHistory.edits.filter((candidate) => !history.edits.includes(candidate))) {
+      editEmitter.emit({ ...edit, chatId, mediaId: edit.mediaId ?? findMessage(history, edit.id)?.mediaId ?? null })
+    }
   }
 
   function deleteChat(chatId: string): void {
@@ -86,6 +98,7 @@ export function createHistoryCache(client: AccountClient, hasChat: (chatId: stri
     deleteChat,
     getHistoryOptions,
     readHistory,
+    onMessageEdited: editEmitter.subscribe,
     restore: records.restoreIndex,
     readAllHistories: records.readAllHistories,
     updateHistory(chatId, update) {

@@ -7,8 +7,8 @@ import type { AccountClient } from '@/lib/network/account-client'
 import { createRequiredContext } from '@/lib/ui/required-context'
 
 import type { MessagePageParams } from '../api/messages.api'
-import type { Message, StatusUpdate } from '../schemas/message.schema'
-import { applyMessage, applyStatus, findMessage, listMessages } from '../utils/chat-history'
+import type { Message, MessageEdit, StatusUpdate } from '../schemas/message.schema'
+import { applyMessage, applyStatus, applyUpdate, findMessage, listMessages, recordEdits } from '../utils/chat-history'
 import { isHistoryStale, needsRefresh, type ChatState } from '../utils/history-freshness'
 import { createHistoryCache, type HistoryCache } from './history-cache'
 import { createHistoryFetcher } from './history-fetcher'
@@ -16,7 +16,7 @@ import { createHistoryFetcher } from './history-fetcher'
 /** The entry point for every message that reaches the phone. Screens, search and AI read what it holds. */
 export interface MessageStore extends Pick<
   HistoryCache,
-  'restore' | 'clear' | 'deleteChat' | 'deleteUncachedChats' | 'getHistoryOptions' | 'readHistory'
+  'restore' | 'clear' | 'deleteChat' | 'deleteUncachedChats' | 'getHistoryOptions' | 'readHistory' | 'onMessageEdited'
 > {
   /** Identifies the open socket connection; null while there is none. */
   connectionId: StoreApi<string | null>
@@ -25,6 +25,10 @@ export interface MessageStore extends Pick<
   /** Applies a `message.new` event. */
   receiveMessage(message: Message, chat: Pick<ChatState, 'lastMessageAt'>): Promise<void>
   receiveStatus(update: StatusUpdate): Promise<void>
+  /** Applies a `message.updated` event. */
+  receiveUpdate(message: Message): Promise<void>
+  /** Applies a push that reports a deletion, which carries only IDs. */
+  receiveDeletion(chatId: string, messageId: string): Promise<void>
   /** Adds a message from a response, such as an accepted reply or a search result, unless it is already loaded. */
   addMessage(message: Message): Promise<void>
   /** Fetches an open chat's newest messages, if `needsRefresh`. */
@@ -77,6 +81,7 @@ export function createMessageStore(
     deleteUncachedChats: histories.deleteUncachedChats,
     getHistoryOptions: histories.getHistoryOptions,
     readHistory: histories.readHistory,
+    onMessageEdited: histories.onMessageEdited,
     onMessagesAdded: additionEmitter.subscribe,
     setConnected: (isConnected) => connectionId.setState(isConnected ? createId() : null),
     async receiveMessage(message, { lastMessageAt }) {
@@ -86,6 +91,12 @@ export function createMessageStore(
       additionEmitter.emit([message])
     },
     receiveStatus: (update) => histories.updateHistory(update.chatId, (history) => applyStatus(history, update)),
+    receiveUpdate: (message) => histories.updateHistory(message.chatId, (history) => applyUpdate(history, message)),
+    receiveDeletion(chatId, messageId) {
+      const deletedAt = new Date(client.getSiteTimeMs()).toISOString()
+      const deletion: MessageEdit = { id: messageId, body: null, mediaId: null, editedAt: null, deletedAt }
+      return histories.updateHistory(chatId, (history) => recordEdits(history, [deletion]))
+    },
     async addMessage(message) {
       await histories.updateHistory(message.chatId, (history) =>
         findMessage(history, message.id) ? history : applyMessage(history, message, null)

@@ -1,7 +1,16 @@
 import type { MessagePageParams } from '../api/messages.api'
-import type { Message, MessagePage, StatusUpdate } from '../schemas/message.schema'
-import { mergeDeliveryStatus } from './merge-messages'
-import { createRange, getRangeEnd, getRangeStart, insertRange, splitRange, type MessageRange } from './message-ranges'
+import type { Message, MessageEdit, MessagePage, StatusUpdate } from '../schemas/message.schema'
+import { mergeCopies, mergeDeliveryStatus } from './merge-messages'
+import { applyEdits, findEdits, mergeEdits } from './message-edits'
+import {
+  createRange,
+  getRangeEnd,
+  getRangeStart,
+  insertRange,
+  splitRange,
+  type MessageRange,
+  type Neighbors
+} from './message-ranges'
 import { applyReaction } from './reactions'
 
 const MAX_EARLY_STATUS_COUNT = 50
@@ -14,6 +23,8 @@ export interface ChatHistory {
   lastRefresh: Refresh | null
   /** Status events whose message is not loaded. A status can overtake the event that carries its message. */
   earlyStatuses: StatusUpdate[]
+  /** The latest edits and deletions, also of messages that are not loaded. They correct each copy that arrives later. */
+  edits: MessageEdit[]
 }
 
 /** A completed fetch of the newest messages. Pages carry no revision, so the first two are from before its request. */
@@ -24,7 +35,7 @@ export interface Refresh {
   newestMessageAt: string
 }
 
-export const EMPTY_HISTORY: ChatHistory = { ranges: [], lastRefresh: null, earlyStatuses: [] }
+export const EMPTY_HISTORY: ChatHistory = { ranges: [], lastRefresh: null, earlyStatuses: [], edits: [] }
 
 /** Returns every loaded message, oldest first, regardless of gaps. */
 export function listMessages({ ranges }: ChatHistory): Message[] {
@@ -50,8 +61,30 @@ export function applyStatus(history: ChatHistory, update: StatusUpdate): ChatHis
   return { ...history, earlyStatuses: [...history.earlyStatuses, update].slice(-MAX_EARLY_STATUS_COUNT) }
 }
 
-function replaceRanges(history: ChatHistory, ranges: MessageRange[]): ChatHistory {
-  return history.earlyStatuses.reduce<ChatHistory>(applyStatus, { ...history, ranges, earlyStatuses: [] })
+/** Records `addedEdits`, and brings every loaded message and quote to its latest known version. */
+export function recordEdits(history: ChatHistory, addedEdits: MessageEdit[]): ChatHistory {
+  const edits = mergeEdits(history.edits, addedEdits)
+  if (edits.length === 0) return history
+  const editsById = new Map(edits.map((edit) => [edit.id, edit]))
+  const ranges = history.ranges.map((range) => ({
+    ...range,
+    messages: range.messages.map((message) => applyEdits(message, editsById))
+  }))
+  return { ...history, ranges, edits }
+}
+
+/** Applies a `message.updated` event. It adds no message, because it says nothing about that message's neighbors. */
+export function applyUpdate(history: ChatHistory, message: Message): ChatHistory {
+  const loadedCopy = findMessage(history, message.id)
+  const updatedHistory = loadedCopy ? replaceMessage(history, loadedCopy, mergeCopies(loadedCopy, message)) : history
+  return recordEdits(updatedHistory, findEdits([message]))
+}
+
+/** Inserts `addedRange`, and applies the statuses and edits that arrived before it. */
+function addRange(history: ChatHistory, addedRange: MessageRange, neighbors?: Neighbors): ChatHistory {
+  const ranges = insertRange(history.ranges, addedRange, neighbors)
+  const editedHistory = recordEdits({ ...history, ranges, earlyStatuses: [] }, findEdits(addedRange.messages))
+  return history.earlyStatuses.reduce(applyStatus, editedHistory)
 }
 
 /** Returns the range that `connectionId` has kept complete; undefined if there is none or `connectionId` is null. */
@@ -72,7 +105,7 @@ export function applyMessage(history: ChatHistory, message: Message, connectionI
 
   const { ranges } = history
   const liveRange = findLiveRange(history, connectionId)
-  if (!liveRange) return replaceRanges(history, insertRange(ranges, createRange([message], { connectionId })))
+  if (!liveRange) return addRange(history, createRange([message], { connectionId }))
   // A delayed event proves nothing about the messages between its own and the live range.
   if (message.createdAt < getRangeEnd(liveRange)) return applyMessage(history, message, null)
 
@@ -81,7 +114,7 @@ export function applyMessage(history: ChatHistory, message: Message, connectionI
     (range) => getRangeStart(range) > getRangeStart(liveRange) && getRangeEnd(range) < message.createdAt
   )
   const older = [liveRange, ...intermediateRanges]
-  return replaceRanges(history, insertRange(ranges, createRange([message], { connectionId }), { older }))
+  return addRange(history, createRange([message], { connectionId }), { older })
 }
 
 function convertPageToRange({ items, nextCursor, previousCursor }: MessagePage): MessageRange {
@@ -95,7 +128,7 @@ export function applyPage(history: ChatHistory, page: MessagePage, { cursor }: M
   const newer = history.ranges.filter((range) => range.olderCursor === cursor)
   // An empty page carries information only as the end of the older messages.
   if (page.items.length === 0 && newer.length === 0) return history
-  return replaceRanges(history, insertRange(history.ranges, convertPageToRange(page), { older, newer }))
+  return addRange(history, convertPageToRange(page), { older, newer })
 }
 
 /** Adds the newest page, and removes the messages of that period which the site no longer lists. */
@@ -109,7 +142,7 @@ export function applyNewestPage(history: ChatHistory, page: MessagePage, connect
       messages: range.messages.filter(({ id, createdAt }) => createdAt <= pageStart || pageIds.has(id))
     }))
     .filter((range) => range.messages.length > 0)
-  return replaceRanges(history, insertRange(retainedRanges, addedRange))
+  return addRange({ ...history, ranges: retainedRanges }, addedRange)
 }
 
 /**

@@ -3,6 +3,7 @@ import { replaceEqualDeep } from '@tanstack/react-query'
 import { compareTimestamps } from '@/lib/time/timestamps'
 
 import type { Message, MessageStatus } from '../schemas/message.schema'
+import { isNewerVersion } from './message-edits'
 
 /** Responses, echoes and status events arrive in any order, so the highest rank wins. */
 const STATUS_RANKS: Record<MessageStatus, number> = { pending: 0, sent: 1, failed: 2, delivered: 3, read: 4 }
@@ -22,14 +23,19 @@ export function mergeDeliveryStatus<State extends DeliveryState>(
   return { ...current, status: update.status, errorCode: update.errorCode }
 }
 
+/** Returns the content of `added`, unless it is an older version, with the higher status; `existing` if that is equal. */
+export function mergeCopies(existing: Message, added: Message): Message {
+  if (isNewerVersion(existing, added)) return mergeDeliveryStatus(existing, added)
+  return replaceEqualDeep(existing, mergeDeliveryStatus(added, existing))
+}
+
 export function compareByCreation(first: { createdAt: string }, second: { createdAt: string }): number {
   return compareTimestamps(first.createdAt, second.createdAt)
 }
 
 /**
- * Returns the union of two sorted lists, of which `addedMessages` is consecutive. A message in both has the content from
- * `addedMessages` and the higher status, and keeps its identity if nothing changed. `isAddedOlder` orders the two lists
- * where neither a timestamp nor a shared message does.
+ * Returns the union of two sorted lists, of which `addedMessages` is consecutive. `mergeCopies` combines a message that
+ * is in both. `isAddedOlder` orders the two lists where neither a timestamp nor a shared message does.
  */
 export function mergeMessages(existingMessages: Message[], addedMessages: Message[], isAddedOlder: boolean): Message[] {
   const addedById = new Map(addedMessages.map((message) => [message.id, message]))
@@ -46,7 +52,7 @@ export function mergeMessages(existingMessages: Message[], addedMessages: Messag
   for (const existing of existingMessages) {
     const added = addedById.get(existing.id)
     if (added) {
-      addedById.set(added.id, replaceEqualDeep(existing, mergeDeliveryStatus(added, existing)))
+      addedById.set(added.id, mergeCopies(existing, added))
       firstSharedIndex ??= messages.length
     } else {
       messages.push(existing)

@@ -11,6 +11,8 @@ const AUDIENCES: Record<MessageType, 'customer' | 'team'> = {
   location: 'customer',
   contact: 'customer',
   sticker: 'customer',
+  order: 'customer',
+  form_reply: 'customer',
   unknown: 'customer',
   note: 'team',
   event: 'team'

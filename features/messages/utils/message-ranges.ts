@@ -63,7 +63,7 @@ function compareRanges(first: MessageRange, second: MessageRange): number {
 }
 
 /** Ranges that are known to border an added range, although they share no message with it. */
-interface Neighbors {
+export interface Neighbors {
   older?: MessageRange[]
   newer?: MessageRange[]
 }

@@ -2,6 +2,7 @@ import { messageContentSchema, type Message } from '@/features/messages/schemas/
 import type { ChatHistory } from '@/features/messages/utils/chat-history'
 import type { ChatState } from '@/features/messages/utils/history-freshness'
 import { compareByCreation } from '@/features/messages/utils/merge-messages'
+import { EMPTY_CONTENT } from '@/features/messages/utils/message-edits'
 import { listHistoryItems, type MessageGap } from '@/features/messages/utils/message-gaps'
 import { applyReaction } from '@/features/messages/utils/reactions'
 import { getTimelineMessage, type TimelineMessage } from '@/features/messages/utils/timeline-message'
@@ -14,6 +15,7 @@ const RESEND_ID_PREFIX = 'resend-'
 export function convertEntryToMessage(entry: OutboxEntry, userId: string): TimelineMessage {
   const { id, content, preview, failureReason } = entry
   return {
+    ...EMPTY_CONTENT,
     id,
     key: id,
     clientMessageId: id,
@@ -37,8 +39,7 @@ export function convertEntryToMessage(entry: OutboxEntry, userId: string): Timel
     mentionedUserIds: content.mentionedUserIds ?? [],
     event: null,
     template: preview.template ?? null,
-    location: null,
-    contactCard: null
+    deletedAt: null
   }
 }
 

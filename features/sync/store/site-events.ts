@@ -35,6 +35,11 @@ export async function applySiteEvent(targets: EventTargets, eventName: string, p
       typing.stopTyping(chat.id, message.authorId)
       return messageStore.receiveMessage(message, chat)
     }
+    case 'message.updated': {
+      const { message, chat } = newMessageEventSchema.parse(payload)
+      chatCache.upsertChats([chat])
+      return messageStore.receiveUpdate(message)
+    }
     case 'message.status': {
       const update = statusUpdateSchema.parse(payload)
       chatCache.applyMessageStatus(update)
