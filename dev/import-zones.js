@@ -23,6 +23,7 @@ const FEATURES = [
   'notifications',
   'reminders',
   'chat-ai',
+  'chat-search',
   'composer',
   'template-form',
   'conversation',

@@ -10,6 +10,7 @@ const ROLES_BY_PERMISSION = {
   viewAutomations: ['admin', 'manager', 'agent'],
   viewAllChats: ['admin', 'manager'],
   assignChats: ['admin', 'manager'],
+  blockContacts: ['admin', 'manager'],
   deleteMedia: ['admin', 'manager'],
   editAutomations: ['admin', 'manager'],
   editSavedReplies: ['admin', 'manager'],

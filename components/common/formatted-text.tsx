@@ -8,6 +8,7 @@ import { mergeClassNames } from '@/lib/ui/class-names'
 import { ignoreDoubleTap } from '@/lib/ui/double-tap'
 
 import { Text, type TextProps, TextSpan } from '../ui/text'
+import { highlightMatches, useHighlightQuery } from './highlighted-text'
 import { openLink } from './open-link'
 
 const SPAN_STYLES: Record<SpanStyle, TextStyle> = {
@@ -37,6 +38,7 @@ export function FormattedText({
   ...textProps
 }: FormattedTextProps): ReactElement {
   const layoutDirection = useIsRtl() ? 'rtl' : 'ltr'
+  const highlightQuery = useHighlightQuery()
   const writingDirection = getTextDirection(text)
   // React Native aligns `text-right` to the layout's end edge.
   const alignmentClassName = writingDirection !== layoutDirection && 'text-right'
@@ -48,7 +50,7 @@ export function FormattedText({
       style={[{ writingDirection }, style]}
     >
       {parseFormattedText(text).map(({ text: spanText, styles, url }, index) => {
-        const content = renderText ? renderText(spanText) : spanText
+        const content = highlightMatches(spanText, highlightQuery, renderText)
         const spanStyles = styles.map((spanStyle) => SPAN_STYLES[spanStyle])
         if (url !== undefined) {
           return (

@@ -1,10 +1,17 @@
-import { Fragment, type ReactElement, type ReactNode } from 'react'
+import { createContext, Fragment, type ReactElement, type ReactNode, useContext } from 'react'
 
 import { useIsRtl } from '@/hooks/use-is-rtl'
 import { isolateHandle } from '@/i18n/bidi'
-import { findMatchRanges, type SearchQuery } from '@/lib/text/text-search'
+import { EMPTY_QUERY, findMatchRanges, type SearchQuery } from '@/lib/text/text-search'
 
 import { Text, TextSpan, type TextProps } from '../ui/text'
+
+/** The query whose matches the messages below this context highlight. */
+export const HighlightQueryContext = createContext(EMPTY_QUERY)
+
+export function useHighlightQuery(): SearchQuery {
+  return useContext(HighlightQueryContext)
+}
 
 interface HighlightedTextProps extends Omit<TextProps, 'children'> {
   text: string
@@ -27,21 +34,35 @@ function tintPlaceholders(text: string, pattern: RegExp | undefined): ReactNode 
   )
 }
 
-export function HighlightedText({ text, query, placeholderPattern, ...textProps }: HighlightedTextProps): ReactElement {
-  const displayText = useIsRtl() ? isolateHandle(text) : text
-  const ranges = findMatchRanges(displayText, query)
+/** Marks the matches of `query` in `text`. `renderText` renders the parts between them. */
+export function highlightMatches(
+  text: string,
+  query: SearchQuery,
+  renderText: (text: string) => ReactNode = (part) => part
+): ReactNode {
+  const ranges = findMatchRanges(text, query)
+  if (ranges.length === 0) return renderText(text)
 
   return (
-    <Text {...textProps}>
+    <>
       {ranges.map(({ start, end }, index) => (
         <Fragment key={start}>
-          {tintPlaceholders(displayText.slice(ranges[index - 1]?.end ?? 0, start), placeholderPattern)}
+          {renderText(text.slice(ranges[index - 1]?.end ?? 0, start))}
           <TextSpan color='text' className='rounded bg-search-match'>
-            {displayText.slice(start, end)}
+            {text.slice(start, end)}
           </TextSpan>
         </Fragment>
       ))}
-      {tintPlaceholders(displayText.slice(ranges.at(-1)?.end ?? 0), placeholderPattern)}
+      {renderText(text.slice(ranges.at(-1)?.end))}
+    </>
+  )
+}
+
+export function HighlightedText({ text, query, placeholderPattern, ...textProps }: HighlightedTextProps): ReactElement {
+  const displayText = useIsRtl() ? isolateHandle(text) : text
+  return (
+    <Text {...textProps}>
+      {highlightMatches(displayText, query, (part) => tintPlaceholders(part, placeholderPattern))}
     </Text>
   )
 }

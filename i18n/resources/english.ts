@@ -3,10 +3,12 @@ import activityLog from '@/features/activity-log/i18n/locales/en.json'
 import ai from '@/features/ai/i18n/locales/en.json'
 import automations from '@/features/automations/i18n/locales/en.json'
 import businessProfile from '@/features/business-profile/i18n/locales/en.json'
+import chatSearch from '@/features/chat-search/i18n/locales/en.json'
 import chats from '@/features/chats/i18n/locales/en.json'
 import composer from '@/features/composer/i18n/locales/en.json'
 import connection from '@/features/connection/i18n/locales/en.json'
 import contactDirectory from '@/features/contact-directory/i18n/locales/en.json'
+import contacts from '@/features/contacts/i18n/locales/en.json'
 import conversation from '@/features/conversation/i18n/locales/en.json'
 import inbox from '@/features/inbox/i18n/locales/en.json'
 import insights from '@/features/insights/i18n/locales/en.json'
@@ -31,10 +33,12 @@ export const englishResources = {
   ai,
   automations,
   'business-profile': businessProfile,
+  'chat-search': chatSearch,
   chats,
   composer,
   connection,
   'contact-directory': contactDirectory,
+  contacts,
   conversation,
   inbox,
   insights,

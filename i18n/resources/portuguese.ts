@@ -3,10 +3,12 @@ import activityLog from '@/features/activity-log/i18n/locales/pt-BR.json'
 import ai from '@/features/ai/i18n/locales/pt-BR.json'
 import automations from '@/features/automations/i18n/locales/pt-BR.json'
 import businessProfile from '@/features/business-profile/i18n/locales/pt-BR.json'
+import chatSearch from '@/features/chat-search/i18n/locales/pt-BR.json'
 import chats from '@/features/chats/i18n/locales/pt-BR.json'
 import composer from '@/features/composer/i18n/locales/pt-BR.json'
 import connection from '@/features/connection/i18n/locales/pt-BR.json'
 import contactDirectory from '@/features/contact-directory/i18n/locales/pt-BR.json'
+import contacts from '@/features/contacts/i18n/locales/pt-BR.json'
 import conversation from '@/features/conversation/i18n/locales/pt-BR.json'
 import inbox from '@/features/inbox/i18n/locales/pt-BR.json'
 import insights from '@/features/insights/i18n/locales/pt-BR.json'
@@ -31,10 +33,12 @@ export const portugueseResources = {
   ai,
   automations,
   'business-profile': businessProfile,
+  'chat-search': chatSearch,
   chats,
   composer,
   connection,
   'contact-directory': contactDirectory,
+  contacts,
   conversation,
   inbox,
   insights,

@@ -8,7 +8,17 @@ import { type Template, templateSchema } from '@/features/templates/schemas/temp
 type MessageFields = Pick<Message, 'id' | 'chatId' | 'direction' | 'createdAt'> & Partial<Message>
 
 export function createContactRecord(fields: Pick<Contact, 'id'> & Partial<Contact>): Contact {
-  return { name: null, phone: null, username: null, lastChatId: null, ...fields }
+  return {
+    name: null,
+    phone: null,
+    username: null,
+    lastChatId: null,
+    note: null,
+    createdAt: null,
+    isBlocked: false,
+    isMarketingOptedOut: false,
+    ...fields
+  }
 }
 
 export function createChatRecord(id: string, contact: Contact, revision: number, createdAt: string): Chat {

@@ -6,6 +6,6 @@ export const CHAT_FILTER_PREDICATES: Record<ChatFilter, (chat: Chat, userId: str
   mine: (chat, userId) => chat.assigneeId === userId,
   follow_ups: (chat) => chat.followUpAt !== null,
   open: (chat) => chat.status === 'open',
-  needs_reply: (chat) => chat.needsReply && chat.status === 'open',
+  needs_reply: (chat) => chat.needsReply && chat.status === 'open' && !chat.contact.isBlocked,
   unassigned: (chat) => chat.assigneeId === null && chat.status === 'open'
 }

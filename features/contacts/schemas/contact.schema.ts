@@ -1,6 +1,14 @@
 import * as z from 'zod'
 
-import { createNullableSchema, createPageSchema, idSchema } from '@/lib/schemas'
+import {
+  booleanSchema,
+  createNullableSchema,
+  createPageSchema,
+  idSchema,
+  stringSchema,
+  timestampSchema
+} from '@/lib/schemas'
+import { countCharacters } from '@/lib/text/text-length'
 
 export const contactSchema = z.object({
   id: idSchema,
@@ -8,7 +16,12 @@ export const contactSchema = z.object({
   /** E.164. Null only for a contact that has a `username`. */
   phone: createNullableSchema(z.string()),
   username: createNullableSchema(z.string()),
-  lastChatId: createNullableSchema(idSchema)
+  lastChatId: createNullableSchema(idSchema),
+  /** Shared by the team, and never sent to the customer. */
+  note: createNullableSchema(stringSchema).catch(null),
+  createdAt: createNullableSchema(timestampSchema).catch(null),
+  isBlocked: booleanSchema.default(false).catch(false),
+  isMarketingOptedOut: booleanSchema.default(false).catch(false)
 })
 export type Contact = z.infer<typeof contactSchema>
 
@@ -27,12 +40,26 @@ export const contactNameSchema = z
   .max(MAX_CONTACT_NAME_LENGTH)
   .transform((name) => name || null)
 
-/** The body of `PATCH /contacts/:id`. */
-export const contactPatchSchema = z.object({ name: contactNameSchema.nullable() })
+export const MAX_CONTACT_NOTE_LENGTH = 1000
+
+/** A blank note parses as null. */
+export const contactNoteSchema = z
+  .string()
+  .trim()
+  .refine(
+    (note) => countCharacters(note) <= MAX_CONTACT_NOTE_LENGTH,
+    `Expected at most ${MAX_CONTACT_NOTE_LENGTH} characters`
+  )
+  .transform((note) => note || null)
+
+/** The body of `PATCH /contacts/:id`. `note` needs the capability `contact_details`, and `isBlocked` needs `blocking`. */
+export const contactPatchSchema = z
+  .object({ name: contactNameSchema.nullable(), note: contactNoteSchema.nullable(), isBlocked: z.boolean() })
+  .partial()
 export type ContactPatch = z.infer<typeof contactPatchSchema>
 
 /** The body of `POST /contacts`. */
-export const newContactSchema = contactPatchSchema.extend({ phone: z.e164() })
+export const newContactSchema = z.object({ name: contactNameSchema.nullable(), phone: z.e164() })
 export type NewContact = z.infer<typeof newContactSchema>
 
 /** The `code` of the 409 response to `POST /contacts` when a contact already has the phone number. */

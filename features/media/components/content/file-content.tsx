@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { HighlightedText, useHighlightQuery } from '@/components/common/highlighted-text'
 import { Icon } from '@/components/ui/icon'
 import { Pressable } from '@/components/ui/pressable'
 import { Text } from '@/components/ui/text'
@@ -19,6 +20,7 @@ import { DeletedContent } from './deleted-content'
 export function FileContent({ source, direction, upload, onLongPress }: ContentProps): ReactElement {
   const { t } = useTranslation('media')
   const { formatByteSize } = useFormatter()
+  const highlightQuery = useHighlightQuery()
   const { openFile, cancelDownload, progress, error } = useOpenFile(source)
   if (isApiError(error, 'not_found')) return <DeletedContent type='file' direction={direction} />
 
@@ -42,9 +44,7 @@ export function FileContent({ source, direction, upload, onLongPress }: ContentP
           <Icon name='document-text' color='onFill' />
         </View>
         <View className='shrink grow pe-1 ps-2.5'>
-          <Text variant='heading' numberOfLines={2}>
-            {fileName}
-          </Text>
+          <HighlightedText text={fileName} query={highlightQuery} variant='heading' numberOfLines={2} />
           <Text variant='caption' color='bubbleMetadata' className='font-normal'>
             {t('file.details', { format, size: formatByteSize(source.sizeBytes) })}
           </Text>
