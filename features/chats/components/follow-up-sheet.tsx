@@ -7,16 +7,13 @@ import { View } from 'react-native'
 import { DueTimeChooser } from '@/components/common/due-time-chooser'
 import { Button } from '@/components/ui/button'
 import { Sheet } from '@/components/ui/sheet'
-import { showToast } from '@/components/ui/toast'
 import { useClock } from '@/hooks/use-clock'
-import { useFormatter } from '@/hooks/use-formatter'
-import { reportError } from '@/lib/error-reporter'
 
+import { useChatTriage } from '../hooks/use-chat-triage'
 import type { Chat } from '../schemas/chat.schema'
-import { useChatActions } from '../store/chat-actions'
 
 interface FollowUpFormProps {
-  chat: Pick<Chat, 'id' | 'followUpAt'>
+  chat: Chat
   onClose: () => void
 }
 
@@ -27,23 +24,14 @@ function getInitialTime(followUpAt: string | null): Date {
 }
 
 function FollowUpForm({ chat, onClose }: FollowUpFormProps): ReactElement {
-  const { t } = useTranslation(['chats', 'common'])
-  const { formatDateTime } = useFormatter()
-  const actions = useChatActions()
+  const { t } = useTranslation('chats')
+  const triageChats = useChatTriage()
   const [time, setTime] = useState(() => getInitialTime(chat.followUpAt))
   const isPast = useClock((nowMs) => time.getTime() <= nowMs)
 
-  function restoreFollowUp(): void {
-    actions.updateChat(chat.id, { followUpAt: chat.followUpAt }).catch(reportError)
-  }
-
   function saveFollowUp(followUpAt: string | null): void {
     onClose()
-    const message = followUpAt
-      ? t('followUp.saved', { time: formatDateTime(followUpAt, new Date()) })
-      : t('followUp.cleared')
-    const action = { label: t('common:actions.undo'), onPress: restoreFollowUp }
-    actions.updateChat(chat.id, { followUpAt }).then(() => showToast({ message, action }), reportError)
+    void triageChats([chat], { type: 'setFollowUp', followUpAt })
   }
 
   return (
