@@ -27,7 +27,12 @@ export function AwayEndSheet({ awayUntil, onSelect, onClose }: AwayEndSheetProps
   return (
     <Sheet isOpen title={t('availability.until')} onClose={onClose}>
       <View className='gap-3 px-4 pt-1'>
-        <DueTimeChooser value={time} onChange={setTime} error={isPast ? t('availability.pastTime') : undefined} />
+        <DueTimeChooser
+          value={time}
+          onChange={setTime}
+          onSelectPreset={(date) => selectEnd(date.toISOString())}
+          error={isPast ? t('availability.pastTime') : undefined}
+        />
         <Button
           label={t('common:actions.save')}
           isDisabled={isPast}

@@ -47,3 +47,9 @@ it.each([
 ])('has no form values for a rule with %j', (changes) => {
   expect(getAutomationFormValues({ ...RULE, ...changes })).toBeNull()
 })
+
+it('saves a first-reply rule with its own action, whichever action was chosen before', () => {
+  const values = { ...getAutomationFormValues(RULE), trigger: 'first_reply' }
+
+  expect(automationFormSchema.parse(values)).toMatchObject({ action: 'assign_to_author', actionValue: null })
+})

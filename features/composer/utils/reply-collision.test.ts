@@ -46,3 +46,7 @@ it.each([
 ] as const)('ignores %s', (_description, fields) => {
   expect(findCollidingReply([question, { ...teammateReply, ...fields }], criteria)).toBeNull()
 })
+
+it('ignores an event line that names its actor as the author', () => {
+  expect(findCollidingReply([question, { ...teammateReply, type: 'event' }], criteria)).toBeNull()
+})
