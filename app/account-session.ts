@@ -10,6 +10,7 @@ import { chatKeys } from '@/features/chats/queries/keys'
 import { createChatActions, type ChatActions } from '@/features/chats/store/chat-actions'
 import { createChatCache, type ChatCache } from '@/features/chats/store/chat-cache'
 import { watchChatCounts } from '@/features/chats/store/count-watcher'
+import { createStoredFilter, type StoredFilter } from '@/features/inbox/store/stored-filter'
 import { removeChatFiles } from '@/features/media/queries/remove-chat-files'
 import { createAccountFiles, type AccountFiles } from '@/features/media/store/account-files'
 import { messageKeys } from '@/features/messages/queries/keys'
@@ -20,6 +21,7 @@ import {
 } from '@/features/notifications/store/account-notifications'
 import type { Presenter } from '@/features/notifications/store/presenter'
 import { createOutbox, type Outbox } from '@/features/outbox/store/outbox'
+import { createQueue, type Queue } from '@/features/queue/store/queue'
 import { createReminderStore, type ReminderStore } from '@/features/reminders/store/reminder-store'
 import { createSync, type Sync } from '@/features/sync/store/sync'
 import { createCoalescedTask } from '@/lib/async/task-queue'
@@ -48,6 +50,8 @@ export interface AccountSession {
   messageStore: MessageStore
   outbox: Outbox
   sync: Sync
+  queue: Queue
+  storedFilter: StoredFilter
   aiStore: AiStore
   reminders: ReminderStore
   notifications: AccountNotifications
@@ -90,6 +94,8 @@ export function createAccountSession(
   const outbox = createOutbox(client, files, messageStore)
   const { readMarks } = chatActions
   const sync = createSync({ client, chatCache, messageStore, outbox, readMarks, refreshRole })
+  const queue = createQueue({ client, chatCache, chatActions, outbox, sync })
+  const storedFilter = createStoredFilter(client.storage)
   const aiStore = createAiStore(client)
   const reminders = createReminderStore(client, chatCache)
   const notifications = createAccountNotifications({
@@ -149,6 +155,8 @@ export function createAccountSession(
     outbox,
     aiStore,
     sync,
+    queue,
+    storedFilter,
     reminders,
     notifications,
     resetCache,
@@ -161,6 +169,8 @@ export function createAccountSession(
         client.queryPersister.restoreQueries(),
         chatCache.restore(),
         messageStore.restore(),
+        queue.closes.restore(),
+        storedFilter.restore(),
         reminders.restore(),
         notifications.restore()
       ])
@@ -171,6 +181,7 @@ export function createAccountSession(
         pullMissedChanges: sync.pullMissedChanges,
         onUnreadCount: (unreadCount) => accountStore.setUnreadCount(account.id, unreadCount)
       })
+      queue.closes.start()
       sync.pollWhileInactive()
     },
     async deleteData(scope) {

@@ -22,6 +22,7 @@ const FEATURES = [
   'sync',
   'notifications',
   'reminders',
+  'queue',
   'chat-ai',
   'chat-search',
   'composer',

@@ -14,6 +14,7 @@ import { ChatScreen } from '@/features/conversation/screens/chat-screen'
 import { InsightsScreen } from '@/features/insights/screens/insights-screen'
 import { MediaLibraryScreen } from '@/features/media/screens/media-library-screen'
 import { NotificationSettingsScreen } from '@/features/notifications/screens/notification-settings-screen'
+import { useCloseNotices } from '@/features/queue/hooks/use-close-notices'
 import { ReminderFormScreen } from '@/features/reminders/screens/reminder-form-screen'
 import { RemindersScreen } from '@/features/reminders/screens/reminders-screen'
 import { SavedRepliesScreen } from '@/features/saved-replies/screens/saved-replies-screen'
@@ -35,6 +36,7 @@ const EDGE_BACK_SWIPE = { fullScreenGestureEnabled: false }
 export function AccountNavigator(): ReactElement {
   const { role, pausedAt } = useActiveAccount()
   useOfflinePrefetch()
+  useCloseNotices()
 
   return (
     <Stack.Navigator initialRouteName={pausedAt ? 'Paused' : 'Tabs'} screenOptions={{ headerShown: false }}>

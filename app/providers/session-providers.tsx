@@ -5,8 +5,10 @@ import { AccountClientContext } from '@/context/account-client-context'
 import { AiStoreContext } from '@/features/ai/store/ai-store'
 import { ChatActionsContext } from '@/features/chats/store/chat-actions'
 import { ChatCacheContext } from '@/features/chats/store/chat-cache'
+import { StoredFilterContext } from '@/features/inbox/store/stored-filter'
 import { MessageStoreContext } from '@/features/messages/store/message-store'
 import { OutboxContext } from '@/features/outbox/hooks/use-outbox'
+import { QueueContext } from '@/features/queue/store/queue'
 import { ReminderStoreContext } from '@/features/reminders/store/reminder-store'
 import { SyncContext } from '@/features/sync/hooks/use-sync'
 
@@ -28,7 +30,11 @@ export function SessionProviders({
               <OutboxContext value={session.outbox}>
                 <SyncContext value={session.sync}>
                   <AiStoreContext value={session.aiStore}>
-                    <ReminderStoreContext value={session.reminders}>{children}</ReminderStoreContext>
+                    <ReminderStoreContext value={session.reminders}>
+                      <QueueContext value={session.queue}>
+                        <StoredFilterContext value={session.storedFilter}>{children}</StoredFilterContext>
+                      </QueueContext>
+                    </ReminderStoreContext>
                   </AiStoreContext>
                 </SyncContext>
               </OutboxContext>

@@ -9,24 +9,34 @@ import { Text } from './text'
 interface CountBadgeProps {
   count: number
   accessibilityLabel?: string
+  /** White with a blue number, for a blue or dark background. */
+  isInverted?: boolean
+  textVariant?: 'caption' | 'footnote'
   className?: string
 }
 
 /** Renders nothing when `count` is 0. */
-export function CountBadge({ count, accessibilityLabel, className }: CountBadgeProps): ReactElement | null {
+export function CountBadge({
+  count,
+  accessibilityLabel,
+  isInverted = false,
+  textVariant = 'caption',
+  className
+}: CountBadgeProps): ReactElement | null {
   const { formatBadgeCount } = useFormatter()
   if (count <= 0) return null
 
   return (
     <View
       className={mergeClassNames(
-        'min-h-5 min-w-5 items-center justify-center rounded-full bg-action-fill px-1.5',
+        'min-h-5 min-w-5 items-center justify-center rounded-full px-1.5',
+        isInverted ? 'bg-on-fill' : 'bg-action-fill',
         className
       )}
     >
       <Text
-        variant='caption'
-        color='onFill'
+        variant={textVariant}
+        color={isInverted ? 'actionFill' : 'onFill'}
         numberOfLines={1}
         aria-label={accessibilityLabel}
         className='font-semibold'

@@ -16,6 +16,7 @@ import media from '@/features/media/i18n/locales/pt-BR.json'
 import messages from '@/features/messages/i18n/locales/pt-BR.json'
 import notifications from '@/features/notifications/i18n/locales/pt-BR.json'
 import outbox from '@/features/outbox/i18n/locales/pt-BR.json'
+import queue from '@/features/queue/i18n/locales/pt-BR.json'
 import reminders from '@/features/reminders/i18n/locales/pt-BR.json'
 import savedReplies from '@/features/saved-replies/i18n/locales/pt-BR.json'
 import search from '@/features/search/i18n/locales/pt-BR.json'
@@ -46,6 +47,7 @@ export const portugueseResources = {
   messages,
   notifications,
   outbox,
+  queue,
   reminders,
   'saved-replies': savedReplies,
   search,

@@ -28,15 +28,15 @@ function shouldPrefetchNextPage(filter: ChatFilter, oldestMessageAt: string | nu
   return filter === 'follow_ups'
 }
 
-/** Pages a filter's chats into the chat cache. */
-export function useChatPaging(params: ChatListParams): ChatPaging {
+/** Pages a filter's chats into the chat cache. It requests nothing unless `isEnabled`. */
+export function useChatPaging(params: ChatListParams, isEnabled: boolean = true): ChatPaging {
   const client = useAccountClient()
-  const options = getChatPagingOptions(client, useChatCache(), params)
+  const options = { ...getChatPagingOptions(client, useChatCache(), params), enabled: isEnabled }
   const { data, error, isPending, isFetching, hasNextPage, fetchNextPage } = useInfiniteQuery(options)
   const lastPage = data?.pages.at(-1)
   const needsNextPage =
     hasNextPage && shouldPrefetchNextPage(params.filter, lastPage?.oldestMessageAt ?? null, client.getSiteTimeMs())
-  const shouldFetchNextPage = needsNextPage && !isFetching && error === null
+  const shouldFetchNextPage = isEnabled && needsNextPage && !isFetching && error === null
 
   // `lastPage` is a dependency because a fast response can arrive before `isFetching` has rendered.
   useEffect(() => {
@@ -50,7 +50,7 @@ export function useChatPaging(params: ChatListParams): ChatPaging {
     isPending,
     error,
     hasMore: hasNextPage,
-    isIncomplete: lastPage === undefined || needsNextPage,
+    isIncomplete: isEnabled && (lastPage === undefined || needsNextPage),
     loadMore: () => void fetchNextPage({ cancelRefetch: false })
   }
 }

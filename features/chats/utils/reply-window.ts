@@ -1,5 +1,9 @@
 import { millisecondsInHour } from 'date-fns/constants'
 
+import { compareTimestamps } from '@/lib/time/timestamps'
+
+import type { Chat } from '../schemas/chat.schema'
+
 export const REPLY_WINDOW_MS = 24 * millisecondsInHour
 const WARNING_THRESHOLD_MS = millisecondsInHour
 
@@ -15,4 +19,12 @@ export function getRemainingWindowMs(lastInboundAt: string | null, siteTimeMs: n
 export function getReplyWindowState(remainingMs: number): ReplyWindowState {
   if (remainingMs === 0) return 'expired'
   return remainingMs < WARNING_THRESHOLD_MS ? 'expiring' : 'open'
+}
+
+/** Puts the least window time first. Expired chats follow in their given order, since they can no longer be missed. */
+export function sortByWindowTime(chats: Chat[], siteTimeMs: number): Chat[] {
+  const openChats = chats.filter((chat) => getRemainingWindowMs(chat.lastInboundAt, siteTimeMs) > 0)
+  const expiredChats = chats.filter((chat) => getRemainingWindowMs(chat.lastInboundAt, siteTimeMs) === 0)
+  openChats.sort((first, second) => compareTimestamps(first.lastInboundAt ?? '', second.lastInboundAt ?? ''))
+  return [...openChats, ...expiredChats]
 }

@@ -1,15 +1,10 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useSyncExternalStore } from 'react'
-import { AppState } from 'react-native'
 
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener)
-  return () => subscription.remove()
-}
+import { useIsAppActive } from '@/hooks/use-is-app-active'
 
 /** Whether the calling screen is the focused route and the app is in the foreground. */
 export function useIsOnScreen(): boolean {
   const isFocused = useIsFocused()
-  const isAppActive = useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'active')
+  const isAppActive = useIsAppActive()
   return isFocused && isAppActive
 }

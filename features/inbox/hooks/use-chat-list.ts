@@ -7,9 +7,10 @@ import { useClockOffsetMs } from '@/features/chats/hooks/use-reply-window'
 import { useChatPaging, type ChatPaging } from '@/features/chats/queries/use-chat-paging'
 import { useCachedChats } from '@/features/chats/queries/use-queries'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
+import { sortByWindowTime } from '@/features/chats/utils/reply-window'
 import { useClock } from '@/hooks/use-clock'
 
-import { filterChats, sortByWindowTime } from '../utils/chat-list'
+import { filterChats } from '../utils/chat-list'
 import { useTopicClassification } from './use-topic-classification'
 
 export function useChatList(params: ChatListParams): { chats: Chat[]; paging: ChatPaging } {

@@ -1,8 +1,6 @@
 import type { ChatListParams } from '@/features/chats/api/chats.api'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { CHAT_FILTER_PREDICATES } from '@/features/chats/utils/chat-filters'
-import { getRemainingWindowMs } from '@/features/chats/utils/reply-window'
-import { compareTimestamps } from '@/lib/time/timestamps'
 import type { Topic } from '@/types/topic'
 
 export interface ChatListCriteria extends ChatListParams {
@@ -26,14 +24,6 @@ export function filterChats(
       (topic === null || (chat.topic ?? aiTopics[chat.id]) === topic) &&
       (oldestLoadedMessageAt === null || chat.lastMessageAt >= oldestLoadedMessageAt)
   )
-}
-
-/** Puts the least window time first. Expired chats follow in their given order, since they can no longer be missed. */
-export function sortByWindowTime(chats: Chat[], siteTimeMs: number): Chat[] {
-  const openChats = chats.filter((chat) => getRemainingWindowMs(chat.lastInboundAt, siteTimeMs) > 0)
-  const expiredChats = chats.filter((chat) => getRemainingWindowMs(chat.lastInboundAt, siteTimeMs) === 0)
-  openChats.sort((first, second) => compareTimestamps(first.lastInboundAt ?? '', second.lastInboundAt ?? ''))
-  return [...openChats, ...expiredChats]
 }
 
 /** Adds the chats that only the on-device model has labelled to the site's count of each topic. */

@@ -1,0 +1,27 @@
+import { createStore, type StoreApi } from 'zustand/vanilla'
+
+import { createRequiredContext } from '@/lib/ui/required-context'
+
+import { createDeferredCloses, type DeferredCloseDependencies, type DeferredCloses } from './deferred-closes'
+
+/** The state of one account's queue. The queued chats themselves are derived from the chat cache. */
+export interface Queue {
+  closes: DeferredCloses
+  /** The chats that the user has passed since they were last on Chats, in that order. */
+  skippedChatIds: StoreApi<string[]>
+  skipChat(chatId: string): void
+  clearSkippedChats(): void
+}
+
+export const [QueueContext, useQueue] = createRequiredContext<Queue>('Queue')
+
+export function createQueue(dependencies: DeferredCloseDependencies): Queue {
+  const skippedChatIds = createStore<string[]>(() => [])
+
+  return {
+    skippedChatIds,
+    closes: createDeferredCloses(dependencies),
+    skipChat: (chatId) => skippedChatIds.setState((ids) => [...ids.filter((id) => id !== chatId), chatId], true),
+    clearSkippedChats: () => skippedChatIds.setState(skippedChatIds.getInitialState(), true)
+  }
+}
