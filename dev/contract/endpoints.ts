@@ -20,7 +20,7 @@ import {
 import { insightsSchema } from '@/features/insights/schemas/insights.schema'
 import { mediaPageSchema, mediaSchema } from '@/features/media/schemas/media.schema'
 import { messagePageSchema, messageSchema, sendMessageRequestSchema } from '@/features/messages/schemas/message.schema'
-import { savedReplySchema } from '@/features/saved-replies/schemas/saved-reply.schema'
+import { savedReplyInputSchema, savedReplySchema } from '@/features/saved-replies/schemas/saved-reply.schema'
 import { searchResultsSchema } from '@/features/search/schemas/search.schema'
 import { templateSchema } from '@/features/templates/schemas/template.schema'
 import type { Capability } from '@/lib/network/site-profile'
@@ -55,7 +55,6 @@ export interface Endpoint {
   isPublic?: true
 }
 
-const savedReplyInputSchema = savedReplySchema.omit({ id: true })
 const automationInputSchema = automationSchema.omit({ id: true })
 
 /** Every request of the site API. Run `npm run build:openapi` after a change to it or to one of its schemas. */

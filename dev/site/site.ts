@@ -10,12 +10,14 @@ import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import type { Metrics } from '@/features/insights/schemas/insights.schema'
 import type { Media } from '@/features/media/schemas/media.schema'
 import type { Message } from '@/features/messages/schemas/message.schema'
-import type { SavedReply } from '@/features/saved-replies/schemas/saved-reply.schema'
+import type { SavedReplyInput } from '@/features/saved-replies/schemas/saved-reply.schema'
 import type { Template } from '@/features/templates/schemas/template.schema'
 import type { Capability } from '@/lib/network/site-profile'
 
 import type { Fault } from './control/control.schema'
 import type { SiteFixture } from './fixtures/site-fixture'
+
+export type StoredSavedReply = SavedReplyInput & { id: string }
 
 export interface Device {
   token: string
@@ -54,7 +56,7 @@ export interface SiteState {
   messagesByMediaId: Map<string, Message[]>
   mediaFiles: Map<string, MediaFile>
   templates: Map<string, Template>
-  savedReplies: Map<string, SavedReply>
+  savedReplies: Map<string, StoredSavedReply>
   automations: Map<string, Automation>
   /** Newest first. */
   activityEvents: ActivityEvent[]

@@ -10,9 +10,9 @@ import { encodePath } from './url-path'
 type SharedRecord<Fields> = Fields & { id: string }
 
 /** A list on the site that several teammates edit, with `GET`, `POST`, `PATCH /:id` and `DELETE /:id`. */
-export interface RecordEndpoint<Fields> {
+export interface RecordEndpoint<Fields, Item extends SharedRecord<Fields> = SharedRecord<Fields>> {
   path: string
-  schema: z.ZodType<SharedRecord<Fields>>
+  schema: z.ZodType<Item>
   /** Groups of fields that are valid only together, so a change to one sends its whole group. */
   fieldGroups?: (keyof Fields)[][]
 }
@@ -36,25 +36,22 @@ export async function deleteRecord(client: AccountClient, path: string, id: stri
  * Returns the save function of one form. It sends only the changed fields, and creates the record anew if it has been
  * deleted. However often it is retried, it creates one record. `existingRecords` is the list when the form opened.
  */
-export function createRecordSaver<Fields extends object>(
+export function createRecordSaver<Fields extends object, Item extends SharedRecord<Fields>>(
   client: AccountClient,
-  { path, schema, fieldGroups = [] }: RecordEndpoint<Fields>,
+  { path, schema, fieldGroups = [] }: RecordEndpoint<Fields, Item>,
   existingRecords: { id: string }[] = []
-): (edit: RecordEdit<Fields>) => Promise<SharedRecord<Fields>> {
+): (edit: RecordEdit<Fields>) => Promise<Item> {
   const clientRequestId = createId()
   const existingIds = new Set(existingRecords.map(({ id }) => id))
   /** The fields of each `POST` that the site may have applied. */
   const postedFields = new Set<Fields>()
 
-  function fetchRecords(): Promise<SharedRecord<Fields>[]> {
+  function fetchRecords(): Promise<Item[]> {
     return fetchAllPages(client, { path, itemSchema: schema })
   }
 
   /** Resolves to undefined if the record has been deleted. */
-  async function updateRecord(
-    original: SharedRecord<Fields>,
-    edited: Fields
-  ): Promise<SharedRecord<Fields> | undefined> {
+  async function updateRecord(original: SharedRecord<Fields>, edited: Fields): Promise<Item | undefined> {
     if (!hasChangedFields(original, edited)) return (await fetchRecords()).find(({ id }) => id === original.id)
     const body = getChangedFields(original, edited)
     const changedGroups = fieldGroups.filter((names) => names.some((name) => name in body))
@@ -64,7 +61,7 @@ export function createRecordSaver<Fields extends object>(
       .catch(ignoreNotFound)
   }
 
-  async function postRecord(fields: Fields): Promise<SharedRecord<Fields>> {
+  async function postRecord(fields: Fields): Promise<Item> {
     // A plugin without the API header predates `clientRequestId`, and may refuse an unknown field.
     const body = client.siteProfile.getState().hasApiHeader ? { ...fields, clientRequestId } : fields
     postedFields.add(fields)
@@ -80,7 +77,7 @@ export function createRecordSaver<Fields extends object>(
     return !existingIds.has(record.id) && [...postedFields].some((fields) => !hasChangedFields(record, fields))
   }
 
-  async function createRecord(fields: Fields): Promise<SharedRecord<Fields>> {
+  async function createRecord(fields: Fields): Promise<Item> {
     if (postedFields.size === 0) return postRecord(fields)
     // A site may ignore `clientRequestId`, so a retry first looks for the record of an earlier attempt.
     const record = (await fetchRecords()).find(isPostedRecord) ?? (await postRecord(fields))

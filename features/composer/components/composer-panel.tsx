@@ -1,12 +1,11 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native'
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { RoundAction } from '@/components/ui/round-action'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { MediaSource } from '@/features/media/schemas/media.schema'
-import { SavedReplySheet } from '@/features/saved-replies/components/saved-reply-sheet'
 import { useAndroidBack } from '@/hooks/use-android-back'
 
 import { AttachmentPanel } from './attachments/attachment-panel'
@@ -16,7 +15,7 @@ interface ComposerPanelProps {
   isOpen: boolean
   onClose: () => void
   onAttach: (attachments: MediaSource[]) => void
-  onInsertText: (text: string) => void
+  onOpenSavedReplies: () => void
   onAddNote: () => void
 }
 
@@ -26,13 +25,12 @@ export function ComposerPanel({
   isOpen,
   onClose,
   onAttach,
-  onInsertText,
+  onOpenSavedReplies,
   onAddNote
 }: ComposerPanelProps): ReactElement {
   const { t } = useTranslation('composer')
   const navigation = useNavigation()
   const canSendTemplates = usePermission('sendTemplates')
-  const [isSavedReplySheetOpen, setIsSavedReplySheetOpen] = useState(false)
   const isFocused = useIsFocused()
   useAndroidBack(onClose, isOpen && isFocused)
 
@@ -47,18 +45,10 @@ export function ComposerPanel({
   }
 
   return (
-    <>
-      <AttachmentPanel isOpen={isOpen} onSelect={attachFiles}>
-        {canSendTemplates && <RoundAction icon='reader-outline' label={t('template')} onPress={openTemplatePicker} />}
-        <RoundAction icon='flash-outline' label={t('savedReply')} onPress={() => setIsSavedReplySheetOpen(true)} />
-        <RoundAction icon='eye-off-outline' tone='note' label={t('note')} onPress={onAddNote} />
-      </AttachmentPanel>
-      <SavedReplySheet
-        isOpen={isSavedReplySheetOpen}
-        contact={chat.contact}
-        onSelect={onInsertText}
-        onClose={() => setIsSavedReplySheetOpen(false)}
-      />
-    </>
+    <AttachmentPanel isOpen={isOpen} onSelect={attachFiles}>
+      {canSendTemplates && <RoundAction icon='reader-outline' label={t('template')} onPress={openTemplatePicker} />}
+      <RoundAction icon='flash-outline' label={t('savedReply')} onPress={onOpenSavedReplies} />
+      <RoundAction icon='eye-off-outline' tone='note' label={t('note')} onPress={onAddNote} />
+    </AttachmentPanel>
   )
 }

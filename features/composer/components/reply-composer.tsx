@@ -5,7 +5,10 @@ import { AiBar } from '@/features/chat-ai/components/ai-bar'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 import { useDraft, useDrafts } from '@/features/outbox/hooks/use-draft'
+import { appendAttachments } from '@/features/outbox/utils/draft-content'
 import { SavedReplyDropdown } from '@/features/saved-replies/components/saved-reply-dropdown'
+import { SavedReplySheet } from '@/features/saved-replies/components/saved-reply-sheet'
+import type { SavedReply } from '@/features/saved-replies/schemas/saved-reply.schema'
 import { getShortcutInput } from '@/features/saved-replies/utils/saved-reply-search'
 
 import type { ComposerControls } from '../hooks/use-composer-controls'
@@ -33,21 +36,24 @@ export function ReplyComposer({ chat, messages, controls }: ReplyComposerProps):
   const recording = useVoiceRecording(chat.id, sendVoiceNote)
   const isRecording = useStore(recording.store, ({ status }) => status !== 'idle')
   const [isPanelOpen, setIsPanelOpen] = useState(false)
+  const [isSavedReplySheetOpen, setIsSavedReplySheetOpen] = useState(false)
   const isInputVisible = !isRecording && voiceNote === null
   const hasAiBar = isInputVisible && getShortcutInput(text) === null
 
-  function replaceText(newText: string): void {
-    drafts.updateDraft(chat.id, 'reply', { text: newText })
+  /** Puts the text of `reply` on a new line after `keptText`, and attaches its files. */
+  function insertSavedReply(reply: SavedReply, keptText: string): void {
+    drafts.updateDraft(chat.id, 'reply', {
+      text: keptText === '' ? reply.text : `${keptText}\n${reply.text}`,
+      attachments: appendAttachments(attachments, reply.media)
+    })
     focusInput()
-  }
-
-  function appendText(addedText: string): void {
-    replaceText(text.trim() === '' ? addedText : `${text.trimEnd()}\n${addedText}`)
   }
 
   return (
     <>
-      {isInputVisible && <SavedReplyDropdown draftText={text} contact={chat.contact} onSelect={replaceText} />}
+      {isInputVisible && (
+        <SavedReplyDropdown draftText={text} contact={chat.contact} onSelect={(reply) => insertSavedReply(reply, '')} />
+      )}
       {hasAiBar && <AiBar onSendText={sendSuggestion} onFocusInput={focusInput} />}
       {replyTo && <DraftQuote chat={chat} message={replyTo} />}
       <SelectedAttachmentStrip
@@ -62,6 +68,7 @@ export function ReplyComposer({ chat, messages, controls }: ReplyComposerProps):
           inputRef={inputRef}
           isPanelOpen={isPanelOpen}
           onPanelChange={setIsPanelOpen}
+          onOpenSavedReplies={() => setIsSavedReplySheetOpen(true)}
           onSend={sendDraft}
           isRecording={isRecording}
           recorder={<VoiceRecorder recording={recording} />}
@@ -72,9 +79,16 @@ export function ReplyComposer({ chat, messages, controls }: ReplyComposerProps):
         isOpen={isPanelOpen && isInputVisible}
         onClose={() => setIsPanelOpen(false)}
         onAttach={(sources) => drafts.addAttachments(chat.id, sources)}
-        onInsertText={appendText}
+        onOpenSavedReplies={() => setIsSavedReplySheetOpen(true)}
         onAddNote={openNote}
       />
+      {isSavedReplySheetOpen && (
+        <SavedReplySheet
+          contact={chat.contact}
+          onSelect={(reply) => insertSavedReply(reply, text.trimEnd())}
+          onClose={() => setIsSavedReplySheetOpen(false)}
+        />
+      )}
       {collision && <CollisionDialog {...collision} />}
     </>
   )

@@ -1,16 +1,15 @@
-import { useNavigation } from '@react-navigation/native'
 import type { ReactElement, ReactNode, Ref } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, type TextInput, View } from 'react-native'
 
 import { IconButton } from '@/components/ui/icon-button'
-import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import { MAX_CAPTION_LENGTH, MAX_TEXT_LENGTH } from '@/features/messages/schemas/message.schema'
 import { useDraft, useDrafts } from '@/features/outbox/hooks/use-draft'
 import { useSync } from '@/features/sync/hooks/use-sync'
 import { countCharacters } from '@/lib/text/text-length'
 
 import { ComposerField } from './composer-field'
+import { FieldShortcuts } from './field-shortcuts'
 import { LengthNotice } from './length-notice'
 import { SendButton } from './send-button'
 
@@ -19,6 +18,7 @@ interface ReplyInputRowProps {
   inputRef: Ref<TextInput>
   isPanelOpen: boolean
   onPanelChange: (isOpen: boolean) => void
+  onOpenSavedReplies: () => void
   onSend: () => void
   isRecording: boolean
   /** Replaces the Send button while there is nothing to send. It covers the row while recording. */
@@ -30,15 +30,14 @@ export function ReplyInputRow({
   inputRef,
   isPanelOpen,
   onPanelChange,
+  onOpenSavedReplies,
   onSend,
   isRecording,
   recorder
 }: ReplyInputRowProps): ReactElement {
   const { t } = useTranslation('composer')
-  const navigation = useNavigation()
   const sync = useSync()
   const drafts = useDrafts()
-  const canSendTemplates = usePermission('sendTemplates')
   const { text, attachments } = useDraft(chatId, 'reply')
 
   // With attachments, the text is their caption.
@@ -78,16 +77,8 @@ export function ReplyInputRow({
             onChangeText={changeText}
             onFocus={() => onPanelChange(false)}
             accessory={
-              canSendTemplates &&
-              text === '' && (
-                <IconButton
-                  icon='reader-outline'
-                  iconSize={22}
-                  label={t('chooseTemplate')}
-                  onPress={() => navigation.navigate('TemplatePicker', { chatId })}
-                  className='-my-0.5 -ms-3'
-                />
-              )
+              text === '' &&
+              !hasAttachments && <FieldShortcuts chatId={chatId} onOpenSavedReplies={onOpenSavedReplies} />
             }
           />
         </View>

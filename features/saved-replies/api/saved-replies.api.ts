@@ -5,7 +5,7 @@ import { deleteRecord, type RecordEndpoint } from '@/lib/network/shared-records'
 
 import { savedReplySchema, type SavedReply, type SavedReplyInput } from '../schemas/saved-reply.schema'
 
-export const SAVED_REPLIES_ENDPOINT: RecordEndpoint<SavedReplyInput> = {
+export const SAVED_REPLIES_ENDPOINT: RecordEndpoint<SavedReplyInput, SavedReply> = {
   path: '/saved-replies',
   schema: savedReplySchema
 }

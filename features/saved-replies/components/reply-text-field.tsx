@@ -1,5 +1,5 @@
 import { useRef, type ReactElement } from 'react'
-import { useController, type Control } from 'react-hook-form'
+import { useController, useWatch, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -7,16 +7,16 @@ import { Chip } from '@/components/ui/chip'
 import { FormTextField } from '@/components/ui/form-text-field'
 import { Text } from '@/components/ui/text'
 
-import { MAX_SAVED_REPLY_LENGTH } from '../schemas/saved-reply-form.schema'
-import type { SavedReplyInput } from '../schemas/saved-reply.schema'
+import { getMaxReplyLength, type SavedReplyFormValues } from '../schemas/saved-reply-form.schema'
 import { NAME_PLACEHOLDERS } from '../utils/fill-saved-reply'
 
 const PLACEHOLDER_KINDS = ['firstName', 'fullName'] as const
 
 /** The reply's text, with chips that insert a name placeholder at the caret. */
-export function ReplyTextField({ control }: { control: Control<SavedReplyInput> }): ReactElement {
+export function ReplyTextField({ control }: { control: Control<SavedReplyFormValues> }): ReactElement {
   const { t } = useTranslation('saved-replies')
   const { value, onChange } = useController({ control, name: 'text' }).field
+  const files = useWatch({ control, name: 'files' })
   const caretIndexRef = useRef<number | null>(null)
 
   function insertPlaceholder(placeholder: string): void {
@@ -32,7 +32,7 @@ export function ReplyTextField({ control }: { control: Control<SavedReplyInput> 
         name='text'
         label={t('form.text')}
         placeholder={t('form.textPlaceholder')}
-        characterLimit={MAX_SAVED_REPLY_LENGTH}
+        characterLimit={getMaxReplyLength(files)}
         multiline
         onSelectionChange={(event) => {
           caretIndexRef.current = event.nativeEvent.selection.end

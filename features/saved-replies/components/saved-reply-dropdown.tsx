@@ -8,6 +8,7 @@ import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import { parseSearchQuery } from '@/lib/text/text-search'
 
 import { useSavedReplies } from '../queries/use-queries'
+import type { SavedReply } from '../schemas/saved-reply.schema'
 import { fillSavedReplies } from '../utils/fill-saved-reply'
 import { getShortcutInput, searchSavedReplies } from '../utils/saved-reply-search'
 import { SavedReplyRow } from './saved-reply-row'
@@ -16,8 +17,8 @@ const MAX_SUGGESTION_COUNT = 12
 
 interface SuggestionsProps {
   contact: Contact
-  /** Receives the text that replaces the draft. */
-  onSelect: (text: string) => void
+  /** Receives the reply with the contact's name filled in. */
+  onSelect: (reply: SavedReply) => void
 }
 
 function Suggestions({ input, contact, onSelect }: SuggestionsProps & { input: string }): ReactElement | null {
@@ -33,13 +34,7 @@ function Suggestions({ input, contact, onSelect }: SuggestionsProps & { input: s
       <GroupLabel title={t('title')} />
       <ScrollView keyboardShouldPersistTaps='always' className='max-h-[170px]'>
         {replies.slice(0, MAX_SUGGESTION_COUNT).map((reply) => (
-          <SavedReplyRow
-            key={reply.id}
-            reply={reply}
-            query={query}
-            lineCount={1}
-            onPress={() => onSelect(reply.text)}
-          />
+          <SavedReplyRow key={reply.id} reply={reply} query={query} lineCount={1} onPress={() => onSelect(reply)} />
         ))}
       </ScrollView>
       <Separator />

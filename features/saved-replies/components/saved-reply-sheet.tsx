@@ -15,7 +15,7 @@ import { SavedReplyList } from './saved-reply-list'
 interface SheetContentProps {
   contact: Contact
   /** Receives the reply with the contact's name filled in, after `onClose`. */
-  onSelect: (text: string) => void
+  onSelect: (reply: SavedReply) => void
   onClose: () => void
 }
 
@@ -25,7 +25,7 @@ function SheetContent({ contact, onSelect, onClose }: SheetContentProps): ReactE
 
   function selectReply(reply: SavedReply): void {
     onClose()
-    onSelect(reply.text)
+    onSelect(reply)
   }
 
   function openForm(): void {
@@ -46,10 +46,10 @@ function SheetContent({ contact, onSelect, onClose }: SheetContentProps): ReactE
   )
 }
 
-export function SavedReplySheet({ isOpen, ...contentProps }: SheetContentProps & { isOpen: boolean }): ReactElement {
+export function SavedReplySheet(contentProps: SheetContentProps): ReactElement {
   const { t } = useTranslation('saved-replies')
   return (
-    <Sheet isOpen={isOpen} isFullHeight title={t('title')} onClose={contentProps.onClose}>
+    <Sheet isOpen isFullHeight title={t('title')} onClose={contentProps.onClose}>
       <SheetContent {...contentProps} />
     </Sheet>
   )

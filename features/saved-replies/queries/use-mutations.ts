@@ -2,12 +2,14 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 import { useState } from 'react'
 
 import { useAccountClient } from '@/context/account-client-context'
+import { useAccountFiles } from '@/features/media/hooks/use-account-files'
+import { mediaKeys } from '@/features/media/queries/keys'
 import { reportError } from '@/lib/error-reporter'
 import type { AccountClient } from '@/lib/network/account-client'
-import { createRecordSaver, type RecordEdit } from '@/lib/network/shared-records'
 
-import { deleteSavedReply, isDuplicateShortcutError, SAVED_REPLIES_ENDPOINT } from '../api/saved-replies.api'
-import type { SavedReply, SavedReplyInput } from '../schemas/saved-reply.schema'
+import { deleteSavedReply, isDuplicateShortcutError } from '../api/saved-replies.api'
+import { createSavedReplySaver, type SavedReplyEdit } from '../api/saved-reply-saver'
+import type { SavedReply } from '../schemas/saved-reply.schema'
 import { savedReplyKeys } from './keys'
 import { getSavedRepliesOptions } from './options'
 
@@ -23,10 +25,11 @@ async function replaceCachedReply(client: AccountClient, id: string, replacement
 }
 
 /** Saves one form's reply. Reports every failure except a duplicate shortcut, which is a field error. */
-export function useUpsertSavedReply(): UseMutationResult<SavedReply, Error, RecordEdit<SavedReplyInput>> {
+export function useUpsertSavedReply(): UseMutationResult<SavedReply, Error, SavedReplyEdit> {
   const client = useAccountClient()
+  const files = useAccountFiles()
   const [saveReply] = useState(() =>
-    createRecordSaver(client, SAVED_REPLIES_ENDPOINT, client.queryClient.getQueryData(savedReplyKeys.all))
+    createSavedReplySaver(client, files, client.queryClient.getQueryData(savedReplyKeys.all))
   )
   return useMutation({
     mutationFn: saveReply,
@@ -34,6 +37,7 @@ export function useUpsertSavedReply(): UseMutationResult<SavedReply, Error, Reco
     onError(error) {
       if (!isDuplicateShortcutError(error)) reportError(error)
     },
+    onSettled: () => void client.queryClient.invalidateQueries({ queryKey: mediaKeys.libraries }),
     meta: { hasInlineError: true }
   })
 }

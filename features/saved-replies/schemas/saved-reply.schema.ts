@@ -1,9 +1,27 @@
 import * as z from 'zod'
 
-import { idSchema } from '@/lib/schemas'
+import { mediaSchema } from '@/features/media/schemas/media.schema'
+import { createArraySchema, createLenientArraySchema, idSchema } from '@/lib/schemas'
 
-export const savedReplySchema = z.object({ id: idSchema, shortcut: z.string().min(1), text: z.string().min(1) })
-export type SavedReply = z.infer<typeof savedReplySchema>
+export const MAX_SAVED_REPLY_FILE_COUNT = 10
 
 /** The body of `POST /saved-replies`. `PATCH` takes any subset of it. */
-export type SavedReplyInput = Omit<SavedReply, 'id'>
+export const savedReplyInputSchema = z.object({
+  shortcut: z.string().min(1),
+  text: z.string().min(1),
+  /** Library files, in send order. Only for a site with the `saved_reply_media` capability. */
+  mediaIds: z.array(idSchema).max(MAX_SAVED_REPLY_FILE_COUNT).optional()
+})
+export type SavedReplyInput = z.infer<typeof savedReplyInputSchema>
+
+export const savedReplySchema = savedReplyInputSchema.extend({
+  id: idSchema,
+  mediaIds: createArraySchema(idSchema).default([]).catch([]),
+  /** The records of `mediaIds`, without those of deleted files. */
+  media: createLenientArraySchema(mediaSchema, { shouldReportDrops: false }).default([]).catch([])
+})
+export type SavedReply = z.infer<typeof savedReplySchema>
+
+export function hasDeletedFile({ mediaIds, media }: SavedReply): boolean {
+  return media.length < mediaIds.length
+}

@@ -15,6 +15,7 @@ import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import { useRefreshControl } from '@/hooks/use-refresh-control'
 import type { RootScreenProps } from '@/types/navigation'
 
+import { ReplyFileRow } from '../components/reply-file-row'
 import { SavedReplyList } from '../components/saved-reply-list'
 import { useSavedReplies } from '../queries/use-queries'
 import type { SavedReply } from '../schemas/saved-reply.schema'
@@ -57,7 +58,12 @@ export function SavedRepliesScreen({ navigation }: RootScreenProps<'SavedReplies
       </QueryContent>
       {viewedReply && (
         <Sheet isOpen title={`/${viewedReply.shortcut}`} onClose={() => setViewedReply(null)}>
-          <FormattedText selectable text={viewedReply.text} className='px-4 pb-4' />
+          <View className='gap-2 px-4 pb-4'>
+            <FormattedText selectable text={viewedReply.text} />
+            {viewedReply.media.map((file) => (
+              <ReplyFileRow key={file.id} file={file} />
+            ))}
+          </View>
         </Sheet>
       )}
     </Screen>

@@ -9,17 +9,19 @@ import { Screen } from '@/components/common/screen'
 import { Button } from '@/components/ui/button'
 import { FormTextField } from '@/components/ui/form-text-field'
 import { showToast } from '@/components/ui/toast'
+import { useCapability } from '@/hooks/use-capability'
 import { useLastDefined } from '@/hooks/use-last-defined'
 import { useRecordForm } from '@/hooks/use-record-form'
 import type { RootScreenProps } from '@/types/navigation'
 
 import { isDuplicateShortcutError } from '../api/saved-replies.api'
 import { DeleteSavedReplyButton } from '../components/delete-saved-reply-button'
+import { ReplyFilesField } from '../components/reply-files-field'
 import { ReplyTextField } from '../components/reply-text-field'
 import { useDeleteSavedReply, useUpsertSavedReply } from '../queries/use-mutations'
 import { useSavedReplies } from '../queries/use-queries'
-import { createSavedReplyFormSchema } from '../schemas/saved-reply-form.schema'
-import type { SavedReplyInput } from '../schemas/saved-reply.schema'
+import { createSavedReplyFormSchema, type SavedReplyFormValues } from '../schemas/saved-reply-form.schema'
+import { hasDeletedFile } from '../schemas/saved-reply.schema'
 
 export function SavedReplyFormScreen({ route }: RootScreenProps<'SavedReplyForm'>): ReactElement {
   const { t } = useTranslation('saved-replies')
@@ -28,10 +30,12 @@ export function SavedReplyFormScreen({ route }: RootScreenProps<'SavedReplyForm'
   const reply = useLastDefined(useSavedReplies().data?.find(({ id }) => id === savedReplyId))
   const { form, uneditedOutput } = useRecordForm(createSavedReplyFormSchema(t), {
     shortcut: reply?.shortcut ?? '',
-    text: reply?.text ?? ''
+    text: reply?.text ?? '',
+    files: reply?.media ?? []
   })
   const { control, handleSubmit, setError } = form
   const { discardDialog, leaveScreen } = useDiscardGuard(useFormState({ control }).isDirty)
+  const canHaveFiles = useCapability('saved_reply_media')
   const upsert = useUpsertSavedReply()
   const deletion = useDeleteSavedReply()
 
@@ -40,9 +44,9 @@ export function SavedReplyFormScreen({ route }: RootScreenProps<'SavedReplyForm'
     leaveScreen()
   }
 
-  function saveReply(edited: SavedReplyInput): void {
+  function saveReply(values: SavedReplyFormValues): void {
     upsert.mutate(
-      { original: reply && { ...reply, ...uneditedOutput }, edited },
+      { original: reply && { ...reply, ...uneditedOutput }, values },
       {
         onSuccess({ id }) {
           showToast({ message: translateCommon(reply && reply.id !== id ? 'savedAsNew' : 'saved') })
@@ -89,6 +93,9 @@ export function SavedReplyFormScreen({ route }: RootScreenProps<'SavedReplyForm'
           autoFocus={reply === undefined}
         />
         <ReplyTextField control={control} />
+        {canHaveFiles && (
+          <ReplyFilesField control={control} hasDeletedFile={reply !== undefined && hasDeletedFile(reply)} />
+        )}
         {discardDialog}
       </FormScrollView>
     </Screen>
