@@ -7,8 +7,7 @@ import { Icon, type IconName } from '@/components/ui/icon'
 import { GroupLabel } from '@/components/ui/section-heading'
 import { Text } from '@/components/ui/text'
 import type { ColorToken } from '@/constants/colors'
-import { useActiveAccount } from '@/features/accounts/hooks/use-accounts'
-import { useCurrentUser } from '@/features/accounts/queries/use-queries'
+import { useBusinessName } from '@/features/accounts/hooks/use-business-name'
 
 import type { ProfileControl } from './profile-fields'
 
@@ -29,8 +28,7 @@ function DetailRow({ icon, text, color }: { icon: IconName; text?: string; color
 export function ProfilePreview({ control, photo }: { control: ProfileControl; photo: ReactNode }): ReactElement {
   const { t } = useTranslation('business-profile')
   const { about, description, email, website, secondWebsite } = useWatch({ control })
-  const accountLabel = useActiveAccount().label
-  const businessName = useCurrentUser().data?.siteName ?? accountLabel
+  const businessName = useBusinessName()
 
   return (
     <View role='region' aria-label={t('preview')} className='bg-surface-grouped pb-4'>

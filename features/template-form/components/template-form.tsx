@@ -10,7 +10,7 @@ import { usePickedFileCleanup } from '@/features/composer/utils/picked-files'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import { useOutbox } from '@/features/outbox/hooks/use-outbox'
 import {
-  createEmptyFormValues,
+  createInitialFormValues,
   createTemplateFormSchema,
   formatIssue,
   validateFormValues,
@@ -19,6 +19,7 @@ import {
 import { reportError } from '@/lib/error-reporter'
 
 import { createTemplateMessage } from '../utils/template-message'
+import { RecipientStrip } from './recipient-strip'
 import { TemplateDetails, type TemplateDetailsProps } from './template-details'
 import { TemplatePreview } from './template-preview'
 import { TemplateSendBar } from './template-send-bar'
@@ -43,7 +44,10 @@ export function TemplateForm({
   const { t } = useTranslation('templates')
   const outbox = useOutbox()
   const schema = createTemplateFormSchema(template, t)
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: createEmptyFormValues(template) })
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: createInitialFormValues(template, recipient.name)
+  })
   const { isDirty, isSubmitting } = useFormState({ control: form.control })
   const { discardDialog, allowLeaving } = useDiscardGuard(isDirty)
   // Send stays pressable during the closing transition, and a second tap would send the template twice.
@@ -71,7 +75,6 @@ export function TemplateForm({
 
   const sendBar = (
     <TemplateSendBar
-      recipient={recipient}
       issues={issues}
       isSending={isSubmitting}
       onSend={() => confirmSend(form.handleSubmit(sendTemplate))}
@@ -79,10 +82,13 @@ export function TemplateForm({
   )
 
   return (
-    <FormScrollView footer={sendBar} className='gap-0 p-0'>
-      <TemplatePreview template={template} values={{ media, texts }} />
-      <TemplateDetails conversation={conversation} template={template} form={form} errors={errors} />
-      {discardDialog}
-    </FormScrollView>
+    <>
+      <RecipientStrip recipient={recipient} />
+      <FormScrollView footer={sendBar} className='gap-0 p-0'>
+        <TemplatePreview template={template} values={{ media, texts }} />
+        <TemplateDetails conversation={conversation} template={template} form={form} errors={errors} />
+        {discardDialog}
+      </FormScrollView>
+    </>
   )
 }

@@ -4,10 +4,7 @@ import { View } from 'react-native'
 
 import { Button } from '@/components/ui/button'
 import { Text } from '@/components/ui/text'
-import type { Contact } from '@/features/contacts/schemas/contact.schema'
-import { getContactName } from '@/features/contacts/utils/contact-name'
 import type { TemplateIssue } from '@/features/templates/utils/template-validation'
-import { isolateHandle } from '@/i18n/bidi'
 
 /** Null for an empty field, which is counted instead. */
 const CORRECTIONS_BY_ISSUE_CODE = {
@@ -23,13 +20,12 @@ const CORRECTIONS_BY_ISSUE_CODE = {
 } as const
 
 interface TemplateSendBarProps {
-  recipient: Contact
   issues: TemplateIssue[]
   isSending: boolean
   onSend: () => void
 }
 
-export function TemplateSendBar({ recipient, issues, isSending, onSend }: TemplateSendBarProps): ReactElement {
+export function TemplateSendBar({ issues, isSending, onSend }: TemplateSendBarProps): ReactElement {
   const { t } = useTranslation(['templates', 'common'])
   // A field's own error can be scrolled out of view, whereas this bar is always visible.
   const [correction] = issues.flatMap(({ code }) => CORRECTIONS_BY_ISSUE_CODE[code] ?? [])
@@ -37,7 +33,7 @@ export function TemplateSendBar({ recipient, issues, isSending, onSend }: Templa
   function getStatusText(): string {
     if (correction) return t(`corrections.${correction}`)
     if (issues.length > 0) return t('form.fieldsLeft', { count: issues.length })
-    return t('form.recipient', { name: isolateHandle(getContactName(recipient)) })
+    return t('form.ready')
   }
 
   return (

@@ -3,6 +3,7 @@ import * as z from 'zod'
 
 import type { MediaSource } from '@/features/media/schemas/media.schema'
 
+import { getNameValue } from '../utils/name-fields'
 import { getTemplateTextFields, type TemplateTextField } from '../utils/template-fields'
 import { validateTemplateParameters, type TemplateIssue } from '../utils/template-validation'
 import type { Template, TemplateParameters } from './template.schema'
@@ -13,8 +14,10 @@ export interface TemplateFormValues {
   texts: Record<string, string>
 }
 
-export function createEmptyFormValues(template: Template): TemplateFormValues {
-  return { media: null, texts: Object.fromEntries(getTemplateTextFields(template).map(({ key }) => [key, ''])) }
+/** Every field starts empty, except those that ask for the recipient's name. */
+export function createInitialFormValues(template: Template, contactName: string | null): TemplateFormValues {
+  const texts = getTemplateTextFields(template).map((field) => [field.key, getNameValue(template, field, contactName)])
+  return { media: null, texts: Object.fromEntries(texts) }
 }
 
 export function createTemplateParameters(template: Template, texts: TemplateFormValues['texts']): TemplateParameters {

@@ -6,7 +6,7 @@ const BLANK = '___'
 const EXCERPT_WORD_COUNT = 3
 const SENTENCE_END_PATTERN = /[.!?؟\n]/
 
-function getSectionText(template: Template, field: TemplateTextField): string {
+export function getSectionText(template: Template, field: TemplateTextField): string {
   return field.section === 'header' ? (template.headerText ?? '') : template.bodyText
 }
 
