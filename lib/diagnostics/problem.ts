@@ -71,11 +71,18 @@ export function describeDroppedRecords({ field, droppedCount, ...target }: Reque
   }
 }
 
-export function describeAppError(origin: 'render' | 'task', error: unknown): Problem {
+export function describeAppError(origin: 'render' | 'task' | 'event', error: unknown): Problem {
   if (!(error instanceof Error)) return { cause: 'app', description: `${origin} ${typeof error}` }
 
   const name = error instanceof StorageError ? `${error.name} kind=${error.kind}` : error.name
   const stackLines = (error.stack ?? '').replace(error.message, '').split('\n')
   const frames = stackLines.filter((line) => STACK_FRAME_PATTERN.test(line)).slice(0, MAX_STACK_FRAME_COUNT)
   return { cause: 'app', description: [`${origin} ${name}`, ...frames].join('\n') }
+}
+
+/** Describes why the Socket.IO event `eventName` could not be applied. */
+export function describeEventError(eventName: string, error: unknown): Problem {
+  if (!(error instanceof z.ZodError)) return describeAppError('event', error)
+  const field = error.issues[0]?.path.join('.') || 'payload'
+  return { cause: 'invalid_field', field, description: `event ${eventName} field=${field}` }
 }

@@ -7,6 +7,7 @@ import { createPageSchema } from '@/lib/schemas'
 import { FIREWALL_FAULT } from '@/test/helpers/host-faults'
 import { createChat } from '@/test/helpers/records'
 import { startServices } from '@/test/helpers/services'
+import { waitUntil } from '@/test/helpers/wait-until'
 
 import { createConnectionReport } from './connection-report'
 
@@ -39,6 +40,15 @@ it('names dropped records and their invalid field', async () => {
   expect(createReport()).toContain('GET /search droppedCount=1 field=lastMessageAt')
 })
 
+it('names a malformed event and its invalid field', async () => {
+  const { site, createReport } = await startApp()
+
+  await waitUntil(async () => {
+    await site.emitEvent('chat.updated', { chat: { ...createChat(), lastMessageAt: 'yesterday' } })
+    expect(createReport()).toContain('event chat.updated field=chat.lastMessageAt')
+  })
+})
+
 it('names a render error by its type and stack, without its message', async () => {
   const { createReport } = await startApp()
 
@@ -49,8 +59,8 @@ it('names a render error by its type and stack, without its message', async () =
 })
 
 it('holds no token, message text, name or phone number', async () => {
-  const { sendRequest, createReport, adapters } = await startApp()
-  const [deviceToken] = adapters.secureStorage.values.values()
+  const { sendRequest, createReport, adapters, getAccounts } = await startApp()
+  const deviceToken = adapters.secureStorage.values.get(`device-token.${getAccounts()[0].id}`)
   const request = {
     method: 'POST',
     path: '/chats/14155550142/messages',

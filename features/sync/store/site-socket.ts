@@ -1,4 +1,5 @@
 import type { Outbox } from '@/features/outbox/store/outbox'
+import { describeEventError } from '@/lib/diagnostics/problem'
 import { reportBackgroundError } from '@/lib/error-reporter'
 import type { AccountClient } from '@/lib/network/account-client'
 import { keepSocketConnected } from '@/lib/network/socket-connection'
@@ -28,12 +29,15 @@ export function openSiteSocket(dependencies: SiteSocketDependencies): SiteSocket
   const socket = client.createSocket('/')
   let lastTyping = { chatId: '', sentAtMs: 0 }
 
-  function handleLostEvent(): void {
+  function handleLostEvent(name: string, error: unknown): void {
+    client.problemLog.addProblem(describeEventError(name, error))
     eventTargets.messageStore.setConnected(socket.connected)
     eventTargets.schedulePull()
   }
 
-  socket.onAny((name: string, payload: unknown) => applySiteEvent(eventTargets, name, payload).catch(handleLostEvent))
+  socket.onAny((name: string, payload: unknown) =>
+    applySiteEvent(eventTargets, name, payload).catch((error: unknown) => handleLostEvent(name, error))
+  )
   socket.on('connect', () => onConnectionChange(true))
   socket.on('disconnect', () => onConnectionChange(false))
   // A socket is inactive when the site itself refused it, which may mean that the token is revoked.
