@@ -7,7 +7,7 @@ import type { Account } from '@/features/accounts/schemas/account.schema'
 import type { AccountStore } from '@/features/accounts/store/account-store'
 import { createTokenStore } from '@/features/accounts/store/token-store'
 import { countUserData } from '@/features/accounts/store/user-data-counts'
-import { reportError } from '@/lib/error-reporter'
+import { reportBackgroundError, reportError } from '@/lib/error-reporter'
 import type { AccountClient } from '@/lib/network/account-client'
 import { isApiError } from '@/lib/network/api-error'
 import type { DeletionScope } from '@/lib/storage/account-storage'
@@ -23,6 +23,8 @@ export interface AccountLifecycle extends AccountActions {
   restoreAccounts(): Promise<void>
   /** Marks the account "Reconnect" and deletes its data, unless `session` has been replaced by a new pairing. */
   revokeSession(session: AccountSession): Promise<void>
+  /** Revokes each token that a pairing has left without an account, unless an earlier call has succeeded. */
+  revokeUnusedTokens(): Promise<void>
   /** Resolves once the pairings and revocations in progress have finished. */
   waitUntilIdle(): Promise<void>
 }
@@ -75,7 +77,8 @@ export function createAccountLifecycle(dependencies: LifecycleDependencies): Acc
     const [counting] = await Promise.allSettled([countUserData(keyValueStorage, account.id)])
     const deletedCounts = counting.status === 'fulfilled' ? counting.value : undefined
     await dependencies.announceRevocation({ ...account, deletedCounts }).catch(reportError)
-    await accountStore.updateAccount(account.id, { status: 'revoked', pushRegistered: false, deletedCounts })
+    // If this cannot be stored, the next launch infers the revocation from the missing token.
+    await accountStore.applySiteChange(account.id, { status: 'revoked', pushRegistered: false, deletedCounts })
   }
 
   async function revokeAccount(account: Account): Promise<void> {
@@ -126,7 +129,11 @@ export function createAccountLifecycle(dependencies: LifecycleDependencies): Acc
   return {
     async restoreAccounts() {
       await Promise.all((await accountStore.restoreAccounts()).map(restoreAccount))
+      // Before the accounts are restored, every tracked token would count as unused.
+      await pairing.tokenRevoker.restore()
+      pairing.tokenRevoker.revokeUnusedTokens().catch(reportBackgroundError)
     },
+    revokeUnusedTokens: pairing.tokenRevoker.revokeUnusedTokens,
     pairAccount: pairing.pairAccount,
     waitUntilIdle: () => enqueueAfterPairings(() => Promise.resolve()),
     revokeSession: (session) =>

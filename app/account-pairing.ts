@@ -1,11 +1,13 @@
 import type { KeyValueStorage } from '@/adapters/key-value-storage'
-import { discardToken, requestPairing } from '@/features/accounts/api/pairing.api'
+import { fetchSiteProfile, requestPairing } from '@/features/accounts/api/pairing.api'
 import type { AccountActions } from '@/features/accounts/hooks/use-accounts'
 import type { Account, PairingRequest, PairingResult } from '@/features/accounts/schemas/account.schema'
 import type { AccountStore } from '@/features/accounts/store/account-store'
+import { createTokenRevoker, type TokenRevoker } from '@/features/accounts/store/token-revoker'
 import type { TokenStore } from '@/features/accounts/store/token-store'
 import { createPairedAccount } from '@/features/accounts/utils/paired-account'
 import { PairingError } from '@/features/accounts/utils/pairing-error'
+import { reportBackgroundError } from '@/lib/error-reporter'
 import { writeStorageVersion } from '@/lib/storage/storage-version'
 import type { AppConfig } from '@/types/app-config'
 
@@ -14,6 +16,7 @@ import type { SessionRegistry } from './session-registry'
 interface AccountPairing extends Pick<AccountActions, 'pairAccount'> {
   /** Resolves once every pairing in progress has succeeded or failed. */
   waitForPairings(): Promise<unknown>
+  tokenRevoker: TokenRevoker
 }
 
 interface PairingDependencies {
@@ -29,27 +32,27 @@ interface PairingDependencies {
 export function createAccountPairing(dependencies: PairingDependencies): AccountPairing {
   const { config, keyValueStorage, accountStore, tokens, sessions, enqueueTask } = dependencies
   const activePairings = new Set<Promise<unknown>>()
+  const tokenRevoker = createTokenRevoker({ config, accountStore, tokens, waitForPairings })
 
-  /** Stores the account with its new token and revokes the old one. After a failure, it does the opposite. */
+  function waitForPairings(): Promise<unknown> {
+    return Promise.allSettled([...activePairings])
+  }
+
+  /** Stores the account with its new token. After a failure, the account keeps its previous token. */
   async function storeAccount(account: Account, { deviceToken, siteProfile }: PairingResult): Promise<void> {
+    const owner = { accountId: account.id, siteUrl: account.siteUrl, siteProfile }
+    await tokenRevoker.trackToken({ ...owner, deviceToken })
     const previousToken = await tokens.readToken(account.id)
-
-    function revokeUnusedToken(unusedToken: string | null): void {
-      // A site may answer a second pairing with the same token.
-      if (unusedToken === null || previousToken === deviceToken) return
-      discardToken(account.siteUrl, { deviceToken: unusedToken, siteProfile }, config)
-    }
+    if (previousToken !== null) await tokenRevoker.trackToken({ ...owner, deviceToken: previousToken })
 
     try {
       await writeStorageVersion(keyValueStorage)
       await tokens.writeToken(account.id, deviceToken)
       await accountStore.saveAccount(account)
     } catch (error) {
-      revokeUnusedToken(deviceToken)
       await (previousToken === null ? tokens.deleteToken(account.id) : tokens.writeToken(account.id, previousToken))
       throw error
     }
-    revokeUnusedToken(previousToken)
   }
 
   async function addAccount(siteUrl: string, pairing: PairingResult): Promise<Account> {
@@ -66,21 +69,30 @@ export function createAccountPairing(dependencies: PairingDependencies): Account
   }
 
   async function runPairing(request: PairingRequest, signal?: AbortSignal): Promise<Account | null> {
+    const { siteUrl } = request
     // The request is never aborted: the site may already have issued a token, which only its response reveals.
     const pairing = await requestPairing(request, config)
-    if (!signal?.aborted) return enqueueTask(() => addAccount(request.siteUrl, pairing))
+    const { deviceToken } = pairing
+    const siteProfile = await fetchSiteProfile(siteUrl, pairing, config).catch(async (error: unknown) => {
+      await tokenRevoker.trackToken({ siteUrl, deviceToken, siteProfile: pairing.siteProfile })
+      throw error
+    })
+    if (!signal?.aborted) return enqueueTask(() => addAccount(siteUrl, { ...pairing, siteProfile }))
 
-    const storedTokens = await Promise.all(accountStore.state.getState().accounts.map(({ id }) => tokens.readToken(id)))
-    if (!storedTokens.includes(pairing.deviceToken)) discardToken(request.siteUrl, pairing, config)
+    await tokenRevoker.trackToken({ siteUrl, deviceToken, siteProfile })
     return null
   }
 
   return {
+    tokenRevoker,
+    waitForPairings,
     pairAccount(request, signal) {
-      const pairing: Promise<Account | null> = runPairing(request, signal).finally(() => activePairings.delete(pairing))
+      const pairing: Promise<Account | null> = runPairing(request, signal).finally(() => {
+        activePairings.delete(pairing)
+        tokenRevoker.revokeUnusedTokens().catch(reportBackgroundError)
+      })
       activePairings.add(pairing)
       return pairing
-    },
-    waitForPairings: () => Promise.allSettled([...activePairings])
+    }
   }
 }

@@ -122,7 +122,7 @@ export function createAccountSession(
   }
 
   function storeSiteProfile(siteProfile: SiteProfile): void {
-    accountStore.updateAccount(account.id, { siteProfile }).catch(reportBackgroundError)
+    accountStore.applySiteChange(account.id, { siteProfile }).catch(reportBackgroundError)
   }
 
   async function applyCurrentRole(): Promise<void> {
@@ -130,7 +130,7 @@ export function createAccountSession(
     if (role === getAccount().role) return
     // The old role's rows go first: once the new role is stored, a restart would not know to delete them.
     await client.storage.clearCache()
-    await accountStore.updateAccount(account.id, { role })
+    await accountStore.applySiteChange(account.id, { role }).catch(reportBackgroundError)
     await resetCache()
   }
 

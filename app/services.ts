@@ -5,7 +5,8 @@ import type { Adapters } from '@/adapters/adapters'
 import { createAccountStore, type AccountStore } from '@/features/accounts/store/account-store'
 import { createPresenter } from '@/features/notifications/store/presenter'
 import { createPreferencesStore, type PreferencesStore } from '@/features/settings/store/preferences-store'
-import { reportError } from '@/lib/error-reporter'
+import { reportBackgroundError, reportError } from '@/lib/error-reporter'
+import { subscribeToResume } from '@/lib/network/resume-events'
 import { wrapStorageErrors } from '@/lib/storage/storage-error'
 import { checkStorageVersion } from '@/lib/storage/storage-version'
 import { tickClock } from '@/lib/time/clock'
@@ -76,6 +77,7 @@ export function createServices(entryAdapters: Adapters, config: AppConfig): Serv
   )
   const stopErrorLogging = logAppErrors(accountStore, sessions)
   const unsubscribeFocus = focusManager.subscribe(handleFocusChange)
+  const unsubscribeResume = subscribeToResume(() => void lifecycle.revokeUnusedTokens().catch(reportBackgroundError))
   const unsubscribeConnectivity = adapters.connectivity.subscribe((isOnline) => onlineManager.setOnline(isOnline))
 
   return {
@@ -92,6 +94,7 @@ export function createServices(entryAdapters: Adapters, config: AppConfig): Serv
       appStateSubscription.remove()
       stopErrorLogging()
       unsubscribeFocus()
+      unsubscribeResume()
       unsubscribeConnectivity()
       sessions.getSessions().forEach(({ client }) => client.dispose())
     }

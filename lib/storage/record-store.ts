@@ -45,7 +45,7 @@ export function createRecordStore<Value>(
 }
 
 /** Returns null if `json` is malformed or does not match `schema`. */
-function parseRecord<Value>(json: string, schema: RecordSchema<Value>): Value | null {
+export function parseRecord<Value>(json: string, schema: RecordSchema<Value>): Value | null {
   try {
     return schema.parse(JSON.parse(json))
   } catch {

@@ -2,6 +2,7 @@ import axios from 'axios'
 import { addHours } from 'date-fns'
 
 import { fetchTeam } from '@/features/accounts/api/accounts.api'
+import { REVOCATION_TIMEOUT_MS } from '@/features/accounts/store/token-revoker'
 import { pollAccounts } from '@/tasks/polling-task'
 
 import { setAppState } from '../helpers/app-state'
@@ -135,8 +136,72 @@ describe('a token that no account holds', () => {
     await expect(app.pairAccount(app.site, 'agent')).rejects.toMatchObject({ reason: 'storage_failed' })
 
     await waitUntil(async () => expect(await countRemovedDevices(app.site)).toBe(previousCount + 1))
-    expect(app.adapters.secureStorage.values.size).toBe(0)
+    await waitUntil(() => expect(app.adapters.secureStorage.values.size).toBe(0))
   })
+
+  it('is revoked and deleted after a crash between storing it and storing its account', async () => {
+    const app = await startServices({ role: null })
+    const previousCount = await countRemovedDevices(app.site)
+    const saveAccount = jest.spyOn(app.getServices().accountStore, 'saveAccount').mockReturnValue(new Promise(() => {}))
+    void app.pairAccount(app.site, 'agent')
+    await waitUntil(() => expect(saveAccount).toHaveBeenCalled())
+
+    await app.restartServices()
+
+    await waitUntil(() => expect(app.adapters.secureStorage.values.size).toBe(0))
+    expect(await countRemovedDevices(app.site)).toBe(previousCount + 1)
+  })
+})
+
+describe('a replaced token whose revocation fails', () => {
+  async function startWithFailedRevocation() {
+    const app = await startServices()
+    const url = `${app.site.siteUrl}/team`
+    const headers = app.getSession().client.getAuthorizationHeaders(url)
+    await app.site.addFault({ pathSubstring: '/me/device', statusCode: 503, requestCount: 100 })
+    await app.pairAccount(app.site, 'admin')
+    await app.getServices().accountActions.revokeUnusedTokens()
+    return { ...app, getOldTokenStatus: async () => (await axios.get(url, { headers, validateStatus: null })).status }
+  }
+
+  it('is revoked when the app returns to the foreground', async () => {
+    const { site, getOldTokenStatus } = await startWithFailedRevocation()
+    setAppState('background')
+    await site.removeFaults()
+
+    setAppState('active')
+
+    await waitUntil(async () => expect(await getOldTokenStatus()).toBe(401))
+  })
+
+  it('is revoked at the next launch', async () => {
+    const { site, restartServices, getOldTokenStatus } = await startWithFailedRevocation()
+    await site.removeFaults()
+
+    await restartServices()
+
+    await waitUntil(async () => expect(await getOldTokenStatus()).toBe(401))
+  })
+
+  it('is deleted from the phone after a week', async () => {
+    const { adapters, getServices, getAccounts } = await startWithFailedRevocation()
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + REVOCATION_TIMEOUT_MS)
+
+    await getServices().accountActions.revokeUnusedTokens()
+
+    expect([...adapters.secureStorage.values.keys()]).toEqual([`device-token.${getAccounts()[0].id}`])
+  })
+})
+
+it('keeps a token that the site issues again for a second pairing', async () => {
+  const app = await startServices()
+  const deviceToken = app.adapters.secureStorage.values.get(`device-token.${app.getAccounts()[0].id}`)
+  await app.site.addFault({ pathSubstring: '/pair', body: { deviceToken, role: 'admin', userId: 'admin' } })
+
+  await app.pairAccount(app.site, 'admin')
+  await app.getServices().accountActions.revokeUnusedTokens()
+
+  await expect(app.getSession().client.confirmAuthorization()).resolves.toBeUndefined()
 })
 
 it('pairs without waiting for a cancelled pairing with a slow site', async () => {

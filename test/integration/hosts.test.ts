@@ -42,6 +42,25 @@ describe('a members-only plugin that answers 401', () => {
     expect(secureStorage.values.size).toBe(1)
   })
 
+  it('pauses the account on a full disk', async () => {
+    const { site, adapters, getSession, getAccounts } = await startServices()
+    adapters.keyValueStorage.capacity = 0
+    await site.addFault(MEMBERS_ONLY_FAULT)
+
+    await Promise.allSettled([getSession().client.confirmAuthorization()])
+
+    await waitUntil(() => expect(getAccounts()[0].pausedAt).toBeDefined())
+  })
+
+  it('resumes the account on a full disk', async () => {
+    const { app, site, keyValueStorage } = await startPaused()
+    keyValueStorage.capacity = 0
+
+    await site.removeFaults()
+
+    await waitUntil(() => expect(app.getAccounts()[0].pausedAt).toBeUndefined())
+  })
+
   it('keeps the account paused after a restart', async () => {
     const { app } = await startPaused()
     const [{ pausedAt }] = app.getAccounts()
@@ -221,8 +240,11 @@ describe('pairing', () => {
     expect(await pairAccount(site, 'admin')).toMatchObject({ siteProfile: { hasApiHeader: true } })
   })
 
-  it('accepts a code in lower case', async () => {
-    const { site, getServices } = await startServices({ role: null })
+  it.each([
+    ['ignores', undefined],
+    ['compares', ({ site }) => site.limitToBaseContract()]
+  ])('accepts a code in lower case on a site that %s letter case', async (_behavior, prepare) => {
+    const { site, getServices } = await startServices({ role: null, prepare })
     const { siteUrl, pairingCode } = await site.createPairingCode('agent')
 
     const account = await getServices().accountActions.pairAccount({ siteUrl, pairingCode: pairingCode.toLowerCase() })

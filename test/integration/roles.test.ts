@@ -40,6 +40,16 @@ describe('a role change', () => {
     expect(app.getSession().chatCache.getChat(ADMIN_CHAT_ID)).toBeUndefined()
   })
 
+  it('takes effect on a full disk', async () => {
+    const { app, site, keyValueStorage } = await startWithOpenChat({ role: 'manager' })
+    keyValueStorage.capacity = 0
+
+    await site.setRole('manager', 'agent')
+
+    await waitUntil(() => expect(app.getSession().chatCache.getChat(ADMIN_CHAT_ID)).toBeUndefined())
+    expect(app.getAccounts()).toMatchObject([{ role: 'agent' }])
+  })
+
   it('deletes them too when a new pairing reports the lower role', async () => {
     const { app, site } = await startWithOpenChat({ role: 'manager' })
     await loadChat(app, ADMIN_CHAT_ID)

@@ -21,7 +21,8 @@ export function createPairingCode(site: Site, userId: string, request: Request):
 }
 
 export function redeemPairingCode(site: Site, typedCode: string): Device {
-  const pairingCode = typedCode.toUpperCase()
+  // The base contract does not ask a site to ignore letter case.
+  const pairingCode = site.state.isBaseContract ? typedCode : typedCode.toUpperCase()
   const issuedCode = site.pairingCodes.get(pairingCode)
   site.pairingCodes.delete(pairingCode)
   if (!issuedCode || issuedCode.expiresAtMs < getSiteTimeMs(site)) {

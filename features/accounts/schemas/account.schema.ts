@@ -44,6 +44,17 @@ export interface PairingResult extends PairingResponse {
   siteProfile: SiteProfile
 }
 
+/** A token that is revoked unless an account holds it. It is kept in secure storage. */
+export const trackedTokenSchema = z.object({
+  siteUrl: z.string(),
+  deviceToken: z.string(),
+  siteProfile: siteProfileSchema,
+  /** The account under whose ID the token may have been stored. */
+  accountId: idSchema.optional(),
+  trackedAtMs: z.number()
+})
+export type TrackedToken = z.infer<typeof trackedTokenSchema>
+
 /** The QR code's payload, with `siteUrl` normalised. */
 export interface PairingRequest {
   siteUrl: string

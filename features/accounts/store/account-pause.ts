@@ -42,7 +42,7 @@ export function watchAccountPause(client: AccountClient, accountStore: AccountSt
     retryIndex = 0
     clearTimeout(retryTimer)
     if (pausedAt) scheduleCheck()
-    accountStore.updateAccount(client.accountId, { pausedAt }).catch(reportBackgroundError)
+    accountStore.applySiteChange(client.accountId, { pausedAt }).catch(reportBackgroundError)
   }
 
   function handleOutcome(outcome: RequestOutcome): void {

@@ -35,6 +35,8 @@ export interface AccountStore {
   saveAccount(account: Account): Promise<void>
   /** Does nothing if the account has been removed. */
   updateAccount(accountId: string, patch: Partial<Account>): Promise<void>
+  /** Like `updateAccount`, for what the site decides. `patch` takes effect even if the write fails and this rejects. */
+  applySiteChange(accountId: string, patch: Partial<Account>): Promise<void>
   /** Resolves to the number of account records that remain. */
   deleteAccountRecord(accountId: string): Promise<number>
   /** Stops listing a damaged account until the next launch. */
@@ -68,8 +70,6 @@ export function createAccountStore(storage: KeyValueStorage): AccountStore {
   }
 
   async function writeAccount(account: Account): Promise<void> {
-    // A revocation takes effect even if it cannot be stored. The next launch infers it from the missing token.
-    if (account.status === 'revoked') setInMemory(account)
     await accountRecords.write(account.id, account)
     setInMemory(account)
   }
@@ -98,6 +98,14 @@ export function createAccountStore(storage: KeyValueStorage): AccountStore {
       enqueueTask(async () => {
         const account = getAccount(accountId)
         if (account) await writeAccount({ ...account, ...patch })
+      }),
+    applySiteChange: (accountId, patch) =>
+      enqueueTask(async () => {
+        const account = getAccount(accountId)
+        if (!account) return
+        const changedAccount = { ...account, ...patch }
+        setInMemory(changedAccount)
+        await accountRecords.write(accountId, changedAccount)
       }),
     async deleteAccountRecord(accountId) {
       await accountRecords.remove(accountId)
