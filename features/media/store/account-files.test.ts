@@ -1,5 +1,7 @@
 import { startServices } from '@/test/helpers/services'
 
+import { getAccountDirectories } from '../utils/storage-paths'
+
 async function startFiles() {
   const app = await startServices()
   const { fileStorage } = app.adapters.media
@@ -18,6 +20,17 @@ async function startFiles() {
 
   return { ...app, files: app.getSession().files, fileStorage, storeFile, createSiteMedia }
 }
+
+it('deletes the picked files of storage format 1 at launch', async () => {
+  const { fileStorage, getSession, restartServices } = await startFiles()
+  const { uri } = fileStorage.createTemporaryFile({ content: 'photo' })
+  const { cache } = getAccountDirectories(getSession().client.accountId)
+  await fileStorage.moveTemporaryFile(uri, `${cache}/selected/1/photo.jpg`)
+
+  await restartServices()
+
+  expect(fileStorage.listPaths()).toEqual([])
+})
 
 describe('uploadFile', () => {
   it('sends the original name of a file whose name on disk differs', async () => {

@@ -116,6 +116,7 @@ export function createAccountFiles(client: AccountClient, fileStorage: FileStora
     deleteFile: (file) => fileStorage.deleteDirectory(getParentDirectory(file.uri)),
 
     async deleteOrphanedFiles(referencedFiles) {
+      await fileStorage.deleteDirectory(directories.format1Selected)
       // `listSubdirectories` rejects for a missing directory.
       if ((await fileStorage.getDirectorySizeBytes(directories.unsent)) === 0) return
       const referencedDirectories = new Set(referencedFiles.map(({ uri }) => getParentDirectory(uri)))

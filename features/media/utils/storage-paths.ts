@@ -12,6 +12,8 @@ interface AccountDirectories {
   /** The parent of `downloads`. */
   cache: string
   downloads: string
+  /** Storage format 1 kept picked files here. No record refers to them. */
+  format1Selected: string
 }
 
 /** IDs are opaque and may be `..` or contain `/`. Distinct IDs yield distinct segments. */
@@ -22,7 +24,12 @@ function encodePathSegment(id: string): string {
 export function getAccountDirectories(accountId: string): AccountDirectories {
   const accountSegment = encodePathSegment(accountId)
   const cache = `cache/accounts/${accountSegment}`
-  return { unsent: `documents/accounts/${accountSegment}`, cache, downloads: `${cache}/downloads` }
+  return {
+    unsent: `documents/accounts/${accountSegment}`,
+    cache,
+    downloads: `${cache}/downloads`,
+    format1Selected: `${cache}/selected`
+  }
 }
 
 export function getDownloadDirectory(accountId: string, mediaId: string): string {
