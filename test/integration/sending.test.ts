@@ -55,6 +55,24 @@ describe('when the site stores a message and drops the response', () => {
   })
 })
 
+it('completes a stored reply whose every response starts with a PHP warning, without a socket or an open chat', async () => {
+  const adapter: AxiosAdapter = async (config) => {
+    const response = await getAdapter('http')(config)
+    const isSend = config.method === 'post' && config.url?.endsWith('/messages')
+    return isSend ? { ...response, data: `<b>Warning</b>: Undefined variable ${response.data}` } : response
+  }
+  const { app, site, chat } = await startWithOpenChat({ config: { httpOptions: { adapter } } })
+  const { outbox, sync } = app.getSession()
+  chat.closeChat()
+  sync.stop()
+
+  await chat.sendText('one')
+  await chat.sendText('two')
+
+  await waitUntil(() => expect(outbox.entries.getState().size).toBe(0))
+  expect(await getSentBodies(site)).toEqual(['one', 'two'])
+})
+
 describe('while offline', () => {
   it('sends the queue once and in order after a restart and a reconnection', async () => {
     const { app, site, chat, connectivity } = await startWithOpenChat()

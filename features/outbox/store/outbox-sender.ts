@@ -6,8 +6,9 @@ import type { MessageStore } from '@/features/messages/store/message-store'
 import type { FailureReason } from '@/features/messages/utils/failure-reason'
 import { getBackoffDelayMs } from '@/lib/async/backoff'
 import { createEmitter, type Emitter, type Subscribe } from '@/lib/async/emitter'
-import { reportError } from '@/lib/error-reporter'
+import { reportBackgroundError, reportError } from '@/lib/error-reporter'
 import type { AccountClient } from '@/lib/network/account-client'
+import { isApiError } from '@/lib/network/api-error'
 import { subscribeToResume } from '@/lib/network/resume-events'
 
 import type { OutboxEntry } from '../schemas/outbox.schema'
@@ -120,7 +121,16 @@ export function createOutboxSender({ client, entries, requests, messageStore }: 
     )
   }
 
+  /** A site may store a message and garble every response to it. A page that holds the message completes its entry. */
+  async function fetchStoredMessage({ entryId, waits }: Delivery): Promise<void> {
+    const entry = entries.getEntry(entryId)
+    // A successful page ends every backoff, so a page per attempt would let two chats repeat theirs in a loop.
+    if (!entry || !postedEntryIds.has(entryId) || waits.at(-1)?.cause === 'invalid_response') return
+    await messageStore.loadPage(entry.chatId, {}).catch(reportBackgroundError)
+  }
+
   async function handleError(delivery: Delivery, error: unknown, startedAtMs: number): Promise<void> {
+    if (isApiError(error, 'invalid_response')) await fetchStoredMessage(delivery)
     const isSiteDown = needsSiteCheck(error) && (await checkIsSiteDown())
     // The attempt may have stored a media ID in the entry.
     const entry = entries.getEntry(delivery.entryId)
