@@ -62,6 +62,35 @@ describe('the author of an undelivered reply', () => {
   })
 })
 
+describe('a failure whose status event was missed', () => {
+  it.each([
+    ['in another account', (app) => app.getSession().sync.synchronize()],
+    ['with the app closed', (app) => app.restartServices()]
+  ])('%s is notified after the next pull', async (_state, pullChats) => {
+    const { app, site, chat, notifier, messageId } = await startWithTwoReplies()
+    chat.closeChat()
+    app.getSession().sync.stop()
+    await app.flushCaches()
+    await site.setMessageStatus(messageId, 'failed', RATE_LIMIT_CODE)
+
+    await pullChats(app)
+
+    await waitUntil(() => expect(notifier.state.displayed).toMatchObject([EXPECTED_NOTIFICATION]))
+  })
+})
+
+it('stops checking a reply once it is delivered', async () => {
+  const { app, site, messageId } = await startWithTwoReplies()
+  const findRecordKeys = () => findStoredKeys(app, `sent-replies:${messageId}`)
+  expect(await findRecordKeys()).toHaveLength(1)
+  await site.setMessageStatus(messageId, 'delivered')
+  await waitForSocket(app)
+
+  await app.getSession().sync.synchronize()
+
+  await waitUntil(async () => expect(await findRecordKeys()).toEqual([]))
+})
+
 it('notifies of a reply that the site’s response already shows as failed', async () => {
   const { site, chat, notifier } = await startWithOpenChat()
   const reply = { id: 'reply-1', chatId: CHAT_ID, direction: 'out', type: 'text', authorId: 'admin' }

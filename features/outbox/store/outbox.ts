@@ -19,6 +19,7 @@ import { createDrafts, type Drafts } from './drafts'
 import { createEntryRequests, type EntryRequests } from './entry-requests'
 import { createOutboxEntries } from './outbox-entries'
 import { createOutboxSender, type OutboxSender } from './outbox-sender'
+import { createSentReplies, type SentReplies } from './sent-replies'
 import { createUndeliveredReplies, type UndeliveredReplies } from './undelivered-replies'
 import { createUnsentTexts, type UnsentTexts } from './unsent-texts'
 
@@ -31,6 +32,7 @@ export interface Outbox extends Pick<
   drafts: Drafts
   /** Undelivered messages that the user has deleted. The site keeps them; the app hides them. */
   dismissedMessageIds: StoreApi<ReadonlyMap<string, true>>
+  sentReplies: SentReplies
   undeliveredReplies: UndeliveredReplies
   unsentTexts: UnsentTexts
   /** Reads the stored queue and resumes sending it. */
@@ -62,13 +64,13 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
     messageStore,
     dismissedMessageIds: dismissals.state
   })
+  const sentReplies = createSentReplies(client, messageStore, (message) => {
+    undeliveredReplies.receiveStatus({ ...message, messageId: message.id }).catch(reportBackgroundError)
+  })
   const unsentTexts = createUnsentTexts({ storage, drafts, entries, sender })
   const lateCancellations = createEmitter()
 
-  // The platform may fail a message before the site has answered, and then no status event follows.
-  sender.onMessageAccepted((message) => {
-    undeliveredReplies.receiveStatus({ ...message, messageId: message.id }).catch(reportBackgroundError)
-  })
+  sender.onMessageAccepted(sentReplies.addReply)
 
   async function enqueueMessages(chatId: string, messages: OutgoingMessage[], draftKind?: DraftKind): Promise<void> {
     if (draftKind) await drafts.queueDraft(chatId, draftKind, messages)
@@ -106,6 +108,7 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
   return {
     drafts,
     unsentTexts,
+    sentReplies,
     undeliveredReplies,
     enqueueMessages,
     retryMessage,
@@ -120,11 +123,13 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
     onSendFailed: sender.onSendFailed,
     onLateCancellation: lateCancellations.subscribe,
     recoverUnsentText(removedChat) {
+      sentReplies.deleteChatReplies(removedChat.chatId)
       undeliveredReplies.deleteChatReplies(removedChat.chatId)
       return unsentTexts.recoverChat(removedChat)
     },
     async restore() {
-      await Promise.all([entries.restore(), dismissals.restore(), undeliveredReplies.restore(), unsentTexts.restore()])
+      const stores = [entries, dismissals, sentReplies, undeliveredReplies, unsentTexts]
+      await Promise.all(stores.map((store) => store.restore()))
       await drafts.restore()
       await deleteOrphanedFiles().catch(reportBackgroundError)
       entries.getAllEntries().forEach((entry) => sender.sendChatEntries(entry.chatId))

@@ -99,6 +99,7 @@ export function createSync(dependencies: SyncDependencies): Sync {
     if (isRecovery) socket?.skipBackoff()
     readMarks.sendStoredMarks()
     void retryFailedQueries(queryClient)
+    void outbox.sentReplies.checkStatuses()
     void prefetchChats()
   }
 
