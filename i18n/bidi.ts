@@ -1,8 +1,15 @@
-const LEFT_TO_RIGHT_ISOLATE = '\u2066'
-const POP_DIRECTIONAL_ISOLATE = '\u2069'
+import { hasRtlCharacters, isolateDigitGroups, isolateLeftToRight } from '@/lib/text/text-direction'
+
 const HANDLE_PATTERN = /^(\+[\d\s().-]+|@\S+)$/
 
 /** Marks a phone number or username as left-to-right; in right-to-left text its groups would otherwise be reversed. */
 export function isolateHandle(text: string): string {
-  return HANDLE_PATTERN.test(text) ? `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}` : text
+  return HANDLE_PATTERN.test(text) ? isolateLeftToRight(text) : text
+}
+
+/** Prepares `text` for display, so that neither its own script nor a right-to-left layout reverses its numbers. */
+export function isolateNumbers(text: string, isRtlLayout: boolean): string {
+  if (isRtlLayout && HANDLE_PATTERN.test(text)) return isolateLeftToRight(text)
+  const isRtlText = hasRtlCharacters(text) || (isRtlLayout && !/\p{L}/u.test(text))
+  return isRtlText ? isolateDigitGroups(text) : text
 }

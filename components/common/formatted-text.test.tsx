@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native'
 import { openBrowserAsync } from 'expo-web-browser'
+import { Linking } from 'react-native'
 
 import { FormattedText } from './formatted-text'
 
@@ -17,6 +18,24 @@ it('opens a link in the in-app browser', () => {
   fireEvent.press(screen.getByRole('link'))
 
   expect(openBrowserAsync).toHaveBeenCalledWith('https://shop.example/a_b_c')
+})
+
+it.each([
+  ['+1 202 555 0177', 'tel:+12025550177'],
+  ['maya@example.com', 'mailto:maya@example.com']
+])('passes %s to the system', (text, url) => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true)
+  render(<FormattedText text={text} />)
+
+  fireEvent.press(screen.getByRole('link'))
+
+  expect(openUrl).toHaveBeenCalledWith(url)
+})
+
+it('shows a bullet for each list item', () => {
+  render(<FormattedText text={'Please add:\n- Roses\n- Ferns'} />)
+
+  expect(screen.getAllByText('•')).toHaveLength(2)
 })
 
 it('aligns Arabic text to the right and shows its tab as a space', () => {

@@ -1,33 +1,17 @@
-import { Fragment, type ReactElement, type ReactNode } from 'react'
-import { Platform, type TextStyle } from 'react-native'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
 
 import { useIsRtl } from '@/hooks/use-is-rtl'
-import { getTextDirection } from '@/lib/text/text-direction'
-import { parseFormattedText, type SpanStyle } from '@/lib/text/text-formatting'
+import { parseTextBlocks } from '@/lib/text/text-blocks'
+import { getTextDirection, hasRtlCharacters } from '@/lib/text/text-direction'
 import { mergeClassNames } from '@/lib/ui/class-names'
-import { ignoreDoubleTap } from '@/lib/ui/double-tap'
 
-import { Text, type TextProps, TextSpan } from '../ui/text'
-import { highlightMatches, useHighlightQuery } from './highlighted-text'
-import { openLink } from './open-link'
+import { Text, type TextProps } from '../ui/text'
+import { FormattedSpans, type FormattedSpansProps } from './formatted-spans'
 
-const SPAN_STYLES: Record<SpanStyle, TextStyle> = {
-  bold: { fontWeight: '700' },
-  italic: { fontStyle: 'italic' },
-  strikethrough: { textDecorationLine: 'line-through' },
-  monospace: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) }
-}
-const LINK_STYLE: TextStyle = { textDecorationLine: 'underline' }
+export type FormattedTextProps = TextProps & FormattedSpansProps
 
-export interface FormattedTextProps extends TextProps {
-  text: string
-  /** Renders the characters of each span, for example to highlight a part of them. */
-  renderText?: (text: string) => ReactNode
-  /** A link takes the touch from an enclosing pressable, so it needs that pressable's handler too. */
-  onLinkLongPress?: () => void
-}
-
-/** Message text with its formatting and links, aligned by its own script. `children` follow it on its last line. */
+/** Message text with its styles, links, lists and quotes, aligned by its own script. `children` end its last line. */
 export function FormattedText({
   text,
   renderText,
@@ -35,45 +19,45 @@ export function FormattedText({
   className,
   style,
   children,
-  ...textProps
+  ...otherProps
 }: FormattedTextProps): ReactElement {
   const layoutDirection = useIsRtl() ? 'rtl' : 'ltr'
-  const highlightQuery = useHighlightQuery()
   const writingDirection = getTextDirection(text)
+  const isMirrored = writingDirection !== layoutDirection
   // React Native aligns `text-right` to the layout's end edge.
-  const alignmentClassName = writingDirection !== layoutDirection && 'text-right'
+  const alignmentClassName = isMirrored && 'text-right'
+  const textProps = { ...otherProps, style: [{ writingDirection }, style] }
+  const spanProps = { renderText, onLinkLongPress, hasRtlText: hasRtlCharacters(text) }
+  const blocks = parseTextBlocks(text)
 
+  if (blocks.every(({ kind }) => kind === 'paragraph')) {
+    return (
+      <Text {...textProps} className={mergeClassNames(alignmentClassName, className)}>
+        <FormattedSpans {...spanProps} text={text} />
+        {children}
+      </Text>
+    )
+  }
   return (
-    <Text
-      {...textProps}
-      className={mergeClassNames(alignmentClassName, className)}
-      style={[{ writingDirection }, style]}
-    >
-      {parseFormattedText(text).map(({ text: spanText, styles, url }, index) => {
-        const content = highlightMatches(spanText, highlightQuery, renderText)
-        const spanStyles = styles.map((spanStyle) => SPAN_STYLES[spanStyle])
-        if (url !== undefined) {
-          return (
-            <TextSpan
-              key={index}
-              role='link'
-              color='bubbleLink'
-              style={[spanStyles, LINK_STYLE]}
-              onPress={ignoreDoubleTap(() => openLink(url))}
-              onLongPress={onLinkLongPress}
-            >
-              {content}
-            </TextSpan>
-          )
-        }
-        if (styles.length === 0) return <Fragment key={index}>{content}</Fragment>
-        return (
-          <TextSpan key={index} style={spanStyles}>
-            {content}
-          </TextSpan>
-        )
-      })}
-      {children}
-    </Text>
+    <View className={mergeClassNames('gap-0.5', className)}>
+      {blocks.map((block, index) => (
+        <View key={index} className={mergeClassNames('gap-2', isMirrored ? 'flex-row-reverse' : 'flex-row')}>
+          {block.kind === 'quote' && <View className='my-0.5 w-[3px] rounded-full bg-control-border' />}
+          {block.kind === 'listItem' && (
+            <Text {...textProps} hasTabularDigits>
+              {block.marker}
+            </Text>
+          )}
+          <Text
+            {...textProps}
+            color={block.kind === 'quote' ? (textProps.color ?? 'bubbleMetadata') : textProps.color}
+            className={mergeClassNames('shrink', alignmentClassName)}
+          >
+            <FormattedSpans {...spanProps} text={block.text} />
+            {index === blocks.length - 1 && children}
+          </Text>
+        </View>
+      ))}
+    </View>
   )
 }

@@ -1,7 +1,7 @@
 import { createContext, Fragment, type ReactElement, type ReactNode, useContext } from 'react'
 
 import { useIsRtl } from '@/hooks/use-is-rtl'
-import { isolateHandle } from '@/i18n/bidi'
+import { isolateNumbers } from '@/i18n/bidi'
 import { EMPTY_QUERY, findMatchRanges, type SearchQuery } from '@/lib/text/text-search'
 
 import { Text, TextSpan, type TextProps } from '../ui/text'
@@ -59,7 +59,7 @@ export function highlightMatches(
 }
 
 export function HighlightedText({ text, query, placeholderPattern, ...textProps }: HighlightedTextProps): ReactElement {
-  const displayText = useIsRtl() ? isolateHandle(text) : text
+  const displayText = isolateNumbers(text, useIsRtl())
   return (
     <Text {...textProps}>
       {highlightMatches(displayText, query, (part) => tintPlaceholders(part, placeholderPattern))}

@@ -12,7 +12,7 @@ import type { ColorToken } from '@/constants/colors'
 import { FONT_SIZES, LARGE_FONT_SCALE, MAX_FONT_SCALE } from '@/constants/typography'
 import { useThemeColors } from '@/context/theme-context'
 import { useIsRtl } from '@/hooks/use-is-rtl'
-import { isolateHandle } from '@/i18n/bidi'
+import { isolateNumbers } from '@/i18n/bidi'
 import { replaceTabs } from '@/lib/text/text-direction'
 import { mergeClassNames } from '@/lib/ui/class-names'
 
@@ -39,7 +39,7 @@ function getScaledSize(variant: TextVariant, scale: number): TextStyle {
 }
 
 function prepareText(text: string, isRtl: boolean): string {
-  return replaceTabs(isRtl ? isolateHandle(text) : text)
+  return replaceTabs(isolateNumbers(text, isRtl))
 }
 
 export interface TextProps extends NativeTextProps {

@@ -1,4 +1,4 @@
-import { getTextDirection } from './text-direction'
+import { getTextDirection, isolateDigitGroups } from './text-direction'
 
 it.each([
   ['Hello', 'ltr'],
@@ -9,4 +9,12 @@ it.each([
   ['+1 202 555 0142', 'ltr']
 ])('reads the direction of %s as %s', (text, expectedDirection) => {
   expect(getTextDirection(text)).toBe(expectedDirection)
+})
+
+it.each([
+  ['رقمي +1 (202) 555-0177 شكرا', 'رقمي \u2066+1 (202) 555-0177\u2069 شكرا'],
+  ['٠٥٠ ١٢٣ ٤٥٦٧', '\u2066٠٥٠\u200e ١٢٣\u200e ٤٥٦٧\u200e\u2069'],
+  ['طلب 4512', 'طلب 4512']
+])('isolates the digit groups of %s', (text, expectedText) => {
+  expect(isolateDigitGroups(text)).toBe(expectedText)
 })

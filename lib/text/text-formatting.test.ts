@@ -53,12 +53,50 @@ describe('parseFormattedText', () => {
     expect(parseFormattedText(`${marker}${url}${marker}`)).toEqual([{ text: url, styles: [style], url }])
   })
 
-  it.each(['ftp://shop.example/file', 'javascript:alert(1)', 'maya@example.com', '//shop.example/sale'])(
-    'does not link %s',
-    (source) => {
-      expect(parseFormattedText(source)).toEqual([{ text: source, styles: [] }])
-    }
-  )
+  it.each(['ftp://shop.example/file', 'javascript:alert(1)', '//shop.example/sale'])('does not link %s', (source) => {
+    expect(parseFormattedText(source)).toEqual([{ text: source, styles: [] }])
+  })
+
+  function findUrls(source, country = 'US') {
+    return parseFormattedText(source, country).flatMap(({ url }) => url ?? [])
+  }
+
+  it.each([
+    ['See www.flowers.store/roses.', 'http://www.flowers.store/roses'],
+    ['(WWW.fern.garden)', 'http://WWW.fern.garden'],
+    ['www.flores.es', 'http://www.flores.es'],
+    ['at Fernandfield.co.uk today', 'http://Fernandfield.co.uk'],
+    ['wa.me/12025550177', 'http://wa.me/12025550177'],
+    ['maya_c@flowers.store, thanks', 'mailto:maya_c@flowers.store'],
+    ['Ring Paulo on +1 202 555 0177.', 'tel:+12025550177'],
+    ['Paulo: (202) 555-0177', 'tel:+12025550177'],
+    ['call me on 2025550177', 'tel:+12025550177'],
+    ['رقمي +٩٧١ ٥٠ ١٢٣ ٤٥٦٧', 'tel:+971501234567'],
+    ['https://shop.example/?tel=202-555-0177', 'https://shop.example/?tel=202-555-0177']
+  ])('finds the link in %j', (source, url) => {
+    expect(findUrls(source)).toEqual([url])
+  })
+
+  it('reads a national phone number in the given country', () => {
+    expect(findUrls('020 7946 0958', 'GB')).toEqual(['tel:+442079460958'])
+  })
+
+  it.each([
+    'Thanks.Is it ready?',
+    'ok.so tomorrow',
+    'Gracias.es para hoy',
+    'Got them.Delivery was quick',
+    'awww.thanks',
+    'www.thanks',
+    'invoice.pdf',
+    'order 4512',
+    '2025550177',
+    'My order number is 202-555-0177',
+    '#202 555 0177',
+    '2027-01-13 10:00'
+  ])('finds no link in %j', (source) => {
+    expect(findUrls(source)).toEqual([])
+  })
 
   it('replaces a tab with a space', () => {
     expect(parseFormattedText('مرحبا\tبكم')).toEqual([{ text: 'مرحبا بكم', styles: [] }])

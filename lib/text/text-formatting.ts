@@ -1,5 +1,8 @@
+import type { CountryCode } from 'libphonenumber-js/min'
+
+import { findPhoneLinks } from './phone-links'
 import { replaceTabs } from './text-direction'
-import { findWebLinks } from './web-links'
+import { findWebLinks, type TextLink } from './web-links'
 
 export type SpanStyle = 'bold' | 'italic' | 'strikethrough' | 'monospace'
 
@@ -20,20 +23,26 @@ const MONOSPACE_PATTERN = /```([\s\S]+?)```|`([^`\n]+)`/g
 const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}]/u
 
 /** Splits message text into spans by `*bold*`, `_italic_`, `~strikethrough~`, backticks and links, in linear time. */
-export function parseFormattedText(source: string): TextSpan[] {
-  return splitByMonospace(replaceTabs(source))
-    .flatMap((span) => (span.styles.includes('monospace') ? span : splitByMarkers(span.text)))
-    .flatMap(splitByLinks)
+export function parseFormattedText(source: string, phoneCountry?: CountryCode): TextSpan[] {
+  return splitByStyles(source)
+    .flatMap((span) => splitByLinks(span, findWebLinks(span.text)))
+    .flatMap((span) => (span.url ? span : splitByLinks(span, findPhoneLinks(span.text, phoneCountry))))
     .filter((span) => span.text !== '')
 }
 
 /** Returns `source` as one line without formatting markers, for previews. */
 export function stripFormatting(source: string): string {
-  return parseFormattedText(source)
+  return splitByStyles(source)
     .map((span) => span.text)
     .join('')
     .replace(/\s+/g, ' ')
     .trim()
+}
+
+function splitByStyles(source: string): TextSpan[] {
+  return splitByMonospace(replaceTabs(source)).flatMap((span) =>
+    span.styles.includes('monospace') ? span : splitByMarkers(span.text)
+  )
 }
 
 function splitByMonospace(text: string): TextSpan[] {
@@ -59,10 +68,10 @@ function splitByMarkers(text: string): TextSpan[] {
   return [...spans, { text: text.slice(startIndex), styles }]
 }
 
-function splitByLinks({ text, styles }: TextSpan): TextSpan[] {
+function splitByLinks({ text, styles }: TextSpan, links: TextLink[]): TextSpan[] {
   const spans: TextSpan[] = []
   let startIndex = 0
-  for (const link of findWebLinks(text)) {
+  for (const link of links) {
     spans.push({ text: text.slice(startIndex, link.startIndex), styles })
     spans.push({ text: text.slice(link.startIndex, link.endIndex), styles, url: link.url })
     startIndex = link.endIndex

@@ -1,6 +1,7 @@
 import type { LocalNotification } from '@/adapters/notifier'
 import type { PushPayload } from '@/adapters/push.schema'
 import { getReasonForErrorCode } from '@/features/messages/utils/failure-reason'
+import { isolateNumbers } from '@/i18n/bidi'
 import { i18n } from '@/i18n/i18n'
 import { stripFormatting } from '@/lib/text/text-formatting'
 import { truncateText } from '@/lib/text/truncate-text'
@@ -32,6 +33,6 @@ export function getPushContent(
   return {
     kind: push.kind === 'message' ? 'message' : 'activity',
     title: title || accountLabel,
-    body: previewText || i18n.t(`notifications:pushKinds.${push.kind}`)
+    body: isolateNumbers(previewText, false) || i18n.t(`notifications:pushKinds.${push.kind}`)
   }
 }

@@ -1,5 +1,7 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min'
 import { type ReactElement, useState } from 'react'
 
+import { PhoneCountryContext } from '@/components/common/formatted-spans'
 import { useChatAi } from '@/features/chat-ai/components/chat-ai-context'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { getContactName } from '@/features/contacts/utils/contact-name'
@@ -44,7 +46,7 @@ export function MessageHistory({ chat, timeline, isWindowExpired, onReply }: Mes
   if (timeline.messages.length === 0) return <HistoryPlaceholder timeline={timeline} contactName={contactName} />
 
   return (
-    <>
+    <PhoneCountryContext value={parsePhoneNumberFromString(chat.contact.phone ?? '')?.country}>
       <MediaViewerProvider getItems={getViewerItems}>
         <TimelineView
           chat={chat}
@@ -70,6 +72,6 @@ export function MessageHistory({ chat, timeline, isWindowExpired, onReply }: Mes
           onClose={() => setSelectedMessageKey(null)}
         />
       )}
-    </>
+    </PhoneCountryContext>
   )
 }
