@@ -8,6 +8,8 @@ export interface NumberFormatter {
   formatBadgeCount: (count: number) => string
   /** "12%" for a `fraction` of 0.12. */
   formatPercent: (fraction: number) => string
+  /** "$12.50" for an ISO 4217 `currency`, or "12.50" for null. */
+  formatPrice: (amount: number, currency: string | null) => string
   /** "45s", "42m", "5h" or "5h 12m"; rounded down. */
   formatDuration: (durationMs: number) => string
   /** Like `formatDuration`, but keeps the seconds under one hour: "1m 59s". */
@@ -36,6 +38,15 @@ export function createNumberFormatter(locale: string, t: TFunction): NumberForma
   const formatNumber = createNumberFormat(locale, { maximumFractionDigits: 1 })
   const formatPercent = createNumberFormat(locale, { style: 'percent' })
   const formatTwoDigits = createNumberFormat(locale, { minimumIntegerDigits: 2 })
+  const priceFormats = new Map<string | null, (amount: number) => string>()
+
+  function formatPrice(amount: number, currency: string | null): string {
+    const formatAmount =
+      priceFormats.get(currency) ??
+      createNumberFormat(locale, currency ? { style: 'currency', currency } : { minimumFractionDigits: 2 })
+    priceFormats.set(currency, formatAmount)
+    return formatAmount(amount)
+  }
 
   function formatBadgeCount(count: number): string {
     return count > MAX_BADGE_COUNT ? `${formatNumber(MAX_BADGE_COUNT)}+` : formatNumber(count)
@@ -82,6 +93,7 @@ export function createNumberFormatter(locale: string, t: TFunction): NumberForma
     formatNumber,
     formatBadgeCount,
     formatPercent,
+    formatPrice,
     formatDuration,
     formatPreciseDuration,
     formatTimer,

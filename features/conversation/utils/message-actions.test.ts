@@ -1,6 +1,6 @@
 import { createTimelineMessage } from '@/test/helpers/timeline-message'
 
-import { canRetryMessage, getCopyableText, isQuotable } from './message-actions'
+import { canReactTo, canRetryMessage, getCopyableText, isQuotable } from './message-actions'
 
 describe('isQuotable', () => {
   it.each([
@@ -10,6 +10,16 @@ describe('isQuotable', () => {
     [{ type: 'text', status: 'failed' }, false]
   ] as const)('for %j returns %s', (fields, expected) => {
     expect(isQuotable(createTimelineMessage(fields))).toBe(expected)
+  })
+})
+
+describe('canReactTo', () => {
+  it.each([
+    [{ createdAt: '2027-01-02T10:00:00Z' }, true],
+    [{ createdAt: '2026-12-31T10:00:00Z' }, false],
+    [{ createdAt: '2027-01-30T10:00:00Z', deletedAt: '2027-01-30T10:01:00Z' }, false]
+  ])('for %j returns %s on 31 January', (fields, expected) => {
+    expect(canReactTo(createTimelineMessage(fields), Date.parse('2027-01-31T10:00:00Z'))).toBe(expected)
   })
 })
 

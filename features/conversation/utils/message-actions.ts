@@ -1,8 +1,18 @@
+import { millisecondsInDay } from 'date-fns/constants'
+
+import { getContentLines } from '@/features/messages/utils/message-content'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 
+/** The messaging platform does not deliver a reaction to an older message. */
+const MAX_REACTION_AGE_MS = 30 * millisecondsInDay
+
 /** The customer sees a quote, so only a message that they have too can be quoted. */
-export function isQuotable({ type, status }: TimelineMessage): boolean {
-  return type !== 'note' && status !== 'pending' && status !== 'failed'
+export function isQuotable({ type, status, deletedAt }: TimelineMessage): boolean {
+  return type !== 'note' && status !== 'pending' && status !== 'failed' && deletedAt === null
+}
+
+export function canReactTo({ direction, createdAt, deletedAt }: TimelineMessage, siteTimeMs: number): boolean {
+  return direction === 'in' && deletedAt === null && siteTimeMs - Date.parse(createdAt) <= MAX_REACTION_AGE_MS
 }
 
 export function requiresOpenWindow({ type }: TimelineMessage): boolean {
@@ -30,7 +40,6 @@ export function getTranslatableText({ type, body }: TimelineMessage): string | n
 }
 
 /** Returns the text that Copy writes, with its formatting markers; empty if the message has no text. */
-export function getCopyableText({ body, contactCard, location }: TimelineMessage): string {
-  const coordinates = location && `${location.latitude}, ${location.longitude}`
-  return [contactCard?.name, contactCard?.phone, location?.name, coordinates, body].filter(Boolean).join('\n')
+export function getCopyableText(message: TimelineMessage): string {
+  return [...getContentLines(message), message.body].filter(Boolean).join('\n')
 }

@@ -19,8 +19,10 @@ interface MediaContentProps {
   /** Shows the progress ring. Pass it only while the message is pending. */
   onCancelUpload?: () => void
   onLongPress?: () => void
-  /** The message's time and status. Only `audio` content displays it. */
+  /** The message's time and status, if no caption shows them. */
   metadata?: ReactNode
+  /** Makes a photo a tile of an album: it fills its parent and has this label. */
+  tileLabel?: string
 }
 
 /** The part of a bubble that displays its file. */
@@ -32,21 +34,22 @@ export function MediaContent({
   uploadProgress,
   onCancelUpload,
   onLongPress,
-  metadata
+  metadata,
+  tileLabel
 }: MediaContentProps): ReactElement {
   const source = media ?? attachment
-  if (!source) return <DeletedContent type={type} direction={direction} metadata={type === 'audio' && metadata} />
+  if (!source) return <DeletedContent type={type} direction={direction} metadata={metadata} />
 
   const upload = attachment && onCancelUpload ? { progress: uploadProgress ?? 0, onCancel: onCancelUpload } : null
-  const contentProps = { source, direction, upload, onLongPress }
+  const contentProps = { source, direction, upload, onLongPress, metadata }
   switch (type) {
     case 'image':
     case 'sticker':
-      return <ImageContent {...contentProps} type={type} />
+      return <ImageContent {...contentProps} type={type} tileLabel={tileLabel} />
     case 'video':
       return <VideoContent {...contentProps} />
     case 'audio':
-      return <AudioContent {...contentProps} metadata={metadata} />
+      return <AudioContent {...contentProps} />
     case 'file':
       return <FileContent {...contentProps} />
   }

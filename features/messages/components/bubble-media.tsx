@@ -1,11 +1,18 @@
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 
 import type { ContentType } from '@/features/media/components/content/content-props'
 import { MediaContent } from '@/features/media/components/media-content'
 
 import type { MessageContentProps } from './message-content-props'
-import { getBubbleMetadata, MessageMetadata } from './message-metadata'
+
+interface BubbleMediaProps extends MessageContentProps {
+  type: ContentType
+  /** The time and status, if no caption follows to show them. */
+  metadata?: ReactNode
+  /** Sets the padding. */
+  className?: string
+}
 
 /** A message's photo, video, voice note, file or sticker. */
 export function BubbleMedia({
@@ -13,10 +20,12 @@ export function BubbleMedia({
   message,
   uploadProgress,
   onCancelUpload,
-  onLongPress
-}: MessageContentProps & { type: ContentType }): ReactElement {
+  onLongPress,
+  metadata,
+  className = 'px-1 pt-1'
+}: BubbleMediaProps): ReactElement {
   return (
-    <View className={type === 'audio' ? 'p-1' : 'px-1 pt-1'}>
+    <View className={className}>
       <MediaContent
         // List rows are recycled, and the content has loading and playback state.
         key={message.key}
@@ -27,7 +36,7 @@ export function BubbleMedia({
         uploadProgress={uploadProgress}
         onCancelUpload={message.status === 'pending' ? onCancelUpload : undefined}
         onLongPress={onLongPress}
-        metadata={<MessageMetadata {...getBubbleMetadata(message)} />}
+        metadata={metadata}
       />
     </View>
   )

@@ -1,26 +1,21 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
-import { copyText } from '@/components/common/copy-text'
-import { formatPhoneNumber } from '@/features/contacts/utils/phone-number'
-
-import { BubbleCard } from './bubble-card'
+import { getContactCards } from '../utils/message-content'
+import { BubbleCaption } from './bubble-caption'
 import type { MessageContentProps } from './message-content-props'
+import { SharedContact } from './shared-contact'
 import { UnsupportedContent } from './unsupported-content'
 
 export function ContactCardContent(props: MessageContentProps): ReactElement {
-  const { t } = useTranslation('messages')
-  const { message } = props
-  if (message.contactCard === null) return <UnsupportedContent {...props} />
+  const cards = getContactCards(props.message)
+  if (cards.length === 0) return <UnsupportedContent {...props} />
 
-  const { name, phone } = message.contactCard
   return (
-    <BubbleCard
-      {...props}
-      icon='person'
-      title={name || t('types.contact')}
-      subtitle={phone ? formatPhoneNumber(phone) : null}
-      action={phone ? { icon: 'copy-outline', label: t('copyNumber'), onPress: () => void copyText(phone) } : null}
-    />
+    <>
+      {cards.map((card, cardIndex) => (
+        <SharedContact key={cardIndex} {...props} card={card} cardIndex={cardIndex} />
+      ))}
+      <BubbleCaption {...props} />
+    </>
   )
 }

@@ -22,13 +22,18 @@ const READ_ICON_PATH = 'M1.2 7.2 4 10 10.2 3M8.6 9.7l.3.3L14.9 3M3.2 13.8h9'
 interface DeliveryStatusIconProps {
   status: MessageStatus
   size?: number
+  /** Replaces the status's own colour. */
+  color?: ColorToken
 }
 
-export function DeliveryStatusIcon({ status, size = 16 }: DeliveryStatusIconProps): ReactElement {
+export function DeliveryStatusIcon({ status, size = 16, color }: DeliveryStatusIconProps): ReactElement {
   const { t } = useTranslation('messages')
   const colors = useThemeColors()
   const label = t(`status.${status}`)
-  if (status !== 'read') return <Icon {...STATUS_ICONS[status]} size={size} label={label} />
+  if (status !== 'read') {
+    const icon = STATUS_ICONS[status]
+    return <Icon name={icon.name} color={color ?? icon.color} size={size} label={label} />
+  }
 
   return (
     <View accessible role='img' aria-label={label}>
@@ -36,7 +41,7 @@ export function DeliveryStatusIcon({ status, size = 16 }: DeliveryStatusIconProp
         <Path
           d={READ_ICON_PATH}
           fill='none'
-          stroke={colors.receiptRead}
+          stroke={colors[color ?? 'receiptRead']}
           strokeWidth={1.8}
           strokeLinecap='round'
           strokeLinejoin='round'

@@ -1,10 +1,16 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Linking, Platform } from 'react-native'
+import { Linking, Platform, View } from 'react-native'
 
+import { HighlightedText, useHighlightQuery } from '@/components/common/highlighted-text'
+import { Icon } from '@/components/ui/icon'
+import { IconCircle } from '@/components/ui/icon-circle'
+import { Pressable } from '@/components/ui/pressable'
 import { showToast } from '@/components/ui/toast'
+import { CARD_CLASSES } from '@/features/media/components/content/content-props'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
-import { BubbleCard } from './bubble-card'
+import { BubbleCaption } from './bubble-caption'
 import type { MessageContentProps } from './message-content-props'
 import { UnsupportedContent } from './unsupported-content'
 
@@ -13,11 +19,14 @@ const COORDINATE_DIGIT_COUNT = 4
 
 export function LocationContent(props: MessageContentProps): ReactElement {
   const { t } = useTranslation('messages')
-  const { message } = props
+  const query = useHighlightQuery()
+  const { message, onLongPress } = props
   if (message.location === null) return <UnsupportedContent {...props} />
 
-  const { latitude, longitude, name } = message.location
+  const { latitude, longitude, name, address } = message.location
   const title = name || t('types.location')
+  const subtitle =
+    address || `${latitude.toFixed(COORDINATE_DIGIT_COUNT)}, ${longitude.toFixed(COORDINATE_DIGIT_COUNT)}`
 
   function openMap(): void {
     const coordinates = `${latitude},${longitude}`
@@ -29,12 +38,30 @@ export function LocationContent(props: MessageContentProps): ReactElement {
   }
 
   return (
-    <BubbleCard
-      {...props}
-      icon='location'
-      title={title}
-      subtitle={`${latitude.toFixed(COORDINATE_DIGIT_COUNT)}, ${longitude.toFixed(COORDINATE_DIGIT_COUNT)}`}
-      action={{ icon: 'map-outline', label: t('openMap'), onPress: openMap }}
-    />
+    <>
+      <Pressable
+        accessibilityHint={t('openMap')}
+        onPress={openMap}
+        onLongPress={onLongPress}
+        className={mergeClassNames(
+          'mx-1 mt-1 min-w-56 flex-row items-center gap-2.5 rounded-xl py-2.5 pe-3 ps-2',
+          CARD_CLASSES[message.direction]
+        )}
+      >
+        <IconCircle icon='location' tone='actionFill' size={40} />
+        <View className='shrink grow'>
+          <HighlightedText text={title} query={query} variant='preview' numberOfLines={2} className='font-medium' />
+          <HighlightedText
+            text={subtitle}
+            query={query}
+            variant='label'
+            color='bubbleMetadata'
+            className='font-normal'
+          />
+        </View>
+        <Icon name='map-outline' size={20} color='bubbleLink' />
+      </Pressable>
+      <BubbleCaption {...props} />
+    </>
   )
 }

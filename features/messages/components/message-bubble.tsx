@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react'
 
-import { useAccountClient } from '@/context/account-client-context'
-
 import { BubbleCaption } from './bubble-caption'
-import { BubbleHeading } from './bubble-heading'
+import { BubbleHeading, useBubbleHeading } from './bubble-heading'
 import { BubbleMedia } from './bubble-media'
 import { BubbleShell } from './bubble-shell'
 import { BubbleText } from './bubble-text'
 import { ContactCardContent } from './contact-card-content'
+import { DeletedMessageContent } from './deleted-message-content'
+import { FormReplyContent } from './form-reply-content'
 import { LocationContent } from './location-content'
 import type { MessageContentProps } from './message-content-props'
-import { getBubbleMetadata } from './message-metadata'
+import { getBubbleMetadata, MessageMetadata } from './message-metadata'
 import { NoteCard } from './note-card'
+import { OrderContent } from './order-content'
+import { isBarePicture, PictureContent } from './picture-content'
 import { TemplateContent } from './template-content'
 import { UnsupportedContent } from './unsupported-content'
 
@@ -28,18 +30,20 @@ export function MessageBubble({
   onQuotePress,
   ...contentProps
 }: MessageBubbleProps): ReactElement {
-  const { userId } = useAccountClient()
   const { message, onLongPress } = contentProps
+  const { hasHeading, hasAuthorName } = useBubbleHeading(message, isFirstInGroup)
+  if (message.deletedAt !== null) {
+    return (
+      <BubbleShell direction={message.direction}>
+        <DeletedMessageContent message={message} contactName={contactName} />
+      </BubbleShell>
+    )
+  }
   if (message.type === 'note') return <NoteCard {...contentProps} />
 
-  const hasAuthorName = isFirstInGroup && message.direction === 'out' && message.authorId !== userId
-  const hasHeading = hasAuthorName || message.replyTo !== null
-
+  const isTransparent = !hasHeading && (message.type === 'sticker' || isBarePicture(message))
   return (
-    <BubbleShell
-      direction={message.direction}
-      className={message.type === 'sticker' && !hasHeading ? 'bg-transparent' : undefined}
-    >
+    <BubbleShell direction={message.direction} className={isTransparent ? 'bg-transparent' : undefined}>
       {hasHeading && (
         <BubbleHeading
           message={message}
@@ -58,6 +62,7 @@ function BubbleContent({ hasHeading, ...props }: MessageContentProps & { hasHead
   const { message, translation, onLongPress } = props
   switch (message.type) {
     case 'text':
+    case 'unknown':
       if (!message.body) return <UnsupportedContent {...props} />
       return (
         <BubbleText
@@ -69,9 +74,17 @@ function BubbleContent({ hasHeading, ...props }: MessageContentProps & { hasHead
         />
       )
     case 'audio':
-      return <BubbleMedia {...props} type='audio' />
+      return (
+        <BubbleMedia
+          {...props}
+          type='audio'
+          metadata={<MessageMetadata {...getBubbleMetadata(message)} />}
+          className='p-1'
+        />
+      )
     case 'image':
     case 'video':
+      return <PictureContent {...props} type={message.type} hasHeading={hasHeading} />
     case 'file':
     case 'sticker':
       return (
@@ -87,13 +100,13 @@ function BubbleContent({ hasHeading, ...props }: MessageContentProps & { hasHead
     case 'contact':
       return <ContactCardContent {...props} />
     case 'order':
+      return <OrderContent {...props} />
     case 'form_reply':
-      return <UnsupportedContent {...props} />
+      return <FormReplyContent {...props} />
     // A note, an event and a reaction have no bubble, so they do not get here.
     case 'note':
     case 'event':
     case 'reaction':
-    case 'unknown':
       return <UnsupportedContent {...props} />
   }
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Platform, useWindowDimensions, View } from 'react-native'
 
 import { Text } from '@/components/ui/text'
@@ -18,25 +19,40 @@ export interface BubbleMetadata {
   createdAt: string
   /** Null for a message without a delivery status, such as a customer's. */
   status: MessageStatus | null
+  isEdited?: boolean
 }
 
-export function getBubbleMetadata({ createdAt, direction, status }: Message): BubbleMetadata {
-  return { createdAt, status: direction === 'out' ? status : null }
+export function getBubbleMetadata({ createdAt, direction, status, editedAt }: Message): BubbleMetadata {
+  return { createdAt, status: direction === 'out' ? status : null, isEdited: editedAt !== null }
+}
+
+function useTimeLabel({ createdAt, isEdited }: BubbleMetadata): string {
+  const { t } = useTranslation('messages')
+  const time = useFormatter().formatTime(createdAt)
+  return isEdited ? t('edited', { time }) : time
+}
+
+interface MessageMetadataProps extends BubbleMetadata {
+  isOverPicture?: boolean
+  className?: string
 }
 
 /** The time and delivery status inside a bubble. */
-export function MessageMetadata({
-  createdAt,
-  status,
-  className
-}: BubbleMetadata & { className?: string }): ReactElement {
-  const { formatTime } = useFormatter()
+export function MessageMetadata({ isOverPicture, className, ...metadata }: MessageMetadataProps): ReactElement {
+  const label = useTimeLabel(metadata)
+  const overlayColor = isOverPicture ? 'onFill' : undefined
   return (
-    <View className={mergeClassNames('flex-row items-center gap-1', className)}>
-      <Text variant='caption' color='bubbleMetadata' className='font-normal'>
-        {formatTime(createdAt)}
+    <View
+      className={mergeClassNames(
+        'flex-row items-center gap-1',
+        isOverPicture && 'rounded-full bg-scrim/60 px-2 py-0.5',
+        className
+      )}
+    >
+      <Text variant='caption' color={overlayColor ?? 'bubbleMetadata'} className='font-normal'>
+        {label}
       </Text>
-      {status !== null && <DeliveryStatusIcon status={status} />}
+      {metadata.status !== null && <DeliveryStatusIcon status={metadata.status} color={overlayColor} />}
     </View>
   )
 }
@@ -50,10 +66,10 @@ function getInlineViewScale(fontScale: number): number {
 }
 
 /** Reserves the metadata's width at the end of a text. The width is estimated, because measuring costs a second layout. */
-export function MetadataSpacer({ createdAt, status }: BubbleMetadata): ReactElement {
-  const { formatTime } = useFormatter()
+export function MetadataSpacer(metadata: BubbleMetadata): ReactElement {
+  const label = useTimeLabel(metadata)
   const { fontScale } = useWindowDimensions()
-  const timeWidthDp = formatTime(createdAt).length * CHARACTER_WIDTH_DP * Math.min(fontScale, MAX_FONT_SCALE)
-  const widthDp = LEADING_GAP_DP + timeWidthDp + (status === null ? 0 : STATUS_WIDTH_DP)
+  const timeWidthDp = label.length * CHARACTER_WIDTH_DP * Math.min(fontScale, MAX_FONT_SCALE)
+  const widthDp = LEADING_GAP_DP + timeWidthDp + (metadata.status === null ? 0 : STATUS_WIDTH_DP)
   return <View style={{ height: 1, width: widthDp / getInlineViewScale(fontScale) }} />
 }

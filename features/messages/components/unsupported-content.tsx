@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text'
 import { BubbleCaption } from './bubble-caption'
 import type { MessageContentProps } from './message-content-props'
 
-/** The placeholder for an unknown message type, or a known type whose content is invalid. */
+/** The placeholder for an unknown message type without a body, or a known type whose content is invalid. */
 export function UnsupportedContent(props: MessageContentProps): ReactElement {
   const { t } = useTranslation('messages')
   return (

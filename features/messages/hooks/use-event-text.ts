@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 
 import { useAccountClient } from '@/context/account-client-context'
 import { useTeamMember } from '@/features/accounts/queries/use-queries'
+import { formatPhoneNumber } from '@/features/contacts/utils/phone-number'
 import { getFirstName } from '@/lib/text/first-name'
 
 import type { ChatEvent, Message } from '../schemas/message.schema'
@@ -20,7 +21,7 @@ export function useEventText({ event, body }: Pick<Message, 'event' | 'body'>): 
   const target = useTeamMember(event?.targetUserId ?? null)
   if (event === null) return body || t('types.event')
 
-  const { kind, actorId, targetUserId } = event
+  const { kind, actorId, targetUserId, previousPhone } = event
   const actorKey = getActorKey(event, userId)
   const names = {
     actor: actor ? getFirstName(actor.name) : t('teammate'),
@@ -28,7 +29,8 @@ export function useEventText({ event, body }: Pick<Message, 'event' | 'body'>): 
   }
   switch (kind) {
     case 'number_changed':
-      return t('events.numberChanged')
+      if (!previousPhone) return t('events.numberChanged')
+      return t('events.numberChangedFrom', { phone: formatPhoneNumber(previousPhone) })
     case 'closed':
     case 'reopened':
       return t(`events.${actorKey}.${kind}`, names)

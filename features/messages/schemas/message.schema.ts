@@ -79,7 +79,9 @@ const chatEventSchema = z.object({
   /** Null if no user caused the event. */
   actorId: createNullableSchema(idSchema),
   /** The new assignee. Null if the chat became unassigned, and for the other kinds. */
-  targetUserId: createNullableSchema(idSchema)
+  targetUserId: createNullableSchema(idSchema),
+  /** The customer's number before a `number_changed` event. */
+  previousPhone: stringSchema.nullish().catch(null)
 })
 export type ChatEvent = z.infer<typeof chatEventSchema>
 

@@ -12,6 +12,24 @@ it('marks a photo and keeps its caption', () => {
   ])
 })
 
+it.each([
+  [
+    { type: 'order', order: { currency: 'USD', items: [{ name: 'Vase', quantity: 2, unitPrice: 18 }] } },
+    '[order] 2 × Vase @ 18 USD'
+  ],
+  [{ type: 'form_reply', formReply: { fields: [{ label: 'Guests', value: 80 }] } }, '[form reply] Guests: 80'],
+  [{ type: 'contact', contactCards: [{ name: 'Bea' }, { name: 'Paulo' }] }, '[contact] Bea; Paulo'],
+  [
+    { type: 'location', location: { latitude: 1, longitude: 2, address: '18 Alder St' } },
+    '[location] 18 Alder St; 1, 2'
+  ],
+  [{ body: 'In stock?', referral: { kind: 'product', title: 'Vase' } }, '[about the product: Vase] In stock?'],
+  [{ body: 'Gate code 12', isForwarded: true }, '[forwarded] Gate code 12'],
+  [{ body: 'My card number', deletedAt: '2026-05-04T10:00:00Z' }, '[deleted]']
+])('describes %j to the model', (fields, text) => {
+  expect(createTranscript([createMessage(fields)])).toMatchObject([{ text }])
+})
+
 it('gives a private note its own role', () => {
   expect(createTranscript([createTextMessage('out', 'Pays late', { type: 'note' })])).toMatchObject([{ role: 'note' }])
 })

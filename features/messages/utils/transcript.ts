@@ -1,21 +1,47 @@
 import type { Transcript, TranscriptEntry } from '@/adapters/local-ai'
 
-import type { Message, MessagePreview } from '../schemas/message.schema'
+import type { Message, MessagePreview, MessageType } from '../schemas/message.schema'
 import { isTeamOnly } from './message-audience'
+import { getContentLines, type StructuredContent } from './message-content'
 
-const TEXT_TYPES: Message['type'][] = ['text', 'template', 'note']
+/** Tells the model what a message is. Null where its text says it all. */
+const TYPE_TAGS: Record<MessageType, string | null> = {
+  text: null,
+  template: null,
+  note: null,
+  reaction: null,
+  event: null,
+  image: '[image]',
+  video: '[video]',
+  file: '[file]',
+  audio: '[audio]',
+  sticker: '[sticker]',
+  location: '[location]',
+  contact: '[contact]',
+  order: '[order]',
+  form_reply: '[form reply]',
+  unknown: '[unknown]'
+}
 
 function getRole({ type, direction }: MessagePreview): TranscriptEntry['role'] {
   if (type === 'note') return 'note'
   return direction === 'in' ? 'customer' : 'team'
 }
 
-function getText({ type, body }: MessagePreview): string {
-  return TEXT_TYPES.includes(type) ? (body ?? '') : `[${type}] ${body ?? ''}`.trim()
+function getText(message: MessagePreview & StructuredContent): string {
+  const { type, body, deletedAt, isForwarded, referral } = message
+  if (deletedAt !== null) return '[deleted]'
+  const parts = [
+    isForwarded && '[forwarded]',
+    referral && `[about the ${referral.kind}: ${[referral.title, referral.body].filter(Boolean).join('; ')}]`,
+    TYPE_TAGS[type],
+    [...getContentLines(message), body].filter(Boolean).join('; ')
+  ]
+  return parts.filter(Boolean).join(' ')
 }
 
 /** Converts messages to the input of the AI tools. A failed message is left out, because the customer never saw it. */
-export function createTranscript<Item extends MessagePreview>(
+export function createTranscript<Item extends MessagePreview & StructuredContent>(
   messages: Item[],
   getAuthorName?: (message: Item) => string | null
 ): Transcript {

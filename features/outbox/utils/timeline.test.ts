@@ -1,4 +1,5 @@
-import { createMessage, createTimestamp } from '@/test/helpers/records'
+import { applyNewestPage, EMPTY_HISTORY } from '@/features/messages/utils/chat-history'
+import { createChat, createMessage, createTimestamp } from '@/test/helpers/records'
 
 import type { OutboxEntry } from '../schemas/outbox.schema'
 import { buildTimeline, createResendMessage } from './timeline'
@@ -20,7 +21,17 @@ function createEntry(id: string, minute: number, fields: Partial<OutboxEntry> = 
 }
 
 function getTimelineKeys(messages, entries) {
-  return buildTimeline({ messages, entries, dismissedMessageIds: new Map(), userId: 'me' }).map(({ key }) => key)
+  const page = { items: [...messages].reverse(), nextCursor: null, previousCursor: null }
+  const history = applyNewestPage(EMPTY_HISTORY, page, null)
+  const sources = {
+    chat: createChat(),
+    history,
+    connectionId: null,
+    entries,
+    dismissedMessageIds: new Map(),
+    userId: 'me'
+  }
+  return buildTimeline(sources).items.map(({ key }) => key)
 }
 
 it('shows one bubble for an entry and its echo', () => {

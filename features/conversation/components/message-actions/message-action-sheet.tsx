@@ -3,11 +3,13 @@ import { useWindowDimensions, View } from 'react-native'
 
 import { RoundAction } from '@/components/ui/round-action'
 import { Sheet } from '@/components/ui/sheet'
+import { useAccountClient } from '@/context/account-client-context'
 import { CancelUploadDialog } from '@/features/media/components/cancel-upload-dialog'
 import { MessageBubble } from '@/features/messages/components/message-bubble'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 
 import { useMessageActions } from '../../hooks/use-message-actions'
+import { canReactTo } from '../../utils/message-actions'
 import { BubbleColumn } from '../message-list/bubble-column'
 import { ReactionPicker } from './reaction-picker'
 
@@ -31,6 +33,8 @@ export function MessageActionSheet({
 }: MessageActionSheetProps): ReactElement {
   const { height } = useWindowDimensions()
   const actions = useMessageActions(message, isWindowExpired, onReply)
+  const client = useAccountClient()
+  const canReact = !isWindowExpired && canReactTo(message, client.getSiteTimeMs())
   const [isConfirming, setIsConfirming] = useState(false)
 
   const deletion = actions.find(({ isDeletingAttachment }) => isDeletingAttachment)
@@ -46,7 +50,7 @@ export function MessageActionSheet({
           <MessageBubble message={message} contactName={contactName} />
         </BubbleColumn>
       </View>
-      {message.direction === 'in' && !isWindowExpired && <ReactionPicker message={message} onClose={onClose} />}
+      {canReact && <ReactionPicker message={message} onClose={onClose} />}
     </View>
   )
 

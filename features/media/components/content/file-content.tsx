@@ -13,6 +13,7 @@ import { mergeClassNames } from '@/lib/ui/class-names'
 import { useOpenFile } from '../../hooks/use-export-media'
 import { getExtension, getFileName } from '../../utils/file-name'
 import { BUBBLE_CONTENT_WIDTH_DP } from '../../utils/preview'
+import { FileTypeBadge } from '../file-type-badge'
 import { TransferProgress, UploadProgress } from '../transfer-progress'
 import { CARD_CLASSES, type ContentProps } from './content-props'
 import { DeletedContent } from './deleted-content'
@@ -38,11 +39,9 @@ export function FileContent({ source, direction, upload, onLongPress }: ContentP
         aria-label={t('file.open', { fileName })}
         onPress={openFile}
         onLongPress={onLongPress}
-        className='shrink grow flex-row items-center py-2 ps-2'
+        className='shrink grow flex-row items-center py-1.5 ps-1.5'
       >
-        <View className='h-11 w-10 items-center justify-center rounded-md bg-action-fill'>
-          <Icon name='document-text' color='onFill' />
-        </View>
+        <FileTypeBadge file={source} />
         <View className='shrink grow pe-1 ps-2.5'>
           <HighlightedText text={fileName} query={highlightQuery} variant='heading' numberOfLines={2} />
           <Text variant='caption' color='bubbleMetadata' className='font-normal'>

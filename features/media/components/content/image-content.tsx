@@ -11,29 +11,44 @@ import { mergeClassNames } from '@/lib/ui/class-names'
 import { useMediaFile } from '../../hooks/use-media-file'
 import { getBubbleFrame } from '../../utils/preview'
 import { FileImage } from '../file-image'
+import { PictureCorner } from '../picture-corner'
 import { UploadCover } from '../transfer-progress'
 import { useOpenViewer } from '../viewer/media-viewer-provider'
 import { CARD_CLASSES, type ContentProps } from './content-props'
 import { DeletedContent } from './deleted-content'
 
 const STICKER_FRAME = { width: 128, height: 128 }
+const FAILURE_ICONS = { offline: 'cloud-offline-outline', broken: 'refresh', deleted: 'trash-outline' } as const
 
 interface ImageContentProps extends ContentProps {
   type: 'image' | 'sticker'
+  tileLabel?: string
 }
 
-export function ImageContent({ type, source, direction, upload, onLongPress }: ImageContentProps): ReactElement {
+export function ImageContent({
+  type,
+  source,
+  direction,
+  upload,
+  onLongPress,
+  metadata,
+  tileLabel
+}: ImageContentProps): ReactElement {
   const { t } = useTranslation('media')
   const file = useMediaFile(source)
   const openViewer = useOpenViewer()
   const { status } = file
-  if (status === 'deleted') return <DeletedContent type={type} direction={direction} />
+  if (status === 'deleted' && !tileLabel)
+    return <DeletedContent type={type} direction={direction} metadata={metadata} />
 
-  const failureMessage = status === 'offline' || status === 'broken' ? t(`image.${status}`) : null
+  const failureMessages = { offline: t('image.offline'), broken: t('image.broken'), deleted: t('deleted.image') }
+  const hasFailed = status !== 'loading' && status !== 'ready'
+  const failureMessage = hasFailed ? failureMessages[status] : null
+  const frame = type === 'sticker' ? STICKER_FRAME : getBubbleFrame(source)
   return (
-    <View className='overflow-hidden rounded-xl' style={type === 'sticker' ? STICKER_FRAME : getBubbleFrame(source)}>
+    <View className={tileLabel ? 'flex-1' : 'overflow-hidden rounded-xl'} style={tileLabel ? undefined : frame}>
       <Pressable
-        aria-label={failureMessage ?? t(`types.${type}`)}
+        aria-label={failureMessage ?? tileLabel ?? t(`types.${type}`)}
         onPress={() => (failureMessage === null ? openViewer?.(source) : file.reloadFile())}
         onLongPress={onLongPress}
         className={mergeClassNames(
@@ -43,9 +58,9 @@ export function ImageContent({ type, source, direction, upload, onLongPress }: I
       >
         <FileImage file={file} contentFit={type === 'sticker' ? 'contain' : 'cover'} />
         {status === 'loading' && upload === null && <Spinner color='bubbleMetadata' />}
-        {failureMessage !== null && (
+        {hasFailed && (
           <>
-            <Icon name={status === 'offline' ? 'cloud-offline-outline' : 'refresh'} size={28} color='bubbleMetadata' />
+            <Icon name={FAILURE_ICONS[status]} size={28} color='bubbleMetadata' />
             <Text variant='label' color='bubbleMetadata' className='px-3 text-center'>
               {failureMessage}
             </Text>
@@ -53,6 +68,7 @@ export function ImageContent({ type, source, direction, upload, onLongPress }: I
         )}
       </Pressable>
       {upload && <UploadCover {...upload} />}
+      {metadata && <PictureCorner>{metadata}</PictureCorner>}
     </View>
   )
 }

@@ -7,13 +7,14 @@ import { Pressable } from '@/components/ui/pressable'
 import { useMediaFile } from '../../hooks/use-media-file'
 import { getBubbleFrame, getPreviewVariant } from '../../utils/preview'
 import { FileImage } from '../file-image'
+import { PictureCorner } from '../picture-corner'
 import { PlaySymbol } from '../play-symbol'
 import { UploadCover } from '../transfer-progress'
 import { VideoBadge } from '../video-badge'
 import { useOpenViewer } from '../viewer/media-viewer-provider'
 import type { ContentProps } from './content-props'
 
-export function VideoContent({ source, upload, onLongPress }: ContentProps): ReactElement {
+export function VideoContent({ source, upload, onLongPress, metadata }: ContentProps): ReactElement {
   const { t } = useTranslation('media')
   const openViewer = useOpenViewer()
   const stillImage = useMediaFile(source, getPreviewVariant(source) ?? 'frame')
@@ -31,6 +32,7 @@ export function VideoContent({ source, upload, onLongPress }: ContentProps): Rea
         <VideoBadge source={source} />
       </Pressable>
       {upload && <UploadCover {...upload} />}
+      {metadata && <PictureCorner>{metadata}</PictureCorner>}
     </View>
   )
 }
