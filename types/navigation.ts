@@ -19,11 +19,13 @@ export type RootStackParamList = {
   Scanner: undefined
   ManualPairing: undefined
   Tabs: NavigatorScreenParams<TabParamList> | undefined
-  Chat: { chatId: string; messageId?: string }
+  Chat: { chatId: string; messageId?: string; isSearching?: boolean }
+  ChatContent: { chatId: string }
   TemplatePicker: TemplateTarget
   TemplateForm: TemplateTarget & { templateId: string }
   ContactDetail: { contactId: string }
   ContactForm: { contactId?: string }
+  ContactNote: { contactId: string }
   Reminders: undefined
   ReminderForm: { reminderId?: string; chatId?: string; messageId?: string }
   MediaLibrary: undefined

@@ -27,6 +27,8 @@ const CHARACTER_FOLDS: Record<string, string> = {
 }
 const FOLDED_CHARACTER_PATTERN = new RegExp(`[${Object.keys(CHARACTER_FOLDS).join('')}]`, 'g')
 
+const NUMBER_SIGN_PATTERN = / ?# ?(?=\d)/g
+
 const MIN_PHONE_DIGIT_COUNT = 3
 const PHONE_TERM_PATTERN = /^\(?\+?[\d ()./-]+$/
 const PHONE_SEPARATOR_SOURCE = '[ ()./-]{0,3}'
@@ -69,9 +71,14 @@ function createTermPattern(term: string): RegExp {
   return isPhoneTerm(term) ? createPhonePattern(term) : new RegExp(term.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&'))
 }
 
+/** Rewrites "order #4512" as "order 4512", which finds both spellings. */
+export function removeNumberSigns(input: string): string {
+  return input.replace(NUMBER_SIGN_PATTERN, ' ').trim()
+}
+
 /** Splits `input` into terms at whitespace, unless all of it is a phone number. Special characters are literal. */
 export function parseSearchQuery(input: string): SearchQuery {
-  const text = normalizeSearchText(input).trim()
+  const text = removeNumberSigns(normalizeSearchText(input))
   if (text === '') return EMPTY_QUERY
   return (isPhoneTerm(text) ? [text] : text.split(/\s+/)).map(createTermPattern)
 }

@@ -4,6 +4,9 @@ import { assertRule, CheckError } from '../assertions'
 import type { CheckGroup } from '../check'
 import { ASSIGN_ON_REPLY_CHECKS } from './capabilities/assign-on-reply'
 import { AVAILABILITY_CHECKS } from './capabilities/availability'
+import { BLOCKING_CHECKS } from './capabilities/blocking'
+import { CHAT_SEARCH_CHECKS } from './capabilities/chat-search'
+import { CONTACT_DETAILS_CHECKS } from './capabilities/contact-details'
 import { MEDIA_SOURCES_CHECKS } from './capabilities/media-sources'
 import { MENTIONS_CHECKS } from './capabilities/mentions'
 import { METHOD_OVERRIDE_CHECKS } from './capabilities/method-override'
@@ -12,6 +15,9 @@ import { WORKLOAD_CHECKS } from './capabilities/workload'
 const CHECKS_BY_CAPABILITY: Partial<Record<Capability, CheckGroup>> = {
   assign_on_reply: ASSIGN_ON_REPLY_CHECKS,
   availability: AVAILABILITY_CHECKS,
+  blocking: BLOCKING_CHECKS,
+  chat_search: CHAT_SEARCH_CHECKS,
+  contact_details: CONTACT_DETAILS_CHECKS,
   media_sources: MEDIA_SOURCES_CHECKS,
   mentions: MENTIONS_CHECKS,
   method_override: METHOD_OVERRIDE_CHECKS,

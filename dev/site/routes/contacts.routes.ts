@@ -12,11 +12,13 @@ import { getContactName } from '@/features/contacts/utils/contact-name'
 import { getLetterSortKey, INDEX_LETTERS } from '@/features/contacts/utils/contact-order'
 import { MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text/text-search'
 
-import { authorizeUser } from '../http/authorization'
+import { assertPermission, authorizeUser } from '../http/authorization'
+import { assertCapability } from '../http/capabilities'
 import { pageQuerySchema } from '../http/pagination'
 import { getRecord } from '../http/site-error'
 import { createTarget, recordActivity } from '../services/activity'
-import { updateChat } from '../services/chats'
+import { assertOpenWindow, updateChat } from '../services/chats'
+import { getSiteTimestamp } from '../services/clock'
 import { findContactByPhone, getContactPage, searchContactIndex, storeContact } from '../services/contacts'
 import { createContactRecord } from '../services/records'
 import type { Site } from '../site'
@@ -45,7 +47,10 @@ export function createContactsRouter(site: Site): Router {
       return response.status(409).json({ code: DUPLICATE_CONTACT_CODE, message, contact: duplicate })
     }
 
-    const contact = storeContact(site, createContactRecord({ id: randomUUID(), ...fields }))
+    const contact = storeContact(
+      site,
+      createContactRecord({ id: randomUUID(), createdAt: getSiteTimestamp(site), ...fields })
+    )
     recordActivity(site, user, 'contact_created', createTarget(contact.id, getContactName(contact)))
     return response.status(201).json(contact)
   })
@@ -58,7 +63,15 @@ export function createContactsRouter(site: Site): Router {
   router.patch('/contacts/:id', (request, response) => {
     const user = authorizeUser(site, request, 'editContacts')
     const patch = contactPatchSchema.parse(request.body)
-    const contact = storeContact(site, { ...getRecord(site.state.contacts, request.params.id), ...patch })
+    const storedContact = getRecord(site.state.contacts, request.params.id)
+    if (patch.note !== undefined) assertCapability(site, request, 'contact_details')
+    if (patch.isBlocked !== undefined) {
+      assertCapability(site, request, 'blocking')
+      assertPermission(user, 'blockContacts')
+    }
+    if (patch.isBlocked && !storedContact.isBlocked) assertOpenWindow(site, storedContact)
+
+    const contact = storeContact(site, { ...storedContact, ...patch })
     if (contact.lastChatId !== null) updateChat(site, getRecord(site.state.chats, contact.lastChatId), { contact })
     recordActivity(site, user, 'contact_updated', createTarget(contact.id, getContactName(contact)))
     response.json(contact)

@@ -1,5 +1,8 @@
 import { Router } from 'express'
+import * as z from 'zod'
 
+import { CONTENT_KINDS } from '@/features/chat-search/schemas/chat-search.schema'
+import { hasContent } from '@/features/chat-search/utils/chat-content'
 import { sendMessageRequestSchema } from '@/features/messages/schemas/message.schema'
 import { idSchema } from '@/lib/schemas'
 
@@ -13,17 +16,28 @@ import { getChatMessage, getChatMessages } from '../services/messages'
 import { sendMessage } from '../services/sending'
 import type { Site } from '../site'
 
-export const messagesQuerySchema = pageQuerySchema.extend({ aroundMessageId: idSchema.optional() })
+export const messagesQuerySchema = pageQuerySchema.extend({
+  aroundMessageId: idSchema.optional(),
+  content: z.enum(CONTENT_KINDS).optional()
+})
 
 export function createMessagesRouter(site: Site): Router {
   const router = Router()
 
   router.get('/chats/:id/messages', (request, response) => {
     const chat = getVisibleChat(site, authorizeUser(site, request), request.params.id)
-    const { aroundMessageId, ...query } = messagesQuerySchema.parse(request.query)
+    const { aroundMessageId, content, ...query } = messagesQuerySchema.parse(request.query)
     const messages = sortItems([...getChatMessages(site, chat.id)], MESSAGE_ORDER)
+    if (content) {
+      assertCapability(site, request, 'chat_search')
+      const matches = messages.filter((message) => hasContent(message, content))
+      return response.json({ ...getPage(matches, MESSAGE_ORDER, query), totalCount: matches.length })
+    }
+
     const centerIndex = aroundMessageId ? messages.indexOf(getChatMessage(site, chat.id, aroundMessageId)) : 0
-    response.json(getPage(messages, MESSAGE_ORDER, query, Math.max(0, centerIndex - Math.floor(query.limit / 2))))
+    return response.json(
+      getPage(messages, MESSAGE_ORDER, query, Math.max(0, centerIndex - Math.floor(query.limit / 2)))
+    )
   })
 
   router.post('/chats/:id/messages', (request, response) => {

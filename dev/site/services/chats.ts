@@ -1,11 +1,12 @@
 import type { TeamMember } from '@/features/accounts/schemas/team.schema'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
+import { getRemainingWindowMs } from '@/features/chats/utils/reply-window'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
 
 import type { SortOrder } from './sorting'
 import { getRecord, SiteError } from '../http/site-error'
 import type { Site } from '../site'
-import { getNextTimestamp, getSiteTimestamp } from './clock'
+import { getNextTimestamp, getSiteTimeMs, getSiteTimestamp } from './clock'
 import { checkFollowUps } from './follow-ups'
 import { createChatRecord } from './records'
 import { incrementRevision } from './revisions'
@@ -22,6 +23,14 @@ export function getVisibleChat(site: Site, user: TeamMember, chatId: string): Ch
   const chat = getRecord(site.state.chats, chatId)
   if (!isChatVisible(user, chat)) throw new SiteError(403, 'forbidden', `Chat ${chatId} is assigned to another user`)
   return chat
+}
+
+/** Throws a 409 unless the contact's chat has an open reply window. */
+export function assertOpenWindow(site: Site, { id, lastChatId }: Contact): void {
+  const lastInboundAt = site.state.chats.get(lastChatId ?? '')?.lastInboundAt ?? null
+  if (getRemainingWindowMs(lastInboundAt, getSiteTimeMs(site)) === 0) {
+    throw new SiteError(409, 'window_expired', `Contact ${id} has no open reply window`)
+  }
 }
 
 export function findOrCreateChat(site: Site, contact: Contact): Chat {

@@ -1,4 +1,5 @@
-import type { Message } from '@/features/messages/schemas/message.schema'
+import { type Message, messageSchema } from '@/features/messages/schemas/message.schema'
+import { getSearchableText } from '@/features/messages/utils/message-search'
 import { timestampSchema } from '@/lib/schemas'
 
 import type { SiteState } from '../site'
@@ -21,7 +22,14 @@ function addToIndex(index: Map<string, Message[]>, key: unknown, message: Messag
   index.set(key, messages)
 }
 
+/** A control call may store invalid nested records, so any message other than a text is parsed first. */
+export function getIndexedText(message: Message): string {
+  if (message.type === 'text') return String(message.body ?? '')
+  const { data } = messageSchema.safeParse(message)
+  return data ? getSearchableText(data) : ''
+}
+
 export function indexMessage(indexes: MessageIndexes, message: Message): void {
-  addToIndex(indexes.messagesByBody, message.body, message)
+  addToIndex(indexes.messagesByBody, getIndexedText(message), message)
   addToIndex(indexes.messagesByMediaId, message.mediaId, message)
 }

@@ -1,6 +1,7 @@
 import type { TeamMember } from '@/features/accounts/schemas/team.schema'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { Message } from '@/features/messages/schemas/message.schema'
+import { matchesMessageText } from '@/features/messages/utils/message-search'
 import type { SearchResults } from '@/features/search/schemas/search.schema'
 import { hasPermission } from '@/lib/permissions'
 import { matchesSearchQuery, normalizeSearchText, type SearchQuery } from '@/lib/text/text-search'
@@ -10,7 +11,7 @@ import { getRecord } from '../http/site-error'
 import type { ContactIndexEntry, Site } from '../site'
 import { CHAT_ORDER } from './chats'
 import { getContactPage } from './contacts'
-import { MESSAGE_ORDER } from './message-indexes'
+import { getIndexedText, MESSAGE_ORDER } from './message-indexes'
 import { isChatVisible } from './team'
 
 interface SearchRequest {
@@ -35,11 +36,37 @@ function filterVisibleMessages({ state }: Site, user: TeamMember, messages: Mess
   return messages.filter(({ chatId }) => isChatVisible(user, getRecord(state.chats, chatId)))
 }
 
+/** All `messages` have the text `normalizedText`, so their contacts matter only if it matches a part of `query`. */
+function filterMatchingMessages(
+  { state }: Site,
+  normalizedText: string,
+  messages: Message[],
+  query: SearchQuery
+): Message[] {
+  if (matchesSearchQuery(normalizedText, query)) return messages
+  if (!query.some((pattern) => pattern.test(normalizedText))) return []
+  return messages.filter(({ chatId }) =>
+    matchesMessageText(normalizedText, getRecord(state.chats, chatId).contact, query)
+  )
+}
+
+export function searchChatMessages(
+  site: Site,
+  { id, contact }: Chat,
+  { query, pageQuery }: Pick<SearchRequest, 'query' | 'pageQuery'>
+): SearchResults['messages'] {
+  const matches = getRecord(site.state.messagesByChatId, id).filter((message) =>
+    matchesMessageText(normalizeSearchText(getIndexedText(message)), contact, query)
+  )
+  const { items, nextCursor } = paginateItems(matches, MESSAGE_ORDER, pageQuery)
+  return { items: items.map((message) => ({ ...message, contact })), nextCursor, totalCount: matches.length }
+}
+
 export function searchMessages(site: Site, { user, query, pageQuery }: SearchRequest): SearchResults['messages'] {
   const { chats, messagesByBody } = site.state
-  const messageLists = Array.from(messagesByBody)
-    .filter(([body]) => matchesSearchQuery(normalizeSearchText(body), query))
-    .map(([, messages]) => filterVisibleMessages(site, user, messages))
+  const messageLists = Array.from(messagesByBody, ([text, messages]) =>
+    filterVisibleMessages(site, user, filterMatchingMessages(site, normalizeSearchText(text), messages, query))
+  )
   // Each list is sorted, so only its own page can reach the merged page. One more item shows if a page follows.
   const candidateQuery = { ...pageQuery, limit: pageQuery.limit + 1 }
   const candidates = messageLists.flatMap((messages) => getPage(messages, MESSAGE_ORDER, candidateQuery).items)

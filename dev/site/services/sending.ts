@@ -1,6 +1,5 @@
 import type { TeamMember } from '@/features/accounts/schemas/team.schema'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
-import { getRemainingWindowMs } from '@/features/chats/utils/reply-window'
 import {
   MAX_CAPTION_LENGTH,
   MAX_TEXT_LENGTH,
@@ -14,7 +13,7 @@ import { SiteError } from '../http/site-error'
 import type { Site } from '../site'
 import { createChatTarget, getMessageAction, recordActivity } from './activity'
 import { assignToReplyAuthor } from './chat-events'
-import { getSiteTimeMs } from './clock'
+import { assertOpenWindow } from './chats'
 import { getVisibleMediaFile } from './media'
 import { filterMentionableUserIds } from './mentions'
 import { addMessage, getChatMessage } from './messages'
@@ -33,10 +32,11 @@ function assertSendable(site: Site, user: TeamMember, chat: Chat, request: SendM
   }
   // A message of any type returns the record of its `mediaId`.
   if (request.mediaId) getVisibleMediaFile(site, user, request.mediaId)
-  if (request.type === 'template') return assertPermission(user, 'sendTemplates')
-  if (request.type !== 'note' && getRemainingWindowMs(chat.lastInboundAt, getSiteTimeMs(site)) === 0) {
-    throw new SiteError(409, 'window_expired', `The reply window of chat ${chat.id} has expired`)
+  if (request.type !== 'note' && chat.contact.isBlocked) {
+    throw new SiteError(409, 'contact_blocked', `Contact ${chat.contactId} is blocked`)
   }
+  if (request.type === 'template') return assertPermission(user, 'sendTemplates')
+  if (request.type !== 'note') assertOpenWindow(site, chat.contact)
 
   if (request.type === 'text' || request.type === 'note') {
     assertBodyLength(request, 1, MAX_TEXT_LENGTH)
@@ -62,7 +62,7 @@ export function sendMessage(site: Site, user: TeamMember, chat: Chat, request: S
     replyToId: request.replyToId ?? null,
     reactionEmoji: request.reactionEmoji ?? null,
     mentionedUserIds: filterMentionableUserIds(site, chat, user.id, request.mentionedUserIds),
-    ...(request.type === 'template' && renderTemplateMessage(site, request))
+    ...(request.type === 'template' && renderTemplateMessage(site, chat.contact, request))
   })
   site.state.messagesByClientId.set(request.clientMessageId, message)
   if (message.type !== 'reaction') {

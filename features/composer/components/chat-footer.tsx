@@ -8,6 +8,7 @@ import type { TimelineMessage } from '@/features/messages/utils/timeline-message
 
 import type { ComposerControls } from '../hooks/use-composer-controls'
 import { useDraftFlush } from '../hooks/use-draft-flush'
+import { BlockedBar } from './blocked-bar'
 import { ExpiredWindowBar } from './expired-window-bar'
 import { NoteComposer } from './note-composer'
 import { ReplyComposer } from './reply-composer'
@@ -19,13 +20,20 @@ interface ChatFooterProps {
   controls: ComposerControls
 }
 
-/** The reply composer, the note composer or the expired-window bar. */
+/** The reply composer, the note composer or the reason why no reply can be written. */
 export function ChatFooter({ chat, messages, isWindowExpired, controls }: ChatFooterProps): ReactElement {
   const { mode, inputRef, closeNote } = controls
   const insets = useSafeAreaInsets()
   const [heightDp, setHeightDp] = useState(0)
   useToastOffset(heightDp)
   useDraftFlush()
+
+  function renderContent(): ReactElement {
+    if (mode === 'note') return <NoteComposer chat={chat} inputRef={inputRef} onClose={closeNote} />
+    if (chat.contact.isBlocked) return <BlockedBar chat={chat} />
+    if (isWindowExpired) return <ExpiredWindowBar chat={chat} />
+    return <ReplyComposer chat={chat} messages={messages} controls={controls} />
+  }
 
   return (
     <View
@@ -35,9 +43,7 @@ export function ChatFooter({ chat, messages, isWindowExpired, controls }: ChatFo
       style={{ paddingBottom: insets.bottom }}
       onLayout={({ nativeEvent }) => setHeightDp(nativeEvent.layout.height - insets.bottom)}
     >
-      {mode === 'note' && <NoteComposer chat={chat} inputRef={inputRef} onClose={closeNote} />}
-      {mode === 'reply' && isWindowExpired && <ExpiredWindowBar chat={chat} />}
-      {mode === 'reply' && !isWindowExpired && <ReplyComposer chat={chat} messages={messages} controls={controls} />}
+      {renderContent()}
     </View>
   )
 }

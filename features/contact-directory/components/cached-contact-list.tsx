@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { CacheNotice } from '@/components/common/cache-notice'
 import { useCachedChats } from '@/features/chats/queries/use-queries'
 import { useLoadedContacts } from '@/features/contacts/queries/use-queries'
 import { getSortedContacts, matchesContact } from '@/features/contacts/utils/contact-index'
 import { parseSearchQuery } from '@/lib/text/text-search'
 
-import { CacheNotice } from './cache-notice'
 import { ContactList } from './contact-list'
 import { ContactsEmptyState } from './contacts-empty-state'
 

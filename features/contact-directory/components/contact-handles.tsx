@@ -1,41 +1,48 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { copyText } from '@/components/common/copy-text'
-import { IconButton } from '@/components/ui/icon-button'
-import { ListGroup } from '@/components/ui/list-group'
-import { ListRow } from '@/components/ui/list-row'
+import { Icon } from '@/components/ui/icon'
+import { Pressable } from '@/components/ui/pressable'
+import { Text } from '@/components/ui/text'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import { formatUsername } from '@/features/contacts/utils/contact-name'
 import { formatPhoneNumber } from '@/features/contacts/utils/phone-number'
 
-function CopyButton({ label, text }: { label: string; text: string }): ReactElement {
+function Handle({
+  text,
+  copiedText = text,
+  label
+}: {
+  text: string
+  copiedText?: string
+  label: string
+}): ReactElement {
   return (
-    <IconButton icon='copy-outline' iconSize={20} label={label} onPress={() => void copyText(text)} className='-me-3' />
+    <Pressable
+      aria-label={label}
+      aria-valuetext={text}
+      onPress={() => void copyText(copiedText)}
+      className='min-h-11 max-w-full flex-row items-center gap-1.5'
+    >
+      <Text variant='preview' color='textMuted' className='shrink'>
+        {text}
+      </Text>
+      <Icon name='copy-outline' size={15} color='textMuted' />
+    </Pressable>
   )
 }
 
+/** The phone number and the username. A tap copies one. */
 export function ContactHandles({ contact: { phone, username } }: { contact: Contact }): ReactElement {
   const { t } = useTranslation('contact-directory')
 
   return (
-    <ListGroup>
-      {phone ? (
-        <ListRow
-          icon='call-outline'
-          title={formatPhoneNumber(phone)}
-          subtitle={t('detail.phone')}
-          control={<CopyButton label={t('detail.copyPhone')} text={phone} />}
-        />
-      ) : null}
-      {username ? (
-        <ListRow
-          icon='at-outline'
-          title={formatUsername(username)}
-          subtitle={t('detail.username')}
-          control={<CopyButton label={t('detail.copyUsername')} text={formatUsername(username)} />}
-        />
-      ) : null}
-    </ListGroup>
+    // The negative margin lets the touch targets overlap the lines above and below.
+    <View className='z-10 -my-2.5 flex-row flex-wrap justify-center gap-x-4'>
+      {phone ? <Handle text={formatPhoneNumber(phone)} copiedText={phone} label={t('detail.copyPhone')} /> : null}
+      {username ? <Handle text={formatUsername(username)} label={t('detail.copyUsername')} /> : null}
+    </View>
   )
 }

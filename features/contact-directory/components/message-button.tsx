@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { Button } from '@/components/ui/button'
+import { RoundAction } from '@/components/ui/round-action'
 import { useChat } from '@/features/chats/queries/use-queries'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import { isApiError } from '@/lib/network/api-error'
@@ -17,12 +17,11 @@ export function MessageButton({ contact }: { contact: Contact }): ReactElement {
   const { t } = useTranslation('contact-directory')
   const { messageContact, pendingContactId } = useMessageContact()
   const button = (
-    <Button
+    <RoundAction
       icon='chatbubble-outline'
       label={t('detail.message')}
       isLoading={pendingContactId !== null}
       onPress={() => messageContact(contact)}
-      className='mt-1 self-stretch'
     />
   )
 

@@ -29,12 +29,12 @@ export function useMessageContact(): MessageContactAction {
   const openContact = useOpenContact()
   const { mutate: startChat, isPending, variables } = useStartChat()
 
-  function openChat({ id: chatId, lastInboundAt }: Chat): void {
+  function openChat({ id: chatId, lastInboundAt, contact }: Chat): void {
     // The user may have moved to another screen during the request.
     if (!navigation.isFocused()) return
     // `pop` returns to the chat if the contact was opened from it.
     navigation.navigate('Chat', { chatId }, { pop: true })
-    if (getRemainingWindowMs(lastInboundAt, client.getSiteTimeMs()) === 0) {
+    if (!contact.isBlocked && getRemainingWindowMs(lastInboundAt, client.getSiteTimeMs()) === 0) {
       navigation.navigate('TemplatePicker', { chatId })
     }
   }

@@ -7,7 +7,7 @@ import { createContact, getDuplicateContact, updateContact } from '../api/contac
 import type { Contact, ContactPatch, NewContact } from '../schemas/contact.schema'
 import { contactKeys } from './keys'
 
-async function cacheSavedContact(queryClient: QueryClient, contact: Contact): Promise<void> {
+export async function cacheSavedContact(queryClient: QueryClient, contact: Contact): Promise<void> {
   // A read that started before the save would otherwise overwrite it.
   await queryClient.cancelQueries({ queryKey: contactKeys.detail(contact.id) })
   queryClient.setQueryData(contactKeys.detail(contact.id), contact)

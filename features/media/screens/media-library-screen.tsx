@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { EmptyState } from '@/components/common/empty-state'
 import { Header } from '@/components/common/header'
 import { Screen } from '@/components/common/screen'
 import { IconButton } from '@/components/ui/icon-button'
@@ -17,7 +18,7 @@ import { useLibrarySelection } from '../hooks/use-library-selection'
 import { useLibraryUploads } from '../hooks/use-library-uploads'
 import { useMediaLibrary } from '../queries/use-queries'
 import { isLocalFile, LIBRARY_SOURCES, type LibrarySource } from '../schemas/media.schema'
-import { DEVICE_ORIGINS } from '../utils/media-origins'
+import { DEVICE_ORIGINS, MEDIA_ICONS } from '../utils/media-origins'
 import type { MediaType } from '../utils/media-type'
 
 export function MediaLibraryScreen(): ReactElement {
@@ -75,12 +76,18 @@ export function MediaLibraryScreen(): ReactElement {
       <TypeChips selectedType={type} onSelect={(nextType) => changeFilter(source, nextType)} />
       {source === 'library' && <UploadStrip />}
       <LibraryGrid
+        key={`${source}:${type}`}
         query={query}
-        source={source}
-        type={type}
         selection={selection.items}
         onToggleSelection={canDelete ? selection.toggleItem : undefined}
-        onUpload={openUploadSheet}
+        emptyState={
+          <EmptyState
+            icon={MEDIA_ICONS[type ?? 'library']}
+            title={t(`library.emptyTitle.${type ?? 'all'}`)}
+            message={source === 'library' ? t('library.emptyMessage') : t('library.emptyChatsMessage')}
+            action={source === 'library' ? { label: t('library.uploadFiles'), onPress: openUploadSheet } : undefined}
+          />
+        }
       />
       <OriginSheet
         title={t('library.uploadTitle')}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react'
-import { View } from 'react-native'
+import { View, type ViewStyle } from 'react-native'
 
 import { mergeClassNames } from '@/lib/ui/class-names'
 
@@ -7,6 +7,15 @@ import type { Message } from '../schemas/message.schema'
 
 const CORNER_RADIUS_DP = 16
 const SENDER_CORNER_RADIUS_DP = 4
+
+export function getBubbleCorners(direction: Message['direction']): ViewStyle {
+  return {
+    borderTopStartRadius: direction === 'out' ? CORNER_RADIUS_DP : SENDER_CORNER_RADIUS_DP,
+    borderTopEndRadius: direction === 'out' ? SENDER_CORNER_RADIUS_DP : CORNER_RADIUS_DP,
+    borderBottomStartRadius: CORNER_RADIUS_DP,
+    borderBottomEndRadius: CORNER_RADIUS_DP
+  }
+}
 
 interface BubbleShellProps {
   direction: Message['direction']
@@ -24,12 +33,7 @@ export function BubbleShell({ direction, className, children }: BubbleShellProps
         isOutgoing ? 'bg-bubble-outgoing' : 'bg-bubble-incoming',
         className
       )}
-      style={{
-        borderTopStartRadius: isOutgoing ? CORNER_RADIUS_DP : SENDER_CORNER_RADIUS_DP,
-        borderTopEndRadius: isOutgoing ? SENDER_CORNER_RADIUS_DP : CORNER_RADIUS_DP,
-        borderBottomStartRadius: CORNER_RADIUS_DP,
-        borderBottomEndRadius: CORNER_RADIUS_DP
-      }}
+      style={getBubbleCorners(direction)}
     >
       {children}
     </View>

@@ -3,6 +3,7 @@ export const FAILURE_REASONS = [
   'undeliverable',
   'marketing_held',
   'opted_out',
+  'contact_blocked',
   'file_refused',
   'file_too_large',
   'file_deleted',
@@ -24,9 +25,10 @@ export const FAILURE_REASONS = [
 
 export type FailureReason = (typeof FAILURE_REASONS)[number]
 
-/** The site's own error code, then those of the messaging platform. */
+/** The site's own error codes, then those of the messaging platform. */
 const REASONS_BY_ERROR_CODE = new Map<string, FailureReason>([
   ['window_expired', 'window_expired'],
+  ['contact_blocked', 'contact_blocked'],
   ['131047', 'window_expired'],
   ['131026', 'undeliverable'],
   ['131049', 'marketing_held'],

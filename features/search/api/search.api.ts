@@ -1,4 +1,5 @@
 import type { AccountClient } from '@/lib/network/account-client'
+import { removeNumberSigns } from '@/lib/text/text-search'
 
 import { searchResultsSchema, type SearchKind, type SearchResults } from '../schemas/search.schema'
 
@@ -17,7 +18,7 @@ export function fetchSearchResults(
 ): Promise<SearchResults> {
   return client.request({
     path: '/search',
-    params: { ...params, limit: PAGE_SIZE },
+    params: { ...params, query: removeNumberSigns(params.query), limit: PAGE_SIZE },
     schema: searchResultsSchema,
     signal
   })

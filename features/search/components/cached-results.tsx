@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { CacheNotice } from '@/components/common/cache-notice'
 import { QueryContent } from '@/components/common/query-content'
 import { ListSkeleton } from '@/components/ui/skeleton'
 import { useCachedChats } from '@/features/chats/queries/use-queries'
-import { CacheNotice } from '@/features/contact-directory/components/cache-notice'
 import { parseSearchQuery } from '@/lib/text/text-search'
 
 import { useMessageIndex } from '../queries/use-queries'

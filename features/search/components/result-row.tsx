@@ -6,13 +6,23 @@ import { ContactRow } from '@/features/contacts/components/contact-row'
 import { getContactName } from '@/features/contacts/utils/contact-name'
 import { useMessagePreview } from '@/features/messages/hooks/use-message-preview'
 import type { MessagePreview } from '@/features/messages/schemas/message.schema'
+import { listSearchableDetails } from '@/features/messages/utils/message-search'
+import { stripFormatting } from '@/lib/text/text-formatting'
 import { EMPTY_QUERY, findMatchRanges, type SearchQuery } from '@/lib/text/text-search'
 
 import { getMatchExcerpt } from '../utils/match-excerpt'
 import type { SearchResult } from '../utils/result-items'
 
-function MessageExcerpt({ message, query }: { message: MessagePreview; query: SearchQuery }): ReactElement {
-  const text = getMatchExcerpt(useMessagePreview(message), query)
+interface MessageExcerptProps {
+  message: MessagePreview
+  /** Texts such as a file name. Those that match `query` follow the preview. */
+  details?: string[]
+  query: SearchQuery
+}
+
+function MessageExcerpt({ message, details = [], query }: MessageExcerptProps): ReactElement {
+  const matchingDetails = details.filter((detail) => findMatchRanges(detail, query).length > 0).map(stripFormatting)
+  const text = getMatchExcerpt([useMessagePreview(message), ...matchingDetails].join(' · '), query)
   return <HighlightedText text={text} query={query} variant='preview' color='textMuted' numberOfLines={1} />
 }
 
@@ -33,7 +43,10 @@ export function ResultRow({ result, query, hasSeparator, onPress }: ResultRowPro
       return (
         <ContactRow
           {...rowProps}
-          subtitle={<MessageExcerpt message={result.message} query={query} />}
+          query={query}
+          subtitle={
+            <MessageExcerpt message={result.message} details={listSearchableDetails(result.message)} query={query} />
+          }
           titleAccessory={<ListTime timestamp={result.message.createdAt} />}
         />
       )

@@ -6,11 +6,9 @@ import { Header } from '@/components/common/header'
 import { Screen } from '@/components/common/screen'
 import { SearchField } from '@/components/ui/search-field'
 import { Tabs } from '@/components/ui/tabs'
+import { useShowMessage } from '@/features/chat-search/hooks/use-show-message'
 import { useOpenContact } from '@/features/contact-directory/hooks/use-open-contact'
-import type { Message } from '@/features/messages/schemas/message.schema'
-import { useMessageStore } from '@/features/messages/store/message-store'
 import { useDebouncedInput } from '@/hooks/use-debounced-input'
-import { reportError } from '@/lib/error-reporter'
 import { MAX_QUERY_LENGTH } from '@/lib/text/text-search'
 
 import { SearchHistory } from '../components/search-history'
@@ -22,7 +20,7 @@ import { SEARCH_TABS, type SearchResult, type SearchTab } from '../utils/result-
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation('search')
   const navigation = useNavigation()
-  const messageStore = useMessageStore()
+  const showMessage = useShowMessage()
   const openContact = useOpenContact()
   const { recents, updateRecents } = useRecentSearches()
   const { text, debouncedText, changeText, submitText } = useDebouncedInput()
@@ -38,17 +36,11 @@ export function SearchScreen(): ReactElement {
     updateRecents((current) => addRecentSearch(current, nextText.trim()))
   }
 
-  function openMessage(message: Message): void {
-    // The chat shows the message while the pages around it load.
-    messageStore.addMessage(message).catch(reportError)
-    navigation.navigate('Chat', { chatId: message.chatId, messageId: message.id })
-  }
-
   function openResult(result: SearchResult): void {
     updateRecents((current) => addRecentSearch(current, text.trim(), result.contact))
     if (result.type === 'contacts') openContact(result.contact)
     else if (result.type === 'chats') navigation.navigate('Chat', { chatId: result.chat.id })
-    else openMessage(result.message)
+    else showMessage(result.message)
   }
 
   const header = (

@@ -2,21 +2,22 @@ import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { MAX_PARTIAL_SEARCH_CHAT_COUNT } from '@/features/contact-directory/utils/partial-contacts'
 import { getSortedContacts, matchesContact } from '@/features/contacts/utils/contact-index'
 import type { Message } from '@/features/messages/schemas/message.schema'
+import { getSearchableText, matchesMessage, matchesMessageText } from '@/features/messages/utils/message-search'
 import type { Page } from '@/lib/schemas'
-import { matchesSearchQuery, normalizeSearchText, type SearchQuery } from '@/lib/text/text-search'
+import { normalizeSearchText, type SearchQuery } from '@/lib/text/text-search'
 import { compareTimestamps } from '@/lib/time/timestamps'
 
 import type { SearchResults } from '../schemas/search.schema'
 
 export interface IndexedMessage {
   message: Message
-  normalizedBody: string
+  normalizedText: string
 }
 
-/** Returns the messages that have text, newest first. */
+/** Returns the messages with their searchable text, newest first. */
 export function createMessageIndex(messages: Message[]): IndexedMessage[] {
   return messages
-    .flatMap((message) => (message.body ? { message, normalizedBody: normalizeSearchText(message.body) } : []))
+    .map((message) => ({ message, normalizedText: normalizeSearchText(getSearchableText(message)) }))
     .sort((first, second) => compareTimestamps(second.message.createdAt, first.message.createdAt))
 }
 
@@ -32,9 +33,9 @@ function createGroup<Item>(items: Item[]): Page<Item> & { totalCount: number } {
 export function searchCache(chats: Chat[], messageIndex: IndexedMessage[], query: SearchQuery): SearchResults {
   const matchingChats = filterChatsByContact(chats, query)
   const contactsByChatId = new Map(chats.map((chat) => [chat.id, chat.contact]))
-  const messages = messageIndex.flatMap(({ message, normalizedBody }) => {
-    const contact = matchesSearchQuery(normalizedBody, query) && contactsByChatId.get(message.chatId)
-    return contact ? { ...message, contact } : []
+  const messages = messageIndex.flatMap(({ message, normalizedText }) => {
+    const contact = contactsByChatId.get(message.chatId)
+    return contact && matchesMessageText(normalizedText, contact, query) ? { ...message, contact } : []
   })
 
   return {
@@ -57,7 +58,7 @@ export function findPartialResults(
 
   return {
     chats: createGroup([...chatsById.values()]),
-    messages: createGroup(messages.filter(({ body }) => matchesSearchQuery(normalizeSearchText(body ?? ''), query))),
+    messages: createGroup(messages.filter((message) => matchesMessage(message, message.contact, query))),
     contacts: createGroup(contacts.filter((contact) => matchesContact(contact, query)))
   }
 }

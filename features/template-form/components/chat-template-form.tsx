@@ -10,6 +10,7 @@ import { useTimeline } from '@/features/outbox/hooks/use-timeline'
 import type { Template } from '@/features/templates/schemas/template.schema'
 
 import { FormSkeleton } from './form-skeleton'
+import { RecipientGate } from './recipient-gate'
 import { TemplateForm } from './template-form'
 
 function LoadedChatForm({ chat, template }: { chat: Chat; template: Template }): ReactElement {
@@ -36,5 +37,9 @@ function LoadedChatForm({ chat, template }: { chat: Chat; template: Template }):
 export function ChatTemplateForm({ chatId, template }: { chatId: string; template: Template }): ReactElement {
   const { chat, ...chatStatus } = useChat(chatId)
   if (!chat) return <ChatPlaceholder {...chatStatus} skeleton={<FormSkeleton />} />
-  return <LoadedChatForm chat={chat} template={template} />
+  return (
+    <RecipientGate template={template} recipient={chat.contact}>
+      <LoadedChatForm chat={chat} template={template} />
+    </RecipientGate>
+  )
 }

@@ -9,6 +9,7 @@ import { getContactOptions } from '@/features/contacts/queries/options'
 import type { Template } from '@/features/templates/schemas/template.schema'
 
 import { FormSkeleton } from './form-skeleton'
+import { RecipientGate } from './recipient-gate'
 import { TemplateForm } from './template-form'
 import { STEP_COUNT } from './template-step-header'
 
@@ -27,11 +28,13 @@ export function NewChatTemplateForm({ contactId, template }: { contactId: string
   }
 
   return (
-    <TemplateForm
-      template={template}
-      recipient={contactQuery.data}
-      resolveChat={() => startChat({ contactId })}
-      onSent={openChat}
-    />
+    <RecipientGate template={template} recipient={contactQuery.data}>
+      <TemplateForm
+        template={template}
+        recipient={contactQuery.data}
+        resolveChat={() => startChat({ contactId })}
+        onSent={openChat}
+      />
+    </RecipientGate>
   )
 }

@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -5,7 +6,9 @@ import { EmptyState } from '@/components/common/empty-state'
 import { QueryContent } from '@/components/common/query-content'
 import { Screen } from '@/components/common/screen'
 import { ListSkeleton } from '@/components/ui/skeleton'
+import { useAccountClient } from '@/context/account-client-context'
 import { useCachedChats } from '@/features/chats/queries/use-queries'
+import { getContactOptions } from '@/features/contacts/queries/options'
 import { TemplateList } from '@/features/templates/components/template-list'
 import { useTemplates } from '@/features/templates/queries/use-queries'
 import { useRefreshControl } from '@/hooks/use-refresh-control'
@@ -17,6 +20,11 @@ import { TemplateStepHeader } from '../components/template-step-header'
 export function TemplatePickerScreen({ navigation, route }: RootScreenProps<'TemplatePicker'>): ReactElement {
   const { t } = useTranslation('templates')
   const chat = useCachedChats().find(({ id }) => id === route.params.chatId)
+  const { contactId } = route.params
+  const contactQuery = useQuery({
+    ...getContactOptions(useAccountClient(), contactId ?? ''),
+    enabled: contactId !== undefined
+  })
   const templatesQuery = useTemplates()
   const refreshTemplates = (): Promise<unknown> => templatesQuery.refetch({ throwOnError: true })
   const refreshControl = useRefreshControl(refreshTemplates)
@@ -39,6 +47,7 @@ export function TemplatePickerScreen({ navigation, route }: RootScreenProps<'Tem
           ) : (
             <TemplateList
               templates={templates}
+              recipient={chat?.contact ?? contactQuery.data}
               chatLanguage={chat?.language ?? null}
               refreshControl={refreshControl}
               onSelect={(template) => navigation.navigate('TemplateForm', { ...route.params, templateId: template.id })}

@@ -9,21 +9,30 @@ import { Chip } from '@/components/ui/chip'
 import { ChipRow } from '@/components/ui/chip-row'
 import { SearchField } from '@/components/ui/search-field'
 import { Separator } from '@/components/ui/separator'
+import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import { EMPTY_QUERY, MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text/text-search'
 
 import type { Template } from '../schemas/template.schema'
 import { formatLanguageTag } from '../utils/language-names'
 import { filterTemplates, findTemplateLanguage, getTemplateLanguages } from '../utils/template-filters'
+import { getTemplateRestriction } from '../utils/template-restriction'
 import { TemplateRow } from './template-row'
 
 interface TemplateListProps {
   templates: Template[]
+  recipient: Contact | undefined
   chatLanguage: string | null
   refreshControl: ReactElement<RefreshControlProps>
   onSelect: (template: Template) => void
 }
 
-export function TemplateList({ templates, chatLanguage, refreshControl, onSelect }: TemplateListProps): ReactElement {
+export function TemplateList({
+  templates,
+  recipient,
+  chatLanguage,
+  refreshControl,
+  onSelect
+}: TemplateListProps): ReactElement {
   const { t } = useTranslation('templates')
   const insets = useSafeAreaInsets()
   const [input, setInput] = useState('')
@@ -65,7 +74,13 @@ export function TemplateList({ templates, chatLanguage, refreshControl, onSelect
           data={matchingTemplates}
           keyExtractor={(template) => template.id}
           renderItem={({ item }) => (
-            <TemplateRow template={item} query={query} hasLanguageTag={hasLanguageTags} onPress={onSelect} />
+            <TemplateRow
+              template={item}
+              query={query}
+              hasLanguageTag={hasLanguageTags}
+              restriction={getTemplateRestriction(item, recipient)}
+              onPress={onSelect}
+            />
           )}
           contentContainerStyle={{ paddingBottom: insets.bottom }}
           keyboardDismissMode='on-drag'

@@ -8,6 +8,7 @@ import { IconCircle } from '@/components/ui/icon-circle'
 import { Pressable } from '@/components/ui/pressable'
 import { Separator } from '@/components/ui/separator'
 import { Tag } from '@/components/ui/tag'
+import { Text } from '@/components/ui/text'
 import { stripFormatting } from '@/lib/text/text-formatting'
 import type { SearchQuery } from '@/lib/text/text-search'
 
@@ -15,6 +16,7 @@ import type { Template } from '../schemas/template.schema'
 import { formatIdentifier } from '../utils/format-identifier'
 import { formatLanguageTag } from '../utils/language-names'
 import { PLACEHOLDER_PATTERN } from '../utils/placeholders'
+import type { TemplateRestriction } from '../utils/template-restriction'
 
 const HEADER_ICONS: Record<Template['headerType'], IconName> = {
   none: 'reader-outline',
@@ -42,18 +44,32 @@ interface TemplateRowProps {
   template: Template
   query: SearchQuery
   hasLanguageTag: boolean
+  /** Disables the row, which then names this reason. */
+  restriction: TemplateRestriction | null
   onPress: (template: Template) => void
 }
 
-export function TemplateRow({ template, query, hasLanguageTag, onPress }: TemplateRowProps): ReactElement {
+export function TemplateRow({ template, query, hasLanguageTag, restriction, onPress }: TemplateRowProps): ReactElement {
+  const { t } = useTranslation('contacts')
+  const isDisabled = restriction !== null
+
   return (
-    <Pressable feedback='highlight' onPress={() => onPress(template)}>
+    <Pressable feedback='highlight' disabled={isDisabled} onPress={() => onPress(template)}>
       <View className='flex-row items-center gap-3 px-4 py-3'>
         <View className='self-start'>
-          <IconCircle icon={HEADER_ICONS[template.headerType]} />
+          <IconCircle
+            icon={isDisabled ? 'ban-outline' : HEADER_ICONS[template.headerType]}
+            tone={isDisabled ? 'neutral' : 'action'}
+          />
         </View>
         <View className='flex-1 gap-0.5'>
-          <HighlightedText text={formatIdentifier(template.name)} query={query} variant='row' numberOfLines={1} />
+          <HighlightedText
+            text={formatIdentifier(template.name)}
+            query={query}
+            variant='row'
+            color={isDisabled ? 'textMuted' : 'text'}
+            numberOfLines={1}
+          />
           <HighlightedText
             text={stripFormatting(template.bodyText)}
             placeholderPattern={PLACEHOLDER_PATTERN}
@@ -66,8 +82,13 @@ export function TemplateRow({ template, query, hasLanguageTag, onPress }: Templa
             <CategoryTag category={template.category} />
             {hasLanguageTag && <Tag label={formatLanguageTag(template.language)} />}
           </View>
+          {isDisabled && (
+            <Text variant='label' className='pt-1'>
+              {t(`restrictions.${restriction}`)}
+            </Text>
+          )}
         </View>
-        <Icon name='chevron-forward' size={18} color='controlBorder' />
+        {!isDisabled && <Icon name='chevron-forward' size={18} color='controlBorder' />}
       </View>
       <Separator className='ms-16' />
     </Pressable>

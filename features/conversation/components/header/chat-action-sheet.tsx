@@ -6,8 +6,10 @@ import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet'
 import { useChatAi } from '@/features/chat-ai/components/chat-ai-context'
 import { useMarkChatUnread } from '@/features/chats/queries/use-mutations'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
+import { useCapability } from '@/hooks/use-capability'
 import { useClock } from '@/hooks/use-clock'
 import { useFormatter } from '@/hooks/use-formatter'
+import type { RootScreenProps } from '@/types/navigation'
 
 interface ChatActionSheetProps {
   chat: Chat
@@ -17,10 +19,11 @@ interface ChatActionSheetProps {
 }
 
 export function ChatActionSheet({ chat, onAddNote, onOpenSheet, onClose }: ChatActionSheetProps): ReactElement {
-  const { t } = useTranslation(['conversation', 'chats', 'ai', 'common'])
-  const navigation = useNavigation()
+  const { t } = useTranslation(['conversation', 'chats', 'chat-search', 'ai', 'common'])
+  const navigation = useNavigation<RootScreenProps<'Chat'>['navigation']>()
   const { formatDateTime } = useFormatter()
   const { mutate: markChatUnread } = useMarkChatUnread()
+  const hasChatSearch = useCapability('chat_search')
   const chatAi = useChatAi()
 
   const { id: chatId, contactId, followUpAt, topic } = chat
@@ -32,12 +35,25 @@ export function ChatActionSheet({ chat, onAddNote, onOpenSheet, onClose }: ChatA
     markChatUnread({ chatId })
   }
 
+  const searchActions: SheetAction[] = [
+    {
+      icon: 'images-outline',
+      label: t('chat-search:content.title'),
+      onPress: () => navigation.navigate('ChatContent', { chatId })
+    },
+    {
+      icon: 'search-outline',
+      label: t('chat-search:search.open'),
+      onPress: () => navigation.setParams({ isSearching: true })
+    }
+  ]
   const actions: SheetAction[] = [
     {
       icon: 'person-outline',
       label: t('menu.viewContact'),
       onPress: () => navigation.navigate('ContactDetail', { contactId })
     },
+    ...(hasChatSearch ? searchActions : []),
     {
       icon: 'alarm-outline',
       label: t('chats:followUp.title'),

@@ -8,13 +8,14 @@ import { useChatTriage } from '@/features/chats/hooks/use-chat-triage'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 
 import { ChatActionSheet } from './chat-action-sheet'
+import { ChatShortcuts } from './chat-shortcuts'
 
 export interface ChatMenuProps {
   chat: Chat
   onAddNote: () => void
 }
 
-/** The header's overflow button and the sheets that it opens. */
+/** The header's buttons and the sheets that they open. */
 export function ChatMenu({ chat, onAddNote }: ChatMenuProps): ReactElement {
   const { t } = useTranslation()
   const triageChats = useChatTriage()
@@ -26,6 +27,7 @@ export function ChatMenu({ chat, onAddNote }: ChatMenuProps): ReactElement {
 
   return (
     <>
+      <ChatShortcuts contact={chat.contact} />
       <IconButton
         icon='ellipsis-horizontal'
         color='onHeader'

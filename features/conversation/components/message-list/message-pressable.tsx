@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type AccessibilityProps, Pressable, View } from 'react-native'
 
+import { MatchOutline } from '@/features/chat-search/components/search/match-outline'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 import { findWebLinks } from '@/lib/text/web-links'
 import { ignoreDoubleTap } from '@/lib/ui/double-tap'
@@ -49,6 +50,7 @@ export function MessagePressable({
       className='active:opacity-80'
     >
       {children}
+      <MatchOutline message={message} />
       {!isGrouped && (
         <View {...actionProps} role='button' aria-label={label} className='absolute bottom-0 h-1 w-full' />
       )}

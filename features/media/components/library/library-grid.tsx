@@ -4,37 +4,26 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { EmptyState } from '@/components/common/empty-state'
 import { IconButton } from '@/components/ui/icon-button'
 import { playHaptic } from '@/lib/ui/haptics'
 
-import { getSourceKey, type LibraryItem, type LibrarySource, type MediaSource } from '../../schemas/media.schema'
-import { MEDIA_ICONS } from '../../utils/media-origins'
-import { isImageOrVideo, type MediaType } from '../../utils/media-type'
+import { getSourceKey, type LibraryItem, type MediaSource } from '../../schemas/media.schema'
+import { isImageOrVideo } from '../../utils/media-type'
 import { MediaViewer } from '../viewer/media-viewer'
 import { FileSheet } from './file-sheet'
 import { MediaGrid } from './media-grid'
 
 interface LibraryGridProps {
   query: UseInfiniteQueryResult<LibraryItem[]>
-  source: LibrarySource
-  type: MediaType | null
   /** Null when the screen is not in selection mode. */
   selection: LibraryItem[] | null
   /** Undefined for a role that cannot delete. */
   onToggleSelection?: (item: LibraryItem) => void
-  onUpload: () => void
+  emptyState: ReactElement
 }
 
-/** The grid of the Media library screen, in which a tap opens the item. */
-export function LibraryGrid({
-  query,
-  source,
-  type,
-  selection,
-  onToggleSelection,
-  onUpload
-}: LibraryGridProps): ReactElement {
+/** A grid in which a tap opens the item. */
+export function LibraryGrid({ query, selection, onToggleSelection, emptyState }: LibraryGridProps): ReactElement {
   const { t } = useTranslation('media')
   const navigation = useNavigation()
   const insets = useSafeAreaInsets()
@@ -51,7 +40,7 @@ export function LibraryGrid({
     const params = { chatId: item.chatId, messageId: item.messageId ?? undefined }
     return () => {
       closeItem()
-      navigation.navigate('Chat', params)
+      navigation.navigate('Chat', params, { pop: true })
     }
   }
 
@@ -67,20 +56,12 @@ export function LibraryGrid({
   return (
     <>
       <MediaGrid
-        key={`${source}:${type}`}
         query={query}
         selection={selection}
         bottomInsetDp={insets.bottom}
         onPress={selection && onToggleSelection ? onToggleSelection : setOpenedItem}
         onLongPress={onToggleSelection && selectByLongPress}
-        emptyState={
-          <EmptyState
-            icon={MEDIA_ICONS[type ?? 'library']}
-            title={t(`library.emptyTitle.${type ?? 'all'}`)}
-            message={source === 'library' ? t('library.emptyMessage') : t('library.emptyChatsMessage')}
-            action={source === 'library' ? { label: t('library.uploadFiles'), onPress: onUpload } : undefined}
-          />
-        }
+        emptyState={emptyState}
       />
       {openedItem && isImageOrVideo(openedItem.mime) && (
         <MediaViewer

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { Icon } from '@/components/ui/icon'
-import { Text } from '@/components/ui/text'
-import { TextButton } from '@/components/ui/text-button'
 import { useIsOffline } from '@/hooks/use-is-offline'
 
+import { Icon } from '../ui/icon'
+import { Text } from '../ui/text'
+import { TextButton } from '../ui/text-button'
+
 /** Says that a list holds only what the device has cached. Retry is offered while the device is online. */
-export function CacheNotice({ message, onRetry }: { message: string; onRetry: () => void }): ReactElement {
+export function CacheNotice({ message, onRetry }: { message: string; onRetry?: () => void }): ReactElement {
   const { t } = useTranslation()
   const isOffline = useIsOffline()
 
@@ -18,7 +19,7 @@ export function CacheNotice({ message, onRetry }: { message: string; onRetry: ()
       <Text variant='label' aria-live='polite' className='flex-1 py-2 font-normal'>
         {message}
       </Text>
-      {!isOffline && <TextButton label={t('actions.retry')} onPress={onRetry} />}
+      {onRetry && !isOffline && <TextButton label={t('actions.retry')} onPress={onRetry} />}
     </View>
   )
 }

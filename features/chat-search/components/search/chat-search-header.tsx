@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Header } from '@/components/common/header'
+import { IconButton } from '@/components/ui/icon-button'
+import { SearchField } from '@/components/ui/search-field'
+import { MAX_QUERY_LENGTH } from '@/lib/text/text-search'
+
+import { useChatSearch } from './chat-search-provider'
+
+export function ChatSearchHeader(): ReactElement {
+  const { t } = useTranslation('chat-search')
+  const { input, closeSearch } = useChatSearch()
+
+  return (
+    <Header
+      leading={<IconButton icon='chevron-back' color='onHeader' label={t('search.close')} onPress={closeSearch} />}
+    >
+      <SearchField
+        autoFocus
+        variant='header'
+        placeholder={t('search.open')}
+        maxLength={MAX_QUERY_LENGTH}
+        value={input.text}
+        onChangeText={input.changeText}
+        onSubmitEditing={() => input.submitText(input.text)}
+      />
+    </Header>
+  )
+}
