@@ -66,6 +66,7 @@ export function seedChat(fixture: ChatFixture, chatNumber: number, context: Seed
     chat.followUpSetAt = new Date(context.nowMs).toISOString()
   }
   const messages = seedMessages(messageFixtures, chatNumber, context)
+  contact.createdAt ??= messages[0]?.createdAt ?? null
   for (const message of messages) applyNewestMessage(chat, message)
   return { chat, messages }
 }

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text'
 import { BlockDialog } from '@/features/chats/components/block-dialog'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { useCanBlock } from '@/features/contacts/hooks/use-can-block'
+import { getContactName } from '@/features/contacts/utils/contact-name'
 
 import { KeptDraftNotice } from './kept-draft-notice'
 
@@ -31,7 +32,7 @@ export function BlockedBar({ chat }: { chat: Chat }): ReactElement {
       {canBlock && (
         <Button
           variant='secondary'
-          label={t('unblock.confirm')}
+          label={t('unblock.action', { name: getContactName(chat.contact) })}
           onPress={() => setIsDialogOpen(true)}
           className='mt-2'
         />
