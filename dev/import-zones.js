@@ -27,6 +27,7 @@ const FEATURES = [
   'chat-search',
   'composer',
   'template-form',
+  'forward',
   'conversation',
   'inbox',
   'contact-directory',

@@ -21,6 +21,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined
   Chat: { chatId: string; messageId?: string; isSearching?: boolean }
   ChatContent: { chatId: string }
+  Forward: { chatId: string; messageId: string }
   TemplatePicker: TemplateTarget
   TemplateForm: TemplateTarget & { templateId: string }
   ContactDetail: { contactId: string }

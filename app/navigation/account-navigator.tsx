@@ -11,6 +11,7 @@ import { ConnectionScreen } from '@/features/connection/screens/connection-scree
 import { ContactDetailScreen } from '@/features/contact-directory/screens/contact-detail-screen'
 import { ContactFormScreen } from '@/features/contact-directory/screens/contact-form-screen'
 import { ChatScreen } from '@/features/conversation/screens/chat-screen'
+import { ForwardScreen } from '@/features/forward/screens/forward-screen'
 import { InsightsScreen } from '@/features/insights/screens/insights-screen'
 import { MediaLibraryScreen } from '@/features/media/screens/media-library-screen'
 import { NotificationSettingsScreen } from '@/features/notifications/screens/notification-settings-screen'
@@ -42,6 +43,7 @@ export function AccountNavigator(): ReactElement {
     <Stack.Navigator initialRouteName={pausedAt ? 'Paused' : 'Tabs'} screenOptions={{ headerShown: false }}>
       <Stack.Screen name='Tabs' component={TabNavigator} />
       <Stack.Screen name='Chat' component={ChatScreen} options={EDGE_BACK_SWIPE} />
+      <Stack.Screen name='Forward' component={ForwardScreen} />
       <Stack.Screen name='ContactDetail' component={ContactDetailScreen} />
       <Stack.Screen name='Reminders' component={RemindersScreen} />
       <Stack.Screen name='ReminderForm' component={ReminderFormScreen} />

@@ -10,6 +10,7 @@ import connection from '@/features/connection/i18n/locales/es.json'
 import contactDirectory from '@/features/contact-directory/i18n/locales/es.json'
 import contacts from '@/features/contacts/i18n/locales/es.json'
 import conversation from '@/features/conversation/i18n/locales/es.json'
+import forward from '@/features/forward/i18n/locales/es.json'
 import inbox from '@/features/inbox/i18n/locales/es.json'
 import insights from '@/features/insights/i18n/locales/es.json'
 import media from '@/features/media/i18n/locales/es.json'
@@ -41,6 +42,7 @@ export const spanishResources = {
   'contact-directory': contactDirectory,
   contacts,
   conversation,
+  forward,
   inbox,
   insights,
   media,

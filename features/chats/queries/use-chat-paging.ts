@@ -5,7 +5,6 @@ import { useAccountClient } from '@/context/account-client-context'
 import { isApiError } from '@/lib/network/api-error'
 
 import type { ChatListParams } from '../api/chats.api'
-import type { ChatFilter } from '../schemas/chat.schema'
 import { useChatCache } from '../store/chat-cache'
 import { getRemainingWindowMs } from '../utils/reply-window'
 import { getChatPagingOptions } from './options'
@@ -22,20 +21,25 @@ export interface ChatPaging {
   loadMore(): void
 }
 
-/** The site sorts by last message. A list with another order is correct only once the relevant pages are loaded. */
-function shouldPrefetchNextPage(filter: ChatFilter, oldestMessageAt: string | null, siteTimeMs: number): boolean {
-  if (filter === 'needs_reply') return getRemainingWindowMs(oldestMessageAt, siteTimeMs) > 0
-  return filter === 'follow_ups'
+interface ChatPagingOptions {
+  isEnabled?: boolean
+  /** Loads ahead until every chat with an open reply window is cached. By default, only Needs reply does. */
+  shouldLoadOpenWindows?: boolean
 }
 
 /** Pages a filter's chats into the chat cache. It requests nothing unless `isEnabled`. */
-export function useChatPaging(params: ChatListParams, isEnabled: boolean = true): ChatPaging {
+export function useChatPaging(
+  params: ChatListParams,
+  { isEnabled = true, shouldLoadOpenWindows = params.filter === 'needs_reply' }: ChatPagingOptions = {}
+): ChatPaging {
   const client = useAccountClient()
   const options = { ...getChatPagingOptions(client, useChatCache(), params), enabled: isEnabled }
   const { data, error, isPending, isFetching, hasNextPage, fetchNextPage } = useInfiniteQuery(options)
   const lastPage = data?.pages.at(-1)
+  const mayHaveMoreOpenWindows = getRemainingWindowMs(lastPage?.oldestMessageAt ?? null, client.getSiteTimeMs()) > 0
+  // The site sorts by last message. A list with another order is correct only once the relevant pages are loaded.
   const needsNextPage =
-    hasNextPage && shouldPrefetchNextPage(params.filter, lastPage?.oldestMessageAt ?? null, client.getSiteTimeMs())
+    hasNextPage && (params.filter === 'follow_ups' || (shouldLoadOpenWindows && mayHaveMoreOpenWindows))
   const shouldFetchNextPage = isEnabled && needsNextPage && !isFetching && error === null
 
   // `lastPage` is a dependency because a fast response can arrive before `isFetching` has rendered.

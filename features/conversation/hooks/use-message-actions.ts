@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { copyText } from '@/components/common/copy-text'
 import type { RoundAction } from '@/components/ui/round-action'
+import { isForwardable } from '@/features/forward/utils/forward-rules'
 import { useSaveMedia } from '@/features/media/hooks/use-export-media'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 import { useOutbox } from '@/features/outbox/hooks/use-outbox'
@@ -19,7 +20,7 @@ export function useMessageActions(
   isWindowExpired: boolean,
   onReply: (message: TimelineMessage) => void
 ): MessageAction[] {
-  const { t } = useTranslation(['conversation', 'common'])
+  const { t } = useTranslation(['conversation', 'forward', 'common'])
   const navigation = useNavigation()
   const outbox = useOutbox()
   const saveMedia = useSaveMedia()
@@ -30,6 +31,13 @@ export function useMessageActions(
 
   if (!isWindowExpired && isQuotable(message)) {
     actions.push({ icon: 'arrow-undo-outline', label: t('actions.reply'), onPress: () => onReply(message) })
+  }
+  if (isForwardable(message)) {
+    actions.push({
+      icon: 'arrow-redo-outline',
+      label: t('forward:action'),
+      onPress: () => navigation.navigate('Forward', { chatId, messageId })
+    })
   }
   if (text !== '') {
     actions.push({ icon: 'copy-outline', label: t('common:actions.copy'), onPress: () => void copyText(text) })

@@ -13,5 +13,5 @@ export function useQueuePaging(isListPending: boolean): ChatPaging {
   const counts = useChatCounts()
   const cachedCount = useCachedChats().filter(isWaiting).length
   const hasUncachedChats = counts !== undefined && (counts.needs_reply ?? Infinity) > cachedCount
-  return useChatPaging(WAITING_PARAMS, hasUncachedChats && !isListPending)
+  return useChatPaging(WAITING_PARAMS, { isEnabled: hasUncachedChats && !isListPending })
 }

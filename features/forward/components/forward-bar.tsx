@@ -1,0 +1,86 @@
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { Button } from '@/components/ui/button'
+import { FieldError } from '@/components/ui/field'
+import { Text } from '@/components/ui/text'
+import { useToastOffset } from '@/components/ui/toast'
+import { MediaThumbnail } from '@/features/media/components/media-thumbnail'
+import { useMessagePreview } from '@/features/messages/hooks/use-message-preview'
+import type { Message } from '@/features/messages/schemas/message.schema'
+import { useErrorMessage } from '@/hooks/use-error-message'
+import { isApiError } from '@/lib/network/api-error'
+
+import type { ForwardStatus } from '../hooks/use-forward'
+
+const THUMBNAIL_SIZE_DP = 44
+
+interface ForwardBarProps extends ForwardStatus {
+  message: Message
+  /** Empty while no chat is selected. */
+  recipientNames: string
+  onSend: () => void
+}
+
+/** What is forwarded, to whom, and the final Send. */
+export function ForwardBar({
+  message,
+  recipientNames,
+  isPending,
+  downloadProgress,
+  error,
+  onSend
+}: ForwardBarProps): ReactElement {
+  const { t } = useTranslation(['forward', 'common'])
+  const insets = useSafeAreaInsets()
+  const getErrorMessage = useErrorMessage()
+  const preview = useMessagePreview(message)
+  const [heightDp, setHeightDp] = useState(0)
+  useToastOffset(heightDp)
+  const hasRecipients = recipientNames !== ''
+
+  return (
+    <View className='border-t border-separator bg-surface' style={{ paddingBottom: insets.bottom }}>
+      <View className='gap-2.5 px-4 py-3' onLayout={({ nativeEvent }) => setHeightDp(nativeEvent.layout.height)}>
+        <View className='overflow-hidden rounded-xl bg-surface-muted'>
+          <View className='min-h-11 flex-row items-center gap-1.5 p-2'>
+            {message.media && <MediaThumbnail source={message.media} size={THUMBNAIL_SIZE_DP} className='rounded-lg' />}
+            <View className='flex-1 px-1'>
+              {message.type === 'file' && message.media?.fileName ? (
+                <Text variant='heading' numberOfLines={1}>
+                  {message.media.fileName}
+                </Text>
+              ) : null}
+              <Text variant='footnote' numberOfLines={2}>
+                {preview}
+              </Text>
+            </View>
+          </View>
+          {downloadProgress !== null && (
+            <View
+              role='progressbar'
+              aria-label={t('downloading')}
+              className='absolute bottom-0 start-0 h-1 bg-action-fill'
+              style={{ width: `${downloadProgress * 100}%` }}
+            />
+          )}
+        </View>
+        {error && <FieldError message={isApiError(error, 'offline') ? t('offlineFile') : getErrorMessage(error)} />}
+        <View className='flex-row items-center gap-3'>
+          <Text variant='preview' color={hasRecipients ? 'text' : 'textMuted'} aria-live='polite' className='flex-1'>
+            {hasRecipients ? t('recipients', { names: recipientNames }) : t('noRecipients')}
+          </Text>
+          <Button
+            icon='send'
+            label={t('common:actions.send')}
+            isDisabled={!hasRecipients}
+            isLoading={isPending}
+            onPress={onSend}
+          />
+        </View>
+      </View>
+    </View>
+  )
+}
