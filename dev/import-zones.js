@@ -30,6 +30,7 @@ const FEATURES = [
   'forward',
   'conversation',
   'inbox',
+  'team',
   'contact-directory',
   'search',
   'automations',

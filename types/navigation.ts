@@ -32,6 +32,8 @@ export type RootStackParamList = {
   MediaLibrary: undefined
   SavedReplies: undefined
   SavedReplyForm: { savedReplyId?: string }
+  Team: undefined
+  AssigneeChats: { assigneeId: string | null }
   Insights: undefined
   Automations: undefined
   AutomationForm: { automationId?: string }

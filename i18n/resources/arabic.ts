@@ -22,6 +22,7 @@ import reminders from '@/features/reminders/i18n/locales/ar.json'
 import savedReplies from '@/features/saved-replies/i18n/locales/ar.json'
 import search from '@/features/search/i18n/locales/ar.json'
 import settings from '@/features/settings/i18n/locales/ar.json'
+import team from '@/features/team/i18n/locales/ar.json'
 import templates from '@/features/templates/i18n/locales/ar.json'
 
 import errors from '../errors/ar.json'
@@ -54,5 +55,6 @@ export const arabicResources = {
   'saved-replies': savedReplies,
   search,
   settings,
+  team,
   templates
 }

@@ -22,6 +22,7 @@ import reminders from '@/features/reminders/i18n/locales/en.json'
 import savedReplies from '@/features/saved-replies/i18n/locales/en.json'
 import search from '@/features/search/i18n/locales/en.json'
 import settings from '@/features/settings/i18n/locales/en.json'
+import team from '@/features/team/i18n/locales/en.json'
 import templates from '@/features/templates/i18n/locales/en.json'
 
 import errors from '../errors/en.json'
@@ -54,5 +55,6 @@ export const englishResources = {
   'saved-replies': savedReplies,
   search,
   settings,
+  team,
   templates
 }

@@ -22,6 +22,7 @@ import reminders from '@/features/reminders/i18n/locales/pt-BR.json'
 import savedReplies from '@/features/saved-replies/i18n/locales/pt-BR.json'
 import search from '@/features/search/i18n/locales/pt-BR.json'
 import settings from '@/features/settings/i18n/locales/pt-BR.json'
+import team from '@/features/team/i18n/locales/pt-BR.json'
 import templates from '@/features/templates/i18n/locales/pt-BR.json'
 
 import errors from '../errors/pt-BR.json'
@@ -54,5 +55,6 @@ export const portugueseResources = {
   'saved-replies': savedReplies,
   search,
   settings,
+  team,
   templates
 }

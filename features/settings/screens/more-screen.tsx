@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
+import { useStore } from 'zustand'
 
 import { Header } from '@/components/common/header'
 import { Screen } from '@/components/common/screen'
 import { ListGroup } from '@/components/ui/list-group'
 import { ListRow, type ListRowProps } from '@/components/ui/list-row'
 import { Tag } from '@/components/ui/tag'
+import { useAccountClient } from '@/context/account-client-context'
 import { useAccounts, useActiveAccount } from '@/features/accounts/hooks/use-accounts'
 import { useOverdueReminderCount } from '@/features/reminders/hooks/use-reminders'
 import { useFormatter } from '@/hooks/use-formatter'
@@ -20,6 +22,7 @@ export function MoreScreen(): ReactElement {
   const { formatNumber } = useFormatter()
   const navigation = useNavigation()
   const { role } = useActiveAccount()
+  const { capabilities } = useStore(useAccountClient().siteProfile)
   const accounts = useAccounts()
   const overdueCount = useOverdueReminderCount()
   const hasRevokedAccount = accounts.some(({ status }) => status === 'revoked')
@@ -37,7 +40,7 @@ export function MoreScreen(): ReactElement {
     <Screen background='surfaceGrouped' header={<Header title={t('common:tabs.more')} />}>
       <ScrollView contentContainerClassName='gap-2 pb-6'>
         <IdentityBlock />
-        {getMenuGroups(role).map((items, groupIndex) => (
+        {getMenuGroups(role, capabilities).map((items, groupIndex) => (
           <ListGroup key={groupIndex}>
             {items.map(({ route, icon }) => (
               <ListRow

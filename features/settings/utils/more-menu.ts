@@ -1,4 +1,5 @@
 import type { IconName } from '@/components/ui/icon'
+import type { Capability } from '@/lib/network/site-profile'
 import { hasPermission, type Permission, type Role } from '@/lib/permissions'
 
 export interface MenuItem {
@@ -6,6 +7,7 @@ export interface MenuItem {
     | 'Reminders'
     | 'MediaLibrary'
     | 'SavedReplies'
+    | 'Team'
     | 'Insights'
     | 'Automations'
     | 'ActivityLog'
@@ -14,6 +16,7 @@ export interface MenuItem {
     | 'Settings'
   icon: IconName
   permission?: Permission
+  capability?: Capability
 }
 
 const MENU_GROUPS: MenuItem[][] = [
@@ -23,6 +26,7 @@ const MENU_GROUPS: MenuItem[][] = [
     { route: 'SavedReplies', icon: 'flash-outline' }
   ],
   [
+    { route: 'Team', icon: 'people-outline', permission: 'assignChats', capability: 'workload' },
     { route: 'Insights', icon: 'stats-chart-outline', permission: 'viewInsights' },
     { route: 'Automations', icon: 'git-branch-outline', permission: 'viewAutomations' },
     { route: 'ActivityLog', icon: 'list-outline', permission: 'viewActivityLog' },
@@ -34,9 +38,11 @@ const MENU_GROUPS: MenuItem[][] = [
   ]
 ]
 
-/** Returns the groups of the More screen with the items that `role` may open; an empty group is omitted. */
-export function getMenuGroups(role: Role): MenuItem[][] {
+/** Returns the groups of the More screen with the items that `role` and `capabilities` allow; an empty group is omitted. */
+export function getMenuGroups(role: Role, capabilities: string[]): MenuItem[][] {
   return MENU_GROUPS.map((items) =>
-    items.filter(({ permission }) => !permission || hasPermission(role, permission))
+    items
+      .filter(({ permission }) => !permission || hasPermission(role, permission))
+      .filter(({ capability }) => !capability || capabilities.includes(capability))
   ).filter((items) => items.length > 0)
 }

@@ -1,0 +1,56 @@
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { Button } from '@/components/ui/button'
+import { AssignSheet } from '@/features/chats/components/assign-sheet'
+import type { Chat } from '@/features/chats/schemas/chat.schema'
+import { useTriage } from '@/features/inbox/hooks/use-triage'
+
+/** Reassigns all of `chats`, or only the waiting ones. Long-pressing a row selects any other set. */
+export function ReassignBar({ chats, assigneeId }: { chats: Chat[]; assigneeId: string | null }): ReactElement {
+  const { t } = useTranslation('team')
+  const insets = useSafeAreaInsets()
+  const triageChats = useTriage()
+  // IDs, so that a chat which arrives or leaves while the sheet is open is not reassigned.
+  const [chosenChatIds, setChosenChatIds] = useState<string[] | null>(null)
+  const waitingChats = chats.filter(({ needsReply }) => needsReply)
+
+  function chooseChats(chosenChats: Chat[]): void {
+    setChosenChatIds(chosenChats.map(({ id }) => id))
+  }
+
+  function assignChosenChats(newAssigneeId: string | null): void {
+    triageChats(
+      chats.filter(({ id }) => chosenChatIds?.includes(id)),
+      { type: 'assign', assigneeId: newAssigneeId }
+    )
+  }
+
+  return (
+    <View className='border-t border-separator bg-surface' style={{ paddingBottom: insets.bottom }}>
+      <View className='flex-row flex-wrap gap-2 px-4 py-3'>
+        {waitingChats.length > 0 && waitingChats.length < chats.length && (
+          <Button
+            variant='tonal'
+            label={t('chats.assignWaiting', { count: waitingChats.length })}
+            onPress={() => chooseChats(waitingChats)}
+            className='grow px-3'
+          />
+        )}
+        <Button
+          label={t('chats.assign', { count: chats.length })}
+          onPress={() => chooseChats(chats)}
+          className='grow px-3'
+        />
+      </View>
+      <AssignSheet
+        isOpen={chosenChatIds !== null}
+        assigneeId={assigneeId}
+        onClose={() => setChosenChatIds(null)}
+        onSelect={assignChosenChats}
+      />
+    </View>
+  )
+}
