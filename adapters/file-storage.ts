@@ -7,6 +7,8 @@ export interface TemporaryFile {
   width?: number | null
   height?: number | null
   durationMs?: number | null
+  /** The levels of a recording. */
+  waveform?: number[] | null
 }
 
 export interface TransferRequest {

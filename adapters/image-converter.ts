@@ -10,4 +10,7 @@ export interface JpegOptions {
 export interface ImageConverter {
   /** Writes a new JPEG file. Rejects if the image at `uri` cannot be decoded. */
   encodeJpeg(uri: string, options: JpegOptions): Promise<TemporaryFile>
+  /** Like `encodeJpeg`, but lossless and with transparency. */
+  encodePng(uri: string, maxSidePixels: number): Promise<TemporaryFile>
+  canDecode(uri: string): Promise<boolean>
 }

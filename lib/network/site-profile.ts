@@ -17,6 +17,7 @@ export const CAPABILITIES = [
   'chat_search',
   'media_sources',
   'saved_reply_media',
+  'waveforms',
   'locations'
 ] as const
 export type Capability = (typeof CAPABILITIES)[number]

@@ -23,6 +23,12 @@ function createFakeImageConverter(fileStorage: FakeFileStorage) {
   const converter = {
     /** Determines the size of each output. */
     getOutputSizeBytes: (_options: JpegOptions) => 100_000,
+    canDecode: async (_uri: string) => true,
+    encodePng: async (uri: string, maxSidePixels: number) =>
+      fileStorage.createTemporaryFile({
+        content: `PNG of ${fileStorage.readText(uri)}`,
+        sizeBytes: converter.getOutputSizeBytes({ maxSidePixels, quality: 1 })
+      }),
     encodeJpeg: async (uri: string, options: JpegOptions) =>
       fileStorage.createTemporaryFile({
         content: `JPEG of ${fileStorage.readText(uri)}`,

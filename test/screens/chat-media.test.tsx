@@ -35,7 +35,7 @@ async function activateMicrophone() {
 }
 
 describe('attachments', () => {
-  it('sends 200 KB WebP and HEIC photos as JPEG', async () => {
+  it('sends a 200 KB WebP photo as PNG and a HEIC one as JPEG', async () => {
     const app = await renderChatScreen()
     const photos = [createPhoto('a.webp', 'image/webp'), createPhoto('b.heic', 'image/heic')]
     await attachFiles(
@@ -47,7 +47,7 @@ describe('attachments', () => {
     await sendAttachments()
 
     await expectLastMessages(app, [
-      { type: 'image', media: { mime: 'image/jpeg', fileName: 'a.jpg' } },
+      { type: 'image', media: { mime: 'image/png', fileName: 'a.png' } },
       { type: 'image', media: { mime: 'image/jpeg', fileName: 'b.jpg' } }
     ])
   })

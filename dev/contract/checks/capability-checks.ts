@@ -10,6 +10,7 @@ import { CONTACT_DETAILS_CHECKS } from './capabilities/contact-details'
 import { MEDIA_SOURCES_CHECKS } from './capabilities/media-sources'
 import { MENTIONS_CHECKS } from './capabilities/mentions'
 import { METHOD_OVERRIDE_CHECKS } from './capabilities/method-override'
+import { WAVEFORMS_CHECKS } from './capabilities/waveforms'
 import { WORKLOAD_CHECKS } from './capabilities/workload'
 
 const CHECKS_BY_CAPABILITY: Partial<Record<Capability, CheckGroup>> = {
@@ -21,6 +22,7 @@ const CHECKS_BY_CAPABILITY: Partial<Record<Capability, CheckGroup>> = {
   media_sources: MEDIA_SOURCES_CHECKS,
   mentions: MENTIONS_CHECKS,
   method_override: METHOD_OVERRIDE_CHECKS,
+  waveforms: WAVEFORMS_CHECKS,
   workload: WORKLOAD_CHECKS
 }
 

@@ -38,7 +38,12 @@ export const uploadFieldsSchema = z.object({
   fileName: z.string().optional(),
   width: createNullableSchema(z.coerce.number()),
   height: createNullableSchema(z.coerce.number()),
-  durationMs: createNullableSchema(z.coerce.number())
+  durationMs: createNullableSchema(z.coerce.number()),
+  waveform: z
+    .string()
+    .regex(/^\d{1,3}(,\d{1,3}){0,63}$/)
+    .transform((levels) => levels.split(',').map(Number))
+    .optional()
 })
 
 /** Honours `Range`, which audio and video players need in order to seek. */
@@ -68,7 +73,8 @@ export function createMediaRouter(site: Site): Router {
     const user = authorizeUser(site, request)
     if (!request.file) throw new SiteError(422, 'invalid_request', 'Expected a multipart field named file')
     const { originalname, mimetype, buffer } = request.file
-    const { clientUploadId, chatId, fileName = originalname, ...dimensions } = uploadFieldsSchema.parse(request.body)
+    const { clientUploadId, chatId, fileName = originalname, ...details } = uploadFieldsSchema.parse(request.body)
+    if (details.waveform) assertCapability(site, request, 'waveforms')
     if (chatId !== null) {
       assertCapability(site, request, 'media_sources')
       getVisibleChat(site, user, chatId)
@@ -78,7 +84,7 @@ export function createMediaRouter(site: Site): Router {
 
     const id = randomUUID()
     const file = createMediaFile(
-      { id, mime: mimetype, createdAt: getSiteTimestamp(site), fileName, thumbnailUrl: null, ...dimensions },
+      { id, mime: mimetype, createdAt: getSiteTimestamp(site), fileName, thumbnailUrl: null, ...details },
       buffer,
       chatId
     )

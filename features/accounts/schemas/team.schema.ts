@@ -29,6 +29,8 @@ export const currentUserSchema = siteDeclarationSchema.extend({
   role: roleSchema,
   siteName: createNullableSchema(z.string()),
   acceptedAudioTypes: createArraySchema(z.string()).default([]),
+  /** The MIME types of the documents that the site can send besides those that the messaging platform lists. */
+  extraFileTypes: createArraySchema(z.string()).default([]).catch([]),
   ...optionalAvailabilityFields
 })
 export type CurrentUser = z.infer<typeof currentUserSchema>

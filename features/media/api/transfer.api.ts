@@ -113,6 +113,7 @@ export async function uploadMedia(
   const transfer = { ...options, path: file.uri, url: '/media', sizeBytes: file.sizeBytes }
   const textFields = createTextFields(file)
   if (options?.chatId && client.hasCapability('media_sources')) textFields.chatId = options.chatId
+  if (file.waveform && client.hasCapability('waveforms')) textFields.waveform = file.waveform.join(',')
   const form = { fieldName: 'file', mime: file.mime, textFields }
   return client.trackRequest({ method: 'POST', path: transfer.url }, async () => {
     const rawResponse = await runTransfer(client, transfer, (request) =>

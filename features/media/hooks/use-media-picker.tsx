@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import type { TemporaryFile } from '@/adapters/file-storage'
 import { showToast } from '@/components/ui/toast'
 import { useAdapters } from '@/context/adapters-context'
+import { useCurrentUser } from '@/features/accounts/queries/use-queries'
 
 import { CameraOverlay } from '../components/camera/camera-overlay'
 import { LibraryPickerSheet } from '../components/library/library-picker-sheet'
@@ -38,6 +39,7 @@ export function useMediaPicker({ type, isMultiple = false, onSelect }: MediaPick
   const adapters = useAdapters().media
   const files = useAccountFiles()
   const maxUploadBytes = useMaxUploadBytes()
+  const extraFileTypes = useCurrentUser().data?.extraFileTypes
   const [openOverlay, setOpenOverlay] = useState<'camera' | 'library' | null>(null)
   const [refusals, setRefusals] = useState<Refusal[]>([])
   const isMountedRef = useRef(false)
@@ -55,7 +57,7 @@ export function useMediaPicker({ type, isMultiple = false, onSelect }: MediaPick
       const newRefusals: Refusal[] = []
       // One at a time, because a decoded photo takes up to 200 MB of memory.
       for (const pickedFile of pickedFiles) {
-        const result = await prepareFile(pickedFile, adapters, { requiredType: type, maxUploadBytes })
+        const result = await prepareFile(pickedFile, adapters, { requiredType: type, maxUploadBytes, extraFileTypes })
         if ('file' in result) sources.push(await files.storeTemporaryFile(result.file))
         else newRefusals.push(result.refusal)
       }

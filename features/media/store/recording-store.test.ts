@@ -32,6 +32,16 @@ describe('recording store', () => {
     expect(saveFile).toHaveBeenCalledWith(expect.objectContaining({ durationMs: audioRecorder.durationMs }))
   })
 
+  it('saves the levels that it measured as the waveform', async () => {
+    const { store, saveFile } = setUpRecording()
+    await store.startRecording()
+    await jest.advanceTimersByTimeAsync(300)
+
+    await store.stopRecording()
+
+    expect(saveFile).toHaveBeenCalledWith(expect.objectContaining({ waveform: [60, 60, 60] }))
+  })
+
   it('does not save a recording of 300 ms', async () => {
     const { store, audioRecorder, saveFile } = setUpRecording()
     audioRecorder.durationMs = 300

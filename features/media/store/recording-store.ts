@@ -7,6 +7,7 @@ import type { MediaAdapters } from '@/adapters/media'
 import { reportError } from '@/lib/error-reporter'
 
 import { MAX_SIZE_BYTES } from '../utils/media-type'
+import { createWaveform } from '../utils/waveform'
 
 const LEVEL_COUNT = 48
 const SAMPLE_INTERVAL_MS = 100
@@ -53,10 +54,12 @@ export function createRecordingStore(
   const store = createStore<RecordingState>(() => IDLE_STATE)
   let pendingRecording: Promise<Recording | null> | null = null
   let sampleTimer: ReturnType<typeof setInterval> | undefined
+  let recordedLevels: number[] = []
 
   function sampleRecording(recording: Recording): void {
     const { durationMs, levelDecibels } = recording.getStatus()
     const level = Math.min(1, Math.max(0, 1 - levelDecibels / QUIETEST_DECIBELS))
+    recordedLevels.push(level)
     store.setState(({ levels }) => ({ durationMs, levels: [...levels.slice(1), level] }))
     if (durationMs >= MAX_RECORDING_MS) stopRecording().catch(reportError)
   }
@@ -87,6 +90,7 @@ export function createRecordingStore(
 
   function resetRecording(): void {
     pendingRecording = null
+    recordedLevels = []
     store.setState(IDLE_STATE)
   }
 
@@ -105,7 +109,7 @@ export function createRecordingStore(
       const file = await releaseMicrophone()
       if (file === null) return
       if ((file.durationMs ?? 0) >= MIN_RECORDING_MS) {
-        await saveFile(file)
+        await saveFile({ ...file, waveform: createWaveform(recordedLevels) })
         onSaved?.()
       } else {
         await fileStorage.deleteTemporaryFile(file.uri)

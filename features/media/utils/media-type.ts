@@ -19,16 +19,17 @@ interface MediaFormat {
   aliases?: string[]
   /** Phones decode the format, but the messaging platform refuses it. */
   isConversionRequired?: true
+  canBeTransparent?: true
 }
 
 const FORMATS: MediaFormat[] = [
   { type: 'image', mime: 'image/jpeg', extensions: ['jpg', 'jpeg'], aliases: ['image/jpg'] },
-  { type: 'image', mime: 'image/png', extensions: ['png'] },
+  { type: 'image', mime: 'image/png', extensions: ['png'], canBeTransparent: true },
   { type: 'image', mime: 'image/heic', extensions: ['heic'], isConversionRequired: true },
   { type: 'image', mime: 'image/heif', extensions: ['heif'], isConversionRequired: true },
-  { type: 'image', mime: 'image/webp', extensions: ['webp'], isConversionRequired: true },
-  { type: 'image', mime: 'image/avif', extensions: ['avif'], isConversionRequired: true },
-  { type: 'image', mime: 'image/gif', extensions: ['gif'], isConversionRequired: true },
+  { type: 'image', mime: 'image/webp', extensions: ['webp'], isConversionRequired: true, canBeTransparent: true },
+  { type: 'image', mime: 'image/avif', extensions: ['avif'], isConversionRequired: true, canBeTransparent: true },
+  { type: 'image', mime: 'image/gif', extensions: ['gif'], isConversionRequired: true, canBeTransparent: true },
   { type: 'image', mime: 'image/bmp', extensions: ['bmp'], isConversionRequired: true },
   { type: 'video', mime: 'video/mp4', extensions: ['mp4'] },
   { type: 'video', mime: 'video/3gpp', extensions: ['3gp'], aliases: ['video/3gp'] },
@@ -40,6 +41,18 @@ const FORMATS: MediaFormat[] = [
   { type: 'audio', mime: 'audio/ogg', extensions: ['ogg', 'opus'], aliases: ['audio/opus'] },
   { type: 'file', mime: 'application/pdf', extensions: ['pdf'] }
 ]
+
+/** The document formats that the messaging platform lists as supported. */
+export const DOCUMENT_MIMES_BY_EXTENSION = new Map([
+  ['pdf', 'application/pdf'],
+  ['txt', 'text/plain'],
+  ['doc', 'application/msword'],
+  ['docx', 'application/vnd.openxmlformats-officedocument.wordprocessingml.document'],
+  ['xls', 'application/vnd.ms-excel'],
+  ['xlsx', 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet'],
+  ['ppt', 'application/vnd.ms-powerpoint'],
+  ['pptx', 'application/vnd.openxmlformats-officedocument.presentationml.presentation']
+])
 
 function removeMimeParameters(mime: string): string {
   return mime.replace(/;.*/, '').trim().toLowerCase()

@@ -4,7 +4,9 @@ import type { MediaAdapters } from '@/adapters/media'
 
 import { getExtension, getFileName, removeExtension } from './file-name'
 import {
+  DOCUMENT_MIMES_BY_EXTENSION,
   findFormatByExtension,
+  findFormatByMime,
   getMaxSizeBytes,
   getMediaType,
   isConversionRequired,
@@ -15,7 +17,7 @@ import {
 export type IdentifiedFile = TemporaryFile & { mime: string; fileName: string }
 
 export interface Refusal {
-  reason: 'tooLarge' | 'empty' | 'unreadable' | 'wrongCodec' | 'wrongType'
+  reason: 'tooLarge' | 'empty' | 'unreadable' | 'wrongCodec' | 'wrongType' | 'unsupported'
   fileName: string
   sizeBytes: number
   /** The type whose limit or formats the file does not meet. */
@@ -30,20 +32,26 @@ export interface FileRequirements {
   requiredType?: MediaType
   /** The site's limit; null if it declares none. */
   maxUploadBytes: number | null
+  /** The site's `extraFileTypes`. */
+  extraFileTypes?: string[]
 }
 
 const UNKNOWN_MIME = 'application/octet-stream'
 
 /** Tried in order. The last step has too few pixels to exceed the platform's image limit. */
-const COMPRESSION_STEPS: JpegOptions[] = [
+const JPEG_STEPS: JpegOptions[] = [
   { maxSidePixels: 4096, quality: 0.8 },
   { maxSidePixels: 2560, quality: 0.7 },
   { maxSidePixels: 1280, quality: 0.6 }
 ]
 
+/** JPEG turns transparent pixels black, so an image that may have some is first tried as PNG at these sizes. */
+const PNG_MAX_SIDES_PIXELS = [1600, 1024, 640]
+
 function identifyFile(file: TemporaryFile): IdentifiedFile {
   const reportedMime = normalizeMime(file.mime || UNKNOWN_MIME)
-  const extensionMime = findFormatByExtension(getExtension(file.fileName ?? ''))?.mime
+  const extension = getExtension(file.fileName ?? '')
+  const extensionMime = findFormatByExtension(extension)?.mime ?? DOCUMENT_MIMES_BY_EXTENSION.get(extension)
   const mime = reportedMime === UNKNOWN_MIME ? (extensionMime ?? UNKNOWN_MIME) : reportedMime
   return { ...file, mime, fileName: getFileName({ fileName: file.fileName, mime }) }
 }
@@ -55,16 +63,25 @@ function refuseFile(file: IdentifiedFile, reason: Refusal['reason'], type: Media
 async function compressImage(
   image: IdentifiedFile,
   maxSizeBytes: number,
-  adapters: PreparationAdapters
+  { fileStorage, imageConverter }: PreparationAdapters
 ): Promise<PreparationResult> {
-  for (const step of COMPRESSION_STEPS) {
-    const jpeg = await adapters.imageConverter.encodeJpeg(image.uri, step)
-    if (jpeg.sizeBytes <= maxSizeBytes) {
-      return { file: { ...jpeg, mime: 'image/jpeg', fileName: `${removeExtension(image.fileName)}.jpg` } }
+  const pngSides = findFormatByMime(image.mime)?.canBeTransparent ? PNG_MAX_SIDES_PIXELS : []
+  const steps = [
+    ...pngSides.map((side) => ({ mime: 'image/png', encodeImage: () => imageConverter.encodePng(image.uri, side) })),
+    ...JPEG_STEPS.map((step) => ({ mime: 'image/jpeg', encodeImage: () => imageConverter.encodeJpeg(image.uri, step) }))
+  ]
+  for (const { mime, encodeImage } of steps) {
+    const file = await encodeImage()
+    if (file.sizeBytes <= maxSizeBytes) {
+      return { file: { ...file, mime, fileName: getFileName({ fileName: removeExtension(image.fileName), mime }) } }
     }
-    await adapters.fileStorage.deleteTemporaryFile(jpeg.uri)
+    await fileStorage.deleteTemporaryFile(file.uri)
   }
   return refuseFile(image, 'tooLarge', 'image')
+}
+
+function isDocumentSupported(mime: string, extraFileTypes: string[]): boolean {
+  return [...DOCUMENT_MIMES_BY_EXTENSION.values(), ...extraFileTypes.map(normalizeMime)].includes(mime)
 }
 
 async function checkVideoCodec(
@@ -79,7 +96,7 @@ async function checkVideoCodec(
 async function applyLimits(
   file: IdentifiedFile,
   adapters: PreparationAdapters,
-  { requiredType, maxUploadBytes }: FileRequirements
+  { requiredType, maxUploadBytes, extraFileTypes = [] }: FileRequirements
 ): Promise<PreparationResult> {
   const type = getMediaType(file.mime)
   const maxSizeBytes = getMaxSizeBytes(type, maxUploadBytes)
@@ -87,8 +104,13 @@ async function applyLimits(
 
   if (file.sizeBytes === 0) return refuseFile(file, 'empty', type)
   if (requiredType !== undefined && requiredType !== type) return refuseFile(file, 'wrongType', requiredType)
+  if (type === 'file' && !isDocumentSupported(file.mime, extraFileTypes)) return refuseFile(file, 'unsupported', type)
   if (type === 'image' && (isTooLarge || isConversionRequired(file.mime))) {
     return compressImage(file, maxSizeBytes, adapters).catch(() => refuseFile(file, 'unreadable', type))
+  }
+  // A picker derives the MIME type from the file's name.
+  if (type === 'image' && !(await adapters.imageConverter.canDecode(file.uri))) {
+    return refuseFile(file, 'unreadable', type)
   }
   if (isTooLarge) return refuseFile(file, 'tooLarge', type)
   return type === 'video' ? checkVideoCodec(file, adapters) : { file }

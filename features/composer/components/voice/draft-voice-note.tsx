@@ -49,7 +49,12 @@ export function DraftVoiceNote({ chatId, voiceNote, onSend }: DraftVoiceNoteProp
           onPress={clip.togglePlayback}
           className='-my-0.5'
         />
-        <SeekBar positionMs={clip.positionMs} durationMs={clip.durationMs} onSeek={clip.seekTo} />
+        <SeekBar
+          positionMs={clip.positionMs}
+          durationMs={clip.durationMs}
+          waveform={voiceNote.waveform}
+          onSeek={clip.seekTo}
+        />
         <Text variant='preview' hasTabularDigits className='ms-2.5'>
           {formatTimer(clip.positionMs > 0 ? clip.positionMs : clip.durationMs)}
         </Text>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -19,10 +19,6 @@ import { DeletedContent } from './deleted-content'
 import { NoticeCard } from './notice-card'
 import { SeekBar } from './seek-bar'
 
-interface AudioContentProps extends ContentProps {
-  metadata?: ReactNode
-}
-
 function PlaybackButton({ clip, onLongPress }: { clip: AudioClipControls; onLongPress?: () => void }): ReactElement {
   const { t } = useTranslation('media')
   const action = clip.status === 'paused' ? 'play' : 'pause'
@@ -40,7 +36,7 @@ function PlaybackButton({ clip, onLongPress }: { clip: AudioClipControls; onLong
   )
 }
 
-function UnplayableAudio({ source, direction, metadata }: AudioContentProps): ReactElement {
+function UnplayableAudio({ source, direction, metadata }: ContentProps): ReactElement {
   const { t } = useTranslation(['media', 'common'])
   const shareMedia = useShareMedia()
   return (
@@ -54,7 +50,7 @@ function UnplayableAudio({ source, direction, metadata }: AudioContentProps): Re
   )
 }
 
-export function AudioContent(props: AudioContentProps): ReactElement {
+export function AudioContent(props: ContentProps): ReactElement {
   const { source, direction, upload, onLongPress, metadata } = props
   const { t } = useTranslation('media')
   const { formatTimer } = useFormatter()
@@ -68,7 +64,12 @@ export function AudioContent(props: AudioContentProps): ReactElement {
       <PlaybackButton clip={clip} onLongPress={onLongPress} />
       <View className='w-[196px] shrink grow'>
         <View className='flex-row items-center gap-2'>
-          <SeekBar positionMs={clip.positionMs} durationMs={clip.durationMs} onSeek={clip.seekTo} />
+          <SeekBar
+            positionMs={clip.positionMs}
+            durationMs={clip.durationMs}
+            waveform={source.waveform}
+            onSeek={clip.seekTo}
+          />
           {upload ? (
             <UploadProgress {...upload} color='bubbleLink' />
           ) : (

@@ -6,6 +6,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 
 import { useThemeColors } from '@/context/theme-context'
 
+import { WaveformBars } from './waveform-bars'
+
 const THUMB_SIZE_DP = 12
 /** 40% opacity, as the suffix of a hex colour. */
 const TRACK_ALPHA_HEX = '66'
@@ -15,20 +17,32 @@ const SLIDER_STYLE = { height: 44, marginVertical: -8 }
 interface SeekBarProps {
   positionMs: number
   durationMs: number
+  /** Is drawn in place of the track and the thumb. */
+  waveform?: number[] | null
   onSeek: (positionMs: number) => void
 }
 
-export function SeekBar({ positionMs, durationMs, onSeek }: SeekBarProps): ReactElement {
+export function SeekBar({ positionMs, durationMs, waveform, onSeek }: SeekBarProps): ReactElement {
   const { t } = useTranslation('media')
   const colors = useThemeColors()
   // Progress updates would move the thumb from under the finger, so the value is frozen during a drag.
   const [dragStartMs, setDragStartMs] = useState<number | null>(null)
+  const [dragPositionMs, setDragPositionMs] = useState(0)
   // Claims the drag, which would otherwise swipe the bubble to reply.
   const dragGesture = Gesture.Native().shouldActivateOnStart(true).disallowInterruption(true)
+  const hasWaveform = !!waveform?.length
+  const playedColor = hasWaveform ? 'transparent' : colors.actionText
+  const shownPositionMs = dragStartMs === null ? positionMs : dragPositionMs
+
+  function startDrag(): void {
+    setDragStartMs(positionMs)
+    setDragPositionMs(positionMs)
+  }
 
   return (
     <GestureDetector gesture={dragGesture}>
       <View className='flex-1' collapsable={false}>
+        {hasWaveform && <WaveformBars waveform={waveform} playedFraction={shownPositionMs / Math.max(1, durationMs)} />}
         <Slider
           accessibilityLabel={t('audio.seek')}
           style={SLIDER_STYLE}
@@ -37,10 +51,11 @@ export function SeekBar({ positionMs, durationMs, onSeek }: SeekBarProps): React
           value={dragStartMs ?? positionMs}
           tapToSeek
           thumbSize={THUMB_SIZE_DP}
-          thumbTintColor={colors.actionText}
-          minimumTrackTintColor={colors.actionText}
-          maximumTrackTintColor={colors.controlBorder + TRACK_ALPHA_HEX}
-          onSlidingStart={() => setDragStartMs(positionMs)}
+          thumbTintColor={playedColor}
+          minimumTrackTintColor={playedColor}
+          maximumTrackTintColor={hasWaveform ? 'transparent' : colors.controlBorder + TRACK_ALPHA_HEX}
+          onSlidingStart={startDrag}
+          onValueChange={setDragPositionMs}
           onSlidingComplete={(targetMs) => {
             onSeek(targetMs)
             setDragStartMs(null)
