@@ -2,7 +2,7 @@ import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import type { Message, SendMessageRequest } from '@/features/messages/schemas/message.schema'
 import { templateParametersSchema } from '@/features/templates/schemas/template.schema'
 import { renderTemplate } from '@/features/templates/utils/render-template'
-import { getTemplateRestriction } from '@/features/templates/utils/template-restriction'
+import { getSiteOnlyReason, getTemplateRestriction } from '@/features/templates/utils/template-restriction'
 import { validateTemplateParameters } from '@/features/templates/utils/template-validation'
 
 import { SiteError } from '../http/site-error'
@@ -25,6 +25,8 @@ export function renderTemplateMessage(
   if (getTemplateRestriction(template, recipient) === 'optedOut') {
     throw new SiteError(422, OPTED_OUT_ERROR_CODE, `Contact ${recipient.id} has opted out of marketing`)
   }
+  const siteOnlyReason = getSiteOnlyReason(template)
+  if (siteOnlyReason) throw new SiteError(422, MISMATCH_ERROR_CODE, `Template ${template.id}: ${siteOnlyReason}`)
 
   const headerMime = site.state.mediaFiles.get(request.mediaId ?? '')?.media.mime ?? null
   const [issue] = validateTemplateParameters(template, parameters, headerMime)

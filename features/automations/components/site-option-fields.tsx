@@ -11,6 +11,7 @@ import { useTemplates } from '@/features/templates/queries/use-queries'
 import { formatIdentifier } from '@/features/templates/utils/format-identifier'
 import { formatLanguageTag } from '@/features/templates/utils/language-names'
 import { getTemplateFields } from '@/features/templates/utils/template-fields'
+import { getSiteOnlyReason } from '@/features/templates/utils/template-restriction'
 import { useErrorMessage } from '@/hooks/use-error-message'
 
 import { type RuleControl, RuleSelectField } from './rule-fields'
@@ -42,7 +43,7 @@ export function TemplateField({ control }: { control: RuleControl }): ReactEleme
   if (query.data === undefined) return <FieldFallback label={t('form.template')} query={query} />
 
   const options = query.data
-    .filter((template) => getTemplateFields(template).length === 0)
+    .filter((template) => getTemplateFields(template).length === 0 && getSiteOnlyReason(template) === null)
     .map(({ id, name, language }) => ({
       value: id,
       label: formatIdentifier(name),

@@ -15,7 +15,7 @@ interface RecipientGateProps {
 
 /** Shows the reason instead of `children` if `recipient` cannot receive `template`. */
 export function RecipientGate({ template, recipient, children }: RecipientGateProps): ReactElement {
-  const { t } = useTranslation(['contacts', 'common'])
+  const { t } = useTranslation(['templates', 'common'])
   const navigation = useNavigation()
   const restriction = getTemplateRestriction(template, recipient)
   if (restriction === null) return children

@@ -11,7 +11,7 @@ import { TemplateTextInput } from '@/features/templates/components/template-text
 import type { TemplateFormValues } from '@/features/templates/schemas/template-form.schema'
 import type { Template } from '@/features/templates/schemas/template.schema'
 import { getFieldContext } from '@/features/templates/utils/field-context'
-import { getHeaderMediaType, getTemplateTextFields } from '@/features/templates/utils/template-fields'
+import { getEditableTextFields, getHeaderMediaType } from '@/features/templates/utils/template-fields'
 
 import { FillFromChatButton } from './fill-from-chat-button'
 
@@ -27,7 +27,7 @@ export interface TemplateDetailsProps {
 export function TemplateDetails({ conversation, template, form, errors }: TemplateDetailsProps): ReactElement {
   const { t } = useTranslation('templates')
   const mediaType = getHeaderMediaType(template)
-  const textFields = getTemplateTextFields(template)
+  const textFields = getEditableTextFields(template)
 
   function getEmptyFields(): { key: string; context: string }[] {
     return textFields

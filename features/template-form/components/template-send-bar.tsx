@@ -14,6 +14,7 @@ const CORRECTIONS_BY_ISSUE_CODE = {
   lineBreak: 'removeLineBreak',
   tab: 'removeTab',
   consecutiveSpaces: 'removeSpaces',
+  foreignLink: 'correctLink',
   headerTooLong: 'shortenText',
   bodyTooLong: 'shortenText',
   valueTooLong: 'shortenText'

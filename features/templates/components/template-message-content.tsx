@@ -47,7 +47,12 @@ export function TemplateMessageContent({
         </Text>
       ) : null}
       {template.buttons.map((button, index) => (
-        <TemplateButtonRow key={index} button={button} onLongPress={onLongPress} />
+        <TemplateButtonRow
+          key={index}
+          button={button}
+          value={template.parameters?.buttons[index] ?? ''}
+          onLongPress={onLongPress}
+        />
       ))}
     </View>
   )

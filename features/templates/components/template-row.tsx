@@ -23,7 +23,10 @@ const HEADER_ICONS: Record<Template['headerType'], IconName> = {
   text: 'reader-outline',
   image: 'image-outline',
   video: 'videocam-outline',
-  document: 'document-attach-outline'
+  document: 'document-attach-outline',
+  location: 'location-outline',
+  product: 'pricetag-outline',
+  unknown: 'reader-outline'
 }
 
 const CATEGORIES = [
@@ -50,7 +53,7 @@ interface TemplateRowProps {
 }
 
 export function TemplateRow({ template, query, hasLanguageTag, restriction, onPress }: TemplateRowProps): ReactElement {
-  const { t } = useTranslation('contacts')
+  const { t } = useTranslation('templates')
   const isDisabled = restriction !== null
 
   return (
@@ -58,7 +61,11 @@ export function TemplateRow({ template, query, hasLanguageTag, restriction, onPr
       <View className='flex-row items-center gap-3 px-4 py-3'>
         <View className='self-start'>
           <IconCircle
-            icon={isDisabled ? 'ban-outline' : HEADER_ICONS[template.headerType]}
+            icon={
+              restriction === 'blocked' || restriction === 'optedOut'
+                ? 'ban-outline'
+                : HEADER_ICONS[template.headerType]
+            }
             tone={isDisabled ? 'neutral' : 'action'}
           />
         </View>

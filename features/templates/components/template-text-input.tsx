@@ -6,6 +6,7 @@ import { TextField } from '@/components/ui/text-field'
 
 import type { TemplateFormValues } from '../schemas/template-form.schema'
 import type { Template } from '../schemas/template.schema'
+import { getButtonValue } from '../utils/button-link'
 import { getFieldLabel } from '../utils/field-label'
 import { renderButton } from '../utils/render-template'
 import { getFieldButton, type TemplateTextField } from '../utils/template-fields'
@@ -34,7 +35,7 @@ export function TemplateTextInput({ template, field, control, error, onNext }: T
       ref={ref}
       label={getFieldLabel(template, field, t)}
       placeholder={t('form.enterText')}
-      hint={(button && renderButton(button, value.trim()).url) ?? undefined}
+      hint={(button && renderButton(button, getButtonValue(button, value)).url) ?? undefined}
       error={isTouched || value !== '' ? error : undefined}
       value={value}
       onChangeText={onChange}

@@ -3,8 +3,15 @@ import * as z from 'zod'
 
 import type { MediaSource } from '@/features/media/schemas/media.schema'
 
+import { getButtonValue } from '../utils/button-link'
 import { getNameValue } from '../utils/name-fields'
-import { getTemplateTextFields, type TemplateTextField } from '../utils/template-fields'
+import {
+  getEditableTextFields,
+  getFieldButton,
+  getOneTimeCodeField,
+  getTemplateTextFields,
+  type TemplateTextField
+} from '../utils/template-fields'
 import { validateTemplateParameters, type TemplateIssue } from '../utils/template-validation'
 import type { Template, TemplateParameters } from './template.schema'
 
@@ -16,14 +23,20 @@ export interface TemplateFormValues {
 
 /** Every field starts empty, except those that ask for the recipient's name. */
 export function createInitialFormValues(template: Template, contactName: string | null): TemplateFormValues {
-  const texts = getTemplateTextFields(template).map((field) => [field.key, getNameValue(template, field, contactName)])
+  const texts = getEditableTextFields(template).map((field) => [field.key, getNameValue(template, field, contactName)])
   return { media: null, texts: Object.fromEntries(texts) }
 }
 
 export function createTemplateParameters(template: Template, texts: TemplateFormValues['texts']): TemplateParameters {
+  function getFieldValue(field: TemplateTextField): string {
+    const button = getFieldButton(template, field)
+    if (!button) return texts[field.key]?.trim() ?? ''
+    return getButtonValue(button, texts[(getOneTimeCodeField(template) ?? field).key] ?? '')
+  }
+
   function getSectionValues(section: TemplateTextField['section']): Record<string, string> {
     const fields = getTemplateTextFields(template).filter((field) => field.section === section)
-    return Object.fromEntries(fields.map(({ name, key }) => [name, texts[key]?.trim() ?? '']))
+    return Object.fromEntries(fields.map((field) => [field.name, getFieldValue(field)]))
   }
 
   return {
@@ -35,7 +48,9 @@ export function createTemplateParameters(template: Template, texts: TemplateForm
 }
 
 export function validateFormValues(template: Template, { media, texts }: TemplateFormValues): TemplateIssue[] {
-  return validateTemplateParameters(template, createTemplateParameters(template, texts), media?.mime ?? null)
+  const issues = validateTemplateParameters(template, createTemplateParameters(template, texts), media?.mime ?? null)
+  const inputKeys = ['media', ...getEditableTextFields(template).map(({ key }) => key)]
+  return issues.filter(({ fieldKey }) => inputKeys.includes(fieldKey))
 }
 
 export function formatIssue(issue: TemplateIssue, t: TFunction<'templates'>): string {

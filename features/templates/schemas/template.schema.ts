@@ -12,8 +12,12 @@ import {
 } from '@/lib/schemas'
 
 const templateButtonSchema = z.object({
-  type: createEnumSchema(['quick_reply', 'url', 'phone', 'copy_code']).catch('quick_reply'),
-  text: z.string(),
+  /** `otp` holds a one-time code. `spm` and `mpm` open a single product and several products. */
+  type: createEnumSchema(['quick_reply', 'url', 'phone', 'copy_code', 'otp', 'catalog', 'flow', 'spm', 'mpm']).catch(
+    'quick_reply'
+  ),
+  /** The platform supplies the label of a copy-code button itself. */
+  text: createNullableSchema(z.string()),
   hasParam: booleanSchema.default(false),
   url: createNullableSchema(z.string())
 })
@@ -25,11 +29,15 @@ export const templateSchema = z.object({
   language: z.string(),
   category: z.string(),
   status: createEnumSchema(['approved', 'pending', 'rejected']).catch('pending'),
-  headerType: createEnumSchema(['none', 'text', 'image', 'video', 'document']),
+  headerType: createEnumSchema(['none', 'text', 'image', 'video', 'document', 'location', 'product', 'unknown']).catch(
+    'unknown'
+  ),
   headerText: createNullableSchema(z.string()),
   bodyText: z.string(),
   footerText: createNullableSchema(z.string()),
   variableCount: numberSchema,
+  /** False if the template needs values that a send request cannot carry, such as cards or an offer's expiry. */
+  isSendable: booleanSchema.default(true).catch(true),
   buttons: createArraySchema(templateButtonSchema).default([])
 })
 export type Template = z.infer<typeof templateSchema>

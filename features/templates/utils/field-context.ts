@@ -29,6 +29,6 @@ export function getFieldExcerpt(template: Template, field: TemplateTextField): s
 /** Returns the template text that contains `field`, with the field written as `___`. */
 export function getFieldContext(template: Template, field: TemplateTextField): string {
   const button = getFieldButton(template, field)
-  if (button) return `${button.text} ${BLANK}`
+  if (button) return `${button.text ?? button.type} ${BLANK}`
   return fillPlaceholders(getSectionText(template, field), { [field.name]: BLANK })
 }

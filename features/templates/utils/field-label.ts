@@ -1,18 +1,24 @@
 import type { TFunction } from 'i18next'
 
-import type { Template } from '../schemas/template.schema'
+import type { Template, TemplateButton } from '../schemas/template.schema'
 import { getFieldExcerpt } from './field-context'
 import { formatIdentifier } from './format-identifier'
-import { getFieldButton, type TemplateTextField } from './template-fields'
+import { getFieldButton, getOneTimeCodeField, type TemplateTextField } from './template-fields'
 
-const BUTTON_LABEL_KEYS = { url: 'link', copy_code: 'code', phone: 'button', quick_reply: 'button' } as const
+const BUTTON_LABEL_KEYS: Partial<Record<TemplateButton['type'], 'link' | 'code'>> = {
+  url: 'link',
+  copy_code: 'code',
+  otp: 'code'
+}
 
 /** Labels a named field by its name, and a numbered one by its number and the text that precedes it. */
 export function getFieldLabel(template: Template, field: TemplateTextField, t: TFunction<'templates'>): string {
   const button = getFieldButton(template, field)
   if (button) {
-    return t('fields.withExcerpt', { label: t(`fields.${BUTTON_LABEL_KEYS[button.type]}`), excerpt: button.text })
+    const label = t(`fields.${BUTTON_LABEL_KEYS[button.type] ?? 'button'}`)
+    return button.text ? t('fields.withExcerpt', { label, excerpt: button.text }) : label
   }
+  if (field.key === getOneTimeCodeField(template)?.key) return t('fields.oneTimeCode')
 
   const isHeader = field.section === 'header'
   if (!/^\d+$/.test(field.name)) {

@@ -1,10 +1,11 @@
 import type { RenderedTemplate, Template, TemplateButton, TemplateParameters } from '../schemas/template.schema'
+import { encodeLinkValue } from './button-link'
 import { fillPlaceholders, getPlaceholderValue, splitPlaceholders } from './placeholders'
 
 export function renderButton(button: TemplateButton, value: string): TemplateButton {
   if (!button.url || value === '') return button
   const urlParts = splitPlaceholders(button.url).map((segment) =>
-    segment.placeholderName === null ? segment.text : encodeURIComponent(value)
+    segment.placeholderName === null ? segment.text : encodeLinkValue(value)
   )
   return { ...button, url: urlParts.join('') }
 }

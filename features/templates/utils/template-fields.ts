@@ -21,7 +21,7 @@ export interface TemplateTextField {
 export type TemplateField = TemplateMediaField | TemplateTextField
 
 function hasParameter(button: TemplateButton): boolean {
-  return button.hasParam || getPlaceholderNames(button.url).length > 0
+  return button.hasParam || button.type === 'otp' || getPlaceholderNames(button.url).length > 0
 }
 
 function createTextField(section: TemplateTextField['section'], name: string): TemplateTextField {
@@ -29,14 +29,14 @@ function createTextField(section: TemplateTextField['section'], name: string): T
 }
 
 export function getHeaderMediaType({ headerType }: Template): HeaderMediaType | null {
-  if (headerType === 'none' || headerType === 'text') return null
-  return headerType === 'document' ? 'file' : headerType
+  if (headerType === 'image' || headerType === 'video') return headerType
+  return headerType === 'document' ? 'file' : null
 }
 
 function getHeaderFields(template: Template): TemplateField[] {
   const mediaType = getHeaderMediaType(template)
   if (mediaType) return [{ kind: 'media', key: 'media', mediaType }]
-  if (template.headerType === 'none') return []
+  if (template.headerType !== 'text') return []
   return getPlaceholderNames(template.headerText).map((name) => createTextField('header', name))
 }
 
@@ -51,6 +51,19 @@ export function getTemplateFields(template: Template): TemplateField[] {
 
 export function getTemplateTextFields(template: Template): TemplateTextField[] {
   return getTemplateFields(template).filter((field) => field.kind === 'text')
+}
+
+/** Returns the body's field of an authentication template, whose buttons repeat its value. Undefined for any other. */
+export function getOneTimeCodeField({ category, bodyText }: Template): TemplateTextField | undefined {
+  if (category.toLowerCase() !== 'authentication') return undefined
+  const [name, ...otherNames] = getPlaceholderNames(bodyText)
+  return name !== undefined && otherNames.length === 0 ? createTextField('body', name) : undefined
+}
+
+/** Returns the text fields that the user fills in. A one-time code is asked for once. */
+export function getEditableTextFields(template: Template): TemplateTextField[] {
+  const fields = getTemplateTextFields(template)
+  return getOneTimeCodeField(template) ? fields.filter(({ section }) => section !== 'buttons') : fields
 }
 
 export function getFieldButton(template: Template, field: TemplateTextField): TemplateButton | undefined {

@@ -1,16 +1,24 @@
 import { getMediaType, isConversionRequired } from '@/features/media/utils/media-type'
 
 import type { Template, TemplateParameters } from '../schemas/template.schema'
+import { isForeignLink } from './button-link'
 import { fillPlaceholders, getPlaceholderValue } from './placeholders'
-import { getFieldButton, getTemplateFields, type HeaderMediaType, type TemplateTextField } from './template-fields'
+import {
+  getFieldButton,
+  getOneTimeCodeField,
+  getTemplateFields,
+  type HeaderMediaType,
+  type TemplateTextField
+} from './template-fields'
 
 const MAX_HEADER_LENGTH = 60
 const MAX_BODY_LENGTH = 1024
 const MAX_COPY_CODE_LENGTH = 20
+const MAX_ONE_TIME_CODE_LENGTH = 15
 const MAX_BUTTON_PARAMETER_LENGTH = 2000
 
 type FieldIssue =
-  | { code: 'required' | 'mediaRequired' | 'mediaType' | 'lineBreak' | 'tab' | 'consecutiveSpaces' }
+  | { code: 'required' | 'mediaRequired' | 'mediaType' | 'lineBreak' | 'tab' | 'consecutiveSpaces' | 'foreignLink' }
   | { code: 'headerTooLong' | 'bodyTooLong' | 'valueTooLong'; length: number; maxLength: number }
 
 export type TemplateIssue = FieldIssue & { fieldKey: string }
@@ -27,6 +35,19 @@ function validateWhitespace(value: string): FieldIssue | null {
   return / {5}/.test(value) ? { code: 'consecutiveSpaces' } : null
 }
 
+function validateLink(template: Template, field: TemplateTextField, value: string): FieldIssue | null {
+  const button = getFieldButton(template, field)
+  return button && isForeignLink(button, value) ? { code: 'foreignLink' } : null
+}
+
+/** Returns null for a value that is limited only by the length of its filled text. */
+function getMaxValueLength(template: Template, field: TemplateTextField): number | null {
+  if (field.key === getOneTimeCodeField(template)?.key) return MAX_ONE_TIME_CODE_LENGTH
+  const button = getFieldButton(template, field)
+  if (!button) return null
+  return button.type === 'copy_code' ? MAX_COPY_CODE_LENGTH : MAX_BUTTON_PARAMETER_LENGTH
+}
+
 /** Counts code points, as the site does. */
 function validateLength(
   template: Template,
@@ -34,11 +55,10 @@ function validateLength(
   values: Record<string, string>
 ): FieldIssue | null {
   const value = getPlaceholderValue(values, field.name)
-  const button = getFieldButton(template, field)
-  if (button) {
-    const maxLength = button.type === 'copy_code' ? MAX_COPY_CODE_LENGTH : MAX_BUTTON_PARAMETER_LENGTH
+  const maxValueLength = getMaxValueLength(template, field)
+  if (maxValueLength !== null) {
     const { length } = Array.from(value)
-    return length > maxLength ? { code: 'valueTooLong', length, maxLength } : null
+    return length > maxValueLength ? { code: 'valueTooLong', length, maxLength: maxValueLength } : null
   }
 
   // The header and body limits apply to the filled text; the issue is reported on the section's longest value.
@@ -47,6 +67,11 @@ function validateLength(
   const { length } = Array.from(fillPlaceholders(isHeader ? (template.headerText ?? '') : template.bodyText, values))
   const maxLength = isHeader ? MAX_HEADER_LENGTH : MAX_BODY_LENGTH
   return length > maxLength ? { code: isHeader ? 'headerTooLong' : 'bodyTooLong', length, maxLength } : null
+}
+
+function validateText(template: Template, field: TemplateTextField, values: Record<string, string>): FieldIssue | null {
+  const value = getPlaceholderValue(values, field.name)
+  return validateWhitespace(value) ?? validateLink(template, field, value) ?? validateLength(template, field, values)
 }
 
 /** Returns at most one issue per field; an empty array means that the template can be sent. */
@@ -59,8 +84,7 @@ export function validateTemplateParameters(
     const issue =
       field.kind === 'media'
         ? validateMedia(field.mediaType, headerMime)
-        : (validateWhitespace(getPlaceholderValue(parameters[field.section], field.name)) ??
-          validateLength(template, field, parameters[field.section]))
+        : validateText(template, field, parameters[field.section])
     return issue ? { ...issue, fieldKey: field.key } : []
   })
 }
