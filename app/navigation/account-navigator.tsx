@@ -7,9 +7,11 @@ import { ActivityLogScreen } from '@/features/activity-log/screens/activity-log-
 import { AutomationFormScreen } from '@/features/automations/screens/automation-form-screen'
 import { AutomationsScreen } from '@/features/automations/screens/automations-screen'
 import { BusinessProfileScreen } from '@/features/business-profile/screens/business-profile-screen'
+import { ChatContentScreen } from '@/features/chat-search/screens/chat-content-screen'
 import { ConnectionScreen } from '@/features/connection/screens/connection-screen'
 import { ContactDetailScreen } from '@/features/contact-directory/screens/contact-detail-screen'
 import { ContactFormScreen } from '@/features/contact-directory/screens/contact-form-screen'
+import { ContactNoteScreen } from '@/features/contact-directory/screens/contact-note-screen'
 import { ChatScreen } from '@/features/conversation/screens/chat-screen'
 import { ForwardScreen } from '@/features/forward/screens/forward-screen'
 import { InsightsScreen } from '@/features/insights/screens/insights-screen'
@@ -24,6 +26,7 @@ import { PrivacyScreen } from '@/features/settings/screens/privacy-screen'
 import { SettingsScreen } from '@/features/settings/screens/settings-screen'
 import { TemplateFormScreen } from '@/features/template-form/screens/template-form-screen'
 import { TemplatePickerScreen } from '@/features/template-form/screens/template-picker-screen'
+import { useCapability } from '@/hooks/use-capability'
 import { hasPermission } from '@/lib/permissions'
 
 import { useOfflinePrefetch } from '../use-offline-prefetch'
@@ -36,6 +39,8 @@ const EDGE_BACK_SWIPE = { fullScreenGestureEnabled: false }
 /** A screen that the role may not use is not registered, so it cannot be reached, and closes if the role changes. */
 export function AccountNavigator(): ReactElement {
   const { role, pausedAt } = useActiveAccount()
+  const hasChatSearch = useCapability('chat_search')
+  const canEditNotes = useCapability('contact_details') && hasPermission(role, 'editContacts')
   useOfflinePrefetch()
   useCloseNotices()
 
@@ -56,6 +61,8 @@ export function AccountNavigator(): ReactElement {
       {hasPermission(role, 'sendTemplates') && <Stack.Screen name='TemplatePicker' component={TemplatePickerScreen} />}
       {hasPermission(role, 'sendTemplates') && <Stack.Screen name='TemplateForm' component={TemplateFormScreen} />}
       {hasPermission(role, 'editContacts') && <Stack.Screen name='ContactForm' component={ContactFormScreen} />}
+      {canEditNotes && <Stack.Screen name='ContactNote' component={ContactNoteScreen} />}
+      {hasChatSearch && <Stack.Screen name='ChatContent' component={ChatContentScreen} />}
       {hasPermission(role, 'useMediaLibrary') && <Stack.Screen name='MediaLibrary' component={MediaLibraryScreen} />}
       {hasPermission(role, 'editSavedReplies') && (
         <Stack.Screen name='SavedReplyForm' component={SavedReplyFormScreen} />
