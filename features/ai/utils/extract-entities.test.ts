@@ -118,6 +118,8 @@ describe('names', () => {
     'This is Amazing!',
     'this is total nonsense',
     'Thanks, Sam!',
+    'it’s May 3rd',
+    'Friday - Jan 22',
     'I’m Sam’s wife',
     'my username is maya',
     'my name is spelled wrong',

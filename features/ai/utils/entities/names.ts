@@ -26,6 +26,8 @@ const VERB_PATTERN = /\b[a-z]{3,}(?:ing|ed)(?= (?:to|for|about|on|if|a|the)\b)/g
 /** A label such as "booking number", and a code in capitals beside text that is not in capitals. */
 const IDENTIFIER_PATTERN =
   /(?<= [a-z]+ )[a-z]{5,}(?= (?:number|id)\b)|\b\w+(?= #)|(?<=[a-z],? )[A-Z]{8,}\b|^ ?[A-Z]{10,} ?$|, [A-Z]{2}(?= \d)/g
+/** The month in "it's May 3", which is also a first name. */
+const MONTH_PATTERN = /\b(?:jan|april|may|june)(?= \d\d?(?:st|nd|rd|th)?\b)/gi
 const MAX_WORD_COUNT = 4
 const MAX_FIRST_NAME_INDEX = 20
 
@@ -85,7 +87,7 @@ function hasNameShape(candidate: Candidate): boolean {
 
 /** Returns at most one match: the name with the strongest evidence that it is the customer's own. */
 export function findName(source: string, question: string): EntityMatch[] {
-  const message = maskPattern(maskPattern(source, IDENTIFIER_PATTERN), VERB_PATTERN)
+  const message = [IDENTIFIER_PATTERN, VERB_PATTERN, MONTH_PATTERN].reduce(maskPattern, source)
   const isNameRequested = NAME_QUESTION_PATTERN.test(question)
   const introduced = findCandidates(message, AMBIGUOUS_INTRODUCTION_PATTERN)
   const answers = isNameRequested ? [...introduced, ...findCandidates(message, ANSWER_START_PATTERN)] : []

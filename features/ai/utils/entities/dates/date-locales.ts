@@ -8,10 +8,12 @@ import { casual as portuguese } from 'chrono-node/pt'
 import { getBaseLanguage } from '@/lib/text/language-tag'
 
 import { dayAfterTomorrowParser, englishDayParser, portugueseDayParser, spanishDayParser } from './day-parsers'
+import { comingWeekdayParser, weekdayOfMonthParser } from './english-parsers'
+import { ENGLISH_RULES } from './english-rules'
 import { portugueseDelayParsers, portugueseMonthParser } from './portuguese-parsers'
 import { dayPartRefiner, quantityRefiner, weekRefiner } from './refiners'
-import { ENGLISH_RULES, PORTUGUESE_RULES, SPANISH_RULES } from './rewrite-rules'
 import type { RewriteRule } from './rewrite-text'
+import { PORTUGUESE_RULES, SPANISH_RULES } from './spanish-portuguese-rules'
 
 export interface DateLocale {
   chrono: Chrono
@@ -27,11 +29,14 @@ function createLocale(base: Chrono, rewriteRules: RewriteRule[] = [], parsers: P
   chrono.parsers.unshift(dayAfterTomorrowParser, ...parsers)
   // These run before chrono-node's refiners, which merge each date with its time.
   chrono.refiners.unshift(quantityRefiner, dayPartRefiner, weekRefiner)
+  // In "Friday at 3 next week", the week is adjacent only after that merge.
+  chrono.refiners.push(weekRefiner)
   return { chrono, rewriteRules }
 }
 
-const MONTH_FIRST_ENGLISH = createLocale(monthFirstEnglish, ENGLISH_RULES, [englishDayParser])
-const DAY_FIRST_ENGLISH = createLocale(dayFirstEnglish, ENGLISH_RULES, [englishDayParser])
+const ENGLISH_PARSERS = [englishDayParser, comingWeekdayParser, weekdayOfMonthParser]
+const MONTH_FIRST_ENGLISH = createLocale(monthFirstEnglish, ENGLISH_RULES, ENGLISH_PARSERS)
+const DAY_FIRST_ENGLISH = createLocale(dayFirstEnglish, ENGLISH_RULES, ENGLISH_PARSERS)
 const OTHER_LOCALES = new Map([
   ['es', createLocale(spanish, SPANISH_RULES, [spanishDayParser])],
   [

@@ -2,17 +2,14 @@ import type { Parser } from 'chrono-node'
 import { addDays } from 'date-fns/addDays'
 import { addMonths } from 'date-fns/addMonths'
 
+import { getDateComponents } from './date-components'
 import { CONNECTOR_SOURCE, NEXT_MONTH_SOURCE, THIS_MONTH_SOURCE, WEEKDAY_SOURCE } from './vocabulary'
 
 /** Any other word after a number makes it a quantity or a rank: "el 20 por ciento", "the 3rd floor". */
-const DAY_END_SOURCE = String.raw`(?= ?(?:$|[\n!?)|]|- \D|[.,](?!\d))| (?:at|and|or|to|till|until|for|from|in|between|if|is|works|sounds|morning|afternoon|evening|would|please|pls|a las?|en la|por favor|para|pra|y|o|e|ou|às?|de manhã)(?![a-zà-ú]))`
+const DAY_END_SOURCE = String.raw`(?= ?(?:$|[\n!?)|]|- \D|[.,](?!\d))| (?:at|and|or|but|instead|to|till|until|for|from|in|between|if|is|works|sounds|morning|afternoon|evening|would|please|pls|a las?|en la|por favor|para|pra|y|o|e|ou|às?|de manhã)(?![a-zà-ú]))`
 /** The number is the start of a time or of a longer date. */
 const NUMBER_CONTINUATION_SOURCE = String.raw`\w|[:/.-]\d| (?:[ap]\.?m|h|hs|horas?|del?|of|pe(?:rson|sso)as)\b`
 const WEEKDAY_LOOKBEHIND_SOURCE = `(?<=${WEEKDAY_SOURCE},? )`
-
-function getDateComponents(date: Date): { year: number; month: number; day: number } {
-  return { year: date.getFullYear(), month: date.getMonth() + 1, day: date.getDate() }
-}
 
 /**
  * Parses a day that names no month, which chrono-node skips. A match of `ambiguousSource` counts only before

@@ -1,3 +1,4 @@
+/** @jest-environment <rootDir>/test/setup/london-environment.js */
 import { format } from 'date-fns/format'
 
 import { getDateLocales } from './date-locales'
@@ -16,6 +17,7 @@ function findTimes(text, language, options) {
 
 it.each([
   ['en', 'Friday the 29th around 4', '01-29 16:00'],
+  ['en', 'Friday - Jan 29', '01-29 09:00'],
   ['en', 'Friday 29', '01-29 09:00'],
   ['es', 'para el viernes 29', '01-29 09:00'],
   ['es', 'el viernes 29 a las 4 de la tarde', '01-29 16:00'],
@@ -35,6 +37,9 @@ it.each([
   ['en', 'next week Thursday', '01-21 09:00'],
   ['en', 'for next week, on Thursday at 3', '01-21 15:00'],
   ['en', 'Thursday next week', '01-21 09:00'],
+  ['en', 'Thursday at 3pm next week', '01-21 15:00'],
+  ['en', 'Thursday evening next week', '01-21 09:00'],
+  ['en', 'Tuesday the week after next', '01-26 09:00'],
   ['en', 'a week on Friday', '01-22 09:00'],
   ['en', 'book it for a week on Monday', '01-25 09:00'],
   ['en', 'a week tomorrow', '01-21 09:00'],
@@ -49,6 +54,7 @@ it.each([
 
 it.each([
   ['en', 'Tomorrow 20 people are coming', '01-14 09:00'],
+  ['en', 'Friday at midnight', '01-15 23:59'],
   ['es', 'mañana 20 personas', '01-14 09:00'],
   ['es', 'mañana a las diez de la mañana', '01-14 10:00'],
   ['pt', 'na sexta-feira às 15h', '01-15 15:00'],
@@ -60,6 +66,8 @@ it.each([
 it.each([
   ['en', 'call me in 20 minutes', '01-13 10:20'],
   ['en', 'in half an hour', '01-13 10:30'],
+  ['en', 'in an hour and a half', '01-13 11:30'],
+  ['en', 'within the next hour', '01-13 11:00'],
   ['en', 'two hours from now', '01-13 12:00'],
   ['en', 'for the day after tomorrow', '01-15 09:00'],
   ['en', 'in 3 months', '04-13 09:00'],
@@ -76,6 +84,9 @@ it.each([
   ['en', 'on the twenty-first', '01-21 09:00'],
   ['en', 'the wedding is on December 4', '12-04 09:00'],
   ['en', "roses for Valentine's Day", '02-14 09:00'],
+  ['en', 'a cake for Halloween', '10-31 09:00'],
+  ['en', 'by the end of the month', '01-31 09:00'],
+  ['en', 'the last day of next month', '02-28 09:00'],
   ['es', 'para el día 21', '01-21 09:00'],
   ['es', 'el día 21 me viene bien', '01-21 09:00'],
   ['es', 'el quince de marzo', '03-15 09:00'],
@@ -85,6 +96,38 @@ it.each([
   ['pt', 'dia vinte e um de março', '03-21 09:00']
 ])('reads a day of the month in %s: "%s"', (language, text, expected) => {
   expect(findTimes(text, language)).toEqual([expected])
+})
+
+it.each([
+  ['the first Saturday in March at 2pm', '03-06 14:00'],
+  ['2nd Sunday of May', '05-09 09:00'],
+  ['the last Friday of next month', '02-26 09:00']
+])('finds the weekday of a month in "%s"', (text, expected) => {
+  expect(findTimes(text, 'en')).toEqual([expected])
+})
+
+it.each([
+  ['the day after tmrw', '01-15 09:00'],
+  ['Thurs nxt wk', '01-21 09:00'],
+  ['this Sat', '01-16 09:00'],
+  ['Sat 23', '01-23 09:00']
+])('expands the abbreviations in "%s"', (text, expected) => {
+  expect(findTimes(text, 'en')).toEqual([expected])
+})
+
+it('reads "this coming Wednesday" on a Wednesday as the next one', () => {
+  expect(findTimes('this coming Wednesday', 'en')).toEqual(['01-20 09:00'])
+})
+
+it.each(['Can you move my order from Thursday to Friday?', 'Friday instead of Thursday'])(
+  'returns only the new date of "%s"',
+  (text) => {
+    expect(findTimes(text, 'en')).toEqual(['01-15 09:00'])
+  }
+)
+
+it('omits the second weekday of "next Tuesday or Thursday", whose week is ambiguous', () => {
+  expect(findTimes('next Tuesday or Thursday', 'en')).toEqual(['01-19 09:00'])
 })
 
 it.each(['June 18th or 19th', 'the 18th or 19th of June'])('applies the month to both days of "%s"', (text) => {
@@ -101,7 +144,18 @@ it.each([
 it.each([
   ['en', 'Monday the 29th'],
   ['en', 'the Friday after next'],
-  ['en', 'the first Friday of next month'],
+  ['en', 'the fifth Monday in February'],
+  ['en', 'the second last Friday of June'],
+  ['en', 'the Friday before the wedding'],
+  ['en', 'the Monday after the 20th'],
+  ['en', 'Monday this week'],
+  ['en', 'every other Friday'],
+  ['en', 'Are you open on the weekend?'],
+  ['en', 'at the end of next week'],
+  ['en', 'in several days'],
+  ['en', 'my order from Dec 2'],
+  ['en', 'I emailed you on Monday'],
+  ['en', 'prices for Halloween wreaths'],
   ['en', 'Next week is better, maybe Thursday'],
   ['en', 'in March, on the 5th'],
   ['en', 'every Sunday'],
@@ -131,10 +185,9 @@ it.each([
 })
 
 it.each([
-  ['London', '2027-10-31T00:30:00Z'],
-  ['London', '2027-03-28T00:30:00Z'],
-  ['New York', '2027-11-07T05:30:00Z']
-])('adds elapsed time across the clock change in %s after %s', (_city, timestamp) => {
+  ['back', '2027-10-31T00:30:00Z'],
+  ['forward', '2027-03-28T00:30:00Z']
+])('adds elapsed time when the clocks go %s', (_direction, timestamp) => {
   const sentAt = new Date(timestamp)
 
   const [{ date }] = findEntities('In one hour', 'en', { sentAt })

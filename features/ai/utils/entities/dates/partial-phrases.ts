@@ -1,7 +1,7 @@
 import type { ParsedResult } from 'chrono-node'
 import { isSameDay } from 'date-fns/isSameDay'
 
-import { CONNECTOR_SOURCE, NEXT_MONTH_SOURCE, NEXT_WEEK_SOURCE } from './vocabulary'
+import { CONNECTOR_SOURCE, DAY_PART_SOURCE, NEXT_MONTH_SOURCE, NEXT_WEEK_SOURCE, WEEKDAY_SOURCE } from './vocabulary'
 
 interface Context {
   prefixPattern: RegExp
@@ -13,8 +13,7 @@ const UNPARSED_YEAR_PATTERN = new RegExp(
   String.raw`^(?:${CONNECTOR_SOURCE}(?:\w+ (?:thousand|hundred)|nineteen|twenty|(?:2 )?mil|(?:19|20)\d\d)\b|[,/-]\d\d)`,
   'i'
 )
-const DAY_PART_SOURCE = '(?:morning|afternoon|evening|night|(?:en la|de|à) (?:mañana|manhã|tarde|noche|noite))'
-const WEEK_PART_PATTERN = /\b(?:early|mid|later?|(?:beginning|start|middle|end) of)[ -]$/i
+const WEEK_PART_PATTERN = /\b(?:early|mid|later?|(?:beginning|start|middle|end) of)[ -](?:the|this|next) week$/i
 const ADJACENCY_PATTERN = new RegExp(`^[ (-]*${DAY_PART_SOURCE}?${CONNECTOR_SOURCE}$`, 'i')
 
 function createContext(prefixSources: string[], suffixSources: string[]): Context {
@@ -27,9 +26,12 @@ function createContext(prefixSources: string[], suffixSources: string[]): Contex
 /** Text beside any result that changes its day: "two days before", "last year" or "not". */
 const DATE_CONTEXT = createContext(
   [
+    `(?:${WEEKDAY_SOURCE}|weekend|night) (?:before|after)`,
     String.raw`\b${UNIT_SOURCE} (?:before|after|from|antes|despu[eé]s|depois|a partir|desde)`,
     String.raw`\b(?:last|previous|following|pasado)(?: ${UNIT_SOURCE})?|[uú]ltim[oa]|semana (?:pass?ada|anterior)`,
-    String.raw`${NEXT_MONTH_SOURCE}|\d{4}[/-]|[$€£]|\b(?:not|every|each|cada)`
+    String.raw`${NEXT_MONTH_SOURCE}|next year|\d{4}[/-]|[$€£]`,
+    String.raw`\b(?:not|except|instead of|rather than|order (?:from|of|dated))`,
+    String.raw`\b(?:every(?: other)?|each|cada)`
   ],
   [
     `(?:last|next|following|previous|pr[oó]ximo) ${UNIT_SOURCE}|${NEXT_MONTH_SOURCE}|a[ñn]o que`,
@@ -41,11 +43,14 @@ const DATE_CONTEXT = createContext(
 const WEEKDAY_CONTEXT = createContext(
   [
     String.raw`\b(?:los|tod[oa]s?|easter|palm|ash|maundy|whit|clean|holy|holiday)`,
-    String.raw`\b(?:first|second|third|\dth|primer|segundo|tercer|cuarto|terceir[oa]|[ao] 1|(?<!of |all )day)`,
+    String.raw`\b(?:first|second|third|fourth|fifth|\d(?:st|nd|rd|th)|primer|segundo|tercer|cuarto|terceir[oa]|[ao] 1|(?<!of |all )day)`,
+    String.raw`\bago|next ${WEEKDAY_SOURCE} (?:or|and)`,
     String.raw`(?:${NEXT_WEEK_SOURCE}|${NEXT_MONTH_SOURCE})[^\n.!?]*`
   ],
   [
     String.raw`week|mornings|afternoons|evenings|nights|sant[oa]|\d\d?(?:st|nd|rd|th|[./]\d+)|el \d\d?`,
+    // "Friday after lunch" is the next Friday, but "the Friday after the wedding" is not.
+    String.raw`(?:before|after)(?! (?:\d|(?:lunch|dinner|work|school|class|closing|you|i|we)\b))`,
     String.raw`[^\n.!?]*(?:${NEXT_WEEK_SOURCE}|${NEXT_MONTH_SOURCE}|from now)`
   ]
 )
@@ -88,13 +93,12 @@ function hasMisreadYear({ start, index, text }: ParsedResult, message: string): 
 
 /** Returns true if `result`, one of the `results` for `message`, omits or contradicts a part of its phrase. */
 export function isPartialPhrase(result: ParsedResult, results: ParsedResult[], message: string): boolean {
-  const { start } = result
+  const { start, index, text } = result
   if (start.isCertain('weekday') && start.get('weekday') !== start.date().getDay()) return true
   if (hasContext(result, message, DATE_CONTEXT)) return true
   if (hasOtherMonth(result, results) || hasMisreadYear(result, message)) return true
-  if (/^next week$/i.test(result.text)) {
-    return results.length > 1 || WEEK_PART_PATTERN.test(message.slice(0, result.index))
-  }
+  if (WEEK_PART_PATTERN.test(message.slice(0, index + text.length))) return true
+  if (/^next week$/i.test(text)) return results.length > 1
 
   // chrono-node parses "Monday in two months" as two results, and neither is the day that is meant.
   const neighbours = results.filter(

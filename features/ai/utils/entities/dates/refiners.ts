@@ -2,12 +2,13 @@ import type { ParsingResult, Refiner } from 'chrono-node'
 import { addWeeks } from 'date-fns/addWeeks'
 import { setDay } from 'date-fns/setDay'
 
-import { CONNECTOR_SOURCE, NEXT_WEEK_SOURCE, THIS_WEEK_SOURCE } from './vocabulary'
+import { CONNECTOR_SOURCE, DAY_PART_SOURCE, NEXT_WEEK_SOURCE, THIS_WEEK_SOURCE } from './vocabulary'
 
 const WEEK_DELAY_SOURCE = String.raw`(?:in|en|dentro de|em|daqui a) \d+ (?:week|semana)s?|\d+ weeks? from now`
 const WEEK_SOURCE = String.raw`\b(?:${THIS_WEEK_SOURCE}|${NEXT_WEEK_SOURCE}|${WEEK_DELAY_SOURCE})`
+const WEEK_PATTERN = new RegExp(String.raw`${WEEK_SOURCE}\b`, 'i')
 const WEEK_PREFIX_PATTERN = new RegExp(`${WEEK_SOURCE}${CONNECTOR_SOURCE}$`, 'i')
-const WEEK_SUFFIX_PATTERN = new RegExp(String.raw`^${CONNECTOR_SOURCE}${WEEK_SOURCE}\b`, 'i')
+const WEEK_SUFFIX_PATTERN = new RegExp(String.raw`^(?: ${DAY_PART_SOURCE})?${CONNECTOR_SOURCE}${WEEK_SOURCE}\b`, 'i')
 const NEXT_WEEK_PATTERN = new RegExp(NEXT_WEEK_SOURCE, 'i')
 const BARE_NUMBER_PATTERN = /^(?:de |a )?\d+(?: ?(?:-|to|a) ?\d+)?$/i
 
@@ -20,12 +21,14 @@ function joinWeek(result: ParsingResult, message: string): ParsingResult {
   if (weekday === null || !result.start.isOnlyWeekdayComponent()) return result
   const prefix = WEEK_PREFIX_PATTERN.exec(message.slice(0, result.index))?.[0] ?? ''
   const suffix = WEEK_SUFFIX_PATTERN.exec(message.slice(result.index + result.text.length))?.[0] ?? ''
-  if (prefix === '' && suffix === '') return result
+  const text = prefix + result.text + suffix
+  const weekText = WEEK_PATTERN.exec(text)?.[0]
+  if (weekText === undefined) return result
 
-  const date = setDay(addWeeks(result.refDate, parseWeekCount(prefix + suffix)), weekday, { weekStartsOn: 1 })
+  const date = setDay(addWeeks(result.refDate, parseWeekCount(weekText)), weekday, { weekStartsOn: 1 })
   const joined = result.clone()
   joined.index -= prefix.length
-  joined.text = prefix + result.text + suffix
+  joined.text = text
   joined.start.assign('year', date.getFullYear())
   joined.start.assign('month', date.getMonth() + 1)
   joined.start.assign('day', date.getDate())

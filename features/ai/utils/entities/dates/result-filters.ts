@@ -6,14 +6,14 @@ const MAX_IMPLIED_DAY_COUNT = 334
 
 /** Tells "in 3 days" and "a week from Friday" from a duration such as "3 days". */
 const DELAY_PATTERN =
-  /\b(?:in|within|en|dentro de|em|daqui|dans) (?!the)(?!.*\bse[cg])|(?:day|week|month)s? (?:from|after|before) \w|from now|next week/i
-/** "now", and words such as "sat" and "ter" that also abbreviate a weekday. */
+  /\b(?:in|within|en|dentro de|em|daqui|dans) (?!the)(?!.*\b(?:se[cg]|s\b))|(?:day|week|month)s? (?:from|after|before) \w|from now|next week|end of/i
+/** "now", an unqualified "weekend", and words such as "sat" and "ter" that also abbreviate a weekday. */
 const NON_DATE_WORD_PATTERN =
-  /^\W*(?:now|ahora|agora|maintenant|jetzt|(?:on )?weekday|(?:this )?(?!fri|thu|tue|hoy)[a-z]{2,3})\W*$|last night/i
+  /^\W*(?:now|ahora|agora|maintenant|jetzt|(?:on )?week(?:day|end)|(?:this )?(?!fri|thu|tue|hoy)[a-z]{2,3})\W*$|last night/i
 
 const PAST_VERB_SOURCE = [
   "ordered|bought|purchased|placed|paid|received|arrived|came|sent|called|since|(?<!(?:ve|has|'s) )got",
-  'happened|died|lasted|visited',
+  'happened|died|lasted|visited|emailed|messaged|texted|rang|spoke|contacted',
   '(?:was|were)(?! (?:just )?(?:wonder|hop|think|plann|look)ing)(?: (?:supposed|meant|due) to)?',
   'pedí|compré|pagué|recibí|llegó|hice|pedi|comprei|paguei|recebi|chegou|fiz'
 ].join('|')

@@ -1,4 +1,7 @@
-/** A global pattern, and its literal replacement or a function of the match. */
+/**
+ * Turns a phrase into a synonym that chrono-node parses whole. `pattern` is global, and `replacement` is a literal or a
+ * function of the match.
+ */
 export type RewriteRule = [pattern: RegExp, replacement: string | ((match: RegExpExecArray) => string)]
 
 export interface RewrittenText {

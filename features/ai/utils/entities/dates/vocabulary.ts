@@ -1,7 +1,13 @@
 // Pattern sources in English, Spanish and Portuguese.
 
-export const WEEKDAY_SOURCE =
-  '(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|lunes|martes|mi[eé]rcoles|jueves|viernes|s[aá]bado|domingo|segunda|ter[cç]a|quarta|quinta|sexta)'
+/** Indexed by `Date.getDay`. */
+export const ENGLISH_WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday']
+
+export const ENGLISH_MONTH_SOURCE = String.raw`\b(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:r?uary|ch|il|e|y|ust|t|t?ember|ober)?`
+
+export const WEEKDAY_SOURCE = `(?:${ENGLISH_WEEKDAYS.join('|')}|lunes|martes|mi[eé]rcoles|jueves|viernes|s[aá]bado|domingo|segunda|ter[cç]a|quarta|quinta|sexta)`
+
+export const DAY_PART_SOURCE = '(?:morning|afternoon|evening|night|(?:en la|de|à) (?:mañana|manhã|tarde|noche|noite))'
 
 export const THIS_WEEK_SOURCE = '(?:this week|[dn]?es[ts]a semana)'
 

@@ -1,0 +1,43 @@
+import { createNumberRule, PORTUGUESE_NUMBERS, SPANISH_NUMBERS } from './number-words'
+import type { RewriteRule } from './rewrite-text'
+import { WEEKDAY_SOURCE } from './vocabulary'
+
+/** "1.º de julio", "sexta (29)" and "22/jan/2027", in Spanish and Portuguese. Unicode normalization turns "º" into "o". */
+const DAY_FORMAT_RULES: RewriteRule[] = [
+  [new RegExp(String.raw`(?<=(?:${WEEKDAY_SOURCE}|feira) )\((\d\d?)\)`, 'gi'), ([, day = '']) => day],
+  [/(?<=\b\d\d?)\.?(?:e?ro|o|°)(?= )/gi, ''],
+  [/\b(\d\d?)[/-]([a-zç]{3,})[/-](?=\d)/gi, ([, day, month]) => `${day} de ${month} de `]
+]
+
+export const SPANISH_RULES: RewriteRule[] = [
+  ...DAY_FORMAT_RULES,
+  createNumberRule(SPANISH_NUMBERS),
+  [/\bprimero(?= de)|(?<=d[ií]a )primero/gi, '1'],
+  [/\b(?:en )?(\d+ (?:d[ií]a|semana)s?) (?:a partir|despu[eé]s) de (?:hoy|ahora)/gi, ([, delay]) => `en ${delay}`],
+  [/\beste pr[oó]ximo\b/gi, 'este'],
+  [/\bmedia hora\b/gi, '30 minutos'],
+  [/\b(?:sobre|como a|a eso de|para|hacia|antes de|despu[eé]s de) (?=las? \d)/gi, 'a '],
+  [/(?<=\d) (?:de|por|en) la (?:ma[ñn]ana|madrugada)/gi, ' am'],
+  [/(?<=las? [\d:]+) (?:de|por|en) la (?:tarde|noche)/gi, ' pm'],
+  [/\bpor la (?=tarde|noche|ma[ñn]ana)/gi, 'en la '],
+  [/\besta (?=ma[ñn]ana|tarde|noche)/gi, 'hoy en la '],
+  [new RegExp(`(${WEEKDAY_SOURCE}) (?:que viene|pr[oó]ximo)`, 'gi'), ([, weekday]) => `próximo ${weekday}`]
+]
+
+export const PORTUGUESE_RULES: RewriteRule[] = [
+  ...DAY_FORMAT_RULES,
+  createNumberRule(PORTUGUESE_NUMBERS),
+  [/[- ]feira\b/gi, ''],
+  [/\bmeia hora\b/gi, '30 minutos'],
+  [/\bao meio[- ]dia\b/gi, 'às 12:00'],
+  [/\b(?:por volta das|l[aá] pelas|pelas|antes das|depois das|(?:para |at[eé] )?as) (?=\d)/gi, 'às '],
+  [
+    /(?<!(?:\bem|daqui a?|dentro de) )\b(\d\d?) ?h(?:r?s|(\d\d))?\b/gi,
+    ([, hour, minute = '00']) => `${hour}:${minute}`
+  ],
+  [/(?<=\d)(?: horas)? da (?:manh[ãa]|madrugada)/gi, ' am'],
+  [/(?<=\d)(?: horas)? da (?:tarde|noite)/gi, ' pm'],
+  [/\bn?es[ts]a (?=tarde|noite)/gi, 'hoje à '],
+  [new RegExp(`pr[oó]xima (?=${WEEKDAY_SOURCE})`, 'gi'), 'próximo '],
+  [new RegExp(`(${WEEKDAY_SOURCE}) que vem`, 'gi'), ([, weekday]) => `próximo ${weekday}`]
+]
