@@ -24,6 +24,8 @@ import { SavedRepliesScreen } from '@/features/saved-replies/screens/saved-repli
 import { SavedReplyFormScreen } from '@/features/saved-replies/screens/saved-reply-form-screen'
 import { PrivacyScreen } from '@/features/settings/screens/privacy-screen'
 import { SettingsScreen } from '@/features/settings/screens/settings-screen'
+import { AssigneeChatsScreen } from '@/features/team/screens/assignee-chats-screen'
+import { TeamScreen } from '@/features/team/screens/team-screen'
 import { TemplateFormScreen } from '@/features/template-form/screens/template-form-screen'
 import { TemplatePickerScreen } from '@/features/template-form/screens/template-picker-screen'
 import { useCapability } from '@/hooks/use-capability'
@@ -41,6 +43,7 @@ export function AccountNavigator(): ReactElement {
   const { role, pausedAt } = useActiveAccount()
   const hasChatSearch = useCapability('chat_search')
   const canEditNotes = useCapability('contact_details') && hasPermission(role, 'editContacts')
+  const canViewTeam = useCapability('workload') && hasPermission(role, 'assignChats')
   useOfflinePrefetch()
   useCloseNotices()
 
@@ -67,6 +70,8 @@ export function AccountNavigator(): ReactElement {
       {hasPermission(role, 'editSavedReplies') && (
         <Stack.Screen name='SavedReplyForm' component={SavedReplyFormScreen} />
       )}
+      {canViewTeam && <Stack.Screen name='Team' component={TeamScreen} />}
+      {canViewTeam && <Stack.Screen name='AssigneeChats' component={AssigneeChatsScreen} options={EDGE_BACK_SWIPE} />}
       {hasPermission(role, 'viewInsights') && (
         <Stack.Screen name='Insights' component={InsightsScreen} options={EDGE_BACK_SWIPE} />
       )}
