@@ -27,7 +27,7 @@ export function AvailabilityRows({ savedAvailability }: { savedAvailability: Ava
   return (
     <>
       <ListRow
-        title={t(isAway ? 'availability.away' : 'availability.available')}
+        title={t('availability.available')}
         subtitle={t(isAway ? 'availability.awayHint' : 'availability.availableHint')}
         leading={
           <IconCircle
