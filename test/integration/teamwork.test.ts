@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto'
 
+import { secondsInMinute } from 'date-fns/constants'
 import { secondsToMinutes } from 'date-fns/secondsToMinutes'
 import { subMinutes } from 'date-fns/subMinutes'
+import { subWeeks } from 'date-fns/subWeeks'
 
 import { patchAvailability } from '@/features/accounts/api/accounts.api'
 import { getCurrentUserOptions, getTeamOptions } from '@/features/accounts/queries/options'
@@ -212,6 +214,26 @@ describe('the workload', () => {
     await site.setMessageStatus(reply.id, 'failed')
 
     expect(await fetchItem(null)).toMatchObject({ waitingCount: 1, oldestWaitingAt: createdAt })
+  })
+
+  it('starts a new wait when the customer reopens a closed chat', async () => {
+    const { site, chatId, fetchItem } = await startWithWaitingChat()
+    await site.requestAsAdmin('PATCH', `/chats/${chatId}`, { status: 'closed' })
+
+    const { message } = await site.addInboundMessage({ chatId, body: 'One more thing' })
+
+    expect((await fetchItem(null)).oldestWaitingAt).toBe(message.createdAt)
+  })
+
+  it('leaves a message of an expired window out of the reply time', async () => {
+    const { site, getSession } = await startServices({ siteData: { chatCount: 0 } })
+    const createdAt = subWeeks(Date.now(), 1).toISOString()
+    const { chat } = await site.addInboundMessage({ contact: { name: 'Maya Collins' }, body: 'Thanks', createdAt })
+    await site.addInboundMessage({ chatId: chat.id, body: 'The same again, please' })
+
+    await sendAdminMessage(site, { type: 'text' }, chat.id)
+
+    expect((await fetchWorkload(getSession().client)).responseSeconds).toBeLessThan(secondsInMinute)
   })
 
   it('is refused for an Agent', async () => {

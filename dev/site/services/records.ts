@@ -88,15 +88,21 @@ export function applyNewestMessage(chat: Chat, message: Message): void {
   if (message.direction === 'in') chat.lastInboundAt = message.createdAt
   if (isTeamOnly(message)) return
   chat.needsReply = message.direction === 'in'
-  chat.waitingSince = chat.needsReply ? (chat.waitingSince ?? message.createdAt) : null
+  const earlierWaitingSince = chat.status === 'open' ? chat.waitingSince : null
+  chat.waitingSince = chat.needsReply ? (earlierWaitingSince ?? message.createdAt) : null
 }
 
 export function isAcceptedReply(message: Message): boolean {
   return message.direction === 'out' && !isTeamOnly(message) && message.status !== 'failed'
 }
 
-/** Returns the time of the first customer message after the last accepted reply. `messages` are oldest first. */
+/** Closing a chat says that its messages need no answer. */
+export function isEndOfWait(message: Message): boolean {
+  return isAcceptedReply(message) || message.event?.kind === 'closed'
+}
+
+/** Returns the time of the first customer message of the current wait. `messages` are oldest first. */
 export function findWaitingSince(messages: Message[]): string | null {
-  const unansweredMessages = messages.slice(messages.findLastIndex(isAcceptedReply) + 1)
+  const unansweredMessages = messages.slice(messages.findLastIndex(isEndOfWait) + 1)
   return unansweredMessages.find(({ direction }) => direction === 'in')?.createdAt ?? null
 }

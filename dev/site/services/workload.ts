@@ -2,12 +2,12 @@ import { millisecondsInDay, millisecondsInSecond } from 'date-fns/constants'
 
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { AssigneeWorkload, Workload } from '@/features/chats/schemas/workload.schema'
-import { getRemainingWindowMs, getReplyWindowState } from '@/features/chats/utils/reply-window'
+import { getRemainingWindowMs, getReplyWindowState, REPLY_WINDOW_MS } from '@/features/chats/utils/reply-window'
 import type { Message } from '@/features/messages/schemas/message.schema'
 
 import type { Site } from '../site'
 import { getSiteTimeMs } from './clock'
-import { isAcceptedReply } from './records'
+import { isAcceptedReply, isEndOfWait } from './records'
 import { sortItems, type SortOrder } from './sorting'
 
 /** Longer than any calendar day. Formatting a date is slow, so older replies are dropped first. */
@@ -24,17 +24,23 @@ interface TimedReply {
   waitMs: number
 }
 
-/** An automation's reply ends a wait too, but is no part of the team's reply time. */
+/**
+ * A customer who writes after their reply window has expired starts a new wait, so last week's "Thanks" does not count.
+ * An automation's reply ends a wait, but is no part of the team's reply time.
+ */
 function findTimedReplies(messages: Message[]): TimedReply[] {
   const replies: TimedReply[] = []
   let waitingSinceMs: number | null = null
+  let windowEndsAtMs = -Infinity
   for (const message of messages) {
     const { authorId, direction } = message
     const sentAtMs = Date.parse(message.createdAt)
     if (direction === 'in') {
-      waitingSinceMs ??= sentAtMs
-    } else if (waitingSinceMs !== null && isAcceptedReply(message)) {
-      if (authorId !== null) replies.push({ authorId, sentAtMs, waitMs: sentAtMs - waitingSinceMs })
+      if (waitingSinceMs === null || sentAtMs > windowEndsAtMs) waitingSinceMs = sentAtMs
+      windowEndsAtMs = sentAtMs + REPLY_WINDOW_MS
+    } else if (waitingSinceMs !== null && isEndOfWait(message)) {
+      if (authorId !== null && isAcceptedReply(message))
+        replies.push({ authorId, sentAtMs, waitMs: sentAtMs - waitingSinceMs })
       waitingSinceMs = null
     }
   }

@@ -57,3 +57,7 @@ describe('getPrecedingTeamText', () => {
     expect(getPrecedingTeamText(messages, 'Hello')).toBeNull()
   })
 })
+
+it('leaves an event line out of the transcript', () => {
+  expect(createTranscript([createTextMessage('out', 'Chat closed', { type: 'event' })])).toEqual([])
+})
