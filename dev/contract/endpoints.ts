@@ -9,6 +9,7 @@ import {
   businessProfileInputSchema,
   businessProfileSchema
 } from '@/features/business-profile/schemas/business-profile.schema'
+import { matchPageSchema } from '@/features/chat-search/schemas/chat-search.schema'
 import { chatChangesSchema, chatCountsSchema, chatPatchSchema, chatSchema } from '@/features/chats/schemas/chat.schema'
 import { workloadSchema } from '@/features/chats/schemas/workload.schema'
 import {
@@ -104,7 +105,11 @@ export const ENDPOINTS = {
   'PATCH /chats/:id': { summary: 'Change a chat', body: chatPatchSchema, response: chatSchema },
   'POST /chats/:id/read': { summary: 'Mark a chat as read', body: readBodySchema, response: chatSchema },
   'POST /chats/:id/unread': { summary: 'Mark a chat as unread', response: chatSchema },
-  'GET /chats/:id/messages': { summary: 'List messages', query: messagesQuerySchema, response: messagePageSchema },
+  'GET /chats/:id/messages': {
+    summary: 'List messages. content needs chat_search, and adds totalCount',
+    query: messagesQuerySchema,
+    response: messagePageSchema.extend({ totalCount: matchPageSchema.shape.totalCount })
+  },
   'POST /chats/:id/messages': { summary: 'Send a message', body: sendMessageRequestSchema, response: messageSchema },
   'GET /templates': {
     summary: 'List templates',
@@ -122,13 +127,13 @@ export const ENDPOINTS = {
     permission: 'editContacts'
   },
   'PATCH /contacts/:id': {
-    summary: 'Change a contact',
+    summary: 'Change a contact. note needs contact_details; isBlocked needs blocking, and a Manager or an Admin',
     body: contactPatchSchema,
     response: contactSchema,
     permission: 'editContacts'
   },
   'GET /search': {
-    summary: 'Search chats, messages and contacts',
+    summary: 'Search chats, messages and contacts. chatId needs chat_search',
     query: searchQuerySchema,
     sampleQuery: { query: 'an' },
     response: searchResultsSchema

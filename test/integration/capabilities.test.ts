@@ -1,3 +1,4 @@
+import { InfiniteQueryObserver } from '@tanstack/react-query'
 import * as z from 'zod'
 
 import { fetchTeam, patchAvailability } from '@/features/accounts/api/accounts.api'
@@ -13,6 +14,7 @@ import { fetchChatPage, markChatRead, markChatUnread, patchChat, startChat } fro
 import { fetchWorkload } from '@/features/chats/api/workload.api'
 import { createContact, updateContact } from '@/features/contacts/api/contacts.api'
 import { getContactListOptions } from '@/features/contacts/queries/options'
+import { contactPatchSchema } from '@/features/contacts/schemas/contact.schema'
 import { fetchInsights } from '@/features/insights/api/insights.api'
 import { deleteMedia, fetchMediaPage } from '@/features/media/api/media.api'
 import { fetchMissedPushes, putPushRegistration, requestTestPush } from '@/features/notifications/api/push.api'
@@ -102,6 +104,19 @@ describe('a site with only the base contract', () => {
       const { id } = await createContact(client, { name: 'Ada', phone: '+14155550199' })
       await updateContact(client, id, { name: 'Ada King' })
       await startChat(client, id)
+    },
+    async 'renames a contact without sending its note or its block'({ client }) {
+      await updateContact(client, 'contact-1', contactPatchSchema.parse({ name: 'Maya King' }))
+    },
+    async 'searches a chat and lists its files'({ app, client }) {
+      const { messageStore, chatCache } = app.getSession()
+      const source = { client, messageStore, isStoredOnly: false }
+      const unsubscribers = [
+        getChatMatchOptions(source, chatCache.getChat(CHAT_ID), 'order'),
+        getChatContentOptions(source, CHAT_ID, 'files')
+      ].map((options) => new InfiniteQueryObserver(client.queryClient, options).subscribe(() => {}))
+      await waitUntil(() => expect(client.queryClient.isFetching()).toBe(0))
+      unsubscribers.forEach((unsubscribe) => unsubscribe())
     },
     async 'uses the media library'({ app, client }) {
       const { items } = await fetchMediaPage(client, { type: 'file', cursor: null })
