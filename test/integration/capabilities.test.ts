@@ -10,6 +10,7 @@ import {
 } from '@/features/automations/api/automations.api'
 import { fetchBusinessProfile, saveBusinessProfile } from '@/features/business-profile/api/business-profile.api'
 import { businessProfileInputSchema } from '@/features/business-profile/schemas/business-profile.schema'
+import { getChatContentOptions, getChatMatchOptions } from '@/features/chat-search/queries/options'
 import { fetchChatPage, markChatRead, markChatUnread, patchChat, startChat } from '@/features/chats/api/chats.api'
 import { fetchWorkload } from '@/features/chats/api/workload.api'
 import { createContact, updateContact } from '@/features/contacts/api/contacts.api'
