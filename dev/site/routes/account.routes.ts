@@ -26,7 +26,15 @@ export function createAccountRouter(site: Site): Router {
   router.get('/me', (request, response) => {
     const { id, ...member } = authorizeUser(site, request)
     const { acceptedAudioTypes, capabilities, maxUploadBytes } = site.state
-    response.json({ userId: id, ...member, siteName, acceptedAudioTypes, capabilities, maxUploadBytes })
+    response.json({
+      userId: id,
+      ...member,
+      siteName,
+      acceptedAudioTypes,
+      location: site.state.businessProfile.location ?? null,
+      capabilities,
+      maxUploadBytes
+    })
   })
 
   router.delete('/me/device', (request, response) => {

@@ -6,12 +6,13 @@ import {
 } from '@/features/business-profile/schemas/business-profile.schema'
 
 import { authorizeUser } from '../http/authorization'
+import { assertCapability } from '../http/capabilities'
 import { recordActivity } from '../services/activity'
 import type { Site } from '../site'
 
 function getBusinessProfile({ state }: Site): BusinessProfile {
   const photo = state.mediaFiles.get(state.businessProfile.photoMediaId ?? '')?.media ?? null
-  return { ...state.businessProfile, photoMediaId: photo?.id ?? null, photo }
+  return { location: null, ...state.businessProfile, photoMediaId: photo?.id ?? null, photo }
 }
 
 export function createBusinessProfileRouter(site: Site): Router {
@@ -24,7 +25,8 @@ export function createBusinessProfileRouter(site: Site): Router {
 
   router.put('/business-profile', (request, response) => {
     const user = authorizeUser(site, request, 'editBusinessProfile')
-    site.state.businessProfile = businessProfileInputSchema.parse(request.body)
+    if ('location' in request.body) assertCapability(site, request, 'locations')
+    site.state.businessProfile = { ...site.state.businessProfile, ...businessProfileInputSchema.parse(request.body) }
     recordActivity(site, user, 'profile_updated')
     response.json(getBusinessProfile(site))
   })

@@ -50,6 +50,7 @@ export function createMessagesRouter(site: Site): Router {
     }
 
     if (request.body.mentionedUserIds !== undefined) assertCapability(site, request, 'mentions')
+    if (request.body.type === 'location') assertCapability(site, request, 'locations')
     const chat = getVisibleChat(site, user, request.params.id)
     return response.status(201).json(sendMessage(site, user, chat, sendMessageRequestSchema.parse(request.body)))
   })

@@ -43,6 +43,8 @@ function assertSendable(site: Site, user: TeamMember, chat: Chat, request: SendM
   } else if (request.type === 'reaction') {
     const target = getChatMessage(site, chat.id, request.replyToId ?? '')
     if (target.direction !== 'in') throw new SiteError(422, 'invalid_request', `Message ${target.id} is not inbound`)
+  } else if (request.type === 'location') {
+    if (!request.location) throw new SiteError(422, 'invalid_request', 'A message of type location needs a location')
   } else {
     if (!request.mediaId)
       throw new SiteError(422, 'invalid_request', `A message of type ${request.type} needs a mediaId`)
@@ -61,6 +63,7 @@ export function sendMessage(site: Site, user: TeamMember, chat: Chat, request: S
     mediaId: request.mediaId ?? null,
     replyToId: request.replyToId ?? null,
     reactionEmoji: request.reactionEmoji ?? null,
+    location: request.location ?? null,
     mentionedUserIds: filterMentionableUserIds(site, chat, user.id, request.mentionedUserIds),
     ...(request.type === 'template' && renderTemplateMessage(site, chat.contact, request))
   })

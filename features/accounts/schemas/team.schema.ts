@@ -1,5 +1,6 @@
 import * as z from 'zod'
 
+import { shopLocationSchema } from '@/lib/location'
 import { siteDeclarationSchema } from '@/lib/network/site-profile'
 import { ROLES } from '@/lib/permissions'
 import { booleanSchema, createArraySchema, createNullableSchema, idSchema, timestampSchema } from '@/lib/schemas'
@@ -28,6 +29,7 @@ export const currentUserSchema = siteDeclarationSchema.extend({
   name: z.string(),
   role: roleSchema,
   siteName: createNullableSchema(z.string()),
+  location: createNullableSchema(shopLocationSchema).catch(null),
   acceptedAudioTypes: createArraySchema(z.string()).default([]),
   /** The MIME types of the documents that the site can send besides those that the messaging platform lists. */
   extraFileTypes: createArraySchema(z.string()).default([]).catch([]),

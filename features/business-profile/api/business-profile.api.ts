@@ -15,7 +15,9 @@ export async function updateBusinessProfile(
   client: AccountClient,
   changes: Partial<BusinessProfileInput>
 ): Promise<BusinessProfile> {
-  const { about, description, email, websites, photoMediaId } = await fetchBusinessProfile(client)
-  const body: BusinessProfileInput = { about, description, email, websites, photoMediaId, ...changes }
+  const profile = { ...(await fetchBusinessProfile(client)), ...changes }
+  const { about, description, email, websites, photoMediaId } = profile
+  const location = client.hasCapability('locations') ? profile.location : undefined
+  const body: BusinessProfileInput = { about, description, email, websites, photoMediaId, location }
   return client.request({ method: 'PUT', path: '/business-profile', body, schema: businessProfileSchema })
 }

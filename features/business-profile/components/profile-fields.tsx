@@ -35,12 +35,22 @@ const FIELDS: FieldDefinition[] = [
   { name: 'secondWebsite', maxLength: MAX_WEBSITE_LENGTH, inputProps: { ...ADDRESS_INPUT_PROPS, inputMode: 'url' } }
 ]
 
-export function ProfileFields({ control, isSaving }: { control: ProfileControl; isSaving: boolean }): ReactElement[] {
+export interface ProfileFieldsProps {
+  control: ProfileControl
+  isSaving: boolean
+}
+
+export function ProfileField({
+  control,
+  isSaving,
+  name,
+  maxLength,
+  inputProps
+}: ProfileFieldsProps & FieldDefinition): ReactElement {
   const { t } = useTranslation('business-profile')
 
-  return FIELDS.map(({ name, maxLength, inputProps }) => (
+  return (
     <FormTextField
-      key={name}
       {...inputProps}
       control={control}
       name={name}
@@ -49,5 +59,9 @@ export function ProfileFields({ control, isSaving }: { control: ProfileControl; 
       readOnly={isSaving}
       translateError={(error) => t(`errors.${error as ProfileFormError}`, { maxLength })}
     />
-  ))
+  )
+}
+
+export function ProfileFields(props: ProfileFieldsProps): ReactElement[] {
+  return FIELDS.map((field) => <ProfileField key={field.name} {...props} {...field} />)
 }

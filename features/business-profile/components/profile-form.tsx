@@ -11,12 +11,14 @@ import { TextButton } from '@/components/ui/text-button'
 import { showToast } from '@/components/ui/toast'
 import { useUploadMedia } from '@/features/media/queries/use-mutations'
 import type { MediaSource } from '@/features/media/schemas/media.schema'
+import { useCapability } from '@/hooks/use-capability'
 import { useRecordForm } from '@/hooks/use-record-form'
 import { getChangedFields } from '@/lib/changed-fields'
 
 import { useSaveBusinessProfile } from '../queries/use-mutations'
 import type { BusinessProfile, BusinessProfileInput } from '../schemas/business-profile.schema'
 import { getProfileFormValues, type ProfileFormOutput, profileFormSchema } from '../schemas/profile-form.schema'
+import { LocationFields } from './location-fields'
 import { ProfileFields } from './profile-fields'
 import { ProfilePhoto } from './profile-photo'
 import { ProfilePreview } from './profile-preview'
@@ -27,6 +29,7 @@ const ERROR_DELAY_MS = 600
 export function ProfileForm({ profile }: { profile: BusinessProfile }): ReactElement {
   const { t } = useTranslation(['business-profile', 'common'])
   const [newPhoto, setNewPhoto] = useState<MediaSource | null>(null)
+  const hasLocations = useCapability('locations')
   const uploadMutation = useUploadMedia()
   const saveMutation = useSaveBusinessProfile()
   const { form, uneditedOutput } = useRecordForm(profileFormSchema, getProfileFormValues(profile), {
@@ -83,6 +86,7 @@ export function ProfileForm({ profile }: { profile: BusinessProfile }): ReactEle
         />
         <View className='gap-4 p-4'>
           <ProfileFields control={control} isSaving={isSaving} />
+          {hasLocations && <LocationFields control={control} isSaving={isSaving} />}
         </View>
       </FormScrollView>
       {discardDialog}

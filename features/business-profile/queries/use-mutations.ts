@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 
 import { useAccountClient } from '@/context/account-client-context'
+import { getCurrentUserOptions } from '@/features/accounts/queries/options'
 
 import { updateBusinessProfile } from '../api/business-profile.api'
 import type { BusinessProfile, BusinessProfileInput } from '../schemas/business-profile.schema'
@@ -13,6 +14,10 @@ export function useSaveBusinessProfile(): UseMutationResult<BusinessProfile, Err
     async onSuccess(profile) {
       await client.queryClient.cancelQueries({ queryKey: businessProfileKeys.profile })
       client.queryClient.setQueryData(businessProfileKeys.profile, profile)
+      client.queryClient.setQueryData(
+        getCurrentUserOptions(client).queryKey,
+        (user) => user && { ...user, location: profile.location }
+      )
     }
   })
 }

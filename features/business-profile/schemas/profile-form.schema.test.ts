@@ -7,6 +7,8 @@ function submitProfile(changes: Partial<ProfileFormValues>) {
     email: '',
     website: '',
     secondWebsite: '',
+    coordinates: '',
+    address: '',
     ...changes
   })
 }
@@ -32,6 +34,16 @@ it.each([' hello@shop.example\n', 'mailto:hello@shop.example'])(
     expect(submitProfile({ email }).data?.email).toBe('hello@shop.example')
   }
 )
+
+it('saves a pasted address of several lines as one line', () => {
+  const result = submitProfile({ coordinates: '38.9, -77.1', address: '12 Mill Lane,\r\nSpringfield ' })
+
+  expect(result.data?.location).toEqual({ latitude: 38.9, longitude: -77.1, address: '12 Mill Lane, Springfield' })
+})
+
+it('removes the location when its coordinates are cleared', () => {
+  expect(submitProfile({ address: '12 Mill Lane' }).data?.location).toBeNull()
+})
 
 it('counts an emoji in About as one character', () => {
   expect(submitProfile({ about: '🌷'.repeat(139) }).success).toBe(true)

@@ -7,6 +7,7 @@ import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { MediaSource } from '@/features/media/schemas/media.schema'
 import { useAndroidBack } from '@/hooks/use-android-back'
+import { useCapability } from '@/hooks/use-capability'
 
 import { AttachmentPanel } from './attachments/attachment-panel'
 
@@ -16,27 +17,35 @@ interface ComposerPanelProps {
   onClose: () => void
   onAttach: (attachments: MediaSource[]) => void
   onOpenSavedReplies: () => void
+  onOpenLocation: () => void
   onAddNote: () => void
 }
 
-/** The panel that the plus button opens: attachments, template, saved reply and note. */
+/** The panel that the plus button opens: attachments, location, template, saved reply and note. */
 export function ComposerPanel({
   chat,
   isOpen,
   onClose,
   onAttach,
   onOpenSavedReplies,
+  onOpenLocation,
   onAddNote
 }: ComposerPanelProps): ReactElement {
   const { t } = useTranslation('composer')
   const navigation = useNavigation()
   const canSendTemplates = usePermission('sendTemplates')
+  const hasLocations = useCapability('locations')
   const isFocused = useIsFocused()
   useAndroidBack(onClose, isOpen && isFocused)
 
   function attachFiles(attachments: MediaSource[]): void {
     onClose()
     onAttach(attachments)
+  }
+
+  function openLocation(): void {
+    onClose()
+    onOpenLocation()
   }
 
   function openTemplatePicker(): void {
@@ -46,6 +55,7 @@ export function ComposerPanel({
 
   return (
     <AttachmentPanel isOpen={isOpen} onSelect={attachFiles}>
+      {hasLocations && <RoundAction icon='location-outline' label={t('location.action')} onPress={openLocation} />}
       {canSendTemplates && <RoundAction icon='reader-outline' label={t('template')} onPress={openTemplatePicker} />}
       <RoundAction icon='flash-outline' label={t('savedReply')} onPress={onOpenSavedReplies} />
       <RoundAction icon='eye-off-outline' tone='note' label={t('note')} onPress={onAddNote} />

@@ -18,6 +18,7 @@ import { SelectedAttachmentStrip } from './attachments/selected-attachment-strip
 import { CollisionDialog } from './collision-dialog'
 import { ComposerPanel } from './composer-panel'
 import { DraftQuote } from './draft-quote'
+import { LocationSheet } from './location-sheet'
 import { ReplyInputRow } from './reply-input-row'
 import { DraftVoiceNote } from './voice/draft-voice-note'
 import { VoiceRecorder } from './voice/voice-recorder'
@@ -32,11 +33,11 @@ export function ReplyComposer({ chat, messages, controls }: ReplyComposerProps):
   const { inputRef, focusInput, openNote } = controls
   const drafts = useDrafts()
   const { text, replyTo, attachments, voiceNote } = useDraft(chat.id, 'reply')
-  const { sendDraft, sendVoiceNote, sendSuggestion, collision } = useReplySender(chat, messages)
+  const { sendDraft, sendVoiceNote, sendSuggestion, sendLocation, collision } = useReplySender(chat, messages)
   const recording = useVoiceRecording(chat.id, sendVoiceNote)
   const isRecording = useStore(recording.store, ({ status }) => status !== 'idle')
   const [isPanelOpen, setIsPanelOpen] = useState(false)
-  const [isSavedReplySheetOpen, setIsSavedReplySheetOpen] = useState(false)
+  const [openSheet, setOpenSheet] = useState<'savedReplies' | 'location' | null>(null)
   const isInputVisible = !isRecording && voiceNote === null
   const hasAiBar = isInputVisible && getShortcutInput(text) === null
 
@@ -68,7 +69,7 @@ export function ReplyComposer({ chat, messages, controls }: ReplyComposerProps):
           inputRef={inputRef}
           isPanelOpen={isPanelOpen}
           onPanelChange={setIsPanelOpen}
-          onOpenSavedReplies={() => setIsSavedReplySheetOpen(true)}
+          onOpenSavedReplies={() => setOpenSheet('savedReplies')}
           onSend={sendDraft}
           isRecording={isRecording}
           recorder={<VoiceRecorder recording={recording} />}
@@ -79,16 +80,18 @@ export function ReplyComposer({ chat, messages, controls }: ReplyComposerProps):
         isOpen={isPanelOpen && isInputVisible}
         onClose={() => setIsPanelOpen(false)}
         onAttach={(sources) => drafts.addAttachments(chat.id, sources)}
-        onOpenSavedReplies={() => setIsSavedReplySheetOpen(true)}
+        onOpenSavedReplies={() => setOpenSheet('savedReplies')}
+        onOpenLocation={() => setOpenSheet('location')}
         onAddNote={openNote}
       />
-      {isSavedReplySheetOpen && (
+      {openSheet === 'savedReplies' && (
         <SavedReplySheet
           contact={chat.contact}
           onSelect={(reply) => insertSavedReply(reply, text.trimEnd())}
-          onClose={() => setIsSavedReplySheetOpen(false)}
+          onClose={() => setOpenSheet(null)}
         />
       )}
+      {openSheet === 'location' && <LocationSheet onSend={sendLocation} onClose={() => setOpenSheet(null)} />}
       {collision && <CollisionDialog {...collision} />}
     </>
   )

@@ -1,6 +1,7 @@
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 import { useOutbox } from '@/features/outbox/hooks/use-outbox'
+import type { MessageLocation } from '@/lib/location'
 
 import { createAttachmentMessages } from '../utils/attachment-messages'
 import { type Collision, useCollisionGuard } from './use-collision-guard'
@@ -12,6 +13,8 @@ interface ReplySender {
   sendVoiceNote: () => void
   /** Sends `body` as the text of a draft that has none, with that draft's quote and attachments. */
   sendSuggestion: (body: string) => void
+  /** Sends `location` by itself. The draft stays. */
+  sendLocation: (location: MessageLocation) => void
   collision: Collision | null
 }
 
@@ -32,8 +35,13 @@ export function useReplySender(chat: Chat, messages: TimelineMessage[]): ReplySe
     await outbox.enqueueMessages(chat.id, createAttachmentMessages([voiceNote], { caption: '', replyTo }), 'reply')
   }
 
+  function queueLocation(location: MessageLocation): Promise<void> {
+    return outbox.enqueueMessages(chat.id, [{ content: { type: 'location', location } }])
+  }
+
   return {
     collision,
+    sendLocation: (location) => sendWithConfirmation(() => queueLocation(location)),
     sendDraft: () => sendWithConfirmation(queueReply),
     sendVoiceNote: () => sendWithConfirmation(queueVoiceNote),
     sendSuggestion: (body) => sendWithConfirmation(() => queueReply(body))

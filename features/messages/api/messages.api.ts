@@ -38,12 +38,15 @@ export async function fetchMessagePage(
   return { ...page, items }
 }
 
-export function postMessage(
+export async function postMessage(
   client: AccountClient,
   chatId: string,
   { mentionedUserIds, ...content }: SendMessageRequest,
   signal: AbortSignal
 ): Promise<Message> {
+  if (content.type === 'location' && !client.hasCapability('locations')) {
+    throw new Error('A message of type location needs the capability locations')
+  }
   const path = encodePath`/chats/${chatId}/messages`
   // The site may have dropped the capability while the note was queued.
   const canMention = content.type === 'note' && client.hasCapability('mentions')

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Linking, Platform, View } from 'react-native'
+import { View } from 'react-native'
 
 import { HighlightedText, useHighlightQuery } from '@/components/common/highlighted-text'
+import { openMap } from '@/components/common/open-map'
 import { Icon } from '@/components/ui/icon'
 import { IconCircle } from '@/components/ui/icon-circle'
 import { Pressable } from '@/components/ui/pressable'
-import { showToast } from '@/components/ui/toast'
 import { CARD_CLASSES } from '@/features/media/components/content/content-props'
 import { mergeClassNames } from '@/lib/ui/class-names'
 
@@ -28,20 +28,11 @@ export function LocationContent(props: MessageContentProps): ReactElement {
   const subtitle =
     address || `${latitude.toFixed(COORDINATE_DIGIT_COUNT)}, ${longitude.toFixed(COORDINATE_DIGIT_COUNT)}`
 
-  function openMap(): void {
-    const coordinates = `${latitude},${longitude}`
-    const url = Platform.select({
-      ios: `maps://?ll=${coordinates}&q=${encodeURIComponent(title)}`,
-      default: `geo:${coordinates}?q=${coordinates}`
-    })
-    Linking.openURL(url).catch(() => showToast({ message: t('mapFailed') }))
-  }
-
   return (
     <>
       <Pressable
         accessibilityHint={t('openMap')}
-        onPress={openMap}
+        onPress={() => openMap({ latitude, longitude }, title)}
         onLongPress={onLongPress}
         className={mergeClassNames(
           'mx-1 mt-1 min-w-56 flex-row items-center gap-2.5 rounded-xl py-2.5 pe-3 ps-2',

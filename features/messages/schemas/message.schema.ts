@@ -2,6 +2,7 @@ import * as z from 'zod'
 
 import { mediaSchema } from '@/features/media/schemas/media.schema'
 import { renderedTemplateSchema, templateParametersSchema } from '@/features/templates/schemas/template.schema'
+import { locationSchema } from '@/lib/location'
 import {
   booleanSchema,
   createArraySchema,
@@ -21,11 +22,10 @@ import { contactCardSchema, formReplySchema, orderSchema, referralSchema } from 
 export const MAX_TEXT_LENGTH = 4096
 export const MAX_CAPTION_LENGTH = 1024
 
-const SENDABLE_TYPES = ['text', 'image', 'video', 'file', 'audio', 'template', 'reaction', 'note'] as const
+const SENDABLE_TYPES = ['text', 'image', 'video', 'file', 'audio', 'template', 'reaction', 'note', 'location'] as const
 
 const messageTypeSchema = createEnumSchema([
   ...SENDABLE_TYPES,
-  'location',
   'contact',
   'sticker',
   'order',
@@ -42,7 +42,7 @@ const messageStatusSchema = createEnumSchema(['pending', 'sent', 'failed', 'deli
 export type MessageStatus = z.infer<typeof messageStatusSchema>
 
 const directionSchema = createEnumSchema(['in', 'out'])
-const errorCodeSchema = createNullableSchema(z.coerce.number()).catch(null)
+const errorCodeSchema = createNullableSchema(numberSchema).catch(null)
 
 const reactionSchema = z.object({ direction: directionSchema, emoji: z.string().min(1) })
 export type Reaction = z.infer<typeof reactionSchema>
@@ -64,13 +64,6 @@ export type MessagePreview = z.infer<typeof messagePreviewSchema>
 
 export const quotedMessageSchema = messagePreviewSchema.extend({ media: createNullableSchema(mediaSchema).catch(null) })
 export type QuotedMessage = z.infer<typeof quotedMessageSchema>
-
-const locationSchema = z.object({
-  latitude: numberSchema,
-  longitude: numberSchema,
-  name: createNullableSchema(z.string()),
-  address: createNullableSchema(z.string()).catch(null)
-})
 
 export const mentionedUserIdsSchema = createArraySchema(idSchema).default([]).catch([])
 
@@ -128,6 +121,8 @@ export const messageContentSchema = z.object({
   reactionEmoji: z.string().nullish(),
   /** Only for a note, on a site with the `mentions` capability. */
   mentionedUserIds: z.array(idSchema).optional(),
+  /** Only for a message of type `location`, on a site with the `locations` capability. */
+  location: locationSchema.nullish(),
   template: templateParametersSchema.nullish()
 })
 export type MessageContent = z.infer<typeof messageContentSchema>

@@ -39,6 +39,7 @@ export function convertEntryToMessage(entry: OutboxEntry, userId: string): Timel
     mentionedUserIds: content.mentionedUserIds ?? [],
     event: null,
     template: preview.template ?? null,
+    location: content.location ?? null,
     deletedAt: null
   }
 }
@@ -56,7 +57,11 @@ export function getUndeliveredMessageId({ id }: OutboxEntry): string | null {
 /** Returns the new message that replaces one which the site accepted but could not deliver. */
 export function createResendMessage(message: Message): OutgoingMessage {
   const { media, replyTo, template } = message
-  const content = messageContentSchema.parse({ ...message, template: template?.parameters })
+  const content = messageContentSchema.parse({
+    ...message,
+    template: template?.parameters,
+    location: message.location ?? undefined
+  })
   return { clientMessageId: getResendId(message.id), content, preview: { media, replyTo, template } }
 }
 
