@@ -1,3 +1,6 @@
+import { chatKeys } from '@/features/chats/queries/keys'
+import { isWaiting } from '@/features/chats/utils/chat-filters'
+
 import { createPush } from '../helpers/pushes'
 import { waitUntil } from '../helpers/wait-until'
 import { CHAT_ID, findStoredKeys, SEND_REQUEST, startWithOpenChat, waitForBubble, waitForSocket } from './helpers'
@@ -150,6 +153,33 @@ describe('an undelivered reply', () => {
     await site.updateChat(CHAT_ID, { assigneeId: 'admin' })
 
     await waitUntil(async () => expect(await findStoredKeys(app, 'undelivered-replies')).toEqual([]))
+  })
+})
+
+describe('a chat whose only reply failed on a site with the base contract', () => {
+  async function startWithFailedOnlyReply() {
+    const { app, site, chat } = await startWithOpenChat({ prepare: (context) => context.site.limitToBaseContract() })
+    await waitForSocket(app)
+    await chat.sendText('one')
+    const { id } = await waitForBubble(chat, 'one', { status: 'sent' })
+    await site.setMessageStatus(id, 'failed', RATE_LIMIT_CODE)
+    await waitForSocket(app)
+    return { site, ...app.getSession() }
+  }
+
+  it('returns to Needs reply', async () => {
+    const { chatCache } = await startWithFailedOnlyReply()
+
+    expect(isWaiting(chatCache.getChat(CHAT_ID))).toBe(true)
+  })
+
+  it('is added to the site’s count', async () => {
+    const { site, client } = await startWithFailedOnlyReply()
+    const siteCounts = await site.requestAsAdmin('GET', '/chats/counts')
+
+    await client.queryClient.refetchQueries({ queryKey: chatKeys.counts })
+
+    expect(client.queryClient.getQueryData(chatKeys.counts).needs_reply).toBe(siteCounts.needs_reply + 1)
   })
 })
 

@@ -87,7 +87,7 @@ export function applyNewestMessage(chat: Chat, message: Message): void {
   chat.lastMessageAt = message.createdAt
   if (message.direction === 'in') chat.lastInboundAt = message.createdAt
   if (isTeamOnly(message)) return
-  chat.needsReply = message.direction === 'in'
+  chat.needsReply = message.direction === 'in' || (chat.needsReply && message.status === 'failed')
   const earlierWaitingSince = chat.status === 'open' ? chat.waitingSince : null
   chat.waitingSince = chat.needsReply ? (earlierWaitingSince ?? message.createdAt) : null
 }

@@ -4,8 +4,9 @@ import type { AccountClient } from '@/lib/network/account-client'
 import { getPagingOptions } from '@/lib/network/paging'
 
 import { fetchChatCounts, fetchChatPage, type ChatListParams } from '../api/chats.api'
-import { chatCountsSchema } from '../schemas/chat.schema'
+import { chatCountsSchema, type Chat } from '../schemas/chat.schema'
 import type { ChatCache } from '../store/chat-cache'
+import { addUnreportedWaitingChats } from '../utils/chat-counts'
 import { chatKeys } from './keys'
 
 /** A page's chats go to the chat cache. The query keeps only where each page ends. */
@@ -27,7 +28,10 @@ export function getChatPagingOptions(client: AccountClient, chatCache: ChatCache
 export function getChatCountsOptions(client: AccountClient) {
   return queryOptions({
     queryKey: chatKeys.counts,
-    queryFn: ({ signal }) => fetchChatCounts(client, signal),
+    async queryFn({ signal }) {
+      const counts = await fetchChatCounts(client, signal)
+      return addUnreportedWaitingChats(counts, client.queryClient.getQueryData<Chat[]>(chatKeys.all) ?? [])
+    },
     // `watchChatCounts` adjusts the counts, and decides when to fetch them again.
     staleTime: Infinity,
     ...client.queryPersister.getOptions(chatKeys.counts, chatCountsSchema)

@@ -1,7 +1,7 @@
 import { TOPICS } from '@/types/topic'
 
 import { CHAT_FILTERS, type Chat, type ChatCounts } from '../schemas/chat.schema'
-import { CHAT_FILTER_PREDICATES } from './chat-filters'
+import { CHAT_FILTER_PREDICATES, isWaiting } from './chat-filters'
 
 /** The old and the new copy of a chat that has changed on the site. */
 export interface ChatTransition {
@@ -9,6 +9,13 @@ export interface ChatTransition {
   previous: Chat | undefined
   /** Undefined if the user has lost the chat. */
   current: Chat | undefined
+}
+
+/** Adds to the site's `counts` the `cachedChats` that are waiting although the site has not set their `needsReply`. */
+export function addUnreportedWaitingChats(counts: ChatCounts, cachedChats: Chat[]): ChatCounts {
+  if (counts.needs_reply === undefined) return counts
+  const unreportedChats = cachedChats.filter((chat) => isWaiting(chat) && !chat.needsReply)
+  return { ...counts, needs_reply: counts.needs_reply + unreportedChats.length }
 }
 
 /**
