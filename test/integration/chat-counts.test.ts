@@ -45,7 +45,7 @@ it('asks the site once after several changes to chats that are not cached', asyn
   for (const chatId of ['chat-150', 'chat-151', 'chat-152']) await site.updateChat(chatId, { status: 'closed' })
   await waitUntil(() => expect(app.getSession().chatCache.getChat('chat-152')).toBeDefined())
 
-  jest.advanceTimersByTime(30_000)
+  jest.advanceTimersByTime(60_000)
 
   await waitForSiteCounts()
   expect(countRequests()).toBe(1)

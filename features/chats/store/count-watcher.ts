@@ -10,7 +10,7 @@ import { adjustCounts } from '../utils/chat-counts'
 import type { ChatCache } from './chat-cache'
 
 /** The longest wait for the site's counts after a change whose effect on them is unknown. */
-const UNKNOWN_CHANGE_DELAY_MS = 30_000
+const UNKNOWN_CHANGE_DELAY_MS = millisecondsInMinute
 /** The same after a change that has been counted. */
 const COUNTED_CHANGE_DELAY_MS = 5 * millisecondsInMinute
 

@@ -34,7 +34,7 @@ const CONNECTION_WAIT_MS = 500
 const FIRST_CONNECTION_WAIT_MS = 3000
 // An event reaches a whole team at once, so each phone waits for a random part of these delays.
 const EVENT_PULL_DELAY_MS = 2000
-const EVENT_PREFETCH_DELAY_MS = millisecondsInMinute
+const EVENT_PREFETCH_DELAY_MS = 2 * millisecondsInMinute
 
 export interface SyncState {
   /** Whether the socket is connected. */
