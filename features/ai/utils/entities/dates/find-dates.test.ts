@@ -54,6 +54,8 @@ it.each([
 
 it.each([
   ['en', 'Tomorrow 20 people are coming', '01-14 09:00'],
+  ['en', 'tonight at 1am', '01-14 01:00'],
+  ['en', 'Friday night at 1am', '01-16 01:00'],
   ['en', 'Friday at midnight', '01-15 23:59'],
   ['es', 'mañana 20 personas', '01-14 09:00'],
   ['es', 'mañana a las diez de la mañana', '01-14 10:00'],

@@ -19,7 +19,7 @@ function findLocaleDates(message: string, sentAt: Date, { chrono, rewriteRules }
       const phrase = message
         .slice(startIndex, sourceIndexes[result.index + result.text.length])
         .replace(/^[ ,(]*(?:on |am )?|[ ,.)]+$/gi, '')
-      const date = resolveShortDelay(result, chrono, sentAt) ?? resolveTimeOfDay(result, text)
+      const date = resolveShortDelay(result, chrono, sentAt) ?? resolveTimeOfDay(result, text, sentAt)
       return {
         index: message.indexOf(phrase, startIndex),
         entity: { type: 'date', text: phrase, date, hasTime: result.start.isCertain('hour') }
