@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { Separator } from '../ui/separator'
-import { useToastOffset } from '../ui/toast'
+import { ToastSpacer, useToastOffset } from '../ui/toast'
 
 /** Leaves room under the focused input for two lines of error text. */
 const FOCUSED_INPUT_MARGIN_DP = 72
@@ -34,6 +34,7 @@ export function FormScrollView({ footer, className, children }: FormScrollViewPr
         contentContainerStyle={{ paddingBottom: footer ? 0 : insets.bottom }}
       >
         <View className={mergeClassNames('gap-4 p-4', className)}>{children}</View>
+        <ToastSpacer />
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native'
-import { type ReactElement, useCallback, useEffect } from 'react'
-import { AccessibilityInfo, View } from 'react-native'
+import { type ReactElement, useCallback, useEffect, useState } from 'react'
+import { AccessibilityInfo, View, type ViewProps } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig, type ToastConfigParams, type ToastPosition } from 'react-native-toast-message'
@@ -22,10 +22,25 @@ interface ToastOptions {
   action?: { label: string; onPress: () => void }
 }
 
-const useToastStore = create(() => ({ bottomBarHeightDp: TAB_BAR_HEIGHT_DP, topRequestCount: 0 }))
+interface ToastState {
+  /** 0 while no toast is showing. */
+  heightDp: number
+  bottomBarHeightDp: number
+  topRequestCount: number
+}
 
-function selectPosition({ topRequestCount }: { topRequestCount: number }): ToastPosition {
+const useToastStore = create<ToastState>(() => ({
+  heightDp: 0,
+  bottomBarHeightDp: TAB_BAR_HEIGHT_DP,
+  topRequestCount: 0
+}))
+
+function selectPosition({ topRequestCount }: ToastState): ToastPosition {
   return topRequestCount > 0 ? 'top' : 'bottom'
+}
+
+function selectCoveredHeightDp(state: ToastState): number {
+  return state.heightDp > 0 && selectPosition(state) === 'bottom' ? state.heightDp + MARGIN_DP : 0
 }
 
 function presentToast(options: ToastOptions): void {
@@ -58,6 +73,25 @@ export function useToastOffset(bottomBarHeightDp: number): void {
   )
 }
 
+/** A screen's bottom bar, above which toasts appear. It excludes the safe area. */
+export function ToastAnchor(props: ViewProps): ReactElement {
+  const [heightDp, setHeightDp] = useState(0)
+  useToastOffset(heightDp)
+  return <View {...props} onLayout={({ nativeEvent }) => setHeightDp(nativeEvent.layout.height)} />
+}
+
+/** Returns how far the current toast reaches above the bottom bar; 0 if no toast is there. */
+export function useToastCoveredHeightDp(): number {
+  return useToastStore(selectCoveredHeightDp)
+}
+
+/** Ends scrolling content, so that its last control can scroll clear of a toast. */
+export function ToastSpacer(): ReactElement | null {
+  const coveredHeightDp = useToastCoveredHeightDp()
+  // On a screen without a bottom bar, the toast still leaves room for the tab bar.
+  return coveredHeightDp > 0 ? <View style={{ height: coveredHeightDp + TAB_BAR_HEIGHT_DP }} /> : null
+}
+
 function ToastPill({ message, action, position }: ToastOptions & { position: ToastPosition }): ReactElement {
   const insets = useSafeAreaInsets()
   const keyboardHeightDp = useKeyboardState((state) => (state.isVisible ? state.height : 0))
@@ -68,9 +102,11 @@ function ToastPill({ message, action, position }: ToastOptions & { position: Toa
   useEffect(() => {
     if (position !== expectedPosition) presentToast({ message, action })
   }, [action, expectedPosition, message, position])
+  useEffect(() => () => useToastStore.setState({ heightDp: 0 }), [])
 
   return (
     <View
+      onLayout={({ nativeEvent }) => useToastStore.setState({ heightDp: nativeEvent.layout.height })}
       className={mergeClassNames(
         'mx-4 min-h-12 max-w-[92%] flex-row items-center rounded-3xl bg-surface-inverse',
         !action && 'pointer-events-none'

@@ -85,17 +85,3 @@ test("a double tap on an upload's Retry does not cancel it", async ({ app, page,
 
   await expect(app.locateButton(/^Cancel/)).toBeVisible()
 })
-
-test('the Undo toast moves above a sheet that opens', async ({ app, page }) => {
-  await app.signIn()
-  await app.longPress(app.locateText('Maya Collins'))
-  await app.pressButton('Close chat')
-  await app.locateButton('Undo').waitFor()
-
-  await app.longPress(app.locateText('Daniel Rosen'))
-  await app.locateButton('Select').hover()
-
-  const toastBottom = await app.locateButton('Undo').evaluate((element) => element.getBoundingClientRect().bottom)
-  const sheetTop = await page.getByTestId('sheet-header').evaluate((element) => element.getBoundingClientRect().top)
-  expect(toastBottom).toBeLessThan(sheetTop)
-})

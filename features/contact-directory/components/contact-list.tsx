@@ -1,8 +1,8 @@
-import type { LegendListProps, LegendListRef, LegendListRenderItemProps } from '@legendapp/list/react-native'
+import type { LegendListRef, LegendListRenderItemProps } from '@legendapp/list/react-native'
 import { useLayoutEffect, useRef, type ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { RecyclerList } from '@/components/common/recycler-list'
+import { RecyclerList, type RecyclerListProps } from '@/components/common/recycler-list'
 import { GroupLabel } from '@/components/ui/section-heading'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
@@ -19,7 +19,7 @@ const PAGING_THRESHOLD = 1.5
 
 type PagingProps = 'refreshControl' | 'ListFooterComponent' | 'onStartReached' | 'onEndReached'
 
-interface ContactListProps extends Pick<LegendListProps<ContactListItem>, PagingProps> {
+interface ContactListProps extends Pick<RecyclerListProps<ContactListItem>, PagingProps> {
   contacts: Contact[]
   searchText: string
   /** The index letter that `contacts` were loaded for. */

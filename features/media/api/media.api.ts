@@ -1,8 +1,5 @@
-import * as z from 'zod'
-
 import type { AccountClient } from '@/lib/network/account-client'
-import { isApiError } from '@/lib/network/api-error'
-import { encodePath } from '@/lib/network/url-path'
+import { deleteRecord } from '@/lib/network/shared-records'
 import type { Page } from '@/lib/schemas'
 
 import { type LibraryItem, type LibrarySource, mediaPageSchema } from '../schemas/media.schema'
@@ -29,10 +26,6 @@ export function fetchMediaPage(
 }
 
 /** Also resolves if a teammate has already deleted the item. */
-export async function deleteMedia(client: AccountClient, mediaId: string): Promise<void> {
-  try {
-    await client.request({ method: 'DELETE', path: encodePath`/media/${mediaId}`, schema: z.unknown() })
-  } catch (error) {
-    if (!isApiError(error, 'not_found')) throw error
-  }
+export function deleteMedia(client: AccountClient, mediaId: string): Promise<void> {
+  return deleteRecord(client, '/media', mediaId)
 }

@@ -1,9 +1,8 @@
-import type { LegendListProps } from '@legendapp/list/react-native'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { EmptyState, NoResultsState } from '@/components/common/empty-state'
-import { RecyclerList } from '@/components/common/recycler-list'
+import { RecyclerList, type RecyclerListProps } from '@/components/common/recycler-list'
 import { SearchField } from '@/components/ui/search-field'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import { MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text/text-search'
@@ -12,7 +11,7 @@ import type { SavedReply } from '../schemas/saved-reply.schema'
 import { searchSavedReplies } from '../utils/saved-reply-search'
 import { SavedReplyRow } from './saved-reply-row'
 
-interface SavedReplyListProps extends Pick<LegendListProps<SavedReply>, 'refreshControl' | 'ListFooterComponent'> {
+interface SavedReplyListProps extends Pick<RecyclerListProps<SavedReply>, 'refreshControl' | 'ListFooterComponent'> {
   savedReplies: SavedReply[]
   hasChevrons?: boolean
   onSelect: (reply: SavedReply) => void

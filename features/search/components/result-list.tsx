@@ -1,9 +1,9 @@
-import type { LegendListProps, LegendListRef, LegendListRenderItemProps } from '@legendapp/list/react-native'
+import type { LegendListRef, LegendListRenderItemProps } from '@legendapp/list/react-native'
 import { useLayoutEffect, useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { NoResultsState } from '@/components/common/empty-state'
-import { RecyclerList } from '@/components/common/recycler-list'
+import { RecyclerList, type RecyclerListProps } from '@/components/common/recycler-list'
 import { SectionHeading } from '@/components/ui/section-heading'
 import { GroupGap } from '@/components/ui/separator'
 import { ListSkeleton } from '@/components/ui/skeleton'
@@ -22,7 +22,7 @@ export interface ResultsProps {
 }
 
 interface ResultListProps
-  extends ResultsProps, Pick<LegendListProps<ResultItem>, 'onEndReached' | 'ListFooterComponent'> {
+  extends ResultsProps, Pick<RecyclerListProps<ResultItem>, 'onEndReached' | 'ListFooterComponent'> {
   pages: SearchResults[]
   /** Whether the site has yet to answer, so that more results may follow and their count is unknown. */
   isPartial?: boolean
