@@ -87,7 +87,7 @@ export function createAccountSession(
       if (path !== '/me') refreshRole().catch(reportBackgroundError)
     }
   })
-  const files = createAccountFiles(client, adapters.media.fileStorage)
+  const files = createAccountFiles(client, adapters.media)
   const chatCache = createChatCache(client, getAccount)
   const chatActions = createChatActions(client, chatCache)
   const messageStore = createMessageStore(client, chatCache.getChat)

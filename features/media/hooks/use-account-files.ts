@@ -4,5 +4,5 @@ import { useAdapters } from '@/context/adapters-context'
 import { type AccountFiles, createAccountFiles } from '../store/account-files'
 
 export function useAccountFiles(): AccountFiles {
-  return createAccountFiles(useAccountClient(), useAdapters().media.fileStorage)
+  return createAccountFiles(useAccountClient(), useAdapters().media)
 }

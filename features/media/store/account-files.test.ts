@@ -103,6 +103,40 @@ describe('uploadFile', () => {
   })
 })
 
+describe('a photo that the host refuses with 413', () => {
+  async function startWithRefusedPhoto(requestCount = 1) {
+    const app = await startFiles()
+    const pickedFile = app.fileStorage.createTemporaryFile({ content: 'roses' })
+    const photo = await app.files.storeTemporaryFile({ ...pickedFile, fileName: 'roses.png', mime: 'image/png' })
+    await app.site.addFault({ pathSubstring: '/media', statusCode: 413, body: '<h1>Too Large</h1>', requestCount })
+    return { ...app, photo }
+  }
+
+  it('is uploaded as a reduced JPEG', async () => {
+    const { files, fileStorage, photo } = await startWithRefusedPhoto()
+
+    const media = await files.uploadFile(photo)
+
+    expect(media).toMatchObject({ fileName: 'roses.jpg', mime: 'image/jpeg', width: 1600 })
+    expect(fileStorage.readText(await files.getFileUri(media))).toBe('JPEG of roses')
+  })
+
+  it('fails as too large if the reduced copy is refused too', async () => {
+    const { files, photo } = await startWithRefusedPhoto(2)
+
+    await expect(files.uploadFile(photo)).rejects.toMatchObject({ kind: 'too_large' })
+  })
+
+  it('leaves no reduced copy once it is deleted', async () => {
+    const { files, fileStorage, photo } = await startWithRefusedPhoto()
+    await files.uploadFile(photo)
+
+    await files.deleteFile(photo)
+
+    expect(fileStorage.listPaths()).toEqual([])
+  })
+})
+
 describe('getFileUri', () => {
   it('keeps the files of two accounts apart when their media IDs collide', async () => {
     const app = await startFiles()

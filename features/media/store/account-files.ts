@@ -1,10 +1,13 @@
-import type { FileStorage } from '@/adapters/file-storage'
+import type { JpegOptions } from '@/adapters/image-converter'
+import type { MediaAdapters } from '@/adapters/media'
 import type { AccountClient } from '@/lib/network/account-client'
+import { isApiError } from '@/lib/network/api-error'
 
 import { downloadMedia, type TransferOptions, uploadMedia } from '../api/transfer.api'
 import { mediaKeys } from '../queries/keys'
 import { isLocalFile, type LocalFile, localFileSchema, type Media, type MediaSource } from '../schemas/media.schema'
-import { getSafeFileName } from '../utils/file-name'
+import { getSafeFileName, removeExtension } from '../utils/file-name'
+import { getMediaType } from '../utils/media-type'
 import type { IdentifiedFile } from '../utils/prepare-file'
 import {
   createLocalFilePath,
@@ -12,9 +15,13 @@ import {
   getDownloadDirectory,
   getDownloadPath,
   getParentDirectory,
+  getReducedCopyPath,
   type MediaVariant
 } from '../utils/storage-paths'
 import { moveIntoAccount } from './temporary-files'
+
+/** A typical photo then takes a few hundred kB, which fits the 1 MB that nginx accepts by default. */
+const REDUCED_PHOTO_OPTIONS: JpegOptions = { maxSidePixels: 1600, quality: 0.7 }
 
 interface DownloadOptions extends TransferOptions {
   variant?: Exclude<MediaVariant, 'frame'>
@@ -28,7 +35,10 @@ export interface AccountFiles {
   importFile(file: LocalFile): Promise<LocalFile>
   /** Copies the download of `media` into permanent storage, for the outbox. Resolves with null if there is none. */
   importDownload(media: Media): Promise<LocalFile | null>
-  /** Rejects with an `ApiError`, or with a plain `Error` if the file no longer exists. */
+  /**
+   * If the site refuses a photo's size, uploads a reduced copy instead. Rejects with an `ApiError`, or with a plain
+   * `Error` if the file no longer exists or cannot be decoded.
+   */
   uploadFile(file: LocalFile, options?: TransferOptions): Promise<Media>
   /** Resolves with a URI on the device, after a download if `source` is on the site and not cached. */
   getFileUri(source: MediaSource, options?: DownloadOptions): Promise<string>
@@ -41,7 +51,10 @@ export interface AccountFiles {
   getUsedBytes(): Promise<number>
 }
 
-export function createAccountFiles(client: AccountClient, fileStorage: FileStorage): AccountFiles {
+export function createAccountFiles(
+  client: AccountClient,
+  { fileStorage, imageConverter }: MediaAdapters
+): AccountFiles {
   const { accountId, queryClient } = client
   const directories = getAccountDirectories(accountId)
 
@@ -66,6 +79,21 @@ export function createAccountFiles(client: AccountClient, fileStorage: FileStora
     queryClient.setQueryData(mediaKeys.fileVariant(media.id, 'original'), await getStoredUri(path))
   }
 
+  async function uploadAndCache(file: LocalFile, options?: TransferOptions): Promise<Media> {
+    const media = await uploadMedia(client, fileStorage, file, options)
+    // A rejection here would cause a second upload, whereas a missing copy only causes a download.
+    await Promise.allSettled([cacheUploadedFile(file, media)])
+    return media
+  }
+
+  async function createReducedCopy(photo: LocalFile): Promise<LocalFile> {
+    const jpeg = await imageConverter.encodeJpeg(await getStoredUri(photo.uri), REDUCED_PHOTO_OPTIONS)
+    const copy = { ...jpeg, mime: 'image/jpeg', fileName: `${removeExtension(photo.fileName)}.jpg` }
+    const path = getReducedCopyPath(photo.uri, copy)
+    await moveIntoAccount(client, fileStorage, { uri: jpeg.uri, targetPath: path })
+    return localFileSchema.parse({ ...copy, uri: path })
+  }
+
   return {
     async storeTemporaryFile(file) {
       const path = createLocalFilePath(directories.unsent, file)
@@ -85,10 +113,12 @@ export function createAccountFiles(client: AccountClient, fileStorage: FileStora
 
     async uploadFile(file, options) {
       await getStoredUri(file.uri)
-      const media = await uploadMedia(client, fileStorage, file, options)
-      // A rejection here would cause a second upload, whereas a missing copy only causes a download.
-      await Promise.allSettled([cacheUploadedFile(file, media)])
-      return media
+      try {
+        return await uploadAndCache(file, options)
+      } catch (error) {
+        if (!isApiError(error, 'too_large') || getMediaType(file.mime) !== 'image') throw error
+        return uploadAndCache(await createReducedCopy(file), options)
+      }
     },
 
     async getFileUri(source, { variant = 'original', ...options } = {}) {

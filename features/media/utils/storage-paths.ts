@@ -52,6 +52,11 @@ export function getLocalFileId(path: string): string {
   return directory.slice(directory.lastIndexOf('/') + 1)
 }
 
+/** The copy has the ID of the file at `originalPath`, and lies in its directory, so it is deleted with that file. */
+export function getReducedCopyPath(originalPath: string, copy: Pick<Media, 'fileName' | 'mime'>): string {
+  return `${getParentDirectory(originalPath)}/${getLocalFileId(originalPath)}/${getSafeFileName(copy)}`
+}
+
 export function getParentDirectory(path: string): string {
   return path.slice(0, path.lastIndexOf('/'))
 }

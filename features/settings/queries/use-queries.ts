@@ -8,13 +8,13 @@ import { settingsKeys } from './keys'
 
 /** The size of every account's files. Stored records are left out: they are capped, and sizing them means reading all. */
 export function useUsedBytes(): UseQueryResult<number> {
-  const { fileStorage } = useAdapters().media
+  const { media } = useAdapters()
   const accounts = useAccounts()
   const { getClient } = useAccountActions()
 
   async function measureUsedBytes(): Promise<number> {
     const clients = accounts.flatMap(({ id }) => getClient(id) ?? [])
-    const sizes = await Promise.all(clients.map((client) => createAccountFiles(client, fileStorage).getUsedBytes()))
+    const sizes = await Promise.all(clients.map((client) => createAccountFiles(client, media).getUsedBytes()))
     return sizes.reduce((totalBytes, sizeBytes) => totalBytes + sizeBytes, 0)
   }
 
