@@ -7,9 +7,11 @@ import { AVAILABILITY_CHECKS } from './capabilities/availability'
 import { BLOCKING_CHECKS } from './capabilities/blocking'
 import { CHAT_SEARCH_CHECKS } from './capabilities/chat-search'
 import { CONTACT_DETAILS_CHECKS } from './capabilities/contact-details'
+import { LOCATIONS_CHECKS } from './capabilities/locations'
 import { MEDIA_SOURCES_CHECKS } from './capabilities/media-sources'
 import { MENTIONS_CHECKS } from './capabilities/mentions'
 import { METHOD_OVERRIDE_CHECKS } from './capabilities/method-override'
+import { SAVED_REPLY_MEDIA_CHECKS } from './capabilities/saved-reply-media'
 import { WAVEFORMS_CHECKS } from './capabilities/waveforms'
 import { WORKLOAD_CHECKS } from './capabilities/workload'
 
@@ -19,6 +21,8 @@ const CHECKS_BY_CAPABILITY: Partial<Record<Capability, CheckGroup>> = {
   blocking: BLOCKING_CHECKS,
   chat_search: CHAT_SEARCH_CHECKS,
   contact_details: CONTACT_DETAILS_CHECKS,
+  locations: LOCATIONS_CHECKS,
+  saved_reply_media: SAVED_REPLY_MEDIA_CHECKS,
   media_sources: MEDIA_SOURCES_CHECKS,
   mentions: MENTIONS_CHECKS,
   method_override: METHOD_OVERRIDE_CHECKS,
