@@ -47,7 +47,7 @@ describe('the customer note', () => {
     await typeInField('Note about Maya Collins', 'a'.repeat(1001))
     await pressButton('Save')
 
-    expect(await screen.findByText(/The character limit is 1000/)).toBeOnTheScreen()
+    expect(await screen.findByText(/The character limit is 1,000/)).toBeOnTheScreen()
   })
 
   it('follows a teammate’s edit', async () => {

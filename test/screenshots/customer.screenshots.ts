@@ -74,10 +74,13 @@ test('blocking', async ({ app, captureScreen }) => {
   await captureScreen('blocked-chat')
 })
 
-test('marketing opt-out', async ({ app, captureScreen }) => {
+test('marketing opt-out', async ({ app, page, captureScreen }) => {
   await app.signIn()
   await app.openTab('Contacts')
-  await app.pressButton('Message Carlos Mendez')
+  await app.pressText('Carlos Mendez')
+  await captureScreen('opted-out-contact')
+  await app.pressButton('Message')
+  await page.getByRole('searchbox', { name: 'Search templates' }).fill('of')
   await captureScreen('opted-out-templates')
 })
 
