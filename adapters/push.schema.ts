@@ -21,7 +21,7 @@ export const pushRegistrationSchema = z.object({
 })
 export type PushRegistration = z.infer<typeof pushRegistrationSchema>
 
-const PUSH_KINDS = ['message', 'assignment', 'mention', 'send_failed', 'follow_up'] as const
+const PUSH_KINDS = ['message', 'assignment', 'mention', 'send_failed', 'follow_up', 'deletion'] as const
 
 /** The payload of the `push` event. */
 export const pushPayloadSchema = z.object({
@@ -34,7 +34,7 @@ export const pushPayloadSchema = z.object({
   chatId: createNullableSchema(idSchema),
   title: z.string(),
   body: stringSchema,
-  /** The reply that a `send_failed` push is about. */
+  /** The message that a `send_failed` or `deletion` push is about. */
   messageId: createNullableSchema(idSchema).catch(null),
   errorCode: createNullableSchema(numberSchema).catch(null)
 })

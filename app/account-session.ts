@@ -32,6 +32,8 @@ import type { SiteProfile } from '@/lib/network/site-profile'
 import type { DeletionScope } from '@/lib/storage/account-storage'
 import type { AppConfig } from '@/types/app-config'
 
+import { discardDerivedData } from './message-edits'
+
 const STORE_QUERY_KEYS = [chatKeys.all, chatKeys.lists, chatKeys.counts, messageKeys.histories, messageKeys.requests]
 
 /** A cache reset leaves these queries to sync and the message store, which keep their data on screen meanwhile. */
@@ -103,6 +105,7 @@ export function createAccountSession(
     accountStore,
     chatCache,
     chatActions,
+    messageStore,
     outbox,
     sync,
     presenter,
@@ -110,6 +113,7 @@ export function createAccountSession(
     pushGateway: adapters.pushGateway
   })
 
+  messageStore.onMessageEdited((edit) => discardDerivedData(client, files, edit))
   chatCache.onChatRemoved((removedChat) => {
     messageStore.deleteChat(removedChat.chatId)
     aiStore.deleteChatResults(removedChat.chatId)

@@ -45,6 +45,10 @@ function createSiteControl(siteUrl: string) {
     /** `fields` holds `chatId` or `contact`, and any message fields. The site does not validate them. */
     addInboundMessage: (fields: Record<string, unknown>) =>
       sendControl<{ message: Message; chat: Chat }>('inbound-messages', fields),
+    editMessage: ({ chatId, id }: Pick<Message, 'chatId' | 'id'>, body: string) =>
+      sendControl('message-edits', { chatId, messageId: id, body }),
+    deleteMessage: ({ chatId, id }: Pick<Message, 'chatId' | 'id'>) =>
+      sendControl('message-deletions', { chatId, messageId: id }),
     setMessageStatus: (messageId: string, status: MessageStatus, errorCode?: number) =>
       sendControl('message-statuses', { messageId, status, errorCode }),
     updateChat: (chatId: string, fields: Partial<Chat>) => sendControl<Chat>('chat-updates', { chatId, ...fields }),

@@ -14,7 +14,8 @@ import { createSiteState } from '../seeding/site-state'
 import { seedTeamwork } from '../seeding/teamwork'
 import { findOrCreateChat, updateChat } from '../services/chats'
 import { findContactByPhone, storeContact } from '../services/contacts'
-import { addMessage, reportMessageStatus } from '../services/messages'
+import { deleteMessage, editMessage } from '../services/message-edits'
+import { addMessage, getChatMessage, reportMessageStatus } from '../services/messages'
 import { createPairingCode } from '../services/pairing'
 import { createTemplateRecord } from '../services/records'
 import { expireSyncCursors } from '../services/revisions'
@@ -24,6 +25,7 @@ import type { Site } from '../site'
 import { resetOptionsSchema } from './control.schema'
 
 const roleBodySchema = z.object({ role: z.enum(ROLES) })
+const messageBodySchema = z.object({ chatId: z.string(), messageId: z.string() })
 const statusBodySchema = statusUpdateSchema.pick({ messageId: true, status: true, errorCode: true })
 
 function findOrCreateContactChat(site: Site, fields: object): Chat {
@@ -60,6 +62,18 @@ export function createDataControlRouter(site: Site): Router {
     const { chatId, contact, ...fields } = request.body
     const chat = contact && !chatId ? findOrCreateContactChat(site, contact) : getRecord(site.state.chats, chatId)
     response.json({ message: addMessage(site, chat, fields), chat })
+  })
+
+  router.post('/message-edits', (request, response) => {
+    const { chatId, messageId, body } = messageBodySchema.extend({ body: z.string() }).parse(request.body)
+    editMessage(site, getChatMessage(site, chatId, messageId), body)
+    response.json({})
+  })
+
+  router.post('/message-deletions', (request, response) => {
+    const { chatId, messageId } = messageBodySchema.parse(request.body)
+    deleteMessage(site, getChatMessage(site, chatId, messageId))
+    response.json({})
   })
 
   router.post('/message-statuses', (request, response) => {

@@ -22,9 +22,9 @@ function addToIndex(index: Map<string, Message[]>, key: unknown, message: Messag
   index.set(key, messages)
 }
 
-/** A control call may store invalid nested records, so any message other than a text is parsed first. */
+/** A control call may store invalid nested records, so any message other than a plain text is parsed first. */
 export function getIndexedText(message: Message): string {
-  if (message.type === 'text') return String(message.body ?? '')
+  if (message.type === 'text' && !message.referral) return String(message.body ?? '')
   const { data } = messageSchema.safeParse(message)
   return data ? getSearchableText(data) : ''
 }
@@ -32,4 +32,11 @@ export function getIndexedText(message: Message): string {
 export function indexMessage(indexes: MessageIndexes, message: Message): void {
   addToIndex(indexes.messagesByBody, getIndexedText(message), message)
   addToIndex(indexes.messagesByMediaId, message.mediaId, message)
+}
+
+/** Call before changing `message`. */
+export function unindexMessage({ messagesByBody, messagesByMediaId }: MessageIndexes, message: Message): void {
+  for (const messages of [messagesByBody.get(getIndexedText(message)), messagesByMediaId.get(message.mediaId ?? '')]) {
+    if (messages?.includes(message)) messages.splice(messages.indexOf(message), 1)
+  }
 }

@@ -17,7 +17,15 @@ import { getTeamMember, isChatVisible } from './team'
 
 const PUSH_DEFAULTS = { kind: 'message', messageId: null, errorCode: null } as const
 
-const BODY_BY_MESSAGE_TYPE: Partial<Record<MessageType, string>> = {
+const BODY_BY_MESSAGE_TYPE: Record<MessageType, string> = {
+  text: 'New message',
+  unknown: 'New message',
+  template: 'Template',
+  reaction: 'Reaction',
+  note: 'Private note',
+  event: 'Chat updated',
+  order: 'Order',
+  form_reply: 'Form reply',
   image: 'Photo',
   video: 'Video',
   audio: 'Voice note',
@@ -49,7 +57,7 @@ export function sendPush(
 }
 
 export function getPushBody(message: Message): string {
-  return message.body ?? BODY_BY_MESSAGE_TYPE[message.type] ?? 'New message'
+  return message.body ?? BODY_BY_MESSAGE_TYPE[message.type]
 }
 
 /** Sends a push of a kind other than `message` to each device of `userId`, whatever its scope. */
@@ -73,7 +81,7 @@ export function sendMessagePushes(site: Site, chat: Chat, message: Message): voi
     const scope = device.pushRegistration?.scope
     const user = getTeamMember(site, device.userId)
     if (scope && SCOPE_PREDICATES[scope](user, chat) && !isAwayAt(user, getSiteTimeMs(site))) {
-      sendPush(site, device, { chatId: chat.id, title: getContactName(chat.contact), body })
+      sendPush(site, device, { chatId: chat.id, title: getContactName(chat.contact), body, messageId: message.id })
     }
   }
 }

@@ -42,6 +42,7 @@ export interface MessageStore extends Pick<
   readAllMessages(): Promise<Message[]>
   /** Reports messages from the site once they are in their history. */
   onMessagesAdded: Subscribe<Message[]>
+  onStatusReceived: Subscribe<StatusUpdate>
 }
 
 export const [MessageStoreContext, useMessageStore] = createRequiredContext<MessageStore>('MessageStore')
@@ -52,6 +53,7 @@ export function createMessageStore(
 ): MessageStore {
   const connectionId = createStore<string | null>(() => null)
   const additionEmitter = createEmitter<Message[]>()
+  const statusEmitter = createEmitter<StatusUpdate>()
   const histories = createHistoryCache(client, (chatId) => getChat(chatId) !== undefined)
   const fetcher = createHistoryFetcher(client, histories, additionEmitter.emit)
   const fetchQueuesByChatId = new Map<string, LimitFunction>()
@@ -83,6 +85,7 @@ export function createMessageStore(
     readHistory: histories.readHistory,
     onMessageEdited: histories.onMessageEdited,
     onMessagesAdded: additionEmitter.subscribe,
+    onStatusReceived: statusEmitter.subscribe,
     setConnected: (isConnected) => connectionId.setState(isConnected ? createId() : null),
     async receiveMessage(message, { lastMessageAt }) {
       // A backdated message says nothing about the messages after it.
@@ -90,7 +93,10 @@ export function createMessageStore(
       await histories.updateHistory(message.chatId, (history) => applyMessage(history, message, liveConnectionId))
       additionEmitter.emit([message])
     },
-    receiveStatus: (update) => histories.updateHistory(update.chatId, (history) => applyStatus(history, update)),
+    async receiveStatus(update) {
+      await histories.updateHistory(update.chatId, (history) => applyStatus(history, update))
+      statusEmitter.emit(update)
+    },
     receiveUpdate: (message) => histories.updateHistory(message.chatId, (history) => applyUpdate(history, message)),
     receiveDeletion(chatId, messageId) {
       const deletedAt = new Date(client.getSiteTimeMs()).toISOString()

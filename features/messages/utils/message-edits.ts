@@ -1,8 +1,11 @@
+import { millisecondsInMinute } from 'date-fns/constants'
+
 import { compareTimestamps } from '@/lib/time/timestamps'
 
 import type { Message, MessageEdit, MessagePreview } from '../schemas/message.schema'
 
 const MAX_EDIT_COUNT = 50
+const CLOCK_TOLERANCE_MS = millisecondsInMinute
 
 /** Every content field of a message, with the value that it has where it does not apply. */
 export const EMPTY_CONTENT = {
@@ -68,6 +71,11 @@ export function findEdits(messages: Message[]): MessageEdit[] {
 
 function getEditTime({ editedAt, deletedAt }: MessageEdit): string {
   return deletedAt ?? editedAt ?? ''
+}
+
+/** Whether something that the phone received at `deviceTimeMs` may hold the text from before `edit`. */
+export function mayPrecedeEdit(deviceTimeMs: number, edit: MessageEdit, siteNowMs: number): boolean {
+  return Date.now() - deviceTimeMs + CLOCK_TOLERANCE_MS >= siteNowMs - Date.parse(getEditTime(edit))
 }
 
 /** Returns the latest edit of each message, up to `MAX_EDIT_COUNT`; `edits` itself if `addedEdits` has nothing new. */

@@ -3,20 +3,18 @@ import { getMediaType } from '@/features/media/utils/media-type'
 import { matchesSearchQuery, normalizeSearchText, type SearchQuery } from '@/lib/text/text-search'
 
 import type { Message } from '../schemas/message.schema'
+import { getContactCards } from './message-content'
 
 /** Returns what search covers besides the body. A photo, video or voice note shows no file name, so it has none here. */
 export function listSearchableDetails(message: Message): string[] {
-  const { type, media, location, contactCard, contactCards, order, formReply } = message
+  const { type, media, location, order, formReply, referral } = message
   const isDocument = media && (type === 'file' || getMediaType(media.mime) === 'file')
   const details = [
     isDocument && media.fileName,
     location?.name,
     location?.address,
-    ...(contactCards.length > 0 ? contactCards : [contactCard]).flatMap((card) => [
-      card?.name,
-      card?.phone,
-      card?.details
-    ]),
+    referral?.title,
+    ...getContactCards(message).flatMap((card) => [card.name, card.phone, card.details]),
     ...(order?.items.map(({ name }) => name) ?? []),
     ...(formReply?.fields.map(({ value }) => value) ?? [])
   ]

@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand/vanilla'
 
 import type { PushGateway, PushSource, PushStatus } from '@/adapters/push-gateway'
 import type { PushPayload } from '@/adapters/push.schema'
+import type { MessageStore } from '@/features/messages/store/message-store'
 import { i18n } from '@/i18n/i18n'
 import { reportError } from '@/lib/error-reporter'
 
@@ -16,6 +17,7 @@ import {
   type ChatNotificationDependencies,
   type ChatNotifications
 } from './chat-notifications'
+import { removeDeletedText } from './deleted-messages'
 import { createNotificationReplies, type NotificationReplies, type ReplyDependencies } from './notification-replies'
 import { MAX_MESSAGE_THREAD_COUNT } from './presenter'
 import { createPushHistory } from './push-history'
@@ -36,11 +38,12 @@ export interface AccountNotifications
 }
 
 interface AccountNotificationDependencies extends ChatNotificationDependencies, ReplyDependencies {
+  messageStore: MessageStore
   pushGateway: PushGateway
 }
 
 export function createAccountNotifications(dependencies: AccountNotificationDependencies): AccountNotifications {
-  const { client, accountStore, outbox, pushGateway, notifier } = dependencies
+  const { client, accountStore, messageStore, outbox, pushGateway, notifier } = dependencies
   const { accountId } = client
   const settings = createSettingsStore(client.storage)
   const history = createPushHistory(client.storage)
@@ -79,7 +82,7 @@ export function createAccountNotifications(dependencies: AccountNotificationDepe
   async function selectShownPushes(chatPushes: PushPayload[], source: PushSource): Promise<PushPayload[]> {
     const messagePushes = chatPushes.filter(({ kind }) => kind === 'message')
     const pushes = source === 'missed' ? await chatNotifications.filterUnread(messagePushes) : messagePushes
-    for (const push of chatPushes.filter(({ kind }) => kind !== 'message')) {
+    for (const push of chatPushes.filter(({ kind }) => kind !== 'message' && kind !== 'deletion')) {
       const isKnown = await recordFailurePush(push)
       if (!isKnown) pushes.push(push)
     }
@@ -94,6 +97,9 @@ export function createAccountNotifications(dependencies: AccountNotificationDepe
     const chatPushes = newPushes.filter(({ chatId }) => chatId !== null)
     const shownPushes = await selectShownPushes(chatPushes, source)
     for (const push of shownPushes) await showChatPush(push, push === shownPushes.at(-1))
+    for (const { kind, chatId, messageId } of newPushes) {
+      if (kind === 'deletion' && chatId && messageId) await messageStore.receiveDeletion(chatId, messageId)
+    }
     await history.recordPushes(newPushes.map(({ id }) => id))
   }
 
@@ -107,6 +113,10 @@ export function createAccountNotifications(dependencies: AccountNotificationDepe
     handleSendResult: replies.handleSendResult,
     async restore() {
       replies.start()
+      messageStore.onMessageEdited((edit) => {
+        if (edit.deletedAt === null) return
+        enqueueTask(() => removeDeletedText(dependencies, chatNotifications, edit)).catch(reportError)
+      })
       await Promise.all([settings.restore(), history.restore()])
       chatNotifications.start().catch(reportError)
       const unsubscribe = pushGateway.onReceive(async (pushes, source) => {

@@ -1,8 +1,9 @@
-import { useEffect, type ReactElement } from 'react'
+import { useEffect, useEffectEvent, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 
 import { showToast } from '@/components/ui/toast'
+import { type FailureReason, getReasonForErrorCode } from '@/features/messages/utils/failure-reason'
 
 import { useOutbox } from '../hooks/use-outbox'
 import { UnsentTextDialog } from './unsent-text-dialog'
@@ -13,13 +14,20 @@ export function OutboxAlerts(): ReactElement | null {
   const outbox = useOutbox()
   const [unsentText] = useStore(outbox.unsentTexts.state).values()
 
+  const showReactionFailure = useEffectEvent((reason: FailureReason) =>
+    showToast({ message: t('reactionFailed', { reason: t(`failure.${reason}`) }) })
+  )
   useEffect(
     () =>
       outbox.onSendFailed(({ entry, reason }) => {
-        if (entry.content.type === 'reaction')
-          showToast({ message: t('reactionFailed', { reason: t(`failure.${reason}`) }) })
+        if (entry.content.type === 'reaction') showReactionFailure(reason)
       }),
-    [outbox, t]
+    [outbox]
+  )
+  useEffect(
+    () =>
+      outbox.onReactionUndelivered((errorCode) => showReactionFailure(getReasonForErrorCode(errorCode) ?? 'unknown')),
+    [outbox]
   )
   useEffect(() => outbox.onLateCancellation(() => showToast({ message: t('lateCancellation') })), [outbox, t])
 

@@ -20,6 +20,8 @@ import { createEntryRequests, type EntryRequests } from './entry-requests'
 import { createOutboxEntries } from './outbox-entries'
 import { createOutboxSender, type OutboxSender } from './outbox-sender'
 import { createSentReplies, type SentReplies } from './sent-replies'
+import { editUnsentQuotes } from './quote-edits'
+import { watchUndeliveredReactions } from './undelivered-reactions'
 import { createUndeliveredReplies, type UndeliveredReplies } from './undelivered-replies'
 import { createUnsentTexts, type UnsentTexts } from './unsent-texts'
 
@@ -45,6 +47,8 @@ export interface Outbox extends Pick<
   discardMessage(message: TimelineMessage): Promise<void>
   /** Reports the cancellation of a message that the site may already have. */
   onLateCancellation: Subscribe<void>
+  /** Reports the error code of a reaction that the messaging platform has failed. */
+  onReactionUndelivered: Subscribe<number | null>
   /** Returns the chats that have a draft, an entry or an undelivered reply. */
   getUnsentChatIds(): string[]
   /** Moves the text of an inaccessible chat's drafts and entries to `unsentTexts`. */
@@ -71,6 +75,8 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
   const lateCancellations = createEmitter()
 
   sender.onMessageAccepted(sentReplies.addReply)
+
+  messageStore.onMessageEdited((edit) => void editUnsentQuotes(drafts, entries, edit).catch(reportBackgroundError))
 
   async function enqueueMessages(chatId: string, messages: OutgoingMessage[], draftKind?: DraftKind): Promise<void> {
     if (draftKind) await drafts.queueDraft(chatId, draftKind, messages)
@@ -121,6 +127,7 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
     skipBackoff: sender.skipBackoff,
     onMessageAccepted: sender.onMessageAccepted,
     onSendFailed: sender.onSendFailed,
+    onReactionUndelivered: watchUndeliveredReactions(messageStore, client.userId),
     onLateCancellation: lateCancellations.subscribe,
     recoverUnsentText(removedChat) {
       sentReplies.deleteChatReplies(removedChat.chatId)
