@@ -11,6 +11,13 @@ export type TabParamList = {
 /** An existing chat, or a contact who has none yet. */
 type TemplateTarget = { chatId: string; contactId?: undefined } | { chatId?: undefined; contactId: string }
 
+/** One of the contacts that a message holds. */
+export interface SharedCardParams {
+  chatId: string
+  messageId: string
+  cardIndex: number
+}
+
 /** Params hold IDs only; a screen reads its records from the active account. */
 export type RootStackParamList = {
   Welcome: undefined
@@ -25,7 +32,7 @@ export type RootStackParamList = {
   TemplatePicker: TemplateTarget
   TemplateForm: TemplateTarget & { templateId: string }
   ContactDetail: { contactId: string }
-  ContactForm: { contactId?: string }
+  ContactForm: { contactId?: string; sharedCard?: SharedCardParams }
   ContactNote: { contactId: string }
   Reminders: undefined
   ReminderForm: { reminderId?: string; chatId?: string; messageId?: string }

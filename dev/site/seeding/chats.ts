@@ -36,20 +36,24 @@ function getFollowUpTimestamp(minuteCount: number, nowMs: number): string {
 
 function seedMessages(fixtures: MessageFixture[], chatNumber: number, context: SeedContext): Message[] {
   const messages: Message[] = []
-  for (const [minutesAgo, author, body, fields] of fixtures) {
-    const quotedMessage = fields?.replyToId && messages.find(({ id }) => id === fields.replyToId)
+  for (const [minutesAgo, author, body, { change, referralMediaId, ...fields } = {}] of fixtures) {
+    const quotedMessage = fields.replyToId && messages.find(({ id }) => id === fields.replyToId)
     const message = createMessageRecord({
       id: `message-${chatNumber}-${messages.length + 1}`,
       chatId: `chat-${chatNumber}`,
       direction: author === 'customer' ? 'in' : 'out',
       authorId: author === 'customer' ? null : author,
       createdAt: new Date(context.nowMs - minutesAgo * millisecondsInMinute).toISOString(),
-      status: fields?.type === 'note' ? 'sent' : 'read',
+      status: fields.type === 'note' ? 'sent' : 'read',
       body,
-      media: fields?.mediaId ? getRecord(context.mediaFiles, fields.mediaId).media : null,
+      media: fields.mediaId ? getRecord(context.mediaFiles, fields.mediaId).media : null,
       replyTo: quotedMessage ? createQuotedMessage(quotedMessage) : null,
       ...fields
     })
+    if (change) message[`${change}At`] = message.createdAt
+    if (message.referral && referralMediaId) {
+      message.referral = { ...message.referral, media: getRecord(context.mediaFiles, referralMediaId).media }
+    }
     messages.push(message)
   }
   return messages

@@ -10,10 +10,19 @@ import { aiKeys } from '@/features/ai/queries/keys'
 import { useAiResult } from '@/features/ai/queries/use-ai-result'
 import { useAccountFiles } from '@/features/media/hooks/use-account-files'
 import type { Media } from '@/features/media/schemas/media.schema'
+import { useFormatter } from '@/hooks/use-formatter'
 
 import { MessageChip } from './message-chip'
 
-function DescriptionCard({ queryKey, media }: { queryKey: QueryKey; media: Media }): ReactElement {
+function DescriptionCard({
+  queryKey,
+  media,
+  title
+}: {
+  queryKey: QueryKey
+  media: Media
+  title: string
+}): ReactElement {
   const { t, i18n } = useTranslation('ai')
   const files = useAccountFiles()
   const result = useAiResult(queryKey, async (localAI, signal) =>
@@ -22,7 +31,7 @@ function DescriptionCard({ queryKey, media }: { queryKey: QueryKey; media: Media
 
   return (
     <View className='w-64 max-w-full gap-1 rounded-2xl border border-ai-text/25 bg-ai-container px-3 py-2.5'>
-      <AiHeading title={t('description.title')} />
+      <AiHeading title={title} />
       <AiResultContent
         result={result}
         progressLabel={t('description.progress')}
@@ -36,13 +45,22 @@ function DescriptionCard({ queryKey, media }: { queryKey: QueryKey; media: Media
   )
 }
 
-export function ImageDescription({ chatId, media }: { chatId: string; media: Media }): ReactElement {
+interface ImageDescriptionProps {
+  chatId: string
+  media: Media
+  /** The photo's number in its album, counted from 1. */
+  position?: number
+}
+
+export function ImageDescription({ chatId, media, position }: ImageDescriptionProps): ReactElement {
   const { t, i18n } = useTranslation('ai')
+  const { formatNumber } = useFormatter()
+  const suffix = position === undefined ? '' : ` ${formatNumber(position)}`
   const queryClient = useQueryClient()
   const queryKey = aiKeys.chatResult(chatId, 'describe', [media.id, i18n.language])
   // The list unmounts rows that scroll out of view; a cached description shows again when its row returns.
   const [isRequested, setIsRequested] = useState(() => queryClient.getQueryData(queryKey) !== undefined)
 
-  if (isRequested) return <DescriptionCard queryKey={queryKey} media={media} />
-  return <MessageChip label={t('description.action')} icon='sparkles' onPress={() => setIsRequested(true)} />
+  if (isRequested) return <DescriptionCard queryKey={queryKey} media={media} title={t('description.title') + suffix} />
+  return <MessageChip label={t('description.action') + suffix} icon='sparkles' onPress={() => setIsRequested(true)} />
 }

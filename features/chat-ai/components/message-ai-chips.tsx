@@ -10,6 +10,8 @@ import { useChatAi } from './chat-ai-context'
 import { EntityChips } from './entity-chips'
 import { ImageDescription } from './image-description'
 
+const CHIP_LIST_CLASSES = 'my-1 flex-row flex-wrap gap-x-1.5 gap-y-3'
+
 interface ChipListProps {
   chat: Chat
   message: Message
@@ -22,7 +24,7 @@ function ChipList({ chat, message, previousText }: ChipListProps): ReactElement 
   if (entities.length === 0 && !image) return null
 
   return (
-    <View className='my-1 flex-row flex-wrap gap-x-1.5 gap-y-3'>
+    <View className={CHIP_LIST_CLASSES}>
       {image && <ImageDescription chatId={chat.id} media={image} />}
       {entities.length > 0 && <EntityChips entities={entities} message={message} contact={chat.contact} />}
     </View>
@@ -36,4 +38,18 @@ export function MessageAiChips({ message }: { message: Message }): ReactElement 
   const previousText = getPrecedingTeamText(chatAi.messages, message.id)
   // The key resets the chips' state when the list recycles the row for another message.
   return <ChipList key={message.id} chat={chatAi.chat} message={message} previousText={previousText} />
+}
+
+/** A numbered Describe chip for each of `photos`, under a customer's album. */
+export function AlbumAiChips({ photos }: { photos: Message[] }): ReactElement | null {
+  const chatAi = useChatAi()
+  if (!chatAi || photos[0]?.direction !== 'in') return null
+  return (
+    <View className={CHIP_LIST_CLASSES}>
+      {photos.map(
+        ({ id, chatId, media }, index) =>
+          media && <ImageDescription key={id} chatId={chatId} media={media} position={index + 1} />
+      )}
+    </View>
+  )
 }

@@ -16,13 +16,15 @@ import { ContactRow } from '@/features/contacts/components/contact-row'
 import { useCreateContact } from '@/features/contacts/queries/use-mutations'
 import type { NewContact } from '@/features/contacts/schemas/contact.schema'
 import { formatPhoneNumber, normalizePhoneNumber } from '@/features/contacts/utils/phone-number'
+import type { ContactCard } from '@/features/messages/schemas/content.schema'
 import { isolateHandle } from '@/i18n/bidi'
 
 import { useOpenContact } from '../hooks/use-open-contact'
 import { createNewContactFormSchema } from '../schemas/contact-form.schema'
 import { NAME_INPUT_PROPS } from './name-input-props'
 
-export function NewContactForm(): ReactElement {
+/** `card` is a contact that a customer has shared. It fills in the fields. */
+export function NewContactForm({ card }: { card?: ContactCard }): ReactElement {
   const { t } = useTranslation(['contact-directory', 'common'])
   const navigation = useNavigation()
   const openContact = useOpenContact()
@@ -30,7 +32,7 @@ export function NewContactForm(): ReactElement {
   const defaultCountry = getLocales()[0].regionCode
   const { control, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(createNewContactFormSchema(t, defaultCountry)),
-    defaultValues: { name: '', phone: '' }
+    defaultValues: { name: card?.name ?? '', phone: card?.phone ?? '' }
   })
   const phone = normalizePhoneNumber(useWatch({ control, name: 'phone' }), defaultCountry)
   const duplicate = creation.variables?.phone === phone ? getDuplicateContact(creation.error) : null

@@ -5,7 +5,9 @@ import { Header } from '@/components/common/header'
 import { QueryContent } from '@/components/common/query-content'
 import { Screen } from '@/components/common/screen'
 import { ListSkeleton } from '@/components/ui/skeleton'
-import type { RootScreenProps } from '@/types/navigation'
+import { useCachedMessage } from '@/features/messages/queries/use-queries'
+import { getContactCards } from '@/features/messages/utils/message-content'
+import type { RootScreenProps, SharedCardParams } from '@/types/navigation'
 
 import { ContactNameForm } from '../components/contact-name-form'
 import { NewContactForm } from '../components/new-contact-form'
@@ -20,13 +22,19 @@ function ExistingContactForm({ contactId }: { contactId: string }): ReactElement
   )
 }
 
+function SharedContactForm({ chatId, messageId, cardIndex }: SharedCardParams): ReactElement {
+  const message = useCachedMessage(chatId, messageId)
+  return <NewContactForm card={message && getContactCards(message)[cardIndex]} />
+}
+
 export function ContactFormScreen({ route }: RootScreenProps<'ContactForm'>): ReactElement {
   const { t } = useTranslation('contact-directory')
-  const { contactId } = route.params
+  const { contactId, sharedCard } = route.params
+  const newContactForm = sharedCard ? <SharedContactForm {...sharedCard} /> : <NewContactForm />
 
   return (
     <Screen header={<Header hasBackButton title={t(contactId ? 'detail.editName' : 'form.addTitle')} />}>
-      {contactId ? <ExistingContactForm contactId={contactId} /> : <NewContactForm />}
+      {contactId ? <ExistingContactForm contactId={contactId} /> : newContactForm}
     </Screen>
   )
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -9,6 +10,7 @@ import { HighlightedText, useHighlightQuery } from '@/components/common/highligh
 import { Icon, type IconName } from '@/components/ui/icon'
 import { Pressable, type PressableProps } from '@/components/ui/pressable'
 import { Text } from '@/components/ui/text'
+import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import { ContactAvatar } from '@/features/contacts/components/contact-avatar'
 import { formatPhoneNumber } from '@/features/contacts/utils/phone-number'
 import { CARD_CLASSES } from '@/features/media/components/content/content-props'
@@ -36,9 +38,15 @@ interface SharedContactProps extends MessageContentProps {
 /** One contact of a message. A tap on its name copies the number. */
 export function SharedContact({ message, card, cardIndex, onLongPress }: SharedContactProps): ReactElement {
   const { t } = useTranslation('messages')
+  const navigation = useNavigation()
+  const canEditContacts = usePermission('editContacts')
   const query = useHighlightQuery()
   const { phone, details } = card
   const name = card.name || t('types.contact')
+
+  function addContact(): void {
+    navigation.navigate('ContactForm', { sharedCard: { chatId: message.chatId, messageId: message.id, cardIndex } })
+  }
 
   return (
     <View className={mergeClassNames('mx-1 mt-1 min-w-56 rounded-xl', CARD_CLASSES[message.direction])}>
@@ -69,6 +77,15 @@ export function SharedContact({ message, card, cardIndex, onLongPress }: SharedC
             onPress={() => callPhone(phone)}
             onLongPress={onLongPress}
           />
+          {canEditContacts && (
+            <CardButton
+              icon='person-add-outline'
+              text={t('contact.add')}
+              aria-label={t('contact.addLabel', { name })}
+              onPress={addContact}
+              onLongPress={onLongPress}
+            />
+          )}
         </View>
       ) : null}
     </View>

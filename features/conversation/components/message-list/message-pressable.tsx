@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react'
+import { type ReactElement, type ReactNode, useContext } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type AccessibilityProps, Pressable, View } from 'react-native'
 
+import { PhoneCountryContext } from '@/components/common/formatted-spans'
 import { MatchOutline } from '@/features/chat-search/components/search/match-outline'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
-import { findWebLinks } from '@/lib/text/web-links'
+import { parseFormattedText } from '@/lib/text/text-formatting'
 import { ignoreDoubleTap } from '@/lib/ui/double-tap'
 
 const LONG_PRESS_DELAY_MS = 350
@@ -19,8 +20,27 @@ interface MessagePressableProps {
   children: ReactNode
 }
 
-function hasNestedControls({ type, replyTo, body }: TimelineMessage): boolean {
-  return (type !== 'text' && type !== 'note') || replyTo !== null || findWebLinks(body ?? '').length > 0
+function useHasNestedControls({ type, replyTo, referral, body }: TimelineMessage): boolean {
+  const phoneCountry = useContext(PhoneCountryContext)
+  if ((type !== 'text' && type !== 'note') || replyTo !== null || referral !== null) return true
+  return parseFormattedText(body ?? '', phoneCountry).some(({ url }) => url !== undefined)
+}
+
+function createActionProps(label: string, onOpenActions: () => void): AccessibilityProps {
+  return { accessible: true, accessibilityActions: [{ name: 'activate', label }], onAccessibilityAction: onOpenActions }
+}
+
+/** Lets a screen reader open the actions of a message that has controls of its own. */
+export function MessageActionsTarget({ onOpenActions }: { onOpenActions: () => void }): ReactElement {
+  const label = useTranslation('conversation').t('actions.title')
+  return (
+    <View
+      {...createActionProps(label, onOpenActions)}
+      role='button'
+      aria-label={label}
+      className='absolute bottom-0 h-1 w-full'
+    />
+  )
 }
 
 /** Opens a message's actions on a long press, and on a tap while the message can still be cancelled. */
@@ -31,18 +51,13 @@ export function MessagePressable({
   children
 }: MessagePressableProps): ReactElement {
   const { t } = useTranslation('conversation')
-  const label = t('actions.title')
-  const actionProps: AccessibilityProps = {
-    accessible: true,
-    accessibilityActions: [{ name: 'activate', label }],
-    onAccessibilityAction: onOpenActions
-  }
+  const hasNestedControls = useHasNestedControls(message)
   // VoiceOver cannot reach controls inside an accessible view, so such a bubble gets a separate element for its actions.
-  const isGrouped = !hasNestedControls(message) && !hasTranslation
+  const isGrouped = !hasNestedControls && !hasTranslation
 
   return (
     <Pressable
-      {...(isGrouped ? actionProps : { accessible: false })}
+      {...(isGrouped ? createActionProps(t('actions.title'), onOpenActions) : { accessible: false })}
       hitSlop={HIT_SLOP}
       delayLongPress={LONG_PRESS_DELAY_MS}
       onPress={message.status === 'pending' ? ignoreDoubleTap(onOpenActions) : undefined}
@@ -51,9 +66,7 @@ export function MessagePressable({
     >
       {children}
       <MatchOutline message={message} />
-      {!isGrouped && (
-        <View {...actionProps} role='button' aria-label={label} className='absolute bottom-0 h-1 w-full' />
-      )}
+      {!isGrouped && <MessageActionsTarget onOpenActions={onOpenActions} />}
     </Pressable>
   )
 }
