@@ -103,13 +103,23 @@ describe('unsent messages', () => {
   })
 
   it.each([
-    [131026, 1],
-    [130429, 0]
-  ])('offers Retry after delivery error %i, with %i warnings', async (errorCode, expectedWarningCount) => {
+    [131026, 'Retry won’t help. Only the customer can change this.'],
+    [999999, 'Retry may work. If it keeps failing, tell an Admin.']
+  ])('offers Retry after delivery error %i, with its code and the advice %j', async (errorCode, expectedAdvice) => {
     await renderChatScreen({ messages: [{ body: CUSTOMER_QUESTION }, { ...FAILED_REPLY, errorCode }] })
 
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen()
-    expect(screen.queryAllByText('Retrying now is unlikely to help.').length).toBe(expectedWarningCount)
+    expect(screen.getByText(expectedAdvice)).toBeOnTheScreen()
+    expect(screen.getByText(`Error code ${errorCode}`)).toBeOnTheScreen()
+  })
+
+  it('shows the code of a refusal in the response', async () => {
+    const { site } = await renderChatScreen()
+    await site.addFault({ method: 'POST', pathSubstring: '/messages', statusCode: 422, body: { code: 190 } })
+
+    await sendTextMessage('Refund sent')
+
+    expect(await screen.findByText('Error code 190')).toBeOnTheScreen()
   })
 
   it('opens the template picker from a paused template', async () => {

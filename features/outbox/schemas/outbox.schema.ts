@@ -27,6 +27,8 @@ export const outboxEntrySchema = z.object({
   queuedAt: timestampSchema,
   /** Null while the entry is pending. */
   failureReason: z.enum(FAILURE_REASONS).nullable().catch('unknown'),
+  /** The numeric code of the response that failed the entry. */
+  errorCode: z.number().optional(),
   /** Shared by entries that failed together, which are also retried together. */
   failureGroupId: idSchema.optional()
 })

@@ -90,6 +90,7 @@ export function createOutboxEntries(client: AccountClient, files: AccountFiles):
       updateEntry(id, {
         queuedAt: queuedAt > entry.queuedAt ? queuedAt : entry.queuedAt,
         failureReason: id === entry.id ? reason : 'earlier_failed',
+        errorCode: id === entry.id ? entry.errorCode : undefined,
         failureGroupId: entry.id
       })
     )
@@ -102,7 +103,11 @@ export function createOutboxEntries(client: AccountClient, files: AccountFiles):
     const group = selectChatEntries(entries.state.getState(), entry.chatId).filter(
       ({ id, failureGroupId }) => id === entryId || (failureGroupId && failureGroupId === entry.failureGroupId)
     )
-    await Promise.all(group.map(({ id }) => updateEntry(id, { ...createPendingState(), failureGroupId: undefined })))
+    await Promise.all(
+      group.map(({ id }) =>
+        updateEntry(id, { ...createPendingState(), errorCode: undefined, failureGroupId: undefined })
+      )
+    )
   }
 
   return {

@@ -16,6 +16,7 @@ import {
   classifyAttempt,
   needsSiteCheck,
   PENDING_TIMEOUT_RESULT,
+  getErrorCode,
   type Failure,
   type Wait
 } from '../utils/attempt-result'
@@ -144,7 +145,7 @@ export function createOutboxSender({ client, entries, requests, messageStore }: 
       uploadedBytes: delivery.uploadedBytes,
       isForeground: focusManager.isFocused()
     })
-    if (result.type !== 'wait') return failEntry(entry, result)
+    if (result.type !== 'wait') return failEntry({ ...entry, errorCode: getErrorCode(error) }, result)
 
     // The backoff includes the attempt's duration, so a timeout does not add to the longest pause.
     const backoffMs = getBackoffDelayMs(delivery.waits.length) - (performance.now() - startedAtMs)

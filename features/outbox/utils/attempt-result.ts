@@ -1,5 +1,6 @@
 import { getReasonForErrorCode, type FailureReason } from '@/features/messages/utils/failure-reason'
 import { ApiError, isApiError } from '@/lib/network/api-error'
+import { numberSchema } from '@/lib/schemas'
 
 import type { OutboxEntry } from '../schemas/outbox.schema'
 import { isUploadRequired } from './outbox-entry'
@@ -66,9 +67,16 @@ export function isDeletedFileError({ content }: OutboxEntry, error: unknown): bo
   return isApiError(error, 'not_found') && Boolean(content.mediaId)
 }
 
+/** Returns the `code` of an error response if it is a number, as the messaging platform's codes are. */
+export function getErrorCode(error: unknown): number | undefined {
+  return error instanceof ApiError ? numberSchema.safeParse(error.code).data : undefined
+}
+
 function classifyServerError({ statusCode, code }: ApiError, attempt: FailedAttempt): AttemptResult {
-  const platformReason = getReasonForErrorCode(code)
-  const isOutage = attempt.isSiteDown || (statusCode !== 500 && platformReason === undefined)
+  // 0 is also the default code of a PHP exception, so in a 5xx it identifies nothing.
+  const platformReason = code === '0' ? undefined : getReasonForErrorCode(code)
+  const isRefusedByPlatform = platformReason !== undefined && platformReason !== 'platform_unavailable'
+  const isOutage = attempt.isSiteDown || (statusCode !== 500 && !isRefusedByPlatform)
   if (isOutage) return createWait('unreachable')
 
   const delayMs = SITE_ERROR_DELAYS_MS[attempt.earlierCauses.filter((cause) => cause === 'site_error').length]

@@ -26,7 +26,7 @@ export function convertEntryToMessage(entry: OutboxEntry, userId: string): Timel
     createdAt: entry.queuedAt,
     status: failureReason === null ? 'pending' : 'failed',
     failureReason,
-    errorCode: null,
+    errorCode: entry.errorCode ?? null,
     type: content.type,
     body: content.body ?? null,
     attachment: entry.attachment,

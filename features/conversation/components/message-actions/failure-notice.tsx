@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text'
 import { useAccountClient } from '@/context/account-client-context'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import { useMessagePreview } from '@/features/messages/hooks/use-message-preview'
-import { isPermanentFailure, isTemplateFailure } from '@/features/messages/utils/failure-reason'
+import { getFailureRemedy, isTemplateFailure } from '@/features/messages/utils/failure-reason'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 import { useOutbox } from '@/features/outbox/hooks/use-outbox'
 import { useFormatter } from '@/hooks/use-formatter'
@@ -42,8 +42,9 @@ export function FailureNotice({ message, isWindowExpired }: FailureNoticeProps):
   const isBlockedByWindow = isWindowExpired && requiresOpenWindow(message)
   const canRetry = canRetryMessage(message, { isWindowExpired, canSendTemplates })
   const reason = message.failureReason ?? 'unknown'
+  const remedy = getFailureRemedy(reason)
   // Retry stays available after a permanent failure, because its cause can be removed outside the app.
-  const isPermanent = isPermanentFailure(reason)
+  const isPermanent = remedy !== 'retry'
   const shouldOfferTemplate = canSendTemplates && (isBlockedByWindow || isTemplateFailure(reason))
 
   function getReasonText(): string {
@@ -66,9 +67,14 @@ export function FailureNotice({ message, isWindowExpired }: FailureNoticeProps):
       <Text variant='label' color='dangerText' className='text-right font-normal'>
         {getReasonText()}
       </Text>
-      {canRetry && isPermanent && (
+      {canRetry && (isPermanent || message.errorCode !== null) && (
         <Text variant='label' color='textMuted' className='text-right font-normal'>
-          {t('actions.retryUnlikely')}
+          {t(`outbox:remedy.${remedy}`)}
+        </Text>
+      )}
+      {message.errorCode !== null && (
+        <Text selectable variant='caption' color='textMuted' className='pt-0.5 text-right'>
+          {t('outbox:errorCode', { code: String(message.errorCode) })}
         </Text>
       )}
       <View className='flex-row flex-wrap justify-end gap-1.5 py-1.5'>
