@@ -18,7 +18,7 @@ test('mentions and event lines @arabic', async ({ app, page, captureScreen }) =>
   await captureScreen('event-line')
 })
 
-test('team @arabic', async ({ app, captureScreen }) => {
+test('team @arabic', async ({ app, page, captureScreen }) => {
   await app.signIn()
   await app.openMoreItem(app.getText('team:title'))
   await app.locateText('Sam Ortiz').waitFor()
@@ -26,7 +26,7 @@ test('team @arabic', async ({ app, captureScreen }) => {
 
   await app.pressText('Nora Bennett')
   await captureScreen('assignee-chats')
-  await app.pressButton(app.getText('team:chats.assign', { count: 4 }))
+  await page.getByRole('button').last().click()
   await captureScreen('assign')
 })
 

@@ -22,7 +22,7 @@ function MemberDetails({ member, openCount }: { member: TeamMember; openCount: n
 
   return (
     <Text variant='footnote' color='textMuted'>
-      {[t(`common:roles.${member.role}`), openText, awayText].filter(Boolean).join(' · ')}
+      {[t(`common:roles.${member.role}`), openText, awayText].filter(Boolean).join(t('common:detailSeparator'))}
     </Text>
   )
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { Icon, type IconName } from '@/components/ui/icon'
@@ -16,6 +17,7 @@ const EVENT_ICONS: Record<ChatEvent['kind'], IconName> = {
 }
 
 export function EventLine({ message }: { message: Message }): ReactElement {
+  const { t } = useTranslation()
   const { formatTime } = useFormatter()
   const text = useEventText(message)
   const icon = message.event ? EVENT_ICONS[message.event.kind] : 'information-circle-outline'
@@ -24,7 +26,7 @@ export function EventLine({ message }: { message: Message }): ReactElement {
     <View className='mt-2.5 flex-row items-center justify-center gap-1 px-3'>
       <Icon name={icon} size={14} color='textMuted' />
       <Text variant='label' color='textMuted' className='shrink text-center font-normal'>
-        {text} · {formatTime(message.createdAt)}
+        {[text, formatTime(message.createdAt)].join(t('detailSeparator'))}
       </Text>
     </View>
   )

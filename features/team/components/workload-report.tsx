@@ -28,7 +28,9 @@ function MemberRow({ workload, maxOpenCount }: { workload: MemberWorkload; maxOp
     <WorkloadRow
       workload={workload}
       title={member?.name ?? t('unknownMember')}
-      annotation={[workload.userId === userId && t('common:you'), awayText].filter(Boolean).join(' · ')}
+      annotation={[workload.userId === userId && t('common:you'), awayText]
+        .filter(Boolean)
+        .join(t('common:detailSeparator'))}
       leading={<AvailabilityAvatar name={member?.name ?? ''} availability={member} size={AVATAR_SIZE_DP} />}
       bar={<WorkloadBar workload={workload} maxOpenCount={maxOpenCount} />}
     />

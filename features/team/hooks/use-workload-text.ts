@@ -24,7 +24,7 @@ export function useReplyTimeText(responseSeconds: number | null): string | null 
 
 /** Returns "4 waiting · longest 2h · replies in 14m", without the parts that have no value. */
 export function useWorkloadText({ waitingCount, oldestWaitingAt, responseSeconds }: AssigneeWorkload): string {
-  const { t } = useTranslation('team')
+  const { t } = useTranslation(['team', 'common'])
   const { formatNumber } = useFormatter()
   const waitText = useWaitText(oldestWaitingAt)
   const replyTimeText = useReplyTimeText(responseSeconds)
@@ -34,5 +34,5 @@ export function useWorkloadText({ waitingCount, oldestWaitingAt, responseSeconds
     waitText && t('row.longest', { duration: waitText }),
     replyTimeText && t('row.repliesIn', { duration: replyTimeText })
   ]
-  return parts.filter(Boolean).join(' · ')
+  return parts.filter(Boolean).join(t('common:detailSeparator'))
 }
