@@ -33,7 +33,7 @@ describe('bubbles', () => {
     await screen.findByLabelText('Customer reacted with ❤️')
     await addReaction('👍')
     await screen.findByLabelText('Customer reacted with 👍')
-    expect(screen.getAllByText(/❤️|👍/)).toHaveLength(1)
+    await waitFor(() => expect(screen.getAllByText(/❤️|👍/).length).toBe(1))
 
     await addReaction('')
     await waitFor(() => expect(screen.queryAllByText(/❤️|👍|can’t be shown/).length).toBe(0))
@@ -142,7 +142,7 @@ describe('header', () => {
   it('shows an Agent the assignee without a menu', async () => {
     await renderChatScreen({ role: 'agent' })
 
-    expect(screen.getByLabelText('Assignee: Unassigned')).toBeOnTheScreen()
+    expect(await screen.findByLabelText('Assignee: Unassigned')).toBeOnTheScreen()
     expect(screen.queryByRole('button', { name: 'Assignee: Unassigned' })).not.toBeOnTheScreen()
   })
 

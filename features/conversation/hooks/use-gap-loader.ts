@@ -7,9 +7,6 @@ import type { Timeline } from '@/features/outbox/hooks/use-timeline'
 import { type FillDirection, findNearbyGap, findUnreadGap } from '../utils/nearby-gaps'
 import type { ListViewport } from './use-list-viewport'
 
-/** Limits the pages that are loaded to reach the first unread message. */
-const MAX_UNREAD_COUNT = 500
-
 interface GapLoader {
   /** Whether the reader approached the latest gap from above. */
   isFillingDownwards: boolean
@@ -31,7 +28,7 @@ export function useGapLoader(
   const direction = isAtEnd ? 'olderPage' : (nearby?.direction ?? previousDirection)
   if (direction !== previousDirection) setPreviousDirection(direction)
 
-  const unreadGap = chat.unreadCount <= MAX_UNREAD_COUNT ? findUnreadGap(items, chat.unreadCount) : null
+  const unreadGap = findUnreadGap(items, chat.unreadCount)
   const params = nearby?.gap[direction] ?? unreadGap?.olderPage ?? null
   // A refresh often closes the gap.
   const { error: pageError, refetch } = useMessagePage(chat.id, isRefreshing ? null : params)

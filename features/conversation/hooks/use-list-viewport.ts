@@ -1,11 +1,13 @@
 import type { LegendListProps, LegendListRef } from '@legendapp/list/react-native'
 import { type RefObject, useEffect, useState } from 'react'
+import { useDebounce } from 'use-debounce'
 
 import type { TimelineItem } from '@/features/outbox/utils/timeline'
 
+const MIN_VIEW_TIME_MS = 200
 const VISIBLE_CONFIG = { id: 'visible', viewAreaCoveragePercentThreshold: 0 }
 /** Excludes a row that shows only its edge, passes in a fast scroll, or has an estimated position. */
-const VIEWED_CONFIG = { id: 'viewed', viewAreaCoveragePercentThreshold: 10, minimumViewTime: 200 }
+const VIEWED_CONFIG = { id: 'viewed', viewAreaCoveragePercentThreshold: 10, minimumViewTime: MIN_VIEW_TIME_MS }
 
 export interface ListViewport {
   /** False while the list is hidden to take its initial position. */
@@ -24,6 +26,8 @@ export function useListViewport(listRef: RefObject<LegendListRef | null>): ListV
   const [isAtEnd, setIsAtEnd] = useState(true)
   const [visibleItems, setVisibleItems] = useState<TimelineItem[]>([])
   const [viewedItems, setViewedItems] = useState<TimelineItem[]>([])
+  // `minimumViewTime` also elapses while the list is hidden, when its rows have only estimated positions.
+  const [hasBeenShown] = useDebounce(isReady, MIN_VIEW_TIME_MS)
 
   useEffect(() => {
     if (!isReady || listRef.current === null) return
@@ -36,7 +40,7 @@ export function useListViewport(listRef: RefObject<LegendListRef | null>): ListV
     isReady,
     isAtEnd,
     visibleItems,
-    viewedItems,
+    viewedItems: hasBeenShown ? viewedItems : [],
     listProps: {
       onReady: () => setIsReady(true),
       viewabilityConfigCallbackPairs: [
