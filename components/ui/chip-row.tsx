@@ -1,17 +1,19 @@
-import type { ReactElement, ReactNode } from 'react'
-import { ScrollView } from 'react-native'
+import type { ReactElement, ReactNode, Ref } from 'react'
+import { ScrollView, type ScrollViewProps } from 'react-native'
 
 import { mergeClassNames } from '@/lib/ui/class-names'
 
-interface ChipRowProps {
+interface ChipRowProps extends Pick<ScrollViewProps, 'onScroll' | 'onContentSizeChange'> {
+  ref?: Ref<ScrollView>
   children: ReactNode
   className?: string
   contentClassName?: string
 }
 
-export function ChipRow({ children, className, contentClassName }: ChipRowProps): ReactElement {
+export function ChipRow({ children, className, contentClassName, ...scrollProps }: ChipRowProps): ReactElement {
   return (
     <ScrollView
+      {...scrollProps}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps='always'

@@ -4,7 +4,9 @@ import { View } from 'react-native'
 
 import { Chip } from '@/components/ui/chip'
 import { ChipRow } from '@/components/ui/chip-row'
+import { useAccountClient } from '@/context/account-client-context'
 import { useDraft, useDrafts } from '@/features/outbox/hooks/use-draft'
+import { isAnswered } from '@/features/queue/utils/reply-state'
 
 import { type ChatAi, useChatAi } from './chat-ai-context'
 import { DraftChips } from './draft-chips'
@@ -20,10 +22,12 @@ interface AiBarProps {
 function EnabledAiBar({ chatAi, onSendText, onFocusInput }: AiBarProps & { chatAi: ChatAi }): ReactElement {
   const { t } = useTranslation('ai')
   const { chat, messages, isTranslating, toggleTranslation, openSummary } = chatAi
+  const { userId } = useAccountClient()
   const drafts = useDrafts()
   const draftText = useDraft(chat.id, 'reply').text
   const hasDraft = draftText.trim() !== ''
-  const canSuggest = !hasDraft && messages.some((message) => message.direction === 'in')
+  const hasCustomerMessage = messages.some((message) => message.direction === 'in')
+  const canSuggest = !hasDraft && hasCustomerMessage && !isAnswered(chat, messages, userId)
   const [suggestion, setSuggestion] = useState<string | null>(null)
   const [revision, setRevision] = useState<Revision | null>(null)
 
@@ -53,6 +57,7 @@ function EnabledAiBar({ chatAi, onSendText, onFocusInput }: AiBarProps & { chatA
   }
   return (
     <View role='toolbar' aria-label={t('tools')}>
+      {canSuggest && <SuggestionChips chat={chat} messages={messages} onSelect={setSuggestion} />}
       <ChipRow key={String(hasDraft)} contentClassName='px-3 py-1.5'>
         {hasDraft && <DraftChips chatAi={chatAi} text={draftText} onRevise={setRevision} />}
         <Chip label={t('summary.title')} icon='sparkles' tone='ai' size='medium' onPress={openSummary} />
@@ -64,7 +69,6 @@ function EnabledAiBar({ chatAi, onSendText, onFocusInput }: AiBarProps & { chatA
           isSelected={isTranslating}
           onPress={toggleTranslation}
         />
-        {canSuggest && <SuggestionChips chat={chat} messages={messages} onSelect={setSuggestion} />}
       </ChipRow>
     </View>
   )

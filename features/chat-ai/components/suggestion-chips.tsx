@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { Chip } from '@/components/ui/chip'
+import { Pressable } from '@/components/ui/pressable'
+import { Text } from '@/components/ui/text'
 import { AiProgress } from '@/features/ai/components/ai-progress'
 import { aiKeys } from '@/features/ai/queries/keys'
 import { useAiResult } from '@/features/ai/queries/use-ai-result'
@@ -10,12 +13,7 @@ import type { Message } from '@/features/messages/schemas/message.schema'
 import { createTranscript } from '@/features/messages/utils/transcript'
 
 const CONTEXT_MESSAGE_COUNT = 12
-const CHIP_APPEARANCE = {
-  tone: 'ai',
-  size: 'medium',
-  appearance: 'outlined',
-  className: 'max-w-72 border-ai-text/35'
-} as const
+const MAX_LINE_COUNT = 3
 
 interface SuggestionChipsProps {
   chat: Chat
@@ -23,25 +21,47 @@ interface SuggestionChipsProps {
   onSelect: (text: string) => void
 }
 
-export function SuggestionChips({ chat, messages, onSelect }: SuggestionChipsProps): ReactElement {
+/** The suggestions share one row's width and wrap their text, so that none is off screen. */
+export function SuggestionChips({ chat, messages, onSelect }: SuggestionChipsProps): ReactElement | null {
   const { t } = useTranslation('ai')
   const input = { transcript: createTranscript(messages.slice(-CONTEXT_MESSAGE_COUNT)), language: chat.language }
   const queryKey = aiKeys.chatResult(chat.id, 'suggest', input)
   const { data: suggestions, error, retry } = useAiResult(queryKey, (localAI, signal) => localAI.suggest(input, signal))
 
-  if (error) return <Chip {...CHIP_APPEARANCE} label={t('suggestions.retry')} icon='refresh' onPress={retry} />
-  if (!suggestions) return <AiProgress label={t('suggestions.progress')} />
+  if (error || !suggestions) {
+    return (
+      <View className='min-h-[52px] flex-row items-center px-3 pt-2'>
+        {error ? (
+          <Chip
+            tone='ai'
+            size='medium'
+            appearance='outlined'
+            label={t('suggestions.retry')}
+            icon='refresh'
+            onPress={retry}
+            className='shrink border-ai-text/35'
+          />
+        ) : (
+          <AiProgress label={t('suggestions.progress')} />
+        )}
+      </View>
+    )
+  }
+  if (suggestions.length === 0) return null
   return (
-    <>
+    <View className='flex-row gap-1.5 px-3 pt-2'>
       {suggestions.map((text) => (
-        <Chip
+        <Pressable
           key={text}
-          {...CHIP_APPEARANCE}
-          label={text}
-          accessibilityLabel={t('suggestions.label', { text })}
+          aria-label={t('suggestions.label', { text })}
           onPress={() => onSelect(text)}
-        />
+          className='min-h-11 flex-1 justify-center rounded-2xl border border-ai-text/35 px-2 py-0.5'
+        >
+          <Text variant='label' color='aiText' numberOfLines={MAX_LINE_COUNT} className='text-center'>
+            {text}
+          </Text>
+        </Pressable>
       ))}
-    </>
+    </View>
   )
 }

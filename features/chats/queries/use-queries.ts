@@ -54,3 +54,14 @@ export function useChat(chatId: string): ChatResult {
 export function useChatCounts(): ChatCounts | undefined {
   return useQuery(getChatCountsOptions(useAccountClient())).data
 }
+
+/** Returns the number of unread chats other than `chatId`. Like the counts, it ignores optimistic changes. */
+export function useOtherUnreadChatCount(chatId: string): number {
+  const unreadChatCount = useChatCounts()?.unread ?? 0
+  const { data: isUnread = false } = useQuery({
+    queryKey: chatKeys.all,
+    queryFn: skipToken,
+    select: (chats: Chat[]) => chats.some(({ id, unreadCount }) => id === chatId && unreadCount > 0)
+  })
+  return Math.max(0, unreadChatCount - Number(isUnread))
+}

@@ -16,6 +16,7 @@ import { useTimeline } from '@/features/outbox/hooks/use-timeline'
 
 import { useIsOnScreen } from '../hooks/use-is-on-screen'
 import { ChatHeader } from './header/chat-header'
+import { ChatInfoLine } from './header/chat-info-line'
 import { ChatStrip } from './header/chat-strip'
 import { MessageHistory } from './message-list/message-history'
 
@@ -36,6 +37,7 @@ export function Conversation({ chat }: { chat: Chat }): ReactElement {
         <Screen background='chatBackground' header={header}>
           <View className='flex-1 overflow-hidden'>
             <ChatStrip chat={chat} />
+            <ChatInfoLine chat={chat} />
             <MessageHistory
               chat={chat}
               timeline={timeline}

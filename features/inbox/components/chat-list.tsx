@@ -4,13 +4,15 @@ import { RecyclerList } from '@/components/common/recycler-list'
 import { GroupGap } from '@/components/ui/separator'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { FollowUpChat } from '@/features/chats/utils/follow-ups'
+import { ANSWER_NEXT_INSET_DP, AnswerNextButton } from '@/features/queue/components/answer-next-button'
+import { useQueuePaging } from '@/features/queue/hooks/use-queue-paging'
 import { useSync } from '@/features/sync/hooks/use-sync'
 import { useRefreshControl } from '@/hooks/use-refresh-control'
 
 import { useChatList } from '../hooks/use-chat-list'
 import { useChatsDueToday } from '../hooks/use-due-today'
 import { useListScroll } from '../hooks/use-list-scroll'
-import { useInbox } from '../store/inbox-store'
+import { useInbox, useIsSelecting } from '../store/inbox-store'
 import { ChatListFooter, EmptyChatList } from './chat-list-states'
 import { ChatRow } from './chat-row'
 import { COLLAPSED_DUE_COUNT, DueTodayHeading } from './due-today-heading'
@@ -47,6 +49,8 @@ export function ChatList(): ReactElement {
   const listParams = useInbox((state) => state.listParams)
   const { chats, paging } = useChatList(listParams)
   const { chats: chatsDueToday, paging: followUpPaging } = useChatsDueToday()
+  const queuePaging = useQueuePaging(paging.isPending)
+  const isSelecting = useIsSelecting()
   const [isDueExpanded, setIsDueExpanded] = useState(false)
   const refreshControl = useRefreshControl(useSync().synchronize)
 
@@ -65,6 +69,7 @@ export function ChatList(): ReactElement {
     <>
       {chats.length > 0 && <IncompleteListNotice listName='chats' paging={paging} />}
       {hasDueSection && !paging.isIncomplete && <IncompleteListNotice listName='dueToday' paging={followUpPaging} />}
+      {!paging.isIncomplete && <IncompleteListNotice listName='queue' paging={queuePaging} />}
       <RecyclerList<ListItem>
         testID='chat-list'
         data={items}
@@ -72,7 +77,7 @@ export function ChatList(): ReactElement {
         keyExtractor={(item) => getItemKey(listName, item)}
         getItemType={getItemType}
         {...scrollProps}
-        contentContainerStyle={{ flexGrow: 1 }}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: ANSWER_NEXT_INSET_DP }}
         onEndReached={paging.hasMore ? paging.loadMore : undefined}
         onEndReachedThreshold={2}
         refreshControl={refreshControl}
@@ -88,6 +93,7 @@ export function ChatList(): ReactElement {
         ListEmptyComponent={<EmptyChatList paging={paging} />}
         ListFooterComponent={chats.length > 0 ? <ChatListFooter paging={paging} /> : null}
       />
+      {!isSelecting && <AnswerNextButton />}
     </>
   )
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { ListTime } from '@/components/common/list-time'
 import { CountBadge } from '@/components/ui/count-badge'
 import { IconCircle } from '@/components/ui/icon-circle'
 import { Text } from '@/components/ui/text'
@@ -13,6 +12,7 @@ import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { ChatPreview } from './chat-preview'
 import { ChatTags } from './chat-tags'
+import { RowTime } from './row-time'
 
 /** What a chat row shows, without its gestures. */
 export function ChatSummary({ chat, isSelected = false }: { chat: Chat; isSelected?: boolean }): ReactElement {
@@ -36,7 +36,7 @@ export function ChatSummary({ chat, isSelected = false }: { chat: Chat; isSelect
           >
             {getContactName(chat.contact)}
           </Text>
-          <ListTime timestamp={chat.lastMessageAt} color={isUnread ? 'actionText' : 'textMuted'} />
+          <RowTime chat={chat} />
         </View>
         <View className='flex-row items-center gap-2'>
           <ChatPreview chat={chat} />

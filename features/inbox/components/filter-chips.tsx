@@ -2,12 +2,14 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Chip } from '@/components/ui/chip'
-import { ChipRow } from '@/components/ui/chip-row'
 import { useChatCounts } from '@/features/chats/queries/use-queries'
 import type { ChatFilter } from '@/features/chats/schemas/chat.schema'
 
 import { useInbox } from '../store/inbox-store'
+import { FilterRow } from './filter-row'
 import { TopicFilterSheet } from './topic-filter-sheet'
+
+const CHIP_NAMES = ['all', 'unread', 'mine', 'follow_ups', 'open', 'topic', 'needs_reply', 'unassigned'] as const
 
 function FilterChip({ filter }: { filter: ChatFilter }): ReactElement {
   const { t } = useTranslation('inbox')
@@ -44,16 +46,13 @@ function TopicChip(): ReactElement {
 }
 
 export function FilterChips(): ReactElement {
+  const selectedName = useInbox(({ listParams }) => (listParams.topic ? 'topic' : listParams.filter))
+
   return (
-    <ChipRow>
-      <FilterChip filter='all' />
-      <FilterChip filter='unread' />
-      <FilterChip filter='mine' />
-      <FilterChip filter='follow_ups' />
-      <FilterChip filter='open' />
-      <TopicChip />
-      <FilterChip filter='needs_reply' />
-      <FilterChip filter='unassigned' />
-    </ChipRow>
+    <FilterRow initialIndex={CHIP_NAMES.indexOf(selectedName)}>
+      {CHIP_NAMES.map((name) =>
+        name === 'topic' ? <TopicChip key={name} /> : <FilterChip key={name} filter={name} />
+      )}
+    </FilterRow>
   )
 }

@@ -11,7 +11,7 @@ import { useIsSiteUnreachable } from '@/hooks/use-is-site-unreachable'
 import { isApiError } from '@/lib/network/api-error'
 
 interface IncompleteListNoticeProps {
-  listName: 'dueToday' | 'chats'
+  listName: 'dueToday' | 'chats' | 'queue'
   paging: ChatPaging
 }
 

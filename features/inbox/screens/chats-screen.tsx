@@ -9,9 +9,20 @@ import { FilterChips } from '../components/filter-chips'
 import { InboxHeader } from '../components/inbox-header'
 import { TriageReport } from '../components/triage-report'
 import { createInboxStore, InboxStoreContext } from '../store/inbox-store'
+import { useStoredFilter, type StoredFilter } from '../store/stored-filter'
+
+function createPersistedStore(storedFilter: StoredFilter): ReturnType<typeof createInboxStore> {
+  const store = createInboxStore()
+  store.setState({ listParams: storedFilter.getListParams() })
+  store.subscribe(({ listParams }, previous) => {
+    if (listParams !== previous.listParams) storedFilter.storeListParams(listParams)
+  })
+  return store
+}
 
 export function ChatsScreen(): ReactElement {
-  const [inboxStore] = useState(createInboxStore)
+  const storedFilter = useStoredFilter()
+  const [inboxStore] = useState(() => createPersistedStore(storedFilter))
 
   return (
     <InboxStoreContext value={inboxStore}>

@@ -14,6 +14,8 @@ import { Text } from '@/components/ui/text'
 import { MENU_DURATION_MS, SCRIM_DURATION_MS } from '@/constants/motion'
 import { playHaptic } from '@/lib/ui/haptics'
 
+import { useCardTopDp } from '../hooks/use-card-offset'
+
 const CARD_DURATION_MS = 6000
 const SWIPE_DISTANCE_DP = 12
 
@@ -27,6 +29,7 @@ interface NotificationCardProps {
 export function NotificationCard({ notification, onPress, onClose }: NotificationCardProps): ReactElement {
   const { t } = useTranslation('notifications')
   const insets = useSafeAreaInsets()
+  const topDp = useCardTopDp() ?? insets.top
   const { kind, sourceId, accountLabel, title, body } = notification
   const label = t('card.label', { accountLabel, title, body })
   // A pan, because a swipe that is too slow for a fling would end as a press and open the chat.
@@ -46,7 +49,7 @@ export function NotificationCard({ notification, onPress, onClose }: Notificatio
     <Animated.View
       entering={FadeInUp.duration(SCRIM_DURATION_MS)}
       exiting={FadeOut.duration(MENU_DURATION_MS)}
-      style={{ position: 'absolute', top: insets.top, start: 0, end: 0 }}
+      style={{ position: 'absolute', top: topDp, start: 0, end: 0 }}
     >
       <GestureDetector gesture={swipeUp}>
         <View className='mx-2 mt-1 flex-row items-center rounded-2xl border border-control-border/40 bg-surface-elevated shadow-lg'>

@@ -109,7 +109,9 @@ export function createChatNotifications(dependencies: ChatNotificationDependenci
       if (chatIdsOnScreen.has(notification.chatId) || client.signal.aborted) return
       trackNotification(notification)
       scheduleSync()
-      await presenter.present(notification)
+      // Inside a chat, the count on Back announces the account's other messages.
+      const isCountedOnBack = notification.kind === 'message' && chatIdsOnScreen.size > 0
+      await presenter.present({ ...notification, isSilent: notification.isSilent || isCountedOnBack })
     },
     async filterUnread(pushes) {
       const chatIds = new Set(pushes.flatMap(({ chatId }) => chatId ?? []).filter((id) => !chatIdsOnScreen.has(id)))

@@ -22,6 +22,8 @@ interface MessageListProps {
   viewport: ListViewport
   items: TimelineItem[]
   renderItem: (props: LegendListRenderItemProps<TimelineItem>) => ReactElement
+  /** Follows the last row. */
+  footer: ReactElement
   /** The row at which the list opens; undefined for its end. */
   initialTarget: ScrollTarget | undefined
   /** A row that the list scrolls to, and keeps there while rows are added around it. */
@@ -37,6 +39,7 @@ export function MessageList({
   viewport,
   items,
   renderItem,
+  footer,
   initialTarget,
   target,
   shouldFollowEnd,
@@ -71,6 +74,7 @@ export function MessageList({
       testID='message-list'
       data={items}
       renderItem={renderItem}
+      ListFooterComponent={footer}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       alignItemsAtEnd

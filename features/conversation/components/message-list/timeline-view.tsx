@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { Timeline } from '@/features/outbox/hooks/use-timeline'
 import type { TimelineItem } from '@/features/outbox/utils/timeline'
+import { QueueActions } from '@/features/queue/components/queue-actions'
 
 import { useGapLoader } from '../../hooks/use-gap-loader'
 import { useListViewport } from '../../hooks/use-list-viewport'
@@ -95,6 +96,7 @@ export function TimelineView({ chat, timeline, jump, rowProps, selectedMessageKe
         viewport={viewport}
         items={items}
         renderItem={renderItem}
+        footer={<QueueActions chat={chat} timeline={timeline} />}
         initialTarget={jumpTarget ?? createTarget(dividerKey, UNREAD_VIEW_POSITION)}
         target={jumpTarget ?? createTarget(skippedMessageKey, UNREAD_VIEW_POSITION)}
         shouldFollowEnd={!isFillingDownwards}
