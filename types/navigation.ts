@@ -30,6 +30,7 @@ export type RootStackParamList = {
   ChatContent: { chatId: string }
   Forward: { chatId: string; messageId: string }
   TemplatePicker: TemplateTarget
+  TemplateRecipient: { templateId: string }
   TemplateForm: TemplateTarget & { templateId: string }
   ContactDetail: { contactId: string }
   ContactForm: { contactId?: string; sharedCard?: SharedCardParams }
