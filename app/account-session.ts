@@ -115,11 +115,16 @@ export function createAccountSession(
 
   messageStore.onMessageEdited((edit) => discardDerivedData(client, files, edit))
   chatCache.onChatRemoved((removedChat) => {
-    messageStore.deleteChat(removedChat.chatId)
+    deleteMessagesAndDownloads(removedChat.chatId).catch(reportBackgroundError)
     aiStore.deleteChatResults(removedChat.chatId)
     removeChatFiles(client.queryClient, removedChat.chatId)
     outbox.recoverUnsentText(removedChat).catch(reportError)
   })
+
+  async function deleteMessagesAndDownloads(chatId: string): Promise<void> {
+    const messages = await messageStore.deleteChat(chatId)
+    await Promise.all(messages.flatMap(({ mediaId }) => mediaId ?? []).map(files.deleteDownload))
+  }
 
   function getAccount(): Account {
     return accountStore.getAccount(account.id) ?? account
@@ -133,7 +138,7 @@ export function createAccountSession(
     const { role } = await client.queryClient.query({ ...getCurrentUserOptions(client), staleTime: 0, retry: false })
     if (role === getAccount().role) return
     // The old role's rows go first: once the new role is stored, a restart would not know to delete them.
-    await client.storage.clearCache()
+    await Promise.all([client.storage.clearCache(), files.clearDownloads().catch(reportBackgroundError)])
     await accountStore.applySiteChange(account.id, { role }).catch(reportBackgroundError)
     await resetCache()
   }

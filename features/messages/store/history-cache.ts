@@ -5,8 +5,8 @@ import type { AccountClient } from '@/lib/network/account-client'
 import { ApiError } from '@/lib/network/api-error'
 
 import { messageKeys } from '../queries/keys'
-import type { MessageEdit } from '../schemas/message.schema'
-import { findMessage, invalidateHistory, type ChatHistory } from '../utils/chat-history'
+import type { Message, MessageEdit } from '../schemas/message.schema'
+import { findMessage, invalidateHistory, listMessages, type ChatHistory } from '../utils/chat-history'
 import { createMessageRecords, trimHistory } from './message-records'
 
 /** How long a closed chat's history stays in memory. After that it is read from storage again. */
@@ -23,7 +23,8 @@ export interface HistoryCache {
   restore(): Promise<void>
   /** Deletes every stored history. Open chats keep theirs in memory, marked stale. */
   clear(): void
-  deleteChat(chatId: string): void
+  /** Resolves with the deleted messages. */
+  deleteChat(chatId: string): Promise<Message[]>
   /** Deletes the histories whose chats are not in the chat cache. */
   deleteUncachedChats(): void
   getHistoryOptions(chatId: string): UseQueryOptions<ChatHistory>
@@ -88,14 +89,13 @@ export function createHistoryCache(client: AccountClient, hasChat: (chatId: stri
     }
   }
 
-  function deleteChat(chatId: string): void {
+  function removeHistory(chatId: string): void {
     concurrentUpdatesByChatId.delete(chatId)
     queryClient.removeQueries({ queryKey: messageKeys.history(chatId) })
     records.removeHistory(chatId)
   }
 
   return {
-    deleteChat,
     getHistoryOptions,
     readHistory,
     onMessageEdited: editEmitter.subscribe,
@@ -130,8 +130,15 @@ export function createHistoryCache(client: AccountClient, hasChat: (chatId: stri
       )
       void queryClient.resetQueries({ queryKey: messageKeys.requests })
     },
+    async deleteChat(chatId) {
+      try {
+        return listMessages(getLoadedHistory(chatId) ?? (await records.readHistory(chatId)))
+      } finally {
+        removeHistory(chatId)
+      }
+    },
     deleteUncachedChats() {
-      for (const chatId of records.getChatIds()) if (!hasChat(chatId)) deleteChat(chatId)
+      for (const chatId of records.getChatIds()) if (!hasChat(chatId)) removeHistory(chatId)
     }
   }
 }
