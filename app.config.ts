@@ -18,7 +18,6 @@ const config: ExpoConfig = {
   scheme: 'shopbell',
   version,
   platforms: ['ios', 'android'],
-  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   primaryColor: PALETTES.light.actionFill,
@@ -27,7 +26,13 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: String(BUILD_NUMBER),
-    infoPlist: { ...permissionTexts.ios, CFBundleAllowMixedLocalizations: true },
+    supportsTablet: true,
+    infoPlist: {
+      ...permissionTexts.ios,
+      CFBundleAllowMixedLocalizations: true,
+      // Applies to iPhones. The `orientation` setting would also lock Android tablets; see `useStackOptions`.
+      UISupportedInterfaceOrientations: ['UIInterfaceOrientationPortrait']
+    },
     config: { usesNonExemptEncryption: false }
   },
   android: {

@@ -3,6 +3,19 @@ export const MIN_TOUCH_TARGET_DP = 44
 /** Without the bottom safe area. */
 export const TAB_BAR_HEIGHT_DP = 56
 
+/** From this window width, the tabs are a pane beside the open screen. */
+export const MIN_SPLIT_WIDTH_DP = 720
+export const MAX_CONTENT_WIDTH_DP = 640
+
+const MIN_LIST_PANE_WIDTH_DP = 360
+const MAX_LIST_PANE_WIDTH_DP = 390
+const LIST_PANE_WINDOW_FRACTION = 1 / 3
+
+export function getListPaneWidthDp(windowWidthDp: number): number {
+  const widthDp = Math.round(windowWidthDp * LIST_PANE_WINDOW_FRACTION)
+  return Math.min(MAX_LIST_PANE_WIDTH_DP, Math.max(MIN_LIST_PANE_WIDTH_DP, widthDp))
+}
+
 /** Returns the `hitSlop` that extends a control of `sizeDp` to the minimum touch target. */
 export function getHitSlop(sizeDp: number): number {
   return Math.max(0, (MIN_TOUCH_TARGET_DP - sizeDp) / 2)

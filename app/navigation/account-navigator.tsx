@@ -34,6 +34,7 @@ import { hasPermission } from '@/lib/permissions'
 import { useOfflinePrefetch } from '../use-offline-prefetch'
 import { PAIRING_SCREENS, Stack } from './stack'
 import { TabNavigator } from './tab-navigator'
+import { useStackOptions } from './use-stack-options'
 
 /** For screens with horizontal drags of their own, which the full-width back swipe of iOS would take. */
 const EDGE_BACK_SWIPE = { fullScreenGestureEnabled: false }
@@ -44,11 +45,12 @@ export function AccountNavigator(): ReactElement {
   const hasChatSearch = useCapability('chat_search')
   const canEditNotes = useCapability('contact_details') && hasPermission(role, 'editContacts')
   const canViewTeam = useCapability('workload') && hasPermission(role, 'assignChats')
+  const screenOptions = useStackOptions()
   useOfflinePrefetch()
   useCloseNotices()
 
   return (
-    <Stack.Navigator initialRouteName={pausedAt ? 'Paused' : 'Tabs'} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator initialRouteName={pausedAt ? 'Paused' : 'Tabs'} screenOptions={screenOptions}>
       <Stack.Screen name='Tabs' component={TabNavigator} />
       <Stack.Screen name='Chat' component={ChatScreen} options={EDGE_BACK_SWIPE} />
       <Stack.Screen name='Forward' component={ForwardScreen} />

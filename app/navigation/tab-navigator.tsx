@@ -20,6 +20,8 @@ import { MoreScreen } from '@/features/settings/screens/more-screen'
 import { useFormatter } from '@/hooks/use-formatter'
 import type { TabParamList } from '@/types/navigation'
 
+import { ListPaneFocus } from './split-stack/list-pane'
+
 const Tab = createBottomTabNavigator<TabParamList>()
 
 /** The default button would accept the second tap of a double tap that closed a sheet above it. */
@@ -78,26 +80,32 @@ export function TabNavigator(): ReactElement {
   }
 
   return (
-    <Tab.Navigator screenOptions={screenOptions}>
-      <Tab.Screen
-        name='Chats'
-        component={ChatsScreen}
-        options={{
-          ...getTabOptions(t('tabs.chats'), 'chatbubbles', 'chatbubbles-outline'),
-          ...(unreadCount > 0 && unreadOptions)
-        }}
-      />
-      <Tab.Screen
-        name='Search'
-        component={SearchScreen}
-        options={getTabOptions(t('tabs.search'), 'search', 'search-outline')}
-      />
-      <Tab.Screen
-        name='Contacts'
-        component={ContactsScreen}
-        options={getTabOptions(t('tabs.contacts'), 'people', 'people-outline')}
-      />
-      <Tab.Screen name='More' component={MoreScreen} options={getTabOptions(t('tabs.more'), 'grid', 'grid-outline')} />
-    </Tab.Navigator>
+    <ListPaneFocus>
+      <Tab.Navigator screenOptions={screenOptions}>
+        <Tab.Screen
+          name='Chats'
+          component={ChatsScreen}
+          options={{
+            ...getTabOptions(t('tabs.chats'), 'chatbubbles', 'chatbubbles-outline'),
+            ...(unreadCount > 0 && unreadOptions)
+          }}
+        />
+        <Tab.Screen
+          name='Search'
+          component={SearchScreen}
+          options={getTabOptions(t('tabs.search'), 'search', 'search-outline')}
+        />
+        <Tab.Screen
+          name='Contacts'
+          component={ContactsScreen}
+          options={getTabOptions(t('tabs.contacts'), 'people', 'people-outline')}
+        />
+        <Tab.Screen
+          name='More'
+          component={MoreScreen}
+          options={getTabOptions(t('tabs.more'), 'grid', 'grid-outline')}
+        />
+      </Tab.Navigator>
+    </ListPaneFocus>
   )
 }

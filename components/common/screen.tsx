@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 
+import { useContentMarginDp } from '@/context/pane-context'
 import { useThemeColors } from '@/context/theme-context'
 
 import { ErrorBoundary } from './error-boundary'
@@ -11,17 +12,29 @@ interface ScreenProps {
   background?: 'surface' | 'surfaceGrouped' | 'chatBackground'
   /** False for a screen that shows the state of the connection itself. */
   hasBanner?: boolean
+  /** By default, content is centred in a pane that is wider than `MAX_CONTENT_WIDTH_DP`. */
+  isFullWidth?: boolean
   children: ReactNode
 }
 
 /** The header, the offline banner and the content. Content that reaches the bottom edge adds the safe area itself. */
-export function Screen({ header, background = 'surface', hasBanner = true, children }: ScreenProps): ReactElement {
+export function Screen({
+  header,
+  background = 'surface',
+  hasBanner = true,
+  isFullWidth = false,
+  children
+}: ScreenProps): ReactElement {
   const colors = useThemeColors()
+  const contentMarginDp = useContentMarginDp()
+  const marginDp = isFullWidth ? 0 : contentMarginDp
 
   return (
-    <View className='flex-1' style={{ backgroundColor: colors[background] }}>
-      {header}
-      {hasBanner && <OfflineBanner />}
+    <View className='flex-1' style={{ backgroundColor: colors[background], paddingHorizontal: marginDp }}>
+      <View style={{ marginHorizontal: -marginDp }}>
+        {header}
+        {hasBanner && <OfflineBanner />}
+      </View>
       <ErrorBoundary>{children}</ErrorBoundary>
     </View>
   )

@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { MAX_CONTENT_WIDTH_DP } from '@/constants/layout'
 import { SHEET_SPRING } from '@/constants/motion'
 import { useThemeColors } from '@/context/theme-context'
 
@@ -58,8 +59,10 @@ export function Sheet({
 }: SheetProps): ReactElement | null {
   const insets = useSafeAreaInsets()
   const colors = useThemeColors()
+  const { width: windowWidthDp } = useWindowDimensions()
   if (!isOpen) return null
 
+  const marginHorizontal = Math.max(0, windowWidthDp - MAX_CONTENT_WIDTH_DP) / 2
   const paddingBottom = Math.max(insets.bottom, MIN_BOTTOM_PADDING_DP)
 
   return (
@@ -80,6 +83,7 @@ export function Sheet({
               enableOverDrag={false}
               enablePanDownToClose
               snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+              style={{ marginHorizontal }}
               topInset={insets.top + TOP_MARGIN_DP}
               onClose={onClose}
             >

@@ -1,5 +1,7 @@
 import { configure } from '@testing-library/react-native'
-import { ScrollView, View } from 'react-native'
+import { Dimensions, ScrollView, View } from 'react-native'
+
+import { MIN_SPLIT_WIDTH_DP } from '@/constants/layout'
 
 const VIEWPORT_WIDTH_DP = 390
 const VIEWPORT_HEIGHT_DP = 900
@@ -7,6 +9,9 @@ const ROW_HEIGHT_DP = 30
 
 // `findBy` queries wait for real HTTP responses, which are slow on a loaded machine.
 configure({ asyncUtilTimeout: 15_000 })
+
+// The preset's window is 750 dp wide, which would select the two-pane layout.
+Dimensions.set({ window: { ...Dimensions.get('window'), width: MIN_SPLIT_WIDTH_DP - 1 } })
 
 // Jest has no layout engine, so every list measures a viewport that holds 30 rows.
 View.prototype.measure = (callback) => callback(0, 0, VIEWPORT_WIDTH_DP, ROW_HEIGHT_DP, 0, 0)

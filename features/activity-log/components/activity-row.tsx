@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -10,6 +9,7 @@ import { Separator } from '@/components/ui/separator'
 import { Text, TextSpan } from '@/components/ui/text'
 import { useFormatter } from '@/hooks/use-formatter'
 import { useIsRtl } from '@/hooks/use-is-rtl'
+import { useOpenChat } from '@/hooks/use-open-chat'
 
 import type { ActivityEvent } from '../schemas/activity-event.schema'
 import { describeActivity } from '../utils/activity-text'
@@ -20,7 +20,7 @@ const RIGHT_TO_LEFT_MARK = '\u200f'
 
 export function ActivityRow({ event }: { event: ActivityEvent }): ReactElement {
   const { t } = useTranslation('activity-log')
-  const navigation = useNavigation()
+  const openChat = useOpenChat()
   const { formatTime } = useFormatter()
   const isRtl = useIsRtl()
   const { actorName, chatId, at } = event
@@ -47,7 +47,7 @@ export function ActivityRow({ event }: { event: ActivityEvent }): ReactElement {
           {content}
         </View>
       ) : (
-        <Pressable feedback='highlight' className={ROW_CLASSES} onPress={() => navigation.navigate('Chat', { chatId })}>
+        <Pressable feedback='highlight' className={ROW_CLASSES} onPress={() => openChat({ chatId })}>
           {content}
           <Icon name='chevron-forward' size={18} color='controlBorder' />
         </Pressable>

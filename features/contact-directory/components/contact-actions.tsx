@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -10,13 +9,14 @@ import { FollowUpSheet } from '@/features/chats/components/follow-up-sheet'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import { useCapability } from '@/hooks/use-capability'
+import { useOpenChat } from '@/hooks/use-open-chat'
 
 import { MessageButton } from './message-button'
 
 /** Message, Call, Search and Follow up, each only where it can work. */
 export function ContactActions({ contact, chat }: { contact: Contact; chat: Chat | undefined }): ReactElement {
   const { t } = useTranslation(['contact-directory', 'contacts', 'common'])
-  const navigation = useNavigation()
+  const openChat = useOpenChat()
   const canStartChats = usePermission('startChats')
   const hasChatSearch = useCapability('chat_search')
   const [isFollowUpOpen, setIsFollowUpOpen] = useState(false)
@@ -30,7 +30,7 @@ export function ContactActions({ contact, chat }: { contact: Contact; chat: Chat
         <RoundAction
           icon='search-outline'
           label={t('common:tabs.search')}
-          onPress={() => navigation.navigate('Chat', { chatId: chat.id, isSearching: true }, { pop: true })}
+          onPress={() => openChat({ chatId: chat.id, isSearching: true })}
         />
       )}
       {chat && (

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native'
 
 import { Tag } from '@/components/ui/tag'
 import { Text } from '@/components/ui/text'
+import { useContentWidthDp } from '@/context/pane-context'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { ContactAvatar } from '@/features/contacts/components/contact-avatar'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
@@ -22,9 +23,10 @@ export function ContactSummary({ contact, chat }: { contact: Contact; chat: Chat
   const { t } = useTranslation(['contact-directory', 'contacts'])
   const { formatMonth } = useFormatter()
   const hasDetails = useCapability('contact_details')
-  const { width, fontScale } = useWindowDimensions()
+  const { fontScale } = useWindowDimensions()
+  const widthDp = useContentWidthDp()
   const name = getContactName(contact)
-  const isLongName = name.length * DISPLAY_CHARACTER_WIDTH_DP * fontScale > width - GUTTERS_DP
+  const isLongName = name.length * DISPLAY_CHARACTER_WIDTH_DP * fontScale > widthDp - GUTTERS_DP
 
   return (
     <View className='items-center gap-2 bg-surface px-4 pb-2 pt-4'>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
@@ -15,6 +14,7 @@ import { useChat } from '@/features/chats/queries/use-queries'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { useMessagePreview } from '@/features/messages/hooks/use-message-preview'
 import { useErrorMessage } from '@/hooks/use-error-message'
+import { useOpenChat } from '@/hooks/use-open-chat'
 
 function ChatStatusRow({ message, onRetry }: { message: string; onRetry?: () => void }): ReactElement {
   const { t } = useTranslation(['contact-directory', 'common'])
@@ -48,7 +48,7 @@ function ReplyWindowRow({ chat }: { chat: Chat }): ReactElement {
 
 function ChatRows({ chat }: { chat: Chat }): ReactElement {
   const { t } = useTranslation('contact-directory')
-  const navigation = useNavigation()
+  const openChat = useOpenChat()
   const preview = useMessagePreview(chat.lastMessage)
 
   return (
@@ -64,7 +64,7 @@ function ChatRows({ chat }: { chat: Chat }): ReactElement {
         }
         trailing={<ListTime timestamp={chat.lastMessageAt} />}
         hasChevron
-        onPress={() => navigation.navigate('Chat', { chatId: chat.id }, { pop: true })}
+        onPress={() => openChat({ chatId: chat.id })}
       />
     </ListGroup>
   )

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native'
+import { StackActions, useNavigation } from '@react-navigation/native'
 
 import { useAccountClient } from '@/context/account-client-context'
 import { useStartChat } from '@/features/chats/queries/use-mutations'
@@ -7,6 +7,7 @@ import { useChatCache } from '@/features/chats/store/chat-cache'
 import { getRemainingWindowMs } from '@/features/chats/utils/reply-window'
 import { contactKeys } from '@/features/contacts/queries/keys'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
+import { useOpenChat } from '@/hooks/use-open-chat'
 import { reportError } from '@/lib/error-reporter'
 import { isApiError } from '@/lib/network/api-error'
 
@@ -24,18 +25,18 @@ interface MessageContactAction {
 
 export function useMessageContact(): MessageContactAction {
   const navigation = useNavigation()
+  const openChat = useOpenChat()
   const client = useAccountClient()
   const chatCache = useChatCache()
   const openContact = useOpenContact()
   const { mutate: startChat, isPending, variables } = useStartChat()
 
-  function openChat({ id: chatId, lastInboundAt, contact }: Chat): void {
+  function showChat({ id: chatId, lastInboundAt, contact }: Chat): void {
     // The user may have moved to another screen during the request.
     if (!navigation.isFocused()) return
-    // `pop` returns to the chat if the contact was opened from it.
-    navigation.navigate('Chat', { chatId }, { pop: true })
+    openChat({ chatId })
     if (!contact.isBlocked && getRemainingWindowMs(lastInboundAt, client.getSiteTimeMs()) === 0) {
-      navigation.navigate('TemplatePicker', { chatId })
+      navigation.dispatch(StackActions.push('TemplatePicker', { chatId }))
     }
   }
 
@@ -51,10 +52,10 @@ export function useMessageContact(): MessageContactAction {
 
   function messageContact(contact: Contact): void {
     const cachedChat = chatCache.getChats().find(({ contactId }) => contactId === contact.id)
-    if (cachedChat) openChat(cachedChat)
+    if (cachedChat) showChat(cachedChat)
     else if (contact.lastChatId === null) openTemplatePicker(contact)
     else
-      startChat({ contactId: contact.id }, { onSuccess: openChat, onError: (error) => handleFailure(error, contact) })
+      startChat({ contactId: contact.id }, { onSuccess: showChat, onError: (error) => handleFailure(error, contact) })
   }
 
   return { messageContact, pendingContactId: isPending ? variables.contactId : null }

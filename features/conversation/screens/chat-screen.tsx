@@ -17,7 +17,7 @@ export function ChatScreen({ route }: RootScreenProps<'Chat'>): ReactElement {
 
   if (chat) return <Conversation key={chatId} chat={chat} />
   return (
-    <Screen background='chatBackground' header={<Header hasBackButton title={t('title')} />}>
+    <Screen isFullWidth background='chatBackground' header={<Header hasBackButton title={t('title')} />}>
       <ChatPlaceholder {...chatStatus} skeleton={<HistorySkeleton />} />
     </Screen>
   )

@@ -15,7 +15,7 @@ import { ChatSummary } from './chat-summary'
 export function ChatRow({ chat }: { chat: Chat }): ReactElement {
   const { t } = useTranslation('inbox')
   const triageChats = useTriage()
-  const { isSelecting, isSelected, pressableProps } = useRowPress(chat)
+  const { isSelecting, isSelected, isHighlighted, pressableProps } = useRowPress(chat)
   const setChatSheet = useInbox((state) => state.setChatSheet)
 
   const statusAction = getStatusAction(chat)
@@ -43,7 +43,7 @@ export function ChatRow({ chat }: { chat: Chat }): ReactElement {
         testID='chat-row'
         feedback='highlight'
         {...pressableProps}
-        className={isSelected ? 'bg-action-container' : 'bg-surface'}
+        className={isHighlighted ? 'bg-action-container' : 'bg-surface'}
       >
         <ChatSummary chat={chat} isSelected={isSelected} />
         <Separator className='ms-20' />

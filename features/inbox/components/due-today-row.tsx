@@ -23,7 +23,7 @@ const NO_BREAK_SPACE = '\u00a0'
 /** The row responds like a chat row, except that its time opens the follow-up. */
 export function DueTodayRow({ chat }: { chat: FollowUpChat }): ReactElement {
   const { t } = useTranslation('inbox')
-  const { isSelecting, isSelected, pressableProps } = useRowPress(chat)
+  const { isSelecting, isSelected, isHighlighted, pressableProps } = useRowPress(chat)
   const preview = useMessagePreview(chat.lastMessage)
   const { time, isOverdue } = useFollowUpTime(chat.followUpAt)
   const setChatSheet = useInbox((state) => state.setChatSheet)
@@ -36,7 +36,7 @@ export function DueTodayRow({ chat }: { chat: FollowUpChat }): ReactElement {
       className={mergeClassNames(
         'flex-row',
         isOverdue ? 'bg-danger-container' : 'bg-surface',
-        isSelected && 'bg-action-container'
+        isHighlighted && 'bg-action-container'
       )}
     >
       <Pressable {...pressableProps} className='min-h-14 min-w-48 flex-1 flex-row items-center gap-5 py-1.5 ps-6'>

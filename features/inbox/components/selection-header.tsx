@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -11,6 +10,7 @@ import { TopicSheet } from '@/features/chats/components/topic-sheet'
 import { useCachedChats } from '@/features/chats/queries/use-queries'
 import { isActionApplied, type TriageAction } from '@/features/chats/utils/triage'
 import { useAndroidBack } from '@/hooks/use-android-back'
+import { useIsScreenVisible } from '@/hooks/use-is-screen-visible'
 
 import { useTriage } from '../hooks/use-triage'
 import { useInbox } from '../store/inbox-store'
@@ -25,7 +25,7 @@ export function SelectionHeader(): ReactElement {
   const clearSelection = useInbox((state) => state.clearSelection)
   const selectedChats = useCachedChats().filter(({ id }) => selectedChatIds.includes(id))
   const [sheetName, setSheetName] = useState<'menu' | 'assign' | 'topic' | null>(null)
-  useAndroidBack(clearSelection, useIsFocused())
+  useAndroidBack(clearSelection, useIsScreenVisible())
 
   function closeSheet(): void {
     setSheetName(null)

@@ -1,4 +1,4 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native'
+import { useFocusEffect } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -9,6 +9,8 @@ import { Pressable } from '@/components/ui/pressable'
 import { Text } from '@/components/ui/text'
 import { useToastOffset } from '@/components/ui/toast'
 import { TAB_BAR_HEIGHT_DP } from '@/constants/layout'
+import { useAdjacentChatId } from '@/context/pane-context'
+import { useOpenChat } from '@/hooks/use-open-chat'
 
 import { useQueuePrefetch } from '../hooks/use-queue-prefetch'
 import { useQueuedChats } from '../hooks/use-queued-chats'
@@ -23,8 +25,9 @@ export const ANSWER_NEXT_INSET_DP = HEIGHT_DP + 2 * MARGIN_DP
 /** Floats above the end of its parent while a customer waits for the user. */
 export function AnswerNextButton(): ReactElement | null {
   const { t } = useTranslation('queue')
-  const navigation = useNavigation()
-  const queuedChats = useQueuedChats()
+  const openChat = useOpenChat()
+  const adjacentChatId = useAdjacentChatId()
+  const queuedChats = useQueuedChats().filter(({ id }) => id !== adjacentChatId)
   const [nextChat] = queuedChats
   useQueuePrefetch(queuedChats)
   useFocusEffect(useQueue().clearSkippedChats)
@@ -35,7 +38,7 @@ export function AnswerNextButton(): ReactElement | null {
     <View className='absolute end-4 max-w-[90%] rounded-full bg-surface shadow-lg' style={{ bottom: MARGIN_DP }}>
       <Pressable
         aria-label={t('actionLabel', { action: t('answerNext'), count: queuedChats.length })}
-        onPress={() => navigation.navigate('Chat', { chatId: nextChat.id })}
+        onPress={() => openChat({ chatId: nextChat.id })}
         className='flex-row items-center gap-2 rounded-full bg-action-fill pe-3 ps-4'
         style={{ minHeight: HEIGHT_DP }}
       >

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import { useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
@@ -7,6 +6,7 @@ import { showToast } from '@/components/ui/toast'
 import { useActiveAccount } from '@/features/accounts/hooks/use-accounts'
 import { getContactName } from '@/features/contacts/utils/contact-name'
 import { useIsAppActive } from '@/hooks/use-is-app-active'
+import { useOpenChat } from '@/hooks/use-open-chat'
 import { isolateHandle } from '@/i18n/bidi'
 
 import type { CloseNotice } from '../store/deferred-closes'
@@ -18,7 +18,7 @@ const NOTICE_INTERVAL_MS = 5000
 /** Shows a toast for each chat that is open although the user closed it, once the account is on screen. */
 export function useCloseNotices(): void {
   const { t } = useTranslation('queue')
-  const navigation = useNavigation()
+  const openChat = useOpenChat()
   const { notices } = useQueue().closes
   const { pausedAt } = useActiveAccount()
   const isVisible = useIsAppActive() && !pausedAt
@@ -27,7 +27,7 @@ export function useCloseNotices(): void {
   const showNotice = useEffectEvent(({ chatId, contact, reason }: CloseNotice) =>
     showToast({
       message: t(`notices.${reason}`, { name: isolateHandle(getContactName(contact)) }),
-      action: { label: t('view'), onPress: () => navigation.navigate('Chat', { chatId }) }
+      action: { label: t('view'), onPress: () => openChat({ chatId }) }
     })
   )
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { ActionSheet } from '@/components/ui/action-sheet'
+import { useOpenChat } from '@/hooks/use-open-chat'
 
 import { useReminderActions } from '../hooks/use-reminder-actions'
 import type { Reminder } from '../schemas/reminder.schema'
@@ -10,6 +11,7 @@ import type { Reminder } from '../schemas/reminder.schema'
 export function ReminderMenu({ reminder, onClose }: { reminder: Reminder; onClose: () => void }): ReactElement {
   const { t } = useTranslation('reminders')
   const navigation = useNavigation()
+  const openChat = useOpenChat()
   const { deleteReminders } = useReminderActions()
   const { id: reminderId, chatId } = reminder
 
@@ -19,7 +21,7 @@ export function ReminderMenu({ reminder, onClose }: { reminder: Reminder; onClos
       onClose={onClose}
       title={reminder.text}
       actions={[
-        { label: t('openChat'), icon: 'chatbubble-outline', onPress: () => navigation.navigate('Chat', { chatId }) },
+        { label: t('openChat'), icon: 'chatbubble-outline', onPress: () => openChat({ chatId }) },
         {
           label: t('edit'),
           icon: 'create-outline',

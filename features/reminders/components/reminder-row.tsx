@@ -10,6 +10,7 @@ import { Pressable } from '@/components/ui/pressable'
 import { Text } from '@/components/ui/text'
 import { useClock } from '@/hooks/use-clock'
 import { useFormatter } from '@/hooks/use-formatter'
+import { useOpenChat } from '@/hooks/use-open-chat'
 import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { useCachedChatName } from '../hooks/use-cached-chat-name'
@@ -27,6 +28,7 @@ export function ReminderRow({ reminder, isOverdue, onOpenMenu }: ReminderRowProp
   const { id, chatId, text, dueAt, done } = reminder
   const { t } = useTranslation(['reminders', 'common'])
   const navigation = useNavigation()
+  const openChat = useOpenChat()
   const { formatTime, formatListTime } = useFormatter()
   const { toggleDone, deleteReminders } = useReminderActions()
   const chatName = useCachedChatName(chatId) ?? reminder.chatName
@@ -60,7 +62,7 @@ export function ReminderRow({ reminder, isOverdue, onOpenMenu }: ReminderRowProp
         </Pressable>
         <Pressable
           accessibilityHint={t('openChat')}
-          onPress={() => navigation.navigate('Chat', { chatId })}
+          onPress={() => openChat({ chatId })}
           onLongPress={() => onOpenMenu(reminder)}
           className='flex-1 justify-center py-2.5'
         >

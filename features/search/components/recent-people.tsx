@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { ScrollView, useWindowDimensions } from 'react-native'
@@ -14,12 +13,13 @@ import { ContactAvatar } from '@/features/contacts/components/contact-avatar'
 import { getContactOptions } from '@/features/contacts/queries/options'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import { getContactName } from '@/features/contacts/utils/contact-name'
+import { useOpenChat } from '@/hooks/use-open-chat'
 
 const COLUMN_WIDTH_DP = 80
 
 /** Opens the person's chat if it is cached, and their contact otherwise. */
 function RecentPerson({ storedContact, chat }: { storedContact: Contact; chat: Chat | undefined }): ReactElement {
-  const navigation = useNavigation()
+  const openChat = useOpenChat()
   const openContact = useOpenContact()
   const { fontScale } = useWindowDimensions()
   // The person may have been renamed since `storedContact` was stored. Sync keeps only a chat's contact current.
@@ -28,7 +28,7 @@ function RecentPerson({ storedContact, chat }: { storedContact: Contact; chat: C
 
   return (
     <Pressable
-      onPress={() => (chat ? navigation.navigate('Chat', { chatId: chat.id }) : openContact(contact))}
+      onPress={() => (chat ? openChat({ chatId: chat.id }) : openContact(contact))}
       className='items-center gap-1.5 px-1'
       style={{ width: COLUMN_WIDTH_DP * Math.min(fontScale, MAX_FONT_SCALE) }}
     >

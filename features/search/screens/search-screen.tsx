@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -9,6 +8,7 @@ import { Tabs } from '@/components/ui/tabs'
 import { useShowMessage } from '@/features/chat-search/hooks/use-show-message'
 import { useOpenContact } from '@/features/contact-directory/hooks/use-open-contact'
 import { useDebouncedInput } from '@/hooks/use-debounced-input'
+import { useOpenChat } from '@/hooks/use-open-chat'
 import { MAX_QUERY_LENGTH } from '@/lib/text/text-search'
 
 import { SearchHistory } from '../components/search-history'
@@ -19,7 +19,7 @@ import { SEARCH_TABS, type SearchResult, type SearchTab } from '../utils/result-
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation('search')
-  const navigation = useNavigation()
+  const openChat = useOpenChat()
   const showMessage = useShowMessage()
   const openContact = useOpenContact()
   const { recents, updateRecents } = useRecentSearches()
@@ -39,7 +39,7 @@ export function SearchScreen(): ReactElement {
   function openResult(result: SearchResult): void {
     updateRecents((current) => addRecentSearch(current, text.trim(), result.contact))
     if (result.type === 'contacts') openContact(result.contact)
-    else if (result.type === 'chats') navigation.navigate('Chat', { chatId: result.chat.id })
+    else if (result.type === 'chats') openChat({ chatId: result.chat.id })
     else showMessage(result.message)
   }
 

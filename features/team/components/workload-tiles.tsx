@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
@@ -9,6 +8,7 @@ import type { ColorToken } from '@/constants/colors'
 import type { Workload } from '@/features/chats/schemas/workload.schema'
 import { getContactName } from '@/features/contacts/utils/contact-name'
 import { useFormatter } from '@/hooks/use-formatter'
+import { useOpenChat } from '@/hooks/use-open-chat'
 
 import { useReplyTimeText, useWaitText } from '../hooks/use-workload-text'
 
@@ -57,7 +57,7 @@ function Tile({ title, value, caption, captionColor = 'textMuted', onPress }: Ti
 export function WorkloadTiles({ workload }: { workload: Workload }): ReactElement {
   const { t } = useTranslation(['team', 'common'])
   const { formatNumber } = useFormatter()
-  const navigation = useNavigation()
+  const openChat = useOpenChat()
   const { items, expiringCount, longestWaitingChat, responseSeconds } = workload
   const waitingCount = items.reduce((sum, item) => sum + item.waitingCount, 0)
   const [oldestWaitingAt = null] = items.flatMap((item) => item.oldestWaitingAt ?? []).sort()
@@ -76,7 +76,7 @@ export function WorkloadTiles({ workload }: { workload: Workload }): ReactElemen
         title={t('tiles.longestWait')}
         value={waitText}
         caption={longestWaitingChat ? getContactName(longestWaitingChat.contact) : t('rightNow')}
-        onPress={longestWaitingChat ? () => navigation.navigate('Chat', { chatId: longestWaitingChat.id }) : undefined}
+        onPress={longestWaitingChat ? () => openChat({ chatId: longestWaitingChat.id }) : undefined}
       />
       <Tile title={t('tiles.replyTime')} value={replyTimeText} caption={t('common:day.today')} />
     </View>

@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native'
 
 import { callPhone } from '@/components/common/call-phone'
 import { IconButton } from '@/components/ui/icon-button'
+import { usePaneWidthDp } from '@/context/pane-context'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import { useCapability } from '@/hooks/use-capability'
 import type { RootScreenProps } from '@/types/navigation'
@@ -16,8 +17,9 @@ const MIN_WIDTH_WITH_SEARCH_DP = 350
 export function ChatShortcuts({ contact: { phone } }: { contact: Contact }): ReactElement {
   const { t } = useTranslation(['chat-search', 'contacts'])
   const navigation = useNavigation<RootScreenProps<'Chat'>['navigation']>()
-  const { width, fontScale } = useWindowDimensions()
-  const hasSearchButton = useCapability('chat_search') && width / fontScale >= MIN_WIDTH_WITH_SEARCH_DP
+  const { fontScale } = useWindowDimensions()
+  const widthDp = usePaneWidthDp()
+  const hasSearchButton = useCapability('chat_search') && widthDp / fontScale >= MIN_WIDTH_WITH_SEARCH_DP
 
   return (
     <>

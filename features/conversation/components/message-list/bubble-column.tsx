@@ -1,13 +1,26 @@
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 
+import { usePaneWidthDp } from '@/context/pane-context'
 import type { Message } from '@/features/messages/schemas/message.schema'
 
-const DIRECTION_CLASSES = { in: 'max-w-[80%] self-start', out: 'max-w-[80%] self-end' }
+const MAX_WIDTH_DP = 520
+/** From this pane width, 80% of a row is more than `MAX_WIDTH_DP`. */
+const MIN_WIDE_PANE_WIDTH_DP = 650
 
-/** Aligns a bubble to its sender's side. A note takes the full width. */
+const COLUMN_CLASSES = { in: 'self-start', out: 'self-end', note: 'w-full self-center' }
+
+/** Aligns a bubble to its sender's side. A note takes the full width, up to `MAX_WIDTH_DP`. */
 export function BubbleColumn({ message, children }: { message: Message; children: ReactNode }): ReactElement {
+  const isWidePane = usePaneWidthDp() >= MIN_WIDE_PANE_WIDTH_DP
+  const isNote = message.type === 'note'
+
   return (
-    <View className={message.type === 'note' ? 'self-stretch' : DIRECTION_CLASSES[message.direction]}>{children}</View>
+    <View
+      className={COLUMN_CLASSES[isNote ? 'note' : message.direction]}
+      style={{ maxWidth: isWidePane || isNote ? MAX_WIDTH_DP : '80%' }}
+    >
+      {children}
+    </View>
   )
 }

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native'
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { IconButton } from '@/components/ui/icon-button'
+import { useOpenChat } from '@/hooks/use-open-chat'
 import { playHaptic } from '@/lib/ui/haptics'
 
 import { getSourceKey, type LibraryItem, type MediaSource } from '../../schemas/media.schema'
@@ -25,7 +25,7 @@ interface LibraryGridProps {
 /** A grid in which a tap opens the item. */
 export function LibraryGrid({ query, selection, onToggleSelection, emptyState }: LibraryGridProps): ReactElement {
   const { t } = useTranslation('media')
-  const navigation = useNavigation()
+  const openChat = useOpenChat()
   const insets = useSafeAreaInsets()
   const [openedItem, setOpenedItem] = useState<LibraryItem | null>(null)
   const closeItem = (): void => setOpenedItem(null)
@@ -40,7 +40,7 @@ export function LibraryGrid({ query, selection, onToggleSelection, emptyState }:
     const params = { chatId: item.chatId, messageId: item.messageId ?? undefined }
     return () => {
       closeItem()
-      navigation.navigate('Chat', params, { pop: true })
+      openChat(params)
     }
   }
 

@@ -1,11 +1,12 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 
 import { loadNextPage, PagingFooter } from '@/components/common/paging-footer'
 import { QueryFallback } from '@/components/common/query-content'
 import { RecyclerList } from '@/components/common/recycler-list'
 import { SectionHeading } from '@/components/ui/section-heading'
+import { useContentWidthDp } from '@/context/pane-context'
 import { useCapability } from '@/hooks/use-capability'
 import { useFormatter } from '@/hooks/use-formatter'
 import { useRefreshControl } from '@/hooks/use-refresh-control'
@@ -33,7 +34,7 @@ export function MediaGrid({
   onLongPress
 }: MediaGridProps): ReactElement {
   const { formatMonth } = useFormatter()
-  const tileSize = getTileSize(useWindowDimensions().width)
+  const tileSize = getTileSize(useContentWidthDp())
   const refreshControl = useRefreshControl(() => query.refetch({ throwOnError: true }))
   const rows = createGridRows(query.data ?? [], useCapability('media_sources'))
   const isSelected = (item: LibraryItem): boolean | undefined => selection?.some(({ id }) => id === item.id)

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { Icon } from '@/components/ui/icon'
@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/icon-button'
 import { Pressable } from '@/components/ui/pressable'
 import { SectionHeading } from '@/components/ui/section-heading'
 import { Text } from '@/components/ui/text'
+import { useContentWidthDp } from '@/context/pane-context'
 
 import { useLibraryUploads } from '../../hooks/use-library-uploads'
 import type { LibraryUpload } from '../../store/library-uploads'
@@ -74,7 +75,7 @@ function UploadTile({ upload, size }: { upload: LibraryUpload; size: number }): 
 export function UploadStrip(): ReactElement | null {
   const { t } = useTranslation('media')
   const { uploads } = useStore(useLibraryUploads().store)
-  const tileSize = getTileSize(useWindowDimensions().width)
+  const tileSize = getTileSize(useContentWidthDp())
   if (uploads.length === 0) return null
 
   const haveAllFailed = uploads.every((upload) => upload.hasFailed)

@@ -1,0 +1,131 @@
+import type { Page } from '@playwright/test'
+
+import { expect, test } from './helpers/fixtures'
+import {
+  addLongChat,
+  CONTACT,
+  expectCentered,
+  getSettledBottom,
+  locateLine,
+  openSearchResult,
+  scrollUntilVisible
+} from './helpers/message-list'
+
+const UNFOLDED_VIEWPORT = { width: 1180, height: 820 }
+const FOLDED_VIEWPORT = { width: 390, height: 844 }
+
+test.use({ viewport: UNFOLDED_VIEWPORT })
+
+function locateComposer(page: Page) {
+  return page.getByRole('textbox', { name: 'Message' })
+}
+
+function locateMarkedRow(page: Page) {
+  return page.getByTestId('chat-row').and(page.locator('[aria-selected="true"]'))
+}
+
+test('replaces the open chat with the next one chosen, and marks its row', async ({ app, page }) => {
+  await app.signIn()
+  await app.openChat('Maya Collins')
+
+  await app.openChat('José Álvarez')
+
+  await expect(page.getByRole('heading', { name: 'José Álvarez' })).toBeVisible()
+  await expect(locateMarkedRow(page)).toContainText('José Álvarez')
+})
+
+test('keeps the open chat and its draft when the window narrows', async ({ app, page }) => {
+  await app.signIn()
+  await app.openChat('Maya Collins')
+  await locateComposer(page).fill('We open at nine')
+
+  await page.setViewportSize(FOLDED_VIEWPORT)
+
+  await expect(page.getByTestId('list-pane')).toBeHidden()
+  await expect(locateComposer(page)).toHaveValue('We open at nine')
+  await expect(locateComposer(page)).toBeFocused()
+})
+
+test('keeps the reading position when the window widens', async ({ app, page, site }) => {
+  await addLongChat(site, 60)
+  await page.setViewportSize(FOLDED_VIEWPORT)
+  await app.signIn()
+  await app.openChat(CONTACT.name)
+  await scrollUntilVisible(page, locateLine(page, 30), 'up')
+  await getSettledBottom(locateLine(page, 30))
+
+  await page.setViewportSize(UNFOLDED_VIEWPORT)
+
+  await expect(locateMarkedRow(page)).toContainText(CONTACT.name)
+  await getSettledBottom(locateLine(page, 30))
+  await expect(locateLine(page, 30)).toBeInViewport()
+})
+
+test('stays at the newest message when the window narrows', async ({ app, page, site }) => {
+  await addLongChat(site, 60)
+  await app.signIn()
+  await app.openChat(CONTACT.name)
+  await getSettledBottom(locateLine(page, 60))
+
+  await page.setViewportSize(FOLDED_VIEWPORT)
+
+  await expect(page.getByTestId('list-pane')).toBeHidden()
+  await getSettledBottom(locateLine(page, 60))
+  await expect(locateLine(page, 60)).toBeInViewport()
+})
+
+test('returns to the selected tab with one Back after the window narrows', async ({ app, page }) => {
+  await app.signIn()
+  await app.openChat('Maya Collins')
+  await app.openMoreItem('Reminders')
+  await app.openMoreItem('Settings')
+  await page.setViewportSize(FOLDED_VIEWPORT)
+  await expect(page.getByTestId('list-pane')).toBeHidden()
+
+  await app.pressButton('Back')
+
+  await expect(app.locateTab('More')).toHaveAttribute('aria-selected', 'true')
+})
+
+test('jumps to a search result in the chat that is already open', async ({ app, page, site }) => {
+  await addLongChat(site, 60)
+  await app.signIn()
+  await app.openChat(CONTACT.name)
+
+  await openSearchResult(app, page, 'Line 21.')
+
+  await expectCentered(page, locateLine(page, 21))
+})
+
+test('marks a message read while its chat is open beside another tab', async ({ app, page, site }) => {
+  const chatId = await addLongChat(site, 1)
+  await app.signIn()
+  await app.openChat(CONTACT.name)
+  await app.openTab('Contacts')
+  const readResponse = page.waitForResponse(new RegExp(`/chats/${chatId}/read`))
+
+  await site.addInboundMessage({ chatId, body: 'Are you open?' })
+
+  expect((await readResponse).ok()).toBe(true)
+})
+
+test('asks before a chosen chat replaces a changed form', async ({ app, page }) => {
+  await app.signIn()
+  await app.openMoreItem('Business profile')
+  await page.getByRole('textbox').first().fill('Fern and Field')
+  await app.openTab('Chats')
+
+  await app.openChat('Maya Collins')
+  await app.pressButton('Discard')
+
+  await expect(locateMarkedRow(page)).toContainText('Maya Collins')
+})
+
+test('limits a bubble to 520 dp', async ({ app, page, site }) => {
+  await addLongChat(site, 5)
+  await app.signIn()
+
+  await app.openChat(CONTACT.name)
+
+  expect((await locateLine(page, 5).boundingBox()).width).toBeLessThanOrEqual(520)
+})
