@@ -3,6 +3,7 @@ import {
   type BottomTabBarButtonProps,
   type BottomTabNavigationOptions
 } from '@react-navigation/bottom-tabs'
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -18,7 +19,7 @@ import { ChatsScreen } from '@/features/inbox/screens/chats-screen'
 import { SearchScreen } from '@/features/search/screens/search-screen'
 import { MoreScreen } from '@/features/settings/screens/more-screen'
 import { useFormatter } from '@/hooks/use-formatter'
-import type { TabParamList } from '@/types/navigation'
+import type { RootScreenProps, TabParamList } from '@/types/navigation'
 
 import { ListPaneFocus } from './split-stack/list-pane'
 
@@ -57,12 +58,14 @@ function getTabOptions(title: string, activeIcon: IconName, idleIcon: IconName):
   }
 }
 
-export function TabNavigator(): ReactElement {
+export function TabNavigator({ route }: RootScreenProps<'Tabs'>): ReactElement {
   const { t } = useTranslation(['common', 'inbox'])
   const { formatBadgeCount } = useFormatter()
   const colors = useThemeColors()
   const insets = useSafeAreaInsets()
   const unreadCount = useAccountUnreadCount(useActiveAccount().id)
+  // The tabs remount when they enter or leave the list pane.
+  const initialTabName = getFocusedRouteNameFromRoute(route) as keyof TabParamList | undefined
 
   const screenOptions: BottomTabNavigationOptions = {
     headerShown: false,
@@ -81,7 +84,7 @@ export function TabNavigator(): ReactElement {
 
   return (
     <ListPaneFocus>
-      <Tab.Navigator screenOptions={screenOptions}>
+      <Tab.Navigator initialRouteName={initialTabName} screenOptions={screenOptions}>
         <Tab.Screen
           name='Chats'
           component={ChatsScreen}

@@ -1,12 +1,13 @@
-import { useFocusEffect } from '@react-navigation/native'
-import { type ReactElement, useCallback, useEffect, useState } from 'react'
-import { AccessibilityInfo, View, type ViewProps } from 'react-native'
+import { useIsFocused } from '@react-navigation/native'
+import { type ReactElement, useEffect, useState } from 'react'
+import { AccessibilityInfo, useWindowDimensions, View, type ViewProps } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig, type ToastConfigParams, type ToastPosition } from 'react-native-toast-message'
 import { create } from 'zustand'
 
-import { TAB_BAR_HEIGHT_DP } from '@/constants/layout'
+import { MAX_CONTENT_WIDTH_DP, TAB_BAR_HEIGHT_DP } from '@/constants/layout'
+import { useListPaneWidthDp } from '@/hooks/use-list-pane-width'
 import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { Pressable } from './pressable'
@@ -16,6 +17,8 @@ const MESSAGE_DURATION_MS = 4000
 const ACTION_DURATION_MS = 7000
 const READING_MS_PER_CHARACTER = 70
 const MARGIN_DP = 12
+const GUTTER_DP = 16
+const MAX_WINDOW_FRACTION = 0.92
 
 interface ToastOptions {
   message: string
@@ -65,12 +68,12 @@ export function useTopToastPosition(): void {
 
 /** Keeps toasts above a bar of `bottomBarHeightDp`, excluding the safe area, while the calling screen is focused. */
 export function useToastOffset(bottomBarHeightDp: number): void {
-  useFocusEffect(
-    useCallback(() => {
-      useToastStore.setState({ bottomBarHeightDp })
-      return () => useToastStore.setState({ bottomBarHeightDp: TAB_BAR_HEIGHT_DP })
-    }, [bottomBarHeightDp])
-  )
+  const isFocused = useIsFocused()
+  useEffect(() => {
+    if (!isFocused) return
+    useToastStore.setState({ bottomBarHeightDp })
+    return () => useToastStore.setState({ bottomBarHeightDp: TAB_BAR_HEIGHT_DP })
+  }, [isFocused, bottomBarHeightDp])
 }
 
 /** A screen's bottom bar, above which toasts appear. It excludes the safe area. */
@@ -97,6 +100,8 @@ function ToastPill({ message, action, position }: ToastOptions & { position: Toa
   const keyboardHeightDp = useKeyboardState((state) => (state.isVisible ? state.height : 0))
   const bottomBarHeightDp = useToastStore((state) => state.bottomBarHeightDp)
   const expectedPosition = useToastStore(selectPosition)
+  const marginStart = useListPaneWidthDp() + GUTTER_DP
+  const maxWidth = Math.min(MAX_CONTENT_WIDTH_DP, useWindowDimensions().width * MAX_WINDOW_FRACTION)
 
   // The library reads the position only when a toast is shown.
   useEffect(() => {
@@ -108,14 +113,15 @@ function ToastPill({ message, action, position }: ToastOptions & { position: Toa
     <View
       onLayout={({ nativeEvent }) => useToastStore.setState({ heightDp: nativeEvent.layout.height })}
       className={mergeClassNames(
-        'mx-4 min-h-12 max-w-[92%] flex-row items-center rounded-3xl bg-surface-inverse',
+        'me-4 min-h-12 flex-row items-center rounded-3xl bg-surface-inverse',
         !action && 'pointer-events-none'
       )}
-      style={
+      style={[
+        { marginStart, maxWidth },
         position === 'top'
           ? { marginTop: insets.top + MARGIN_DP }
           : { marginBottom: Math.max(insets.bottom, keyboardHeightDp) + bottomBarHeightDp + MARGIN_DP }
-      }
+      ]}
     >
       <Text variant='preview' color='onInverse' className='shrink px-5 py-3'>
         {message}

@@ -10,6 +10,7 @@ import {
   openSearchResult,
   scrollUntilVisible
 } from './helpers/message-list'
+import { signInToBothSites } from './helpers/second-account'
 
 const UNFOLDED_VIEWPORT = { width: 1180, height: 820 }
 const FOLDED_VIEWPORT = { width: 390, height: 844 }
@@ -119,6 +120,31 @@ test('asks before a chosen chat replaces a changed form', async ({ app, page }) 
   await app.pressButton('Discard')
 
   await expect(locateMarkedRow(page)).toContainText('Maya Collins')
+})
+
+test('keeps the list’s scroll position when the queue opens the next chat', async ({ app, page }) => {
+  await app.signIn()
+  await app.openTab('More')
+  await app.openTab('Chats')
+  await app.openChat('Maya Collins')
+  const row = page.getByTestId('chat-row').getByText('José Álvarez')
+  await page.mouse.wheel(0, 200)
+  const expectedBottom = await getSettledBottom(row)
+
+  await app.pressText(app.getText('queue:skip'))
+
+  await expect(page.getByRole('heading', { name: 'Maya Collins' })).toBeHidden()
+  expect(await getSettledBottom(row)).toBe(expectedBottom)
+})
+
+test('opens the chat of another site’s notification beside that site’s list', async ({ app, page, site }) => {
+  await signInToBothSites(app)
+  await site.addInboundMessage({ chatId: 'chat-7', body: 'Peach it is' })
+
+  await app.pressButton('Fern & Field Florist, Grace Liu: Peach it is')
+
+  await expect(page.getByRole('heading', { name: 'Grace Liu' })).toBeVisible()
+  await expect(locateMarkedRow(page)).toContainText('Grace Liu')
 })
 
 test('limits a bubble to 520 dp', async ({ app, page, site }) => {

@@ -1,12 +1,18 @@
 import { NavigationContext, type NavigationProp, type ParamListBase } from '@react-navigation/native'
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react'
+import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { PaneWidthContext } from '@/context/pane-context'
+import { useListPaneWidthDp } from '@/hooks/use-list-pane-width'
 
 const IsListPaneContext = createContext(false)
 
 export function ListPane({ widthDp, children }: { widthDp: number; children: ReactNode }): ReactElement {
+  useEffect(() => {
+    useListPaneWidthDp.setState(widthDp)
+    return () => useListPaneWidthDp.setState(0)
+  }, [widthDp])
+
   return (
     <View
       testID='list-pane'

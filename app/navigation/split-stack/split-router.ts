@@ -13,6 +13,8 @@ export function createSplitRouter({ isTabKey, ...options }: SplitRouterOptions):
 
   return {
     ...router,
+    // Switching tab focuses the Tabs route, which would close the screens beside it without asking.
+    getStateForRouteFocus: (state) => state,
     getStateForAction(state, action, config) {
       if (action.type !== 'NAVIGATE' || !isTabKey(action.source)) return router.getStateForAction(state, action, config)
 

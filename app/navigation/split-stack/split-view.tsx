@@ -34,13 +34,16 @@ export function SplitView({ descriptors, ...stackProps }: ComponentProps<typeof 
   const isSplit = tabs !== undefined && !isPaused && windowWidthDp >= MIN_SPLIT_WIDTH_DP
   const listWidthDp = isSplit ? getListPaneWidthDp(windowWidthDp) : 0
   const sideInsetDp = Math.max(insets.left, insets.right)
+  const stackWidthDp = windowWidthDp - listWidthDp - 2 * sideInsetDp
+  // A window resizes before React renders. With `flex`, folding would squeeze the chat to 0 and lose its scroll position.
+  const stackStyle = isSplit ? { width: stackWidthDp } : { flex: 1 }
 
   return (
     <AdjacentChatIdContext value={isSplit ? getTopChatId(routes) : null}>
       <View className='flex-1 flex-row bg-surface' style={{ paddingHorizontal: sideInsetDp }}>
         {isSplit && <ListPane widthDp={listWidthDp}>{tabs.render()}</ListPane>}
-        <View className='flex-1 overflow-hidden'>
-          <PaneWidthContext value={windowWidthDp - listWidthDp - 2 * sideInsetDp}>
+        <View className='overflow-hidden' style={stackStyle}>
+          <PaneWidthContext value={stackWidthDp}>
             <NativeStackView
               {...stackProps}
               descriptors={

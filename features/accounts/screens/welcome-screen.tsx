@@ -10,6 +10,7 @@ import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { ToastAnchor } from '@/components/ui/toast'
 import { LIMITED_FONT_SCALE } from '@/constants/typography'
+import { useContentMarginDp } from '@/context/pane-context'
 import type { RootScreenProps } from '@/types/navigation'
 
 import { WelcomeSteps } from '../components/welcome-steps'
@@ -21,10 +22,11 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
   const { t } = useTranslation(['accounts', 'common'])
   const insets = useSafeAreaInsets()
   const { height, fontScale } = useWindowDimensions()
+  const paddingHorizontal = useContentMarginDp()
   const hasLogo = height / fontScale >= MIN_WINDOW_HEIGHT_FOR_LOGO_DP
 
   return (
-    <View className='flex-1' style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+    <View className='flex-1' style={{ paddingTop: insets.top, paddingBottom: insets.bottom, paddingHorizontal }}>
       <HeaderGradient />
       <ScrollView alwaysBounceVertical={false} contentContainerClassName='grow items-center justify-center px-6 pt-4'>
         {hasLogo && (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { SwipeableRow, type SwipeAction } from '@/components/common/swipeable-row'
 import { Pressable } from '@/components/ui/pressable'
 import { Separator } from '@/components/ui/separator'
+import { IsOnTintContext } from '@/components/ui/tag'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 
 import { useRowPress } from '../hooks/use-row-press'
@@ -45,7 +46,9 @@ export function ChatRow({ chat }: { chat: Chat }): ReactElement {
         {...pressableProps}
         className={isHighlighted ? 'bg-action-container' : 'bg-surface'}
       >
-        <ChatSummary chat={chat} isSelected={isSelected} />
+        <IsOnTintContext value={isHighlighted && !isSelected}>
+          <ChatSummary chat={chat} isSelected={isSelected} />
+        </IsOnTintContext>
         <Separator className='ms-20' />
       </Pressable>
     </SwipeableRow>

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, View } from 'react-native'
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -11,7 +11,9 @@ import { IconButton } from '@/components/ui/icon-button'
 import { IconCircle } from '@/components/ui/icon-circle'
 import { Pressable } from '@/components/ui/pressable'
 import { Text } from '@/components/ui/text'
+import { MAX_CONTENT_WIDTH_DP } from '@/constants/layout'
 import { MENU_DURATION_MS, SCRIM_DURATION_MS } from '@/constants/motion'
+import { useListPaneWidthDp } from '@/hooks/use-list-pane-width'
 import { playHaptic } from '@/lib/ui/haptics'
 
 import { useCardTopDp } from '../hooks/use-card-offset'
@@ -30,6 +32,8 @@ export function NotificationCard({ notification, onPress, onClose }: Notificatio
   const { t } = useTranslation('notifications')
   const insets = useSafeAreaInsets()
   const topDp = useCardTopDp() ?? insets.top
+  const listPaneWidthDp = useListPaneWidthDp()
+  const marginDp = Math.max(0, useWindowDimensions().width - listPaneWidthDp - MAX_CONTENT_WIDTH_DP) / 2
   const { kind, sourceId, accountLabel, title, body } = notification
   const label = t('card.label', { accountLabel, title, body })
   // A pan, because a swipe that is too slow for a fling would end as a press and open the chat.
@@ -49,7 +53,7 @@ export function NotificationCard({ notification, onPress, onClose }: Notificatio
     <Animated.View
       entering={FadeInUp.duration(SCRIM_DURATION_MS)}
       exiting={FadeOut.duration(MENU_DURATION_MS)}
-      style={{ position: 'absolute', top: topDp, start: 0, end: 0 }}
+      style={{ position: 'absolute', top: topDp, start: listPaneWidthDp + marginDp, end: marginDp }}
     >
       <GestureDetector gesture={swipeUp}>
         <View className='mx-2 mt-1 flex-row items-center rounded-2xl border border-control-border/40 bg-surface-elevated shadow-lg'>

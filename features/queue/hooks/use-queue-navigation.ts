@@ -1,4 +1,4 @@
-import { NavigationContainerRefContext } from '@react-navigation/native'
+import { NavigationContainerRefContext, type NavigationState, type PartialState } from '@react-navigation/native'
 import { useContext } from 'react'
 
 /**
@@ -10,9 +10,9 @@ export function useQueueNavigation(): (chatId: string | undefined) => void {
 
   return (chatId) => {
     if (!navigation?.isReady()) return
-    // The route keeps its key, so the tabs stay mounted with their scroll positions.
-    const key = navigation.getRootState()?.routes.find(({ name }) => name === 'Tabs')?.key
-    const tabsRoute = { key, name: 'Tabs', params: { screen: 'Chats' } }
+    // The route keeps its key and state, so the tabs stay mounted with their scroll positions.
+    const { key, state } = navigation.getRootState()?.routes.find(({ name }) => name === 'Tabs') ?? {}
+    const tabsRoute = { key, state: state as PartialState<NavigationState>, name: 'Tabs', params: { screen: 'Chats' } }
     navigation.reset({ routes: chatId === undefined ? [tabsRoute] : [tabsRoute, { name: 'Chat', params: { chatId } }] })
   }
 }

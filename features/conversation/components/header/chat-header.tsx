@@ -11,6 +11,7 @@ import { ContactAvatar } from '@/features/contacts/components/contact-avatar'
 import { getContactName, getContactSubtitle } from '@/features/contacts/utils/contact-name'
 import { useCardOffset } from '@/features/notifications/hooks/use-card-offset'
 
+import { useHasBackButton } from '../../hooks/use-has-back-button'
 import { ChatBackButton } from './chat-back-button'
 import { ChatMenu, type ChatMenuProps } from './chat-menu'
 
@@ -19,12 +20,16 @@ export function ChatHeader({ chat, onAddNote }: ChatMenuProps): ReactElement {
   const navigation = useNavigation()
   const { label: accountLabel } = useActiveAccount()
   const subtitle = useAccounts().length > 1 ? accountLabel : getContactSubtitle(chat.contact)
+  const hasBackButton = useHasBackButton()
   const [heightDp, setHeightDp] = useState<number | null>(null)
   useCardOffset(heightDp)
 
   return (
     <View onLayout={({ nativeEvent }) => setHeightDp(nativeEvent.layout.height)}>
-      <Header leading={<ChatBackButton chatId={chat.id} />} actions={<ChatMenu chat={chat} onAddNote={onAddNote} />}>
+      <Header
+        leading={hasBackButton && <ChatBackButton chatId={chat.id} />}
+        actions={<ChatMenu chat={chat} onAddNote={onAddNote} />}
+      >
         <Pressable
           accessibilityHint={t('menu.viewContact')}
           onPress={() => navigation.navigate('ContactDetail', { contactId: chat.contactId })}
