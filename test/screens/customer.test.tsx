@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native'
 import { subHours } from 'date-fns/subHours'
 import { Linking } from 'react-native'
 
-import { CUSTOMER, renderChatScreen } from '../helpers/chat-screen'
+import { CUSTOMER, renderChatScreen, sendTextMessage } from '../helpers/chat-screen'
 import { renderTemplatePicker, typeInField } from '../helpers/directory'
 import { pressButton, pressText } from '../helpers/render-app'
 
@@ -118,6 +118,17 @@ describe('blocking', () => {
     await pressButton('Unblock')
 
     expect(await screen.findByLabelText('Message')).toBeOnTheScreen()
+  })
+
+  it('fails a queued reply with its reason', async () => {
+    const { site, adapters } = await renderCustomerChat()
+    adapters.connectivity.setOnline(false)
+    await sendTextMessage('Goodbye')
+    await site.requestAsAdmin('PATCH', '/contacts/maya', { isBlocked: true })
+
+    adapters.connectivity.setOnline(true)
+
+    expect(await screen.findByText('This customer is blocked.')).toBeOnTheScreen()
   })
 
   it('changes nothing while offline', async () => {

@@ -5,6 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Screen } from '@/components/common/screen'
 import { ChatAiProvider } from '@/features/chat-ai/components/chat-ai-provider'
+import { ChatSearchHeader } from '@/features/chat-search/components/search/chat-search-header'
+import { ChatSearchProvider } from '@/features/chat-search/components/search/chat-search-provider'
+import { MatchBar } from '@/features/chat-search/components/search/match-bar'
+import { useIsSearching } from '@/features/chat-search/hooks/use-is-searching'
 import { useIsWindowExpired } from '@/features/chats/hooks/use-reply-window'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { ChatFooter } from '@/features/composer/components/chat-footer'
@@ -25,30 +29,42 @@ export function Conversation({ chat }: { chat: Chat }): ReactElement {
   const insets = useSafeAreaInsets()
   const isWindowExpired = useIsWindowExpired(chat.lastInboundAt)
   const controls = useComposerControls(chat.id, isWindowExpired)
+  const isSearching = useIsSearching()
   const isOnScreen = useIsOnScreen()
   useChatOnScreen(chat.id, isOnScreen)
 
-  const header = <ChatHeader chat={chat} onAddNote={controls.openNote} />
+  const header = isSearching ? <ChatSearchHeader /> : <ChatHeader chat={chat} onAddNote={controls.openNote} />
 
   return (
     // The keyboard covers the footer's safe-area padding, so the offset subtracts it.
     <KeyboardAvoidingView behavior='padding' keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
       <ChatAiProvider chat={chat} messages={timeline.messages}>
-        <Screen background='chatBackground' header={header}>
-          <View className='flex-1 overflow-hidden'>
-            <ChatStrip chat={chat} />
-            <ChatInfoLine chat={chat} />
-            <MessageHistory
-              chat={chat}
-              timeline={timeline}
-              isWindowExpired={isWindowExpired}
-              onReply={controls.quoteMessage}
-            />
-          </View>
-          <WaitingStrip chatId={chat.id} />
-          <TypingNotice chatId={chat.id} />
-          <ChatFooter chat={chat} messages={timeline.messages} isWindowExpired={isWindowExpired} controls={controls} />
-        </Screen>
+        <ChatSearchProvider chat={chat}>
+          <Screen background='chatBackground' header={header}>
+            <View className='flex-1 overflow-hidden'>
+              {!isSearching && <ChatStrip chat={chat} />}
+              {!isSearching && <ChatInfoLine chat={chat} />}
+              <MessageHistory
+                chat={chat}
+                timeline={timeline}
+                isWindowExpired={isWindowExpired || chat.contact.isBlocked}
+                onReply={controls.quoteMessage}
+              />
+            </View>
+            <WaitingStrip chatId={chat.id} />
+            <TypingNotice chatId={chat.id} />
+            {isSearching ? (
+              <MatchBar />
+            ) : (
+              <ChatFooter
+                chat={chat}
+                messages={timeline.messages}
+                isWindowExpired={isWindowExpired}
+                controls={controls}
+              />
+            )}
+          </Screen>
+        </ChatSearchProvider>
       </ChatAiProvider>
     </KeyboardAvoidingView>
   )

@@ -10,6 +10,7 @@ import { ConfirmDialog } from '@/components/ui/confirm-dialog'
 import { Text } from '@/components/ui/text'
 import { useAccountClient } from '@/context/account-client-context'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
+import { useChat } from '@/features/chats/queries/use-queries'
 import { useMessagePreview } from '@/features/messages/hooks/use-message-preview'
 import { getFailureRemedy, isTemplateFailure } from '@/features/messages/utils/failure-reason'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
@@ -35,19 +36,21 @@ export function FailureNotice({ message, isWindowExpired }: FailureNoticeProps):
   const canSendTemplates = usePermission('sendTemplates')
   const { formatByteSize } = useFormatter()
   const { maxUploadBytes } = useStore(useAccountClient().siteProfile)
+  const isContactBlocked = useChat(message.chatId).chat?.contact.isBlocked === true && message.type !== 'note'
   const preview = useMessagePreview(message)
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false)
 
   const text = getCopyableText(message)
   const isBlockedByWindow = isWindowExpired && requiresOpenWindow(message)
-  const canRetry = canRetryMessage(message, { isWindowExpired, canSendTemplates })
+  const canRetry = !isContactBlocked && canRetryMessage(message, { isWindowExpired, canSendTemplates })
   const reason = message.failureReason ?? 'unknown'
   const remedy = getFailureRemedy(reason)
   // Retry stays available after a permanent failure, because its cause can be removed outside the app.
   const isPermanent = remedy !== 'retry'
-  const shouldOfferTemplate = canSendTemplates && (isBlockedByWindow || isTemplateFailure(reason))
+  const shouldOfferTemplate = canSendTemplates && !isContactBlocked && (isBlockedByWindow || isTemplateFailure(reason))
 
   function getReasonText(): string {
+    if (isContactBlocked) return t('outbox:failure.contact_blocked')
     if (reason === 'file_too_large' && maxUploadBytes && (message.attachment?.sizeBytes ?? 0) > maxUploadBytes) {
       return t('outbox:uploadLimit', { limit: formatByteSize(maxUploadBytes) })
     }
