@@ -7,6 +7,7 @@ import type { Timeline } from '@/features/outbox/hooks/use-timeline'
 import type { TimelineItem } from '@/features/outbox/utils/timeline'
 import { QueueActions } from '@/features/queue/components/queue-actions'
 
+import { useAlbums } from '../../hooks/use-albums'
 import { useGapLoader } from '../../hooks/use-gap-loader'
 import { useListViewport } from '../../hooks/use-list-viewport'
 import { useListedItems } from '../../hooks/use-listed-items'
@@ -15,6 +16,7 @@ import type { MessageJump } from '../../hooks/use-message-jump'
 import { useMessageQueued } from '../../hooks/use-message-queued'
 import { useReadProgress } from '../../hooks/use-read-progress'
 import { useUnreadDivider } from '../../hooks/use-unread-divider'
+import { getRowKey, listRowItems } from '../../utils/albums'
 import { getRowGrouping } from '../../utils/message-rows'
 import { GapRow } from './gap-row'
 import { HistoryStatus } from './history-status'
@@ -43,19 +45,23 @@ export function TimelineView({ chat, timeline, jump, rowProps, selectedMessageKe
   const listRef = useRef<LegendListRef>(null)
   const viewport = useListViewport(listRef)
   const { target, isLoadingTarget, clearTarget } = jump
-  // During a jump, the reader is at its target before the list reports that.
-  const readerPosition = target ? { visibleItems: [target], isAtEnd: false } : viewport
-  const { isFillingDownwards, error, retryLoad } = useGapLoader(chat, timeline, readerPosition)
-  const items = useListedItems(timeline.items, error !== null)
+  const targetKey = target?.key
   const { messageKey: dividerKey, count: dividerCount, hideDivider } = useUnreadDivider(chat, timeline.unreadMessages)
+  const { rows, albumsByKey, expandAlbum } = useAlbums(timeline.items, dividerKey, targetKey)
+  // During a jump, the reader is at its target before the list reports that.
+  const readerPosition = target
+    ? { visibleItems: [target], isAtEnd: false }
+    : { visibleItems: listRowItems(viewport.visibleItems, albumsByKey), isAtEnd: viewport.isAtEnd }
+  const { isFillingDownwards, error, retryLoad } = useGapLoader(chat, timeline, readerPosition)
+  const items = useListedItems(rows, error !== null)
   const { seenMessage, skippedMessageKey, dismissSkippedMessage } = useReadProgress(
     timeline,
-    viewport,
+    { ...viewport, viewedItems: listRowItems(viewport.viewedItems, albumsByKey) },
     target !== undefined
   )
   const unseenCount = useMarkAsRead(chat, timeline.unreadMessages, seenMessage)
-  const targetKey = target?.key
-  const jumpTarget = createTarget(targetKey, JUMP_VIEW_POSITION)
+  const targetRowKey = getRowKey(targetKey, albumsByKey)
+  const jumpTarget = createTarget(targetRowKey, JUMP_VIEW_POSITION)
 
   function releaseTargets(): void {
     clearTarget()
@@ -81,9 +87,11 @@ export function TimelineView({ chat, timeline, jump, rowProps, selectedMessageKe
         {...rowProps}
         {...getRowGrouping(item, items[index - 1])}
         message={item}
+        album={albumsByKey.get(item.key)}
+        onExpandAlbum={expandAlbum}
         unreadCount={item.key === dividerKey ? dividerCount : 0}
         isSelected={item.key === selectedMessageKey}
-        isHighlighted={item.key === targetKey}
+        highlightedKey={item.key === targetRowKey ? targetKey : undefined}
       />
     )
   }
@@ -98,7 +106,7 @@ export function TimelineView({ chat, timeline, jump, rowProps, selectedMessageKe
         renderItem={renderItem}
         footer={<QueueActions chat={chat} timeline={timeline} />}
         initialTarget={jumpTarget ?? createTarget(dividerKey, UNREAD_VIEW_POSITION)}
-        target={jumpTarget ?? createTarget(skippedMessageKey, UNREAD_VIEW_POSITION)}
+        target={jumpTarget ?? createTarget(getRowKey(skippedMessageKey, albumsByKey), UNREAD_VIEW_POSITION)}
         shouldFollowEnd={!isFillingDownwards}
         onUserScroll={releaseTargets}
       />
