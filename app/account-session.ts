@@ -6,6 +6,7 @@ import type { Account } from '@/features/accounts/schemas/account.schema'
 import { watchAccountPause } from '@/features/accounts/store/account-pause'
 import type { AccountStore } from '@/features/accounts/store/account-store'
 import { createAiStore, type AiStore } from '@/features/ai/store/ai-store'
+import { chatSearchKeys } from '@/features/chat-search/queries/keys'
 import { chatKeys } from '@/features/chats/queries/keys'
 import { createChatActions, type ChatActions } from '@/features/chats/store/chat-actions'
 import { createChatCache, type ChatCache } from '@/features/chats/store/chat-cache'
@@ -118,6 +119,7 @@ export function createAccountSession(
     deleteMessagesAndDownloads(removedChat.chatId).catch(reportBackgroundError)
     aiStore.deleteChatResults(removedChat.chatId)
     removeChatFiles(client.queryClient, removedChat.chatId)
+    client.queryClient.removeQueries({ queryKey: chatSearchKeys.chat(removedChat.chatId) })
     outbox.recoverUnsentText(removedChat).catch(reportError)
   })
 

@@ -52,7 +52,7 @@ export interface SiteState {
   messagesByChatId: Map<string, Message[]>
   messagesByClientId: Map<string, Message>
   /** The search index, newest first. Generated chats repeat a few bodies many times. */
-  messagesByBody: Map<string, Message[]>
+  messagesByText: Map<string, Message[]>
   messagesByMediaId: Map<string, Message[]>
   mediaFiles: Map<string, MediaFile>
   templates: Map<string, Template>

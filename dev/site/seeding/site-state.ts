@@ -45,7 +45,7 @@ export function createSiteState(baseFixture: SiteFixture, revision: number, opti
     createContactRecord({ id: `contact-${chats.length + index + 1}`, ...fields })
   )
   const contacts = [...chats.map(({ contact }) => contact), ...contactsWithoutChat]
-  const messageIndexes: MessageIndexes = { messagesByBody: new Map(), messagesByMediaId: new Map() }
+  const messageIndexes: MessageIndexes = { messagesByText: new Map(), messagesByMediaId: new Map() }
   // In index order, every insertion is an append.
   const allMessages = seededChats.flatMap(({ messages }) => messages)
   for (const message of sortItems(allMessages, MESSAGE_ORDER)) indexMessage(messageIndexes, message)

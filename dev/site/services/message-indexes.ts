@@ -13,7 +13,7 @@ function getSortKey({ createdAt }: Message): string {
 
 export const MESSAGE_ORDER: SortOrder<Message> = { getKey: getSortKey, isDescending: true }
 
-export type MessageIndexes = Pick<SiteState, 'messagesByBody' | 'messagesByMediaId'>
+export type MessageIndexes = Pick<SiteState, 'messagesByText' | 'messagesByMediaId'>
 
 function addToIndex(index: Map<string, Message[]>, key: unknown, message: Message): void {
   if (typeof key !== 'string') return
@@ -30,13 +30,13 @@ export function getIndexedText(message: Message): string {
 }
 
 export function indexMessage(indexes: MessageIndexes, message: Message): void {
-  addToIndex(indexes.messagesByBody, getIndexedText(message), message)
+  addToIndex(indexes.messagesByText, getIndexedText(message), message)
   addToIndex(indexes.messagesByMediaId, message.mediaId, message)
 }
 
 /** Call before changing `message`. */
-export function unindexMessage({ messagesByBody, messagesByMediaId }: MessageIndexes, message: Message): void {
-  for (const messages of [messagesByBody.get(getIndexedText(message)), messagesByMediaId.get(message.mediaId ?? '')]) {
+export function unindexMessage({ messagesByText, messagesByMediaId }: MessageIndexes, message: Message): void {
+  for (const messages of [messagesByText.get(getIndexedText(message)), messagesByMediaId.get(message.mediaId ?? '')]) {
     if (messages?.includes(message)) messages.splice(messages.indexOf(message), 1)
   }
 }

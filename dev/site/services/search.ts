@@ -63,8 +63,8 @@ export function searchChatMessages(
 }
 
 export function searchMessages(site: Site, { user, query, pageQuery }: SearchRequest): SearchResults['messages'] {
-  const { chats, messagesByBody } = site.state
-  const messageLists = Array.from(messagesByBody, ([text, messages]) =>
+  const { chats, messagesByText } = site.state
+  const messageLists = Array.from(messagesByText, ([text, messages]) =>
     filterVisibleMessages(site, user, filterMatchingMessages(site, normalizeSearchText(text), messages, query))
   )
   // Each list is sorted, so only its own page can reach the merged page. One more item shows if a page follows.
