@@ -28,6 +28,7 @@ import { AssigneeChatsScreen } from '@/features/team/screens/assignee-chats-scre
 import { TeamScreen } from '@/features/team/screens/team-screen'
 import { TemplateFormScreen } from '@/features/template-form/screens/template-form-screen'
 import { TemplatePickerScreen } from '@/features/template-form/screens/template-picker-screen'
+import { TemplateRecipientScreen } from '@/features/template-form/screens/template-recipient-screen'
 import { useCapability } from '@/hooks/use-capability'
 import { hasPermission } from '@/lib/permissions'
 
@@ -65,6 +66,9 @@ export function AccountNavigator(): ReactElement {
       <Stack.Screen name='Privacy' component={PrivacyScreen} />
       {hasPermission(role, 'sendTemplates') && <Stack.Screen name='TemplatePicker' component={TemplatePickerScreen} />}
       {hasPermission(role, 'sendTemplates') && <Stack.Screen name='TemplateForm' component={TemplateFormScreen} />}
+      {hasPermission(role, 'sendTemplates') && (
+        <Stack.Screen name='TemplateRecipient' component={TemplateRecipientScreen} />
+      )}
       {hasPermission(role, 'editContacts') && <Stack.Screen name='ContactForm' component={ContactFormScreen} />}
       {canEditNotes && <Stack.Screen name='ContactNote' component={ContactNoteScreen} />}
       {hasChatSearch && <Stack.Screen name='ChatContent' component={ChatContentScreen} />}
