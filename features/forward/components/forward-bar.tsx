@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Button } from '@/components/ui/button'
 import { FieldError } from '@/components/ui/field'
+import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
 import { useToastOffset } from '@/components/ui/toast'
 import { MediaThumbnail } from '@/features/media/components/media-thumbnail'
@@ -21,6 +22,7 @@ interface ForwardBarProps extends ForwardStatus {
   message: Message
   /** Empty while no chat is selected. */
   recipientNames: string
+  onRemoveCaption: () => void
   onSend: () => void
 }
 
@@ -31,6 +33,7 @@ export function ForwardBar({
   isPending,
   downloadProgress,
   error,
+  onRemoveCaption,
   onSend
 }: ForwardBarProps): ReactElement {
   const { t } = useTranslation(['forward', 'common'])
@@ -57,6 +60,9 @@ export function ForwardBar({
                 {preview}
               </Text>
             </View>
+            {message.media && message.body && !isPending ? (
+              <IconButton icon='backspace-outline' iconSize={22} label={t('removeCaption')} onPress={onRemoveCaption} />
+            ) : null}
           </View>
           {downloadProgress !== null && (
             <View

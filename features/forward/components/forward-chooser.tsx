@@ -15,11 +15,14 @@ import { getRecipientRestriction, MAX_RECIPIENT_COUNT } from '../utils/forward-r
 import { ForwardBar } from './forward-bar'
 import { type Candidate, RecipientList } from './recipient-list'
 
-export function ForwardChooser({ message }: { message: Message }): ReactElement {
+export function ForwardChooser({ originalMessage }: { originalMessage: Message }): ReactElement {
   const { t } = useTranslation('forward')
   const navigation = useNavigation()
   const siteTimeMs = useClock((nowMs) => nowMs) + useClockOffsetMs()
   const [selectedChatIds, setSelectedChatIds] = useState<string[]>([])
+  // A caption is often addressed to the original customer.
+  const [hasCaption, setHasCaption] = useState(true)
+  const message = hasCaption ? originalMessage : { ...originalMessage, body: null }
 
   function deselectChat(chatId: string): void {
     setSelectedChatIds((chatIds) => chatIds.filter((id) => id !== chatId))
@@ -57,6 +60,7 @@ export function ForwardChooser({ message }: { message: Message }): ReactElement 
         {...status}
         message={message}
         recipientNames={names}
+        onRemoveCaption={() => setHasCaption(false)}
         onSend={() => forwardToChats(recipientIds, closeChooser)}
       />
     </>

@@ -38,7 +38,7 @@ function ForwardContent({ chat, messageId }: { chat: Chat; messageId: string }):
     }
     if (!isSendable(message.media)) return <RefusalState reason={t('refusal.wrongType')} />
   }
-  return <ForwardChooser message={message} />
+  return <ForwardChooser originalMessage={message} />
 }
 
 export function ForwardScreen({ route }: RootScreenProps<'Forward'>): ReactElement {

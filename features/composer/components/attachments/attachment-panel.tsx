@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { ScrollView, useWindowDimensions } from 'react-native'
 
 import { RoundAction } from '@/components/ui/round-action'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import { useMediaPicker } from '@/features/media/hooks/use-media-picker'
 import type { MediaSource } from '@/features/media/schemas/media.schema'
 import { DEVICE_ORIGINS, MEDIA_ICONS } from '@/features/media/utils/media-origins'
+
+const MAX_HEIGHT_FRACTION = 0.4
 
 interface AttachmentPanelProps {
   isOpen: boolean
@@ -18,6 +20,7 @@ interface AttachmentPanelProps {
 /** Keep it mounted while closed, for the pickers that it opens. */
 export function AttachmentPanel({ isOpen, onSelect, children }: AttachmentPanelProps): ReactElement {
   const { t } = useTranslation('media')
+  const { height } = useWindowDimensions()
   const canUseLibrary = usePermission('useMediaLibrary')
   const { openPicker, pickerOverlays } = useMediaPicker({ isMultiple: true, onSelect })
   const origins = canUseLibrary ? ([...DEVICE_ORIGINS, 'library'] as const) : DEVICE_ORIGINS
@@ -25,7 +28,12 @@ export function AttachmentPanel({ isOpen, onSelect, children }: AttachmentPanelP
   return (
     <>
       {isOpen && (
-        <View className='flex-row flex-wrap border-t border-separator px-3 py-2'>
+        <ScrollView
+          alwaysBounceVertical={false}
+          className='border-t border-separator'
+          style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}
+          contentContainerClassName='flex-row flex-wrap px-3 py-2'
+        >
           {origins.map((origin) => (
             <RoundAction
               key={origin}
@@ -35,7 +43,7 @@ export function AttachmentPanel({ isOpen, onSelect, children }: AttachmentPanelP
             />
           ))}
           {children}
-        </View>
+        </ScrollView>
       )}
       {pickerOverlays}
     </>

@@ -7,12 +7,14 @@ import { useAccountClient } from '@/context/account-client-context'
 import { CancelUploadDialog } from '@/features/media/components/cancel-upload-dialog'
 import { MessageBubble } from '@/features/messages/components/message-bubble'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { useMessageActions } from '../../hooks/use-message-actions'
 import { canReactTo } from '../../utils/message-actions'
 import { BubbleColumn } from '../message-list/bubble-column'
 import { ReactionPicker } from './reaction-picker'
 
+const ACTION_COLUMN_COUNT = 4
 const MAX_BUBBLE_HEIGHT_FRACTION = 0.42
 
 interface MessageActionSheetProps {
@@ -56,7 +58,9 @@ export function MessageActionSheet({
 
   return (
     <Sheet isOpen accessory={accessory} onClose={onClose}>
-      <View className='flex-row flex-wrap justify-evenly px-3'>
+      <View
+        className={mergeClassNames('flex-row flex-wrap px-3', actions.length < ACTION_COLUMN_COUNT && 'justify-evenly')}
+      >
         {actions.map(({ onPress, isDeletingAttachment, ...action }) => (
           <RoundAction
             key={action.label}
