@@ -17,6 +17,7 @@ import { useComposerControls } from '@/features/composer/hooks/use-composer-cont
 import { useChatOnScreen } from '@/features/notifications/hooks/use-notifications'
 import { WaitingStrip } from '@/features/outbox/components/waiting-strip'
 import { useTimeline } from '@/features/outbox/hooks/use-timeline'
+import { SendAgainStrip } from '@/features/template-form/components/send-again-strip'
 
 import { useIsOnScreen } from '../hooks/use-is-on-screen'
 import { ChatHeader } from './header/chat-header'
@@ -51,6 +52,7 @@ export function Conversation({ chat }: { chat: Chat }): ReactElement {
                 onReply={controls.quoteMessage}
               />
             </View>
+            <SendAgainStrip lastMessage={timeline.messages.at(-1)} />
             <WaitingStrip chatId={chat.id} />
             <TypingNotice chatId={chat.id} />
             {isSearching ? (

@@ -1,0 +1,135 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { subHours } from 'date-fns/subHours'
+
+import { CUSTOMER_QUESTION, pressMessageAction, renderChatScreen, typeDraft } from '../helpers/chat-screen'
+import { renderTemplatePicker, typeInField } from '../helpers/directory'
+import { pressButton, pressText } from '../helpers/render-app'
+
+const OMAR = { name: 'Omar Reyes', phone: '+12025550101' }
+
+async function getLastMessage({ site, chatId }) {
+  await screen.findByLabelText('Sent')
+  return (await site.getMessages(chatId)).at(-1)
+}
+
+it('lets Support send a saved reply with its file in three taps', async () => {
+  const app = await renderChatScreen({ role: 'support' })
+
+  await pressButton('Choose a saved reply')
+  await pressText('/prices')
+  await pressButton('Send')
+
+  expect(await getLastMessage(app)).toMatchObject({
+    type: 'file',
+    mediaId: 'price-list',
+    body: expect.stringContaining('Maya')
+  })
+})
+
+describe('the shop’s location', () => {
+  async function sendLocation() {
+    await pressButton('Attach')
+    await pressButton('Location')
+    await pressButton('Send location')
+  }
+
+  it('is sent in three taps, under the business’s name', async () => {
+    const app = await renderChatScreen({ role: 'support' })
+
+    await sendLocation()
+
+    expect((await getLastMessage(app)).location).toMatchObject({ name: 'Fern & Field Florist', latitude: 38.9097 })
+  })
+
+  it('leaves the draft in the composer', async () => {
+    await renderChatScreen()
+    await typeDraft('See you soon')
+
+    await sendLocation()
+    await screen.findByLabelText('Sent')
+
+    expect(screen.getByDisplayValue('See you soon')).toBeOnTheScreen()
+  })
+
+  it('is absent on a site without the capability', async () => {
+    await renderChatScreen({ prepare: ({ site }) => site.setCapabilities([]) })
+
+    await pressButton('Attach')
+    await screen.findByRole('button', { name: 'Saved reply' })
+
+    expect(screen.queryByRole('button', { name: 'Location' })).toBeNull()
+  })
+})
+
+describe('forwarding', () => {
+  async function renderChooser(fields = {}, messageFields = {}) {
+    const { site } = await renderChatScreen({ messages: [{ body: CUSTOMER_QUESTION, ...messageFields }] })
+    const { chat } = await site.addInboundMessage({ contact: OMAR, body: 'Hello', ...fields })
+    await pressMessageAction(CUSTOMER_QUESTION, 'Forward')
+    return { site, chat, row: await screen.findByRole('checkbox', { name: /Omar Reyes/ }) }
+  }
+
+  it('names the recipient, and sends on Send', async () => {
+    const { site, chat, row } = await renderChooser()
+
+    fireEvent.press(row)
+    await screen.findByText('To Omar Reyes')
+    await pressButton('Send')
+
+    await waitFor(async () =>
+      expect((await site.getMessages(chat.id)).map(({ body }) => body)).toEqual(['Hello', CUSTOMER_QUESTION])
+    )
+  })
+
+  it('sends a file without the caption that was removed', async () => {
+    const { site, chat, row } = await renderChooser({}, { type: 'file', mediaId: 'price-list' })
+    fireEvent.press(row)
+
+    await pressButton('Remove caption')
+    await pressButton('Send')
+
+    await waitFor(async () =>
+      expect((await site.getMessages(chat.id)).at(-1)).toMatchObject({ type: 'file', body: null })
+    )
+  })
+
+  it('disables a chat whose reply window has expired', async () => {
+    const { row } = await renderChooser({ createdAt: subHours(new Date(), 25).toISOString() })
+
+    expect(row).toBeDisabled()
+  })
+
+  it('drops a selected recipient whom a teammate blocks', async () => {
+    const { site, chat, row } = await renderChooser()
+    fireEvent.press(row)
+
+    await site.requestAsAdmin('PATCH', `/contacts/${chat.contactId}`, { isBlocked: true })
+    await screen.findByRole('checkbox', { name: /Blocked/ })
+
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled()
+  })
+})
+
+describe('a round of templates', () => {
+  it('names the recipient and the business while fields are empty', async () => {
+    await renderTemplatePicker()
+
+    await pressText('Delivery update')
+
+    expect(await screen.findByText('To Maya Collins · from Fern & Field Florist')).toBeOnTheScreen()
+  })
+
+  it('starts the next contact’s form with only their own name', async () => {
+    await renderTemplatePicker({ prepare: ({ site }) => site.requestAsAdmin('POST', '/contacts', OMAR) })
+    await pressText('Delivery update')
+    await typeInField(/^Field 2/, 'at 18 Alder Street')
+    await pressButton('Send')
+
+    await pressButton('Send to another contact')
+    await typeInField('Search contacts', 'omar')
+    await pressText('Omar Reyes')
+
+    expect(await screen.findByLabelText(/^Field 1/)).toHaveDisplayValue('Omar')
+    expect(screen.getByLabelText(/^Field 2/)).toHaveDisplayValue('')
+  })
+})
