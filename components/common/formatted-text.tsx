@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import { useIsRtl } from '@/hooks/use-is-rtl'
 import { parseTextBlocks } from '@/lib/text/text-blocks'
-import { getTextDirection, hasRtlCharacters } from '@/lib/text/text-direction'
+import { DIRECTION_MARKS, getTextDirection, hasRtlCharacters } from '@/lib/text/text-direction'
 import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { Text, type TextProps } from '../ui/text'
@@ -45,6 +45,7 @@ export function FormattedText({
           {block.kind === 'quote' && <View className='my-0.5 w-[3px] rounded-full bg-control-border' />}
           {block.kind === 'listItem' && (
             <Text {...textProps} hasTabularDigits>
+              {writingDirection === 'rtl' && DIRECTION_MARKS.rtl}
               {block.marker}
             </Text>
           )}

@@ -6,7 +6,9 @@ const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/
 /** Seven or more digits with single separators, as in a phone number. */
 const DIGIT_GROUPS_PATTERN = /(?<![\w/])\+?(?:\(\+?\p{Nd}{1,4}\)|\p{Nd})(?:[ -]?(?:\(\p{Nd}{1,4}\)|\p{Nd})){6,}/gu
 const LAST_ARABIC_DIGIT_PATTERN = /[\u0660-\u0669](?![\u0660-\u0669])/g
-const LEFT_TO_RIGHT_MARK = '\u200e'
+const NO_BREAK_SPACE = '\u00a0'
+/** Invisible characters that give the digits and punctuation beside them a direction. */
+export const DIRECTION_MARKS: Record<TextDirection, string> = { ltr: '\u200e', rtl: '\u200f' }
 const LEFT_TO_RIGHT_ISOLATE = '\u2066'
 const POP_DIRECTIONAL_ISOLATE = '\u2069'
 
@@ -17,13 +19,19 @@ export function hasRtlCharacters(text: string): boolean {
 /** Groups of Arabic-Indic digits run right to left even inside an isolate, unless a mark separates them. */
 export function isolateLeftToRight(text: string): string {
   return (
-    LEFT_TO_RIGHT_ISOLATE + text.replace(LAST_ARABIC_DIGIT_PATTERN, `$&${LEFT_TO_RIGHT_MARK}`) + POP_DIRECTIONAL_ISOLATE
+    LEFT_TO_RIGHT_ISOLATE +
+    text.replace(LAST_ARABIC_DIGIT_PATTERN, `$&${DIRECTION_MARKS.ltr}`) +
+    POP_DIRECTIONAL_ISOLATE
   )
+}
+
+function preventWrapping(text: string): string {
+  return text.replaceAll(' ', NO_BREAK_SPACE)
 }
 
 /** Keeps the digit groups of each phone number in order. Right-to-left text would otherwise reverse them. */
 export function isolateDigitGroups(text: string): string {
-  return text.replace(DIGIT_GROUPS_PATTERN, (digitGroups) => isolateLeftToRight(digitGroups))
+  return text.replace(DIGIT_GROUPS_PATTERN, (digitGroups) => isolateLeftToRight(preventWrapping(digitGroups)))
 }
 
 /** Returns the direction of the first letter in `text`; `ltr` if it has no letter. */

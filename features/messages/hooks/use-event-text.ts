@@ -4,6 +4,7 @@ import { useAccountClient } from '@/context/account-client-context'
 import { useTeamMember } from '@/features/accounts/queries/use-queries'
 import { formatPhoneNumber } from '@/features/contacts/utils/phone-number'
 import { getFirstName } from '@/lib/text/first-name'
+import { isolateDigitGroups } from '@/lib/text/text-direction'
 
 import type { ChatEvent, Message } from '../schemas/message.schema'
 
@@ -30,7 +31,7 @@ export function useEventText({ event, body }: Pick<Message, 'event' | 'body'>): 
   switch (kind) {
     case 'number_changed':
       if (!previousPhone) return t('events.numberChanged')
-      return t('events.numberChangedFrom', { phone: formatPhoneNumber(previousPhone) })
+      return t('events.numberChangedFrom', { phone: isolateDigitGroups(formatPhoneNumber(previousPhone)) })
     case 'closed':
     case 'reopened':
       return t(`events.${actorKey}.${kind}`, names)
