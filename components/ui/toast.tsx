@@ -7,6 +7,7 @@ import Toast, { type ToastConfig, type ToastConfigParams, type ToastPosition } f
 import { create } from 'zustand'
 
 import { MAX_CONTENT_WIDTH_DP, TAB_BAR_HEIGHT_DP } from '@/constants/layout'
+import { useIsRtl } from '@/hooks/use-is-rtl'
 import { useListPaneWidthDp } from '@/hooks/use-list-pane-width'
 import { mergeClassNames } from '@/lib/ui/class-names'
 
@@ -17,8 +18,7 @@ const MESSAGE_DURATION_MS = 4000
 const ACTION_DURATION_MS = 7000
 const READING_MS_PER_CHARACTER = 70
 const MARGIN_DP = 12
-const GUTTER_DP = 16
-const MAX_WINDOW_FRACTION = 0.92
+const MAX_PANE_FRACTION = 0.92
 
 interface ToastOptions {
   message: string
@@ -100,8 +100,11 @@ function ToastPill({ message, action, position }: ToastOptions & { position: Toa
   const keyboardHeightDp = useKeyboardState((state) => (state.isVisible ? state.height : 0))
   const bottomBarHeightDp = useToastStore((state) => state.bottomBarHeightDp)
   const expectedPosition = useToastStore(selectPosition)
-  const marginStart = useListPaneWidthDp() + GUTTER_DP
-  const maxWidth = Math.min(MAX_CONTENT_WIDTH_DP, useWindowDimensions().width * MAX_WINDOW_FRACTION)
+  const listPaneWidthDp = useListPaneWidthDp()
+  const paneWidthDp = useWindowDimensions().width - listPaneWidthDp
+  const maxWidth = Math.min(MAX_CONTENT_WIDTH_DP, paneWidthDp * MAX_PANE_FRACTION)
+  // The library centres a toast in the window; this centres it in the pane beside the list.
+  const translateX = (useIsRtl() ? -listPaneWidthDp : listPaneWidthDp) / 2
 
   // The library reads the position only when a toast is shown.
   useEffect(() => {
@@ -113,11 +116,11 @@ function ToastPill({ message, action, position }: ToastOptions & { position: Toa
     <View
       onLayout={({ nativeEvent }) => useToastStore.setState({ heightDp: nativeEvent.layout.height })}
       className={mergeClassNames(
-        'me-4 min-h-12 flex-row items-center rounded-3xl bg-surface-inverse',
+        'mx-4 min-h-12 flex-row items-center rounded-3xl bg-surface-inverse',
         !action && 'pointer-events-none'
       )}
       style={[
-        { marginStart, maxWidth },
+        { maxWidth, transform: [{ translateX }] },
         position === 'top'
           ? { marginTop: insets.top + MARGIN_DP }
           : { marginBottom: Math.max(insets.bottom, keyboardHeightDp) + bottomBarHeightDp + MARGIN_DP }

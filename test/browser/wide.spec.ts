@@ -88,6 +88,17 @@ test('returns to the selected tab with one Back after the window narrows', async
   await expect(app.locateTab('More')).toHaveAttribute('aria-selected', 'true')
 })
 
+test('keeps the selected tab when the window narrows and widens again', async ({ app, page }) => {
+  await app.signIn()
+  await app.openTab('More')
+  await page.setViewportSize(FOLDED_VIEWPORT)
+  await expect(page.getByTestId('list-pane')).toBeHidden()
+
+  await page.setViewportSize(UNFOLDED_VIEWPORT)
+
+  await expect(page.getByTestId('list-pane').getByText('Saved replies')).toBeVisible()
+})
+
 test('jumps to a search result in the chat that is already open', async ({ app, page, site }) => {
   await addLongChat(site, 60)
   await app.signIn()

@@ -1,6 +1,6 @@
 import { NavigationContext, type NavigationProp, type ParamListBase } from '@react-navigation/native'
 import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { PaneWidthContext } from '@/context/pane-context'
 import { useListPaneWidthDp } from '@/hooks/use-list-pane-width'
@@ -14,11 +14,7 @@ export function ListPane({ widthDp, children }: { widthDp: number; children: Rea
   }, [widthDp])
 
   return (
-    <View
-      testID='list-pane'
-      className='overflow-hidden border-separator'
-      style={{ width: widthDp, borderEndWidth: StyleSheet.hairlineWidth }}
-    >
+    <View testID='list-pane' className='overflow-hidden border-e border-separator' style={{ width: widthDp }}>
       <IsListPaneContext value>
         <PaneWidthContext value={widthDp}>{children}</PaneWidthContext>
       </IsListPaneContext>

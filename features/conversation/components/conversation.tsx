@@ -41,7 +41,7 @@ export function Conversation({ chat }: { chat: Chat }): ReactElement {
     <KeyboardAvoidingView behavior='padding' keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
       <ChatAiProvider chat={chat} messages={timeline.messages}>
         <ChatSearchProvider chat={chat}>
-          <Screen background='chatBackground' header={header}>
+          <Screen isFullWidth background='chatBackground' header={header}>
             <View className='flex-1 overflow-hidden'>
               {!isSearching && <ChatStrip chat={chat} />}
               {!isSearching && <ChatInfoLine chat={chat} />}
