@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { typeInField } from '../helpers/directory'
 import { openTab, pressButton, pressText, renderApp } from '../helpers/render-app'
