@@ -3,7 +3,7 @@ import { subHours } from 'date-fns/subHours'
 
 import { CUSTOMER_QUESTION, pressMessageAction, renderChatScreen, typeDraft } from '../helpers/chat-screen'
 import { renderTemplatePicker, typeInField } from '../helpers/directory'
-import { pressButton, pressText } from '../helpers/render-app'
+import { pressButton, pressText, renderApp } from '../helpers/render-app'
 
 const OMAR = { name: 'Omar Reyes', phone: '+12025550101' }
 
@@ -23,6 +23,24 @@ it('lets Support send a saved reply with its file in three taps', async () => {
     type: 'file',
     mediaId: 'price-list',
     body: expect.stringContaining('Maya')
+  })
+})
+
+it('saves a file from the phone with a reply', async () => {
+  const { site, adapters } = await renderApp({ role: 'manager', siteData: { chatCount: 0 } })
+  adapters.media.filePicker.selectFiles([{ fileName: 'Care.pdf', mime: 'application/pdf' }])
+  await pressText('More')
+  await pressText('Saved replies')
+  await pressText('/care')
+
+  await pressButton('Add files')
+  await pressText('Browse files')
+  await screen.findByRole('button', { name: /Remove Care\.pdf/ })
+  await pressButton('Save')
+
+  await waitFor(async () => {
+    const { items } = await site.requestAsAdmin('GET', '/saved-replies')
+    expect(items.find(({ shortcut }) => shortcut === 'care').media).toMatchObject([{ fileName: 'Care.pdf' }])
   })
 })
 
@@ -117,6 +135,21 @@ describe('a round of templates', () => {
     await pressText('Delivery update')
 
     expect(await screen.findByText('To Maya Collins · from Fern & Field Florist')).toBeOnTheScreen()
+  })
+
+  it('sends the next template in the chosen contact’s existing chat', async () => {
+    const { site } = await renderTemplatePicker()
+    const { chat } = await site.addInboundMessage({ contact: OMAR, body: 'Hello' })
+    await pressText('Check in')
+    await pressButton('Send')
+
+    await pressButton('Send to another contact')
+    await pressText('Omar Reyes')
+    await pressButton('Send')
+
+    await waitFor(async () =>
+      expect((await site.getMessages(chat.id)).map(({ type }) => type)).toEqual(['text', 'template'])
+    )
   })
 
   it('starts the next contact’s form with only their own name', async () => {

@@ -40,6 +40,6 @@ function SendAgainButton({ templateId, sentAt }: { templateId: string; sentAt: s
 export function SendAgainStrip({ lastMessage }: { lastMessage: Message | undefined }): ReactElement | null {
   const { userId } = useAccountClient()
   const templateId = lastMessage?.template?.parameters?.templateId
-  if (templateId === undefined || lastMessage?.authorId !== userId) return null
+  if (templateId === undefined || lastMessage?.authorId !== userId || lastMessage.status === 'failed') return null
   return <SendAgainButton templateId={templateId} sentAt={lastMessage.createdAt} />
 }
