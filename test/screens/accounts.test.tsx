@@ -39,6 +39,16 @@ it('says on Reconnect what was deleted', async () => {
   expect(await screen.findByText('1 reminder')).toBeOnTheScreen()
 })
 
+it('lists the accounts from Reconnect', async () => {
+  const { site } = await renderApp(EMPTY_SITE)
+  await site.revokeUser('admin')
+  await screen.findByText(/^Reconnect to/)
+
+  await pressButton(/switch account/)
+
+  expect(await screen.findByRole('button', { name: 'Add account' })).toBeOnTheScreen()
+})
+
 it('says that a scanned login is already connected', async () => {
   const { site } = await renderApp(EMPTY_SITE)
   await pressButton(/switch account/)

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { Avatar } from '@/components/ui/avatar'
 import { Icon } from '@/components/ui/icon'
 import { Pressable } from '@/components/ui/pressable'
 import { Text } from '@/components/ui/text'
@@ -11,14 +12,11 @@ import { useAwayText, useOwnAvailability } from '../hooks/use-availability'
 import { AccountSheet } from './account-sheet'
 import { AvailabilityAvatar } from './availability-avatar'
 
-/** The active account in a header; pressing it lists the others. */
-export function AccountSwitcher(): ReactElement {
+function SwitcherButton({ avatar, awayText }: { avatar: ReactElement; awayText: string | null }): ReactElement {
   const { t } = useTranslation('accounts')
   const { id, label } = useActiveAccount()
   const hasUnreadElsewhere = useHasUnreadInOtherAccount()
   const hasRevokedElsewhere = useAccounts().some((account) => account.id !== id && account.status === 'revoked')
-  const availability = useOwnAvailability()
-  const awayText = useAwayText(availability)
   const [isSheetOpen, setIsSheetOpen] = useState(false)
 
   function getAccessibleLabel(): string {
@@ -34,7 +32,7 @@ export function AccountSwitcher(): ReactElement {
         onPress={() => setIsSheetOpen(true)}
         className='min-h-11 max-w-full flex-row items-center gap-1.5 self-start'
       >
-        <AvailabilityAvatar name={label} availability={availability} size={32} hasRing />
+        {avatar}
         <View className='ms-1.5 shrink'>
           <Text variant='title' color='onHeader' numberOfLines={1}>
             {label}
@@ -61,4 +59,19 @@ export function AccountSwitcher(): ReactElement {
       <AccountSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </>
   )
+}
+
+function ConnectedSwitcher({ label }: { label: string }): ReactElement {
+  const availability = useOwnAvailability()
+  const awayText = useAwayText(availability)
+  const avatar = <AvailabilityAvatar name={label} availability={availability} size={32} hasRing />
+  return <SwitcherButton avatar={avatar} awayText={awayText} />
+}
+
+/** The active account in a header; pressing it lists the others. */
+export function AccountSwitcher(): ReactElement {
+  const { label, status } = useActiveAccount()
+  // Availability is read from the account's client, which a revoked account lacks.
+  if (status === 'revoked') return <SwitcherButton avatar={<Avatar name={label} size={32} hasRing />} awayText={null} />
+  return <ConnectedSwitcher label={label} />
 }
