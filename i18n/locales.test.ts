@@ -48,3 +48,11 @@ describe.each(LANGUAGES)('the %s locale', (language) => {
     expect(texts.filter(([, text]) => text === '')).toEqual([])
   })
 })
+
+// Without an isolate, the digits of "1-800-flowers.com" move to its end. An account's label is its host by default.
+it('isolates each host and account label in Arabic', () => {
+  const { accounts, notifications } = RESOURCES.ar
+  const unisolatedPattern = /(^|[^\u2066\u2068])\{\{(host|label|accountLabel)\}\}/
+
+  expect(flattenTexts({ accounts, notifications }).filter(([, text]) => unisolatedPattern.test(text))).toEqual([])
+})
