@@ -28,6 +28,35 @@ test('shows each reply in a chat that barely fills the list', async ({ app, page
   }
 })
 
+test('shows the unread message although the list shrinks while it opens', async ({ app, page, site }) => {
+  await site.updateChat(await addLongChat(site, 45), { unreadCount: 1 })
+  await page.setViewportSize({ width: 320, height: 568 })
+  await app.signIn()
+  const listShrunk = page.waitForFunction(() => {
+    const list = document.querySelector<HTMLElement>('[data-testid=message-list]')
+    if (list) list.style.marginBottom = '90px'
+    return list !== null
+  })
+
+  await app.pressText(CONTACT.name)
+  await listShrunk
+
+  await getSettledBottom(locateLine(page, 45))
+  await expect(locateLine(page, 45)).toBeInViewport({ ratio: 1 })
+})
+
+test('reads a chat with more than 500 unread messages', async ({ app, page, site }) => {
+  await site.resetData({ chatCount: 1, messagesPerChat: 1200 })
+  const { contact } = await site.updateChat('chat-1', { unreadCount: 510 })
+  await app.signIn()
+  await app.pressText(contact.name)
+  await page.getByTestId('message-list').getByText('510 unread messages').waitFor()
+
+  await app.locateButton(/^Go to \d+ new messages$/).click()
+
+  await expect.poll(async () => (await site.getChat('chat-1')).unreadCount).toBe(0)
+})
+
 test.describe('jumps', () => {
   test('centres search results among messages of mixed length', async ({ app, page, site }) => {
     await addLongChat(site, 120)

@@ -1,5 +1,5 @@
 import type { LegendListRef, LegendListRenderItemProps } from '@legendapp/list/react-native'
-import { type ReactElement, type RefObject, useLayoutEffect, useReducer, useState } from 'react'
+import { type ReactElement, type RefObject, useEffectEvent, useLayoutEffect, useReducer, useState } from 'react'
 import { Keyboard } from 'react-native'
 
 import { RecyclerList } from '@/components/common/recycler-list'
@@ -33,6 +33,11 @@ interface MessageListProps {
   onUserScroll: () => void
 }
 
+/** Does nothing if `index` is -1. */
+function scrollToRow(list: LegendListRef | null, index: number, viewPosition: number | undefined): void {
+  if (index !== -1) void list?.scrollToIndex({ index, viewPosition, viewPositionFallback: 'start', animated: false })
+}
+
 /** Positions the rows of a chat. */
 export function MessageList({
   listRef,
@@ -53,18 +58,20 @@ export function MessageList({
   const [initialIndex, setInitialIndex] = useState(() => findIndex(initialTarget))
   if (!isReady && initialIndex !== findIndex(initialTarget)) setInitialIndex(findIndex(initialTarget))
 
+  // The initial scroll to an index ignores a change of the list's height, as when the composer grows meanwhile.
+  const repeatInitialScroll = useEffectEvent(() =>
+    scrollToRow(listRef.current, initialIndex, initialTarget?.viewPosition)
+  )
+  useLayoutEffect(() => {
+    if (isReady) repeatInitialScroll()
+  }, [isReady])
+
   // A scroll to unmeasured rows uses estimated heights, so it is repeated as they are measured.
   const [measurementCount, countMeasurement] = useReducer((count: number) => count + 1, 0)
   const targetIndex = findIndex(target)
   const viewPosition = target?.viewPosition
   useLayoutEffect(() => {
-    if (!isReady || targetIndex === -1) return
-    void listRef.current?.scrollToIndex({
-      index: targetIndex,
-      viewPosition,
-      viewPositionFallback: 'start',
-      animated: false
-    })
+    if (isReady) scrollToRow(listRef.current, targetIndex, viewPosition)
   }, [listRef, isReady, targetIndex, viewPosition, items.length, measurementCount])
 
   return (
