@@ -59,9 +59,10 @@ export function MessageList({
   if (!isReady && initialIndex !== findIndex(initialTarget)) setInitialIndex(findIndex(initialTarget))
 
   // The initial scroll to an index ignores a change of the list's height, as when the composer grows meanwhile.
-  const repeatInitialScroll = useEffectEvent(() =>
-    scrollToRow(listRef.current, initialIndex, initialTarget?.viewPosition)
-  )
+  const repeatInitialScroll = useEffectEvent(() => {
+    // A scroll in progress would keep a list at its end from following a new message.
+    if (!listRef.current?.getState().isAtEnd) scrollToRow(listRef.current, initialIndex, initialTarget?.viewPosition)
+  })
   useLayoutEffect(() => {
     if (isReady) repeatInitialScroll()
   }, [isReady])
