@@ -13,7 +13,7 @@ test.beforeEach(async ({ app }) => {
   await app.pressText('Daniel Rosen')
 })
 
-test('compresses a PNG over 5 MB to a JPEG within the limit', async ({ app, page, site }) => {
+test('shrinks a transparent PNG over 5 MB to a PNG within the limit', async ({ app, page, site }) => {
   const noiseDataUrl = await page.evaluate(() => {
     const canvas = Object.assign(document.createElement('canvas'), { width: 1500, height: 1500 })
     const pixels = new Uint8ClampedArray(1500 * 1500 * 4).map(() => Math.random() * 256)
@@ -29,7 +29,7 @@ test('compresses a PNG over 5 MB to a JPEG within the limit', async ({ app, page
 
   await app.pressButton('Send')
 
-  await expect.poll(() => getLastMessage(site)).toMatchObject({ media: { mime: 'image/jpeg', fileName: 'noise.jpg' } })
+  await expect.poll(() => getLastMessage(site)).toMatchObject({ media: { mime: 'image/png', fileName: 'noise.png' } })
   expect((await getLastMessage(site)).media.sizeBytes).toBeLessThan(5 * 1024 * 1024)
 })
 

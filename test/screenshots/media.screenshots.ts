@@ -51,6 +51,8 @@ test('attachments', async ({ app, page, site, captureScreen }) => {
   const refusedPaths = await Promise.all([
     writeTemporaryFile('Workshop tour, the long version.mp4', Buffer.alloc(17_500_000)),
     writeTemporaryFile('IMG_0412.mov', 'hvcC'),
+    writeTemporaryFile('Guest list.csv', 'Name,Table'),
+    writeTemporaryFile('receipt.jpg', 'Not a photo'),
     writeTemporaryFile('notes.txt', '')
   ])
   await chooseFiles(page, () => app.pressButton('File'), refusedPaths)
