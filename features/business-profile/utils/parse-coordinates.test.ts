@@ -18,6 +18,7 @@ it.each([
   'https://www.google.com/maps/@38.9075,-77.0375,17z',
   'https://www.google.com/maps/search/?api=1&query=38.9075%2C-77.0375',
   'https://www.google.com.br/maps/search/38.9075,+-77.0375?entry=tts',
+  'https://www.google.com/maps/place/Fern+%26+Field/@38.9075,-77.0375,17z',
   'maps.google.com/?q=38.9075,-77.0375',
   'Fern & Field\nhttps://maps.apple.com/?address=1%20Mill%20Lane&ll=38.9075,-77.0375&q=Shop',
   'https://maps.apple.com/place?coordinate=38.9075%2C-77.0375&name=Shop',

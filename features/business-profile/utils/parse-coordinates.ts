@@ -19,7 +19,7 @@ const LINK_POSITION_PATTERNS = [
   `mlat=${DECIMAL}&mlon=${DECIMAL}`,
   `[?&](?:q|query|coordinate|destination|daddr|to)=(?:loc:|ll\\.)?${DECIMAL_PAIR}`,
   `/(?:place|search)/${DECIMAL_PAIR}`,
-  `(?:^geo:|[?&](?:ll|cp)=|/maps/@)${DECIMAL_PAIR}`,
+  `(?:^geo:|[?&](?:ll|cp)=|/maps/(?:place/[^/]+/)?@)${DECIMAL_PAIR}`,
   `#map=\\d+/${DECIMAL}/${DECIMAL}`
 ].map((source) => new RegExp(source, 'i'))
 
