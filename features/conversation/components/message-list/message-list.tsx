@@ -23,7 +23,7 @@ interface MessageListProps {
   items: TimelineItem[]
   renderItem: (props: LegendListRenderItemProps<TimelineItem>) => ReactElement
   /** Follows the last row. */
-  footer: ReactElement
+  footer: ReactElement | null
   /** The row at which the list opens; undefined for its end. */
   initialTarget: ScrollTarget | undefined
   /** A row that the list scrolls to, and keeps there while rows are added around it. */

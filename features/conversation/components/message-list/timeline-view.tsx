@@ -2,6 +2,7 @@ import type { LegendListRef, LegendListRenderItemProps } from '@legendapp/list/r
 import { type ReactElement, useRef } from 'react'
 import { View } from 'react-native'
 
+import { useIsSearching } from '@/features/chat-search/hooks/use-is-searching'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { Timeline } from '@/features/outbox/hooks/use-timeline'
 import type { TimelineItem } from '@/features/outbox/utils/timeline'
@@ -43,6 +44,7 @@ function createTarget(key: string | undefined, viewPosition: number): ScrollTarg
 /** The message list, with everything that depends on its position: jumps, gap loading and read marks. */
 export function TimelineView({ chat, timeline, jump, rowProps, selectedMessageKey }: TimelineViewProps): ReactElement {
   const listRef = useRef<LegendListRef>(null)
+  const isSearching = useIsSearching()
   const viewport = useListViewport(listRef)
   const { target, isLoadingTarget, clearTarget } = jump
   const targetKey = target?.key
@@ -104,7 +106,7 @@ export function TimelineView({ chat, timeline, jump, rowProps, selectedMessageKe
         viewport={viewport}
         items={items}
         renderItem={renderItem}
-        footer={<QueueActions chat={chat} timeline={timeline} />}
+        footer={isSearching ? null : <QueueActions chat={chat} timeline={timeline} />}
         initialTarget={jumpTarget ?? createTarget(dividerKey, UNREAD_VIEW_POSITION)}
         target={jumpTarget ?? createTarget(getRowKey(skippedMessageKey, albumsByKey), UNREAD_VIEW_POSITION)}
         shouldFollowEnd={!isFillingDownwards}
