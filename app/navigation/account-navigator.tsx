@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 
 import { useActiveAccount } from '@/features/accounts/hooks/use-accounts'
 import { AccountsScreen } from '@/features/accounts/screens/accounts-screen'
@@ -31,6 +31,7 @@ import { TemplatePickerScreen } from '@/features/template-form/screens/template-
 import { TemplateRecipientScreen } from '@/features/template-form/screens/template-recipient-screen'
 import { useCapability } from '@/hooks/use-capability'
 import { hasPermission } from '@/lib/permissions'
+import type { TabParamList } from '@/types/navigation'
 
 import { useOfflinePrefetch } from '../use-offline-prefetch'
 import { PAIRING_SCREENS, Stack } from './stack'
@@ -47,12 +48,14 @@ export function AccountNavigator(): ReactElement {
   const canEditNotes = useCapability('contact_details') && hasPermission(role, 'editContacts')
   const canViewTeam = useCapability('workload') && hasPermission(role, 'assignChats')
   const screenOptions = useStackOptions()
+  // The tabs remount when they enter or leave the list pane, which clears their navigation state.
+  const [tabName, setTabName] = useState<keyof TabParamList>('Chats')
   useOfflinePrefetch()
   useCloseNotices()
 
   return (
     <Stack.Navigator initialRouteName={pausedAt ? 'Paused' : 'Tabs'} screenOptions={screenOptions}>
-      <Stack.Screen name='Tabs' component={TabNavigator} />
+      <Stack.Screen name='Tabs'>{() => <TabNavigator initialTabName={tabName} onTabFocus={setTabName} />}</Stack.Screen>
       <Stack.Screen name='Chat' component={ChatScreen} options={EDGE_BACK_SWIPE} />
       <Stack.Screen name='Forward' component={ForwardScreen} />
       <Stack.Screen name='ContactDetail' component={ContactDetailScreen} />

@@ -3,7 +3,6 @@ import {
   type BottomTabBarButtonProps,
   type BottomTabNavigationOptions
 } from '@react-navigation/bottom-tabs'
-import { getFocusedRouteNameFromRoute } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -19,7 +18,7 @@ import { ChatsScreen } from '@/features/inbox/screens/chats-screen'
 import { SearchScreen } from '@/features/search/screens/search-screen'
 import { MoreScreen } from '@/features/settings/screens/more-screen'
 import { useFormatter } from '@/hooks/use-formatter'
-import type { RootScreenProps, TabParamList } from '@/types/navigation'
+import type { TabParamList } from '@/types/navigation'
 
 import { ListPaneFocus } from './split-stack/list-pane'
 
@@ -58,14 +57,17 @@ function getTabOptions(title: string, activeIcon: IconName, idleIcon: IconName):
   }
 }
 
-export function TabNavigator({ route }: RootScreenProps<'Tabs'>): ReactElement {
+interface TabNavigatorProps {
+  initialTabName: keyof TabParamList
+  onTabFocus: (tabName: keyof TabParamList) => void
+}
+
+export function TabNavigator({ initialTabName, onTabFocus }: TabNavigatorProps): ReactElement {
   const { t } = useTranslation(['common', 'inbox'])
   const { formatBadgeCount } = useFormatter()
   const colors = useThemeColors()
   const insets = useSafeAreaInsets()
   const unreadCount = useAccountUnreadCount(useActiveAccount().id)
-  // The tabs remount when they enter or leave the list pane.
-  const initialTabName = getFocusedRouteNameFromRoute(route) as keyof TabParamList | undefined
 
   const screenOptions: BottomTabNavigationOptions = {
     headerShown: false,
@@ -84,7 +86,11 @@ export function TabNavigator({ route }: RootScreenProps<'Tabs'>): ReactElement {
 
   return (
     <ListPaneFocus>
-      <Tab.Navigator initialRouteName={initialTabName} screenOptions={screenOptions}>
+      <Tab.Navigator
+        initialRouteName={initialTabName}
+        screenOptions={screenOptions}
+        screenListeners={({ route }) => ({ focus: () => onTabFocus(route.name) })}
+      >
         <Tab.Screen
           name='Chats'
           component={ChatsScreen}
