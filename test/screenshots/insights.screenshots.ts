@@ -39,3 +39,11 @@ test('response time with seconds @arabic', async ({ app, page, site, captureScre
   await page.getByRole('slider').first().waitFor()
   await captureScreen('response-seconds')
 })
+
+test('weekly points @arabic', async ({ app, page, captureScreen }) => {
+  await app.signIn()
+  await app.openMoreItem(app.getText('insights:title'))
+  await app.pressButton(/90|٩٠/)
+  await page.getByRole('slider', { name: app.getText('insights:chatCount.weeklyChartTitle') }).click()
+  await captureScreen('selected-week')
+})

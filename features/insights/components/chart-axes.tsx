@@ -9,7 +9,7 @@ import { useFormatter } from '@/hooks/use-formatter'
 
 import type { MetricReport } from '../hooks/use-metric-reports'
 import { GRID_LINE_FRACTIONS, type Plot } from '../utils/chart-scale'
-import type { DailyPoint } from '../utils/daily-series'
+import type { SeriesPoint } from '../utils/time-series'
 
 /** The plot has a fixed size, so larger labels would overlap. */
 const MAX_AXIS_FONT_SCALE = 1.3
@@ -43,16 +43,18 @@ export function ValueAxis({ report, heightDp }: { report: MetricReport; heightDp
 }
 
 /** Labels every day of a week, and the first, middle and last day of a longer period. */
-export function DateAxis({ points }: { points: DailyPoint[] }): ReactElement {
+export function DateAxis({ points }: { points: SeriesPoint[] }): ReactElement {
   const { formatWeekday, formatShortDate } = useFormatter()
   const isWeek = points.length <= daysInWeek
-  const labelledIndexes = [0, Math.floor(points.length / 2), points.length - 1]
+  const lastIndex = points.length - 1
+  const labelledIndexes = [0, Math.floor(points.length / 2), lastIndex]
 
   return (
     <View aria-hidden className='flex-row justify-between'>
       {points
-        .filter((_point, index) => isWeek || labelledIndexes.includes(index))
-        .map(({ date }, index) => (
+        .map(({ date, endDate = date }, index) => (index === lastIndex ? endDate : date))
+        .filter((_date, index) => isWeek || labelledIndexes.includes(index))
+        .map((date, index) => (
           <AxisLabel key={index} className={isWeek ? 'flex-1 text-center' : undefined}>
             {isWeek ? formatWeekday(date) : formatShortDate(date)}
           </AxisLabel>

@@ -40,7 +40,7 @@ export function BarMarks({ plot, values }: MarksProps): ReactElement {
   return <Path d={paths.join('')} fill={colors.actionFill} />
 }
 
-/** A day without a value leaves a gap in the line. */
+/** A point without a value leaves a gap in the line. */
 export function LineMarks({ plot, values, selectedIndex }: MarksProps): ReactElement {
   const colors = useThemeColors()
   const createAreaPath = area<number | null>()

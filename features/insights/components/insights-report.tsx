@@ -10,7 +10,7 @@ import { rankTopicVolumes } from '../utils/topic-volumes'
 import { CampaignIdeasCard } from './campaign-ideas-card'
 import { ChartCard } from './chart-card'
 import { BarMarks, LineMarks } from './chart-marks'
-import { DailyChart } from './daily-chart'
+import { TimeSeriesChart } from './time-series-chart'
 import { MetricTile } from './metric-tile'
 import { TopicChart } from './topic-chart'
 
@@ -35,10 +35,10 @@ export function InsightsReport({ insights, dayCount }: { insights: Insights; day
         <MetricTile report={responseReport} dayCount={dayCount} />
       </View>
       <ChartCard title={chatReport.chartTitle} dayCount={dayCount} figures={getChartFigures(chatReport)}>
-        <DailyChart report={chatReport} Marks={BarMarks} />
+        <TimeSeriesChart report={chatReport} Marks={BarMarks} />
       </ChartCard>
       <ChartCard title={responseReport.chartTitle} dayCount={dayCount} figures={getChartFigures(responseReport)}>
-        <DailyChart report={responseReport} Marks={LineMarks} />
+        <TimeSeriesChart report={responseReport} Marks={LineMarks} />
       </ChartCard>
       <ChartCard title={t('topics.title')} dayCount={dayCount} figures={topicFigures}>
         <TopicChart volumes={topicVolumes} />

@@ -14,7 +14,7 @@ interface ColumnSelection {
   handleAccessibilityAction: (event: AccessibilityActionEvent) => void
 }
 
-/** Selects a day by a tap, a horizontal drag, or a screen reader's increment and decrement actions. */
+/** Selects a column by a tap, a horizontal drag, or a screen reader's increment and decrement actions. */
 export function useColumnSelection(plot: Plot): ColumnSelection {
   const isRtl = useIsRtl()
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null)

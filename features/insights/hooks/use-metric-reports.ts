@@ -6,10 +6,11 @@ import { useFormatter } from '@/hooks/use-formatter'
 
 import type { Insights, Metrics } from '../schemas/insights.schema'
 import { getCountAxisMaximum, getDurationAxisMaximum } from '../utils/chart-scale'
-import { type DailyPoint, findExtremes, getDailyPoints } from '../utils/daily-series'
+import { type SeriesPoint, findExtremes, getDailyPoints, getWeeklyPoints } from '../utils/time-series'
 import { getChatCountChange, getResponseTimeChange, type MetricChange } from '../utils/metric-change'
 
 interface MetricDefinition {
+  chartTitle: string
   change: MetricChange | null
   getAxisMaximum: (highestValue: number) => number
   formatChange: (amount: number) => string
@@ -20,12 +21,12 @@ interface MetricDefinition {
 }
 
 /** What a metric's tile, chart, screen-reader summary and AI explanation show. */
-export interface MetricReport extends Pick<MetricDefinition, 'formatValue' | 'describeValue'> {
+export interface MetricReport extends Pick<MetricDefinition, 'chartTitle' | 'formatValue' | 'describeValue'> {
   label: string
-  chartTitle: string
   totalText: string
   change: (MetricChange & { text: string }) | null
-  points: DailyPoint[]
+  /** One per day, or one per week in a long period. */
+  points: SeriesPoint[]
   axisMaximum: number
   /** The period's total and its change. */
   totalFigures: Figure[]
@@ -36,27 +37,33 @@ export interface MetricReport extends Pick<MetricDefinition, 'formatValue' | 'de
 }
 
 const MISSING_VALUE_TEXT = '–'
+const MAX_DAILY_POINT_COUNT = 31
+
+function isChartedByWeek({ days }: Insights): boolean {
+  return days.length > MAX_DAILY_POINT_COUNT
+}
 
 function useMetricReport(insights: Insights, metric: keyof Metrics, definition: MetricDefinition): MetricReport {
   const { t } = useTranslation('insights')
   const { formatFullDate } = useFormatter()
-  const { formatValue, describeValue } = definition
+  const { chartTitle, formatValue, describeValue } = definition
   const total = insights.current[metric]
-  const points = getDailyPoints(insights.days, metric)
-  const extremes = findExtremes(points)
+  const dailyPoints = getDailyPoints(insights.days, metric)
+  const points = isChartedByWeek(insights) ? getWeeklyPoints(insights.days, metric) : dailyPoints
+  const extremes = findExtremes(dailyPoints)
   const change = definition.change && { ...definition.change, text: definition.formatChange(definition.change.amount) }
 
-  function describePoint({ date, value }: DailyPoint): string {
+  function describePoint({ date, value }: SeriesPoint): string {
     return t('valueOnDate', { value: describeValue(value), date: formatFullDate(date) })
   }
 
   return {
     label: t(`${metric}.label`),
-    chartTitle: t(`${metric}.chartTitle`),
+    chartTitle,
     totalText: total === null ? MISSING_VALUE_TEXT : formatValue(total),
     change,
     points,
-    axisMaximum: definition.getAxisMaximum(extremes?.highest.value ?? 0),
+    axisMaximum: definition.getAxisMaximum(findExtremes(points)?.highest.value ?? 0),
     formatValue,
     describeValue,
     totalFigures: [
@@ -73,9 +80,9 @@ function useMetricReport(insights: Insights, metric: keyof Metrics, definition: 
         ]
       : [],
     dailyFigures:
-      points.length > daysInWeek
+      dailyPoints.length > daysInWeek
         ? []
-        : points.map(({ date, value }) => ({ label: formatFullDate(date), value: describeValue(value) }))
+        : dailyPoints.map(({ date, value }) => ({ label: formatFullDate(date), value: describeValue(value) }))
   }
 }
 
@@ -84,6 +91,7 @@ export function useChatCountReport(insights: Insights): MetricReport {
   const { formatNumber, formatPercent } = useFormatter()
 
   return useMetricReport(insights, 'chatCount', {
+    chartTitle: t(isChartedByWeek(insights) ? 'chatCount.weeklyChartTitle' : 'chatCount.chartTitle'),
     change: getChatCountChange(insights),
     getAxisMaximum: getCountAxisMaximum,
     formatChange: formatPercent,
@@ -101,6 +109,7 @@ export function useResponseTimeReport(insights: Insights): MetricReport {
   }
 
   return useMetricReport(insights, 'responseSeconds', {
+    chartTitle: t('responseSeconds.chartTitle'),
     change: getResponseTimeChange(insights),
     getAxisMaximum: getDurationAxisMaximum,
     formatChange: formatSeconds,

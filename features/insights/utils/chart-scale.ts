@@ -7,7 +7,7 @@ const SUB_HOUR_STEPS_SECONDS = [10, 30, 60, 120, 300, 600, 900, 1800]
 export const GRID_LINE_FRACTIONS = [1, 0.5, 0]
 const STEP_COUNT = GRID_LINE_FRACTIONS.length - 1
 
-/** The area inside the axes. Each day has a column of equal width. */
+/** The area inside the axes. Each point has a column of equal width. */
 export interface Plot {
   widthDp: number
   heightDp: number

@@ -1,5 +1,5 @@
 import { insightsSchema } from '../schemas/insights.schema'
-import { findExtremes, getDailyPoints } from './daily-series'
+import { findExtremes, getDailyPoints } from './time-series'
 import { getChatCountChange, getResponseTimeChange } from './metric-change'
 import { rankTopicVolumes } from './topic-volumes'
 

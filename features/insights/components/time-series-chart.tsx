@@ -10,7 +10,7 @@ import { useIsRtl } from '@/hooks/use-is-rtl'
 
 import { useColumnSelection } from '../hooks/use-column-selection'
 import type { MetricReport } from '../hooks/use-metric-reports'
-import type { DailyPoint } from '../utils/daily-series'
+import type { SeriesPoint } from '../utils/time-series'
 import { describeFigures } from '../utils/figures'
 import { DateAxis, GridLines, ValueAxis } from './chart-axes'
 import type { MarksProps } from './chart-marks'
@@ -22,12 +22,12 @@ const VERTICAL_INSET_DP = 7
 const CHART_HEIGHT_DP = PLOT_HEIGHT_DP + 2 * VERTICAL_INSET_DP
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 
-interface DailyChartProps {
+interface TimeSeriesChartProps {
   report: MetricReport
   Marks: ComponentType<MarksProps>
 }
 
-export function DailyChart({ report, Marks }: DailyChartProps): ReactElement {
+export function TimeSeriesChart({ report, Marks }: TimeSeriesChartProps): ReactElement {
   const { points, axisMaximum, describeValue } = report
   const { t } = useTranslation('insights')
   const { formatShortDate, formatFullDate } = useFormatter()
@@ -37,9 +37,13 @@ export function DailyChart({ report, Marks }: DailyChartProps): ReactElement {
   const { selectedIndex, gesture, handleAccessibilityAction } = useColumnSelection(plot)
   const selectedPoint = selectedIndex === null ? undefined : points[selectedIndex]
 
-  function getTooltipText({ date, value }: DailyPoint): string {
-    if (points.length <= daysInWeek) return describeValue(value)
-    return t('tooltip', { date: formatShortDate(date), value: describeValue(value) })
+  function formatPeriod({ date, endDate }: SeriesPoint, formatDate: (date: Date) => string): string {
+    return endDate ? t('dateRange', { start: formatDate(date), end: formatDate(endDate) }) : formatDate(date)
+  }
+
+  function getTooltipText(point: SeriesPoint): string {
+    if (points.length <= daysInWeek) return describeValue(point.value)
+    return t('tooltip', { date: formatPeriod(point, formatShortDate), value: describeValue(point.value) })
   }
 
   return (
@@ -52,7 +56,7 @@ export function DailyChart({ report, Marks }: DailyChartProps): ReactElement {
             accessibilityRole='adjustable'
             aria-label={`${report.chartTitle}. ${describeFigures(report.extremeFigures)}`}
             aria-valuetext={
-              selectedPoint && `${formatFullDate(selectedPoint.date)}: ${describeValue(selectedPoint.value)}`
+              selectedPoint && `${formatPeriod(selectedPoint, formatFullDate)}: ${describeValue(selectedPoint.value)}`
             }
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={handleAccessibilityAction}

@@ -1,0 +1,64 @@
+import { daysInWeek } from 'date-fns/constants'
+import { parseISO } from 'date-fns/parseISO'
+
+import type { DailyMetrics, Metrics } from '../schemas/insights.schema'
+
+export interface SeriesPoint<Value = number | null> {
+  date: Date
+  /** The last day of a point that covers a week. */
+  endDate?: Date
+  value: Value
+}
+
+interface Extremes {
+  highest: SeriesPoint<number>
+  lowest: SeriesPoint<number>
+}
+
+export function getDailyPoints(days: DailyMetrics[], metric: keyof Metrics): SeriesPoint[] {
+  // `parseISO` reads a date as local midnight; `new Date` would read it as UTC and shift the day.
+  return days.map((day) => ({ date: parseISO(day.date), value: day[metric] }))
+}
+
+/** Weights each day's mean by its `chatCount`. Returns null if no day has a reply. */
+function getMeanResponseSeconds(days: Metrics[]): number | null {
+  let totalSeconds = 0
+  let totalWeight = 0
+  for (const { chatCount, responseSeconds } of days) {
+    if (responseSeconds === null) continue
+    // A day with a response time had at least one answered chat, even if that chat began on an earlier day.
+    const weight = Math.max(1, chatCount)
+    totalSeconds += responseSeconds * weight
+    totalWeight += weight
+  }
+  return totalWeight === 0 ? null : totalSeconds / totalWeight
+}
+
+function aggregateMetrics(days: Metrics[]): Metrics {
+  return {
+    chatCount: days.reduce((sum, { chatCount }) => sum + chatCount, 0),
+    responseSeconds: getMeanResponseSeconds(days)
+  }
+}
+
+/** Weeks are counted back from the last day, so only the oldest point can cover fewer than seven days. */
+export function getWeeklyPoints(days: DailyMetrics[], metric: keyof Metrics): SeriesPoint[] {
+  const week = days.slice(-daysInWeek)
+  const firstDay = week[0]
+  const lastDay = week.at(-1)
+  if (!firstDay || !lastDay) return []
+  return [
+    ...getWeeklyPoints(days.slice(0, -daysInWeek), metric),
+    { date: parseISO(firstDay.date), endDate: parseISO(lastDay.date), value: aggregateMetrics(week)[metric] }
+  ]
+}
+
+/** Returns null if no point has a value. */
+export function findExtremes(points: SeriesPoint[]): Extremes | null {
+  const sortedPoints = points
+    .flatMap(({ value, ...dates }) => (value === null ? [] : [{ ...dates, value }]))
+    .sort((first, second) => first.value - second.value)
+  const lowest = sortedPoints[0]
+  const highest = sortedPoints.at(-1)
+  return lowest && highest ? { lowest, highest } : null
+}
