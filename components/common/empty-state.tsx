@@ -10,7 +10,8 @@ import { IconCircle } from '../ui/icon-circle'
 import { Text } from '../ui/text'
 
 interface EmptyStateProps {
-  icon: IconName | null
+  /** An icon's name, which is drawn in a tinted circle, or an illustration. */
+  icon: IconName | ReactElement | null
   title: string
   message: string
   tone?: Tone
@@ -28,7 +29,7 @@ export function EmptyState({ icon, title, message, tone, action, children }: Emp
     >
       {icon && (
         <View className='mb-6'>
-          <IconCircle icon={icon} tone={tone} size={88} iconSize={40} />
+          {typeof icon === 'string' ? <IconCircle icon={icon} tone={tone} size={88} iconSize={40} /> : icon}
         </View>
       )}
       <Text variant='title' role='heading' className='text-center'>

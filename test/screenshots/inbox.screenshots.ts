@@ -50,6 +50,9 @@ test('filters', async ({ app, site, captureScreen }) => {
   await app.signIn()
   await captureScreen('empty')
 
+  await app.pressText(app.getText('inbox:filters.needs_reply'))
+  await captureScreen('nobody-waiting')
+
   await app.pressText('Topic')
   await captureScreen('topics')
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { RestingBell, RingingBell } from '@/components/common/bell-illustrations'
 import { EmptyState } from '@/components/common/empty-state'
 import { ErrorState } from '@/components/common/error-state'
 import { PagingError } from '@/components/common/paging-footer'
@@ -11,6 +12,9 @@ import type { ChatPaging } from '@/features/chats/queries/use-chat-paging'
 import { isApiError } from '@/lib/network/api-error'
 
 import { useInbox } from '../store/inbox-store'
+
+/** The lists that are empty because the team has finished its work. */
+const WORK_LIST_NAMES = ['needs_reply', 'unread', 'open']
 
 export function EmptyChatList({ paging }: { paging: ChatPaging }): ReactElement {
   const { t } = useTranslation('inbox')
@@ -28,13 +32,13 @@ export function EmptyChatList({ paging }: { paging: ChatPaging }): ReactElement 
       label: t('empty.startChat'),
       onPress: () => navigation.navigate('Tabs', { screen: 'Contacts' })
     }
-    return <EmptyState icon='chatbubbles-outline' {...text} action={canStartChats ? startChat : undefined} />
+    return <EmptyState icon={<RingingBell />} {...text} action={canStartChats ? startChat : undefined} />
   }
 
   const showAll = (): void => setListParams({ filter: 'all', topic: null })
   return (
     <EmptyState
-      icon='checkmark-done-outline'
+      icon={WORK_LIST_NAMES.includes(listName) ? <RestingBell /> : 'checkmark-done-outline'}
       {...text}
       action={{ label: t('empty.showAll'), variant: 'tonal', onPress: showAll }}
     />
