@@ -16,6 +16,16 @@ export function getListPaneWidthDp(windowWidthDp: number): number {
   return Math.min(MAX_LIST_PANE_WIDTH_DP, Math.max(MIN_LIST_PANE_WIDTH_DP, widthDp))
 }
 
+/** Fits a chat's header, all of its bars and a two-line message at font scale 1. */
+const MIN_HEIGHT_ABOVE_KEYBOARD_DP = 480
+/** Lower, because without a keyboard to close, only a larger window brings the hidden bars back. */
+const MIN_WINDOW_HEIGHT_DP = 320
+
+export function isCompactHeight(windowHeightDp: number, keyboardHeightDp: number, fontScale: number): boolean {
+  if (keyboardHeightDp === 0) return windowHeightDp < MIN_WINDOW_HEIGHT_DP
+  return windowHeightDp - keyboardHeightDp < MIN_HEIGHT_ABOVE_KEYBOARD_DP * Math.max(1, fontScale)
+}
+
 /** Returns the `hitSlop` that extends a control of `sizeDp` to the minimum touch target. */
 export function getHitSlop(sizeDp: number): number {
   return Math.max(0, (MIN_TOUCH_TARGET_DP - sizeDp) / 2)

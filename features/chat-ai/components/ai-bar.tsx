@@ -7,6 +7,7 @@ import { ChipRow } from '@/components/ui/chip-row'
 import { useAccountClient } from '@/context/account-client-context'
 import { useDraft, useDrafts } from '@/features/outbox/hooks/use-draft'
 import { isAnswered } from '@/features/queue/utils/reply-state'
+import { useIsCompactHeight } from '@/hooks/use-is-compact-height'
 
 import { type ChatAi, useChatAi } from './chat-ai-context'
 import { DraftChips } from './draft-chips'
@@ -19,12 +20,13 @@ interface AiBarProps {
   onFocusInput: () => void
 }
 
-function EnabledAiBar({ chatAi, onSendText, onFocusInput }: AiBarProps & { chatAi: ChatAi }): ReactElement {
+function EnabledAiBar({ chatAi, onSendText, onFocusInput }: AiBarProps & { chatAi: ChatAi }): ReactElement | null {
   const { t } = useTranslation('ai')
   const { chat, messages, isTranslating, toggleTranslation, openSummary } = chatAi
   const { userId } = useAccountClient()
   const drafts = useDrafts()
-  const draftText = useDraft(chat.id, 'reply').text
+  const isCompactHeight = useIsCompactHeight()
+  const { text: draftText, replyTo } = useDraft(chat.id, 'reply')
   const hasDraft = draftText.trim() !== ''
   const hasCustomerMessage = messages.some((message) => message.direction === 'in')
   const canSuggest = !hasDraft && hasCustomerMessage && !isAnswered(chat, messages, userId)
@@ -55,21 +57,26 @@ function EnabledAiBar({ chatAi, onSendText, onFocusInput }: AiBarProps & { chatA
   if (suggestion) {
     return <SuggestionCard text={suggestion} onSend={sendSuggestion} onEdit={replaceDraft} onDiscard={closeCard} />
   }
+  // A compact height fits one row above the field: the quote, or else the draft's tools or the suggestions.
+  if (isCompactHeight && replyTo) return null
+  const hasTools = hasDraft || !isCompactHeight
   return (
     <View role='toolbar' aria-label={t('tools')}>
       {canSuggest && <SuggestionChips chat={chat} messages={messages} onSelect={setSuggestion} />}
-      <ChipRow key={String(hasDraft)} contentClassName='px-3 py-1.5'>
-        {hasDraft && <DraftChips chatAi={chatAi} text={draftText} onRevise={setRevision} />}
-        <Chip label={t('summary.title')} icon='sparkles' tone='ai' size='medium' onPress={openSummary} />
-        <Chip
-          label={t('translation.toggle')}
-          icon='language-outline'
-          tone='ai'
-          size='medium'
-          isSelected={isTranslating}
-          onPress={toggleTranslation}
-        />
-      </ChipRow>
+      {hasTools && (
+        <ChipRow key={String(hasDraft)} contentClassName='px-3 py-1.5'>
+          {hasDraft && <DraftChips chatAi={chatAi} text={draftText} onRevise={setRevision} />}
+          <Chip label={t('summary.title')} icon='sparkles' tone='ai' size='medium' onPress={openSummary} />
+          <Chip
+            label={t('translation.toggle')}
+            icon='language-outline'
+            tone='ai'
+            size='medium'
+            isSelected={isTranslating}
+            onPress={toggleTranslation}
+          />
+        </ChipRow>
+      )}
     </View>
   )
 }

@@ -1,16 +1,25 @@
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { Message } from '@/features/messages/schemas/message.schema'
 import { getPrecedingTeamText } from '@/features/messages/utils/transcript'
+import { useIsCompactHeight } from '@/hooks/use-is-compact-height'
 
 import { useMessageEntities } from '../hooks/use-message-entities'
 import { useChatAi } from './chat-ai-context'
 import { EntityChips } from './entity-chips'
 import { ImageDescription } from './image-description'
 
-const CHIP_LIST_CLASSES = 'my-1 flex-row flex-wrap gap-x-1.5 gap-y-3'
+/** Hidden at a compact height, where the chips would push their message out of view. */
+function ChipContainer({ children }: { children: ReactNode }): ReactElement {
+  const isCompactHeight = useIsCompactHeight()
+  return (
+    <View className='my-1 flex-row flex-wrap gap-x-1.5 gap-y-3' style={{ display: isCompactHeight ? 'none' : 'flex' }}>
+      {children}
+    </View>
+  )
+}
 
 interface ChipListProps {
   chat: Chat
@@ -24,10 +33,10 @@ function ChipList({ chat, message, previousText }: ChipListProps): ReactElement 
   if (entities.length === 0 && !image) return null
 
   return (
-    <View className={CHIP_LIST_CLASSES}>
+    <ChipContainer>
       {image && <ImageDescription chatId={chat.id} media={image} />}
       {entities.length > 0 && <EntityChips entities={entities} message={message} contact={chat.contact} />}
-    </View>
+    </ChipContainer>
   )
 }
 
@@ -45,11 +54,11 @@ export function AlbumAiChips({ photos }: { photos: Message[] }): ReactElement | 
   const chatAi = useChatAi()
   if (!chatAi || photos[0]?.direction !== 'in') return null
   return (
-    <View className={CHIP_LIST_CLASSES}>
+    <ChipContainer>
       {photos.map(
         ({ id, chatId, media }, index) =>
           media && <ImageDescription key={id} chatId={chatId} media={media} position={index + 1} />
       )}
-    </View>
+    </ChipContainer>
   )
 }

@@ -18,6 +18,7 @@ import { useChatOnScreen } from '@/features/notifications/hooks/use-notification
 import { WaitingStrip } from '@/features/outbox/components/waiting-strip'
 import { useTimeline } from '@/features/outbox/hooks/use-timeline'
 import { SendAgainStrip } from '@/features/template-form/components/send-again-strip'
+import { useIsCompactHeight } from '@/hooks/use-is-compact-height'
 
 import { useIsOnScreen } from '../hooks/use-is-on-screen'
 import { ChatHeader } from './header/chat-header'
@@ -32,8 +33,11 @@ export function Conversation({ chat }: { chat: Chat }): ReactElement {
   const controls = useComposerControls(chat.id, isWindowExpired)
   const isSearching = useIsSearching()
   const isOnScreen = useIsOnScreen()
+  const isCompactHeight = useIsCompactHeight()
   useChatOnScreen(chat.id, isOnScreen)
 
+  // Hidden bars stay mounted, so a sheet that one of them opened survives the keyboard.
+  const secondaryBarStyle = { display: isCompactHeight ? 'none' : 'flex' } as const
   const header = isSearching ? <ChatSearchHeader /> : <ChatHeader chat={chat} onAddNote={controls.openNote} />
 
   return (
@@ -43,8 +47,12 @@ export function Conversation({ chat }: { chat: Chat }): ReactElement {
         <ChatSearchProvider chat={chat}>
           <Screen isFullWidth background='chatBackground' header={header}>
             <View className='flex-1 overflow-hidden'>
-              {!isSearching && <ChatStrip chat={chat} />}
-              {!isSearching && <ChatInfoLine chat={chat} />}
+              {!isSearching && (
+                <View style={secondaryBarStyle}>
+                  <ChatStrip chat={chat} />
+                  <ChatInfoLine chat={chat} />
+                </View>
+              )}
               <MessageHistory
                 chat={chat}
                 timeline={timeline}
@@ -52,8 +60,10 @@ export function Conversation({ chat }: { chat: Chat }): ReactElement {
                 onReply={controls.quoteMessage}
               />
             </View>
-            <SendAgainStrip lastMessage={timeline.messages.at(-1)} />
-            <WaitingStrip chatId={chat.id} />
+            <View style={secondaryBarStyle}>
+              <SendAgainStrip lastMessage={timeline.messages.at(-1)} />
+              <WaitingStrip chatId={chat.id} />
+            </View>
             <TypingNotice chatId={chat.id} />
             {isSearching ? (
               <MatchBar />

@@ -8,6 +8,7 @@ import { useAccountClient } from '@/context/account-client-context'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { isWaiting } from '@/features/chats/utils/chat-filters'
 import type { TimelineContent } from '@/features/outbox/utils/timeline'
+import { useIsCompactHeight } from '@/hooks/use-is-compact-height'
 import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { useCloseChat } from '../hooks/use-close-chat'
@@ -30,6 +31,7 @@ export function QueueActions({ chat, timeline }: { chat: Chat; timeline: Timelin
   const otherChats = useQueuedChats().filter(({ id }) => id !== chat.id)
   const closeChat = useCloseChat()
   const showChat = useQueueNavigation()
+  const isCompactHeight = useIsCompactHeight()
   useQueuePrefetch(otherChats)
 
   const [nextChat] = otherChats
@@ -48,7 +50,7 @@ export function QueueActions({ chat, timeline }: { chat: Chat; timeline: Timelin
     openNextChat()
   }
 
-  if (!canClose && !nextChat) return null
+  if (!canClose && (!nextChat || isCompactHeight)) return null
   return (
     <View
       className={mergeClassNames('flex-row flex-wrap gap-2 px-3 pt-3', canClose ? 'justify-center' : 'justify-end')}

@@ -1,0 +1,27 @@
+import { expect, test } from './helpers/fixtures'
+
+/** The preview has no keyboard, so the window shrinks to what a 260 dp keyboard leaves of a 320 × 568 phone. */
+const VIEWPORT_ABOVE_KEYBOARD = { width: 320, height: 308 }
+
+test('last message above the keyboard', async ({ app, page, context, captureScreen }) => {
+  const lastMessage = page.getByTestId('message-list').getByText(/Add it to order/)
+  await app.signIn()
+  await app.openChat('Maya Collins')
+  await app.locateText('4512').waitFor()
+  await page.setViewportSize(VIEWPORT_ABOVE_KEYBOARD)
+  await captureScreen('suggestions')
+
+  await page.getByRole('textbox').last().fill('Lovely, adding it now. It will be ready on Friday from nine.')
+  await captureScreen('draft')
+
+  await app.longPress(lastMessage)
+  await app.pressButton('Reply')
+  await page.getByRole('textbox').last().fill('Lovely!')
+  await context.setOffline(true)
+  await captureScreen('quote-offline')
+  await expect(lastMessage).toBeInViewport({ ratio: 1 })
+
+  await context.setOffline(false)
+  await app.pressButton('Send')
+  await captureScreen('answered')
+})
