@@ -33,14 +33,14 @@ const TEXT_PAIRS = [
   ...createPairs(['text', 'textMuted'], ['actionContainer', 'dangerContainer', 'aiContainer']),
   ...createPairs(['text', 'bubbleMetadata', 'bubbleLink'], BUBBLES),
   ...createPairs(['onHeader'], ['headerStart', 'headerEnd', 'headerField']),
-  ...createPairs(['onFill'], ['dangerFill', 'successFill']),
+  ...createPairs(['onFill'], ['dangerFill', 'successFill', 'bannerFill']),
   ...createPairs(['noteText'], ['noteContainer']),
   ...createPairs(['text'], ['searchMatch']),
   ...createPairs(['onInverse'], ['surfaceInverse'])
 ]
 
 const GRAPHIC_PAIRS = [
-  ...createPairs(['controlBorder', 'actionFill', 'dangerFill', 'successFill', 'aiFill'], SURFACES),
+  ...createPairs(['controlBorder', 'actionFill', 'dangerFill', 'successFill', 'availableFill', 'aiFill'], SURFACES),
   ...createPairs(['receiptRead'], ['bubbleOutgoing', 'surface']),
   ...createPairs(
     ['topicOrderChart', 'topicBookingChart', 'topicComplaintChart', 'topicQuestionChart', 'topicOtherChart'],

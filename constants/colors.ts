@@ -28,6 +28,7 @@ const LIGHT_COLORS = {
   dangerText: '#B91C1C',
   dangerContainer: '#FDE8E8',
   successFill: '#15803D',
+  availableFill: '#1BA04B',
   successText: '#11692F',
   successContainer: '#DFF5E6',
   windowNormalText: '#526179',
@@ -58,6 +59,7 @@ const LIGHT_COLORS = {
   topicOtherContainer: '#EBECF0',
   topicOtherChart: '#76839A',
   searchMatch: '#FDE68A',
+  bannerFill: '#1E232C',
   surfaceInverse: '#1E232C',
   onInverse: '#FFFFFF',
   scrim: '#000000'
@@ -100,6 +102,7 @@ const DARK_COLORS: Palette = {
   dangerText: '#FF9494',
   dangerContainer: '#3F1A1D',
   successFill: '#15803D',
+  availableFill: '#3DD16F',
   successText: '#74DB98',
   successContainer: '#12301F',
   windowNormalText: '#A7B0BF',
@@ -130,6 +133,7 @@ const DARK_COLORS: Palette = {
   topicOtherContainer: '#2A2F38',
   topicOtherChart: '#8F99AA',
   searchMatch: '#5C4708',
+  bannerFill: '#414958',
   surfaceInverse: '#EDEFF3',
   onInverse: '#081B3A',
   scrim: '#000000'

@@ -3,6 +3,8 @@ import { useWindowDimensions } from 'react-native'
 
 import { MAX_CONTENT_WIDTH_DP } from '@/constants/layout'
 
+const MIN_REGULAR_WIDTH_DP = 360
+
 /** Null outside the navigator's panes, such as in a sheet. */
 export const PaneWidthContext = createContext<number | null>(null)
 
@@ -23,6 +25,11 @@ export function useContentWidthDp(): number {
 /** Returns the space on each side of centred content; 0 on a phone. */
 export function useContentMarginDp(): number {
   return (usePaneWidthDp() - useContentWidthDp()) / 2
+}
+
+/** True on the smallest phones, which are narrower than any list pane. */
+export function useIsNarrowPane(): boolean {
+  return usePaneWidthDp() < MIN_REGULAR_WIDTH_DP
 }
 
 export function useAdjacentChatId(): string | null {

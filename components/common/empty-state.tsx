@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 
 import type { Tone } from '@/constants/tones'
 
@@ -9,9 +9,12 @@ import type { IconName } from '../ui/icon'
 import { IconCircle } from '../ui/icon-circle'
 import { Text } from '../ui/text'
 
+/** In a shorter window, the icon would push `children` out of view. */
+const MIN_WINDOW_HEIGHT_FOR_ICON_DP = 720
+
 interface EmptyStateProps {
   /** An icon's name, which is drawn in a tinted circle, or an illustration. */
-  icon: IconName | ReactElement | null
+  icon: IconName | ReactElement
   title: string
   message: string
   tone?: Tone
@@ -21,13 +24,16 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, tone, action, children }: EmptyStateProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions()
+  const hasIcon = !children || height / fontScale >= MIN_WINDOW_HEIGHT_FOR_ICON_DP
+
   return (
     <ScrollView
       keyboardDismissMode='on-drag'
       keyboardShouldPersistTaps='handled'
       contentContainerClassName='grow items-center justify-center px-8 pb-12 pt-8'
     >
-      {icon && (
+      {hasIcon && (
         <View className='mb-6'>
           {typeof icon === 'string' ? <IconCircle icon={icon} tone={tone} size={88} iconSize={40} /> : icon}
         </View>

@@ -14,12 +14,9 @@ import { Text } from '../ui/text'
 
 function Banner({ message }: { message: string }): ReactElement {
   return (
-    <View
-      aria-live='polite'
-      className='min-h-8 flex-row items-center justify-center gap-1.5 bg-surface-inverse px-3 py-1'
-    >
-      <Icon name='cloud-offline-outline' size={16} color='onInverse' />
-      <Text variant='caption' color='onInverse' className='shrink'>
+    <View aria-live='polite' className='min-h-8 flex-row items-center justify-center gap-1.5 bg-banner-fill px-3 py-1'>
+      <Icon name='cloud-offline-outline' size={16} color='onFill' />
+      <Text variant='caption' color='onFill' className='shrink'>
         {message}
       </Text>
     </View>
@@ -35,13 +32,13 @@ function ProblemBanner({ message }: { message: string }): ReactElement {
     <Pressable
       aria-live='polite'
       onPress={() => navigation.navigate('Connection', { accountId })}
-      className='min-h-11 flex-row items-center gap-2 bg-surface-inverse px-4 py-1'
+      className='min-h-11 flex-row items-center gap-2 bg-banner-fill px-4 py-1'
     >
-      <Icon name='warning-outline' size={16} color='onInverse' />
-      <Text variant='caption' color='onInverse' className='flex-1'>
+      <Icon name='warning-outline' size={16} color='onFill' />
+      <Text variant='caption' color='onFill' className='flex-1'>
         {message}
       </Text>
-      <Icon name='chevron-forward' size={16} color='onInverse' />
+      <Icon name='chevron-forward' size={16} color='onFill' />
     </Pressable>
   )
 }

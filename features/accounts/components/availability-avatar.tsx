@@ -27,7 +27,7 @@ export function AvailabilityAvatar({ availability, ...avatarProps }: Availabilit
         <View
           className={mergeClassNames(
             'absolute -bottom-0.5 -end-0.5 h-3.5 w-3.5 items-center justify-center rounded-full border-2 border-surface',
-            isAway ? 'bg-control-border' : 'bg-success-fill'
+            isAway ? 'bg-control-border' : 'bg-available-fill'
           )}
         >
           {isAway && <View className='h-0.5 w-1.5 rounded-full bg-surface' />}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions } from 'react-native'
 
 import { EmptyState } from '@/components/common/empty-state'
 import { Button } from '@/components/ui/button'
@@ -12,16 +11,11 @@ import { useActiveAccount } from '../hooks/use-accounts'
 import { getSiteHost } from '../utils/site-host'
 import { formatUserDataCounts } from '../utils/user-data-summary'
 
-/** On a shorter window the icon would push the list of deleted data under the buttons. */
-const MIN_WINDOW_HEIGHT_FOR_ICON_DP = 720
-
 /** Shown in place of the tabs while the active account's token is revoked. */
 export function ReconnectScreen({ navigation }: RootScreenProps<'Reconnect'>): ReactElement {
   const { t } = useTranslation('accounts')
   const account = useActiveAccount()
   const deletedSummary = formatUserDataCounts(account.deletedCounts, t)
-  const { height, fontScale } = useWindowDimensions()
-  const hasIcon = deletedSummary === '' || height / fontScale >= MIN_WINDOW_HEIGHT_FOR_ICON_DP
 
   return (
     <UnavailableAccountPage
@@ -30,7 +24,7 @@ export function ReconnectScreen({ navigation }: RootScreenProps<'Reconnect'>): R
       }
     >
       <EmptyState
-        icon={hasIcon ? 'unlink-outline' : null}
+        icon='unlink-outline'
         tone='danger'
         title={t('reconnect.title', { label: account.label })}
         message={t('reconnect.message', { host: getSiteHost(account.siteUrl) })}

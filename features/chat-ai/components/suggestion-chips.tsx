@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { Chip } from '@/components/ui/chip'
 import { Pressable } from '@/components/ui/pressable'
 import { Text } from '@/components/ui/text'
+import { useIsNarrowPane } from '@/context/pane-context'
 import { AiProgress } from '@/features/ai/components/ai-progress'
 import { aiKeys } from '@/features/ai/queries/keys'
 import { useAiResult } from '@/features/ai/queries/use-ai-result'
@@ -14,6 +15,8 @@ import { createTranscript } from '@/features/messages/utils/transcript'
 
 const CONTEXT_MESSAGE_COUNT = 12
 const MAX_LINE_COUNT = 3
+/** Three columns in a narrow pane would hold one or two words per line. */
+const NARROW_PANE_SUGGESTION_COUNT = 2
 
 interface SuggestionChipsProps {
   chat: Chat
@@ -24,6 +27,7 @@ interface SuggestionChipsProps {
 /** The suggestions share one row's width and wrap their text, so that none is off screen. */
 export function SuggestionChips({ chat, messages, onSelect }: SuggestionChipsProps): ReactElement | null {
   const { t } = useTranslation('ai')
+  const isNarrowPane = useIsNarrowPane()
   const input = { transcript: createTranscript(messages.slice(-CONTEXT_MESSAGE_COUNT)), language: chat.language }
   const queryKey = aiKeys.chatResult(chat.id, 'suggest', input)
   const { data: suggestions, error, retry } = useAiResult(queryKey, (localAI, signal) => localAI.suggest(input, signal))
@@ -50,7 +54,7 @@ export function SuggestionChips({ chat, messages, onSelect }: SuggestionChipsPro
   if (suggestions.length === 0) return null
   return (
     <View className='flex-row gap-1.5 px-3 pt-2'>
-      {suggestions.map((text) => (
+      {suggestions.slice(0, isNarrowPane ? NARROW_PANE_SUGGESTION_COUNT : undefined).map((text) => (
         <Pressable
           key={text}
           aria-label={t('suggestions.label', { text })}

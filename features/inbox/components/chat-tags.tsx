@@ -20,7 +20,7 @@ export function ChatTags({ chat }: { chat: Chat }): ReactElement {
   const topic = chat.topic ?? aiTopic
 
   return (
-    <View className='mt-0.5 flex-row items-center gap-2'>
+    <View className='mt-0.5 flex-row items-start gap-2'>
       <View className='flex-1 flex-row flex-wrap items-center gap-1.5'>
         {topic && <TopicTag topic={topic} isSuggested={chat.topic === null} />}
         <WindowTag lastInboundAt={chat.lastInboundAt} />

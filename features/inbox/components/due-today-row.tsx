@@ -8,6 +8,7 @@ import { IconCircle } from '@/components/ui/icon-circle'
 import { Pressable } from '@/components/ui/pressable'
 import { Tag } from '@/components/ui/tag'
 import { Text } from '@/components/ui/text'
+import { useIsNarrowPane } from '@/context/pane-context'
 import type { FollowUpChat } from '@/features/chats/utils/follow-ups'
 import { ContactAvatar } from '@/features/contacts/components/contact-avatar'
 import { getContactName } from '@/features/contacts/utils/contact-name'
@@ -27,6 +28,7 @@ export function DueTodayRow({ chat }: { chat: FollowUpChat }): ReactElement {
   const preview = useMessagePreview(chat.lastMessage)
   const { time, isOverdue } = useFollowUpTime(chat.followUpAt)
   const setChatSheet = useInbox((state) => state.setChatSheet)
+  const isOverdueStacked = useIsNarrowPane() && isOverdue
   const isUnread = chat.unreadCount > 0
   const timeColor = isOverdue ? 'dangerText' : 'textMuted'
 
@@ -70,12 +72,19 @@ export function DueTodayRow({ chat }: { chat: FollowUpChat }): ReactElement {
       <Pressable
         aria-label={t(isOverdue ? 'row.followUpOverdue' : 'row.followUp', { time })}
         onPress={isSelecting ? pressableProps.onPress : () => setChatSheet({ type: 'followUp', chatId: chat.id })}
-        className='max-w-[50%] shrink flex-row items-center gap-1 pe-4 ps-2'
+        className='max-w-[50%] shrink items-end justify-center pe-4 ps-2'
       >
-        <Icon name={isOverdue ? 'alarm' : 'alarm-outline'} size={15} color={timeColor} />
-        <Text variant='label' color={timeColor} className='shrink text-right'>
-          {isOverdue ? t('dueToday.overdue', { time: time.replace(' ', NO_BREAK_SPACE) }) : time}
-        </Text>
+        {isOverdueStacked && (
+          <Text variant='label' color={timeColor}>
+            {t('dueToday.overdueLabel')}
+          </Text>
+        )}
+        <View className='max-w-full flex-row items-center gap-1'>
+          <Icon name={isOverdue ? 'alarm' : 'alarm-outline'} size={15} color={timeColor} />
+          <Text variant='label' color={timeColor} className='shrink text-right'>
+            {isOverdue && !isOverdueStacked ? t('dueToday.overdue', { time: time.replace(' ', NO_BREAK_SPACE) }) : time}
+          </Text>
+        </View>
       </Pressable>
     </View>
   )

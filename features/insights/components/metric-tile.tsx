@@ -42,13 +42,9 @@ export function MetricTile({ report, dayCount }: { report: MetricReport; dayCoun
       <Text variant='label' color='textMuted'>
         {report.label}
       </Text>
-      <View className='grow flex-row flex-wrap items-end gap-x-2'>
+      <View className='grow items-start'>
         <Text variant='display'>{report.totalText}</Text>
-        {report.change && (
-          <View className='pb-[3px]'>
-            <ChangeLabel change={report.change} />
-          </View>
-        )}
+        {report.change && <ChangeLabel change={report.change} />}
       </View>
       <Text variant='caption' color='textMuted' className='font-normal'>
         {report.change ? t('period.previous', { count: dayCount }) : t('change.unknown')}
