@@ -120,6 +120,29 @@ describe('an assignment', () => {
   })
 })
 
+describe('a closed chat', () => {
+  const REOPENED_LINE = { type: 'event', event: { kind: 'reopened', actorId: null } }
+
+  it('gets an event line before the customer message that reopens it', async () => {
+    const { site } = await startServices()
+    await site.updateChat(CHAT_ID, { status: 'closed' })
+
+    await site.addInboundMessage({ chatId: CHAT_ID, body: 'One more thing' })
+
+    expect((await site.getMessages(CHAT_ID)).slice(-2)).toMatchObject([REOPENED_LINE, { body: 'One more thing' }])
+  })
+
+  it('gets an event line when a failed reply reopens it', async () => {
+    const { site } = await startServices()
+    const reply = await sendAdminMessage(site, { type: 'text' })
+    await site.updateChat(CHAT_ID, { status: 'closed' })
+
+    await site.setMessageStatus(reply.id, 'failed')
+
+    expect((await site.getMessages(CHAT_ID)).at(-1)).toMatchObject(REOPENED_LINE)
+  })
+})
+
 describe('the first-reply rule', () => {
   it('gives an unassigned chat to the Agent who replies', async () => {
     const { site, chat } = await startWithOpenChat({ role: 'agent' })
@@ -197,6 +220,15 @@ describe('the workload', () => {
     const { createdAt, fetchItem } = await startWithWaitingChat()
 
     expect(await fetchItem(null)).toMatchObject({ openCount: 1, waitingCount: 1, oldestWaitingAt: createdAt })
+  })
+
+  it('does not count a blocked customer as waiting', async () => {
+    const { site, chatId, fetchItem } = await startWithWaitingChat()
+    const { contactId } = await site.getChat(chatId)
+
+    await site.requestAsAdmin('PATCH', `/contacts/${contactId}`, { isBlocked: true })
+
+    expect((await fetchItem(null)).waitingCount).toBe(0)
   })
 
   it('credits the reply time to the author of the reply', async () => {

@@ -3,9 +3,8 @@ import { startOfHour } from 'date-fns/startOfHour'
 
 import { getRecord } from '../http/site-error'
 import { setAvailability } from '../services/availability'
-import { addChatEvent } from '../services/chat-events'
 import { getSiteTimeMs } from '../services/clock'
-import { addMessage } from '../services/messages'
+import { addChatEvent, addMessage } from '../services/messages'
 import { getTeamMember } from '../services/team'
 import type { Site } from '../site'
 

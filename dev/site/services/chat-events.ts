@@ -1,15 +1,10 @@
 import type { TeamMember } from '@/features/accounts/schemas/team.schema'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
-import type { ChatEvent } from '@/features/messages/schemas/message.schema'
 
 import type { Site } from '../site'
 import { updateChat } from './chats'
-import { addMessage } from './messages'
+import { addChatEvent } from './messages'
 import { sendUserPushes } from './pushes'
-
-export function addChatEvent(site: Site, chat: Chat, event: ChatEvent): void {
-  if (!site.state.isBaseContract) addMessage(site, chat, { direction: 'out', type: 'event', event })
-}
 
 /** Like `updateChat`, but also adds the event lines and tells a new assignee whom `actor` has chosen. */
 export function updateChatAsUser(site: Site, actor: TeamMember, chat: Chat, changes: Partial<Chat>): Chat {

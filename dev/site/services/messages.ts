@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
 import type { Chat } from '@/features/chats/schemas/chat.schema'
-import type { Message, MessageStatus } from '@/features/messages/schemas/message.schema'
+import type { ChatEvent, Message, MessageStatus } from '@/features/messages/schemas/message.schema'
 import { isHigherStatus } from '@/features/messages/utils/merge-messages'
 import { timestampSchema } from '@/lib/schemas'
 
@@ -61,8 +61,18 @@ function getLatestTimestamp(chat: Chat, messages: Message[]): string {
   return lastEventAt > chat.lastMessageAt ? lastEventAt : chat.lastMessageAt
 }
 
+export function addChatEvent(site: Site, chat: Chat, event: ChatEvent): void {
+  if (!site.state.isBaseContract) addMessage(site, chat, { direction: 'out', type: 'event', event })
+}
+
+/** Call it before the site itself sets the chat's status to `open`. */
+function addReopenedEvent(site: Site, chat: Chat): void {
+  if (chat.status === 'closed') addChatEvent(site, chat, { kind: 'reopened', actorId: null, targetUserId: null })
+}
+
 /** Stores a message without validating `fields` and emits `message.new`. The default direction is inbound. */
 export function addMessage(site: Site, chat: Chat, fields: Partial<Message>): Message {
+  if (fields.direction !== 'out' && fields.type !== 'reaction') addReopenedEvent(site, chat)
   const messages = getChatMessages(site, chat.id)
   const quotedMessage = messages.find(({ id }) => id === fields.replyToId)
   const message = createMessageRecord({
@@ -87,6 +97,7 @@ function handleFailedReply(site: Site, chat: Chat, message: Message): void {
   const { id: messageId, authorId, errorCode, createdAt } = message
   if (!site.state.isBaseContract && chat.lastInboundAt !== null && createdAt >= chat.lastInboundAt) {
     const waitingSince = findWaitingSince(getChatMessages(site, chat.id)) ?? chat.lastInboundAt
+    addReopenedEvent(site, chat)
     updateChat(site, chat, { needsReply: true, waitingSince, status: 'open' })
   }
   if (authorId !== null) {

@@ -2,6 +2,7 @@ import { millisecondsInDay, millisecondsInSecond } from 'date-fns/constants'
 
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { AssigneeWorkload, Workload } from '@/features/chats/schemas/workload.schema'
+import { isWaiting } from '@/features/chats/utils/chat-filters'
 import { getRemainingWindowMs, getReplyWindowState, REPLY_WINDOW_MS } from '@/features/chats/utils/reply-window'
 import type { Message } from '@/features/messages/schemas/message.schema'
 
@@ -64,10 +65,7 @@ function getMeanWaitSeconds(replies: TimedReply[]): number | null {
 
 export function computeWorkload(site: Site, timeZone: string): Workload {
   const openChats = Array.from(site.state.chats.values()).filter(({ status }) => status === 'open')
-  const waitingChats = sortItems(
-    openChats.filter(({ needsReply }) => needsReply),
-    WAITING_ORDER
-  )
+  const waitingChats = sortItems(openChats.filter(isWaiting), WAITING_ORDER)
   const [longestWaitingChat] = waitingChats
   const replies = findTodaysReplies(site, timeZone)
 
