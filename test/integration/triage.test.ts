@@ -67,3 +67,22 @@ it('does not close a reopened chat again after its customer has written', async 
 
   expect((await site.getChat(CHAT_ID)).status).toBe('open')
 })
+
+it('sends the requests of a bulk action four at a time', async () => {
+  const { getSession } = await startServices()
+  const { client, chatActions, chatCache, sync } = getSession()
+  sync.stop()
+  const chats = await Promise.all(Array.from({ length: 10 }, (_, index) => chatCache.loadChat(`chat-${index + 1}`)))
+  const { request: sendRequest } = client
+  const concurrentCounts = []
+  let pendingCount = 0
+  jest.spyOn(client, 'request').mockImplementation((...parameters) => {
+    pendingCount += 1
+    concurrentCounts.push(pendingCount)
+    return sendRequest(...parameters).finally(() => (pendingCount -= 1))
+  })
+
+  await applyTriage(chatActions, chats, { type: 'close' })
+
+  expect(Math.max(...concurrentCounts)).toBe(4)
+})

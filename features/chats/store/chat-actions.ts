@@ -9,6 +9,9 @@ import type { PendingChange } from '../utils/pending-changes'
 import type { ChatCache } from './chat-cache'
 import { createReadMarks, type ReadMarks } from './read-marks'
 
+/** A bulk action sends one request per chat, and the site may be a small shared host. */
+const MAX_CONCURRENT_REQUEST_COUNT = 4
+
 /** Each action shows its change at once, and undoes it and rejects if the site refuses. */
 export interface ChatActions {
   updateChat(chatId: string, patch: ChatPatch): Promise<void>
@@ -24,6 +27,7 @@ export function createChatActions(client: AccountClient, chatCache: ChatCache): 
   const { pendingChanges, upsertChats } = chatCache
   // Requests for one chat run in order, so that an Undo cannot overtake the change that it reverts.
   const queuesByChatId = new Map<string, LimitFunction>()
+  const limitConcurrency = pLimit(MAX_CONCURRENT_REQUEST_COUNT)
 
   async function applyChange(change: PendingChange, sendRequest: () => Promise<Chat>): Promise<void> {
     const enqueueTask = queuesByChatId.get(change.chatId) ?? pLimit(1)
@@ -31,7 +35,7 @@ export function createChatActions(client: AccountClient, chatCache: ChatCache): 
 
     pendingChanges.setState((changes) => [...changes, change], true)
     try {
-      upsertChats([await enqueueTask(sendRequest)])
+      upsertChats([await enqueueTask(() => limitConcurrency(sendRequest))])
     } finally {
       pendingChanges.setState((changes) => changes.filter((other) => other !== change), true)
     }
