@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 
 import { playHaptic } from '@/lib/ui/haptics'
 
@@ -19,6 +19,8 @@ interface OptionSheetProps<Value extends OptionValue> extends Pick<SheetProps, '
   options: SheetOption<Value>[]
   selectedValue: Value | undefined
   onSelect: (value: Value) => void
+  /** Precedes the options, such as the state of those that have not loaded. */
+  children?: ReactNode
 }
 
 /** A single choice. Pressing an option calls `onClose` and then `onSelect`. */
@@ -26,6 +28,7 @@ export function OptionSheet<Value extends OptionValue>({
   options,
   selectedValue,
   onSelect,
+  children,
   ...sheetProps
 }: OptionSheetProps<Value>): ReactElement {
   function selectValue(value: Value): void {
@@ -36,6 +39,7 @@ export function OptionSheet<Value extends OptionValue>({
 
   return (
     <Sheet {...sheetProps}>
+      {children}
       {options.map(({ value, label, ...rowProps }) => (
         <ListRow
           key={String(value)}

@@ -60,6 +60,27 @@ test('Team shows a teammate who goes away', async ({ app, agentApp }) => {
   await expect(app.locateButton(/^Sam Ortiz Away/)).toBeVisible()
 })
 
+test('the assign sheet shows a teammate who went away while there was no socket', async ({ app, site }) => {
+  await site.setSocketBlocked(true)
+  await app.signIn('Manager')
+  await app.longPress(app.locateText('Maya Collins'))
+  await site.requestAsAdmin('PATCH', '/me', { isAway: true })
+
+  await app.pressButton('Assign')
+
+  await expect(app.locateText(/^Admin.*Away$/)).toBeVisible()
+})
+
+test('the assign sheet offers Retry if the team fails to load', async ({ app, site }) => {
+  await site.addFault({ pathSubstring: '/team?', statusCode: 500, requestCount: 1000 })
+  await app.signIn()
+  await app.longPress(app.locateText('Maya Collins'))
+
+  await app.pressButton('Assign')
+
+  await expect(app.locateButton('Retry')).toBeVisible()
+})
+
 test('Team follows a new customer message', async ({ app, site }) => {
   await site.resetData({ chatCount: 0 })
   await app.signIn()
@@ -85,6 +106,16 @@ test('a row of Team reassigns all of that person’s chats', async ({ app }) => 
   await expect(app.locateButton(/^Jo Adeyemi 5 open/)).toBeVisible()
 })
 
+test('Team says that chats which are not loaded are not reassigned', async ({ app, site }) => {
+  await site.resetData({ chatCount: 600, seed: 1 })
+  await app.signIn('Manager')
+  await app.openMoreItem('Team')
+
+  await app.pressButton(/^Unassigned \d+ open/)
+
+  await expect(app.locateText('Older chats aren’t included yet.')).toBeVisible()
+})
+
 test.describe('a site with only the base contract', () => {
   test.beforeEach(async ({ app, site }) => {
     await site.limitToBaseContract()
@@ -104,6 +135,16 @@ test.describe('a site with only the base contract', () => {
     await typeNote(app, page, '@')
 
     await expect(app.locateButton(/^Leah Kim/)).toBeHidden()
+  })
+
+  test('has no first-reply trigger', async ({ app }) => {
+    await app.openMoreItem('Automations')
+    await app.pressButton('New rule')
+
+    await app.pressButton('When')
+
+    await expect(app.locateText('A chat is closed')).toBeVisible()
+    await expect(app.locateText('A teammate first replies')).toBeHidden()
   })
 
   test('gets no workload request from the assign sheet', async ({ app, site }) => {

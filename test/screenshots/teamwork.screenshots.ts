@@ -67,3 +67,22 @@ test('team states', async ({ app, context, site, captureScreen }) => {
   await app.pressButton('Back')
   await captureScreen('team-empty-offline')
 })
+
+test('more chats than are loaded @arabic', async ({ app, site, captureScreen }) => {
+  await site.resetData({ chatCount: 600, seed: 1 })
+  await app.signIn()
+  await app.openMoreItem(app.getText('team:title'))
+  await app.locateText('Sam Ortiz').waitFor()
+  await app.pressText(app.getText('chats:assignment.unassigned'))
+  await app.locateText(app.getText('team:chats.partial.message')).waitFor()
+  await captureScreen('assignee-chats-partial')
+})
+
+test('an assign sheet without the team', async ({ app, site, captureScreen }) => {
+  await site.addFault({ pathSubstring: '/team?', statusCode: 500, requestCount: 1000 })
+  await app.signIn()
+  await app.longPress(app.locateText('Priya Nair'))
+  await app.pressButton('Assign')
+  await app.locateButton('Retry').waitFor()
+  await captureScreen('assign-error')
+})

@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
+import { millisecondsInMinute } from 'date-fns/constants'
 
 import { useAccountClient } from '@/context/account-client-context'
 
@@ -11,6 +12,12 @@ export function useCurrentUser(): UseQueryResult<CurrentUser> {
 
 export function useTeam(): UseQueryResult<TeamMember[]> {
   return useQuery(getTeamOptions(useAccountClient()))
+}
+
+/** Fetches the team when `isShown` becomes true and then every minute, because sync replays no `team.updated` event. */
+export function usePolledTeam(isShown: boolean): UseQueryResult<TeamMember[]> {
+  const options = getTeamOptions(useAccountClient())
+  return useQuery({ ...options, enabled: isShown, staleTime: 0, refetchInterval: millisecondsInMinute })
 }
 
 /** Returns undefined while the team loads, and for a null ID or a member who has left. */

@@ -66,7 +66,7 @@ export function AssigneeChatList({ assigneeId }: { assigneeId: string | null }):
         ListFooterComponent={<ChatListFooter paging={paging} />}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       />
-      {!isSelecting && <ReassignBar chats={chats} assigneeId={assigneeId} />}
+      {!isSelecting && <ReassignBar chats={chats} assigneeId={assigneeId} paging={paging} />}
     </>
   )
 }

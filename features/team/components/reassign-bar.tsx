@@ -4,18 +4,28 @@ import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Button } from '@/components/ui/button'
+import { Text } from '@/components/ui/text'
+import { TextButton } from '@/components/ui/text-button'
 import { AssignSheet } from '@/features/chats/components/assign-sheet'
+import type { ChatPaging } from '@/features/chats/queries/use-chat-paging'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
+import { isWaiting } from '@/features/chats/utils/chat-filters'
 import { useTriage } from '@/features/inbox/hooks/use-triage'
 
+interface ReassignBarProps {
+  chats: Chat[]
+  assigneeId: string | null
+  paging: ChatPaging
+}
+
 /** Reassigns all of `chats`, or only the waiting ones. Long-pressing a row selects any other set. */
-export function ReassignBar({ chats, assigneeId }: { chats: Chat[]; assigneeId: string | null }): ReactElement {
+export function ReassignBar({ chats, assigneeId, paging }: ReassignBarProps): ReactElement {
   const { t } = useTranslation('team')
   const insets = useSafeAreaInsets()
   const triageChats = useTriage()
   // IDs, so that a chat which arrives or leaves while the sheet is open is not reassigned.
   const [chosenChatIds, setChosenChatIds] = useState<string[] | null>(null)
-  const waitingChats = chats.filter(({ needsReply }) => needsReply)
+  const waitingChats = chats.filter(isWaiting)
 
   function chooseChats(chosenChats: Chat[]): void {
     setChosenChatIds(chosenChats.map(({ id }) => id))
@@ -30,6 +40,14 @@ export function ReassignBar({ chats, assigneeId }: { chats: Chat[]; assigneeId: 
 
   return (
     <View className='border-t border-separator bg-surface' style={{ paddingBottom: insets.bottom }}>
+      {paging.hasMore && (
+        <View className='-mb-2 flex-row items-center gap-3 px-4 pt-1'>
+          <Text variant='footnote' color='textMuted' className='flex-1'>
+            {t('chats.partial.message')}
+          </Text>
+          <TextButton label={t('chats.partial.action')} onPress={paging.loadMore} />
+        </View>
+      )}
       <View className='flex-row flex-wrap gap-2 px-4 py-3'>
         {waitingChats.length > 0 && waitingChats.length < chats.length && (
           <Button

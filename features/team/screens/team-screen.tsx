@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -7,7 +8,7 @@ import { QueryContent } from '@/components/common/query-content'
 import { Screen } from '@/components/common/screen'
 import { ScreenScrollView } from '@/components/common/screen-scroll-view'
 import { ListSkeleton, Skeleton, SkeletonBlock } from '@/components/ui/skeleton'
-import { useTeam } from '@/features/accounts/queries/use-queries'
+import { usePolledTeam } from '@/features/accounts/queries/use-queries'
 import { useRefreshControl } from '@/hooks/use-refresh-control'
 
 import { WorkloadReport } from '../components/workload-report'
@@ -33,7 +34,7 @@ function TeamSkeleton(): ReactElement {
 export function TeamScreen(): ReactElement {
   const { t } = useTranslation('team')
   const workloadQuery = useLiveWorkload()
-  const teamQuery = useTeam()
+  const teamQuery = usePolledTeam(useIsFocused())
   const refreshControl = useRefreshControl(() =>
     Promise.all([workloadQuery.refetch({ throwOnError: true }), teamQuery.refetch({ throwOnError: true })])
   )
