@@ -13,7 +13,7 @@ test('cards and settings', async ({ app, page, context, site, secondSite, captur
   await secondSite.addFault({
     method: 'POST',
     pathSubstring: '/messages',
-    statusCode: 503,
+    statusCode: 500,
     requestCount: 3,
     delayMs: 500
   })
