@@ -102,6 +102,21 @@ describe('display', () => {
 })
 
 describe('schedule', () => {
+  it.each([
+    { displayedIds: [], launchActivity: 'default' },
+    { displayedIds: [CONNECTION_SERVICE_ID], launchActivity: undefined }
+  ])('opens the app for "Mark done" on Android only without the service ($displayedIds)', async (testCase) => {
+    const { notifier, nativeModule } = await createNotifier()
+    nativeModule.getDisplayedNotifications = async () => testCase.displayedIds.map((id) => ({ id, notification: {} }))
+
+    await notifier.schedule(createNotification({ kind: 'reminder', timestampMs: Date.parse('2999-01-01T09:00:00Z') }))
+
+    const [notification] = nativeModule.createTriggerNotification.mock.lastCall
+    expect(notification.android?.actions[0].pressAction.launchActivity).toBe(
+      Platform.select({ android: testCase.launchActivity })
+    )
+  })
+
   it('uses an inexact alarm when Android does not allow exact ones', async () => {
     const { notifier, nativeModule } = await createNotifier({ alarm: AndroidNotificationSetting.DISABLED })
     const timestampMs = Date.parse('2999-01-01T09:00:00Z')

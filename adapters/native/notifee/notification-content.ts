@@ -41,12 +41,12 @@ function getDisplayedMessages(threadId: string, displayed: DisplayedNotification
 }
 
 /**
- * Without the connection service, a reply opens the app. expo-task-manager destroys the runtime after a poll, and
- * notifee starts no second one in the same process, so a reply in the background would not be handled.
+ * Without the connection service, an action opens the app. expo-task-manager destroys the runtime after a poll, and
+ * notifee starts no second one in the same process, so an action in the background would not be handled.
  */
-function createReplyAction(displayed: DisplayedNotification[]): NotificationPressAction {
+function createPressAction(id: string, displayed: DisplayedNotification[]): NotificationPressAction {
   const isServiceRunning = displayed.some(({ id }) => id === CONNECTION_SERVICE_ID)
-  return isServiceRunning ? { id: ACTION_IDS.reply } : { id: ACTION_IDS.reply, launchActivity: 'default' }
+  return isServiceRunning ? { id } : { id, launchActivity: 'default' }
 }
 
 function createKindOptions(
@@ -64,7 +64,7 @@ function createKindOptions(
         channelId: accountId,
         category: AndroidCategory.MESSAGE,
         style: { type: AndroidStyle.MESSAGING, person: { name: accountLabel }, messages },
-        actions: [{ title: labels.reply, pressAction: createReplyAction(displayed), input }]
+        actions: [{ title: labels.reply, pressAction: createPressAction(ACTION_IDS.reply, displayed), input }]
       }
     }
     case 'reminder':
@@ -72,7 +72,7 @@ function createKindOptions(
         channelId: REMINDER_CHANNEL_ID,
         category: AndroidCategory.REMINDER,
         style: { type: AndroidStyle.BIGTEXT, text },
-        actions: [{ title: labels.markDone, pressAction: { id: ACTION_IDS.markDone } }]
+        actions: [{ title: labels.markDone, pressAction: createPressAction(ACTION_IDS.markDone, displayed) }]
       }
     case 'notice':
     case 'activity':
