@@ -114,6 +114,8 @@ describe('names', () => {
 
   it.each([
     'I’m running late',
+    'I’m Italian',
+    'I am French-Canadian',
     'This is Ridiculous',
     'This is Amazing!',
     'this is total nonsense',

@@ -9,7 +9,7 @@ import {
   TRAILING_INTRODUCTION_PATTERN,
   WEAK_INTRODUCTION_PATTERN
 } from './name-phrases'
-import { STOP_WORDS } from './stop-words'
+import { DEMONYMS, STOP_WORDS } from './stop-words'
 
 /** Skips a title such as "Mrs", then captures up to six words or initials. */
 const WORD_SEQUENCE_PATTERN =
@@ -81,6 +81,13 @@ function isAnswer(candidate: Candidate): boolean {
 function hasNameShape(candidate: Candidate): boolean {
   const { text } = candidate
   if (startsWithCommonFirstName(text)) return true
+  if (
+    text
+      .toLowerCase()
+      .split(/[ -]/)
+      .every((word) => DEMONYMS.has(word))
+  )
+    return false
   if (!isCapitalized(text) || text === text.toUpperCase() || ADJECTIVE_SUFFIX_PATTERN.test(text)) return false
   return text.includes(' ') || (isWholePhrase(candidate) && !INFLECTION_SUFFIX_PATTERN.test(text))
 }

@@ -39,3 +39,12 @@ const OTHER_LANGUAGE_WORDS = `
 export const STOP_WORDS = new Set(
   [ENGLISH_FUNCTION_WORDS, ENGLISH_CHAT_WORDS, ENGLISH_CONTENT_WORDS, OTHER_LANGUAGE_WORDS].join(' ').split(/\s+/)
 )
+
+/** Capitalised adjectives that follow "I'm". Some are surnames, so they are not stop words. */
+export const DEMONYMS = new Set(
+  `african american arab arabic argentinian asian australian austrian belgian brazilian british buddhist canadian
+  catholic chilean chinese colombian cuban danish dutch egyptian emirati english european filipina filipino finnish
+  french german greek hindu indian indonesian iranian irish israeli italian jamaican japanese jewish kenyan korean
+  lebanese mexican moroccan muslim nigerian norwegian pakistani peruvian polish portuguese romanian russian saudi
+  scottish spanish swedish swiss thai turkish ukrainian venezuelan vietnamese welsh`.split(/\s+/)
+)
