@@ -5,5 +5,10 @@ import './preview/native-list-props'
 import { startApp } from '@/app/start-app'
 
 import { previewAdapters } from './preview/preview-adapters'
+import { SITE_ORIGIN } from './preview/site-origin'
 
-startApp(previewAdapters, { isHttpAllowed: true, httpOptions: { adapter: 'fetch' } })
+startApp(previewAdapters, {
+  isHttpAllowed: true,
+  httpOptions: { adapter: 'fetch' },
+  privacyPolicyUrl: `${SITE_ORIGIN}/privacy-policy`
+})

@@ -1,6 +1,8 @@
 import { once } from 'node:events'
+import { readFile } from 'node:fs/promises'
 import { createServer } from 'node:http'
 import type { AddressInfo } from 'node:net'
+import path from 'node:path'
 
 import cors from 'cors'
 import { secondsInHour } from 'date-fns/constants'
@@ -21,6 +23,7 @@ import { attachSocketServer } from './services/socket-server'
 import type { Site } from './site'
 
 const LOOPBACK_ADDRESS = '127.0.0.1'
+const PRIVACY_POLICY_PATH = path.join(__dirname, '../../docs/privacy-policy.md')
 
 export interface SiteServerOptions {
   /** 0 selects a free port. */
@@ -56,6 +59,9 @@ export async function startSiteServer(options: SiteServerOptions): Promise<SiteS
 
   app.use(cors({ exposedHeaders: ['Date', 'Retry-After', 'WWW-Authenticate', API_HEADER], maxAge: secondsInHour }))
   app.get('/', async (request, response) => response.send(await renderSettingsPage(sites, request)))
+  app.get('/privacy-policy', async (_request, response) =>
+    response.type('text').send(await readFile(PRIVACY_POLICY_PATH))
+  )
   for (const site of sites) {
     app.use(site.fixture.path, createSiteRouter(site))
     attachSocketServer(site, httpServer)

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import { openBrowserAsync } from 'expo-web-browser'
 
 import { applyLanguage } from '@/i18n/i18n'
 import type { Role } from '@/lib/permissions'
@@ -6,6 +7,8 @@ import type { Role } from '@/lib/permissions'
 import { scanQrCode } from '../fakes/qr-scanner'
 import { typeInField } from '../helpers/directory'
 import { openTab, pressButton, pressText, renderApp } from '../helpers/render-app'
+
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({ type: 'opened' })) }))
 
 async function openMore(role: Role = 'admin') {
   const app = await renderApp({ role, siteData: { chatCount: 0 } })
@@ -79,5 +82,19 @@ describe('Settings', () => {
     await pressButton('Clear')
 
     expect(await screen.findByText('Cache cleared')).toBeOnTheScreen()
+  })
+})
+
+describe('Privacy', () => {
+  it('opens the configured privacy policy', async () => {
+    const privacyPolicyUrl = 'https://publisher.example/privacy'
+    await renderApp({ siteData: { chatCount: 0 }, config: { privacyPolicyUrl } })
+    await openTab('More')
+    await pressText('Settings')
+    await pressText('Privacy')
+
+    await pressText('Privacy policy')
+
+    expect(openBrowserAsync).toHaveBeenCalledWith(privacyPolicyUrl)
   })
 })

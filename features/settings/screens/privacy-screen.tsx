@@ -2,10 +2,12 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Header } from '@/components/common/header'
+import { openLink } from '@/components/common/open-link'
 import { Screen } from '@/components/common/screen'
 import { ScreenScrollView } from '@/components/common/screen-scroll-view'
 import { ListGroup } from '@/components/ui/list-group'
 import { ListRow } from '@/components/ui/list-row'
+import { useAppConfig } from '@/context/config-context'
 
 const SECTIONS = [
   { name: 'site', icon: 'server-outline', tone: 'action' },
@@ -18,6 +20,7 @@ const SECTIONS = [
 
 export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation('settings')
+  const { privacyPolicyUrl } = useAppConfig()
 
   return (
     <Screen background='surfaceGrouped' header={<Header hasBackButton title={t('privacy.title')} />}>
@@ -34,6 +37,16 @@ export function PrivacyScreen(): ReactElement {
             />
           ))}
         </ListGroup>
+        {privacyPolicyUrl !== undefined && (
+          <ListGroup>
+            <ListRow
+              icon='document-text-outline'
+              title={t('privacy.policy')}
+              hasChevron
+              onPress={() => openLink(privacyPolicyUrl)}
+            />
+          </ListGroup>
+        )}
       </ScreenScrollView>
     </Screen>
   )
