@@ -103,16 +103,16 @@ describe('while the close is in flight', () => {
     expect(getNoticeReasons()).toEqual(['customerWrote'])
   })
 
-  it('repeats the request after a server error', async () => {
-    const { app, site, reconnect, getStatus } = await startWithPendingClose()
-    await site.addFault({ method: 'PATCH', statusCode: 503 })
+  it('repeats the request after server errors, without waiting for a sync', async () => {
+    const { app, site } = await startWithOpenChat()
+    const { queue, chatCache, sync } = app.getSession()
+    const shownInboundAt = chatCache.getChat(CHAT_ID).lastInboundAt
+    sync.stop()
+    await site.addFault({ method: 'PATCH', statusCode: 503, requestCount: 3 })
 
-    reconnect()
+    await queue.closes.requestClose({ chatId: CHAT_ID, shownInboundAt, pendingEntryIds: [], acceptedMessageIds: [] })
 
-    await waitUntil(async () => {
-      await app.getSession().sync.synchronize()
-      expect(await getStatus()).toBe('closed')
-    })
+    await waitUntil(async () => expect((await site.getChat(CHAT_ID)).status).toBe('closed'))
   })
 })
 

@@ -6,6 +6,7 @@ import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import type { Message } from '@/features/messages/schemas/message.schema'
 import type { Outbox } from '@/features/outbox/store/outbox'
 import type { Sync } from '@/features/sync/store/sync'
+import { getBackoffDelayMs } from '@/lib/async/backoff'
 import { createCoalescedTask } from '@/lib/async/task-queue'
 import { reportBackgroundError } from '@/lib/error-reporter'
 import type { AccountClient } from '@/lib/network/account-client'
@@ -15,6 +16,9 @@ import { createRecordCollection } from '@/lib/storage/record-collection'
 
 import { deferredCloseSchema, type CloseRequest, type DeferredClose } from '../schemas/deferred-close.schema'
 import { getCloseStep, type CancelReason, type CloseStep } from '../utils/close-step'
+
+/** About half a minute of backoff. After that, each sync and resumption still repeats a failed step. */
+const MAX_RETRY_COUNT = 6
 
 /** Tells the user that a chat which they closed is open. */
 export interface CloseNotice {
@@ -50,9 +54,23 @@ export function createDeferredCloses(dependencies: DeferredCloseDependencies): D
   const { client, chatCache, chatActions, outbox, sync } = dependencies
   const closes = createRecordCollection(client.storage.openUserData('deferred-closes', deferredCloseSchema))
   const notices = createStore<CloseNotice[]>(() => [])
+  let retryIndex = 0
+  let retryTimer: ReturnType<typeof setTimeout> | undefined
+
   const runSteps = createCoalescedTask(async () => {
-    await Promise.all(closes.getRecords().map((close) => runStep(close).catch(reportBackgroundError)))
+    clearTimeout(retryTimer)
+    const results = await Promise.allSettled(closes.getRecords().map(runStep))
+    const failures = results.filter((result) => result.status === 'rejected')
+    failures.forEach(({ reason }) => reportBackgroundError(reason))
+    if (failures.length === 0) retryIndex = 0
+    if (failures.some(({ reason }) => isApiError(reason, 'unreachable', 'server'))) scheduleRetry()
   })
+
+  function scheduleRetry(): void {
+    if (retryIndex >= MAX_RETRY_COUNT || client.signal.aborted) return
+    retryTimer = setTimeout(scheduleSteps, getBackoffDelayMs(retryIndex))
+    retryIndex += 1
+  }
 
   function scheduleSteps(): void {
     if (closes.state.getState().size > 0) void runSteps()
@@ -98,7 +116,7 @@ export function createDeferredCloses(dependencies: DeferredCloseDependencies): D
     await deleteClose(close, reason === 'undone' ? undefined : reason)
   }
 
-  /** Unless the plugin refuses the step, a failure keeps the record, and the next sync or resumption repeats it. */
+  /** Unless the plugin refuses the step, a failure keeps the record and rejects, so that the step is repeated. */
   async function runStep(close: DeferredClose): Promise<void> {
     const step = getStep(close.chatId)
     try {
@@ -132,6 +150,7 @@ export function createDeferredCloses(dependencies: DeferredCloseDependencies): D
       chatCache.onChatChanged(({ id }) => closes.getRecord(id) && scheduleSteps())
       sync.state.subscribe(scheduleSteps)
       client.signal.addEventListener('abort', subscribeToResume(scheduleSteps))
+      client.signal.addEventListener('abort', () => clearTimeout(retryTimer))
       scheduleSteps()
     },
     requestClose(request) {
