@@ -1,4 +1,5 @@
 import { expect, test } from './helpers/fixtures'
+import { getSettledBottom } from './helpers/message-list'
 import { signInToBothSites } from './helpers/second-account'
 
 /** The waiting chat with the least window time. */
@@ -13,6 +14,18 @@ test('a double tap on Close and next closes one chat and opens the next', async 
   await expect.poll(async () => (await site.getChat('chat-3')).status).toBe('closed')
   await expect(app.locateText(FIRST_CHAT.message)).toBeVisible()
   expect((await site.getChat(FIRST_CHAT.id)).status).toBe('open')
+})
+
+test('Skip stays clear of the Undo toast on a small phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 693 })
+  await app.signIn()
+  await app.openChat('Priya Nair')
+
+  await app.pressButton('Close and next')
+
+  await getSettledBottom(app.locateButton('Undo'))
+  const { y: toastTop } = await app.locateButton('Undo').boundingBox()
+  expect(await getSettledBottom(app.locateButton(/^Skip/))).toBeLessThanOrEqual(toastTop)
 })
 
 test('Back leads to Chats after entering the queue from another tab', async ({ app, page }) => {

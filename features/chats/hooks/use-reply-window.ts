@@ -1,4 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants'
+import { startOfMinute } from 'date-fns/startOfMinute'
 import { useEffect } from 'react'
 import { useStore } from 'zustand'
 
@@ -20,6 +21,11 @@ export interface ReplyWindow {
 /** Windows follow the site's clock, so a wrong device clock cannot close them. */
 export function useClockOffsetMs(): number {
   return useStore(useAccountClient().siteClock.offsetMs)
+}
+
+/** Returns the site's time. The caller renders again once a minute. */
+export function useSiteTimeMs(): number {
+  return useClock((nowMs) => startOfMinute(nowMs).getTime()) + useClockOffsetMs()
 }
 
 function useReplyWindowState(lastInboundAt: string | null): ReplyWindowState {

@@ -13,3 +13,9 @@ export function getChatsDueToday(chats: Chat[], nowMs: number): FollowUpChat[] {
     .filter((chat): chat is FollowUpChat => chat.followUpAt !== null && chat.followUpAt <= endOfToday)
     .sort((first, second) => compareTimestamps(first.followUpAt, second.followUpAt))
 }
+
+/** Whether the chat's follow-up is due at `siteTimeMs` and the chat has had no message or note since. */
+export function needsFollowUp({ followUpAt, lastMessageAt, contact }: Chat, siteTimeMs: number): boolean {
+  if (followUpAt === null || contact.isBlocked) return false
+  return Date.parse(followUpAt) <= siteTimeMs && lastMessageAt < followUpAt
+}

@@ -4,7 +4,9 @@ import { View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { Button } from '@/components/ui/button'
+import { useToastCoveredHeightDp } from '@/components/ui/toast'
 import { useAccountClient } from '@/context/account-client-context'
+import { useSiteTimeMs } from '@/features/chats/hooks/use-reply-window'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { isWaiting } from '@/features/chats/utils/chat-filters'
 import type { TimelineContent } from '@/features/outbox/utils/timeline'
@@ -16,7 +18,7 @@ import { useQueueNavigation } from '../hooks/use-queue-navigation'
 import { useQueuePrefetch } from '../hooks/use-queue-prefetch'
 import { useQueuedChats } from '../hooks/use-queued-chats'
 import { useQueue } from '../store/queue'
-import { createCloseRequest, isAnswered } from '../utils/reply-state'
+import { createCloseRequest, isAnswered, isFollowUpUnanswered } from '../utils/reply-state'
 import { NextChatButton } from './next-chat-button'
 
 /**
@@ -32,13 +34,16 @@ export function QueueActions({ chat, timeline }: { chat: Chat; timeline: Timelin
   const closeChat = useCloseChat()
   const showChat = useQueueNavigation()
   const isCompactHeight = useIsCompactHeight()
+  const siteTimeMs = useSiteTimeMs()
+  const paddingBottom = useToastCoveredHeightDp()
   useQueuePrefetch(otherChats)
 
   const [nextChat] = otherChats
-  const hasAnswer = isAnswered(chat, timeline.messages, userId)
+  const isFollowUpDue = isFollowUpUnanswered(chat, timeline.messages, siteTimeMs)
+  const hasAnswer = !isFollowUpDue && isAnswered(chat, timeline.messages, userId)
   const isCloseWaiting = deferredClose?.stage === 'waiting' && !deferredClose.isUndone
   const canClose = hasAnswer && chat.status === 'open' && !isCloseWaiting
-  const isUnanswered = !hasAnswer && isWaiting(chat)
+  const isUnanswered = isFollowUpDue || (!hasAnswer && isWaiting(chat))
 
   function openNextChat(): void {
     queue.skipChat(chat.id)
@@ -54,6 +59,7 @@ export function QueueActions({ chat, timeline }: { chat: Chat; timeline: Timelin
   return (
     <View
       className={mergeClassNames('flex-row flex-wrap gap-2 px-3 pt-3', canClose ? 'justify-center' : 'justify-end')}
+      style={{ paddingBottom }}
     >
       {canClose && (
         <Button

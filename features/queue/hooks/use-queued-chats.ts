@@ -1,14 +1,12 @@
-import { startOfMinute } from 'date-fns/startOfMinute'
 import { useStore } from 'zustand'
 
 import { useAccountClient } from '@/context/account-client-context'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
-import { useClockOffsetMs } from '@/features/chats/hooks/use-reply-window'
+import { useSiteTimeMs } from '@/features/chats/hooks/use-reply-window'
 import { useCachedChats } from '@/features/chats/queries/use-queries'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { useOutbox } from '@/features/outbox/hooks/use-outbox'
 import { useSync } from '@/features/sync/hooks/use-sync'
-import { useClock } from '@/hooks/use-clock'
 
 import { useQueue } from '../store/queue'
 import { selectQueuedChats } from '../utils/queue-order'
@@ -22,7 +20,7 @@ export function useQueuedChats(): Chat[] {
   const typingUserIdsByChatId = useStore(useSync().typing.state)
   const entries = useStore(useOutbox().entries)
   const skippedChatIds = useStore(useQueue().skippedChatIds)
-  const siteTimeMs = useClock((nowMs) => startOfMinute(nowMs).getTime()) + useClockOffsetMs()
+  const siteTimeMs = useSiteTimeMs()
 
   const sendingChatIds = [...entries.values()].filter(isPendingReply).map(({ chatId }) => chatId)
   const busyChatIds = new Set([...typingUserIdsByChatId.keys(), ...sendingChatIds])

@@ -9,6 +9,7 @@ const NOW_MINUTE = 900
 const NOW_MS = Date.parse(createTimestamp(NOW_MINUTE))
 const EXPIRED = { lastInboundAt: createTimestamp(NOW_MINUTE - minutesInDay) }
 const POSTPONED = { followUpAt: createTimestamp(NOW_MINUTE + 1), followUpSetAt: createTimestamp(20) }
+const ANSWERED_AND_DUE = { needsReply: false, followUpAt: createTimestamp(800) }
 
 function createWaitingChat(fields = {}) {
   return createChat({ needsReply: true, lastInboundAt: createTimestamp(10), ...fields })
@@ -37,6 +38,8 @@ describe('selectQueuedChats', () => {
   it.each([
     ['is the user’s', { assigneeId: 'me' }],
     ['has a due follow-up', { ...POSTPONED, followUpAt: createTimestamp(NOW_MINUTE) }],
+    ['was answered before its follow-up became due', ANSWERED_AND_DUE],
+    ['is closed with a due follow-up', { ...ANSWERED_AND_DUE, status: 'closed' }],
     ['has a message newer than its follow-up', { ...POSTPONED, lastInboundAt: createTimestamp(21) }],
     ['has a follow-up without followUpSetAt', { ...POSTPONED, followUpSetAt: null }]
   ])('includes a chat that %s', (_description, fields) => {
@@ -49,6 +52,12 @@ describe('selectQueuedChats', () => {
     ['is a teammate’s', { assigneeId: 'sam' }, {}],
     ['has a blocked contact', { contact: { id: 'contact-1', isBlocked: true } }, {}],
     ['has a future follow-up', POSTPONED, {}],
+    ['was answered after its follow-up became due', { ...ANSWERED_AND_DUE, lastMessageAt: createTimestamp(801) }, {}],
+    [
+      'has a due follow-up for a blocked contact',
+      { ...ANSWERED_AND_DUE, contact: { id: 'contact-1', isBlocked: true } },
+      {}
+    ],
     ['is being answered', {}, { busyChatIds: new Set(['chat-1']) }],
     ['has expired, for a role without templates', EXPIRED, { canSendTemplates: false }]
   ])('excludes a chat that %s', (_description, fields, criteria) => {

@@ -1,5 +1,6 @@
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { isWaiting } from '@/features/chats/utils/chat-filters'
+import { needsFollowUp } from '@/features/chats/utils/follow-ups'
 import { getRemainingWindowMs, sortByWindowTime } from '@/features/chats/utils/reply-window'
 
 export interface QueueCriteria {
@@ -19,7 +20,8 @@ function isPostponed({ followUpAt, followUpSetAt, lastInboundAt }: Chat, siteTim
 }
 
 function isQueued(chat: Chat, { userId, canSendTemplates, siteTimeMs, busyChatIds }: QueueCriteria): boolean {
-  if (!isWaiting(chat) || busyChatIds.has(chat.id) || isPostponed(chat, siteTimeMs)) return false
+  if (!isWaiting(chat) && !needsFollowUp(chat, siteTimeMs)) return false
+  if (busyChatIds.has(chat.id) || isPostponed(chat, siteTimeMs)) return false
   if (chat.assigneeId !== null && chat.assigneeId !== userId) return false
   return canSendTemplates || getRemainingWindowMs(chat.lastInboundAt, siteTimeMs) > 0
 }

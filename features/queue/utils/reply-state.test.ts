@@ -1,7 +1,7 @@
 import { getTimelineMessage } from '@/features/messages/utils/timeline-message'
 import { createChat, createMessage, createTimestamp } from '@/test/helpers/records'
 
-import { createCloseRequest, isAnswered } from './reply-state'
+import { createCloseRequest, isAnswered, isFollowUpUnanswered } from './reply-state'
 
 const QUESTION = getTimelineMessage(createMessage({ id: 'question' }))
 
@@ -23,6 +23,20 @@ describe('isAnswered', () => {
     const chat = createChat({ needsReply: true, ...chatFields })
 
     expect(isAnswered(chat, [QUESTION, createReply(replyFields)], 'me')).toBe(expected)
+  })
+})
+
+describe('isFollowUpUnanswered', () => {
+  const chat = createChat({ lastMessageAt: createTimestamp(5), followUpAt: createTimestamp(10) })
+
+  it.each([
+    [true, 'a reply from before the follow-up', {}],
+    [false, 'a pending reply', { status: 'pending' }],
+    [false, 'a reply that the chat does not reflect yet', { createdAt: createTimestamp(11) }]
+  ])('is %s after %s', (expected, _description, replyFields) => {
+    const messages = [QUESTION, createReply(replyFields)]
+
+    expect(isFollowUpUnanswered(chat, messages, Date.parse(createTimestamp(12)))).toBe(expected)
   })
 })
 

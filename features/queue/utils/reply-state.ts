@@ -1,4 +1,5 @@
 import type { Chat } from '@/features/chats/schemas/chat.schema'
+import { needsFollowUp } from '@/features/chats/utils/follow-ups'
 import type { Message } from '@/features/messages/schemas/message.schema'
 import { isTeamOnly } from '@/features/messages/utils/message-audience'
 import type { OutboxEntry } from '@/features/outbox/schemas/outbox.schema'
@@ -17,13 +18,21 @@ function findLatestReplies<Item extends Message>(messages: Item[]): Item[] {
   return messages.slice(lastInboundIndex + 1).filter((message) => !isTeamOnly(message))
 }
 
+function isNewerThanChat(reply: Message, chat: Chat): boolean {
+  return reply.status === 'pending' || reply.createdAt > chat.lastMessageAt
+}
+
 /** Whether `messages` end with a reply that has not failed and that answers the chat's customer. */
 export function isAnswered(chat: Chat, messages: Message[], userId: string): boolean {
   const reply = findLatestReplies(messages).at(-1)
   if (reply === undefined || reply.status === 'failed') return false
   // `needsReply` lags behind the user's own reply. In any other case, `messages` lack the customer's newest message.
-  const isNewerThanChat = reply.status === 'pending' || reply.createdAt > chat.lastMessageAt
-  return !chat.needsReply || (reply.authorId === userId && isNewerThanChat)
+  return !chat.needsReply || (reply.authorId === userId && isNewerThanChat(reply, chat))
+}
+
+/** Like `needsFollowUp`, but false as soon as `messages` hold a reply that `chat` does not reflect yet. */
+export function isFollowUpUnanswered(chat: Chat, messages: Message[], siteTimeMs: number): boolean {
+  return needsFollowUp(chat, siteTimeMs) && !findLatestReplies(messages).some((reply) => isNewerThanChat(reply, chat))
 }
 
 /** Returns the time up to which the customer's messages are shown. */
