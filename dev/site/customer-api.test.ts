@@ -29,6 +29,15 @@ describe('blocking', () => {
     await expect(request).rejects.toMatchObject({ body: { code: 'contact_blocked' } })
   })
 
+  it('refuses a message from the customer', async () => {
+    const { site, client } = await startClient()
+    await updateContact(client, 'contact-1', { isBlocked: true })
+
+    const request = site.addInboundMessage({ chatId: 'chat-1', body: 'Hello' })
+
+    await expect(request).rejects.toMatchObject({ status: 409 })
+  })
+
   it.each([
     ['agent', 'contact-8', 'forbidden'],
     ['admin', 'contact-5', 'window_expired']

@@ -99,6 +99,8 @@ describe('Call', () => {
 })
 
 describe('blocking', () => {
+  const blockCustomer = ({ site }) => site.requestAsAdmin('PATCH', '/contacts/maya', { isBlocked: true })
+
   it('replaces the composer after a confirmation, also without a socket', async () => {
     await renderContact({ role: 'manager', prepare: ({ site }) => site.setSocketBlocked(true) })
 
@@ -112,7 +114,7 @@ describe('blocking', () => {
   })
 
   it('is undone from the chat', async () => {
-    await renderCustomerChat({ contact: { isBlocked: true } })
+    await renderCustomerChat({ prepare: blockCustomer })
 
     await pressButton('Unblock Maya Collins')
     await pressButton('Unblock')
@@ -124,11 +126,25 @@ describe('blocking', () => {
     const { site, adapters } = await renderCustomerChat()
     adapters.connectivity.setOnline(false)
     await sendTextMessage('Goodbye')
-    await site.requestAsAdmin('PATCH', '/contacts/maya', { isBlocked: true })
+    await blockCustomer({ site })
 
     adapters.connectivity.setOnline(true)
 
     expect(await screen.findByText('This customer is blocked.')).toBeOnTheScreen()
+  })
+
+  it('no longer calls the customer blocked under a failed reply once they are unblocked', async () => {
+    const { site } = await renderCustomerChat()
+    await site.addFault({
+      method: 'POST',
+      pathSubstring: '/messages',
+      statusCode: 409,
+      body: { code: 'contact_blocked' }
+    })
+
+    await sendTextMessage('Goodbye')
+
+    expect(await screen.findByText('This customer was blocked at the time.')).toBeOnTheScreen()
   })
 
   it('changes nothing while offline', async () => {
@@ -149,7 +165,7 @@ describe('blocking', () => {
   })
 
   it('tells an Agent who can unblock', async () => {
-    await renderCustomerChat({ role: 'agent', contact: { isBlocked: true } })
+    await renderCustomerChat({ role: 'agent', prepare: blockCustomer })
 
     expect(screen.getByText('A Manager or Admin can unblock them.')).toBeOnTheScreen()
   })

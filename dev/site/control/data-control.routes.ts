@@ -9,7 +9,7 @@ import { metricsSchema } from '@/features/insights/schemas/insights.schema'
 import { statusUpdateSchema } from '@/features/messages/schemas/message.schema'
 import { ROLES } from '@/lib/permissions'
 
-import { getRecord, requireRecord } from '../http/site-error'
+import { getRecord, requireRecord, SiteError } from '../http/site-error'
 import { createSiteState } from '../seeding/site-state'
 import { seedTeamwork } from '../seeding/teamwork'
 import { findOrCreateChat, updateChat } from '../services/chats'
@@ -61,6 +61,13 @@ export function createDataControlRouter(site: Site): Router {
   router.post('/inbound-messages', (request, response) => {
     const { chatId, contact, ...fields } = request.body
     const chat = contact && !chatId ? findOrCreateContactChat(site, contact) : getRecord(site.state.chats, chatId)
+    if (chat.contact.isBlocked && fields.direction !== 'out') {
+      throw new SiteError(
+        409,
+        'contact_blocked',
+        `Contact ${chat.contactId} is blocked, so the platform delivers none of their messages`
+      )
+    }
     response.json({ message: addMessage(site, chat, fields), chat })
   })
 

@@ -17,7 +17,7 @@ function receiveScriptedMessage(site: Site, index: number): void {
   const { scriptedMessages } = site.fixture
   const scriptedMessage = scriptedMessages[index % scriptedMessages.length]
   const chat = scriptedMessage && site.state.chats.get(scriptedMessage.chatId)
-  if (chat) addMessage(site, chat, { body: scriptedMessage.body })
+  if (chat && !chat.contact.isBlocked) addMessage(site, chat, { body: scriptedMessage.body })
 }
 
 /** Marks sent messages delivered, then read, and has customers write to the paired sites in turn. */

@@ -44,13 +44,15 @@ export function FailureNotice({ message, isWindowExpired }: FailureNoticeProps):
   const isBlockedByWindow = isWindowExpired && requiresOpenWindow(message)
   const canRetry = !isContactBlocked && canRetryMessage(message, { isWindowExpired, canSendTemplates })
   const reason = message.failureReason ?? 'unknown'
-  const remedy = getFailureRemedy(reason)
+  const isUnblockedSince = reason === 'contact_blocked' && !isContactBlocked
+  const remedy = isUnblockedSince ? 'retry' : getFailureRemedy(reason)
   // Retry stays available after a permanent failure, because its cause can be removed outside the app.
   const isPermanent = remedy !== 'retry'
   const shouldOfferTemplate = canSendTemplates && !isContactBlocked && (isBlockedByWindow || isTemplateFailure(reason))
 
   function getReasonText(): string {
     if (isContactBlocked) return t('outbox:failure.contact_blocked')
+    if (isUnblockedSince) return t('actions.contactWasBlocked')
     if (reason === 'file_too_large' && maxUploadBytes && (message.attachment?.sizeBytes ?? 0) > maxUploadBytes) {
       return t('outbox:uploadLimit', { limit: formatByteSize(maxUploadBytes) })
     }
