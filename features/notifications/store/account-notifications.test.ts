@@ -196,6 +196,17 @@ describe('push kinds', () => {
     expect(getDisplayedBodies(app.adapters)).toEqual([expectedBody])
   })
 
+  it.each([
+    [131026, 'This number can’t receive the message.'],
+    [139999, 'The message couldn’t be sent. Error code 139999']
+  ])('describes a send_failed push with the error code %d', async (errorCode, expectedBody) => {
+    const app = await startAccount()
+
+    await app.emitPush({ kind: 'send_failed', errorCode })
+
+    expect(getDisplayedBodies(app.adapters)).toEqual([expectedBody])
+  })
+
   it('dismisses only the message when a teammate reads the chat', async () => {
     const app = await startAccount()
     await app.emitPush({ kind: 'mention', body: 'Can you take this?' })

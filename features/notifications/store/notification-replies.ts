@@ -7,12 +7,13 @@ import { getContactName } from '@/features/contacts/utils/contact-name'
 import type { OutboxEntry } from '@/features/outbox/schemas/outbox.schema'
 import type { Outbox } from '@/features/outbox/store/outbox'
 import { selectChatEntries } from '@/features/outbox/store/outbox-entries'
+import { getErrorCodeText, getFailureText } from '@/features/outbox/utils/failure-text'
 import { i18n } from '@/i18n/i18n'
 import { reportBackgroundError, reportError } from '@/lib/error-reporter'
 import type { AccountClient } from '@/lib/network/account-client'
 
 import { createLocalNotification } from '../utils/local-notification'
-import { getErrorCodeText, getNotSentTitle } from '../utils/notification-text'
+import { getNotSentTitle } from '../utils/notification-text'
 import { getSendResult, waitForSendResult } from '../utils/send-result'
 import type { ChatNotifications } from './chat-notifications'
 import type { Presenter } from './presenter'
@@ -83,7 +84,7 @@ export function createNotificationReplies(
     start() {
       outbox.onSendFailed(({ entry, reason }) => {
         if (entry.content.type === 'reaction' || reason === 'earlier_failed') return
-        presentNotice(entry, i18n.t(`outbox:failure.${reason}`)).catch(reportError)
+        presentNotice(entry, getFailureText(reason, entry.errorCode)).catch(reportError)
       })
       outbox.undeliveredReplies.onFailureStatus(({ messageId, chatId, errorCode }) => {
         presentNotice({ id: messageId, chatId }, getErrorCodeText(errorCode)).catch(reportError)

@@ -1,6 +1,6 @@
 import type { LocalNotification } from '@/adapters/notifier'
 import type { PushPayload } from '@/adapters/push.schema'
-import { getReasonForErrorCode } from '@/features/messages/utils/failure-reason'
+import { getErrorCodeText } from '@/features/outbox/utils/failure-text'
 import { isolateNumbers } from '@/i18n/bidi'
 import { i18n } from '@/i18n/i18n'
 import { stripFormatting } from '@/lib/text/text-formatting'
@@ -12,10 +12,6 @@ export function getNotSentTitle(contactName: string | undefined): string {
   return contactName
     ? i18n.t('notifications:notSent.titleWithName', { name: contactName })
     : i18n.t('notifications:notSent.title')
-}
-
-export function getErrorCodeText(errorCode: number | null): string {
-  return i18n.t(`outbox:failure.${getReasonForErrorCode(errorCode) ?? 'unknown'}`)
 }
 
 /** Returns how `push` is shown. With `isTextHidden`, the body names only the push's kind. */
