@@ -34,6 +34,7 @@ import { hasPermission } from '@/lib/permissions'
 import type { TabParamList } from '@/types/navigation'
 
 import { useOfflinePrefetch } from '../use-offline-prefetch'
+import { renderKeyedByParams } from './params-layout'
 import { PAIRING_SCREENS, Stack } from './stack'
 import { TabNavigator } from './tab-navigator'
 import { useStackOptions } from './use-stack-options'
@@ -60,7 +61,6 @@ export function AccountNavigator(): ReactElement {
       <Stack.Screen name='Forward' component={ForwardScreen} />
       <Stack.Screen name='ContactDetail' component={ContactDetailScreen} />
       <Stack.Screen name='Reminders' component={RemindersScreen} />
-      <Stack.Screen name='ReminderForm' component={ReminderFormScreen} />
       <Stack.Screen name='SavedReplies' component={SavedRepliesScreen} />
       <Stack.Screen name='Accounts' component={AccountsScreen} />
       <Stack.Screen name='Settings' component={SettingsScreen} />
@@ -68,30 +68,33 @@ export function AccountNavigator(): ReactElement {
       <Stack.Screen name='Connection' component={ConnectionScreen} />
       <Stack.Screen name='Privacy' component={PrivacyScreen} />
       {hasPermission(role, 'sendTemplates') && <Stack.Screen name='TemplatePicker' component={TemplatePickerScreen} />}
-      {hasPermission(role, 'sendTemplates') && <Stack.Screen name='TemplateForm' component={TemplateFormScreen} />}
       {hasPermission(role, 'sendTemplates') && (
         <Stack.Screen name='TemplateRecipient' component={TemplateRecipientScreen} />
       )}
-      {hasPermission(role, 'editContacts') && <Stack.Screen name='ContactForm' component={ContactFormScreen} />}
-      {canEditNotes && <Stack.Screen name='ContactNote' component={ContactNoteScreen} />}
       {hasChatSearch && <Stack.Screen name='ChatContent' component={ChatContentScreen} />}
       {hasPermission(role, 'useMediaLibrary') && <Stack.Screen name='MediaLibrary' component={MediaLibraryScreen} />}
-      {hasPermission(role, 'editSavedReplies') && (
-        <Stack.Screen name='SavedReplyForm' component={SavedReplyFormScreen} />
-      )}
       {canViewTeam && <Stack.Screen name='Team' component={TeamScreen} />}
       {canViewTeam && <Stack.Screen name='AssigneeChats' component={AssigneeChatsScreen} options={EDGE_BACK_SWIPE} />}
       {hasPermission(role, 'viewInsights') && (
         <Stack.Screen name='Insights' component={InsightsScreen} options={EDGE_BACK_SWIPE} />
       )}
       {hasPermission(role, 'viewAutomations') && <Stack.Screen name='Automations' component={AutomationsScreen} />}
-      {hasPermission(role, 'editAutomations') && (
-        <Stack.Screen name='AutomationForm' component={AutomationFormScreen} />
-      )}
       {hasPermission(role, 'viewActivityLog') && <Stack.Screen name='ActivityLog' component={ActivityLogScreen} />}
       {hasPermission(role, 'editBusinessProfile') && (
         <Stack.Screen name='BusinessProfile' component={BusinessProfileScreen} />
       )}
+      <Stack.Group screenLayout={renderKeyedByParams}>
+        <Stack.Screen name='ReminderForm' component={ReminderFormScreen} />
+        {hasPermission(role, 'sendTemplates') && <Stack.Screen name='TemplateForm' component={TemplateFormScreen} />}
+        {hasPermission(role, 'editContacts') && <Stack.Screen name='ContactForm' component={ContactFormScreen} />}
+        {canEditNotes && <Stack.Screen name='ContactNote' component={ContactNoteScreen} />}
+        {hasPermission(role, 'editSavedReplies') && (
+          <Stack.Screen name='SavedReplyForm' component={SavedReplyFormScreen} />
+        )}
+        {hasPermission(role, 'editAutomations') && (
+          <Stack.Screen name='AutomationForm' component={AutomationFormScreen} />
+        )}
+      </Stack.Group>
       {pausedAt && (
         <Stack.Screen name='Paused' component={PausedScreen} options={{ animation: 'none', gestureEnabled: false }} />
       )}
