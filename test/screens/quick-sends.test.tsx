@@ -6,6 +6,7 @@ import { renderTemplatePicker, typeInField } from '../helpers/directory'
 import { pressButton, pressText, renderApp } from '../helpers/render-app'
 
 const OMAR = { name: 'Omar Reyes', phone: '+12025550101' }
+const RITA = { name: 'Rita Okafor', phone: '+12025550102' }
 
 async function getLastMessage({ site, chatId }) {
   await screen.findByLabelText('Sent')
@@ -42,6 +43,14 @@ it('saves a file from the phone with a reply', async () => {
     const { items } = await site.requestAsAdmin('GET', '/saved-replies')
     expect(items.find(({ shortcut }) => shortcut === 'care').media).toMatchObject([{ fileName: 'Care.pdf' }])
   })
+})
+
+it('marks a saved reply whose file was deleted', async () => {
+  await renderChatScreen({ prepare: ({ site }) => site.requestAsAdmin('DELETE', '/media/price-list') })
+
+  await pressButton('Choose a saved reply')
+
+  expect(await screen.findByRole('button', { name: /\/prices/ })).toHaveTextContent(/File deleted/)
 })
 
 describe('the shop’s location', () => {
@@ -81,10 +90,11 @@ describe('the shop’s location', () => {
 
 describe('forwarding', () => {
   async function renderChooser(fields = {}, messageFields = {}) {
-    const { site } = await renderChatScreen({ messages: [{ body: CUSTOMER_QUESTION, ...messageFields }] })
+    const message = { body: CUSTOMER_QUESTION, ...messageFields }
+    const { site, chatId: sourceChatId } = await renderChatScreen({ messages: [message] })
     const { chat } = await site.addInboundMessage({ contact: OMAR, body: 'Hello', ...fields })
-    await pressMessageAction(CUSTOMER_QUESTION, 'Forward')
-    return { site, chat, row: await screen.findByRole('checkbox', { name: /Omar Reyes/ }) }
+    await pressMessageAction(message.body, 'Forward')
+    return { site, sourceChatId, chat, row: await screen.findByRole('checkbox', { name: /Omar Reyes/ }) }
   }
 
   it('names the recipient, and sends on Send', async () => {
@@ -109,6 +119,35 @@ describe('forwarding', () => {
     await waitFor(async () =>
       expect((await site.getMessages(chat.id)).at(-1)).toMatchObject({ type: 'file', body: null })
     )
+  })
+
+  it.each([
+    [{ mime: 'application/zip', sizeBytes: 1000 }, 'A business can’t send this type of file.'],
+    [{ mime: 'image/jpeg', sizeBytes: 6_000_000 }, /over the limit of 5/]
+  ])('refuses the file %j with its reason', async (fields, expectedReason) => {
+    const media = { id: 'price-list', url: '/media/price-list/content', createdAt: new Date().toISOString(), ...fields }
+    await renderChatScreen({ messages: [{ type: 'file', body: CUSTOMER_QUESTION, media }] })
+
+    await pressMessageAction(CUSTOMER_QUESTION, 'Forward')
+
+    expect(await screen.findByText(expectedReason)).toBeOnTheScreen()
+  })
+
+  it('refuses a message that the customer deletes while the chooser is open', async () => {
+    const { site, sourceChatId } = await renderChooser()
+
+    await site.deleteMessage((await site.getMessages(sourceChatId))[0])
+
+    expect(await screen.findByText('The message or its file was deleted.')).toBeOnTheScreen()
+  })
+
+  it('disables Send while the caption is over the platform’s limit', async () => {
+    const { row } = await renderChooser({}, { type: 'file', mediaId: 'price-list', body: 'a'.repeat(1025) })
+
+    fireEvent.press(row)
+    await screen.findByText('To Omar Reyes')
+
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled()
   })
 
   it('disables a chat whose reply window has expired', async () => {
@@ -164,5 +203,45 @@ describe('a round of templates', () => {
 
     expect(await screen.findByLabelText(/^Field 1/)).toHaveDisplayValue('Omar')
     expect(screen.getByLabelText(/^Field 2/)).toHaveDisplayValue('')
+  })
+
+  async function renderRecipientPicker({ isOmarBlocked = false } = {}) {
+    const app = await renderTemplatePicker()
+    const { chat } = await app.site.addInboundMessage({ contact: OMAR, body: 'Hello' })
+    await app.site.requestAsAdmin('PATCH', `/contacts/${chat.contactId}`, { isBlocked: isOmarBlocked })
+    await app.site.addInboundMessage({ contact: RITA, body: 'Hello' })
+    await pressText('Delivery update')
+    await typeInField(/^Field 2/, 'on Friday')
+    await pressButton('Send')
+    await pressButton('Send to another contact')
+    return app
+  }
+
+  it('replaces the first contact’s name if a second contact is tapped while the form opens', async () => {
+    await renderRecipientPicker()
+    const secondRow = await screen.findByText('Rita Okafor')
+    await pressText('Omar Reyes')
+    await screen.findByDisplayValue('Omar')
+
+    fireEvent.press(secondRow)
+    await screen.findByText(/^To Rita Okafor ·/)
+
+    expect(screen.getByLabelText(/^Field 1/)).toHaveDisplayValue('Rita')
+  })
+
+  it('disables a blocked contact', async () => {
+    await renderRecipientPicker({ isOmarBlocked: true })
+
+    expect(await screen.findByRole('button', { name: /Omar Reyes/ })).toBeDisabled()
+  })
+
+  it('searches the stored contacts while offline', async () => {
+    const { adapters } = await renderRecipientPicker()
+    adapters.connectivity.setOnline(false)
+
+    await typeInField('Search contacts', 'rita')
+
+    await waitFor(() => expect(screen.queryByText('Omar Reyes')).toBeNull())
+    expect(screen.getByText('Rita Okafor')).toBeOnTheScreen()
   })
 })

@@ -11,9 +11,11 @@ import { Text } from '@/components/ui/text'
 import { useToastOffset } from '@/components/ui/toast'
 import { MediaThumbnail } from '@/features/media/components/media-thumbnail'
 import { useMessagePreview } from '@/features/messages/hooks/use-message-preview'
-import type { Message } from '@/features/messages/schemas/message.schema'
+import { MAX_CAPTION_LENGTH, MAX_TEXT_LENGTH, type Message } from '@/features/messages/schemas/message.schema'
 import { useErrorMessage } from '@/hooks/use-error-message'
+import { useFormatter } from '@/hooks/use-formatter'
 import { isApiError } from '@/lib/network/api-error'
+import { countCharacters } from '@/lib/text/text-length'
 
 import type { ForwardStatus } from '../hooks/use-forward'
 
@@ -69,16 +71,21 @@ export function ForwardBar({ recipientNames, error, onSend, ...previewProps }: F
   const { t } = useTranslation(['forward', 'common'])
   const insets = useSafeAreaInsets()
   const getErrorMessage = useErrorMessage()
+  const { formatNumber } = useFormatter()
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
   const [heightDp, setHeightDp] = useState(0)
   useToastOffset(heightDp)
   const hasRecipients = recipientNames !== ''
+  const { body, media } = previewProps.message
+  const maxLength = media ? MAX_CAPTION_LENGTH : MAX_TEXT_LENGTH
+  const isTooLong = countCharacters(body?.trim() ?? '') > maxLength
 
   return (
     <View className='border-t border-separator bg-surface' style={{ paddingBottom: insets.bottom }}>
       <View className='gap-2.5 px-4 py-3' onLayout={({ nativeEvent }) => setHeightDp(nativeEvent.layout.height)}>
         {/* On a short phone, the preview and the keyboard together would leave no room for the list. */}
         {!isKeyboardVisible && <ForwardPreview {...previewProps} />}
+        {isTooLong && <FieldError message={t('tooLong', { limit: formatNumber(maxLength) })} />}
         {error && <FieldError message={isApiError(error, 'offline') ? t('offlineFile') : getErrorMessage(error)} />}
         <View className='flex-row items-center gap-3'>
           <Text variant='preview' color={hasRecipients ? 'text' : 'textMuted'} aria-live='polite' className='flex-1'>
@@ -87,7 +94,7 @@ export function ForwardBar({ recipientNames, error, onSend, ...previewProps }: F
           <Button
             icon='send'
             label={t('common:actions.send')}
-            isDisabled={!hasRecipients}
+            isDisabled={!hasRecipients || isTooLong}
             isLoading={previewProps.isPending}
             onPress={onSend}
           />

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/common/empty-state'
 import { Header } from '@/components/common/header'
 import { Screen } from '@/components/common/screen'
 import { ListSkeleton } from '@/components/ui/skeleton'
+import { useCurrentUser } from '@/features/accounts/queries/use-queries'
 import { ChatPlaceholder } from '@/features/chats/components/chat-placeholder'
 import { useChat } from '@/features/chats/queries/use-queries'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
@@ -28,6 +29,7 @@ function ForwardContent({ chat, messageId }: { chat: Chat; messageId: string }):
   const { t } = useTranslation('forward')
   const { formatByteSize } = useFormatter()
   const maxUploadBytes = useMaxUploadBytes()
+  const extraFileTypes = useCurrentUser().data?.extraFileTypes
   const message = useTimeline(chat).messages.find(({ id }) => id === messageId)
   if (!message || !isForwardable(message)) return <RefusalState reason={t('refusal.deleted')} />
 
@@ -36,7 +38,7 @@ function ForwardContent({ chat, messageId }: { chat: Chat; messageId: string }):
     if (message.media.sizeBytes > maxSizeBytes) {
       return <RefusalState reason={t('refusal.tooLarge', { limit: formatByteSize(maxSizeBytes) })} />
     }
-    if (!isSendable(message.media)) return <RefusalState reason={t('refusal.wrongType')} />
+    if (!isSendable(message.media, extraFileTypes)) return <RefusalState reason={t('refusal.wrongType')} />
   }
   return <ForwardChooser originalMessage={message} />
 }

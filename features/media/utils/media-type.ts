@@ -86,9 +86,19 @@ export function isImageOrVideo(mime: string): boolean {
   return type === 'image' || type === 'video'
 }
 
-/** The library also holds files that only customers can send, such as WebP stickers. */
-export function isSendable({ mime, sizeBytes }: { mime: string; sizeBytes: number }): boolean {
-  return !isConversionRequired(mime) && sizeBytes <= MAX_SIZE_BYTES[getMediaType(mime)]
+/** `extraFileTypes` lists the further document formats that the site can deliver. */
+export function isDocumentSupported(mime: string, extraFileTypes: string[] = []): boolean {
+  return [...DOCUMENT_MIMES_BY_EXTENSION.values(), ...extraFileTypes.map(normalizeMime)].includes(normalizeMime(mime))
+}
+
+/** The site also holds files that only customers can send, such as WebP stickers and ZIP archives. */
+export function isSendable(
+  { mime, sizeBytes }: { mime: string; sizeBytes: number },
+  extraFileTypes?: string[]
+): boolean {
+  const type = getMediaType(mime)
+  if (isConversionRequired(mime) || sizeBytes > MAX_SIZE_BYTES[type]) return false
+  return type !== 'file' || isDocumentSupported(mime, extraFileTypes)
 }
 
 /** Returns the lower of the messaging platform's limit and the site's `maxUploadBytes`, which is null if undeclared. */

@@ -10,6 +10,7 @@ import {
   getMaxSizeBytes,
   getMediaType,
   isConversionRequired,
+  isDocumentSupported,
   type MediaType,
   normalizeMime
 } from './media-type'
@@ -80,10 +81,6 @@ async function compressImage(
   return refuseFile(image, 'tooLarge', 'image')
 }
 
-function isDocumentSupported(mime: string, extraFileTypes: string[]): boolean {
-  return [...DOCUMENT_MIMES_BY_EXTENSION.values(), ...extraFileTypes.map(normalizeMime)].includes(mime)
-}
-
 async function checkVideoCodec(
   video: IdentifiedFile,
   { videoDecoder }: PreparationAdapters
@@ -96,7 +93,7 @@ async function checkVideoCodec(
 async function applyLimits(
   file: IdentifiedFile,
   adapters: PreparationAdapters,
-  { requiredType, maxUploadBytes, extraFileTypes = [] }: FileRequirements
+  { requiredType, maxUploadBytes, extraFileTypes }: FileRequirements
 ): Promise<PreparationResult> {
   const type = getMediaType(file.mime)
   const maxSizeBytes = getMaxSizeBytes(type, maxUploadBytes)

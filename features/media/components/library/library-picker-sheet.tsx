@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { EmptyState } from '@/components/common/empty-state'
 import { Button } from '@/components/ui/button'
 import { Sheet } from '@/components/ui/sheet'
+import { useCurrentUser } from '@/features/accounts/queries/use-queries'
 
 import { useMediaLibrary } from '../../queries/use-queries'
 import type { Media } from '../../schemas/media.schema'
@@ -26,7 +27,8 @@ function LibraryPicker({ type, isMultiple, onSelect, onClose }: LibraryPickerShe
   const { t } = useTranslation(['media', 'common'])
   const [listedType, setListedType] = useState(type ?? null)
   const [selection, setSelection] = useState<Media[]>([])
-  const query = useMediaLibrary('library', listedType, isSendable)
+  const extraFileTypes = useCurrentUser().data?.extraFileTypes
+  const query = useMediaLibrary('library', listedType, (item) => isSendable(item, extraFileTypes))
 
   return (
     <>
