@@ -66,6 +66,54 @@ test('forward @arabic', async ({ app, page, captureScreen }) => {
   await captureScreen('forwarded')
 })
 
+test('forward states @arabic', async ({ app, page, site, captureScreen }) => {
+  const { media } = (await site.getMessages('chat-3')).findLast(({ type }) => type === 'file')
+  const archive = { ...media, mime: 'application/zip', fileName: 'Venue photos.zip' }
+  await site.addInboundMessage({ chatId: 'chat-3', type: 'file', media: archive })
+  await site.addInboundMessage({ chatId: 'chat-1', type: 'file', media, body: 'Roses and peonies. '.repeat(55) })
+  await site.addFault({ pathSubstring: '/media/wedding-quote/content', delayMs: 30_000 })
+  await app.signIn()
+  await app.openChat('Priya Nair')
+  await app.longPress(app.locateText('Venue photos.zip'))
+  await app.pressButton(app.getText('forward:action'))
+  await captureScreen('forward-refused')
+  await app.pressButton(app.getText('actions.back'))
+
+  await app.longPress(app.locateText('Wedding quote.pdf'))
+  await app.pressButton(app.getText('forward:action'))
+  await page.getByRole('checkbox').first().click()
+  await app.pressButton(app.getText('actions.send'))
+  await captureScreen('forward-downloading')
+  await app.pressButton(app.getText('actions.back'))
+  await app.pressButton(app.getText('actions.back'))
+
+  await app.openChat('Maya Collins')
+  await app.longPress(app.locateText('Wedding quote.pdf'))
+  await app.pressButton(app.getText('forward:action'))
+  await page.getByRole('checkbox').first().click()
+  await captureScreen('forward-too-long')
+})
+
+test('unavailable file and contacts @arabic', async ({ app, page, site, captureScreen }) => {
+  await site.requestAsAdmin('DELETE', '/media/price-list')
+  await app.signIn()
+  await app.openChat('Maya Collins')
+  await app.pressButton(app.getText('composer:chooseSavedReply'))
+  await captureScreen('reply-file-deleted')
+  await app.pressText('/prices')
+  await app.pressButton(app.getText('actions.back'))
+
+  await app.openChat('Tom Becker')
+  await app.pressButton(app.getText('composer:sendTemplate'))
+  await app.pressText('Check in')
+  await app.pressButton(app.getText('actions.send'))
+  await app.pressButton(app.getText('templates:recipients.sendAgain'))
+  await app.locateText('Arjun Kapoor').waitFor()
+  await page.context().setOffline(true)
+  await page.getByLabel(app.getText('templates:recipients.search')).fill('men')
+  await captureScreen('contacts-offline')
+})
+
 test('another contact @arabic', async ({ app, page, captureScreen }) => {
   const lastField = page.getByPlaceholder(app.getText('templates:form.enterText')).last()
   await app.signIn()
