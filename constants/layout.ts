@@ -1,4 +1,4 @@
-export const MIN_TOUCH_TARGET_DP = 44
+const MIN_TOUCH_TARGET_DP = 44
 
 /** Without the bottom safe area. */
 export const TAB_BAR_HEIGHT_DP = 56

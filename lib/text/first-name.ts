@@ -14,6 +14,6 @@ function isNameWord(word: string): boolean {
 /** Returns the first word of `fullName` that is not a title or a symbol; the whole name if there is no such word. */
 export function getFirstName(fullName: string): string {
   // A full stop also ends a title ("Dr.Amal"), but not an initial ("J.R.").
-  const words = fullName.split(/[\s,]+|(?<=[^\s.]{2}\.)/)
-  return words.find(isNameWord) ?? fullName.trim()
+  const nameParts = fullName.split(/[\s,]+|(?<=[^\s.]{2}\.)/)
+  return nameParts.find(isNameWord) ?? fullName.trim()
 }

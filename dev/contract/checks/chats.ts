@@ -11,7 +11,7 @@ import { checkPaging } from './paging'
 /** Numeric, so that it also matches the route of a site whose IDs are integers. */
 const UNUSED_ID = '2147483646'
 
-export async function fetchSampleChat(client: ContractClient): Promise<Chat> {
+async function fetchSampleChat(client: ContractClient): Promise<Chat> {
   const { items } = await client.fetchBody('GET /chats', { query: { filter: 'all' } })
   return requireSample(
     items.find(({ lastMessage }) => lastMessage !== null),

@@ -10,7 +10,7 @@ import {
   type SendMessageRequest
 } from '../schemas/message.schema'
 
-export const MESSAGE_PAGE_SIZE = 50
+const MESSAGE_PAGE_SIZE = 50
 
 /** With neither field, the newest page. */
 export interface MessagePageParams {

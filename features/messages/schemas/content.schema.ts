@@ -31,7 +31,6 @@ export type Order = z.infer<typeof orderSchema>
 export const formReplySchema = z.object({
   fields: createArraySchema(z.object({ label: stringSchema, value: optionalTextSchema }))
 })
-export type FormReply = z.infer<typeof formReplySchema>
 
 /** The ad, post or product from which the customer wrote. */
 export const referralSchema = z.object({
