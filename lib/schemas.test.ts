@@ -40,7 +40,7 @@ it('limits a string by the count that the character counter shows', () => {
   expect(z.string().length(countCharacters(text)).max(2).parse(text)).toBe(text)
 })
 
-describe('other spellings', () => {
+describe('a lenient schema', () => {
   const SCHEMAS = {
     id: idSchema,
     number: numberSchema,
@@ -61,7 +61,7 @@ describe('other spellings', () => {
     ['array', { 0: 'a', 2: 'c' }, ['a', 'c']],
     ['record', ['4512'], { 0: '4512' }],
     ['record', [], {}]
-  ])('read the %s %j as %j', (type, value, expected) => {
+  ])('parses the %s %j as %j', (type, value, expected) => {
     expect(SCHEMAS[type].parse(value)).toEqual(expected)
   })
 
@@ -73,11 +73,11 @@ describe('other spellings', () => {
     ['number', null],
     ['boolean', 2],
     ['array', { error: 'none' }]
-  ])('do not include the %s %j', (type, value) => {
+  ])('rejects the %s %j', (type, value) => {
     expect(SCHEMAS[type].safeParse(value).success).toBe(false)
   })
 
-  it('leave the proper type in the JSON Schema', () => {
+  it('declares only the canonical type in its JSON Schema', () => {
     const { properties } = z.toJSONSchema(createPageSchema(z.object(SCHEMAS)), { io: 'input' })
 
     expect(properties.items.items).toMatchObject({

@@ -27,7 +27,7 @@ it('caps the line height with the font size on Android', () => {
 it.each([
   ['android', 1.3],
   ['ios', 2]
-])('leaves scaling to %s at font scale %d', (platform, fontScale) => {
+])('uses the native font scaling of %s at font scale %d', (platform, fontScale) => {
   expect(renderCappedText(platform, fontScale)).toEqual({ allowFontScaling: true })
 })
 

@@ -150,7 +150,7 @@ describe('a faulty site', () => {
     )
   })
 
-  it('still has its token revoked', async () => {
+  it('has the run’s token revoked although /me fails', async () => {
     await site.addFault({ pathSubstring: '/me?', statusCode: 500 })
 
     expect(await runChecks({ status: 'pass' })).toContainEqual(expect.stringContaining('revokes the token'))
@@ -158,13 +158,18 @@ describe('a faulty site', () => {
 })
 
 describe('the command', () => {
-  it('passes every check of --chat on the stand-in and leaves no upload', async () => {
-    const expectedFiles = await readPaths(['/media'])
-
+  it('passes every check of --chat on the stand-in', async () => {
     const { exitCode, output } = await runCommand('--chat', OPEN_CHAT_ID)
 
     expect({ exitCode, failures: output.match(/^FAIL.*/gm) }).toEqual({ exitCode: 0, failures: null })
     expect(output).toContain('PASS  POST /media stores a repeated clientUploadId once')
+  })
+
+  it('deletes the files that --chat uploads', async () => {
+    const expectedFiles = await readPaths(['/media'])
+
+    await runCommand('--chat', OPEN_CHAT_ID)
+
     expect(await readPaths(['/media'])).toEqual(expectedFiles)
   })
 

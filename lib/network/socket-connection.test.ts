@@ -38,7 +38,7 @@ it('keeps increasing the backoff while the host closes each socket after 2 s', (
   expect(socket.connect.mock.calls.length).toBeLessThanOrEqual(4)
 })
 
-it('reconnects within a second after each connection that has lasted', () => {
+it('reconnects within a second after each stable connection', () => {
   const socket = connectToClosingHost(millisecondsInMinute - 1000)
 
   jest.advanceTimersByTime(10 * millisecondsInMinute)

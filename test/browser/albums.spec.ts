@@ -34,13 +34,21 @@ test('a reaction goes to the pressed photo', async ({ app, site }) => {
     .toEqual([0, 1, 0])
 })
 
-test('the unread divider splits an album, and its hidden photos are marked as read', async ({ app, site }) => {
+test('the unread divider splits an album', async ({ app, site }) => {
   const { chatId } = await addPhotos(site, 9, 6)
   await app.signIn()
 
   await app.openChat(CONTACT.name)
 
   await expect(app.locateButton('Photo 1 of 6')).toBeInViewport()
+})
+
+test('an album’s hidden photos are marked as read with it', async ({ app, site }) => {
+  const { chatId } = await addPhotos(site, 9, 6)
+  await app.signIn()
+
+  await app.openChat(CONTACT.name)
+
   await expect.poll(async () => (await site.getChat(chatId)).unreadCount).toBe(0)
 })
 

@@ -187,7 +187,7 @@ describe('a site with only the base contract', () => {
     expect(await context.site.getUnknownRequests()).toEqual([])
   })
 
-  it('declares nothing', async () => {
+  it('has the base site profile', async () => {
     const { client } = await startWithBaseSite()
 
     expect(client.siteProfile.getState()).toEqual(BASE_SITE_PROFILE)

@@ -4,7 +4,7 @@ import { installFakeClock } from '../helpers/fake-clock'
 import { waitUntil } from '../helpers/wait-until'
 import { CHAT_ID, startWithOpenChat } from './helpers'
 
-async function startLive(options) {
+async function startWithSocket(options) {
   const { app, site } = await startWithOpenChat(options)
   const { client, sync } = app.getSession()
   const getCounts = () => client.queryClient.getQueryData(chatKeys.counts)
@@ -22,7 +22,7 @@ it.each([
   ['an assignment', (site) => site.updateChat(CHAT_ID, { assigneeId: 'admin' })],
   ['a closing with a topic', (site) => site.updateChat(CHAT_ID, { status: 'closed', topic: 'other' })]
 ])('matches the site’s counts after %s, without a request', async (_change, changeSite) => {
-  const { site, waitForSiteCounts, countRequests } = await startLive()
+  const { site, waitForSiteCounts, countRequests } = await startWithSocket()
 
   await changeSite(site)
 
@@ -31,7 +31,7 @@ it.each([
 })
 
 it('subtracts a chat that an Agent loses', async () => {
-  const { site, getCounts } = await startLive({ role: 'agent' })
+  const { site, getCounts } = await startWithSocket({ role: 'agent' })
   const expectedCount = getCounts().all - 1
 
   await site.updateChat(CHAT_ID, { assigneeId: 'manager' })
@@ -41,7 +41,7 @@ it('subtracts a chat that an Agent loses', async () => {
 
 it('asks the site once after several changes to chats that are not cached', async () => {
   installFakeClock()
-  const { app, site, waitForSiteCounts, countRequests } = await startLive({ siteData: { chatCount: 200 } })
+  const { app, site, waitForSiteCounts, countRequests } = await startWithSocket({ siteData: { chatCount: 200 } })
   for (const chatId of ['chat-150', 'chat-151', 'chat-152']) await site.updateChat(chatId, { status: 'closed' })
   await waitUntil(() => expect(app.getSession().chatCache.getChat('chat-152')).toBeDefined())
 
@@ -53,7 +53,7 @@ it('asks the site once after several changes to chats that are not cached', asyn
 
 it('updates the counts of an inactive account within a minute', async () => {
   installFakeClock()
-  const { app, site, waitForSiteCounts } = await startLive()
+  const { app, site, waitForSiteCounts } = await startWithSocket()
   await app.pairAccount(app.secondSite, 'admin')
   await site.addInboundMessage({ chatId: 'chat-21', body: 'Hello' })
 

@@ -57,7 +57,7 @@ describe('typing 100 characters in 10 s', () => {
     return { ...context, writeCount: writeSpy.mock.calls.filter(([key]) => key.includes(':drafts:')).length }
   }
 
-  it('costs at most six writes', async () => {
+  it('writes the draft at most six times', async () => {
     const { writeCount } = await typeText()
 
     expect(writeCount).toBeLessThanOrEqual(6)

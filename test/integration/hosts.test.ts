@@ -177,19 +177,19 @@ describe('a firewall that blocks PUT, PATCH and DELETE', () => {
     return Promise.all(['PUT', 'PATCH', 'DELETE'].map((method) => site.addFault({ ...FIREWALL_FAULT, method })))
   }
 
-  it('lets a chat be closed', async () => {
+  it('does not prevent closing a chat', async () => {
     const { getSession } = await startServices({ prepare: blockMethods })
 
     expect(await patchChat(getSession().client, CHAT_ID, { status: 'closed' })).toMatchObject({ status: 'closed' })
   })
 
-  it('lets a removal revoke the token', async () => {
+  it('does not prevent revoking a removed account’s token', async () => {
     const { getServices, getAccounts } = await startServices({ prepare: blockMethods })
 
     expect(await getServices().accountActions.removeAccount(getAccounts()[0].id)).toEqual({ isRevokedOnSite: true })
   })
 
-  it('is named where the site has no method override', async () => {
+  it('causes a host_refused error on a site without method_override', async () => {
     const { site, getSession } = await startServices({ prepare: ({ site }) => site.limitToBaseContract() })
     await blockMethods({ site })
 

@@ -10,9 +10,9 @@ import { waitUntil } from '../helpers/wait-until'
 import { CHAT_ID, getSentBodies, loadChat, SEND_REQUEST, sendFile, startWithOpenChat, waitForBubble } from './helpers'
 
 const MAX_BACKOFF_MS = 30_000
-const ENDLESS = { requestCount: 100_000 }
+const EVERY_REQUEST = { requestCount: 100_000 }
 const MAINTENANCE_PAGE = {
-  ...ENDLESS,
+  ...EVERY_REQUEST,
   statusCode: 503,
   body: '<h1>Maintenance</h1>',
   headers: { 'Retry-After': '600' }
@@ -33,7 +33,7 @@ function waitForSentBodies(site, expectedBodies) {
 }
 
 /** Advances the timers by one backoff at a time, and lets a request fail after each. */
-async function passOutageTime({ client }, durationMs) {
+async function advanceOutageTime({ client }, durationMs) {
   const onRequestSettled = jest.fn()
   client.onRequestSettled(onRequestSettled)
   for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= MAX_BACKOFF_MS) {
@@ -43,19 +43,19 @@ async function passOutageTime({ client }, durationMs) {
   }
 }
 
-describe('after an outage', () => {
+describe('the outbox after an outage', () => {
   it.each([
     ['5 seconds', 5000],
     ['2 minutes', 2 * millisecondsInMinute],
     ['an hour', millisecondsInHour]
-  ])('of %s, an inactive account sends every reply once and in order', async (_duration, durationMs) => {
+  ])('sends an inactive account’s replies once and in order after %s', async (_duration, durationMs) => {
     installFakeClock()
     const { app, site, chat } = await startWithOpenChat()
     const session = app.getSession()
     await site.addFault(MAINTENANCE_PAGE)
     await sendTexts(chat)
     await app.pairAccount(app.secondSite, 'admin')
-    await passOutageTime(session, durationMs)
+    await advanceOutageTime(session, durationMs)
 
     await site.removeFaults()
     jest.advanceTimersByTime(MAX_BACKOFF_MS)
@@ -63,13 +63,13 @@ describe('after an outage', () => {
     await waitForSentBodies(site, BODIES)
   })
 
-  it('the first successful request ends the backoff', async () => {
+  it('ends its backoff at the first successful request', async () => {
     installFakeClock()
     const { app, site, chat } = await startWithOpenChat()
     const { client, chatCache } = app.getSession()
     await site.addFault(MAINTENANCE_PAGE)
     await chat.sendText('one')
-    await passOutageTime(app.getSession(), 5 * millisecondsInMinute)
+    await advanceOutageTime(app.getSession(), 5 * millisecondsInMinute)
     await site.removeFaults()
     const request = jest.spyOn(client, 'request')
 
@@ -79,9 +79,9 @@ describe('after an outage', () => {
     expect(request).toHaveBeenCalledWith(expect.objectContaining({ body: expect.objectContaining({ body: 'one' }) }))
   })
 
-  it('in which a firewall blocked every request, the replies arrive in order', async () => {
+  it('sends the replies in order once a firewall stops blocking every request', async () => {
     const { app, site, chat } = await startWithOpenChat()
-    await site.addFault({ ...ENDLESS, statusCode: 403, body: '<h1>Forbidden</h1>' })
+    await site.addFault({ ...EVERY_REQUEST, statusCode: 403, body: '<h1>Forbidden</h1>' })
     await sendTexts(chat)
     await waitForCause(app.getSession(), 'site_blocked')
 
@@ -90,7 +90,7 @@ describe('after an outage', () => {
     await waitForSentBodies(site, BODIES)
   })
 
-  it('of 24 hours, a reply fails', async () => {
+  it('fails a reply that has been pending for 24 hours', async () => {
     installFakeClock()
     const { site, chat } = await startWithOpenChat()
     await site.addFault(MAINTENANCE_PAGE)
@@ -111,7 +111,7 @@ describe('the Retry-After of a 429', () => {
     return context
   }
 
-  it('outlasts a successful request', async () => {
+  it('still applies after another request succeeds', async () => {
     const { app, site } = await startRateLimited()
 
     await app.getSession().sync.synchronize()
@@ -191,7 +191,7 @@ describe('an upload', () => {
     }
   }
 
-  it('of a small file outlasts connection resets, and the next text stays behind it', async () => {
+  it('is repeated after connection resets, before the next text is sent', async () => {
     const { app, site, chat } = await startWithOpenChat()
     await site.addFault({ method: 'POST', pathSubstring: '/media', shouldDropResponse: true, requestCount: 3 })
 
@@ -201,7 +201,7 @@ describe('an upload', () => {
     await waitForSentBodies(site, [null, 'one'])
   })
 
-  it('without progress for 30 seconds is interrupted and repeated', async () => {
+  it('is interrupted and repeated after 30 seconds without progress', async () => {
     installFakeClock()
     const { app, site, chat, media } = await startWithOpenChat()
     const uploadFile = jest.spyOn(media.fileStorage, 'uploadFile').mockImplementationOnce(async ({ signal }) => {
@@ -229,7 +229,7 @@ describe('an upload', () => {
     expect(uploadFile).toHaveBeenCalledTimes(1)
   })
 
-  it('of a large file fails once it has been sent three times', async () => {
+  it('fails once a large file has been transferred three times', async () => {
     const { app, chat, media } = await startWithOpenChat()
     const uploadFile = jest.spyOn(media.fileStorage, 'uploadFile').mockImplementation(createBrokenUpload())
 
@@ -239,7 +239,7 @@ describe('an upload', () => {
     expect(uploadFile).toHaveBeenCalledTimes(3)
   })
 
-  it('of a large file survives three suspensions of the app', async () => {
+  it('succeeds although suspensions of the app interrupt a large file three times', async () => {
     const { app, site, media } = await startWithOpenChat()
     const suspendedUpload = createBrokenUpload(() => ['background', 'active'].forEach(setAppState))
     const uploadFile = jest.spyOn(media.fileStorage, 'uploadFile')

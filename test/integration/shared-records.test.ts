@@ -123,7 +123,7 @@ it("saves a rule's text together with its action", async () => {
   expect(saved).toMatchObject({ action: 'send_text', actionValue: 'Hi' })
 })
 
-it("does not take over a teammate's identical reply after a refused attempt", async () => {
+it("does not overwrite a teammate's identical reply after a refused attempt", async () => {
   const { site, client } = await startClient()
   const saveRecord = createRecordSaver(client, SAVED_REPLIES_ENDPOINT)
   const teammateReply = await site.requestAsAdmin('POST', '/saved-replies', REPLY)

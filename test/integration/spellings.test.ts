@@ -56,12 +56,12 @@ it('reads template parameters that return as arrays', () => {
 })
 
 it('pairs with a site whose user IDs are numbers', async () => {
-  async function adapter(request) {
+  async function rewriteUserId(request) {
     const response = await axios.getAdapter('http')(request)
     return { ...response, data: response.data.replace('"userId":"admin"', '"userId":1') }
   }
 
-  const { getAccounts } = await startServices({ config: { httpOptions: { adapter } } })
+  const { getAccounts } = await startServices({ config: { httpOptions: { adapter: rewriteUserId } } })
 
   expect(getAccounts()).toMatchObject([
     { userId: '1', siteProfile: { capabilities: expect.arrayContaining(['method_override']) } }
@@ -82,7 +82,7 @@ describe('a list whose every item is invalid', () => {
     await expect(page).rejects.toMatchObject({ defect: { type: 'invalid_field', field: 'lastMessageAt' } })
   })
 
-  it('does not hold back a cursor', async () => {
+  it('still returns its sync cursor', async () => {
     const { site, getSession } = await startServices()
     await site.addFault({ pathSubstring: 'cursor=first', body: { items: [CHAT_WITHOUT_OFFSET], cursor: 'second' } })
 

@@ -1,22 +1,17 @@
 import { QueryObserver, skipToken } from '@tanstack/react-query'
 
 import { chatKeys } from '@/features/chats/queries/keys'
+import { ECHO_TIMEOUT_MS } from '@/features/sync/store/echo-watchdog'
 
 import { setAppState } from '../helpers/app-state'
 import { loadChatList } from '../helpers/chat-observer'
 import { registerCleanup } from '../helpers/cleanup'
 import { installFakeClock } from '../helpers/fake-clock'
 import { getIds } from '../helpers/records'
+import { recordRequestPaths } from '../helpers/request-paths'
 import { startServices } from '../helpers/services'
 import { waitUntil } from '../helpers/wait-until'
 import { CHAT_ID, startWithOpenChat, waitForBubble, waitForSocket } from './helpers'
-
-const ECHO_TIMEOUT_MS = 3000
-
-function recordPaths(app) {
-  const request = jest.spyOn(app.getSession().client, 'request')
-  return () => request.mock.calls.map(([{ path }]) => path)
-}
 
 /** Loads the first page of chats and moves to the background, so that only the test starts a sync. */
 async function startInBackground(options) {
@@ -64,7 +59,7 @@ describe('a socket that stalls without closing', () => {
     await waitForSocket(app)
   })
 
-  it('is not assumed while echoes arrive', async () => {
+  it('is not detected while echoes arrive', async () => {
     const { app, chat } = await startWithSocket()
     const { outbox, sync } = app.getSession()
     await chat.sendText('Refund sent')
@@ -100,7 +95,7 @@ it('stops replaying changes when the site repeats a cursor', async () => {
   const app = await startInBackground()
   const body = { items: [], cursor: 'same', hasMore: true }
   await app.site.addFault({ pathSubstring: '/chats/changes', body, requestCount: 100 })
-  const getPaths = recordPaths(app)
+  const getPaths = recordRequestPaths(app)
 
   await expect(app.getSession().sync.synchronize()).rejects.toMatchObject({ kind: 'invalid_response' })
 
@@ -117,7 +112,7 @@ describe('after 300 chats have changed', () => {
 
   it('fetches the newest chats second, and reloads after four pages of changes', async () => {
     const app = await changeChats()
-    const getPaths = recordPaths(app)
+    const getPaths = recordRequestPaths(app)
 
     await app.getSession().sync.synchronize()
 
@@ -182,7 +177,7 @@ it('prefetches the messages of the top three unread chats', async () => {
   const app = await startInBackground()
   const { chatCache } = app.getSession()
   const unreadChats = chatCache.getChats().filter(({ unreadCount }) => unreadCount > 0)
-  const getPaths = recordPaths(app)
+  const getPaths = recordRequestPaths(app)
 
   setAppState('active')
 

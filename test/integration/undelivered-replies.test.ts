@@ -69,7 +69,7 @@ describe('a failure whose status event was missed', () => {
   it.each([
     ['in another account', (app) => app.getSession().sync.synchronize()],
     ['with the app closed', (app) => app.restartServices()]
-  ])('%s is notified after the next pull', async (_state, pullChats) => {
+  ])('is reported after the next pull if it occurred %s', async (_state, pullChats) => {
     const { app, site, chat, notifier, messageId } = await startWithTwoReplies()
     chat.closeChat()
     app.getSession().sync.stop()

@@ -17,7 +17,7 @@ describe('the waveform of a voice note', () => {
     return { site, bubble: chat.getBubbles().at(-1) }
   }
 
-  it('returns from the site', async () => {
+  it('is stored by the site with its file', async () => {
     expect((await sendVoiceNote()).bubble.media.waveform).toEqual([5, 80])
   })
 

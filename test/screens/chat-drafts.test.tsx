@@ -176,7 +176,7 @@ describe('a voice note in the draft', () => {
     expect((await site.getMessages(chatId)).at(-1)).toMatchObject({ type: 'audio' })
   })
 
-  it('results from leaving the chat while recording', async () => {
+  it('is saved when the user leaves the chat while recording', async () => {
     await renderChatScreen()
     startRecording()
 
@@ -185,7 +185,7 @@ describe('a voice note in the draft', () => {
     expect(await screen.findByText('Voice note')).toBeOnTheScreen()
   })
 
-  it('results from the window expiring while recording', async () => {
+  it('is saved when the reply window expires while recording', async () => {
     const app = await renderChatScreen()
     startRecording()
 

@@ -46,7 +46,7 @@ describe('Chats', () => {
     expect(await screen.findByText('Waiting 14h')).toBeOnTheScreen()
   })
 
-  it('passes over a chat in which a teammate is typing', async () => {
+  it('excludes from the queue a chat in which a teammate is typing', async () => {
     const { site } = await renderQueue()
 
     await waitUntil(async () => {

@@ -46,7 +46,7 @@ it('keeps the label removed after "No topic", a restart and a new message', asyn
   await restartApp()
   await site.addInboundMessage({ chatId: 'chat-1', body: 'I need a table' })
   await screen.findByText('I need a table')
-  // A later chat is classified only once the first has had its turn.
+  // Chats are classified serially, so the second chat's transcript shows that the first has been processed.
   await site.addInboundMessage({ contact: { name: 'Leo Park', phone: '+12025550191' }, body: 'Hello' })
   await waitForTranscript(['Hello'])
 

@@ -114,7 +114,7 @@ describe('a pairing link', () => {
   })
 
   it.each(['shopbell://expo-development-client/?url=x', 'shopbell://pairs?siteUrl=x', 'https://pair?siteUrl=x'])(
-    'is not %s',
+    'is not recognised in %s',
     (url) => {
       expect(isPairingLink(url)).toBe(false)
     }

@@ -23,7 +23,7 @@ it('returns entities in reading order', () => {
   ])
 })
 
-it('reads past a run of line breaks', () => {
+it('finds a date after 4,000 line breaks', () => {
   expect(extractTexts('date', `Hi${'\n'.repeat(4000)}Friday`)).toEqual(['Friday'])
 })
 

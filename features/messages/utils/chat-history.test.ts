@@ -90,7 +90,7 @@ describe('a page', () => {
     expect(formatItems(applyPage(history, createPage([1, 2]), { cursor: 'older' }))).toBe('1 2 3 4')
   })
 
-  it('ends the older messages when it is empty', () => {
+  it('removes the gap before the oldest range when it is empty', () => {
     const history = createFetchedHistory([3, 4], { nextCursor: 'older' })
 
     expect(formatItems(applyPage(history, createPage([]), { cursor: 'older' }))).toBe('3 4')
@@ -127,7 +127,7 @@ describe('a page', () => {
     expect(formatItems(applyPage(history, createPage([1]), { cursor: 'older' }))).toBe('1 2')
   })
 
-  it('does not adopt a connection that opened during its request', () => {
+  it('is not joined to the range of a connection that opened during its request', () => {
     const applyEvent = (history) => applyMessage(history, createMessageAt(3), 'first')
 
     const history = applyEvent(applyNewestPage(applyEvent(EMPTY_HISTORY), createPage([1]), null))

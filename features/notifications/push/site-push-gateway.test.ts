@@ -1,6 +1,7 @@
 import { setAppState } from '@/test/helpers/app-state'
 import { installFakeClock } from '@/test/helpers/fake-clock'
 import { createPush, getDisplayedBodies } from '@/test/helpers/pushes'
+import { recordRequestPaths } from '@/test/helpers/request-paths'
 import { startServices } from '@/test/helpers/services'
 import { waitUntil } from '@/test/helpers/wait-until'
 
@@ -177,7 +178,7 @@ describe('a backlog', () => {
     return display.mock.calls.map(([notification]) => notification)
   }
 
-  it('raises nothing if teammates have read it', async () => {
+  it('displays no notification if teammates have read it', async () => {
     const app = await missPushes(200)
     for (const chatId of CHAT_IDS) await app.site.updateChat(chatId, { unreadCount: 0 })
 
@@ -205,15 +206,10 @@ describe('a backlog', () => {
 })
 
 describe('requests', () => {
-  function recordPaths(app) {
-    const request = jest.spyOn(app.getSession().client, 'request')
-    return () => request.mock.calls.map(([{ path }]) => path)
-  }
-
   it('asks for missed pushes once at launch', async () => {
     const app = await startConnected()
     await app.restartServices()
-    const getPaths = recordPaths(app)
+    const getPaths = recordRequestPaths(app)
 
     await waitForStatus(app, 'working')
 

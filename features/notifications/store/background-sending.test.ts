@@ -54,7 +54,7 @@ it('raises one notification per chat when the background time runs out', async (
   expect(app.adapters.notifier.state.displayed).toMatchObject([{ chatId: 'chat-1', isSilent: false }])
 })
 
-it('dismisses that notification once the replies are sent, also after a restart', async () => {
+it('dismisses the "not sent yet" notification once the replies are sent, also after a restart', async () => {
   const app = await startWithExpiredReplies()
   await app.restartServices()
 

@@ -34,9 +34,15 @@ describe('an outage', () => {
     expect(classifyError(new ApiError(kind))).toEqual({ type: 'wait', cause: kind, delayMs: null })
   })
 
-  it.each([302, 401, 403, 404, 500])('includes a host that answers %d to every request', (statusCode) => {
-    expect(classifyError(createHostError(statusCode), { isSiteDown: true })).toMatchObject({ delayMs: null })
-  })
+  it.each([302, 401, 403, 404, 500])(
+    'keeps an entry pending while the host answers %d to every request',
+    (statusCode) => {
+      expect(classifyError(createHostError(statusCode), { isSiteDown: true })).toMatchObject({
+        type: 'wait',
+        delayMs: null
+      })
+    }
+  )
 
   it.each([
     { statusCode: 429, retryAfter: '600', delayMs: 600_000 },
@@ -67,11 +73,11 @@ describe('a refusal', () => {
     expect(classifyError(error)).toEqual({ type: 'refusal', reason })
   })
 
-  it('by the host is not final when /me succeeds just after an outage', () => {
+  it('is not final if it comes from the host just after an outage', () => {
     expect(classifyError(createHostError(403), { earlierCauses: ['site_blocked'] })).toMatchObject({ type: 'wait' })
   })
 
-  it('by the host is final the second time that /me succeeds', () => {
+  it('is final if the host repeats it while /me succeeds', () => {
     const result = classifyError(createHostError(403), { earlierCauses: ['request_blocked'] })
 
     expect(result).toEqual({ type: 'refusal', reason: 'host_refused' })
@@ -85,9 +91,12 @@ describe('an interrupted upload', () => {
     { sizeBytes: 30_000, uploadedBytes: 100 * 30_000, type: 'wait' },
     { sizeBytes: 100 * MEGABYTE, uploadedBytes: 299 * MEGABYTE, type: 'wait' },
     { sizeBytes: 100 * MEGABYTE, uploadedBytes: 300 * MEGABYTE, type: 'failure' }
-  ])('of $sizeBytes bytes is a $type after $uploadedBytes bytes', ({ sizeBytes, uploadedBytes, type }) => {
-    expect(classifyError(error, { entry: createUploadEntry(sizeBytes), uploadedBytes })).toMatchObject({ type })
-  })
+  ])(
+    'results in a $type after $uploadedBytes bytes of a file of $sizeBytes bytes',
+    ({ sizeBytes, uploadedBytes, type }) => {
+      expect(classifyError(error, { entry: createUploadEntry(sizeBytes), uploadedBytes })).toMatchObject({ type })
+    }
+  )
 
   it('waits for the foreground when it has used its budget in the background', () => {
     const fields = { entry: createUploadEntry(100 * MEGABYTE), uploadedBytes: 300 * MEGABYTE, isForeground: false }

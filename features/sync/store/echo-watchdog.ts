@@ -4,7 +4,7 @@ import type { Outbox } from '@/features/outbox/store/outbox'
 
 import { echoEventSchema } from '../schemas/event.schema'
 
-const ECHO_TIMEOUT_MS = 3000
+export const ECHO_TIMEOUT_MS = 3000
 
 /**
  * Calls `onStalled` if the site accepts a message and the connected `socket` does not echo it as `message.new`.

@@ -26,7 +26,7 @@ it.each([
   ['flow', { buttons: [{ type: 'FLOW', text: 'Book' }] }, []],
   ['one-time code', { ...CODE_FIELDS, buttons: [{ type: 'OTP' }] }, ['body_1']],
   ['one-time code in a link', { ...CODE_FIELDS, buttons: [CODE_LINK_BUTTON] }, ['body_1']]
-])('asks for every value of the sendable kind "%s"', (_kind, fields, expectedKeys) => {
+])('requires every value of the sendable kind "%s"', (_kind, fields, expectedKeys) => {
   const template = createTemplate(fields)
 
   const issues = validateFormValues(template, createInitialFormValues(template, null))
@@ -42,7 +42,7 @@ it.each([
   ['cards', { isSendable: false }, 'needsOtherValues'],
   ['expiring offer', { headerType: 'IMAGE', isSendable: '0', buttons: [{ type: 'COPY_CODE' }] }, 'needsOtherValues'],
   ['unknown header', { headerType: 'GIF' }, 'needsOtherValues']
-])('leaves the kind "%s" to the site', (_kind, fields, expectedReason) => {
+])('marks the kind "%s" as site-only', (_kind, fields, expectedReason) => {
   expect(getSiteOnlyReason(createTemplate(fields))).toBe(expectedReason)
 })
 
