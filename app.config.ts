@@ -10,7 +10,7 @@ import { version } from './package.json'
 
 const APP_ID = 'app.shopbell.inbox'
 /** Both stores refuse an upload whose build number is not higher than the last one. */
-const BUILD_NUMBER = 2
+const BUILD_NUMBER = 3
 
 const config: ExpoConfig = {
   name: 'Shopbell',
