@@ -25,3 +25,25 @@ test('last message above the keyboard', async ({ app, page, context, captureScre
   await app.pressButton('Send')
   await captureScreen('answered')
 })
+
+test('lists and cards above the keyboard', async ({ app, page, captureScreen }) => {
+  const field = page.getByRole('textbox').last()
+  async function captureWithField(name: string) {
+    await captureScreen(name)
+    await expect(field).toBeInViewport({ ratio: 1 })
+  }
+  await app.signIn()
+  await app.openChat('Maya Collins')
+  await page.setViewportSize(VIEWPORT_ABOVE_KEYBOARD)
+
+  await app.pressText('Would you like a card with it?')
+  await captureWithField('suggestion-card')
+
+  await field.fill('/')
+  await captureWithField('saved-replies')
+
+  await app.pressButton('More options')
+  await app.pressText(app.getText('conversation:menu.addNote'))
+  await field.pressSequentially('@')
+  await captureWithField('mentions')
+})

@@ -1,4 +1,4 @@
-import { addLongChat, CONTACT, locateLine, scrollUntilVisible } from '../browser/helpers/message-list'
+import { addLongChat, CONTACT, getSettledBottom, locateLine, scrollUntilVisible } from '../browser/helpers/message-list'
 import { test } from './helpers/fixtures'
 
 test('toasts @arabic', async ({ app, page, site, captureScreen }) => {
@@ -6,6 +6,9 @@ test('toasts @arabic', async ({ app, page, site, captureScreen }) => {
   await app.signIn('Admin')
   await app.openChat(CONTACT.name)
   await scrollUntilVisible(page, locateLine(page, 14), 'up')
+  // A scroll cancels a long press.
+  await locateLine(page, 14).hover()
+  await getSettledBottom(locateLine(page, 14))
   await app.longPress(locateLine(page, 14))
   await app.pressButton(app.getText('actions.copy'))
   await captureScreen('floating-button')

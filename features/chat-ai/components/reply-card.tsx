@@ -18,7 +18,7 @@ export function ReplyCard({ title, actions, onDiscard, children }: ReplyCardProp
   const { t } = useTranslation()
 
   return (
-    <View className='mx-3 mt-2 gap-1.5 rounded-2xl bg-ai-container p-3'>
+    <View className='mx-3 mt-2 shrink gap-1.5 rounded-2xl bg-ai-container p-3'>
       <AiHeading title={title} />
       <ScrollView keyboardShouldPersistTaps='always' className='max-h-24'>
         {children}

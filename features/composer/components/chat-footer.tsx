@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useToastOffset } from '@/components/ui/toast'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 import type { ComposerControls } from '../hooks/use-composer-controls'
 import { useDraftFlush } from '../hooks/use-draft-flush'
@@ -37,9 +38,11 @@ export function ChatFooter({ chat, messages, isWindowExpired, controls }: ChatFo
 
   return (
     <View
-      className={
-        mode === 'note' ? 'border-t border-note-accent/30 bg-note-container' : 'border-t border-separator bg-surface'
-      }
+      // `shrink` shortens a dropdown or an AI card that would push the field under the keyboard.
+      className={mergeClassNames(
+        'shrink border-t',
+        mode === 'note' ? 'border-note-accent/30 bg-note-container' : 'border-separator bg-surface'
+      )}
       style={{ paddingBottom: insets.bottom }}
       onLayout={({ nativeEvent }) => setHeightDp(nativeEvent.layout.height - insets.bottom)}
     >

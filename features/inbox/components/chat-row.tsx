@@ -46,7 +46,7 @@ export function ChatRow({ chat }: { chat: Chat }): ReactElement {
         {...pressableProps}
         className={isHighlighted ? 'bg-action-container' : 'bg-surface'}
       >
-        <IsOnTintContext value={isHighlighted && !isSelected}>
+        <IsOnTintContext value={isHighlighted}>
           <ChatSummary chat={chat} isSelected={isSelected} />
         </IsOnTintContext>
         <Separator className='ms-20' />
