@@ -99,6 +99,7 @@ test('unavailable file and contacts @arabic', async ({ app, page, site, captureS
   await app.signIn()
   await app.openChat('Maya Collins')
   await app.pressButton(app.getText('composer:chooseSavedReply'))
+  await app.locateText('/thanks').scrollIntoViewIfNeeded()
   await captureScreen('reply-file-deleted')
   await app.pressText('/prices')
   await app.pressButton(app.getText('actions.back'))

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { CacheNotice } from '@/components/common/cache-notice'
 import { NoResultsState } from '@/components/common/empty-state'
-import { loadNextPage, PagingError, PagingFooter } from '@/components/common/paging-footer'
+import { loadNextPage, PagingFooter } from '@/components/common/paging-footer'
 import { RecyclerList } from '@/components/common/recycler-list'
 import { SearchField } from '@/components/ui/search-field'
 import { ListSkeleton } from '@/components/ui/skeleton'
@@ -24,7 +25,7 @@ interface RecipientPickerProps {
 
 /** A searchable list of contacts. While the site's answer is missing, it lists the matches on the device. */
 export function RecipientPicker({ template, onSelect }: RecipientPickerProps): ReactElement {
-  const { t } = useTranslation('templates')
+  const { t } = useTranslation(['templates', 'contact-directory'])
   const insets = useSafeAreaInsets()
   const { text, debouncedText, changeText } = useDebouncedInput()
   const contactsQuery = useContacts(debouncedText === '' ? {} : { query: debouncedText })
@@ -55,7 +56,9 @@ export function RecipientPicker({ template, onSelect }: RecipientPickerProps): R
         placeholder={t('recipients.search')}
         className='mx-4 mb-2 mt-3'
       />
-      {!hasResponse && error && <PagingError error={error} onRetry={() => void contactsQuery.refetch()} />}
+      {!hasResponse && error && (
+        <CacheNotice message={t('contact-directory:cachedNotice')} onRetry={() => void contactsQuery.refetch()} />
+      )}
       {contacts.length === 0 && !isLoading ? (
         <NoResultsState query={text.trim()} />
       ) : (
