@@ -35,7 +35,7 @@ test('a reaction goes to the pressed photo', async ({ app, site }) => {
 })
 
 test('the unread divider splits an album', async ({ app, site }) => {
-  const { chatId } = await addPhotos(site, 9, 6)
+  await addPhotos(site, 9, 6)
   await app.signIn()
 
   await app.openChat(CONTACT.name)

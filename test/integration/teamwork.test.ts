@@ -88,7 +88,7 @@ describe('a mention', () => {
   })
 })
 
-describe('an assignment', () => {
+describe('an assignment or status change', () => {
   it('notifies the new assignee once', async () => {
     const { site, getPushKinds } = await startWithAgentDevice()
 
@@ -101,7 +101,7 @@ describe('an assignment', () => {
   it.each([
     [{ assigneeId: 'agent' }, { kind: 'assigned', actorId: 'admin', targetUserId: 'agent' }],
     [{ status: 'closed' }, { kind: 'closed', actorId: 'admin', targetUserId: null }]
-  ])('or status change %j adds an event line to a teammate’s open chat', async (patch, event) => {
+  ])('adds an event line to a teammate’s open chat for the patch %j', async (patch, event) => {
     const { app, site, chat } = await startWithOpenChat({ role: 'agent' })
     await waitForSocket(app)
 
