@@ -11,6 +11,8 @@ import { version } from './package.json'
 const APP_ID = 'app.shopbell.inbox'
 /** Both stores refuse an upload whose build number is not higher than the last one. */
 const BUILD_NUMBER = 3
+/** Where the publisher hosts docs/privacy-policy.md. Both stores require the app to link to it. */
+const PRIVACY_POLICY_URL: string | undefined = undefined
 
 const config: ExpoConfig = {
   name: 'Shopbell',
@@ -22,6 +24,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   primaryColor: PALETTES.light.actionFill,
   experiments: { reactCompiler: true },
+  extra: { privacyPolicyUrl: PRIVACY_POLICY_URL },
   locales: Object.fromEntries(LANGUAGES.map((language) => [language, `./i18n/permissions/${language}.json`])),
   ios: {
     bundleIdentifier: APP_ID,

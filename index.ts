@@ -1,3 +1,5 @@
+import Constants from 'expo-constants'
+
 import { nativeAdapters } from '@/adapters/native/native-adapters'
 import { composeAdapters } from '@/app/compose-adapters'
 import { startApp } from '@/app/start-app'
@@ -5,5 +7,5 @@ import { startApp } from '@/app/start-app'
 startApp(composeAdapters(nativeAdapters), {
   isHttpAllowed: false,
   httpOptions: { adapter: 'fetch' },
-  privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL
+  privacyPolicyUrl: Constants.expoConfig?.extra?.privacyPolicyUrl
 })

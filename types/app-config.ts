@@ -5,6 +5,6 @@ export interface AppConfig {
   isHttpAllowed: boolean
   /** The axios adapter that can refuse redirects in this runtime. */
   httpOptions: Pick<CreateAxiosDefaults, 'adapter'>
-  /** Where the publisher hosts docs/privacy-policy.md. The Privacy screen links to it. */
+  /** The Privacy screen links to this address if it is set. */
   privacyPolicyUrl?: string
 }

@@ -36,17 +36,15 @@ export function PrivacyScreen(): ReactElement {
               className='items-start py-4'
             />
           ))}
-        </ListGroup>
-        {privacyPolicyUrl !== undefined && (
-          <ListGroup>
+          {privacyPolicyUrl !== undefined && (
             <ListRow
               icon='document-text-outline'
               title={t('privacy.policy')}
               hasChevron
               onPress={() => openLink(privacyPolicyUrl)}
             />
-          </ListGroup>
-        )}
+          )}
+        </ListGroup>
       </ScreenScrollView>
     </Screen>
   )
