@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text'
 import { TextButton } from '@/components/ui/text-button'
 import type { ChatPaging } from '@/features/chats/queries/use-chat-paging'
 import { useErrorMessage } from '@/hooks/use-error-message'
+import { useIsOffline } from '@/hooks/use-is-offline'
 import { useIsSiteUnreachable } from '@/hooks/use-is-site-unreachable'
 import { isApiError } from '@/lib/network/api-error'
 
@@ -19,7 +20,8 @@ interface IncompleteListNoticeProps {
 export function IncompleteListNotice({ listName, paging }: IncompleteListNoticeProps): ReactElement | null {
   const { t } = useTranslation(['inbox', 'common'])
   const getErrorMessage = useErrorMessage()
-  const isExplainedByBanner = useIsSiteUnreachable() || isApiError(paging.error, 'offline')
+  const isOffline = useIsOffline()
+  const isExplainedByBanner = useIsSiteUnreachable() || isOffline || isApiError(paging.error, 'offline')
   if (!paging.isIncomplete || !paging.error || isExplainedByBanner) return null
 
   return (
