@@ -56,3 +56,10 @@ it('isolates each host and account label in Arabic', () => {
 
   expect(flattenTexts({ accounts, notifications }).filter(([, text]) => unisolatedPattern.test(text))).toEqual([])
 })
+
+// Without an isolate, the "@" and "?" of "@Sam can you call?" change sides.
+it("isolates users' own text in Arabic", () => {
+  const unisolatedPattern = /(^|[^\u2066\u2068])\{\{(text|query|keyword|fileName)\}\}/
+
+  expect(flattenTexts(RESOURCES.ar).filter(([, text]) => unisolatedPattern.test(text))).toEqual([])
+})
