@@ -55,7 +55,8 @@ function createSite(fixture: SiteFixture): Site {
 export async function startSiteServer(options: SiteServerOptions): Promise<SiteServer> {
   const sites = [FLORIST, DENTAL].map(createSite)
   const app = express().disable('etag')
-  const httpServer = createServer(app)
+  // Closing an idle connection races with a busy client that is about to reuse it, which then sees a reset.
+  const httpServer = createServer({ keepAliveTimeout: 0 }, app)
 
   app.use(cors({ exposedHeaders: ['Date', 'Retry-After', 'WWW-Authenticate', API_HEADER], maxAge: secondsInHour }))
   app.get('/', async (request, response) => response.send(await renderSettingsPage(sites, request)))

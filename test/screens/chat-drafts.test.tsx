@@ -42,7 +42,7 @@ function expireWindow({ site, chatId }) {
 describe('typed text', () => {
   it.each([
     ['the user leaves the chat', () => pressButton('Back')],
-    ['the app moves to the background', () => act(() => setAppState('background'))]
+    ['the app moves to the background', () => void act(() => setAppState('background'))]
   ])('is stored at once when %s', async (_event, leave) => {
     const { values } = (await renderChatScreen()).adapters.keyValueStorage
     await typeDraft('It')
