@@ -1,3 +1,8 @@
+const { availableParallelism } = require('node:os')
+
+/** Each worker can hold 2 GB. */
+const MAX_WORKER_COUNT = 4
+
 /** Only the shared components and native adapters differ by platform. They and the acceptance tests run on both. */
 const TEST_PATTERNS = {
   ios: ['**/*.test.ts?(x)'],
@@ -59,7 +64,7 @@ function createProject(platform) {
 module.exports = {
   projects: Object.keys(TEST_PATTERNS).map(createProject),
   // The default leaves one core idle, which is half of a two-core machine.
-  maxWorkers: 2,
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   // The first test of a file also transforms and loads the screens that it renders.
   testTimeout: 60_000,
   workerIdleMemoryLimit: '2GB'
