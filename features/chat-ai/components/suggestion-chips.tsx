@@ -24,7 +24,7 @@ interface SuggestionChipsProps {
   onSelect: (text: string) => void
 }
 
-/** The suggestions share one row's width and wrap their text, so that none is off screen. */
+/** The suggestions share one row in proportion to their length and wrap their text, so that none is off screen. */
 export function SuggestionChips({ chat, messages, onSelect }: SuggestionChipsProps): ReactElement | null {
   const { t } = useTranslation('ai')
   const isNarrowPane = useIsNarrowPane()
@@ -59,7 +59,7 @@ export function SuggestionChips({ chat, messages, onSelect }: SuggestionChipsPro
           key={text}
           aria-label={t('suggestions.label', { text })}
           onPress={() => onSelect(text)}
-          className='min-h-11 flex-1 justify-center rounded-2xl border border-ai-text/35 px-2 py-0.5'
+          className='min-h-11 min-w-20 shrink grow justify-center rounded-2xl border border-ai-text/35 px-2 py-0.5'
         >
           <Text variant='label' color='aiText' numberOfLines={MAX_LINE_COUNT} className='text-center'>
             {text}

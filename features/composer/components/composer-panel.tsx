@@ -56,9 +56,9 @@ export function ComposerPanel({
   return (
     <AttachmentPanel isOpen={isOpen} onSelect={attachFiles}>
       {hasLocations && <RoundAction icon='location-outline' label={t('location.action')} onPress={openLocation} />}
+      <RoundAction icon='eye-off-outline' tone='note' label={t('note')} onPress={onAddNote} />
       {canSendTemplates && <RoundAction icon='reader-outline' label={t('template')} onPress={openTemplatePicker} />}
       <RoundAction icon='flash-outline' label={t('savedReply')} onPress={onOpenSavedReplies} />
-      <RoundAction icon='eye-off-outline' tone='note' label={t('note')} onPress={onAddNote} />
     </AttachmentPanel>
   )
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { Avatar } from '@/components/ui/avatar'
 import { Chip } from '@/components/ui/chip'
+import { useIsNarrowPane } from '@/context/pane-context'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import { useTeamMember } from '@/features/accounts/queries/use-queries'
 import { AssignSheet } from '@/features/chats/components/assign-sheet'
@@ -17,6 +18,7 @@ export function AssigneeChip({ chat }: { chat: Chat }): ReactElement {
   const { mutate: updateChat } = useUpdateChat()
   const assignee = useTeamMember(chat.assigneeId)
   const assigneeName = useAuthorName(chat.assigneeId)
+  const isNarrowPane = useIsNarrowPane()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
 
   const label = chat.assigneeId === null ? t('chats:assignment.unassigned') : assigneeName
@@ -27,7 +29,7 @@ export function AssigneeChip({ chat }: { chat: Chat }): ReactElement {
         size='small'
         label={label}
         accessibilityLabel={t('strip.assignee', { name: label })}
-        leading={assignee && <Avatar name={assignee.name} size={20} />}
+        leading={assignee && !isNarrowPane ? <Avatar name={assignee.name} size={20} /> : undefined}
         hasMenu={canAssign}
         onPress={canAssign ? () => setIsSheetOpen(true) : undefined}
         className='max-w-56'

@@ -6,6 +6,7 @@ import { View } from 'react-native'
 import { Header } from '@/components/common/header'
 import { Pressable } from '@/components/ui/pressable'
 import { Text } from '@/components/ui/text'
+import { useIsNarrowPane } from '@/context/pane-context'
 import { useAccounts, useActiveAccount } from '@/features/accounts/hooks/use-accounts'
 import { ContactAvatar } from '@/features/contacts/components/contact-avatar'
 import { getContactName, getContactSubtitle } from '@/features/contacts/utils/contact-name'
@@ -21,6 +22,8 @@ export function ChatHeader({ chat, onAddNote }: ChatMenuProps): ReactElement {
   const { label: accountLabel } = useActiveAccount()
   const subtitle = useAccounts().length > 1 ? accountLabel : getContactSubtitle(chat.contact)
   const hasBackButton = useHasBackButton()
+  // In a narrow pane, a full name or phone number needs the avatar's width.
+  const hasAvatar = !useIsNarrowPane()
   const [heightDp, setHeightDp] = useState<number | null>(null)
   useCardOffset(heightDp)
 
@@ -35,7 +38,7 @@ export function ChatHeader({ chat, onAddNote }: ChatMenuProps): ReactElement {
           onPress={() => navigation.navigate('ContactDetail', { contactId: chat.contactId })}
           className='min-h-11 flex-row items-center gap-2.5'
         >
-          <ContactAvatar contact={chat.contact} size={38} hasRing />
+          {hasAvatar && <ContactAvatar contact={chat.contact} size={38} hasRing />}
           <View className='shrink'>
             <Text variant='row' color='onHeader' role='heading' numberOfLines={1} className='font-semibold'>
               {getContactName(chat.contact)}
