@@ -1,4 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
+import { subDays } from 'date-fns/subDays'
+
+import { chatKeys } from '@/features/chats/queries/keys'
 
 import { installFakeClock } from '../helpers/fake-clock'
 import { pressButton, pressText, renderApp } from '../helpers/render-app'
@@ -81,4 +84,44 @@ it('stops paging and says so when the site repeats a cursor', async () => {
   await renderApp({ prepare: ({ site }) => site.addFault({ pathSubstring: FOLLOW_UPS, body, requestCount: 3 }) })
 
   expect(await screen.findByText('Due today may be incomplete')).toBeOnTheScreen()
+})
+
+describe('when the queue has left expired chats unloaded', () => {
+  const EXPIRED_CHAT_COUNT = 55
+  const WAITING_KEY = chatKeys.paging({ filter: 'needs_reply', topic: null })
+
+  async function renderWithLoadedQueue() {
+    const app = await renderApp({
+      siteData: { chatCount: 0 },
+      async prepare({ site }) {
+        // The list in a test is always at its end, so All would load every page.
+        await site.addFault({ pathSubstring: 'filter=all&cursor=', statusCode: 422, requestCount: 1000 })
+        for (let index = 0; index < EXPIRED_CHAT_COUNT; index += 1) {
+          const createdAt = subDays(Date.now(), 2 + index).toISOString()
+          await site.addInboundMessage({ contact: { username: `customer${index}` }, body: 'Thanks', createdAt })
+        }
+      }
+    })
+    await waitFor(() => expect(app.getSession().chatCache.expiredChatCount.state.getState()).toBe(5))
+    return { ...app, getWaitingQuery: () => app.getSession().client.queryClient.getQueryState(WAITING_KEY) }
+  }
+
+  it('does not fetch the waiting chats again after a restart', async () => {
+    const { getSession, restartApp, getWaitingQuery } = await renderWithLoadedQueue()
+    await getSession().client.storage.flushCache()
+
+    await restartApp()
+    await screen.findAllByTestId('chat-row')
+    await waitFor(() => expect(getSession().client.queryClient.isFetching()).toBe(0))
+
+    expect(getWaitingQuery()).toMatchObject({ status: 'pending', fetchStatus: 'idle' })
+  })
+
+  it('fetches them again after a reload', async () => {
+    const { getSession, getWaitingQuery } = await renderWithLoadedQueue()
+
+    await getSession().sync.reloadChats()
+
+    await waitFor(() => expect(getWaitingQuery().status).toBe('success'))
+  })
 })
