@@ -20,6 +20,15 @@ describe('blocking', () => {
     expect(getIds(items)).not.toContain('chat-1')
   })
 
+  it('is named in the activity log', async () => {
+    const { site, client } = await startClient()
+
+    await updateContact(client, 'contact-1', { isBlocked: true })
+
+    const { items } = await site.requestAsAdmin('GET', '/activity')
+    expect(items).toContainEqual(expect.objectContaining({ action: 'contact_blocked', targetName: 'Maya Collins' }))
+  })
+
   it('refuses a reply', async () => {
     const { client } = await startClient()
     await updateContact(client, 'contact-1', { isBlocked: true })

@@ -73,7 +73,9 @@ export function createContactsRouter(site: Site): Router {
 
     const contact = storeContact(site, { ...storedContact, ...patch })
     if (contact.lastChatId !== null) updateChat(site, getRecord(site.state.chats, contact.lastChatId), { contact })
-    recordActivity(site, user, 'contact_updated', createTarget(contact.id, getContactName(contact)))
+    const blockAction = contact.isBlocked ? 'contact_blocked' : 'contact_unblocked'
+    const action = patch.isBlocked === undefined ? 'contact_updated' : blockAction
+    recordActivity(site, user, action, createTarget(contact.id, getContactName(contact)))
     response.json(contact)
   })
 

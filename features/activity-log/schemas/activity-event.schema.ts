@@ -16,6 +16,8 @@ export const activityActionSchema = z.enum([
   'note_added',
   'contact_created',
   'contact_updated',
+  'contact_blocked',
+  'contact_unblocked',
   'media_uploaded',
   'media_deleted',
   'automation_created',
