@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react'
+import { useEffect, useState, type ReactElement } from 'react'
 
+import { hideActionToast } from '@/components/ui/toast'
 import { useActiveAccount } from '@/features/accounts/hooks/use-accounts'
 import { AccountsScreen } from '@/features/accounts/screens/accounts-screen'
 import { PausedScreen } from '@/features/accounts/screens/paused-screen'
@@ -53,6 +54,8 @@ export function AccountNavigator(): ReactElement {
   const [tabName, setTabName] = useState<keyof TabParamList>('Chats')
   useOfflinePrefetch()
   useCloseNotices()
+  // Over another account's screens, a toast's action would open that account's record with the same ID.
+  useEffect(() => hideActionToast, [])
 
   return (
     <Stack.Navigator initialRouteName={pausedAt ? 'Paused' : 'Tabs'} screenOptions={screenOptions}>

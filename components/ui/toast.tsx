@@ -28,12 +28,14 @@ interface ToastOptions {
 interface ToastState {
   /** 0 while no toast is showing. */
   heightDp: number
+  hasAction: boolean
   bottomBarHeightDp: number
   topRequestCount: number
 }
 
 const useToastStore = create<ToastState>(() => ({
   heightDp: 0,
+  hasAction: false,
   bottomBarHeightDp: TAB_BAR_HEIGHT_DP,
   topRequestCount: 0
 }))
@@ -54,8 +56,13 @@ function presentToast(options: ToastOptions): void {
 
 /** Replaces the toast that is showing, if any. */
 export function showToast(options: ToastOptions): void {
+  useToastStore.setState({ hasAction: options.action !== undefined })
   presentToast(options)
   AccessibilityInfo.announceForAccessibility(options.message)
+}
+
+export function hideActionToast(): void {
+  if (useToastStore.getState().hasAction) Toast.hide()
 }
 
 /** Moves toasts to the top of the screen while the caller is mounted, clear of a sheet's or a dialog's controls. */

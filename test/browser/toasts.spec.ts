@@ -3,6 +3,7 @@ import type { Locator } from '@playwright/test'
 import { MEMBERS_ONLY_FAULT } from '../helpers/host-faults'
 import { expect, test } from './helpers/fixtures'
 import { addLongChat, CONTACT, getSettledBottom, locateLine, scrollUntilVisible } from './helpers/message-list'
+import { signInToBothSites } from './helpers/second-account'
 
 async function isAbove(upperElement: Locator, lowerElement: Locator) {
   const [upperBox, lowerBox] = await Promise.all([upperElement.boundingBox(), lowerElement.boundingBox()])
@@ -72,4 +73,16 @@ test('a toast stays above the buttons of a paused account', async ({ app, site }
 
   const toast = app.locateText(/^A login page on your site/)
   await expect.poll(() => isAbove(toast, app.locateButton('Check again'))).toBe(true)
+})
+
+test('Undo does not outlast a switch to another business', async ({ app, site }) => {
+  await signInToBothSites(app)
+  await app.longPress(app.locateText('Henry Adams'))
+  await app.pressButton('Close chat')
+  await app.locateButton('Undo').waitFor()
+
+  await site.addInboundMessage({ chatId: 'chat-7', body: 'Peach it is' })
+  await app.pressButton('Fern & Field Florist, Grace Liu: Peach it is')
+
+  await expect(app.locateButton('Undo')).toBeHidden({ timeout: 3000 })
 })
