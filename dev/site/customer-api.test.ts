@@ -50,7 +50,7 @@ describe('blocking', () => {
   it.each([
     ['agent', 'contact-8', 'forbidden'],
     ['admin', 'contact-5', 'window_expired']
-  ])('by %s of %s is refused as %s', async (role, contactId, code) => {
+  ])('is refused for the role %s and %s with the code %s', async (role, contactId, code) => {
     const { client } = await startClient(role)
 
     await expect(updateContact(client, contactId, { isBlocked: true })).rejects.toMatchObject({ body: { code } })
