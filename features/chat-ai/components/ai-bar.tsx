@@ -26,7 +26,7 @@ function EnabledAiBar({ chatAi, onSendText, onFocusInput }: AiBarProps & { chatA
   const { userId } = useAccountClient()
   const drafts = useDrafts()
   const isCompactHeight = useIsCompactHeight()
-  const { text: draftText, replyTo } = useDraft(chat.id, 'reply')
+  const { text: draftText, replyTo, attachments } = useDraft(chat.id, 'reply')
   const hasDraft = draftText.trim() !== ''
   const hasCustomerMessage = messages.some((message) => message.direction === 'in')
   const canSuggest = !hasDraft && hasCustomerMessage && !isAnswered(chat, messages, userId)
@@ -57,8 +57,8 @@ function EnabledAiBar({ chatAi, onSendText, onFocusInput }: AiBarProps & { chatA
   if (suggestion) {
     return <SuggestionCard text={suggestion} onSend={sendSuggestion} onEdit={replaceDraft} onDiscard={closeCard} />
   }
-  // A compact height fits one row above the field: the quote, or else the draft's tools or the suggestions.
-  if (isCompactHeight && replyTo) return null
+  // A compact height fits one row above the field, and the draft's quote or attachments take precedence.
+  if (isCompactHeight && (replyTo || attachments.length > 0)) return null
   const hasTools = hasDraft || !isCompactHeight
   return (
     <View role='toolbar' aria-label={t('tools')}>

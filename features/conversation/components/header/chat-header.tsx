@@ -39,7 +39,7 @@ export function ChatHeader({ chat, onAddNote }: ChatMenuProps): ReactElement {
           className='min-h-11 flex-row items-center gap-2.5'
         >
           {hasAvatar && <ContactAvatar contact={chat.contact} size={38} hasRing />}
-          <View className='shrink'>
+          <View className={hasAvatar ? 'shrink' : 'shrink ps-2'}>
             <Text variant='row' color='onHeader' role='heading' numberOfLines={1} className='font-semibold'>
               {getContactName(chat.contact)}
             </Text>
