@@ -7,7 +7,7 @@ async function openConnection(options?) {
   const app = await renderApp(options)
   await openTab('More')
   await pressText('Settings')
-  await pressText('Your site is answering')
+  await pressText(/^Your site is (answering|slow)$/)
   await screen.findByText(/^Answered in/)
   return app
 }
