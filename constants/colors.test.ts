@@ -30,7 +30,7 @@ const TEXT_PAIRS = [
     ['text', 'textMuted', 'actionText', 'dangerText', 'successText', 'aiText'],
     [...SURFACES, 'surfaceMuted', 'chatBackground']
   ),
-  ...createPairs(['text', 'textMuted'], ['actionContainer', 'dangerContainer', 'aiContainer']),
+  ...createPairs(['text', 'textMuted'], ['actionContainer', 'dangerContainer', 'aiContainer', 'mediaPlaceholder']),
   ...createPairs(['text', 'bubbleMetadata', 'bubbleLink'], BUBBLES),
   ...createPairs(['onHeader'], ['headerStart', 'headerEnd', 'headerField']),
   ...createPairs(['onFill'], ['dangerFill', 'successFill', 'bannerFill']),

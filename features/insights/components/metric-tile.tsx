@@ -4,9 +4,13 @@ import { View } from 'react-native'
 
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
+import { useIsNarrowPane } from '@/context/pane-context'
 
 import type { MetricReport } from '../hooks/use-metric-reports'
 import { describeFigures } from '../utils/figures'
+
+/** Keeps "45m 59s" on one line in half of a 320 dp screen. */
+const NARROW_TOTAL_FONT_SIZE_DP = 24
 
 function ChangeLabel({ change }: { change: NonNullable<MetricReport['change']> }): ReactElement {
   const { t } = useTranslation('insights')
@@ -31,6 +35,7 @@ function ChangeLabel({ change }: { change: NonNullable<MetricReport['change']> }
 
 export function MetricTile({ report, dayCount }: { report: MetricReport; dayCount: number }): ReactElement {
   const { t } = useTranslation('insights')
+  const isNarrowPane = useIsNarrowPane()
 
   return (
     <View
@@ -43,7 +48,9 @@ export function MetricTile({ report, dayCount }: { report: MetricReport; dayCoun
         {report.label}
       </Text>
       <View className='grow items-start'>
-        <Text variant='display'>{report.totalText}</Text>
+        <Text variant='display' style={isNarrowPane && { fontSize: NARROW_TOTAL_FONT_SIZE_DP }}>
+          {report.totalText}
+        </Text>
         {report.change && <ChangeLabel change={report.change} />}
       </View>
       <Text variant='caption' color='textMuted' className='font-normal'>

@@ -22,7 +22,7 @@ export function MediaImage({ source, variant, className, style }: MediaImageProp
   const hasFailed = file.status !== 'loading' && file.status !== 'ready'
   return (
     <View
-      className={mergeClassNames('items-center justify-center overflow-hidden bg-surface-muted', className)}
+      className={mergeClassNames('items-center justify-center overflow-hidden bg-media-placeholder', className)}
       style={style}
     >
       {hasFailed ? <Icon name={MEDIA_ICONS[getMediaType(source.mime)]} color='textMuted' /> : <FileImage file={file} />}
