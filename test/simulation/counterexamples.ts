@@ -21,6 +21,17 @@ export const COUNTEREXAMPLES: Record<string, Step[]> = {
     ANSWER_REQUESTS,
     { type: 'drop-socket' }
   ],
+  'keeps a reply sent after a crash between storing its message and deleting its entry': [
+    DELIVER_EVERYTHING,
+    { type: 'send' },
+    { type: 'schedule-crash', writeCount: 6 },
+    receiveMessages(1),
+    { type: 'deliver-event', index: 0 },
+    { type: 'advance-time', durationMs: 1500 },
+    ANSWER_REQUESTS,
+    { type: 'reset-cache' },
+    { type: 'restart' }
+  ],
   'neither hides nor marks as read a message that a closed chat missed while offline': [
     DELIVER_EVERYTHING,
     { type: 'close-chat' },

@@ -33,6 +33,8 @@ export interface SendFailure {
 export interface OutboxSender {
   /** The latest wait of each chat's first pending entry, by chat ID. It stays during the next attempt. */
   waits: StoreApi<Record<string, Wait | undefined>>
+  /** Starts sending the restored entries, except those whose accepted message was stored before the app stopped. */
+  resumeEntries(): Promise<void>
   /** Starts sending the chat's pending entries, one at a time, unless that is already under way. */
   sendChatEntries(chatId: string): void
   /** Attempts the chat's first pending entry without waiting any longer. */
@@ -93,6 +95,10 @@ export function createOutboxSender({ client, entries, requests, messageStore }: 
     // The accepted message is stored before the entry's record is deleted, so a restart in between still shows it.
     await client.storage.flushCache()
     await entries.deleteEntry(entry)
+  }
+
+  function completeEntries(messages: Message[]): void {
+    messages.forEach((message) => completeEntry(message).catch(reportError))
   }
 
   /** A failed entry is sorted by its time, so it must not be older than the replies that were sent while it waited. */
@@ -210,7 +216,7 @@ export function createOutboxSender({ client, entries, requests, messageStore }: 
     }
   }
 
-  messageStore.onMessagesAdded((messages) => messages.forEach((message) => completeEntry(message).catch(reportError)))
+  messageStore.onMessagesAdded(completeEntries)
   client.onRequestSettled(({ path, error }) => {
     // Attempts request `/me` themselves, so two chats would end each other's backoff in a loop.
     if (error === null && path !== '/me') skipBackoff()
@@ -226,6 +232,11 @@ export function createOutboxSender({ client, entries, requests, messageStore }: 
     onMessageAccepted: acceptances.subscribe,
     onSendFailed: failures.subscribe,
     wasPosted: ({ id }) => postedEntryIds.has(id),
+    async resumeEntries() {
+      const chatIds = [...new Set(entries.getAllEntries().map(({ chatId }) => chatId))]
+      await Promise.all(chatIds.map((chatId) => messageStore.readMessages(chatId).then(completeEntries, reportError)))
+      chatIds.forEach(sendChatEntries)
+    },
     sendNow(chatId) {
       deliveriesByChatId.get(chatId)?.waitInterrupts.emit()
       sendChatEntries(chatId)

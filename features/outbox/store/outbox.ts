@@ -139,7 +139,7 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
       await Promise.all(stores.map((store) => store.restore()))
       await drafts.restore()
       await deleteOrphanedFiles().catch(reportBackgroundError)
-      entries.getAllEntries().forEach((entry) => sender.sendChatEntries(entry.chatId))
+      await sender.resumeEntries()
     },
     getUnsentChatIds() {
       const unsentItems = [
