@@ -26,6 +26,17 @@ it('hides the chats and names the cause', async () => {
   expect(screen.queryByText('Maya Collins')).toBeNull()
 })
 
+it('says that messages are not updating although the socket is connected', async () => {
+  const app = await renderApp()
+  await screen.findByText('Maya Collins')
+  await pauseAccount(app)
+  await waitFor(() => expect(app.getSession().sync.state.getState().isLive).toBe(true))
+
+  await pressButton('Connection details')
+
+  expect(await screen.findByText('Not updating')).toBeOnTheScreen()
+})
+
 it('returns to a form with its typed text', async () => {
   const app = await renderApp()
   await openTab('More')

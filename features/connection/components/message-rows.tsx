@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow'
 
 import { ListGroup } from '@/components/ui/list-group'
 import { ListRow } from '@/components/ui/list-row'
-import { useActiveAccount } from '@/features/accounts/hooks/use-accounts'
+import { useAccounts, useActiveAccount } from '@/features/accounts/hooks/use-accounts'
 import { useClock } from '@/hooks/use-clock'
 import { useFormatter } from '@/hooks/use-formatter'
 
@@ -15,10 +15,13 @@ import { countReplies, type Connection } from '../utils/connection'
 const MODE_TONES = { live: 'success', polling: 'warning', inactive: 'action', stopped: 'expired' } as const
 
 function useUpdateMode(connection: Connection): keyof typeof MODE_TONES {
-  const isActive = useActiveAccount().id === connection.client.accountId
+  const { accountId } = connection.client
+  const isActive = useActiveAccount().id === accountId
+  const isPaused = useAccounts().some(({ id, pausedAt }) => id === accountId && pausedAt !== undefined)
   const isLive = useStore(connection.sync.state, (state) => state.isLive)
   const status = useSiteStatus(connection)
 
+  if (isPaused) return 'stopped'
   if (isLive) return 'live'
   if (status === 'offline' || status === 'failing') return 'stopped'
   return isActive ? 'polling' : 'inactive'
