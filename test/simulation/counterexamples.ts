@@ -32,6 +32,13 @@ export const COUNTEREXAMPLES: Record<string, Step[]> = {
     { type: 'reset-cache' },
     { type: 'restart' }
   ],
+  'keeps two replies in order after a crash while the first is being stored': [
+    DELIVER_EVERYTHING,
+    { type: 'send' },
+    { type: 'deliver-request', index: 0, outcome: 'success' },
+    { type: 'schedule-crash', writeCount: 5 },
+    { type: 'outage', durationMs: 13_993, outcome: '502-after-handling' }
+  ],
   'neither hides nor marks as read a message that a closed chat missed while offline': [
     DELIVER_EVERYTHING,
     { type: 'close-chat' },

@@ -195,6 +195,8 @@ export function createOutboxSender({ client, entries, requests, messageStore }: 
     deliveriesByChatId.set(chatId, delivery)
     void runDelivery(chatId, delivery)
       .catch(reportError)
+      // After a crash, an accepted message that was not stored is pending again, so no later entry may precede its write.
+      .then(client.storage.flushCache)
       .then(() => {
         deliveriesByChatId.delete(chatId)
         latestWaits.setState({ [chatId]: undefined })
