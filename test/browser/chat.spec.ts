@@ -5,6 +5,15 @@ const UNASSIGNED_CONTACT = '+1 202 555 0163'
 const OLDEST_MESSAGE = /^Week 1 for the café/
 const NEWEST_PAGE_PATH = 'chat-11/messages?limit'
 
+function waitUntilRead(site) {
+  return expect.poll(async () => (await site.getChat('chat-11')).unreadCount).toBe(0)
+}
+
+function addOrderMessage(site, orderNumber: number) {
+  const body = `Add it to order ${orderNumber} on Friday. My name is Clara Dubois.`
+  return site.addInboundMessage({ chatId: 'chat-11', body })
+}
+
 test('warns the second of two users who answer one chat', async ({ app, page, browser, site }) => {
   await app.signIn('Admin')
   await app.pressText(UNASSIGNED_CONTACT)
@@ -29,6 +38,7 @@ test('jumps to a quoted message outside the loaded pages and back', async ({ app
   await site.addInboundMessage({ chatId: 'chat-11', body: 'The same again?', replyToId: 'message-11-1' })
   await app.signIn()
   await app.pressText('Clara Dubois')
+  await waitUntilRead(site)
 
   await app.pressText(OLDEST_MESSAGE)
   await expect(page.getByTestId('message-highlight')).toBeInViewport()
@@ -88,26 +98,44 @@ test('opens at the first unread message when it is on an older page', async ({ a
 })
 
 test('scrolls to the first of the messages that a stored page was missing', async ({ app, page, context, site }) => {
-  function addOrderMessage(orderNumber: number) {
-    const body = `Add it to order ${orderNumber} on Friday. My name is Clara Dubois.`
-    return site.addInboundMessage({ chatId: 'chat-11', body })
-  }
   await page.setViewportSize({ width: 320, height: 568 })
-  await addOrderMessage(9000)
+  await addOrderMessage(site, 9000)
   await site.setSocketBlocked(true)
   await app.signIn()
   await app.pressText('Clara Dubois')
-  await app.locateButton('Order number: 9000').waitFor()
+  await waitUntilRead(site)
   await app.pressButton('Back')
   await page.getByTestId('message-list').waitFor({ state: 'detached' })
   await site.addFault({ pathSubstring: NEWEST_PAGE_PATH, delayMs: 2000, requestCount: 3 })
   await context.setOffline(true)
-  for (const orderNumber of [9001, 9002, 9003]) await addOrderMessage(orderNumber)
+  for (const orderNumber of [9001, 9002, 9003]) await addOrderMessage(site, orderNumber)
   await context.setOffline(false)
 
   await app.pressText(/^Add it to order 9003/)
 
   await expect(app.locateText('3 unread messages')).toBeInViewport()
+  await expect(app.locateButton('Order number: 9001')).toBeInViewport()
+})
+
+test('stops at the first missed message when an earlier unread one is already on screen', async ({
+  app,
+  page,
+  context,
+  site
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 })
+  await addOrderMessage(site, 9000)
+  await site.setSocketBlocked(true)
+  const prefetch = page.waitForResponse((response) => response.url().includes(NEWEST_PAGE_PATH))
+  await app.signIn()
+  await (await prefetch).finished()
+  await site.addFault({ pathSubstring: NEWEST_PAGE_PATH, delayMs: 4000, requestCount: 3 })
+  await context.setOffline(true)
+  for (const orderNumber of [9001, 9002, 9003]) await addOrderMessage(site, orderNumber)
+  await context.setOffline(false)
+
+  await app.pressText(/^Add it to order 9003/)
+
   await expect(app.locateButton('Order number: 9001')).toBeInViewport()
 })
 

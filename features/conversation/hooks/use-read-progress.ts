@@ -10,7 +10,7 @@ import type { ListViewport } from './use-list-viewport'
 interface ReadProgress {
   /** The newest message from the site that the user has seen. */
   seenMessage: Message | undefined
-  /** The first of several unread messages that arrived while the list was at its end, until it is seen. */
+  /** The first unseen one of several unread messages that arrived while the list was at its end, until it is seen. */
   skippedMessageKey: string | undefined
   dismissSkippedMessage: () => void
 }
@@ -23,7 +23,7 @@ export function useReadProgress(
 ): ReadProgress {
   const isOnScreen = useIsOnScreen()
   const [seenKeys, setSeenKeys] = useState<ReadonlySet<string>>(new Set())
-  const [batch, setBatch] = useState<{ firstKey?: string; isSkipped: boolean }>({ isSkipped: false })
+  const [batch, setBatch] = useState<{ firstKey?: string; skippedKey?: string }>({})
 
   const firstMessage = isOnScreen && unreadMessages.length > 1 ? unreadMessages[0] : undefined
   const firstKey = firstMessage && getTimelineMessage(firstMessage).key
@@ -31,22 +31,27 @@ export function useReadProgress(
   const viewedKeys = isOnScreen && viewport.isReady ? viewport.viewedItems.map(({ key }) => key) : []
 
   function dismissSkippedMessage(): void {
-    if (batch.isSkipped) setBatch({ firstKey, isSkipped: false })
+    if (batch.skippedKey) setBatch({ firstKey })
+  }
+
+  function findFirstUnseenKey(): string | undefined {
+    return unreadMessages.map(getTimelineMessage).find(({ direction, key }) => direction === 'in' && !seenKeys.has(key))
+      ?.key
   }
 
   if (firstKey !== batch.firstKey) {
-    const isSkipped = isFollowingEnd && firstKey !== undefined && !seenKeys.has(firstKey)
-    setBatch({ firstKey, isSkipped })
-    if (isSkipped) setSeenKeys(new Set())
-  } else if (batch.isSkipped) {
-    if (viewedKeys.some((key) => key === firstKey)) setBatch({ firstKey, isSkipped: false })
+    const skippedKey = isFollowingEnd && firstKey ? findFirstUnseenKey() : undefined
+    setBatch({ firstKey, skippedKey })
+    if (skippedKey) setSeenKeys(new Set())
+  } else if (batch.skippedKey) {
+    if (viewedKeys.includes(batch.skippedKey)) setBatch({ firstKey })
   } else if (viewedKeys.some((key) => !seenKeys.has(key))) {
     setSeenKeys(new Set([...seenKeys, ...viewedKeys]))
   }
 
   return {
     seenMessage: messages.findLast(({ key, outboxEntryId }) => outboxEntryId === null && seenKeys.has(key)),
-    skippedMessageKey: batch.isSkipped ? batch.firstKey : undefined,
+    skippedMessageKey: batch.skippedKey,
     dismissSkippedMessage
   }
 }
