@@ -1,14 +1,19 @@
 import { registerCleanup } from './cleanup'
 
+const IO_SCHEDULERS: FakeableAPI[] = ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate']
+
 /**
  * Lets the test skip ahead with `jest.advanceTimersByTime` or `advanceClock`. Time also keeps passing at its normal
  * rate, so real HTTP works. Call it before starting the app; the stand-in shares the clock.
  */
 export function installFakeClock() {
-  jest.useFakeTimers({
-    advanceTimers: true,
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate']
-  })
+  jest.useFakeTimers({ advanceTimers: true, doNotFake: IO_SCHEDULERS })
+  registerCleanup(() => jest.useRealTimers())
+}
+
+/** A timer that starts after this call runs only when the test advances the clock. Real HTTP keeps working. */
+export function installStoppedClock() {
+  jest.useFakeTimers({ doNotFake: IO_SCHEDULERS })
   registerCleanup(() => jest.useRealTimers())
 }
 

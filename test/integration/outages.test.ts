@@ -5,7 +5,7 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants'
 import { MAX_TEXT_LENGTH } from '@/features/messages/schemas/message.schema'
 
 import { setAppState } from '../helpers/app-state'
-import { advanceClock, installFakeClock } from '../helpers/fake-clock'
+import { advanceClock, installFakeClock, installStoppedClock } from '../helpers/fake-clock'
 import { waitUntil } from '../helpers/wait-until'
 import { CHAT_ID, getSentBodies, loadChat, SEND_REQUEST, sendFile, startWithOpenChat, waitForBubble } from './helpers'
 
@@ -64,19 +64,17 @@ describe('the outbox after an outage', () => {
   })
 
   it('ends its backoff at the first successful request', async () => {
-    installFakeClock()
     const { app, site, chat } = await startWithOpenChat()
-    const { client, chatCache } = app.getSession()
+    const session = app.getSession()
+    installStoppedClock()
     await site.addFault(MAINTENANCE_PAGE)
     await chat.sendText('one')
-    await advanceOutageTime(app.getSession(), 5 * millisecondsInMinute)
+    await waitForCause(session, 'unreachable')
     await site.removeFaults()
-    const request = jest.spyOn(client, 'request')
 
-    await chatCache.loadChat(CHAT_ID)
-    await site.getChat(CHAT_ID)
+    await session.chatCache.loadChat(CHAT_ID)
 
-    expect(request).toHaveBeenCalledWith(expect.objectContaining({ body: expect.objectContaining({ body: 'one' }) }))
+    await waitForSentBodies(site, ['one'])
   })
 
   it('sends the replies in order once a firewall stops blocking every request', async () => {
