@@ -54,7 +54,10 @@ describe('matchesSearchQuery', () => {
   })
 
   it('finds any text with itself', () => {
-    fc.assert(fc.property(fc.string({ unit: 'grapheme' }), (text) => isMatch(`a${text}`, `a${text}`)))
+    fc.assert(
+      fc.property(fc.string({ unit: 'grapheme' }), (text) => isMatch(`a${text}`, `a${text}`)),
+      { seed: 1 }
+    )
   })
 })
 

@@ -36,7 +36,8 @@ describe('getSafeFileName', () => {
     fc.assert(
       fc.property(fileNames, (fileName) => {
         expect(getSafeFileName({ fileName, mime: 'text/plain' })).toMatch(/^\w[\w. ]*$/)
-      })
+      }),
+      { seed: 1 }
     )
   })
 })

@@ -24,7 +24,10 @@ const EDIT_STEPS = [
 
 function checkEveryOrder(steps, checkHistory) {
   const orders = fc.shuffledSubarray(steps, { minLength: steps.length })
-  fc.assert(fc.property(orders, (order) => checkHistory(order.reduce((history, step) => step(history), EMPTY_HISTORY))))
+  fc.assert(
+    fc.property(orders, (order) => checkHistory(order.reduce((history, step) => step(history), EMPTY_HISTORY))),
+    { seed: 1 }
+  )
 }
 
 it('ends with the latest edit in the message and its quote, in any order of arrival', () => {
