@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises'
 
+import { addMinutes } from 'date-fns/addMinutes'
+
 import type { SiteControl } from '../helpers/site'
 import { expect, test } from './helpers/fixtures'
 import { chooseFiles, getFixturePath, holdMicrophone, locateMicrophone, pressAttachmentAction } from './helpers/media'
@@ -56,12 +58,15 @@ test('sends a voice note when the microphone is released', async ({ app, page, s
 test('starts no recording on a double tap on Send', async ({ app, page }) => {
   await page.getByRole('textbox', { name: 'Message' }).fill('Thursday works')
   await app.locateButton('Send').hover()
+  // The microphone accepts touches after a delay, which must not elapse between the taps on a slow machine.
+  await page.clock.pauseAt(addMinutes(Date.now(), 1))
   await page.mouse.down()
   await page.mouse.up()
   await app.locateButton('Record voice note').waitFor()
 
   await page.mouse.down()
   await page.mouse.up()
+  await page.clock.resume()
 
   await expect(locateMicrophone(app, page)).toBeVisible()
   await expect(page.getByRole('timer')).toBeHidden()

@@ -1,21 +1,21 @@
 import type { Page } from '@playwright/test'
 
-const CLICK_INTERVAL_MS = 1000
+const INTERVALS_MS = { separateClicks: 1000, doubleClick: 100 }
 
 /**
- * Playwright clicks faster than a person, so the app would take two clicks at one position for a double tap.
- * This adds an interval between their timestamps, except between the two clicks of a `dblclick`.
+ * The app recognises a double tap by its timestamps, and the time between Playwright's clicks depends on the machine.
+ * This sets a short interval between the two clicks of a `dblclick`, and a long one between any others.
  */
 export async function separateClickTimestamps(page: Page) {
-  await page.addInitScript((intervalMs) => {
-    let offsetMs = 0
+  await page.addInitScript(({ separateClicks, doubleClick }) => {
+    let timestampMs = 0
     window.addEventListener(
       'click',
       (event) => {
-        if (event.detail < 2) offsetMs += intervalMs
-        Object.defineProperty(event, 'timeStamp', { value: event.timeStamp + offsetMs })
+        timestampMs += event.detail < 2 ? separateClicks : doubleClick
+        Object.defineProperty(event, 'timeStamp', { value: timestampMs })
       },
       { capture: true }
     )
-  }, CLICK_INTERVAL_MS)
+  }, INTERVALS_MS)
 }
