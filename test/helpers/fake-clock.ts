@@ -11,7 +11,7 @@ export function installFakeClock() {
   registerCleanup(() => jest.useRealTimers())
 }
 
-/** A timer that starts after this call runs only when the test advances the clock. Real HTTP keeps working. */
+/** Like `installFakeClock`, but time passes only when the test advances it, so no timer can expire on a slow machine. */
 export function installStoppedClock() {
   jest.useFakeTimers({ doNotFake: IO_SCHEDULERS })
   registerCleanup(() => jest.useRealTimers())

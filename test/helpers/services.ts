@@ -1,3 +1,5 @@
+import { focusManager, onlineManager } from '@tanstack/react-query'
+
 import { createServices } from '@/app/services'
 import type { ResetOptions } from '@/dev/site/control/control.schema'
 import { getActiveAccount } from '@/features/accounts/store/account-store'
@@ -7,9 +9,9 @@ import type { AppConfig } from '@/types/app-config'
 
 import { createFakeAdapters, type FakeAdapters } from '../fakes/fake-adapters'
 import { registerCleanup } from './cleanup'
+import { createRequestTracker } from './request-tracker'
 import { startSites, type SiteControl } from './site'
-
-const TEST_CONFIG: AppConfig = { isHttpAllowed: true, httpOptions: { adapter: 'http' } }
+import { waitUntil } from './wait-until'
 
 export interface StartOptions {
   /** The florist's user to pair as. Null leaves the app without an account, like a fresh install. */
@@ -23,18 +25,22 @@ export interface StartOptions {
 
 export type RunningServices = Awaited<ReturnType<typeof startServices>>
 
-/** Starts the stand-in and the app's services, without React. Both stop after the test. */
+/**
+ * Starts the stand-in and the app's services, without React. Both stop after the test. It waits for the paired account's
+ * socket and first requests, so that they neither consume a test's fault nor miss its event.
+ */
 export async function startServices({ role = 'admin', siteData, config, prepare }: StartOptions = {}) {
   const { server, site, secondSite } = await startSites(siteData)
   registerCleanup(server.close)
   const adapters = createFakeAdapters()
+  const { adapter, waitForRequests } = createRequestTracker(config?.httpOptions?.adapter)
   await prepare?.({ site, secondSite, adapters })
 
   let services = await launchServices()
   registerCleanup(() => services.dispose())
 
   async function launchServices() {
-    const newServices = createServices(adapters, { ...TEST_CONFIG, ...config })
+    const newServices = createServices(adapters, { isHttpAllowed: true, ...config, httpOptions: { adapter } })
     registerTasks(newServices)
     await newServices.startup.waitUntilReady()
     return newServices
@@ -53,7 +59,12 @@ export async function startServices({ role = 'admin', siteData, config, prepare 
     return session
   }
 
-  if (role) await pairAccount(site, role)
+  if (role) {
+    await pairAccount(site, role)
+    const canConnect = !site.isSocketBlocked() && onlineManager.isOnline() && focusManager.isFocused()
+    if (canConnect) await waitUntil(() => expect(getSession().sync.state.getState().isLive).toBe(true))
+    await waitForRequests()
+  }
 
   return {
     site,
@@ -61,6 +72,7 @@ export async function startServices({ role = 'admin', siteData, config, prepare 
     adapters,
     pairAccount,
     getSession,
+    waitForRequests,
     getServices: () => services,
     getAccounts: () => services.accountStore.state.getState().accounts,
     /** Writes the buffered cache changes, as moving to the background does. */

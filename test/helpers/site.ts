@@ -15,6 +15,7 @@ export type SiteControl = ReturnType<typeof createSiteControl>
 function createSiteControl(siteUrl: string) {
   const http = axios.create({ baseURL: siteUrl, proxy: false })
   let adminToken: Promise<string> | undefined
+  let isSocketBlocked = false
 
   async function sendControl<Result = unknown>(name: string, body: object = {}) {
     return (await http.post<Result>(`/dev/${name}`, body)).data
@@ -64,7 +65,11 @@ function createSiteControl(siteUrl: string) {
     addFault: (fault: Partial<Fault>) => sendControl('faults', { requestCount: 1, ...fault }),
     removeFaults: () => sendControl('fault-removals'),
     closeSockets: () => sendControl('disconnections'),
-    setSocketBlocked: (isBlocked: boolean) => sendControl('socket-blocks', { isBlocked }),
+    isSocketBlocked: () => isSocketBlocked,
+    setSocketBlocked(isBlocked: boolean) {
+      isSocketBlocked = isBlocked
+      return sendControl('socket-blocks', { isBlocked })
+    },
     emitEvent: (event: string, payload: unknown) => sendControl('events', { event, payload }),
     getChat: (chatId: string) => requestAsAdmin<Chat>('GET', `/chats/${chatId}`),
     /** Returns the chat's newest page, oldest first. */

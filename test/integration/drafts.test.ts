@@ -2,7 +2,7 @@ import { createAttachmentMessages } from '@/features/composer/utils/attachment-m
 import { mediaSchema } from '@/features/media/schemas/media.schema'
 import { TEXT_WRITE_DELAY_MS } from '@/features/outbox/store/drafts'
 
-import { installFakeClock } from '../helpers/fake-clock'
+import { installStoppedClock } from '../helpers/fake-clock'
 import { waitUntil } from '../helpers/wait-until'
 import { CHAT_ID, startWithOpenChat } from './helpers'
 
@@ -46,7 +46,7 @@ async function startDrafts(options?) {
 
 describe('typing 100 characters in 10 s', () => {
   async function typeText() {
-    installFakeClock()
+    installStoppedClock()
     const context = await startDrafts()
     const writeSpy = jest.spyOn(context.keyValueStorage.values, 'set')
     for (let length = 1; length <= 100; length += 1) {

@@ -16,12 +16,13 @@ export const CHAT_ID = 'chat-8'
 /** Matches the requests that send a message, for `site.addFault`. */
 export const SEND_REQUEST = { method: 'POST', pathSubstring: '/messages' }
 
-/** Loads the active account's chats, opens one and waits for its messages and for the first sync. */
+/** Loads the active account's chats, opens one and waits for its messages, a sync and the prefetches after it. */
 export async function loadChat(app: RunningServices, chatId = CHAT_ID) {
   await loadChatList(app.getSession())
   await app.getSession().sync.synchronize()
   const chat = observeChat(app.getSession(), chatId)
   await waitUntil(() => expect(chat.isFetched()).toBe(true))
+  await app.waitForRequests()
   return chat
 }
 

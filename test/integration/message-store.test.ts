@@ -40,8 +40,8 @@ it('refreshes a chat with several loaded pages in one request', async () => {
   const { client, messageStore, sync } = app.getSession()
   const chat = await loadChat(app, LONG_CHAT_ID)
   await loadOlderPage(messageStore, LONG_CHAT_ID)
-  await app.site.addInboundMessage({ chatId: LONG_CHAT_ID, body: 'Any news?' })
   const requestSpy = jest.spyOn(client, 'request')
+  await app.site.addInboundMessage({ chatId: LONG_CHAT_ID, body: 'Any news?' })
 
   await sync.synchronize()
   await waitForBubble(chat, 'Any news?')

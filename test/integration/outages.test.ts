@@ -64,9 +64,9 @@ describe('the outbox after an outage', () => {
   })
 
   it('ends its backoff at the first successful request', async () => {
+    installStoppedClock()
     const { app, site, chat } = await startWithOpenChat()
     const session = app.getSession()
-    installStoppedClock()
     await site.addFault(MAINTENANCE_PAGE)
     await chat.sendText('one')
     await waitForCause(session, 'unreachable')

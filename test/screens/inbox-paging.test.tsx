@@ -53,8 +53,13 @@ describe('when the follow-ups fail to load', () => {
 
 describe('when the second page of Needs reply fails to load', () => {
   async function renderWithNotice() {
-    const app = await renderApp({ siteData: { chatCount: 0 }, prepare: ({ site }) => addWaitingCustomers(site) })
-    await failTwice(app.site, SECOND_NEEDS_REPLY_PAGE)
+    const app = await renderApp({
+      siteData: { chatCount: 0 },
+      async prepare({ site }) {
+        await addWaitingCustomers(site)
+        await failTwice(site, SECOND_NEEDS_REPLY_PAGE)
+      }
+    })
     await pressText('Needs reply')
     await screen.findByText('Some chats may be missing')
     return app

@@ -28,12 +28,19 @@ describe.each([
   }
 ])('$title', ({ title, path, fields, rowText, textField, nameLabel }) => {
   async function openList() {
-    const app = await renderApp({ siteData: { chatCount: 0 } })
-    const { id } = await app.site.requestAsAdmin('POST', path, fields)
+    let recordPath = ''
+    const app = await renderApp({
+      siteData: { chatCount: 0 },
+      async prepare({ site }) {
+        const { id } = await site.requestAsAdmin('POST', path, fields)
+        recordPath = `${path}/${id}`
+      }
+    })
     await openTab('More')
     await pressText(title)
     await screen.findByText(rowText)
-    return { ...app, recordPath: `${path}/${id}` }
+    await app.waitForRequests()
+    return { ...app, recordPath }
   }
 
   it('opens the form on a change that the list has not shown', async () => {
