@@ -1,7 +1,7 @@
 import { QueryObserver, skipToken } from '@tanstack/react-query'
 
 import { chatKeys } from '@/features/chats/queries/keys'
-import { ECHO_TIMEOUT_MS } from '@/features/sync/store/echo-watchdog'
+import { MIN_ECHO_TIMEOUT_MS } from '@/features/sync/store/echo-watchdog'
 
 import { setAppState } from '../helpers/app-state'
 import { loadChatList } from '../helpers/chat-observer'
@@ -44,7 +44,7 @@ describe('a socket that stalls without closing', () => {
     await chat.sendText('Refund sent')
     await waitForBubble(chat, 'Refund sent', { status: 'sent' })
 
-    jest.advanceTimersByTime(ECHO_TIMEOUT_MS)
+    jest.advanceTimersByTime(MIN_ECHO_TIMEOUT_MS)
 
     await waitForBubble(chat, 'Any news?')
   })
@@ -66,7 +66,7 @@ describe('a socket that stalls without closing', () => {
     await waitUntil(() => expect(outbox.entries.getState().size).toBe(0))
     await waitForSocket(app)
 
-    jest.advanceTimersByTime(ECHO_TIMEOUT_MS)
+    jest.advanceTimersByTime(MIN_ECHO_TIMEOUT_MS)
 
     expect(sync.state.getState().isLive).toBe(true)
   })

@@ -3,9 +3,10 @@ import { useStore } from 'zustand'
 
 import { useAccountClient } from '@/context/account-client-context'
 
-import type { Chat, ChatCounts } from '../schemas/chat.schema'
+import type { Chat, ChatCounts, ChatFilter } from '../schemas/chat.schema'
 import { useChatCache } from '../store/chat-cache'
 import { isAccessLostError } from '../utils/chat-access'
+import { CHAT_FILTER_PREDICATES } from '../utils/chat-filters'
 import { applyPendingChanges } from '../utils/pending-changes'
 import { chatKeys } from './keys'
 import { getChatCountsOptions } from './options'
@@ -53,6 +54,18 @@ export function useChat(chatId: string): ChatResult {
 
 export function useChatCounts(): ChatCounts | undefined {
   return useQuery(getChatCountsOptions(useAccountClient())).data
+}
+
+/** Whether the cache holds as many chats of `filter` as the site counts. Sync keeps those current, so no page is needed. */
+export function useIsFilterCached(filter: ChatFilter): boolean {
+  const { userId } = useAccountClient()
+  const siteCount = useChatCounts()?.[filter] ?? Infinity
+  const { data: cachedCount = 0 } = useQuery({
+    queryKey: chatKeys.all,
+    queryFn: skipToken,
+    select: (chats: Chat[]) => chats.filter((chat) => CHAT_FILTER_PREDICATES[filter](chat, userId)).length
+  })
+  return cachedCount >= siteCount
 }
 
 /** Returns the number of unread chats other than `chatId`. Like the counts, it ignores optimistic changes. */

@@ -13,7 +13,6 @@ import type { ChatTransition } from '../utils/chat-counts'
 import { mergeLastMessageStatus } from '../utils/last-message'
 import type { PendingChange } from '../utils/pending-changes'
 import { createChatTable } from './chat-table'
-import { createExpiredChatCount, type ExpiredChatCount } from './expired-chat-count'
 import { createSyncCursor, type SyncCursor } from './sync-cursor'
 
 export interface RemovedChat {
@@ -25,7 +24,6 @@ export interface RemovedChat {
 /** Holds each of an account's chats once. Pages, events, sync and mutation results all pass through it. */
 export interface ChatCache {
   syncCursor: SyncCursor
-  expiredChatCount: ExpiredChatCount
   /** Optimistic changes whose requests are in flight. Hooks lay them over the chats; they are never stored. */
   pendingChanges: StoreApi<PendingChange[]>
   restore(): Promise<void>
@@ -50,6 +48,8 @@ export interface ChatCache {
   onChatChanged: Subscribe<Chat>
   /** Reports a chat that the user can no longer access. */
   onChatRemoved: Subscribe<RemovedChat>
+  /** Fires after `replaceChats`. The user may have lost any chat that is not cached, without a removal. */
+  onChatsReplaced: Subscribe<void>
   onTransitions: Subscribe<ChatTransition[]>
 }
 
@@ -59,9 +59,9 @@ export function createChatCache(client: AccountClient, getViewer: () => Viewer):
   const table = createChatTable(client)
   const { getChat, getChats } = table
   const syncCursor = createSyncCursor(client)
-  const expiredChatCount = createExpiredChatCount(client.storage)
   const changeEmitter = createEmitter<Chat>()
   const removalEmitter = createEmitter<RemovedChat>()
+  const replacementEmitter = createEmitter()
   const transitionEmitter = createEmitter<ChatTransition[]>()
   /** Keeps a late page from restoring a removed chat. */
   const removalRevisions = new Map<string, number>()
@@ -118,7 +118,6 @@ export function createChatCache(client: AccountClient, getViewer: () => Viewer):
 
   return {
     syncCursor,
-    expiredChatCount,
     getChat,
     getChats,
     removeChat,
@@ -128,9 +127,10 @@ export function createChatCache(client: AccountClient, getViewer: () => Viewer):
     removeForbiddenChats: () => deleteChats(getChatIds(isForbidden)),
     onChatChanged: changeEmitter.subscribe,
     onChatRemoved: removalEmitter.subscribe,
+    onChatsReplaced: replacementEmitter.subscribe,
     onTransitions: transitionEmitter.subscribe,
     async restore() {
-      const [hasCursor] = await Promise.all([syncCursor.restore(), table.restore(), expiredChatCount.restore()])
+      const [hasCursor] = await Promise.all([syncCursor.restore(), table.restore()])
       // Without a cursor, sync could never bring the stored chats up to date.
       table.deleteChats(hasCursor ? getChatIds(isForbidden) : getChatIds())
     },
@@ -149,13 +149,13 @@ export function createChatCache(client: AccountClient, getViewer: () => Viewer):
     async replaceChats(loadChats) {
       outdatedChatIds = new Set(getChatIds())
       removalRevisions.clear()
-      expiredChatCount.setCount(0)
       try {
         await loadChats(outdatedChatIds)
         table.deleteChats([...outdatedChatIds])
       } finally {
         outdatedChatIds.clear()
       }
+      replacementEmitter.emit()
     },
     // The next three carry only part of a chat, so they leave its revision for the complete chat to raise.
     applyAssignment({ chatId, assigneeId, revision }) {

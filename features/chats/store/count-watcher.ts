@@ -1,7 +1,7 @@
 import { QueryObserver } from '@tanstack/react-query'
 import { millisecondsInMinute } from 'date-fns/constants'
 
-import { applyJitter } from '@/lib/async/backoff'
+import { getRandomDelayMs, type DelayRange } from '@/lib/async/backoff'
 import { createThrottledTask } from '@/lib/async/throttle'
 import type { AccountClient } from '@/lib/network/account-client'
 
@@ -9,10 +9,10 @@ import { getChatCountsOptions } from '../queries/options'
 import { adjustCounts } from '../utils/chat-counts'
 import type { ChatCache } from './chat-cache'
 
-/** The longest wait for the site's counts after a change whose effect on them is unknown. */
-const UNKNOWN_CHANGE_DELAY_MS = millisecondsInMinute
+/** The wait for the site's counts after a change whose effect on them is unknown. */
+const UNKNOWN_CHANGE_DELAY: DelayRange = { minMs: 15_000, maxMs: millisecondsInMinute }
 /** The same after a change that has been counted. */
-const COUNTED_CHANGE_DELAY_MS = 5 * millisecondsInMinute
+const COUNTED_CHANGE_DELAY: DelayRange = { minMs: 3 * millisecondsInMinute, maxMs: 5 * millisecondsInMinute }
 
 interface CountWatcherDependencies {
   client: AccountClient
@@ -37,12 +37,12 @@ export function watchChatCounts(dependencies: CountWatcherDependencies): void {
     if (!client.signal.aborted) await observer.refetch()
   }
 
-  function createConfirmation(maxDelayMs: number): () => void {
-    return createThrottledTask(() => void confirmCounts(), applyJitter(maxDelayMs), client.signal)
+  function createConfirmation(delayRange: DelayRange): () => void {
+    return createThrottledTask(() => void confirmCounts(), getRandomDelayMs(delayRange), client.signal)
   }
 
-  const confirmSoon = createConfirmation(UNKNOWN_CHANGE_DELAY_MS)
-  const confirmLater = createConfirmation(COUNTED_CHANGE_DELAY_MS)
+  const confirmSoon = createConfirmation(UNKNOWN_CHANGE_DELAY)
+  const confirmLater = createConfirmation(COUNTED_CHANGE_DELAY)
 
   chatCache.onTransitions((transitions) => {
     if (transitions.length === 0) return

@@ -9,7 +9,7 @@ import { createRequiredContext } from '@/lib/ui/required-context'
 import type { MessagePageParams } from '../api/messages.api'
 import type { Message, MessageEdit, StatusUpdate } from '../schemas/message.schema'
 import { applyMessage, applyStatus, applyUpdate, findMessage, listMessages, recordEdits } from '../utils/chat-history'
-import { isHistoryStale, needsRefresh, type ChatState } from '../utils/history-freshness'
+import { isHistoryStale, isLastMessageMissing, needsRefresh, type ChatState } from '../utils/history-freshness'
 import { createHistoryCache, type HistoryCache } from './history-cache'
 import { createHistoryFetcher } from './history-fetcher'
 
@@ -35,6 +35,8 @@ export interface MessageStore extends Pick<
   refreshChat(chatId: string): Promise<void>
   /** Fetches a closed chat's newest messages, if `isHistoryStale`. */
   prefetchChat(chatId: string): Promise<void>
+  /** The same, if `isLastMessageMissing`. */
+  prefetchLastMessage(chatId: string): Promise<void>
   /** Fetches a page for a gap or a jump. */
   loadPage(chatId: string, params: MessagePageParams, signal?: AbortSignal): Promise<void>
   /** Returns the chat's loaded or stored messages, oldest first, without a request. */
@@ -111,6 +113,7 @@ export function createMessageStore(
     },
     refreshChat: (chatId) => enqueueRefresh(chatId, needsRefresh),
     prefetchChat: (chatId) => enqueueRefresh(chatId, isHistoryStale),
+    prefetchLastMessage: (chatId) => enqueueRefresh(chatId, isLastMessageMissing),
     loadPage: (chatId, params, signal) => enqueueFetch(chatId, () => fetcher.extendHistory(chatId, params, signal)),
     readMessages: async (chatId) => listMessages(await histories.readHistory(chatId)),
     readAllMessages: async () => (await histories.readAllHistories()).flatMap(listMessages)

@@ -1,8 +1,12 @@
 import { waitFor } from '@testing-library/react-native'
 
 import { setAppState } from '@/test/helpers/app-state'
+import { registerCleanup } from '@/test/helpers/cleanup'
+import { installFakeClock } from '@/test/helpers/fake-clock'
 import { createPush, getDisplayedBodies } from '@/test/helpers/pushes'
+import { recordRequestPaths } from '@/test/helpers/request-paths'
 import { startServices } from '@/test/helpers/services'
+import { waitUntil } from '@/test/helpers/wait-until'
 
 import { MAX_MESSAGE_THREAD_COUNT } from './presenter'
 
@@ -167,6 +171,24 @@ describe('dismissal', () => {
     await app.notifications.poll()
 
     await waitFor(() => expect(app.system.displayed).toEqual([]))
+  })
+
+  it('spreads the team’s requests after a background push over a minute, without one for the role', async () => {
+    installFakeClock()
+    const random = jest.spyOn(Math, 'random').mockReturnValue(0.99)
+    registerCleanup(() => random.mockRestore())
+    const app = await startAccount()
+    setAppState('background')
+    await app.getSession().sync.synchronize()
+    await app.emitPush()
+    const getPaths = recordRequestPaths(app)
+
+    await jest.advanceTimersByTimeAsync(30_000)
+    expect(getPaths()).toEqual([])
+    jest.advanceTimersByTime(30_000)
+
+    await waitUntil(() => expect(getPaths()).toContain('/chats/counts'))
+    expect(getPaths()).not.toContain('/me')
   })
 
   it('dismisses the notification of a chat that the user loses', async () => {

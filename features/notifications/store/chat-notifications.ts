@@ -1,4 +1,5 @@
 import { focusManager } from '@tanstack/react-query'
+import { millisecondsInMinute } from 'date-fns/constants'
 
 import type { LocalNotification, NotificationReference, Notifier } from '@/adapters/notifier'
 import type { PushPayload } from '@/adapters/push.schema'
@@ -6,6 +7,7 @@ import { getActiveAccount, type AccountStore } from '@/features/accounts/store/a
 import { chatKeys } from '@/features/chats/queries/keys'
 import type { ChatCache } from '@/features/chats/store/chat-cache'
 import type { Sync } from '@/features/sync/store/sync'
+import { getRandomDelayMs, type DelayRange } from '@/lib/async/backoff'
 import { createThrottledTask } from '@/lib/async/throttle'
 import { reportBackgroundError, reportError } from '@/lib/error-reporter'
 import type { AccountClient } from '@/lib/network/account-client'
@@ -15,8 +17,7 @@ import { fetchUnreadChatIds } from '../api/unread-chats.api'
 import type { NotificationPredicate, Presenter } from './presenter'
 
 /** One push reaches a whole team at once, so each phone waits for its own delay in this range before it syncs. */
-const MIN_SYNC_DELAY_MS = 8000
-const MAX_SYNC_DELAY_MS = 20_000
+const SYNC_DELAY: DelayRange = { minMs: 8000, maxMs: millisecondsInMinute }
 
 /** Ties one account's notifications to its chats: none for the chat on screen, none once a chat is read or lost. */
 export interface ChatNotifications {
@@ -78,27 +79,35 @@ export function createChatNotifications(dependencies: ChatNotificationDependenci
     dismissMatching(({ kind, chatId }) => kind === 'activity' && chatId === lostChatId)
   }
 
-  async function syncReadStates(): Promise<void> {
+  /** Loading a chat reports it as changed or removed. After a failure, its notifications stay. */
+  async function loadNotifiedChats(): Promise<void> {
+    for (const chatId of new Set([...notifiedAtMsByChatId.keys(), ...chatIdsWithActivity])) {
+      if (!chatCache.getChat(chatId)) await Promise.allSettled([chatCache.loadChat(chatId)])
+    }
+  }
+
+  async function syncReadStates(updateChats: () => Promise<void>): Promise<void> {
     const startedAtMs = Date.now()
     // The counts come last, or the changes that sync applies would be added to counts that include them.
-    await sync.synchronize().finally(() => client.queryClient.refetchQueries({ queryKey: chatKeys.counts }))
+    await updateChats().finally(() => client.queryClient.refetchQueries({ queryKey: chatKeys.counts }))
     // A push can arrive after its chat was read, when no further change of that chat is reported.
     for (const [chatId, notifiedAtMs] of notifiedAtMsByChatId) {
       if (notifiedAtMs <= startedAtMs && chatCache.getChat(chatId)?.unreadCount === 0) dismissMessages(chatId)
     }
   }
 
+  /** It leaves the role to the next poll, so that each of a team's phones has one request in flight at a time. */
   function requestSync(): void {
-    if (!isSyncRunning() && notifiedAtMsByChatId.size > 0) syncReadStates().catch(reportBackgroundError)
+    if (!isSyncRunning() && notifiedAtMsByChatId.size > 0) syncReadStates(sync.pullChats).catch(reportBackgroundError)
   }
 
-  const syncDelayMs = MIN_SYNC_DELAY_MS + Math.random() * (MAX_SYNC_DELAY_MS - MIN_SYNC_DELAY_MS)
-  const scheduleSync = createThrottledTask(requestSync, syncDelayMs, client.signal)
+  const scheduleSync = createThrottledTask(requestSync, getRandomDelayMs(SYNC_DELAY), client.signal)
 
   return {
-    syncReadStates,
+    syncReadStates: () => syncReadStates(sync.synchronize),
     async start() {
       chatCache.onChatRemoved(({ chatId }) => dismissLostChat(chatId))
+      chatCache.onChatsReplaced(() => void loadNotifiedChats())
       chatCache.onChatChanged((chat) => {
         if (chat.unreadCount === 0) dismissMessages(chat.id)
       })

@@ -25,7 +25,9 @@ export function useQueuePrefetch(queuedChats: Chat[]): void {
   const isEnabled = isFocused && lastSyncedAt !== null && !isPaging
   const nextChats = queuedChats.slice(0, PREFETCHED_CHAT_COUNT)
   const revisionKey = nextChats.map(({ id, revision }) => `${id}:${revision}`).join()
-  const prefetchNextChats = useEffectEvent(() => void prefetchChats(messageStore, nextChats))
+  const prefetchNextChats = useEffectEvent(() => void prefetchChats(nextChats, messageStore.prefetchChat))
+  // A chat whose message arrived as an event already opens at once, and every phone of the team has that event.
+  const prefetchLastMessages = useEffectEvent(() => void prefetchChats(nextChats, messageStore.prefetchLastMessage))
 
   useEffect(() => {
     if (isEnabled) prefetchNextChats()
@@ -33,7 +35,7 @@ export function useQueuePrefetch(queuedChats: Chat[]): void {
 
   useEffect(() => {
     if (!isEnabled) return
-    const timer = setTimeout(() => prefetchNextChats(), applyJitter(CHANGE_DELAY_MS))
+    const timer = setTimeout(() => prefetchLastMessages(), applyJitter(CHANGE_DELAY_MS))
     return () => clearTimeout(timer)
   }, [isEnabled, revisionKey])
 }

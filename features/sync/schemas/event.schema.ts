@@ -6,7 +6,6 @@ import { messageSchema } from '@/features/messages/schemas/message.schema'
 import { idSchema } from '@/lib/schemas'
 
 export const newMessageEventSchema = z.object({ message: messageSchema, chat: chatSchema })
-export const echoEventSchema = z.object({ message: z.object({ id: idSchema, authorId: idSchema.nullish() }) })
 export const chatUpdatedEventSchema = z.object({ chat: chatSchema })
 export const typingEventSchema = z.object({ chatId: idSchema, userId: idSchema })
 export const teamUpdatedEventSchema = z.object({ member: teamMemberSchema })

@@ -1,7 +1,7 @@
 import type { TeamMember } from '@/features/accounts/schemas/team.schema'
 import { chatAssignmentSchema } from '@/features/chats/schemas/chat.schema'
 import type { ChatCache } from '@/features/chats/store/chat-cache'
-import { statusUpdateSchema, type StatusUpdate } from '@/features/messages/schemas/message.schema'
+import { statusUpdateSchema, type Message, type StatusUpdate } from '@/features/messages/schemas/message.schema'
 import type { MessageStore } from '@/features/messages/store/message-store'
 
 import {
@@ -17,6 +17,8 @@ export interface EventTargets {
   chatCache: ChatCache
   messageStore: MessageStore
   typing: TypingStore
+  /** Receives each new message before the message store does. */
+  onMessage(message: Message): void
   /** Receives each status after the message store has applied it. */
   onStatus(update: StatusUpdate): Promise<void>
   onTeamMember(member: TeamMember): void
@@ -31,6 +33,7 @@ export async function applySiteEvent(targets: EventTargets, eventName: string, p
   switch (eventName) {
     case 'message.new': {
       const { message, chat } = newMessageEventSchema.parse(payload)
+      targets.onMessage(message)
       chatCache.upsertChats([chat])
       typing.stopTyping(chat.id, message.authorId)
       return messageStore.receiveMessage(message, chat)

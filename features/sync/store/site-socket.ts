@@ -1,10 +1,9 @@
-import type { Outbox } from '@/features/outbox/store/outbox'
 import { describeEventError } from '@/lib/diagnostics/problem'
 import { reportBackgroundError } from '@/lib/error-reporter'
 import type { AccountClient } from '@/lib/network/account-client'
 import { keepSocketConnected } from '@/lib/network/socket-connection'
 
-import { watchEchoes } from './echo-watchdog'
+import type { EchoWatchdog } from './echo-watchdog'
 import { applySiteEvent, type EventTargets } from './site-events'
 import { TYPING_INTERVAL_MS } from './typing-store'
 
@@ -17,7 +16,7 @@ export interface SiteSocket {
 
 interface SiteSocketDependencies {
   client: AccountClient
-  outbox: Outbox
+  echoWatchdog: EchoWatchdog
   eventTargets: EventTargets
   /** Not called for `close`. */
   onConnectionChange(isConnected: boolean): void
@@ -25,7 +24,7 @@ interface SiteSocketDependencies {
 
 /** Opens the account's socket, keeps it connected and applies its events to `eventTargets`. */
 export function openSiteSocket(dependencies: SiteSocketDependencies): SiteSocket {
-  const { client, outbox, eventTargets, onConnectionChange } = dependencies
+  const { client, echoWatchdog, eventTargets, onConnectionChange } = dependencies
   const socket = client.createSocket('/')
   let lastTyping = { chatId: '', sentAtMs: 0 }
 
@@ -44,7 +43,7 @@ export function openSiteSocket(dependencies: SiteSocketDependencies): SiteSocket
   socket.on('connect_error', () => {
     if (!socket.active) client.confirmAuthorization().catch(reportBackgroundError)
   })
-  const stopWatching = watchEchoes(socket, outbox, client.userId, () => socket.disconnect())
+  const stopWatching = echoWatchdog.watchSocket(socket)
   const closeSocket = keepSocketConnected(socket)
 
   return {

@@ -3,12 +3,11 @@ import { millisecondsInMinute } from 'date-fns/constants'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import { applyTeamMember } from '@/features/accounts/queries/team-cache'
-import type { TeamMember } from '@/features/accounts/schemas/team.schema'
 import type { ChatCache } from '@/features/chats/store/chat-cache'
 import type { ReadMarks } from '@/features/chats/store/read-marks'
 import type { MessageStore } from '@/features/messages/store/message-store'
 import type { Outbox } from '@/features/outbox/store/outbox'
-import { applyJitter } from '@/lib/async/backoff'
+import { getRandomDelayMs, type DelayRange } from '@/lib/async/backoff'
 import { createCoalescedTask } from '@/lib/async/task-queue'
 import { createThrottledTask } from '@/lib/async/throttle'
 import { reportBackgroundError } from '@/lib/error-reporter'
@@ -17,7 +16,9 @@ import { findFailedQueries, retryFailedQueries } from '@/lib/network/failed-quer
 import { subscribeToResume } from '@/lib/network/resume-events'
 
 import { createChatPuller } from './chat-puller'
+import { createEchoWatchdog } from './echo-watchdog'
 import { prefetchUnreadChats } from './message-prefetch'
+import type { EventTargets } from './site-events'
 import { openSiteSocket, type SiteSocket } from './site-socket'
 import { createTypingStore, type TypingStore } from './typing-store'
 
@@ -32,9 +33,10 @@ const ROLE_TIMER_INTERVAL_MS = 5000
 const CONNECTION_WAIT_MS = 500
 /** At launch, Chats fetches its newest rows itself, so the pull can wait longer. */
 const FIRST_CONNECTION_WAIT_MS = 3000
-// An event reaches a whole team at once, so each phone waits for a random part of these delays.
-const EVENT_PULL_DELAY_MS = 2000
-const EVENT_PREFETCH_DELAY_MS = 2 * millisecondsInMinute
+// An event reaches a whole team at once, so each phone draws its own delays from these ranges.
+const EVENT_PULL_DELAY: DelayRange = { minMs: 1000, maxMs: 2000 }
+/** It starts after the range in which the counts are confirmed. Until then, a chat opens with the event's message. */
+const EVENT_PREFETCH_DELAY: DelayRange = { minMs: millisecondsInMinute, maxMs: 3 * millisecondsInMinute }
 
 export interface SyncState {
   /** Whether the socket is connected. */
@@ -54,6 +56,8 @@ export interface Sync {
   pollWhileInactive(): void
   /** Fetches the user's role and the changes since the last sync. */
   synchronize(): Promise<void>
+  /** Fetches the changes since the last sync. */
+  pullChats(): Promise<void>
   /** Fetches the changes unless the socket has delivered them. It never rejects. */
   pullMissedChanges(): Promise<void>
   /** Replaces the cached chats. It never rejects: after a failure the old chats stay, and polling repeats it. */
@@ -81,12 +85,23 @@ export function createSync(dependencies: SyncDependencies): Sync {
   const { queryClient, signal } = client
   const state = createStore<SyncState>(() => ({ isLive: false, lastSyncedAt: null }))
   const typing = createTypingStore(signal)
+  const echoWatchdog = createEchoWatchdog(outbox)
   const puller = createChatPuller({ ...dependencies, onPulled: handlePulled, onFirstFailure: reportFailure })
-  const schedulePull = createThrottledTask(puller.requestPull, applyJitter(EVENT_PULL_DELAY_MS), signal)
+  const schedulePull = createThrottledTask(puller.requestPull, getRandomDelayMs(EVENT_PULL_DELAY), signal)
   const prefetchChats = createCoalescedTask(async () => {
     if (socket) await prefetchUnreadChats(chatCache, messageStore)
   })
-  const schedulePrefetch = createThrottledTask(prefetchChats, applyJitter(EVENT_PREFETCH_DELAY_MS), signal)
+  const schedulePrefetch = createThrottledTask(prefetchChats, getRandomDelayMs(EVENT_PREFETCH_DELAY), signal)
+  const eventTargets: EventTargets = {
+    userId: client.userId,
+    chatCache,
+    messageStore,
+    typing,
+    schedulePull,
+    onMessage: echoWatchdog.receiveMessage,
+    onStatus: outbox.undeliveredReplies.receiveStatus,
+    onTeamMember: (member) => applyTeamMember(client, member)
+  }
   /** Null while sync is stopped. */
   let socket: SiteSocket | null = null
   let connectionTimer: ReturnType<typeof setTimeout> | undefined
@@ -155,18 +170,7 @@ export function createSync(dependencies: SyncDependencies): Sync {
     if (socket || signal.aborted) return
     checkRoleIfDue()
     pullUnlessConnectedSoon()
-    const onStatus = outbox.undeliveredReplies.receiveStatus
-    const onTeamMember = (member: TeamMember): void => applyTeamMember(client, member)
-    const eventTargets = {
-      userId: client.userId,
-      chatCache,
-      messageStore,
-      typing,
-      onStatus,
-      onTeamMember,
-      schedulePull
-    }
-    socket = openSiteSocket({ client, outbox, eventTargets, onConnectionChange: handleConnectionChange })
+    socket = openSiteSocket({ client, echoWatchdog, eventTargets, onConnectionChange: handleConnectionChange })
     cleanups = [
       socket.close,
       onlineManager.subscribe(handleOnlineChange),
@@ -204,6 +208,7 @@ export function createSync(dependencies: SyncDependencies): Sync {
     pullMissedChanges,
     start: startSync,
     stop: stopSync,
+    pullChats: puller.pullChats,
     reloadChats: puller.requestReload,
     sendTyping: (chatId) => socket?.sendTyping(chatId),
     async synchronize() {
