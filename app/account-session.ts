@@ -6,13 +6,11 @@ import type { Account } from '@/features/accounts/schemas/account.schema'
 import { watchAccountPause } from '@/features/accounts/store/account-pause'
 import type { AccountStore } from '@/features/accounts/store/account-store'
 import { createAiStore, type AiStore } from '@/features/ai/store/ai-store'
-import { chatSearchKeys } from '@/features/chat-search/queries/keys'
 import { chatKeys } from '@/features/chats/queries/keys'
 import { createChatActions, type ChatActions } from '@/features/chats/store/chat-actions'
 import { createChatCache, type ChatCache } from '@/features/chats/store/chat-cache'
 import { watchChatCounts } from '@/features/chats/store/count-watcher'
 import { createStoredFilter, type StoredFilter } from '@/features/inbox/store/stored-filter'
-import { removeChatFiles } from '@/features/media/queries/remove-chat-files'
 import { createAccountFiles, type AccountFiles } from '@/features/media/store/account-files'
 import { messageKeys } from '@/features/messages/queries/keys'
 import { createMessageStore, type MessageStore } from '@/features/messages/store/message-store'
@@ -26,13 +24,14 @@ import { createQueue, type Queue } from '@/features/queue/store/queue'
 import { createReminderStore, type ReminderStore } from '@/features/reminders/store/reminder-store'
 import { createSync, type Sync } from '@/features/sync/store/sync'
 import { createCoalescedTask } from '@/lib/async/task-queue'
-import { reportBackgroundError, reportError } from '@/lib/error-reporter'
+import { reportBackgroundError } from '@/lib/error-reporter'
 import { createId } from '@/lib/id'
 import { createAccountClient, type AccountClient } from '@/lib/network/account-client'
 import type { SiteProfile } from '@/lib/network/site-profile'
 import type { DeletionScope } from '@/lib/storage/account-storage'
 import type { AppConfig } from '@/types/app-config'
 
+import { watchLostChats } from './chat-cleanup'
 import { discardDerivedData } from './message-edits'
 
 const STORE_QUERY_KEYS = [chatKeys.all, chatKeys.lists, chatKeys.counts, messageKeys.histories, messageKeys.requests]
@@ -115,18 +114,11 @@ export function createAccountSession(
   })
 
   messageStore.onMessageEdited((edit) => discardDerivedData(client, files, edit))
-  chatCache.onChatRemoved((removedChat) => {
-    deleteMessagesAndDownloads(removedChat.chatId).catch(reportBackgroundError)
-    aiStore.deleteChatResults(removedChat.chatId)
-    removeChatFiles(client.queryClient, removedChat.chatId)
-    client.queryClient.removeQueries({ queryKey: chatSearchKeys.chat(removedChat.chatId) })
-    outbox.recoverUnsentText(removedChat).catch(reportError)
+  // A pull reports the edit of a chat's last message without its event.
+  chatCache.onChatChanged(({ id, lastMessage }) => {
+    if (lastMessage) messageStore.receivePreview(id, lastMessage).catch(reportBackgroundError)
   })
-
-  async function deleteMessagesAndDownloads(chatId: string): Promise<void> {
-    const messages = await messageStore.deleteChat(chatId)
-    await Promise.all(messages.flatMap(({ mediaId }) => mediaId ?? []).map(files.deleteDownload))
-  }
+  watchLostChats({ client, chatCache, messageStore, outbox, files, aiStore })
 
   function getAccount(): Account {
     return accountStore.getAccount(account.id) ?? account

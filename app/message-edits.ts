@@ -23,5 +23,5 @@ export function discardDerivedData(client: AccountClient, files: AccountFiles, e
       predicate: ({ state }) => mayPrecedeEdit(state.dataUpdatedAt || Date.now(), edit, client.getSiteTimeMs())
     })
   }
-  if (deletedAt !== null && mediaId !== null) files.deleteDownload(mediaId).catch(reportBackgroundError)
+  if (deletedAt !== null && mediaId !== null) files.deleteDownload({ id: mediaId, chatId }).catch(reportBackgroundError)
 }

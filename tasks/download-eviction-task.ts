@@ -2,19 +2,25 @@ import { focusManager } from '@tanstack/react-query'
 import { millisecondsInMinute } from 'date-fns/constants'
 
 import type { FileStorage } from '@/adapters/file-storage'
+import type { AccountSession } from '@/app/account-session'
 import type { Services } from '@/app/services'
-import { evictDownloads } from '@/features/media/store/download-eviction'
+import { evictDownloads, evictUncachedChats } from '@/features/media/store/download-eviction'
 import { createCoalescedTask } from '@/lib/async/task-queue'
 import { reportBackgroundError } from '@/lib/error-reporter'
-import type { AccountClient } from '@/lib/network/account-client'
 
 const CHECK_INTERVAL_MS = 15 * millisecondsInMinute
 
-function watchAccountDownloads(client: AccountClient, fileStorage: FileStorage): void {
-  const checkSize = createCoalescedTask(() => evictDownloads(client, fileStorage).catch(reportBackgroundError))
-  const timer = setInterval(() => void checkSize(), CHECK_INTERVAL_MS)
+function watchAccountDownloads({ client, chatCache }: AccountSession, fileStorage: FileStorage): void {
+  async function evictFiles(): Promise<void> {
+    const cachedChatIds = chatCache.getChats().map(({ id }) => id)
+    await evictUncachedChats(client, fileStorage, cachedChatIds)
+    await evictDownloads(client, fileStorage)
+  }
+
+  const checkDownloads = createCoalescedTask(() => evictFiles().catch(reportBackgroundError))
+  const timer = setInterval(() => void checkDownloads(), CHECK_INTERVAL_MS)
   const unsubscribe = focusManager.subscribe((isFocused) => {
-    if (!isFocused) void checkSize()
+    if (!isFocused) void checkDownloads()
   })
   client.signal.addEventListener('abort', () => {
     clearInterval(timer)
@@ -28,8 +34,8 @@ function watchAccountDownloads(client: AccountClient, fileStorage: FileStorage):
  */
 export function watchDownloads({ adapters, sessions }: Services): void {
   sessions.state.subscribe((openSessions, previousSessions) => {
-    for (const [accountId, { client }] of openSessions) {
-      if (!previousSessions.has(accountId)) watchAccountDownloads(client, adapters.media.fileStorage)
+    for (const [accountId, session] of openSessions) {
+      if (!previousSessions.has(accountId)) watchAccountDownloads(session, adapters.media.fileStorage)
     }
   })
 }

@@ -1,8 +1,11 @@
 import { aiKeys } from '@/features/ai/queries/keys'
-import { quotedMessageSchema } from '@/features/messages/schemas/message.schema'
+import { messageSchema, quotedMessageSchema } from '@/features/messages/schemas/message.schema'
 import { getSiteSearchOptions } from '@/features/search/queries/options'
 
+import { setAppState } from '../helpers/app-state'
 import { createPush, getDisplayedBodies } from '../helpers/pushes'
+import { getIds } from '../helpers/records'
+import { startServices } from '../helpers/services'
 import { waitUntil } from '../helpers/wait-until'
 import {
   CHAT_ID,
@@ -39,6 +42,15 @@ describe('an edit', () => {
     await site.editMessage(message, '41 Oak Road')
 
     await waitForBubble(chat, '41 Oak Road', { id: message.id, editedAt: expect.any(String) })
+  })
+
+  it('removes the earlier text from the notification', async () => {
+    const { app, site, pushGateway, message } = await startWithMessage()
+    await pushGateway.emitPush(createPush(app.getAccounts()[0], { chatId: CHAT_ID, body: ADDRESS }))
+
+    await site.editMessage(message, '41 Oak Road')
+
+    await waitUntil(() => expect(getDisplayedBodies(app.adapters)).toEqual(['Edited a message']))
   })
 
   it('changes the quote of a draft', async () => {
@@ -104,7 +116,7 @@ describe('a deletion', () => {
 
   it('deletes the downloaded file', async () => {
     const { session, media, message, deleteMessage } = await startWithMessage({ type: 'file', mediaId: 'price-list' })
-    await session.files.getFileUri(message.media)
+    await session.files.getFileUri(messageSchema.parse(message).media)
 
     await deleteMessage()
 
@@ -120,6 +132,68 @@ describe('a deletion', () => {
     await pushGateway.emitPush(createPush(account, { ...fields, kind: 'deletion' }))
 
     await waitUntil(() => expect(getDisplayedBodies(app.adapters)).toEqual(['Deleted a message']))
+  })
+})
+
+describe('a change that the phone has missed', () => {
+  /** Clara Dubois: 156 messages. */
+  const LONG_CHAT_ID = 'chat-11'
+
+  async function startWithoutSocket() {
+    const app = await startServices({ prepare: ({ site }) => site.setSocketBlocked(true) })
+    setAppState('background')
+    return { app, site: app.site, ...app.getSession() }
+  }
+
+  /** Stores the chat's newest 50 messages. The site then edits the oldest of them, and five more displace it. */
+  async function editDisplacedMessage({ app, site, sync }) {
+    const chat = await loadChat(app, LONG_CHAT_ID)
+    const message = chat.getBubbles().find(({ type, direction }) => type === 'text' && direction === 'in')
+    chat.closeChat()
+    await site.editMessage(message, '41 Oak Road')
+    for (let index = 0; index < 5; index += 1) await site.addInboundMessage({ chatId: LONG_CHAT_ID, body: 'Hello' })
+    await sync.synchronize()
+    return message
+  }
+
+  it('removes a deleted last message from storage with the next pull', async () => {
+    const { app, site, sync } = await startWithoutSocket()
+    const { message } = await site.addInboundMessage({ chatId: CHAT_ID, body: ADDRESS })
+    const chat = await loadChat(app)
+    chat.closeChat()
+    await site.deleteMessage(message)
+
+    await sync.synchronize()
+
+    await waitUntil(async () => expect(await findStoredKeys(app, ADDRESS)).toEqual([]))
+  })
+
+  it('corrects a stored message that is no longer in the newest page when its chat opens', async () => {
+    const context = await startWithoutSocket()
+    const { id } = await editDisplacedMessage(context)
+
+    const chat = await loadChat(context.app, LONG_CHAT_ID)
+
+    expect(chat.findBubbles('41 Oak Road')).toMatchObject([{ id }])
+  })
+
+  it('drops such a message when its chat is prefetched', async () => {
+    const context = await startWithoutSocket()
+    const { id } = await editDisplacedMessage(context)
+
+    await context.messageStore.prefetchChat(LONG_CHAT_ID)
+
+    expect(getIds(await context.messageStore.readMessages(LONG_CHAT_ID))).not.toContain(id)
+  })
+
+  it('corrects a loaded message from a search result', async () => {
+    const { app, site, messageStore } = await startWithoutSocket()
+    const { message } = await site.addInboundMessage({ chatId: CHAT_ID, body: ADDRESS })
+    const chat = await loadChat(app)
+
+    await messageStore.addMessage({ ...message, body: '41 Oak Road', editedAt: new Date().toISOString() })
+
+    expect(chat.findBubbles('41 Oak Road')).toHaveLength(1)
   })
 })
 

@@ -1,7 +1,8 @@
 import type { ContentKind } from '../schemas/chat-search.schema'
 
 export const chatSearchKeys = {
-  chat: (chatId: string) => ['chat-search', chatId] as const,
+  all: ['chat-search'] as const,
+  chat: (chatId: string) => [...chatSearchKeys.all, chatId] as const,
   matches: (chatId: string, searchText: string, isStoredOnly: boolean) =>
     [...chatSearchKeys.chat(chatId), 'matches', searchText, isStoredOnly] as const,
   content: (chatId: string, kind: ContentKind, isStoredOnly: boolean) =>

@@ -48,6 +48,6 @@ export function useMediaFile(source: MediaSource, variant: MediaVariant = 'origi
     uri: query.data ?? null,
     status: getStatus(query),
     markBroken: () => void client.queryClient.setQueryData(options.queryKey, null),
-    reloadFile: () => void files.deleteDownload(sourceKey).catch(reportError)
+    reloadFile: () => void files.deleteDownload({ ...source, id: sourceKey }).catch(reportError)
   }
 }

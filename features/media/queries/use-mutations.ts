@@ -18,9 +18,9 @@ export function useDeleteMedia(): UseMutationResult<void, Error, Media[]> {
   const files = useAccountFiles()
   return useMutation({
     async mutationFn(items) {
-      for (const { id } of items) {
-        await deleteMedia(client, id)
-        await files.deleteDownload(id)
+      for (const item of items) {
+        await deleteMedia(client, item.id)
+        await files.deleteDownload(item)
       }
     },
     onSettled: () => client.queryClient.invalidateQueries({ queryKey: mediaKeys.libraries })

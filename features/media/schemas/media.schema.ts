@@ -25,7 +25,9 @@ export const mediaSchema = z.object({
   durationMs: createNullableSchema(numberSchema),
   thumbnailUrl: createNullableSchema(z.string()),
   /** The loudness of an audio file at equal intervals, from 0 to `MAX_WAVEFORM_LEVEL`. */
-  waveform: createArraySchema(numberSchema).nullish().catch(null)
+  waveform: createArraySchema(numberSchema).nullish().catch(null),
+  /** The chat that the file belongs to. The app sets it on the files of a message. */
+  chatId: idSchema.nullish().catch(null)
 })
 export type Media = z.infer<typeof mediaSchema>
 

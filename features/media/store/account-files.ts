@@ -12,12 +12,18 @@ import type { IdentifiedFile } from '../utils/prepare-file'
 import {
   createLocalFilePath,
   getAccountDirectories,
-  getDownloadDirectory,
-  getDownloadPath,
+  getChatDirectory,
   getParentDirectory,
   getReducedCopyPath,
   type MediaVariant
 } from '../utils/storage-paths'
+import {
+  findDownload,
+  findOtherChatDirectories,
+  getDownloadPath,
+  listCandidateDirectories,
+  type DownloadKey
+} from './downloads'
 import { moveIntoAccount } from './temporary-files'
 
 /** A typical photo then takes a few hundred kB, which fits the 1 MB that nginx accepts by default. */
@@ -45,7 +51,11 @@ export interface AccountFiles {
   deleteFile(file: LocalFile): Promise<void>
   /** Deletes every picked or recorded file except `referencedFiles`. Call it before any screen can pick one. */
   deleteOrphanedFiles(referencedFiles: LocalFile[]): Promise<void>
-  deleteDownload(mediaId: string): Promise<void>
+  deleteDownload(media: DownloadKey): Promise<void>
+  /** Deletes the chat's downloads, and those whose chat is unknown. */
+  deleteChatDownloads(chatId: string): Promise<void>
+  /** The same for every chat that is not among `chatIds`. */
+  retainChatDownloads(chatIds: string[]): Promise<void>
   clearDownloads(): Promise<void>
   deleteAllFiles(): Promise<void>
   getUsedBytes(): Promise<number>
@@ -74,7 +84,7 @@ export function createAccountFiles(
   async function cacheUploadedFile(file: LocalFile, media: Media): Promise<void> {
     // A different size means that the site has converted the file.
     if (media.sizeBytes !== file.sizeBytes) return
-    const path = getDownloadPath(accountId, media, 'original')
+    const path = getDownloadPath(client, media, 'original')
     await fileStorage.copyFile(file.uri, path)
     queryClient.setQueryData(mediaKeys.fileVariant(media.id, 'original'), await getStoredUri(path))
   }
@@ -82,7 +92,7 @@ export function createAccountFiles(
   async function uploadAndCache(file: LocalFile, options?: TransferOptions): Promise<Media> {
     const media = await uploadMedia(client, fileStorage, file, options)
     // A rejection here would cause a second upload, whereas a missing copy only causes a download.
-    await Promise.allSettled([cacheUploadedFile(file, media)])
+    await Promise.allSettled([cacheUploadedFile(file, { ...media, chatId: options?.chatId })])
     return media
   }
 
@@ -92,6 +102,18 @@ export function createAccountFiles(
     const path = getReducedCopyPath(photo.uri, copy)
     await moveIntoAccount(client, fileStorage, { uri: jpeg.uri, targetPath: path })
     return localFileSchema.parse({ ...copy, uri: path })
+  }
+
+  async function deleteGroups(chatDirectories: string[]): Promise<void> {
+    let deletedBytes = 0
+    for (const directory of [...chatDirectories, directories.ungroupedDownloads]) {
+      deletedBytes += await fileStorage.getDirectorySizeBytes(directory)
+      await fileStorage.deleteDirectory(directory)
+    }
+    if (deletedBytes === 0) return
+    // A view of another chat may hold the URI of a deleted copy.
+    queryClient.removeQueries({ queryKey: mediaKeys.files, type: 'inactive' })
+    void queryClient.invalidateQueries({ queryKey: mediaKeys.files })
   }
 
   return {
@@ -104,10 +126,10 @@ export function createAccountFiles(
     importFile,
 
     async importDownload(media) {
-      const path = getDownloadPath(accountId, media, 'original')
-      if ((await fileStorage.findFileUri(path)) === null) return null
+      const download = await findDownload(client, fileStorage, media, 'original')
+      if (download === null) return null
       return importFile(
-        localFileSchema.parse({ ...media, uri: path, fileName: media.fileName ?? getSafeFileName(media) })
+        localFileSchema.parse({ ...media, uri: download.path, fileName: media.fileName ?? getSafeFileName(media) })
       )
     },
 
@@ -124,14 +146,14 @@ export function createAccountFiles(
     async getFileUri(source, { variant = 'original', ...options } = {}) {
       if (isLocalFile(source)) return getStoredUri(source.uri)
 
-      const path = getDownloadPath(accountId, source, variant)
-      const cachedUri = await fileStorage.findFileUri(path)
-      if (cachedUri !== null) {
+      const download = await findDownload(client, fileStorage, source, variant)
+      if (download !== null) {
         // The time only orders evictions, so a full disk must not keep the file from opening.
-        await Promise.allSettled([fileStorage.touchDirectory(getDownloadDirectory(accountId, source.id))])
-        return cachedUri
+        await Promise.allSettled([fileStorage.touchDirectory(download.directory)])
+        return download.uri
       }
 
+      const path = getDownloadPath(client, source, variant)
       const url = variant === 'thumbnail' ? (source.thumbnailUrl ?? source.url) : source.url
       await downloadMedia(client, fileStorage, {
         ...options,
@@ -155,13 +177,17 @@ export function createAccountFiles(
       }
     },
 
-    async deleteDownload(mediaId) {
-      await fileStorage.deleteDirectory(getDownloadDirectory(accountId, mediaId))
-      void queryClient.resetQueries({ queryKey: mediaKeys.file(mediaId) })
+    async deleteDownload(media) {
+      for (const directory of listCandidateDirectories(client, media)) await fileStorage.deleteDirectory(directory)
+      void queryClient.resetQueries({ queryKey: mediaKeys.file(media.id) })
     },
 
+    deleteChatDownloads: (chatId) => deleteGroups([getChatDirectory(accountId, chatId)]),
+
+    retainChatDownloads: async (chatIds) => deleteGroups(await findOtherChatDirectories(client, fileStorage, chatIds)),
+
     async clearDownloads() {
-      await fileStorage.deleteDirectory(directories.downloads)
+      await fileStorage.deleteDirectory(directories.cache)
       void queryClient.resetQueries({ queryKey: mediaKeys.files })
     },
 

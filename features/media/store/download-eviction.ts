@@ -4,7 +4,8 @@ import type { FileStorage, Subdirectory } from '@/adapters/file-storage'
 import type { AccountClient } from '@/lib/network/account-client'
 
 import { mediaKeys } from '../queries/keys'
-import { getAccountDirectories, getDownloadDirectory } from '../utils/storage-paths'
+import { getAccountDirectories, getDownloadDirectory, getParentDirectory } from '../utils/storage-paths'
+import { findOtherChatDirectories, listGroups } from './downloads'
 import { playbackStore } from './playback-store'
 
 const MAX_DOWNLOAD_BYTES = 500 * 1024 * 1024
@@ -22,7 +23,24 @@ function getReferencedMediaIds({ queryClient }: AccountClient): string[] {
 
 function isInUse(client: AccountClient, { path, modifiedAtMs }: Subdirectory): boolean {
   if (Math.abs(Date.now() - modifiedAtMs) < RECENT_USE_MS) return true
-  return getReferencedMediaIds(client).some((mediaId) => getDownloadDirectory(client.accountId, mediaId) === path)
+  return getReferencedMediaIds(client).some(
+    (mediaId) => getDownloadDirectory(getParentDirectory(path), mediaId) === path
+  )
+}
+
+/**
+ * Deletes the unused downloads of the chats that are not among `cachedChatIds`. The user may have lost such a chat
+ * during a download, or just before the app was closed.
+ */
+export async function evictUncachedChats(
+  client: AccountClient,
+  fileStorage: FileStorage,
+  cachedChatIds: string[]
+): Promise<void> {
+  for (const chatDirectory of await findOtherChatDirectories(client, fileStorage, cachedChatIds)) {
+    const downloads = await fileStorage.listSubdirectories(chatDirectory)
+    if (!downloads.some((download) => isInUse(client, download))) await fileStorage.deleteDirectory(chatDirectory)
+  }
 }
 
 /** If the account's downloads exceed `maxBytes`, deletes the least recently used ones that are not in use. */
@@ -31,11 +49,11 @@ export async function evictDownloads(
   fileStorage: FileStorage,
   maxBytes: number = MAX_DOWNLOAD_BYTES
 ): Promise<void> {
-  const { downloads } = getAccountDirectories(client.accountId)
-  let usedBytes = await fileStorage.getDirectorySizeBytes(downloads)
+  let usedBytes = await fileStorage.getDirectorySizeBytes(getAccountDirectories(client.accountId).cache)
   if (usedBytes <= maxBytes) return
 
-  const directories = await fileStorage.listSubdirectories(downloads)
+  const groups = await listGroups(client, fileStorage)
+  const directories = (await Promise.all(groups.map(({ path }) => fileStorage.listSubdirectories(path)))).flat()
   directories.sort((first, second) => first.modifiedAtMs - second.modifiedAtMs)
   for (const directory of directories) {
     if (usedBytes <= maxBytes * RETAINED_FRACTION) return

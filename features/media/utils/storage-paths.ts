@@ -9,9 +9,11 @@ export type MediaVariant = 'original' | 'thumbnail' | 'frame'
 interface AccountDirectories {
   /** Picked and recorded files, which the OS must not evict. */
   unsent: string
-  /** The parent of `downloads`. */
+  /** Holds the groups of downloads: one per chat, and the next two. */
   cache: string
-  downloads: string
+  libraryDownloads: string
+  /** Files that may belong to any chat, such as every download of storage format 1. */
+  ungroupedDownloads: string
   /** Storage format 1 kept picked files here. No record refers to them. */
   format1Selected: string
 }
@@ -27,17 +29,30 @@ export function getAccountDirectories(accountId: string): AccountDirectories {
   return {
     unsent: `documents/accounts/${accountSegment}`,
     cache,
-    downloads: `${cache}/downloads`,
+    libraryDownloads: `${cache}/library`,
+    ungroupedDownloads: `${cache}/downloads`,
     format1Selected: `${cache}/selected`
   }
 }
 
-export function getDownloadDirectory(accountId: string, mediaId: string): string {
-  return `${getAccountDirectories(accountId).downloads}/${encodePathSegment(mediaId)}`
+function getChatDirectoryPrefix(accountId: string): string {
+  return `${getAccountDirectories(accountId).cache}/chat.`
 }
 
-export function getDownloadPath(accountId: string, media: Media, variant: MediaVariant): string {
-  const directory = getDownloadDirectory(accountId, media.id)
+export function getChatDirectory(accountId: string, chatId: string): string {
+  return `${getChatDirectoryPrefix(accountId)}${encodePathSegment(chatId)}`
+}
+
+export function isChatDirectory(accountId: string, path: string): boolean {
+  return path.startsWith(getChatDirectoryPrefix(accountId))
+}
+
+/** Returns the directory that holds every variant of one file. */
+export function getDownloadDirectory(groupDirectory: string, mediaId: string): string {
+  return `${groupDirectory}/${encodePathSegment(mediaId)}`
+}
+
+export function getVariantPath(directory: string, media: Media, variant: MediaVariant): string {
   return variant === 'original' ? `${directory}/original/${getSafeFileName(media)}` : `${directory}/${variant}.jpg`
 }
 

@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { mediaSchema } from '@/features/media/schemas/media.schema'
+import { mediaSchema, type Media } from '@/features/media/schemas/media.schema'
 import { renderedTemplateSchema, templateParametersSchema } from '@/features/templates/schemas/template.schema'
 import { locationSchema } from '@/lib/location'
 import {
@@ -79,7 +79,7 @@ const chatEventSchema = z.object({
 export type ChatEvent = z.infer<typeof chatEventSchema>
 
 /** An invalid nested record parses as null, so the message still has a bubble. */
-export const messageSchema = quotedMessageSchema.extend({
+const messageFieldsSchema = quotedMessageSchema.extend({
   chatId: idSchema,
   createdAt: timestampSchema,
   /** It serves as a list key, so an empty one parses as null. */
@@ -102,7 +102,20 @@ export const messageSchema = quotedMessageSchema.extend({
   referral: createNullableSchema(referralSchema).catch(null),
   isForwarded: booleanSchema.default(false).catch(false)
 })
-export type Message = z.infer<typeof messageSchema>
+export type Message = z.infer<typeof messageFieldsSchema>
+
+/** Sets `chatId` on each file of `message`, so that its download is stored with that chat. */
+function assignFilesToChat(message: Message): Message {
+  const { chatId, replyTo, referral } = message
+
+  function assignFile<Owner extends { media: Media | null }>(owner: Owner): Owner {
+    return owner.media ? { ...owner, media: { ...owner.media, chatId } } : owner
+  }
+
+  return assignFile({ ...message, replyTo: replyTo && assignFile(replyTo), referral: referral && assignFile(referral) })
+}
+
+export const messageSchema = messageFieldsSchema.overwrite(assignFilesToChat)
 
 /** The latest version of an edited or deleted message. A deleted one keeps `mediaId`, which identifies its download. */
 export type MessageEdit = Pick<Message, 'id' | 'body' | 'mediaId' | 'editedAt' | 'deletedAt'>

@@ -8,7 +8,7 @@ import { EMPTY_HISTORY, type ChatHistory } from '../utils/chat-history'
 import { trimRanges } from '../utils/message-ranges'
 
 const MAX_STORED_CHAT_COUNT = 200
-const MAX_STORED_MESSAGE_COUNT = 50
+export const MAX_STORED_MESSAGE_COUNT = 50
 
 interface MessageRecords {
   restoreIndex(): Promise<void>

@@ -7,9 +7,10 @@ import type { AccountClient } from '@/lib/network/account-client'
 import { createRequiredContext } from '@/lib/ui/required-context'
 
 import type { MessagePageParams } from '../api/messages.api'
-import type { Message, MessageEdit, StatusUpdate } from '../schemas/message.schema'
+import type { Message, MessageEdit, MessagePreview, StatusUpdate } from '../schemas/message.schema'
 import { applyMessage, applyStatus, applyUpdate, findMessage, listMessages, recordEdits } from '../utils/chat-history'
 import { isHistoryStale, isLastMessageMissing, needsRefresh, type ChatState } from '../utils/history-freshness'
+import { findEdits } from '../utils/message-edits'
 import { createHistoryCache, type HistoryCache } from './history-cache'
 import { createHistoryFetcher } from './history-fetcher'
 
@@ -27,9 +28,11 @@ export interface MessageStore extends Pick<
   receiveStatus(update: StatusUpdate): Promise<void>
   /** Applies a `message.updated` event. */
   receiveUpdate(message: Message): Promise<void>
+  /** Applies the edit or deletion, if any, that a chat's `lastMessage` shows. */
+  receivePreview(chatId: string, preview: MessagePreview): Promise<void>
   /** Applies a push that reports a deletion, which carries only IDs. */
   receiveDeletion(chatId: string, messageId: string): Promise<void>
-  /** Adds a message from a response, such as an accepted reply or a search result, unless it is already loaded. */
+  /** Adds a message from a response, such as an accepted reply or a search result, or only its edits if it is loaded. */
   addMessage(message: Message): Promise<void>
   /** Fetches an open chat's newest messages, if `needsRefresh`. */
   refreshChat(chatId: string): Promise<void>
@@ -100,6 +103,10 @@ export function createMessageStore(
       statusEmitter.emit(update)
     },
     receiveUpdate: (message) => histories.updateHistory(message.chatId, (history) => applyUpdate(history, message)),
+    async receivePreview(chatId, preview) {
+      const edits = findEdits([{ ...preview, mediaId: null, replyTo: null }])
+      if (edits.length > 0) await histories.updateHistory(chatId, (history) => recordEdits(history, edits))
+    },
     receiveDeletion(chatId, messageId) {
       const deletedAt = new Date(client.getSiteTimeMs()).toISOString()
       const deletion: MessageEdit = { id: messageId, body: null, mediaId: null, editedAt: null, deletedAt }
@@ -107,7 +114,9 @@ export function createMessageStore(
     },
     async addMessage(message) {
       await histories.updateHistory(message.chatId, (history) =>
-        findMessage(history, message.id) ? history : applyMessage(history, message, null)
+        findMessage(history, message.id)
+          ? recordEdits(history, findEdits([message]))
+          : applyMessage(history, message, null)
       )
       additionEmitter.emit([message])
     },

@@ -62,7 +62,7 @@ export function applyEdits(message: Message, editsById: ReadonlyMap<string, Mess
 }
 
 /** Returns the edits and deletions that `messages` or their quotes report. */
-export function findEdits(messages: Message[]): MessageEdit[] {
+export function findEdits(messages: (MessageEdit & Pick<Message, 'replyTo'>)[]): MessageEdit[] {
   return messages
     .flatMap((message) => (message.replyTo ? [{ ...message.replyTo, mediaId: null }, message] : [message]))
     .filter(({ editedAt, deletedAt }) => editedAt !== null || deletedAt !== null)

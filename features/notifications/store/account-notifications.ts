@@ -17,7 +17,7 @@ import {
   type ChatNotificationDependencies,
   type ChatNotifications
 } from './chat-notifications'
-import { removeDeletedText } from './deleted-messages'
+import { removeEarlierText } from './edited-messages'
 import { createNotificationReplies, type NotificationReplies, type ReplyDependencies } from './notification-replies'
 import { MAX_MESSAGE_THREAD_COUNT } from './presenter'
 import { createPushHistory } from './push-history'
@@ -114,8 +114,7 @@ export function createAccountNotifications(dependencies: AccountNotificationDepe
     async restore() {
       replies.start()
       messageStore.onMessageEdited((edit) => {
-        if (edit.deletedAt === null) return
-        enqueueTask(() => removeDeletedText(dependencies, chatNotifications, edit)).catch(reportError)
+        enqueueTask(() => removeEarlierText(dependencies, chatNotifications, edit)).catch(reportError)
       })
       await Promise.all([settings.restore(), history.restore()])
       chatNotifications.start().catch(reportError)

@@ -42,9 +42,8 @@ export function createChatPuller(dependencies: ChatPullerDependencies): ChatPull
 
     await reloadChats(client, chatCache, outbox.getUnsentChatIds())
     pendingReloadCount -= reloadCount
-    // The skipped changes may include removals. An expired cursor may even mean that the site was restored from a backup.
+    // An expired cursor may mean that the site was restored from a backup.
     if (replayResult === 'cursor_expired') messageStore.clear()
-    else messageStore.deleteUncachedChats()
   }
 
   const pullChats = createCoalescedTask(async () => {

@@ -40,8 +40,9 @@ export async function applySiteEvent(targets: EventTargets, eventName: string, p
     }
     case 'message.updated': {
       const { message, chat } = newMessageEventSchema.parse(payload)
-      chatCache.upsertChats([chat])
-      return messageStore.receiveUpdate(message)
+      // The message goes first: the chat's `lastMessage` reports the same edit, but without its `mediaId`.
+      await messageStore.receiveUpdate(message)
+      return chatCache.upsertChats([chat])
     }
     case 'message.status': {
       const update = statusUpdateSchema.parse(payload)

@@ -8,29 +8,29 @@ import { createLocalNotification } from '../utils/local-notification'
 import type { ChatNotificationDependencies, ChatNotifications } from './chat-notifications'
 
 /**
- * Removes a deleted message's text from the notifications. Android shows a chat's messages as one notification, so all
- * of them are dismissed. A silent one replaces them, because the chat may hold other unread messages.
+ * Removes the earlier text of an edited or deleted message from the notifications. Android shows a chat's messages as one
+ * notification, so all of them are dismissed. A silent one replaces them, because the chat may hold other unread messages.
  */
-export async function removeDeletedText(
+export async function removeEarlierText(
   { client, accountStore, chatCache, notifier, presenter }: ChatNotificationDependencies,
   chatNotifications: ChatNotifications,
-  deletion: ChatMessageEdit
+  edit: ChatMessageEdit
 ): Promise<void> {
   const { accountId } = client
-  const { id: sourceId, chatId } = deletion
+  const { id: sourceId, chatId } = edit
 
   function isChatMessage(notification: NotificationReference): boolean {
     return notification.kind === 'message' && notification.accountId === accountId && notification.chatId === chatId
   }
 
   const notifications = (await notifier.getDisplayed()).filter(isChatMessage)
-  if (!notifications.some(({ timestampMs }) => mayPrecedeEdit(timestampMs, deletion, client.getSiteTimeMs()))) return
+  if (!notifications.some(({ timestampMs }) => mayPrecedeEdit(timestampMs, edit, client.getSiteTimeMs()))) return
 
   const contact = chatCache.getChat(chatId)?.contact
   const accountLabel = accountStore.getAccount(accountId)?.label ?? ''
   const text = {
     title: contact ? getContactName(contact) : accountLabel,
-    body: i18n.t('notifications:pushKinds.deletion')
+    body: i18n.t(edit.deletedAt === null ? 'notifications:editedMessage' : 'notifications:pushKinds.deletion')
   }
   await presenter.dismiss(isChatMessage)
   await chatNotifications.present(
