@@ -173,6 +173,30 @@ describe('a reload whose page fails', () => {
   })
 })
 
+describe('the queue’s prefetch after a change', () => {
+  async function prefetchLastMessage(app) {
+    const getPaths = recordRequestPaths(app)
+    await app.getSession().messageStore.prefetchLastMessage('chat-21')
+    return getPaths().filter((path) => path === '/chats/chat-21/messages')
+  }
+
+  it('fetches a chat whose last message is not on the phone', async () => {
+    const app = await startInBackground()
+
+    expect(await prefetchLastMessage(app)).toHaveLength(1)
+  })
+
+  it('skips a chat whose last message arrived as an event', async () => {
+    const app = await startInBackground()
+    const { message, chat } = await app.site.addInboundMessage({ chatId: 'chat-21', body: 'Hello' })
+    const { chatCache, messageStore } = app.getSession()
+    chatCache.upsertChats([chat])
+    await messageStore.receiveMessage(message, chat)
+
+    expect(await prefetchLastMessage(app)).toEqual([])
+  })
+})
+
 it('prefetches the messages of the top three unread chats', async () => {
   const app = await startInBackground()
   const { chatCache } = app.getSession()
