@@ -106,7 +106,8 @@ export type Message = z.infer<typeof messageFieldsSchema>
 
 /** Sets `chatId` on each file of `message`, so that its download is stored with that chat. */
 function assignFilesToChat(message: Message): Message {
-  const { chatId, replyTo, referral } = message
+  const { chatId, media, replyTo, referral } = message
+  if (!media && !replyTo?.media && !referral?.media) return message
 
   function assignFile<Owner extends { media: Media | null }>(owner: Owner): Owner {
     return owner.media ? { ...owner, media: { ...owner.media, chatId } } : owner
