@@ -5,6 +5,7 @@ import { useStore } from 'zustand'
 import { ActiveAccountContext } from '@/features/accounts/hooks/use-accounts'
 import { getActiveAccount } from '@/features/accounts/store/account-store'
 import { OutboxAlerts } from '@/features/outbox/components/outbox-alerts'
+import { QueuedChatsProvider } from '@/features/queue/components/queued-chats-provider'
 
 import { AccountNavigator } from './navigation/account-navigator'
 import { NavigationRoot } from './navigation/navigation-root'
@@ -35,10 +36,12 @@ export function AppContent({ services }: { services: Services }): ReactElement {
   return (
     <ActiveAccountContext key={session.sessionId} value={account}>
       <SessionProviders session={session}>
-        <NavigationRoot>
-          <AccountNavigator />
-          {account.pausedAt ? <PauseGuard /> : <OutboxAlerts />}
-        </NavigationRoot>
+        <QueuedChatsProvider>
+          <NavigationRoot>
+            <AccountNavigator />
+            {account.pausedAt ? <PauseGuard /> : <OutboxAlerts />}
+          </NavigationRoot>
+        </QueuedChatsProvider>
       </SessionProviders>
     </ActiveAccountContext>
   )

@@ -1,5 +1,10 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import { millisecondsInMinute } from 'date-fns/constants'
 import { subHours } from 'date-fns/subHours'
+
+import * as answerNextButton from '@/features/queue/components/answer-next-button'
+import * as queueOrder from '@/features/queue/utils/queue-order'
+import { tickClock } from '@/lib/time/clock'
 
 import { openChat, sendTextMessage } from '../helpers/chat-screen'
 import { createPush } from '../helpers/pushes'
@@ -170,5 +175,33 @@ describe('inside a chat', () => {
 
     expect(await within(screen.getByRole('button', { name: 'Back' })).findByText('1')).toBeOnTheScreen()
     expect(screen.queryByText('Card title')).toBeNull()
+  })
+})
+
+describe('rendering', () => {
+  afterEach(() => jest.restoreAllMocks())
+
+  it('derives the queue once for Answer next and the open chat', async () => {
+    const { getSession } = await renderQueue()
+    await openChat('Ana')
+    await screen.findByRole('button', { name: /^Skip/ })
+    const selectSpy = jest.spyOn(queueOrder, 'selectQueuedChats')
+
+    act(() => getSession().queue.skipChat('chat-2'))
+
+    expect(selectSpy).toHaveBeenCalledTimes(1)
+  })
+
+  it('does not render Answer next for a minute tick that leaves the queue unchanged', async () => {
+    const renderSpy = jest.spyOn(answerNextButton, 'AnswerNextButton')
+    await renderQueue()
+    await screen.findByLabelText('Answer next, 3 waiting')
+    const initialRenderCount = renderSpy.mock.calls.length
+
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + millisecondsInMinute)
+    act(() => tickClock())
+
+    expect(initialRenderCount).not.toBe(0)
+    expect(renderSpy).toHaveBeenCalledTimes(initialRenderCount)
   })
 })
