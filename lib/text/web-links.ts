@@ -12,6 +12,9 @@ const NEWER_DOMAINS = `academy agency app art beauty blog boutique cafe care cli
 const EVIDENT_HOST_PATTERN =
   /\.(com|net|org|edu|gov|info|biz|io|co|uk|ie|fr|nl|ch|pt|ca|au|nz|za|ng|ke|br|mx|ar|cl|pe|ae|sa|eg)$|\/./i
 
+/** Every link has a dot inside it, "//" or "@". Spares most messages the slower search. */
+const LINK_HINT_PATTERN = /\S\.\S|\/\/|@/
+
 /** Created on first use, because the constructor compiles large patterns that start-up does not need. */
 let linkify: LinkifyIt | undefined
 
@@ -40,6 +43,7 @@ function createLinkify(): LinkifyIt {
 
 /** Returns the web and email addresses in `text`, in order. A web address without a scheme gets "http://". */
 export function findWebLinks(text: string): TextLink[] {
+  if (!LINK_HINT_PATTERN.test(text)) return []
   linkify ??= createLinkify()
   return (linkify.match(text) ?? [])
     .filter(({ url }) => isWebUrl(url) || /^mailto:/i.test(url))

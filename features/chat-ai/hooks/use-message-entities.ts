@@ -26,8 +26,11 @@ export function useMessageEntities(chat: Chat, message: Message, previousText: s
   const { data: entities = [] } = useQuery({
     queryKey: aiKeys.chatResult(chat.id, 'extract', input),
     queryFn: () => localAI.extract(input),
+    // An empty result equals the placeholder, so a message without entities renders only once.
+    placeholderData: [],
+    select: (results) => results.filter(({ date }) => date === undefined || date.getTime() >= todayMs),
     staleTime: Infinity,
     gcTime: millisecondsInHour
   })
-  return entities.filter(({ date }) => date === undefined || date.getTime() >= todayMs)
+  return entities
 }

@@ -6,7 +6,7 @@ import { MetadataSpacer } from './message-metadata'
 function getSpacerWidth(platform, version) {
   jest.replaceProperty(Platform, 'OS', platform)
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version)
-  return render(<MetadataSpacer createdAt='2026-03-02T10:00:00Z' status='sent' />).toJSON().props.style.width
+  return render(<MetadataSpacer timeLabel='10:00 AM' status='sent' />).toJSON().props.style.width
 }
 
 beforeAll(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 2 } }))

@@ -26,20 +26,33 @@ export function getBubbleMetadata({ createdAt, direction, status, editedAt }: Me
   return { createdAt, status: direction === 'out' ? status : null, isEdited: editedAt !== null }
 }
 
-function useTimeLabel({ createdAt, isEdited }: BubbleMetadata): string {
+export function useTimeLabel({ createdAt, isEdited }: BubbleMetadata): string {
   const { t } = useTranslation('messages')
   const time = useFormatter().formatTime(createdAt)
   return isEdited ? t('edited', { time }) : time
 }
 
-interface MessageMetadataProps extends BubbleMetadata {
+interface FormattedMetadata extends Pick<BubbleMetadata, 'status'> {
+  timeLabel: string
+}
+
+interface MetadataAppearance {
   isOverPicture?: boolean
   className?: string
 }
 
 /** The time and delivery status inside a bubble. */
-export function MessageMetadata({ isOverPicture, className, ...metadata }: MessageMetadataProps): ReactElement {
-  const label = useTimeLabel(metadata)
+export function MessageMetadata(props: BubbleMetadata & MetadataAppearance): ReactElement {
+  return <MetadataLine {...props} timeLabel={useTimeLabel(props)} />
+}
+
+/** `MessageMetadata` for a caller that has already formatted the time. */
+export function MetadataLine({
+  timeLabel,
+  status,
+  isOverPicture,
+  className
+}: FormattedMetadata & MetadataAppearance): ReactElement {
   const overlayColor = isOverPicture ? 'onFill' : undefined
   return (
     <View
@@ -50,9 +63,9 @@ export function MessageMetadata({ isOverPicture, className, ...metadata }: Messa
       )}
     >
       <Text variant='caption' color={overlayColor ?? 'bubbleMetadata'} className='font-normal'>
-        {label}
+        {timeLabel}
       </Text>
-      {metadata.status !== null && <DeliveryStatusIcon status={metadata.status} color={overlayColor} />}
+      {status !== null && <DeliveryStatusIcon status={status} color={overlayColor} />}
     </View>
   )
 }
@@ -66,10 +79,9 @@ function getInlineViewScale(fontScale: number): number {
 }
 
 /** Reserves the metadata's width at the end of a text. The width is estimated, because measuring costs a second layout. */
-export function MetadataSpacer(metadata: BubbleMetadata): ReactElement {
-  const label = useTimeLabel(metadata)
+export function MetadataSpacer({ timeLabel, status }: FormattedMetadata): ReactElement {
   const { fontScale } = useWindowDimensions()
-  const timeWidthDp = label.length * CHARACTER_WIDTH_DP * Math.min(fontScale, MAX_FONT_SCALE)
-  const widthDp = LEADING_GAP_DP + timeWidthDp + (metadata.status === null ? 0 : STATUS_WIDTH_DP)
+  const timeWidthDp = timeLabel.length * CHARACTER_WIDTH_DP * Math.min(fontScale, MAX_FONT_SCALE)
+  const widthDp = LEADING_GAP_DP + timeWidthDp + (status === null ? 0 : STATUS_WIDTH_DP)
   return <View style={{ height: 1, width: widthDp / getInlineViewScale(fontScale) }} />
 }
