@@ -66,6 +66,6 @@ export interface FileStorage {
   touchDirectory(path: string): Promise<void>
   /** Follows no redirect, and writes `path` only with a complete, accepted body. Rejects if no response arrives. */
   downloadFile(request: DownloadRequest): Promise<TransferResponse>
-  /** Streams `path` as a multipart POST, unless `url` redirects. Rejects only if no response arrives. */
+  /** Streams `path` as a multipart POST, and follows no redirect. Rejects only if no response arrives. */
   uploadFile(request: UploadRequest): Promise<UploadResponse>
 }

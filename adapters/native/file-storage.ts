@@ -14,6 +14,8 @@ import { streamDownload } from './file-download'
 import { streamUpload } from './file-upload'
 
 const PARTIAL_DOWNLOAD_DIRECTORY = 'cache/partial-downloads'
+/** On iOS, modules/file-upload writes each request's body here. */
+const UPLOAD_BODY_DIRECTORY = 'cache/uploads'
 
 /** Expo's libraries choose these names and never empty the directories. */
 const LIBRARY_DIRECTORIES = [
@@ -22,8 +24,7 @@ const LIBRARY_DIRECTORIES = [
   'cache/DocumentPicker',
   'cache/ExpoAudio',
   'cache/ImageManipulator',
-  'cache/ImagePicker',
-  'cache/uploads'
+  'cache/ImagePicker'
 ]
 
 function resolvePath(path: string): string {
@@ -98,7 +99,7 @@ async function uploadFile(request: UploadRequest): Promise<UploadResponse> {
 }
 
 export const nativeFileStorage: FileStorage = {
-  temporaryDirectories: [...LIBRARY_DIRECTORIES, PARTIAL_DOWNLOAD_DIRECTORY],
+  temporaryDirectories: [...LIBRARY_DIRECTORIES, PARTIAL_DOWNLOAD_DIRECTORY, UPLOAD_BODY_DIRECTORY],
   findFileUri,
   copyFile,
   moveTemporaryFile,

@@ -64,7 +64,7 @@ async function checkStatus(client: AccountClient, response: SiteResponse): Promi
   const error = createStatusError(response, client.siteProfile.getState().hasApiHeader)
   if (error.kind !== 'unauthorized') throw error
 
-  // An upload may have followed a redirect, which drops the token. This rejects only if the token is revoked.
+  // A host may drop the token from transfers only. This rejects only if the token is revoked.
   await client.confirmAuthorization()
   throw new ApiError('redirected', { response })
 }
