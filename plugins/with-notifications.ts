@@ -47,6 +47,24 @@ const CONNECTION_SERVICE = {
   ]
 }
 
+/** Expo creates the class that this entry names whenever a poll must start JavaScript. */
+const APP_LOADER_ENTRY = {
+  $: {
+    'android:name': 'org.unimodules.core.AppLoader#react-native-headless',
+    'android:value': 'expo.modules.backgroundexecution.PersistentAppLoader',
+    'tools:replace': 'android:value'
+  }
+}
+
+const withPersistentAppLoader: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (manifestConfig) => {
+    const manifest = AndroidConfig.Manifest.ensureToolsAvailable(manifestConfig.modResults)
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest)
+    AndroidConfig.Manifest.removeMetaDataItemFromMainApplication(application, APP_LOADER_ENTRY.$['android:name'])
+    application['meta-data'] = [...(application['meta-data'] ?? []), APP_LOADER_ENTRY]
+    return manifestConfig
+  })
+
 const withConnectionService: ConfigPlugin = (config) =>
   withAndroidManifest(config, (manifestConfig) => {
     const manifest = AndroidConfig.Manifest.ensureToolsAvailable(manifestConfig.modResults)
@@ -75,6 +93,7 @@ const withNotifications: ConfigPlugin<NotificationPluginOptions> = (config, { ic
     [AndroidConfig.Permissions.withPermissions, PERMISSIONS],
     [AndroidConfig.Permissions.withBlockedPermissions, UNUSED_PERMISSIONS],
     withConnectionService,
+    withPersistentAppLoader,
     [withNotificationIcon, icon]
   ])
 

@@ -5,8 +5,7 @@ import {
   type AndroidMessagingStyleMessage,
   type DisplayedNotification,
   type Notification,
-  type NotificationAndroid,
-  type NotificationPressAction
+  type NotificationAndroid
 } from '@notifee/react-native'
 import escapeHtml from 'escape-html'
 
@@ -40,15 +39,6 @@ function getDisplayedMessages(threadId: string, displayed: DisplayedNotification
   return style?.type === AndroidStyle.MESSAGING ? style.messages : []
 }
 
-/**
- * Without the connection service, an action opens the app. expo-task-manager destroys the runtime after a poll, and
- * notifee starts no second one in the same process, so an action in the background would not be handled.
- */
-function createPressAction(id: string, displayed: DisplayedNotification[]): NotificationPressAction {
-  const isServiceRunning = displayed.some(({ id }) => id === CONNECTION_SERVICE_ID)
-  return isServiceRunning ? { id } : { id, launchActivity: 'default' }
-}
-
 function createKindOptions(
   { threadId, kind, accountId, accountLabel, title, body, timestampMs }: LocalNotification,
   labels: NotifierLabels,
@@ -64,7 +54,7 @@ function createKindOptions(
         channelId: accountId,
         category: AndroidCategory.MESSAGE,
         style: { type: AndroidStyle.MESSAGING, person: { name: accountLabel }, messages },
-        actions: [{ title: labels.reply, pressAction: createPressAction(ACTION_IDS.reply, displayed), input }]
+        actions: [{ title: labels.reply, pressAction: { id: ACTION_IDS.reply }, input }]
       }
     }
     case 'reminder':
@@ -72,7 +62,7 @@ function createKindOptions(
         channelId: REMINDER_CHANNEL_ID,
         category: AndroidCategory.REMINDER,
         style: { type: AndroidStyle.BIGTEXT, text },
-        actions: [{ title: labels.markDone, pressAction: createPressAction(ACTION_IDS.markDone, displayed) }]
+        actions: [{ title: labels.markDone, pressAction: { id: ACTION_IDS.markDone } }]
       }
     case 'notice':
     case 'activity':
