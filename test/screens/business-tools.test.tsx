@@ -27,6 +27,42 @@ describe('Insights', () => {
     expect(chart).toHaveAccessibilityValue({ text: /: 16 chats$/ })
   })
 
+  describe('early in the day, with ten chats on every other day', () => {
+    const days = [1, ...Array(179).fill(10)].map((chatCount) => ({ chatCount, responseSeconds: 60 }))
+    async function prepare({ site }) {
+      await site.limitToBaseContract()
+      await site.sendControl('daily-metrics', { days })
+    }
+
+    it('shows no change in chats', async () => {
+      await openMoreItem('Insights', { prepare })
+
+      expect(await screen.findByLabelText(/^Total: 61 chats/)).toHaveAccessibleName(/No change/)
+    })
+
+    it('does not call today the quietest day', async () => {
+      await openMoreItem('Insights', { prepare })
+
+      const chart = await screen.findByRole('adjustable', { name: /^Chats per day/ })
+
+      expect(chart).toHaveAccessibleName(/Quietest day: 10 chats/)
+    })
+  })
+
+  it.each([
+    ['by week', () => {}, / – /],
+    ['by day on a site that omits the answered chats', ({ site }) => site.limitToBaseContract(), /^[^–]+$/]
+  ])('charts the response time of 90 days %s', async (_title, prepare, expectedText) => {
+    await openMoreItem('Insights', { prepare })
+    await pressButton('90 days')
+    await screen.findByText('Chats per week')
+    const chart = screen.getByRole('adjustable', { name: /^Response time/ })
+
+    fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } })
+
+    expect(chart).toHaveAccessibilityValue({ text: expectedText })
+  })
+
   it('has no AI control on an unsupported device', async () => {
     await openMoreItem('Insights')
 

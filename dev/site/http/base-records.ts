@@ -18,6 +18,7 @@ const BASE_RECORDS = [
   'shortcut id text',
   'trigger id name triggerValue action actionValue enabled',
   'about description email websites photoMediaId photo',
+  'date chatCount responseSeconds',
   'accountLabel id accountId chatId title body'
 ].map((fieldNames) => fieldNames.split(' '))
 

@@ -2,13 +2,13 @@ import { millisecondsInDay } from 'date-fns/constants'
 import { Router } from 'express'
 import * as z from 'zod'
 
+import { MAX_DAY_COUNT } from '@/features/insights/api/insights.api'
 import type { DailyMetrics, Insights, Metrics, TopicVolume } from '@/features/insights/schemas/insights.schema'
 
 import { authorizeUser } from '../http/authorization'
 import { getSiteTimeMs } from '../services/clock'
 import type { Site } from '../site'
 
-const MAX_DAY_COUNT = 90
 const EMPTY_METRICS: Metrics = { chatCount: 0, responseSeconds: null }
 
 export const insightsQuerySchema = z.object({
@@ -32,10 +32,14 @@ function aggregateMetrics(days: Metrics[]): Metrics {
 function getDays(site: Site, dayCount: number, timeZone: string): DailyMetrics[] {
   // The Swedish locale formats a date as YYYY-MM-DD.
   const todayMs = Date.parse(new Date(getSiteTimeMs(site)).toLocaleDateString('sv', { timeZone }))
-  return Array.from({ length: dayCount }, (_, daysAgo) => ({
-    date: new Date(todayMs - daysAgo * millisecondsInDay).toISOString().slice(0, 'YYYY-MM-DD'.length),
-    ...(site.state.dailyMetrics[daysAgo] ?? EMPTY_METRICS)
-  })).reverse()
+  return Array.from({ length: dayCount }, (_, daysAgo) => {
+    const metrics = site.state.dailyMetrics[daysAgo] ?? EMPTY_METRICS
+    return {
+      date: new Date(todayMs - daysAgo * millisecondsInDay).toISOString().slice(0, 'YYYY-MM-DD'.length),
+      ...metrics,
+      answeredChatCount: metrics.responseSeconds === null ? 0 : metrics.chatCount
+    }
+  }).reverse()
 }
 
 function getTopicVolumes(site: Site, chatCount: number): TopicVolume[] {

@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import type { Figure } from '@/adapters/local-ai'
 
 import { type MetricReport, useChatCountReport, useResponseTimeReport } from '../hooks/use-metric-reports'
-import type { Insights } from '../schemas/insights.schema'
+import type { ComparableInsights } from '../schemas/insights.schema'
 import { rankTopicVolumes } from '../utils/topic-volumes'
 import { CampaignIdeasCard } from './campaign-ideas-card'
 import { ChartCard } from './chart-card'
@@ -18,7 +18,12 @@ function getChartFigures({ totalFigures, extremeFigures, dailyFigures }: MetricR
   return [...totalFigures, ...extremeFigures, ...dailyFigures]
 }
 
-export function InsightsReport({ insights, dayCount }: { insights: Insights; dayCount: number }): ReactElement {
+interface InsightsReportProps {
+  insights: ComparableInsights
+  dayCount: number
+}
+
+export function InsightsReport({ insights, dayCount }: InsightsReportProps): ReactElement {
   const { t } = useTranslation(['insights', 'common'])
   const chatReport = useChatCountReport(insights)
   const responseReport = useResponseTimeReport(insights)

@@ -4,9 +4,15 @@ import { useTranslation } from 'react-i18next'
 import type { Figure } from '@/adapters/local-ai'
 import { useFormatter } from '@/hooks/use-formatter'
 
-import type { Insights, Metrics } from '../schemas/insights.schema'
+import type { ComparableInsights, Insights, Metrics } from '../schemas/insights.schema'
 import { getCountAxisMaximum, getDurationAxisMaximum } from '../utils/chart-scale'
-import { type SeriesPoint, findExtremes, getDailyPoints, getWeeklyPoints } from '../utils/time-series'
+import {
+  type SeriesPoint,
+  canAggregateByWeek,
+  findExtremes,
+  getDailyPoints,
+  getWeeklyPoints
+} from '../utils/time-series'
 import { getChatCountChange, getResponseTimeChange, type MetricChange } from '../utils/metric-change'
 
 interface MetricDefinition {
@@ -39,8 +45,8 @@ export interface MetricReport extends Pick<MetricDefinition, 'chartTitle' | 'for
 const MISSING_VALUE_TEXT = '–'
 const MAX_DAILY_POINT_COUNT = 31
 
-function isChartedByWeek({ days }: Insights): boolean {
-  return days.length > MAX_DAILY_POINT_COUNT
+function isChartedByWeek({ days }: Insights, metric: keyof Metrics): boolean {
+  return days.length > MAX_DAILY_POINT_COUNT && canAggregateByWeek(days, metric)
 }
 
 function useMetricReport(insights: Insights, metric: keyof Metrics, definition: MetricDefinition): MetricReport {
@@ -49,8 +55,10 @@ function useMetricReport(insights: Insights, metric: keyof Metrics, definition: 
   const { chartTitle, formatValue, describeValue } = definition
   const total = insights.current[metric]
   const dailyPoints = getDailyPoints(insights.days, metric)
-  const points = isChartedByWeek(insights) ? getWeeklyPoints(insights.days, metric) : dailyPoints
-  const extremes = findExtremes(dailyPoints)
+  const points = isChartedByWeek(insights, metric) ? getWeeklyPoints(insights.days, metric) : dailyPoints
+  const highestDay = findExtremes(dailyPoints)?.highest
+  // Today is not over, so each morning it would be the quietest day.
+  const lowestDay = findExtremes(dailyPoints.slice(0, -1))?.lowest ?? highestDay
   const change = definition.change && { ...definition.change, text: definition.formatChange(definition.change.amount) }
 
   function describePoint({ date, value }: SeriesPoint): string {
@@ -73,12 +81,13 @@ function useMetricReport(insights: Insights, metric: keyof Metrics, definition: 
         value: change ? t(`change.${change.direction}`, { amount: change.text }) : t('change.unknown')
       }
     ],
-    extremeFigures: extremes
-      ? [
-          { label: t(`${metric}.highest`), value: describePoint(extremes.highest) },
-          { label: t(`${metric}.lowest`), value: describePoint(extremes.lowest) }
-        ]
-      : [],
+    extremeFigures:
+      highestDay && lowestDay
+        ? [
+            { label: t(`${metric}.highest`), value: describePoint(highestDay) },
+            { label: t(`${metric}.lowest`), value: describePoint(lowestDay) }
+          ]
+        : [],
     dailyFigures:
       dailyPoints.length > daysInWeek
         ? []
@@ -86,12 +95,12 @@ function useMetricReport(insights: Insights, metric: keyof Metrics, definition: 
   }
 }
 
-export function useChatCountReport(insights: Insights): MetricReport {
+export function useChatCountReport(insights: ComparableInsights): MetricReport {
   const { t } = useTranslation('insights')
   const { formatNumber, formatPercent } = useFormatter()
 
   return useMetricReport(insights, 'chatCount', {
-    chartTitle: t(isChartedByWeek(insights) ? 'chatCount.weeklyChartTitle' : 'chatCount.chartTitle'),
+    chartTitle: t(isChartedByWeek(insights, 'chatCount') ? 'chatCount.weeklyChartTitle' : 'chatCount.chartTitle'),
     change: getChatCountChange(insights),
     getAxisMaximum: getCountAxisMaximum,
     formatChange: formatPercent,

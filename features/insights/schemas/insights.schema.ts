@@ -12,7 +12,11 @@ export const metricsSchema = z.object({
 })
 export type Metrics = z.infer<typeof metricsSchema>
 
-const dailyMetricsSchema = metricsSchema.extend({ date: z.iso.date() })
+const dailyMetricsSchema = metricsSchema.extend({
+  date: z.iso.date(),
+  /** The number of chats that `responseSeconds` is the mean of. */
+  answeredChatCount: countSchema.nullish().catch(null)
+})
 export type DailyMetrics = z.infer<typeof dailyMetricsSchema>
 
 const topicVolumeSchema = z.object({ topic: createEnumSchema(TOPICS).catch('other'), chatCount: countSchema })
@@ -26,3 +30,8 @@ export const insightsSchema = z.object({
   topics: createLenientArraySchema(topicVolumeSchema)
 })
 export type Insights = z.infer<typeof insightsSchema>
+
+export interface ComparableInsights extends Insights {
+  /** The chats of the last day of `previous`, which corresponds to today. Null if the site has not reported that day. */
+  previousLastDayChatCount: number | null
+}

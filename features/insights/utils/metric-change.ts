@@ -1,4 +1,4 @@
-import type { Insights } from '../schemas/insights.schema'
+import type { ComparableInsights, Insights } from '../schemas/insights.schema'
 
 export interface MetricChange {
   direction: 'up' | 'down' | 'none'
@@ -13,10 +13,18 @@ function createChange(difference: number, improvingDirection: 'up' | 'down'): Me
   return { direction, amount: Math.abs(difference), isImprovement: direction === improvingDirection }
 }
 
-/** Rounded to a whole percent. Null if the previous period had no chats. */
-export function getChatCountChange({ current, previous }: Pick<Insights, 'current' | 'previous'>): MetricChange | null {
-  if (!previous?.chatCount) return null
-  return createChange(Math.round((current.chatCount / previous.chatCount - 1) * 100) / 100, 'up')
+/**
+ * Today is not over, so it is left out, and so is the last day of `previous`. If that day's count is unknown, the
+ * period's daily mean replaces it. Rounded to a whole percent. Null if the other days of `previous` had no chats.
+ */
+export function getChatCountChange(insights: ComparableInsights): MetricChange | null {
+  const { current, previous, days, previousLastDayChatCount } = insights
+  const today = days.at(-1)
+  if (!previous || !today) return null
+  const currentCount = current.chatCount - today.chatCount
+  const previousCount = previous.chatCount - (previousLastDayChatCount ?? previous.chatCount / days.length)
+  if (previousCount <= 0) return null
+  return createChange(Math.round((currentCount / previousCount - 1) * 100) / 100, 'up')
 }
 
 /** Null if either period had no answered chat. */

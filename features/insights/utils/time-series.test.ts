@@ -1,11 +1,12 @@
-import { getWeeklyPoints } from './time-series'
+import { canAggregateByWeek, getWeeklyPoints } from './time-series'
 
-/** Each row is a day's chat count and response time, from 1 May 2026. */
-function createDays(rows: [number, number | null][]) {
-  return rows.map(([chatCount, responseSeconds], index) => ({
+/** Each row is a day's chat count, response time and answered chat count, from 1 May 2026. */
+function createDays(rows: [number, number | null, number?][]) {
+  return rows.map(([chatCount, responseSeconds, answeredChatCount], index) => ({
     date: `2026-05-${String(index + 1).padStart(2, '0')}`,
     chatCount,
-    responseSeconds
+    responseSeconds,
+    answeredChatCount
   }))
 }
 
@@ -19,13 +20,12 @@ it('sums chats in weeks that end on the last day', () => {
 })
 
 it.each([
-  ['weights a day by its chat count', 1, 660, 120],
-  ['ignores a day without replies', 50, null, 60],
-  ['counts a reply on a day without chats once', 0, 660, 120]
-])("a week's response time %s", (_title, chatCount, responseSeconds, expectedSeconds) => {
+  ['weights a day by its answered chats', 1, 660, 120],
+  ['ignores a day without replies', 0, null, 60]
+])("a week's response time %s", (_title, answeredChatCount, responseSeconds, expectedSeconds) => {
   const days = createDays([
-    [9, 60],
-    [chatCount, responseSeconds]
+    [9, 60, 9],
+    [50, responseSeconds, answeredChatCount]
   ])
 
   expect(getWeeklyPoints(days, 'responseSeconds')).toMatchObject([{ value: expectedSeconds }])
@@ -33,4 +33,8 @@ it.each([
 
 it('has no response time for a week without replies', () => {
   expect(getWeeklyPoints(createDays([[4, null]]), 'responseSeconds')).toMatchObject([{ value: null }])
+})
+
+it('has no weekly response time if the site omits the answered chats', () => {
+  expect(canAggregateByWeek(createDays([[4, 60]]), 'responseSeconds')).toBe(false)
 })

@@ -20,21 +20,24 @@ export function getDailyPoints(days: DailyMetrics[], metric: keyof Metrics): Ser
   return days.map((day) => ({ date: parseISO(day.date), value: day[metric] }))
 }
 
-/** Weights each day's mean by its `chatCount`. Returns null if no day has a reply. */
-function getMeanResponseSeconds(days: Metrics[]): number | null {
-  let totalSeconds = 0
-  let totalWeight = 0
-  for (const { chatCount, responseSeconds } of days) {
-    if (responseSeconds === null) continue
-    // A day with a response time had at least one answered chat, even if that chat began on an earlier day.
-    const weight = Math.max(1, chatCount)
-    totalSeconds += responseSeconds * weight
-    totalWeight += weight
-  }
-  return totalWeight === 0 ? null : totalSeconds / totalWeight
+/** A week's chats are the sum of its days, but its mean response time needs each day's `answeredChatCount`. */
+export function canAggregateByWeek(days: DailyMetrics[], metric: keyof Metrics): boolean {
+  return metric === 'chatCount' || days.every((day) => day.responseSeconds === null || Boolean(day.answeredChatCount))
 }
 
-function aggregateMetrics(days: Metrics[]): Metrics {
+/** Returns null if no day has a reply. */
+function getMeanResponseSeconds(days: DailyMetrics[]): number | null {
+  let totalSeconds = 0
+  let totalAnsweredCount = 0
+  for (const { answeredChatCount, responseSeconds } of days) {
+    if (responseSeconds === null || !answeredChatCount) continue
+    totalSeconds += responseSeconds * answeredChatCount
+    totalAnsweredCount += answeredChatCount
+  }
+  return totalAnsweredCount === 0 ? null : totalSeconds / totalAnsweredCount
+}
+
+function aggregateMetrics(days: DailyMetrics[]): Metrics {
   return {
     chatCount: days.reduce((sum, { chatCount }) => sum + chatCount, 0),
     responseSeconds: getMeanResponseSeconds(days)
