@@ -1,26 +1,25 @@
 import { useMutation } from '@tanstack/react-query'
-import { useEffect, useRef, useState } from 'react'
+import { millisecondsInMinute } from 'date-fns/constants'
 import { useTranslation } from 'react-i18next'
 
 import type { ExportedFile } from '@/adapters/file-exporter'
 import { showToast } from '@/components/ui/toast'
 import { useAdapters } from '@/context/adapters-context'
 
-import type { TransferOptions } from '../api/transfer.api'
 import type { MediaSource } from '../schemas/media.schema'
 import type { AccountFiles } from '../store/account-files'
 import { getFileName } from '../utils/file-name'
 import { isImageOrVideo, normalizeMime } from '../utils/media-type'
 import { showPermissionToast } from '../utils/permission-toast'
 import { useAccountFiles } from './use-account-files'
+import { useFileDownload } from './use-file-download'
 
-async function getExportedFile(
-  files: AccountFiles,
-  source: MediaSource,
-  options?: TransferOptions
-): Promise<ExportedFile> {
-  const uri = await files.getFileUri(source, options)
+function createExportedFile(source: MediaSource, uri: string): ExportedFile {
   return { uri, mime: normalizeMime(source.mime), fileName: getFileName(source) }
+}
+
+async function getExportedFile(files: AccountFiles, source: MediaSource): Promise<ExportedFile> {
+  return createExportedFile(source, await files.getFileUri(source))
 }
 
 export function useShareMedia(): (source: MediaSource) => void {
@@ -62,26 +61,21 @@ interface FileOpening {
 /** Opens `source` in the system's viewer, or in the share sheet if no app can display it. */
 export function useOpenFile(source: MediaSource): FileOpening {
   const { fileExporter } = useAdapters().media
-  const files = useAccountFiles()
-  const [progress, setProgress] = useState(0)
-  const downloadRef = useRef<AbortController>(null)
-
-  const { mutate, isPending, error } = useMutation({
-    async mutationFn(signal: AbortSignal) {
-      const file = await getExportedFile(files, source, { signal, onProgress: setProgress })
+  const { downloadFile, cancelDownload, progress } = useFileDownload(source)
+  // A mutation that outlives its component is checked every `gcTime`, so the default of 0 would spin a timer.
+  const download = useMutation({ mutationFn: downloadFile, gcTime: millisecondsInMinute })
+  const viewer = useMutation({
+    async mutationFn(uri: string) {
+      const file = createExportedFile(source, uri)
       if (!(await fileExporter.openFile(file))) await fileExporter.shareFile(file)
     }
   })
 
-  // A long download must not open a viewer over a screen that the user has moved on to.
-  useEffect(() => () => downloadRef.current?.abort(), [])
-
   function openFile(): void {
-    if (isPending) return
-    downloadRef.current = new AbortController()
-    setProgress(0)
-    mutate(downloadRef.current.signal)
+    if (download.isPending || viewer.isPending) return
+    // This callback is skipped after an unmount, so no viewer opens over a screen that the user has moved on to.
+    download.mutate(undefined, { onSuccess: (uri) => viewer.mutate(uri) })
   }
 
-  return { openFile, cancelDownload: () => downloadRef.current?.abort(), progress: isPending ? progress : null, error }
+  return { openFile, cancelDownload, progress, error: download.error }
 }

@@ -178,15 +178,20 @@ export function createAccountFiles(
     },
 
     async deleteDownload(media) {
+      await queryClient.cancelQueries({ queryKey: mediaKeys.download({ id: media.id }) })
       for (const directory of listCandidateDirectories(client, media)) await fileStorage.deleteDirectory(directory)
       void queryClient.resetQueries({ queryKey: mediaKeys.file(media.id) })
     },
 
-    deleteChatDownloads: (chatId) => deleteGroups([getChatDirectory(accountId, chatId)]),
+    async deleteChatDownloads(chatId) {
+      await queryClient.cancelQueries({ queryKey: mediaKeys.download({ chatId }) })
+      await deleteGroups([getChatDirectory(accountId, chatId)])
+    },
 
     retainChatDownloads: async (chatIds) => deleteGroups(await findOtherChatDirectories(client, fileStorage, chatIds)),
 
     async clearDownloads() {
+      await queryClient.cancelQueries({ queryKey: mediaKeys.download({}) })
       await fileStorage.deleteDirectory(directories.cache)
       void queryClient.resetQueries({ queryKey: mediaKeys.files })
     },
