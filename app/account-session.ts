@@ -12,6 +12,8 @@ import { createChatCache, type ChatCache } from '@/features/chats/store/chat-cac
 import { watchChatCounts } from '@/features/chats/store/count-watcher'
 import { createStoredFilter, type StoredFilter } from '@/features/inbox/store/stored-filter'
 import { createAccountFiles, type AccountFiles } from '@/features/media/store/account-files'
+import { createLibraryUploads, type LibraryUploads } from '@/features/media/store/library-uploads'
+import { createSelections, type Selections } from '@/features/media/store/selections'
 import { messageKeys } from '@/features/messages/queries/keys'
 import { createMessageStore, type MessageStore } from '@/features/messages/store/message-store'
 import {
@@ -47,6 +49,8 @@ export interface AccountSession {
   sessionId: string
   client: AccountClient
   files: AccountFiles
+  selections: Selections
+  libraryUploads: LibraryUploads
   chatCache: ChatCache
   chatActions: ChatActions
   messageStore: MessageStore
@@ -90,6 +94,8 @@ export function createAccountSession(
     }
   })
   const files = createAccountFiles(client, adapters.media)
+  const selections = createSelections(client, files, adapters.media)
+  const libraryUploads = createLibraryUploads(client, files)
   const chatCache = createChatCache(client, getAccount)
   const chatActions = createChatActions(client, chatCache)
   const messageStore = createMessageStore(client, chatCache.getChat)
@@ -152,6 +158,8 @@ export function createAccountSession(
     sessionId: createId(),
     client,
     files,
+    selections,
+    libraryUploads,
     chatCache,
     chatActions,
     messageStore,
@@ -166,7 +174,9 @@ export function createAccountSession(
     async restore() {
       client.siteProfile.subscribe(storeSiteProfile)
       watchAccountPause(client, accountStore, () => onUnauthorized(session))
-      await Promise.all([
+      const [pickedFiles, libraryFiles] = await Promise.all([
+        selections.restore(),
+        libraryUploads.restore(),
         client.siteClock.restore(),
         client.problemLog.restore(),
         client.queryPersister.restoreQueries(),
@@ -177,7 +187,10 @@ export function createAccountSession(
         reminders.restore(),
         notifications.restore()
       ])
-      await Promise.all([outbox.restore(), aiStore.restore((chatId) => chatCache.getChat(chatId) !== undefined)])
+      await Promise.all([
+        outbox.restore([...pickedFiles, ...libraryFiles]),
+        aiStore.restore((chatId) => chatCache.getChat(chatId) !== undefined)
+      ])
       watchChatCounts({
         client,
         chatCache,

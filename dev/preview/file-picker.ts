@@ -32,4 +32,4 @@ async function pickDocuments(isMultiple: boolean): Promise<TemporaryFile[]> {
   }))
 }
 
-export const previewFilePicker: FilePicker = { pickFromGallery, pickDocuments }
+export const previewFilePicker: FilePicker = { pickFromGallery, pickDocuments, takeUndeliveredFiles: async () => [] }

@@ -10,10 +10,14 @@ import { createFakeFileStorage, type FakeFile, type FakeFileStorage } from './fi
 
 function createFakeFilePicker(fileStorage: FakeFileStorage) {
   const selection: FakeFile[] = []
+  const undeliveredFiles: FakeFile[] = []
   const takeSelection = async () => selection.splice(0).map(fileStorage.createTemporaryFile)
   return {
     pickFromGallery: takeSelection,
     pickDocuments: takeSelection,
+    takeUndeliveredFiles: async () => undeliveredFiles.splice(0).map(fileStorage.createTemporaryFile),
+    /** What the gallery returns after Android has destroyed the activity. */
+    undeliveredFiles,
     /** Sets the result of the next picker. Without a call, the user cancels the picker. */
     selectFiles: (files: FakeFile[]) => void selection.push(...files)
   }

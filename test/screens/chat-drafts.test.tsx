@@ -8,6 +8,7 @@ import { pressButton } from '../helpers/render-app'
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }))
 
 const MENU_FILE = { fileName: 'menu.pdf', mime: 'application/pdf' }
+const HEIC_FILE = { fileName: 'roses.heic', mime: 'image/heic' }
 const KEPT_DRAFT_TEXT = 'Your draft is kept for when the customer writes.'
 
 async function pickFile(app, file = MENU_FILE) {
@@ -54,6 +55,17 @@ describe('typed text', () => {
     expect([...values.values()].join()).toContain('It left this morning')
   })
 
+  it('is stored at once if it changes in the background', async () => {
+    const { values } = (await renderChatScreen()).adapters.keyValueStorage
+    await typeDraft('It left this mroning')
+    act(() => setAppState('background'))
+
+    await typeDraft('It left this morning')
+    await act(() => new Promise(setImmediate))
+
+    expect([...values.values()].join()).toContain('It left this morning')
+  })
+
   it('is copied without the note, which is labelled, when the user loses the chat', async () => {
     const { site, chatId, getSession } = await renderChatScreen({ role: 'agent' })
     await typeDraft('Refund sent')
@@ -91,7 +103,7 @@ describe('a picked file', () => {
     const { imageConverter, fileStorage } = app.adapters.media
     let finishConversion
     imageConverter.encodeJpeg = () => new Promise((resolve) => (finishConversion = resolve))
-    await pickFile(app, { fileName: 'roses.heic', mime: 'image/heic' })
+    await pickFile(app, HEIC_FILE)
     await waitFor(() => expect(finishConversion).toBeDefined())
     await pressButton('Dismiss')
     await pressButton('Back')
@@ -113,6 +125,62 @@ describe('a picked file', () => {
     finishCodecCheck(false)
 
     expect(await screen.findByText('This file can’t be added')).toBeOnTheScreen()
+  })
+
+  it('leaves no original after its conversion', async () => {
+    const app = await renderChatScreen()
+
+    await pickFile(app, HEIC_FILE)
+
+    await waitFor(() => expect(app.adapters.media.fileStorage.listPaths()).toEqual([expect.stringMatching(/jpg$/)]))
+  })
+
+  describe('whose conversion the end of the process interrupts', () => {
+    async function renderDuringConversion() {
+      const app = await renderChatScreen()
+      const encodeJpeg = jest.spyOn(app.adapters.media.imageConverter, 'encodeJpeg')
+      encodeJpeg.mockReturnValueOnce(new Promise(() => {}))
+      app.adapters.media.filePicker.selectFiles([MENU_FILE])
+      await pickFile(app, HEIC_FILE)
+      await waitFor(() => expect(encodeJpeg).toHaveBeenCalled())
+      return { ...app, encodeJpeg }
+    }
+
+    it('joins the draft at the next launch, with the rest of its selection', async () => {
+      const { restartApp } = await renderDuringConversion()
+
+      await restartApp()
+      await openChat(CUSTOMER.name)
+
+      expect(await screen.findByLabelText('Remove roses.jpg')).toBeOnTheScreen()
+      expect(screen.getByLabelText('Remove menu.pdf')).toBeOnTheScreen()
+    })
+
+    it('is deleted if that happens again, so it cannot end every launch', async () => {
+      const { restartApp, encodeJpeg, adapters } = await renderDuringConversion()
+      encodeJpeg.mockReturnValueOnce(new Promise(() => {}))
+      await restartApp()
+      await waitFor(() => expect(encodeJpeg).toHaveBeenCalledTimes(2))
+
+      await restartApp()
+
+      expect(adapters.media.fileStorage.listPaths('documents/')).toEqual([])
+    })
+  })
+
+  it('joins the draft if Android has destroyed the activity behind the gallery', async () => {
+    const { adapters, restartApp } = await renderChatScreen()
+    const pickFromGallery = jest.spyOn(adapters.media.filePicker, 'pickFromGallery')
+    pickFromGallery.mockReturnValue(new Promise(() => {}))
+    await pressButton('Attach')
+    await pressButton('Photo')
+    await waitFor(() => expect(pickFromGallery).toHaveBeenCalled())
+    adapters.media.filePicker.undeliveredFiles.push(HEIC_FILE)
+
+    await restartApp()
+    await openChat(CUSTOMER.name)
+
+    expect(await screen.findByLabelText('Remove roses.jpg')).toBeOnTheScreen()
   })
 
   it('stays through a cache reset', async () => {
@@ -183,6 +251,32 @@ describe('a voice note in the draft', () => {
     await pressButton('Back')
 
     expect(await screen.findByText('Voice note')).toBeOnTheScreen()
+  })
+
+  describe('when the iOS app switcher opens while recording', () => {
+    async function renderWhileRecording() {
+      const app = await renderChatScreen()
+      startRecording()
+      await screen.findByText('0:03')
+      return app
+    }
+
+    it('is saved', async () => {
+      await renderWhileRecording()
+
+      act(() => setAppState('inactive'))
+
+      expect(await screen.findByLabelText('Play voice note')).toBeOnTheScreen()
+    })
+
+    it('keeps the app running until it is saved', async () => {
+      const { backgroundTasks } = (await renderWhileRecording()).adapters
+
+      act(() => setAppState('inactive'))
+
+      expect(backgroundTasks.isSuspensionDelayed()).toBe(true)
+      await waitFor(() => expect(backgroundTasks.isSuspensionDelayed()).toBe(false))
+    })
   })
 
   it('is saved when the reply window expires while recording', async () => {

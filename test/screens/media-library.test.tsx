@@ -38,6 +38,31 @@ it('lists a file whose upload succeeds on retry', async () => {
   expect(await screen.findByLabelText(/^File: menu.pdf/)).toBeOnTheScreen()
 })
 
+it('finishes an upload that a restart has interrupted', async () => {
+  const app = await openLibrary()
+  const uploadFile = jest.spyOn(app.adapters.media.fileStorage, 'uploadFile')
+  uploadFile.mockReturnValueOnce(new Promise(() => {}))
+  await uploadMenu(app)
+  await waitFor(() => expect(uploadFile).toHaveBeenCalled())
+
+  await app.restartApp()
+  await openTab('More')
+  await pressText('Media library')
+
+  expect(await screen.findByLabelText(/^File: menu.pdf/)).toBeOnTheScreen()
+})
+
+it('does not resume an upload that the user has removed', async () => {
+  const app = await openLibrary()
+  await app.site.addFault({ method: 'POST', pathSubstring: '/media', statusCode: 500 })
+  await uploadMenu(app)
+  await pressButton('Remove menu.pdf')
+
+  await app.restartApp()
+
+  expect(app.getSession().libraryUploads.store.getState().uploads).toEqual([])
+})
+
 it('deletes an item after a confirmation that names it', async () => {
   await openLibrary()
   fireEvent(screen.getByLabelText(PHOTO_LABEL), 'longPress')

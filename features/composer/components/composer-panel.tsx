@@ -54,7 +54,7 @@ export function ComposerPanel({
   }
 
   return (
-    <AttachmentPanel isOpen={isOpen} onSelect={attachFiles}>
+    <AttachmentPanel chatId={chat.id} isOpen={isOpen} onSelect={attachFiles}>
       {hasLocations && <RoundAction icon='location-outline' label={t('location.action')} onPress={openLocation} />}
       <RoundAction icon='eye-off-outline' tone='note' label={t('note')} onPress={onAddNote} />
       {canSendTemplates && <RoundAction icon='reader-outline' label={t('template')} onPress={openTemplatePicker} />}

@@ -29,14 +29,21 @@ export interface VoiceRecording {
 
 /** Stops the recording, and keeps it, when anything else takes over the screen or the audio session. */
 function useStopOnInterruption(store: RecordingStore): void {
-  const stopRecording = useCallback(() => void store.stopRecording().catch(reportError), [store])
+  const { backgroundTasks } = useAdapters()
+  const stopRecording = useCallback(() => {
+    if (store.getState().status === 'idle') return
+    // iOS could otherwise suspend the app, and later end it, before the file has reached the draft.
+    const endDelay = backgroundTasks.delaySuspension(() => {})
+    store.stopRecording().catch(reportError).finally(endDelay)
+  }, [backgroundTasks, store])
   // The cleanup also runs on unmount.
   useFocusEffect(useCallback(() => stopRecording, [stopRecording]))
 
   useEffect(() => {
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      // Android also reports `background` during the permission prompt, when nothing has been recorded yet.
-      if (appState === 'background' && store.getState().durationMs > 0) stopRecording()
+      // This includes `inactive`, the state in which the iOS app switcher can end the process. The permission prompt
+      // also changes the state, when nothing has been recorded yet.
+      if (appState !== 'active' && store.getState().durationMs > 0) stopRecording()
     })
     const unsubscribePlayback = playbackStore.subscribe(({ status }) => status === 'loading' && stopRecording())
     return () => {

@@ -5,18 +5,17 @@ import { useTranslation } from 'react-i18next'
 import type { TemporaryFile } from '@/adapters/file-storage'
 import { showToast } from '@/components/ui/toast'
 import { useAdapters } from '@/context/adapters-context'
-import { useCurrentUser } from '@/features/accounts/queries/use-queries'
 
 import { CameraOverlay } from '../components/camera/camera-overlay'
 import { LibraryPickerSheet } from '../components/library/library-picker-sheet'
 import { PreparingOverlay } from '../components/picker/preparing-overlay'
 import { RefusalSheet } from '../components/picker/refusal-sheet'
 import type { MediaSource } from '../schemas/media.schema'
+import type { Destination } from '../schemas/selection.schema'
+import { type PreparedSelection, useSelections } from '../store/selections'
 import type { MediaOrigin } from '../utils/media-origins'
 import type { MediaType } from '../utils/media-type'
-import { prepareFile, type Refusal } from '../utils/prepare-file'
-import { useAccountFiles } from './use-account-files'
-import { useMaxUploadBytes } from './use-max-upload-bytes'
+import type { Refusal } from '../utils/prepare-file'
 
 const MAX_GALLERY_SELECTION_COUNT = 30
 
@@ -24,6 +23,8 @@ export interface MediaPickerOptions {
   /** Files of any other type are refused. */
   type?: Exclude<MediaType, 'audio'>
   isMultiple?: boolean
+  /** Receives the files in place of `onSelect` if the app is ended before they are ready. */
+  destination?: Destination
   /** Receives at least one source, each in a format and size that the messaging platform accepts. */
   onSelect: (sources: MediaSource[]) => void
 }
@@ -34,12 +35,10 @@ interface MediaPicker {
   pickerOverlays: ReactElement
 }
 
-export function useMediaPicker({ type, isMultiple = false, onSelect }: MediaPickerOptions): MediaPicker {
+export function useMediaPicker({ type, isMultiple = false, destination, onSelect }: MediaPickerOptions): MediaPicker {
   const { t } = useTranslation('media')
   const adapters = useAdapters().media
-  const files = useAccountFiles()
-  const maxUploadBytes = useMaxUploadBytes()
-  const extraFileTypes = useCurrentUser().data?.extraFileTypes
+  const selections = useSelections()
   const [openOverlay, setOpenOverlay] = useState<'camera' | 'library' | null>(null)
   const [refusals, setRefusals] = useState<Refusal[]>([])
   const isMountedRef = useRef(false)
@@ -51,31 +50,23 @@ export function useMediaPicker({ type, isMultiple = false, onSelect }: MediaPick
     }
   }, [])
 
+  function handlePrepared({ files, refusals: newRefusals }: PreparedSelection): void {
+    // A preparation continues after the user has left the screen that would show the refusal sheet.
+    if (isMountedRef.current) setRefusals(newRefusals)
+    else if (newRefusals.length > 0) showToast({ message: t('refusal.title', { count: newRefusals.length }) })
+    if (files.length > 0) onSelect(files)
+  }
+
   const preparation = useMutation({
-    async mutationFn(pickedFiles: TemporaryFile[]) {
-      const sources: MediaSource[] = []
-      const newRefusals: Refusal[] = []
-      // One at a time, because a decoded photo takes up to 200 MB of memory.
-      for (const pickedFile of pickedFiles) {
-        const result = await prepareFile(pickedFile, adapters, { requiredType: type, maxUploadBytes, extraFileTypes })
-        if ('file' in result) sources.push(await files.storeTemporaryFile(result.file))
-        else newRefusals.push(result.refusal)
-      }
-      return { sources, newRefusals }
-    },
-    onSuccess({ sources, newRefusals }) {
-      // A preparation continues after the user has left the screen that would show the refusal sheet.
-      if (isMountedRef.current) setRefusals(newRefusals)
-      else if (newRefusals.length > 0) showToast({ message: t('refusal.title', { count: newRefusals.length }) })
-      if (sources.length > 0) onSelect(sources)
-    }
+    mutationFn: (pickedFiles: TemporaryFile[]) =>
+      selections.prepareSelection(pickedFiles, { destination, requiredType: type, onPrepared: handlePrepared })
   })
 
   const systemPicker = useMutation({
     mutationFn: (origin: 'image' | 'video' | 'file') =>
       origin === 'file'
         ? adapters.filePicker.pickDocuments(isMultiple)
-        : adapters.filePicker.pickFromGallery(origin, isMultiple ? MAX_GALLERY_SELECTION_COUNT : 1),
+        : selections.pickFromGallery(origin, isMultiple ? MAX_GALLERY_SELECTION_COUNT : 1, destination),
     onSuccess: (pickedFiles) => preparation.mutate(pickedFiles)
   })
 

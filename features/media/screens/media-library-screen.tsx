@@ -15,9 +15,9 @@ import { TypeChips } from '../components/library/type-chips'
 import { UploadStrip } from '../components/library/upload-strip'
 import { OriginSheet } from '../components/picker/origin-sheet'
 import { useLibrarySelection } from '../hooks/use-library-selection'
-import { useLibraryUploads } from '../hooks/use-library-uploads'
 import { useMediaLibrary } from '../queries/use-queries'
 import { isLocalFile, LIBRARY_SOURCES, type LibrarySource } from '../schemas/media.schema'
+import { useLibraryUploads } from '../store/library-uploads'
 import { DEVICE_ORIGINS, MEDIA_ICONS } from '../utils/media-origins'
 import type { MediaType } from '../utils/media-type'
 
@@ -93,6 +93,7 @@ export function MediaLibraryScreen(): ReactElement {
         title={t('library.uploadTitle')}
         origins={DEVICE_ORIGINS}
         isMultiple
+        destination={{ type: 'library' }}
         isOpen={isUploadSheetOpen}
         onClose={() => setIsUploadSheetOpen(false)}
         onSelect={(sources) => sources.filter(isLocalFile).forEach((file) => uploads.startUpload(file))}

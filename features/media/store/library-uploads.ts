@@ -3,9 +3,11 @@ import { createStore, type StoreApi } from 'zustand'
 
 import { reportError } from '@/lib/error-reporter'
 import type { AccountClient } from '@/lib/network/account-client'
+import { createRequiredContext } from '@/lib/ui/required-context'
 
 import { mediaKeys } from '../queries/keys'
-import type { LocalFile } from '../schemas/media.schema'
+import { type LocalFile, localFileSchema } from '../schemas/media.schema'
+import { getLocalFileId } from '../utils/storage-paths'
 import type { AccountFiles } from './account-files'
 
 export interface LibraryUpload {
@@ -18,29 +20,40 @@ export interface LibraryUpload {
 
 export interface LibraryUploads {
   store: StoreApi<{ uploads: LibraryUpload[] }>
+  /** Reads the uploads that the previous launch left unfinished, and resolves with their files. */
+  restore(): Promise<LocalFile[]>
+  /** Starts the uploads that `restore` has read. Later calls do nothing. */
+  resumeUploads(): void
   /** Also retries a failed upload of `file`. */
   startUpload(file: LocalFile): void
   cancelUpload(upload: LibraryUpload): void
 }
 
-/** Uploads files to the media library, one at a time. Unlike the outbox, the queue does not survive a restart. */
+export const [LibraryUploadsContext, useLibraryUploads] = createRequiredContext<LibraryUploads>('LibraryUploads')
+
+/** Uploads files to the media library, one at a time. An upload stays stored until it succeeds or is cancelled. */
 export function createLibraryUploads(client: AccountClient, files: AccountFiles): LibraryUploads {
+  const records = client.storage.openUserData('library-uploads', localFileSchema)
   const store = createStore<{ uploads: LibraryUpload[] }>(() => ({ uploads: [] }))
   const enqueueTask = pLimit(1)
+  let restoredFiles: LocalFile[] = []
 
   function updateUpload(file: LocalFile, changes: Partial<LibraryUpload>): void {
     store.setState(({ uploads }) => ({
-      uploads: uploads.map((upload) => (upload.file === file ? { ...upload, ...changes } : upload))
+      uploads: uploads.map((upload) => (upload.file.uri === file.uri ? { ...upload, ...changes } : upload))
     }))
   }
 
   function removeUpload(file: LocalFile): void {
-    store.setState(({ uploads }) => ({ uploads: uploads.filter((upload) => upload.file !== file) }))
+    store.setState(({ uploads }) => ({ uploads: uploads.filter((upload) => upload.file.uri !== file.uri) }))
   }
 
   function discardFile(file: LocalFile): void {
     removeUpload(file)
-    files.deleteFile(file).catch(reportError)
+    records
+      .remove(getLocalFileId(file.uri))
+      .then(() => files.deleteFile(file))
+      .catch(reportError)
   }
 
   async function runUpload(file: LocalFile, signal: AbortSignal): Promise<void> {
@@ -55,14 +68,22 @@ export function createLibraryUploads(client: AccountClient, files: AccountFiles)
     discardFile(file)
   }
 
+  function startUpload(file: LocalFile): void {
+    const upload = { file, progress: 0, hasFailed: false, controller: new AbortController() }
+    removeUpload(file)
+    store.setState(({ uploads }) => ({ uploads: [...uploads, upload] }))
+    records.write(getLocalFileId(file.uri), file).catch(reportError)
+    void enqueueTask(() => runUpload(file, upload.controller.signal))
+  }
+
   return {
     store,
-    startUpload(file) {
-      const upload = { file, progress: 0, hasFailed: false, controller: new AbortController() }
-      removeUpload(file)
-      store.setState(({ uploads }) => ({ uploads: [...uploads, upload] }))
-      void enqueueTask(() => runUpload(file, upload.controller.signal))
+    startUpload,
+    async restore() {
+      restoredFiles = [...(await records.readAll()).values()]
+      return [...restoredFiles]
     },
+    resumeUploads: () => restoredFiles.splice(0).forEach(startUpload),
     cancelUpload({ file, controller }) {
       controller.abort()
       discardFile(file)

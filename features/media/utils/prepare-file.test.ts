@@ -1,7 +1,7 @@
 import { createFakeMediaAdapters } from '@/test/fakes/media'
 
 import { BYTES_PER_MEGABYTE } from './media-type'
-import { prepareFile } from './prepare-file'
+import { identifyFile, prepareFile } from './prepare-file'
 
 let adapters = createFakeMediaAdapters()
 
@@ -10,7 +10,8 @@ beforeEach(() => {
 })
 
 function preparePickedFile(file, requiredType?, maxUploadBytes = null) {
-  return prepareFile(adapters.fileStorage.createTemporaryFile(file), adapters, { requiredType, maxUploadBytes })
+  const pickedFile = identifyFile(adapters.fileStorage.createTemporaryFile(file))
+  return prepareFile(pickedFile, adapters, { requiredType, maxUploadBytes })
 }
 
 describe('prepareFile', () => {
@@ -55,12 +56,12 @@ describe('prepareFile', () => {
     expect(result).toMatchObject({ file: { width: 2560, sizeBytes: 5_120_000 } })
   })
 
-  it('deletes the original and the intermediate files of a compressed image', async () => {
+  it('keeps only the original and the result of a compression', async () => {
     adapters.imageConverter.getOutputSizeBytes = ({ maxSidePixels }) => maxSidePixels * 2000
 
     await preparePickedFile({ mime: 'image/jpeg', sizeBytes: 30 * BYTES_PER_MEGABYTE })
 
-    expect(adapters.fileStorage.listPaths()).toHaveLength(1)
+    expect(adapters.fileStorage.listPaths()).toHaveLength(2)
   })
 
   it('refuses an image that cannot be decoded', async () => {

@@ -49,7 +49,7 @@ const JPEG_STEPS: JpegOptions[] = [
 /** JPEG turns transparent pixels black, so an image that may have some is first tried as PNG at these sizes. */
 const PNG_MAX_SIDES_PIXELS = [1600, 1024, 640]
 
-function identifyFile(file: TemporaryFile): IdentifiedFile {
+export function identifyFile(file: TemporaryFile): IdentifiedFile {
   const reportedMime = normalizeMime(file.mime || UNKNOWN_MIME)
   const extension = getExtension(file.fileName ?? '')
   const extensionMime = findFormatByExtension(extension)?.mime ?? DOCUMENT_MIMES_BY_EXTENSION.get(extension)
@@ -90,7 +90,8 @@ async function checkVideoCodec(
   return isH264 ? { file: video } : refuseFile(video, 'wrongCodec', 'video')
 }
 
-async function applyLimits(
+/** Returns `file` itself, a temporary conversion of it that the site and the platform accept, or a refusal. */
+export async function prepareFile(
   file: IdentifiedFile,
   adapters: PreparationAdapters,
   { requiredType, maxUploadBytes, extraFileTypes }: FileRequirements
@@ -111,16 +112,4 @@ async function applyLimits(
   }
   if (isTooLarge) return refuseFile(file, 'tooLarge', type)
   return type === 'video' ? checkVideoCodec(file, adapters) : { file }
-}
-
-/** Returns a file that the site and the platform accept, or a refusal. Deletes `pickedFile` unless it is returned. */
-export async function prepareFile(
-  pickedFile: TemporaryFile,
-  adapters: PreparationAdapters,
-  requirements: FileRequirements
-): Promise<PreparationResult> {
-  const result = await applyLimits(identifyFile(pickedFile), adapters, requirements)
-  const isPickedFileKept = 'file' in result && result.file.uri === pickedFile.uri
-  if (!isPickedFileKept) await adapters.fileStorage.deleteTemporaryFile(pickedFile.uri)
-  return result
 }

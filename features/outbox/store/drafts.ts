@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query'
 import pLimit from 'p-limit'
 import type { StoreApi } from 'zustand/vanilla'
 
@@ -31,7 +32,7 @@ export interface Drafts {
   getDraft(chatId: string, kind: DraftKind): DraftContent
   /** Stores the draft at once, and then deletes the local files that `patch` removes from it. */
   updateDraft(chatId: string, kind: DraftKind, patch: Partial<DraftContent>): void
-  /** For keystrokes. Unless the old or new text is empty, the write is delayed by up to `TEXT_WRITE_DELAY_MS`. */
+  /** For keystrokes. In the foreground, a change between two non-empty texts is written within `TEXT_WRITE_DELAY_MS`. */
   setTypedText(chatId: string, kind: DraftKind, text: string): void
   /** Performs the writes that `setTypedText` has delayed. */
   flushDrafts(): void
@@ -93,7 +94,9 @@ export function createDrafts(client: AccountClient, files: AccountFiles, entries
 
   function setTypedText(chatId: string, kind: DraftKind, text: string): void {
     const previousDraft = getOrCreateDraft(chatId, kind)
-    if (previousDraft.text === '' || text === '') return updateDraft(chatId, kind, { text })
+    // Autocorrection and dictation can change the text after the app has left the screen, where timers stop.
+    if (previousDraft.text === '' || text === '' || !focusManager.isFocused())
+      return updateDraft(chatId, kind, { text })
     const draft = { ...previousDraft, text }
     setInMemory(draft)
     unwrittenDrafts.set(getDraftKey(chatId, kind), draft)

@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand/vanilla'
 import * as z from 'zod'
 
 import type { RemovedChat } from '@/features/chats/store/chat-cache'
-import { isLocalFile } from '@/features/media/schemas/media.schema'
+import { isLocalFile, type LocalFile } from '@/features/media/schemas/media.schema'
 import type { AccountFiles } from '@/features/media/store/account-files'
 import type { MessageStore } from '@/features/messages/store/message-store'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
@@ -37,8 +37,8 @@ export interface Outbox extends Pick<
   sentReplies: SentReplies
   undeliveredReplies: UndeliveredReplies
   unsentTexts: UnsentTexts
-  /** Reads the stored queue and resumes sending it. */
-  restore(): Promise<void>
+  /** Reads the stored queue and resumes sending it. Deletes the local files that neither it nor `otherFiles` holds. */
+  restore(otherFiles: LocalFile[]): Promise<void>
   /** Resolves once `messages` are stored. With `draftKind` it removes their content from that draft, unless it rejects. */
   enqueueMessages(chatId: string, messages: OutgoingMessage[], draftKind?: DraftKind): Promise<void>
   /** Also retries the entries that failed together with `message`. */
@@ -105,10 +105,10 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
     await sender.discardEntry(entry)
   }
 
-  function deleteOrphanedFiles(): Promise<void> {
+  function deleteOrphanedFiles(otherFiles: LocalFile[]): Promise<void> {
     const entryFiles = entries.getAllEntries().flatMap(({ attachment }) => attachment ?? [])
     const draftFiles = [...drafts.state.getState().values()].flatMap(getDraftSources).filter(isLocalFile)
-    return files.deleteOrphanedFiles([...entryFiles, ...draftFiles])
+    return files.deleteOrphanedFiles([...entryFiles, ...draftFiles, ...otherFiles])
   }
 
   return {
@@ -134,11 +134,11 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
       undeliveredReplies.deleteChatReplies(removedChat.chatId)
       return unsentTexts.recoverChat(removedChat)
     },
-    async restore() {
+    async restore(otherFiles) {
       const stores = [entries, dismissals, sentReplies, undeliveredReplies, unsentTexts]
       await Promise.all(stores.map((store) => store.restore()))
       await drafts.restore()
-      await deleteOrphanedFiles().catch(reportBackgroundError)
+      await deleteOrphanedFiles(otherFiles).catch(reportBackgroundError)
       await sender.resumeEntries()
     },
     getUnsentChatIds() {

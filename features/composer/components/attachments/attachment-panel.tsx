@@ -11,6 +11,7 @@ import { DEVICE_ORIGINS, MEDIA_ICONS } from '@/features/media/utils/media-origin
 const MAX_HEIGHT_FRACTION = 0.4
 
 interface AttachmentPanelProps {
+  chatId: string
   isOpen: boolean
   onSelect: (attachments: MediaSource[]) => void
   /** More `RoundAction`s, shown after the attachment actions. */
@@ -18,11 +19,15 @@ interface AttachmentPanelProps {
 }
 
 /** Keep it mounted while closed, for the pickers that it opens. */
-export function AttachmentPanel({ isOpen, onSelect, children }: AttachmentPanelProps): ReactElement {
+export function AttachmentPanel({ chatId, isOpen, onSelect, children }: AttachmentPanelProps): ReactElement {
   const { t } = useTranslation('media')
   const { height } = useWindowDimensions()
   const canUseLibrary = usePermission('useMediaLibrary')
-  const { openPicker, pickerOverlays } = useMediaPicker({ isMultiple: true, onSelect })
+  const { openPicker, pickerOverlays } = useMediaPicker({
+    isMultiple: true,
+    destination: { type: 'draft', chatId },
+    onSelect
+  })
   const origins = canUseLibrary ? ([...DEVICE_ORIGINS, 'library'] as const) : DEVICE_ORIGINS
 
   return (
