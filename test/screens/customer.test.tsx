@@ -34,6 +34,35 @@ describe('the customer note', () => {
     expect(await site.getMessages(chatId)).toHaveLength(1)
   })
 
+  describe('that a teammate saves while the user is editing it', () => {
+    const TEAMMATE_NOTE = 'Allergic to lilies'
+
+    async function saveAfterTeammate() {
+      const app = await renderContact()
+      await pressText('Add a customer note')
+      await typeInField('Note about Maya Collins', NOTE)
+      await app.site.requestAsAdmin('PATCH', '/contacts/maya', { note: TEAMMATE_NOTE })
+      await pressButton('Save')
+      return app
+    }
+
+    it('is kept until the user has answered', async () => {
+      const { fetchContact } = await saveAfterTeammate()
+
+      await screen.findByText('A teammate just changed this to:')
+
+      expect(await fetchContact()).toMatchObject({ note: TEAMMATE_NOTE })
+    })
+
+    it('can be replaced', async () => {
+      const { fetchContact } = await saveAfterTeammate()
+
+      await pressButton('Replace it')
+
+      await waitFor(async () => expect(await fetchContact()).toMatchObject({ note: NOTE }))
+    })
+  })
+
   it('has its first line pinned in the chat', async () => {
     await renderCustomerChat({ contact: { note: `${NOTE}\nSecond line` } })
 

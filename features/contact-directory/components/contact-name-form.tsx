@@ -12,7 +12,12 @@ export function ContactNameForm({ contact }: { contact: Contact }): ReactElement
   const { t } = useTranslation('contact-directory')
 
   return (
-    <ContactPatchForm contactId={contact.id} schema={createNameFormSchema(t)} values={{ name: contact.name ?? '' }}>
+    <ContactPatchForm
+      contactId={contact.id}
+      field='name'
+      schema={createNameFormSchema(t)}
+      values={{ name: contact.name ?? '' }}
+    >
       {(control, finishEditing) => (
         <FormTextField
           {...NAME_INPUT_PROPS}

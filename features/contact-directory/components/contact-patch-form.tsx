@@ -11,8 +11,11 @@ import { useSaveContact } from '@/features/chats/queries/use-save-contact'
 import type { ContactPatch } from '@/features/contacts/schemas/contact.schema'
 import { useRecordForm } from '@/hooks/use-record-form'
 
+import { type EditableField, useOverwriteGuard } from '../hooks/use-overwrite-guard'
+
 interface ContactPatchFormProps<Values extends FieldValues> {
   contactId: string
+  field: EditableField
   schema: z.ZodType<ContactPatch, Values>
   values: Values
   /** Renders the field. `finishEditing` saves it, or only leaves the screen if it is unchanged. */
@@ -22,6 +25,7 @@ interface ContactPatchFormProps<Values extends FieldValues> {
 /** Edits one field of a contact, and sends only that field. */
 export function ContactPatchForm<Values extends FieldValues>({
   contactId,
+  field,
   schema,
   values,
   children
@@ -31,6 +35,13 @@ export function ContactPatchForm<Values extends FieldValues>({
   const { control, handleSubmit } = useRecordForm(schema, values).form
   const { isDirty } = useFormState({ control })
   const { discardDialog, leaveScreen } = useDiscardGuard(isDirty)
+  const { requestSave, isChecking, overwriteDialog } = useOverwriteGuard({
+    contactId,
+    field,
+    siteValue: values[field],
+    isEdited: isDirty,
+    savePatch: (patch) => saveContact(patch, { onSuccess: finishSave })
+  })
 
   function finishSave(): void {
     showToast({ message: t('saved') })
@@ -38,17 +49,18 @@ export function ContactPatchForm<Values extends FieldValues>({
   }
 
   function submitForm(): void {
-    void handleSubmit((patch) => saveContact(patch, { onSuccess: finishSave }))()
+    void handleSubmit(requestSave)()
   }
 
   const saveButton = (
-    <Button label={t('actions.save')} isDisabled={!isDirty} isLoading={isPending} onPress={submitForm} />
+    <Button label={t('actions.save')} isDisabled={!isDirty} isLoading={isChecking || isPending} onPress={submitForm} />
   )
 
   return (
     <FormScrollView footer={saveButton}>
       {children(control, isDirty ? submitForm : leaveScreen)}
       {discardDialog}
+      {overwriteDialog}
     </FormScrollView>
   )
 }

@@ -25,6 +25,7 @@ export function ContactNoteScreen({ route }: RootScreenProps<'ContactNote'>): Re
         {(contact) => (
           <ContactPatchForm
             contactId={contact.id}
+            field='note'
             schema={createNoteFormSchema(t)}
             values={{ note: contact.note ?? '' }}
           >
