@@ -1,6 +1,8 @@
 import { useState } from 'react'
 import { useDebouncedCallback } from 'use-debounce'
 
+import { useRetainedState } from '@/context/retained-state'
+
 /** Longer than the interval between two keys typed with a thumb, which is about 250 ms. */
 const DEBOUNCE_DELAY_MS = 300
 
@@ -14,8 +16,8 @@ interface DebouncedInput {
 }
 
 export function useDebouncedInput(): DebouncedInput {
-  const [text, setText] = useState('')
-  const [debouncedText, setDebouncedText] = useState('')
+  const [text, setText] = useRetainedState('inputText', '')
+  const [debouncedText, setDebouncedText] = useState(text.trim())
   const scheduleUpdate = useDebouncedCallback(setDebouncedText, DEBOUNCE_DELAY_MS)
 
   function changeText(nextText: string): void {

@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactElement } from 'react'
+import { useEffect, useRef, type ReactElement } from 'react'
 
 import { hideActionToast } from '@/components/ui/toast'
+import { RetainedStateProvider, type RetainedValues } from '@/context/retained-state'
 import { useActiveAccount } from '@/features/accounts/hooks/use-accounts'
 import { AccountsScreen } from '@/features/accounts/screens/accounts-screen'
 import { PausedScreen } from '@/features/accounts/screens/paused-screen'
@@ -32,7 +33,6 @@ import { TemplatePickerScreen } from '@/features/template-form/screens/template-
 import { TemplateRecipientScreen } from '@/features/template-form/screens/template-recipient-screen'
 import { useCapability } from '@/hooks/use-capability'
 import { hasPermission } from '@/lib/permissions'
-import type { TabParamList } from '@/types/navigation'
 
 import { useOfflinePrefetch } from '../use-offline-prefetch'
 import { renderKeyedByParams } from './params-layout'
@@ -50,8 +50,8 @@ export function AccountNavigator(): ReactElement {
   const canEditNotes = useCapability('contact_details') && hasPermission(role, 'editContacts')
   const canViewTeam = useCapability('workload') && hasPermission(role, 'assignChats')
   const screenOptions = useStackOptions()
-  // The tabs remount when they enter or leave the list pane, which clears their navigation state.
-  const [tabName, setTabName] = useState<keyof TabParamList>('Chats')
+  // The tabs remount when they enter or leave the list pane.
+  const tabValuesRef = useRef<RetainedValues>(null)
   useOfflinePrefetch()
   useCloseNotices()
   // Over another account's screens, a toast's action would open that account's record with the same ID.
@@ -59,7 +59,13 @@ export function AccountNavigator(): ReactElement {
 
   return (
     <Stack.Navigator initialRouteName={pausedAt ? 'Paused' : 'Tabs'} screenOptions={screenOptions}>
-      <Stack.Screen name='Tabs'>{() => <TabNavigator initialTabName={tabName} onTabFocus={setTabName} />}</Stack.Screen>
+      <Stack.Screen name='Tabs'>
+        {() => (
+          <RetainedStateProvider valuesRef={tabValuesRef}>
+            <TabNavigator />
+          </RetainedStateProvider>
+        )}
+      </Stack.Screen>
       <Stack.Screen name='Chat' component={ChatScreen} options={EDGE_BACK_SWIPE} />
       <Stack.Screen name='Forward' component={ForwardScreen} />
       <Stack.Screen name='ContactDetail' component={ContactDetailScreen} />

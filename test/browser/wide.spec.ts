@@ -14,6 +14,7 @@ import { signInToBothSites } from './helpers/second-account'
 
 const UNFOLDED_VIEWPORT = { width: 1180, height: 820 }
 const FOLDED_VIEWPORT = { width: 390, height: 844 }
+const LIST_SCROLL_PX = 900
 
 test.use({ viewport: UNFOLDED_VIEWPORT })
 
@@ -23,6 +24,23 @@ function locateComposer(page: Page) {
 
 function locateMarkedRow(page: Page) {
   return page.getByTestId('chat-row').and(page.locator('[aria-selected="true"]'))
+}
+
+/** Scrolls Chats by about a screen, and returns the text of its first visible row. */
+async function scrollChatList(page: Page) {
+  await page.getByTestId('chat-row').first().hover()
+  await page.mouse.wheel(0, LIST_SCROLL_PX)
+  await expect(page.getByTestId('chat-row').getByText('Maya Collins')).not.toBeInViewport()
+  await expect.poll(() => getFirstRowText(page)).toBeDefined()
+  return getFirstRowText(page)
+}
+
+/** Returns the text of the row at the top edge of Chats. */
+function getFirstRowText(page: Page) {
+  return page.getByTestId('chat-list').evaluate((list) => {
+    const { x, y, width } = list.getBoundingClientRect()
+    return document.elementFromPoint(x + width / 2, y + 2)?.closest('[data-testid="chat-row"]')?.textContent
+  })
 }
 
 test('replaces the open chat with the next one chosen, and marks its row', async ({ app, page }) => {
@@ -97,6 +115,28 @@ test('keeps the selected tab when the window narrows and widens again', async ({
   await page.setViewportSize(UNFOLDED_VIEWPORT)
 
   await expect(page.getByTestId('list-pane').getByText('Saved replies')).toBeVisible()
+})
+
+test('keeps the list’s first visible row when the window widens', async ({ app, page }) => {
+  await page.setViewportSize(FOLDED_VIEWPORT)
+  await app.signIn()
+  const expectedText = await scrollChatList(page)
+
+  await page.setViewportSize(UNFOLDED_VIEWPORT)
+
+  await expect(page.getByTestId('list-pane')).toBeVisible()
+  await expect.poll(() => getFirstRowText(page)).toBe(expectedText)
+})
+
+test('keeps the list’s first visible row when the window narrows with a chat open', async ({ app, page }) => {
+  await app.signIn()
+  await app.openChat('Maya Collins')
+  const expectedText = await scrollChatList(page)
+
+  await page.setViewportSize(FOLDED_VIEWPORT)
+  await app.pressButton('Back')
+
+  await expect.poll(() => getFirstRowText(page)).toBe(expectedText)
 })
 
 test('jumps to a search result in the chat that is already open', async ({ app, page, site }) => {

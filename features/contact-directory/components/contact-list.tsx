@@ -1,8 +1,9 @@
 import type { LegendListRef, LegendListRenderItemProps } from '@legendapp/list/react-native'
-import { useLayoutEffect, useRef, type ReactElement } from 'react'
+import { useRef, type ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { RecyclerList, type RecyclerListProps } from '@/components/common/recycler-list'
+import type { RecyclerListProps } from '@/components/common/recycler-list'
+import { TabList } from '@/components/common/tab-list'
 import { GroupLabel } from '@/components/ui/section-heading'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
@@ -50,11 +51,6 @@ export function ContactList({
   const startIndex = startLetter && findSectionIndex(items, startLetter, { hasPreviousPage: false, hasNextPage })
   const query = parseSearchQuery(searchText)
 
-  // Each search starts at the top. Scrolling there recycles the rows, where a new `key` would mount them again.
-  useLayoutEffect(() => {
-    if (startLetter === '') void listRef.current?.scrollToOffset({ offset: 0, animated: false })
-  }, [searchText, startLetter])
-
   function jumpToLetter(letter: string): void {
     const index = findSectionIndex(items, letter, { hasPreviousPage, hasNextPage })
     if (index === null || isPlaceholder) onLoadLetter?.(letter)
@@ -77,8 +73,9 @@ export function ContactList({
 
   return (
     <View className='flex-1 overflow-hidden'>
-      <RecyclerList
+      <TabList
         key={startLetter}
+        contentKey={`${startLetter}:${searchText}`}
         ref={listRef}
         data={items}
         initialScrollIndex={startIndex || undefined}

@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { DelayedSpinner } from '@/components/common/delayed-spinner'
 import { loadNextPage, PagingFooter } from '@/components/common/paging-footer'
 import { QueryFallback } from '@/components/common/query-content'
 import { ListSkeleton } from '@/components/ui/skeleton'
+import { useRetainedState } from '@/context/retained-state'
 import { useChatCache } from '@/features/chats/store/chat-cache'
 import { useContacts } from '@/features/contacts/queries/use-queries'
 import { INDEX_LETTERS } from '@/features/contacts/utils/contact-order'
@@ -29,7 +30,7 @@ interface PagedContactListProps {
 }
 
 export function PagedContactList({ inputText, searchText }: PagedContactListProps): ReactElement {
-  const [startLetter, setStartLetter] = useState<string>()
+  const [startLetter, setStartLetter] = useRetainedState<string | undefined>('startLetter', undefined)
   const params = searchText === '' ? { startLetter } : { query: searchText }
   const contactsQuery = useContacts(params)
   const { data, error, hasPreviousPage, hasNextPage, isPlaceholderData, refetch, fetchPreviousPage } = contactsQuery

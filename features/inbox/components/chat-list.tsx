@@ -1,7 +1,8 @@
-import { useLayoutEffect, useState, type ReactElement } from 'react'
+import { useLayoutEffect, type ReactElement } from 'react'
 
-import { RecyclerList } from '@/components/common/recycler-list'
+import { TabList } from '@/components/common/tab-list'
 import { GroupGap } from '@/components/ui/separator'
+import { useRetainedState } from '@/context/retained-state'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { FollowUpChat } from '@/features/chats/utils/follow-ups'
 import { ANSWER_NEXT_INSET_DP, AnswerNextButton } from '@/features/queue/components/answer-next-button'
@@ -51,7 +52,7 @@ export function ChatList(): ReactElement {
   const { chats: chatsDueToday, paging: followUpPaging } = useChatsDueToday()
   const queuePaging = useQueuePaging(paging.isPending)
   const isSelecting = useIsSelecting()
-  const [isDueExpanded, setIsDueExpanded] = useState(false)
+  const [isDueExpanded, setIsDueExpanded] = useRetainedState('isDueExpanded', false)
   const refreshControl = useRefreshControl(useSync().synchronize)
 
   const hasDueSection = listParams.topic === null && ['all', 'follow_ups'].includes(listParams.filter)
@@ -59,7 +60,7 @@ export function ChatList(): ReactElement {
   const dueItems = dueChats.map((dueChat, index) => ({ dueChat, isLast: index === dueChats.length - 1 }))
   const items = [...dueItems, ...chats]
   const listName = listParams.topic ?? listParams.filter
-  const scrollProps = useListScroll(listName)
+  const scrollProps = useListScroll()
 
   // A teammate's change can remove a selected chat from the list, and an action must not reach a hidden chat.
   const restrictSelection = useInbox((state) => state.restrictSelection)
@@ -70,8 +71,9 @@ export function ChatList(): ReactElement {
       {chats.length > 0 && <IncompleteListNotice listName='chats' paging={paging} />}
       {hasDueSection && !paging.isIncomplete && <IncompleteListNotice listName='dueToday' paging={followUpPaging} />}
       {!paging.isIncomplete && <IncompleteListNotice listName='queue' paging={queuePaging} />}
-      <RecyclerList<ListItem>
+      <TabList<ListItem>
         testID='chat-list'
+        contentKey={listName}
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => getItemKey(listName, item)}

@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 
 import { Screen } from '@/components/common/screen'
+import { useRetainedState } from '@/context/retained-state'
 import { WaitingStrip } from '@/features/outbox/components/waiting-strip'
 
 import { ChatList } from '../components/chat-list'
@@ -22,7 +23,7 @@ function createPersistedStore(storedFilter: StoredFilter): ReturnType<typeof cre
 
 export function ChatsScreen(): ReactElement {
   const storedFilter = useStoredFilter()
-  const [inboxStore] = useState(() => createPersistedStore(storedFilter))
+  const [inboxStore] = useRetainedState('inboxStore', () => createPersistedStore(storedFilter))
 
   return (
     <InboxStoreContext value={inboxStore}>

@@ -1,9 +1,10 @@
-import type { LegendListRef, LegendListRenderItemProps } from '@legendapp/list/react-native'
-import { useLayoutEffect, useRef, type ReactElement } from 'react'
+import type { LegendListRenderItemProps } from '@legendapp/list/react-native'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { NoResultsState } from '@/components/common/empty-state'
-import { RecyclerList, type RecyclerListProps } from '@/components/common/recycler-list'
+import type { RecyclerListProps } from '@/components/common/recycler-list'
+import { TabList } from '@/components/common/tab-list'
 import { SectionHeading } from '@/components/ui/section-heading'
 import { GroupGap } from '@/components/ui/separator'
 import { ListSkeleton } from '@/components/ui/skeleton'
@@ -38,13 +39,8 @@ export function ResultList({
   ...pagingProps
 }: ResultListProps): ReactElement {
   const { t } = useTranslation(['search', 'common'])
-  const listRef = useRef<LegendListRef>(null)
   const items = createResultItems(pages, tab)
   const query = parseSearchQuery(searchText)
-
-  useLayoutEffect(() => {
-    void listRef.current?.scrollToOffset({ offset: 0, animated: false })
-  }, [searchText, tab])
 
   function renderItem({ item, index }: LegendListRenderItemProps<ResultItem>): ReactElement {
     if (item.type !== 'heading') {
@@ -83,8 +79,8 @@ export function ResultList({
   }
 
   return (
-    <RecyclerList
-      ref={listRef}
+    <TabList
+      contentKey={`${tab}:${searchText}`}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}

@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Header } from '@/components/common/header'
 import { Screen } from '@/components/common/screen'
 import { SearchField } from '@/components/ui/search-field'
 import { Tabs } from '@/components/ui/tabs'
+import { useRetainedState } from '@/context/retained-state'
 import { useShowMessage } from '@/features/chat-search/hooks/use-show-message'
 import { useOpenContact } from '@/features/contact-directory/hooks/use-open-contact'
 import { useDebouncedInput } from '@/hooks/use-debounced-input'
@@ -24,7 +25,7 @@ export function SearchScreen(): ReactElement {
   const openContact = useOpenContact()
   const { recents, updateRecents } = useRecentSearches()
   const { text, debouncedText, changeText, submitText } = useDebouncedInput()
-  const [tab, setTab] = useState<SearchTab>('all')
+  const [tab, setTab] = useRetainedState<SearchTab>('tab', 'all')
 
   function changeSearch(nextText: string): void {
     changeText(nextText)
