@@ -117,6 +117,16 @@ test('keeps the selected tab when the window narrows and widens again', async ({
   await expect(page.getByTestId('list-pane').getByText('Saved replies')).toBeVisible()
 })
 
+test('says in the empty pane what the selected tab opens, also after the window widens', async ({ app, page }) => {
+  await page.setViewportSize(FOLDED_VIEWPORT)
+  await app.signIn()
+  await app.openTab('Contacts')
+
+  await page.setViewportSize(UNFOLDED_VIEWPORT)
+
+  await expect(app.locateText('Choose a contact')).toBeVisible()
+})
+
 test('keeps the list’s first visible row when the window widens', async ({ app, page }) => {
   await page.setViewportSize(FOLDED_VIEWPORT)
   await app.signIn()

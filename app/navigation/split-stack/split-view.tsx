@@ -1,4 +1,4 @@
-import type { Route } from '@react-navigation/native'
+import { getFocusedRouteNameFromRoute, type Route } from '@react-navigation/native'
 import { NativeStackView } from '@react-navigation/native-stack'
 import type { ComponentProps, ReactElement } from 'react'
 import { useWindowDimensions, View } from 'react-native'
@@ -6,8 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { getListPaneWidthDp, MIN_SPLIT_WIDTH_DP } from '@/constants/layout'
 import { AdjacentChatIdContext, PaneWidthContext } from '@/context/pane-context'
-import { NoOpenChat } from '@/features/chats/components/no-open-chat'
+import type { TabParamList } from '@/types/navigation'
 
+import { EmptyPane } from './empty-pane'
 import { ListPane } from './list-pane'
 
 function getTopChatId(routes: Route<string>[]): string | null {
@@ -15,8 +16,8 @@ function getTopChatId(routes: Route<string>[]): string | null {
   return 'chatId' in params ? String(params.chatId) : null
 }
 
-function renderNoOpenChat(): ReactElement {
-  return <NoOpenChat />
+function getTabName(tabsRoute: Route<string>): keyof TabParamList {
+  return (getFocusedRouteNameFromRoute(tabsRoute) ?? 'Chats') as keyof TabParamList
 }
 
 /**
@@ -38,6 +39,10 @@ export function SplitView({ descriptors, ...stackProps }: ComponentProps<typeof 
   // A window resizes before React renders. With `flex`, folding would squeeze the chat to 0 and lose its scroll position.
   const stackStyle = isSplit ? { width: stackWidthDp } : { flex: 1 }
 
+  function renderEmptyPane(): ReactElement {
+    return <EmptyPane tabName={getTabName(routes[0])} />
+  }
+
   return (
     <AdjacentChatIdContext value={isSplit ? getTopChatId(routes) : null}>
       <View className='flex-1 flex-row bg-surface' style={{ paddingHorizontal: sideInsetDp }}>
@@ -47,7 +52,7 @@ export function SplitView({ descriptors, ...stackProps }: ComponentProps<typeof 
             <NativeStackView
               {...stackProps}
               descriptors={
-                isSplit ? { ...descriptors, [tabs.route.key]: { ...tabs, render: renderNoOpenChat } } : descriptors
+                isSplit ? { ...descriptors, [tabs.route.key]: { ...tabs, render: renderEmptyPane } } : descriptors
               }
             />
           </PaneWidthContext>

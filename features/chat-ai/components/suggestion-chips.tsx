@@ -5,13 +5,14 @@ import { View } from 'react-native'
 import { Chip } from '@/components/ui/chip'
 import { Pressable } from '@/components/ui/pressable'
 import { Text } from '@/components/ui/text'
-import { useIsNarrowPane } from '@/context/pane-context'
+import { useContentMarginDp, useIsNarrowPane } from '@/context/pane-context'
 import { AiProgress } from '@/features/ai/components/ai-progress'
 import { aiKeys } from '@/features/ai/queries/keys'
 import { useAiResult } from '@/features/ai/queries/use-ai-result'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { Message } from '@/features/messages/schemas/message.schema'
 import { createTranscript } from '@/features/messages/utils/transcript'
+import { mergeClassNames } from '@/lib/ui/class-names'
 
 const CONTEXT_MESSAGE_COUNT = 12
 const MAX_LINE_COUNT = 3
@@ -24,10 +25,11 @@ interface SuggestionChipsProps {
   onSelect: (text: string) => void
 }
 
-/** The suggestions share one row in proportion to their length and wrap their text, so that none is off screen. */
+/** The suggestions share one row and wrap their text, so that none is off screen. On a phone they fill the row. */
 export function SuggestionChips({ chat, messages, onSelect }: SuggestionChipsProps): ReactElement | null {
   const { t } = useTranslation('ai')
   const isNarrowPane = useIsNarrowPane()
+  const isWidePane = useContentMarginDp() > 0
   const input = { transcript: createTranscript(messages.slice(-CONTEXT_MESSAGE_COUNT)), language: chat.language }
   const queryKey = aiKeys.chatResult(chat.id, 'suggest', input)
   const { data: suggestions, error, retry } = useAiResult(queryKey, (localAI, signal) => localAI.suggest(input, signal))
@@ -59,7 +61,10 @@ export function SuggestionChips({ chat, messages, onSelect }: SuggestionChipsPro
           key={text}
           aria-label={t('suggestions.label', { text })}
           onPress={() => onSelect(text)}
-          className='min-h-11 min-w-20 shrink grow justify-center rounded-2xl border border-ai-text/35 px-2 py-0.5'
+          className={mergeClassNames(
+            'min-h-11 min-w-20 shrink justify-center rounded-2xl border border-ai-text/35 py-0.5',
+            isWidePane ? 'px-4' : 'grow px-2'
+          )}
         >
           <Text variant='label' color='aiText' numberOfLines={MAX_LINE_COUNT} className='text-center'>
             {text}

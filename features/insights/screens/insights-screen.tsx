@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 
 import { EmptyState } from '@/components/common/empty-state'
 import { Header } from '@/components/common/header'
@@ -8,6 +9,7 @@ import { Screen } from '@/components/common/screen'
 import { ScreenScrollView } from '@/components/common/screen-scroll-view'
 import { Chip } from '@/components/ui/chip'
 import { ChipRow } from '@/components/ui/chip-row'
+import { useContentMarginDp } from '@/context/pane-context'
 import { useRefreshControl } from '@/hooks/use-refresh-control'
 
 import { InsightsReport } from '../components/insights-report'
@@ -20,6 +22,7 @@ const PERIOD_DAY_COUNTS = [SHORTEST_DAY_COUNT, 30, LONGEST_DAY_COUNT]
 
 export function InsightsScreen(): ReactElement {
   const { t } = useTranslation('insights')
+  const marginDp = useContentMarginDp()
   const [dayCount, setDayCount] = useState(SHORTEST_DAY_COUNT)
   const query = useInsights(dayCount)
   const refreshControl = useRefreshControl(() => query.refetch({ throwOnError: true }))
@@ -31,16 +34,18 @@ export function InsightsScreen(): ReactElement {
 
   return (
     <Screen background='surfaceGrouped' header={<Header hasBackButton title={t('title')} />}>
-      <ChipRow className='bg-surface'>
-        {PERIOD_DAY_COUNTS.map((count) => (
-          <Chip
-            key={count}
-            label={t('period.days', { count })}
-            isSelected={count === dayCount}
-            onPress={() => setDayCount(count)}
-          />
-        ))}
-      </ChipRow>
+      <View className='bg-surface' style={{ marginHorizontal: -marginDp, paddingHorizontal: marginDp }}>
+        <ChipRow>
+          {PERIOD_DAY_COUNTS.map((count) => (
+            <Chip
+              key={count}
+              label={t('period.days', { count })}
+              isSelected={count === dayCount}
+              onPress={() => setDayCount(count)}
+            />
+          ))}
+        </ChipRow>
+      </View>
       <QueryContent query={query} skeleton={<InsightsSkeleton />}>
         {(insights) =>
           insights.current.chatCount === 0 ? (
