@@ -4,6 +4,8 @@ import { useWindowDimensions } from 'react-native'
 import { MAX_CONTENT_WIDTH_DP } from '@/constants/layout'
 
 const MIN_REGULAR_WIDTH_DP = 360
+/** At font scale 1. A pane of 390 dp falls below it above font scale 1.5. */
+const MIN_TEXT_WIDTH_DP = 260
 
 /** Null outside the navigator's panes, such as in a sheet. */
 export const PaneWidthContext = createContext<number | null>(null)
@@ -27,9 +29,11 @@ export function useContentMarginDp(): number {
   return (usePaneWidthDp() - useContentWidthDp()) / 2
 }
 
-/** True on the smallest phones, which are narrower than any list pane. */
+/** True on the smallest phones, and where large text leaves as little room. */
 export function useIsNarrowPane(): boolean {
-  return usePaneWidthDp() < MIN_REGULAR_WIDTH_DP
+  const widthDp = usePaneWidthDp()
+  const { fontScale } = useWindowDimensions()
+  return widthDp < MIN_REGULAR_WIDTH_DP || widthDp / fontScale < MIN_TEXT_WIDTH_DP
 }
 
 export function useAdjacentChatId(): string | null {

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react'
+import { useEffect, useRef, useState, type ReactElement } from 'react'
 
 import { hideActionToast } from '@/components/ui/toast'
 import { RetainedStateProvider, type RetainedValues } from '@/context/retained-state'
@@ -33,9 +33,11 @@ import { TemplatePickerScreen } from '@/features/template-form/screens/template-
 import { TemplateRecipientScreen } from '@/features/template-form/screens/template-recipient-screen'
 import { useCapability } from '@/hooks/use-capability'
 import { hasPermission } from '@/lib/permissions'
+import type { TabParamList } from '@/types/navigation'
 
 import { useOfflinePrefetch } from '../use-offline-prefetch'
 import { renderKeyedByParams } from './params-layout'
+import { SelectedTabContext } from './split-stack/empty-pane'
 import { PAIRING_SCREENS, Stack } from './stack'
 import { TabNavigator } from './tab-navigator'
 import { useStackOptions } from './use-stack-options'
@@ -50,7 +52,8 @@ export function AccountNavigator(): ReactElement {
   const canEditNotes = useCapability('contact_details') && hasPermission(role, 'editContacts')
   const canViewTeam = useCapability('workload') && hasPermission(role, 'assignChats')
   const screenOptions = useStackOptions()
-  // The tabs remount when they enter or leave the list pane.
+  // The tabs remount when they enter or leave the list pane, which clears their navigation state.
+  const [tabName, setTabName] = useState<keyof TabParamList>('Chats')
   const tabValuesRef = useRef<RetainedValues>(null)
   useOfflinePrefetch()
   useCloseNotices()
@@ -58,56 +61,60 @@ export function AccountNavigator(): ReactElement {
   useEffect(() => hideActionToast, [])
 
   return (
-    <Stack.Navigator initialRouteName={pausedAt ? 'Paused' : 'Tabs'} screenOptions={screenOptions}>
-      <Stack.Screen name='Tabs'>
-        {() => (
-          <RetainedStateProvider valuesRef={tabValuesRef}>
-            <TabNavigator />
-          </RetainedStateProvider>
+    <SelectedTabContext value={tabName}>
+      <Stack.Navigator initialRouteName={pausedAt ? 'Paused' : 'Tabs'} screenOptions={screenOptions}>
+        <Stack.Screen name='Tabs'>
+          {() => (
+            <RetainedStateProvider valuesRef={tabValuesRef}>
+              <TabNavigator initialTabName={tabName} onTabFocus={setTabName} />
+            </RetainedStateProvider>
+          )}
+        </Stack.Screen>
+        <Stack.Screen name='Chat' component={ChatScreen} options={EDGE_BACK_SWIPE} />
+        <Stack.Screen name='Forward' component={ForwardScreen} />
+        <Stack.Screen name='ContactDetail' component={ContactDetailScreen} />
+        <Stack.Screen name='Reminders' component={RemindersScreen} />
+        <Stack.Screen name='SavedReplies' component={SavedRepliesScreen} />
+        <Stack.Screen name='Accounts' component={AccountsScreen} />
+        <Stack.Screen name='Settings' component={SettingsScreen} />
+        <Stack.Screen name='NotificationSettings' component={NotificationSettingsScreen} />
+        <Stack.Screen name='Connection' component={ConnectionScreen} />
+        <Stack.Screen name='Privacy' component={PrivacyScreen} />
+        {hasPermission(role, 'sendTemplates') && (
+          <Stack.Screen name='TemplatePicker' component={TemplatePickerScreen} />
         )}
-      </Stack.Screen>
-      <Stack.Screen name='Chat' component={ChatScreen} options={EDGE_BACK_SWIPE} />
-      <Stack.Screen name='Forward' component={ForwardScreen} />
-      <Stack.Screen name='ContactDetail' component={ContactDetailScreen} />
-      <Stack.Screen name='Reminders' component={RemindersScreen} />
-      <Stack.Screen name='SavedReplies' component={SavedRepliesScreen} />
-      <Stack.Screen name='Accounts' component={AccountsScreen} />
-      <Stack.Screen name='Settings' component={SettingsScreen} />
-      <Stack.Screen name='NotificationSettings' component={NotificationSettingsScreen} />
-      <Stack.Screen name='Connection' component={ConnectionScreen} />
-      <Stack.Screen name='Privacy' component={PrivacyScreen} />
-      {hasPermission(role, 'sendTemplates') && <Stack.Screen name='TemplatePicker' component={TemplatePickerScreen} />}
-      {hasPermission(role, 'sendTemplates') && (
-        <Stack.Screen name='TemplateRecipient' component={TemplateRecipientScreen} />
-      )}
-      {hasChatSearch && <Stack.Screen name='ChatContent' component={ChatContentScreen} />}
-      {hasPermission(role, 'useMediaLibrary') && <Stack.Screen name='MediaLibrary' component={MediaLibraryScreen} />}
-      {canViewTeam && <Stack.Screen name='Team' component={TeamScreen} />}
-      {canViewTeam && <Stack.Screen name='AssigneeChats' component={AssigneeChatsScreen} options={EDGE_BACK_SWIPE} />}
-      {hasPermission(role, 'viewInsights') && (
-        <Stack.Screen name='Insights' component={InsightsScreen} options={EDGE_BACK_SWIPE} />
-      )}
-      {hasPermission(role, 'viewAutomations') && <Stack.Screen name='Automations' component={AutomationsScreen} />}
-      {hasPermission(role, 'viewActivityLog') && <Stack.Screen name='ActivityLog' component={ActivityLogScreen} />}
-      {hasPermission(role, 'editBusinessProfile') && (
-        <Stack.Screen name='BusinessProfile' component={BusinessProfileScreen} />
-      )}
-      <Stack.Group screenLayout={renderKeyedByParams}>
-        <Stack.Screen name='ReminderForm' component={ReminderFormScreen} />
-        {hasPermission(role, 'sendTemplates') && <Stack.Screen name='TemplateForm' component={TemplateFormScreen} />}
-        {hasPermission(role, 'editContacts') && <Stack.Screen name='ContactForm' component={ContactFormScreen} />}
-        {canEditNotes && <Stack.Screen name='ContactNote' component={ContactNoteScreen} />}
-        {hasPermission(role, 'editSavedReplies') && (
-          <Stack.Screen name='SavedReplyForm' component={SavedReplyFormScreen} />
+        {hasPermission(role, 'sendTemplates') && (
+          <Stack.Screen name='TemplateRecipient' component={TemplateRecipientScreen} />
         )}
-        {hasPermission(role, 'editAutomations') && (
-          <Stack.Screen name='AutomationForm' component={AutomationFormScreen} />
+        {hasChatSearch && <Stack.Screen name='ChatContent' component={ChatContentScreen} />}
+        {hasPermission(role, 'useMediaLibrary') && <Stack.Screen name='MediaLibrary' component={MediaLibraryScreen} />}
+        {canViewTeam && <Stack.Screen name='Team' component={TeamScreen} />}
+        {canViewTeam && <Stack.Screen name='AssigneeChats' component={AssigneeChatsScreen} options={EDGE_BACK_SWIPE} />}
+        {hasPermission(role, 'viewInsights') && (
+          <Stack.Screen name='Insights' component={InsightsScreen} options={EDGE_BACK_SWIPE} />
         )}
-      </Stack.Group>
-      {pausedAt && (
-        <Stack.Screen name='Paused' component={PausedScreen} options={{ animation: 'none', gestureEnabled: false }} />
-      )}
-      {PAIRING_SCREENS}
-    </Stack.Navigator>
+        {hasPermission(role, 'viewAutomations') && <Stack.Screen name='Automations' component={AutomationsScreen} />}
+        {hasPermission(role, 'viewActivityLog') && <Stack.Screen name='ActivityLog' component={ActivityLogScreen} />}
+        {hasPermission(role, 'editBusinessProfile') && (
+          <Stack.Screen name='BusinessProfile' component={BusinessProfileScreen} />
+        )}
+        <Stack.Group screenLayout={renderKeyedByParams}>
+          <Stack.Screen name='ReminderForm' component={ReminderFormScreen} />
+          {hasPermission(role, 'sendTemplates') && <Stack.Screen name='TemplateForm' component={TemplateFormScreen} />}
+          {hasPermission(role, 'editContacts') && <Stack.Screen name='ContactForm' component={ContactFormScreen} />}
+          {canEditNotes && <Stack.Screen name='ContactNote' component={ContactNoteScreen} />}
+          {hasPermission(role, 'editSavedReplies') && (
+            <Stack.Screen name='SavedReplyForm' component={SavedReplyFormScreen} />
+          )}
+          {hasPermission(role, 'editAutomations') && (
+            <Stack.Screen name='AutomationForm' component={AutomationFormScreen} />
+          )}
+        </Stack.Group>
+        {pausedAt && (
+          <Stack.Screen name='Paused' component={PausedScreen} options={{ animation: 'none', gestureEnabled: false }} />
+        )}
+        {PAIRING_SCREENS}
+      </Stack.Navigator>
+    </SelectedTabContext>
   )
 }

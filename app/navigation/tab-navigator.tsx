@@ -11,7 +11,6 @@ import { Icon, type IconName } from '@/components/ui/icon'
 import { Pressable } from '@/components/ui/pressable'
 import { Text } from '@/components/ui/text'
 import { TAB_BAR_HEIGHT_DP } from '@/constants/layout'
-import { useRetainedState } from '@/context/retained-state'
 import { useThemeColors } from '@/context/theme-context'
 import { useAccountUnreadCount, useActiveAccount } from '@/features/accounts/hooks/use-accounts'
 import { ContactsScreen } from '@/features/contact-directory/screens/contacts-screen'
@@ -58,13 +57,17 @@ function getTabOptions(title: string, activeIcon: IconName, idleIcon: IconName):
   }
 }
 
-export function TabNavigator(): ReactElement {
+interface TabNavigatorProps {
+  initialTabName: keyof TabParamList
+  onTabFocus: (tabName: keyof TabParamList) => void
+}
+
+export function TabNavigator({ initialTabName, onTabFocus }: TabNavigatorProps): ReactElement {
   const { t } = useTranslation(['common', 'inbox'])
   const { formatBadgeCount } = useFormatter()
   const colors = useThemeColors()
   const insets = useSafeAreaInsets()
   const unreadCount = useAccountUnreadCount(useActiveAccount().id)
-  const [tabName, setTabName] = useRetainedState<keyof TabParamList>('tabName', 'Chats')
 
   const screenOptions: BottomTabNavigationOptions = {
     headerShown: false,
@@ -84,9 +87,9 @@ export function TabNavigator(): ReactElement {
   return (
     <ListPaneFocus>
       <Tab.Navigator
-        initialRouteName={tabName}
+        initialRouteName={initialTabName}
         screenOptions={screenOptions}
-        screenListeners={({ route }) => ({ focus: () => setTabName(route.name) })}
+        screenListeners={({ route }) => ({ focus: () => onTabFocus(route.name) })}
       >
         <Tab.Screen
           name='Chats'

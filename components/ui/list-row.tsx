@@ -64,7 +64,7 @@ export function ListRow({
         )}
       </View>
       {value !== undefined && (
-        <Text variant='preview' color='textMuted' numberOfLines={1} className='max-w-[45%]'>
+        <Text variant='preview' color='textMuted' numberOfLines={1} largeTextLineCount={2} className='max-w-[45%]'>
           {value}
         </Text>
       )}

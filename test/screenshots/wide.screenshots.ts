@@ -13,6 +13,28 @@ test('list and chat @tablet @arabic', async ({ app, page, captureScreen }) => {
   await captureScreen('sheet')
 })
 
+test('empty panes @tablet @arabic', async ({ app, captureScreen }) => {
+  await app.signIn()
+  for (const tabName of ['Search', 'Contacts', 'More'] as const) {
+    await app.openTab(tabName)
+    await captureScreen(`empty-${tabName.toLowerCase()}`)
+  }
+})
+
+test('composer and message sheets @tablet @arabic', async ({ app, page, captureScreen }) => {
+  await app.signIn()
+  await app.openChat('Maya Collins')
+  await app.pressButton(app.getText('composer:chooseSavedReply'))
+  await captureScreen('saved-replies')
+  await app.dismissSheet()
+  await app.pressButton(app.getText('composer:openAttachments'))
+  await captureScreen('attachment-panel')
+  await app.longPress(page.getByTestId('message-list').getByText(/Add it to order/))
+  await captureScreen('message-actions')
+  await app.pressButton(app.getText('forward:action'))
+  await captureScreen('forward')
+})
+
 test('toast in portrait @tablet @arabic', async ({ app, page, captureScreen }) => {
   await page.setViewportSize({ width: 744, height: 1133 })
   await app.signIn()

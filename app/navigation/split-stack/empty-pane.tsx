@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { createContext, useContext, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { EmptyState } from '@/components/common/empty-state'
@@ -14,9 +14,12 @@ const ICONS_BY_TAB: Record<keyof TabParamList, IconName> = {
   More: 'grid-outline'
 }
 
+export const SelectedTabContext = createContext<keyof TabParamList>('Chats')
+
 /** Fills the pane beside the tabs until one of them opens a screen. */
-export function EmptyPane({ tabName }: { tabName: keyof TabParamList }): ReactElement {
+export function EmptyPane(): ReactElement {
   const { t } = useTranslation()
+  const tabName = useContext(SelectedTabContext)
 
   return (
     <Screen background='surfaceGrouped' hasBanner={false} header={<Header />}>

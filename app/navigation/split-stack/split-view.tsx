@@ -1,4 +1,4 @@
-import { getFocusedRouteNameFromRoute, type Route } from '@react-navigation/native'
+import type { Route } from '@react-navigation/native'
 import { NativeStackView } from '@react-navigation/native-stack'
 import type { ComponentProps, ReactElement } from 'react'
 import { useWindowDimensions, View } from 'react-native'
@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { getListPaneWidthDp, MIN_SPLIT_WIDTH_DP } from '@/constants/layout'
 import { AdjacentChatIdContext, PaneWidthContext } from '@/context/pane-context'
-import type { TabParamList } from '@/types/navigation'
 
 import { EmptyPane } from './empty-pane'
 import { ListPane } from './list-pane'
@@ -16,8 +15,8 @@ function getTopChatId(routes: Route<string>[]): string | null {
   return 'chatId' in params ? String(params.chatId) : null
 }
 
-function getTabName(tabsRoute: Route<string>): keyof TabParamList {
-  return (getFocusedRouteNameFromRoute(tabsRoute) ?? 'Chats') as keyof TabParamList
+function renderEmptyPane(): ReactElement {
+  return <EmptyPane />
 }
 
 /**
@@ -38,10 +37,6 @@ export function SplitView({ descriptors, ...stackProps }: ComponentProps<typeof 
   const stackWidthDp = windowWidthDp - listWidthDp - 2 * sideInsetDp
   // A window resizes before React renders. With `flex`, folding would squeeze the chat to 0 and lose its scroll position.
   const stackStyle = isSplit ? { width: stackWidthDp } : { flex: 1 }
-
-  function renderEmptyPane(): ReactElement {
-    return <EmptyPane tabName={getTabName(routes[0])} />
-  }
 
   return (
     <AdjacentChatIdContext value={isSplit ? getTopChatId(routes) : null}>

@@ -23,7 +23,13 @@ export function NoteCard({ message, onLongPress }: MessageContentProps): ReactEl
     <View className='gap-0.5 rounded-2xl bg-note-container px-3 py-2.5'>
       <View className='flex-row items-center gap-1.5'>
         <Icon name='eye-off-outline' size={16} color='noteAccent' />
-        <Text variant='label' color='noteAccent' numberOfLines={1} className='flex-1 font-normal'>
+        <Text
+          variant='label'
+          color='noteAccent'
+          numberOfLines={1}
+          largeTextLineCount={2}
+          className='flex-1 font-normal'
+        >
           <TextSpan className='font-semibold'>{t('types.note')}</TextSpan> · {authorName}
         </Text>
         <Text variant='caption' color='noteAccent' className='font-normal'>

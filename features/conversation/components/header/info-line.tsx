@@ -42,7 +42,7 @@ export function InfoLine({
         style={{ minHeight: HEIGHT_DP }}
       >
         <Icon name={icon} size={16} color={color} />
-        <Text variant='label' color={color} numberOfLines={1} className='flex-1 font-normal'>
+        <Text variant='label' color={color} numberOfLines={1} largeTextLineCount={2} className='flex-1 font-normal'>
           {text}
         </Text>
         {trailing}
