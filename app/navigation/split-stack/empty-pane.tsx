@@ -9,7 +9,7 @@ import type { TabParamList } from '@/types/navigation'
 
 const ICONS_BY_TAB: Record<keyof TabParamList, IconName> = {
   Chats: 'chatbubbles-outline',
-  Search: 'search-outline',
+  Search: 'reader-outline',
   Contacts: 'people-outline',
   More: 'grid-outline'
 }
