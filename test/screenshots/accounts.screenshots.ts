@@ -12,7 +12,7 @@ function storeUserData(page: Page) {
   })
 }
 
-test('accounts', async ({ app, site, captureScreen }) => {
+test('accounts @tablet', async ({ app, site, captureScreen }) => {
   await app.signIn('Admin')
   await app.pressButton(/switch account/)
   await app.pressButton('Add account')
@@ -45,7 +45,7 @@ test('accounts', async ({ app, site, captureScreen }) => {
   await captureScreen('switcher-revoked')
 })
 
-test('revocation of an inactive account @arabic', async ({ app, page, site, captureScreen }) => {
+test('revocation of an inactive account @tablet @arabic', async ({ app, page, site, captureScreen }) => {
   await app.signIn('Admin')
   await storeUserData(page)
   await app.pressText(/Fern & Field Florist/)

@@ -7,7 +7,7 @@ function setAiMode(page: Page, mode: string) {
   return page.goto(new URL(`?ai=${mode}`, page.url()).href)
 }
 
-test('chat tools @arabic', async ({ app, captureScreen }) => {
+test('chat tools @tablet @arabic', async ({ app, captureScreen }) => {
   await app.signIn()
   await app.pressText('Maya Collins')
   await app.locateText('See you Friday!').waitFor()

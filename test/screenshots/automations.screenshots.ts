@@ -2,7 +2,7 @@ import { test } from './helpers/fixtures'
 
 const LONG_TEXT = 'Weddings, christenings and corporate events across the whole metropolitan area and beyond'
 
-test('form @arabic', async ({ app, captureScreen }) => {
+test('form @tablet @arabic', async ({ app, captureScreen }) => {
   await app.signIn()
   await app.openMoreItem(app.getText('automations:title'))
   await app.pressText('After hours')

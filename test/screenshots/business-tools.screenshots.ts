@@ -12,7 +12,7 @@ test.beforeEach(async ({ app }) => {
   await app.openTab('More')
 })
 
-test('with data @arabic', async ({ app, page, captureScreen }) => {
+test('with data @tablet @arabic', async ({ app, page, captureScreen }) => {
   for (const { namespace } of SCREENS) {
     await app.pressText(app.getText(`${namespace}:title`))
     if (namespace === 'insights')

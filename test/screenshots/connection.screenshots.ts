@@ -1,7 +1,7 @@
 import { FIREWALL_FAULT, MEMBERS_ONLY_FAULT } from '../helpers/host-faults'
 import { test } from './helpers/fixtures'
 
-test('Connection @arabic', async ({ app, site, context, captureScreen }) => {
+test('Connection @tablet @arabic', async ({ app, site, context, captureScreen }) => {
   await app.signIn('Admin')
   await app.openMoreItem(app.getText('settings:menu.Settings'))
   await captureScreen('settings')
@@ -29,7 +29,7 @@ test('dropped chats on a host without sockets', async ({ app, site, captureScree
   await captureScreen('dropped-details')
 })
 
-test('a paused account @arabic', async ({ app, site, captureScreen }) => {
+test('a paused account @tablet @arabic', async ({ app, site, captureScreen }) => {
   await app.signIn('Admin')
   await app.openMoreItem(app.getText('settings:menu.Settings'))
   await site.addFault(MEMBERS_ONLY_FAULT)

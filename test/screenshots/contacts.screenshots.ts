@@ -2,7 +2,7 @@ import { test } from './helpers/fixtures'
 
 const LONG_NAME = 'Aaliyah Montgomery-Featherstonehaugh, Grand Hotel events'
 
-test('list and detail @arabic', async ({ app, page, captureScreen }) => {
+test('list and detail @tablet @arabic', async ({ app, page, captureScreen }) => {
   await app.signIn()
   await app.openTab('Contacts')
   await app.locateText('Arjun Kapoor').waitFor()

@@ -6,7 +6,7 @@ async function pressMenuItem(app: AppDriver, textKey: string) {
   await app.pressText(app.getText(textKey))
 }
 
-test('contact and note @arabic', async ({ app, captureScreen }) => {
+test('contact and note @tablet @arabic', async ({ app, captureScreen }) => {
   await app.signIn()
   await app.openChat('Maya Collins')
   await captureScreen('chat')
@@ -16,7 +16,7 @@ test('contact and note @arabic', async ({ app, captureScreen }) => {
   await captureScreen('note-form')
 })
 
-test('photos, files and links @arabic', async ({ app, page, captureScreen }) => {
+test('photos, files and links @tablet @arabic', async ({ app, page, captureScreen }) => {
   await app.signIn()
   await app.openTab('Contacts')
   await page.getByRole('searchbox').fill('hannah')
@@ -44,7 +44,7 @@ test('states of photos, files and links', async ({ app, context, site, captureSc
   await captureScreen('content-offline')
 })
 
-test('search in a chat @arabic', async ({ app, page, context, site, captureScreen }) => {
+test('search in a chat @tablet @arabic', async ({ app, page, context, site, captureScreen }) => {
   await app.signIn()
   await app.openChat('Clara Dubois')
   await pressMenuItem(app, 'chat-search:search.open')

@@ -2,7 +2,7 @@ import { subDays } from 'date-fns/subDays'
 
 import { expect, test } from './helpers/fixtures'
 
-test('chats @arabic', async ({ app, captureScreen }) => {
+test('chats @tablet @arabic', async ({ app, captureScreen }) => {
   await app.signIn()
   await expect(app.locateText('Maya Collins')).toBeVisible()
   await captureScreen('chats')

@@ -96,7 +96,7 @@ test('camera', async ({ app, page, captureScreen }) => {
   await captureScreen('microphone-denied')
 })
 
-test('voice notes @arabic', async ({ app, page, captureScreen }) => {
+test('voice notes @tablet @arabic', async ({ app, page, captureScreen }) => {
   await app.signIn()
   await app.pressText('Priya Nair')
   const slideFinger = await holdMicrophone(app, page)
@@ -173,7 +173,7 @@ test('library paging', async ({ app, page, site, captureScreen }) => {
   await captureScreen('library-second-page')
 })
 
-test('library @arabic', async ({ app, page, captureScreen }) => {
+test('library @tablet @arabic', async ({ app, page, captureScreen }) => {
   await openLibrary(app)
   await captureScreen('library')
   await app.pressButton(/Price list/)

@@ -1,7 +1,7 @@
 import { createPairingLink } from '../helpers/pairing-link'
 import { expect, test } from './helpers/fixtures'
 
-test('welcome and scanner @arabic', async ({ app, site, captureScreen }) => {
+test('welcome and scanner @tablet @arabic', async ({ app, site, captureScreen }) => {
   await app.openApp()
   await expect(app.locateButton(app.getText('accounts:scanner.title'))).toBeVisible()
   await captureScreen('welcome')

@@ -21,7 +21,7 @@ const REMINDERS = [
   { chatId: 'chat-5', chatName: 'Tom Becker', text: 'Say the bouquet is ready', dueAt: getTime(0, 9, 30), done: true }
 ]
 
-test('list and form @arabic', async ({ app, page, captureScreen }) => {
+test('list and form @tablet @arabic', async ({ app, page, captureScreen }) => {
   const getText = (key: string) => app.getText(`reminders:${key}`)
   const openReminders = () => app.openMoreItem(getText('title'))
 

@@ -1,6 +1,6 @@
 import { test } from './helpers/fixtures'
 
-test('list and form @arabic', async ({ app, captureScreen }) => {
+test('list and form @tablet @arabic', async ({ app, captureScreen }) => {
   await app.signIn()
   await app.openMoreItem(app.getText('saved-replies:title'))
   await captureScreen('list')

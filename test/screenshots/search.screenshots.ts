@@ -27,7 +27,7 @@ test('results and recent searches @arabic', async ({ app, page, captureScreen })
   await captureScreen('recent')
 })
 
-test('narrowed before the site answers @arabic', async ({ app, page, site, captureScreen }) => {
+test('narrowed before the site answers @tablet @arabic', async ({ app, page, site, captureScreen }) => {
   await app.signIn()
   await app.openTab('Search')
   await page.getByRole('searchbox').fill('rose')

@@ -1,6 +1,6 @@
 import { test } from './helpers/fixtures'
 
-test('More and Settings @arabic', async ({ app, captureScreen }) => {
+test('More and Settings @tablet @arabic', async ({ app, captureScreen }) => {
   await app.signIn('Admin')
   await app.openTab('More')
   await captureScreen('more')

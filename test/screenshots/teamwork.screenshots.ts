@@ -18,13 +18,13 @@ test('mentions and event lines @arabic', async ({ app, page, captureScreen }) =>
   await captureScreen('event-line')
 })
 
-test('team @arabic', async ({ app, page, captureScreen }) => {
+test('team @tablet @arabic', async ({ app, page, captureScreen }) => {
   await app.signIn()
   await app.openMoreItem(app.getText('team:title'))
   await app.locateText('Sam Ortiz').waitFor()
   await captureScreen('team')
 
-  await app.pressText('Nora Bennett')
+  await page.getByText('Nora Bennett').last().click()
   await captureScreen('assignee-chats')
   await page.getByRole('button').last().click()
   await captureScreen('assign')

@@ -1,7 +1,7 @@
 import { chooseFiles, getFixturePath } from '../browser/helpers/media'
 import { test } from './helpers/fixtures'
 
-test('picker and form @arabic', async ({ app, page, captureScreen }) => {
+test('picker and form @tablet @arabic', async ({ app, page, captureScreen }) => {
   await app.signIn()
   await app.openChat('Tom Becker')
   await app.pressButton(app.getText('composer:sendTemplate'))
