@@ -7,17 +7,21 @@ import {
   type Dispatch,
   type ReactElement,
   type ReactNode,
-  type RefObject,
   type SetStateAction
 } from 'react'
+import { createStore, type StoreApi } from 'zustand'
 
-export type RetainedValues = Map<string, unknown>
+type RetainedValues = Map<string, unknown>
 
 const RetainedValuesContext = createContext<RetainedValues | null>(null)
 
+export function createRetainedStore(): StoreApi<RetainedValues> {
+  return createStore<RetainedValues>(() => new Map())
+}
+
 interface RetainedStateProviderProps {
   /** Belongs to a component that stays mounted while the provider moves to another parent. */
-  valuesRef: RefObject<RetainedValues | null>
+  store: StoreApi<RetainedValues>
   children: ReactNode
 }
 
@@ -25,11 +29,9 @@ interface RetainedStateProviderProps {
  * Carries each `useRetainedState` value in `children` across a move to another parent. React renders the new provider
  * before it unmounts the previous one, so the copy is complete. It keeps an unselected tab's values until that tab mounts.
  */
-export function RetainedStateProvider({ valuesRef, children }: RetainedStateProviderProps): ReactElement {
-  const [values] = useState<RetainedValues>(() => new Map(valuesRef.current))
-  useEffect(() => {
-    valuesRef.current = values
-  }, [valuesRef, values])
+export function RetainedStateProvider({ store, children }: RetainedStateProviderProps): ReactElement {
+  const [values] = useState(() => new Map(store.getState()))
+  useEffect(() => store.setState(values, true), [store, values])
 
   return <RetainedValuesContext value={values}>{children}</RetainedValuesContext>
 }

@@ -1,7 +1,7 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react'
+import { useEffect, useState, type ReactElement } from 'react'
 
 import { hideActionToast } from '@/components/ui/toast'
-import { RetainedStateProvider, type RetainedValues } from '@/context/retained-state'
+import { createRetainedStore, RetainedStateProvider } from '@/context/retained-state'
 import { useActiveAccount } from '@/features/accounts/hooks/use-accounts'
 import { AccountsScreen } from '@/features/accounts/screens/accounts-screen'
 import { PausedScreen } from '@/features/accounts/screens/paused-screen'
@@ -54,7 +54,7 @@ export function AccountNavigator(): ReactElement {
   const screenOptions = useStackOptions()
   // The tabs remount when they enter or leave the list pane, which clears their navigation state.
   const [tabName, setTabName] = useState<keyof TabParamList>('Chats')
-  const tabValuesRef = useRef<RetainedValues>(null)
+  const [tabsStore] = useState(createRetainedStore)
   useOfflinePrefetch()
   useCloseNotices()
   // Over another account's screens, a toast's action would open that account's record with the same ID.
@@ -65,7 +65,7 @@ export function AccountNavigator(): ReactElement {
       <Stack.Navigator initialRouteName={pausedAt ? 'Paused' : 'Tabs'} screenOptions={screenOptions}>
         <Stack.Screen name='Tabs'>
           {() => (
-            <RetainedStateProvider valuesRef={tabValuesRef}>
+            <RetainedStateProvider store={tabsStore}>
               <TabNavigator initialTabName={tabName} onTabFocus={setTabName} />
             </RetainedStateProvider>
           )}
