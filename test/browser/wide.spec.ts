@@ -31,6 +31,7 @@ async function scrollChatList(page: Page) {
   await page.getByTestId('chat-row').first().hover()
   await page.mouse.wheel(0, LIST_SCROLL_PX)
   await expect(page.getByTestId('chat-row').getByText('Maya Collins', { exact: true })).not.toBeInViewport()
+  await getSettledBottom(page.getByTestId('chat-row').first())
   await expect.poll(() => getFirstRowText(page)).toBeDefined()
   return getFirstRowText(page)
 }
