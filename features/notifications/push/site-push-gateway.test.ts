@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants'
+
 import { setAppState } from '@/test/helpers/app-state'
 import { installFakeClock } from '@/test/helpers/fake-clock'
 import { createPush, getDisplayedBodies } from '@/test/helpers/pushes'
@@ -225,14 +227,14 @@ describe('requests', () => {
     const { sync } = app.getSession()
     await sync.synchronize()
     setAppState(appState)
-    const synchronize = jest.spyOn(sync, 'synchronize')
+    const pullChats = jest.spyOn(sync, 'pullChats')
 
     for (let index = 0; index < 10; index += 1) {
       await app.adapters.pushGateway.emitPush(createPush(app.getAccounts()[0]))
     }
-    jest.advanceTimersByTime(PUSH_POLL_INTERVAL_MS)
+    jest.advanceTimersByTime(millisecondsInMinute)
 
-    expect(synchronize).toHaveBeenCalledTimes(expectedCount)
+    expect(pullChats).toHaveBeenCalledTimes(expectedCount)
   })
 })
 
