@@ -7,13 +7,28 @@ import { casual as portuguese } from 'chrono-node/pt'
 
 import { getBaseLanguage } from '@/lib/text/language-tag'
 
-import { dayAfterTomorrowParser, englishDayParser, portugueseDayParser, spanishDayParser } from './day-parsers'
-import { comingWeekdayParser, weekdayOfMonthParser } from './english-parsers'
+import {
+  dayAfterTomorrowParser,
+  endOfMonthParser,
+  englishDayParser,
+  portugueseDayParser,
+  spanishDayParser
+} from './day-parsers'
 import { ENGLISH_RULES } from './english-rules'
 import { portugueseDelayParsers, portugueseMonthParser } from './portuguese-parsers'
-import { dayPartRefiner, quantityRefiner, weekRefiner } from './refiners'
+import {
+  anchorRefiner,
+  dayNumberRefiner,
+  dayPartRefiner,
+  overlapRefiner,
+  quantityRefiner,
+  rangeRefiner,
+  weekRefiner,
+  yearRefiner
+} from './refiners'
 import type { RewriteRule } from './rewrite-text'
 import { PORTUGUESE_RULES, SPANISH_RULES } from './spanish-portuguese-rules'
+import { countedWeekdayParser, weekdayAfterNextParser, weekdayOfMonthParser } from './weekday-parsers'
 
 export interface DateLocale {
   chrono: Chrono
@@ -26,22 +41,27 @@ const DAY_FIRST_LANGUAGE_PATTERN = /^en[-_](?!us)/i
 
 function createLocale(base: Chrono, rewriteRules: RewriteRule[] = [], parsers: Parser[] = []): DateLocale {
   const chrono = base.clone()
-  chrono.parsers.unshift(dayAfterTomorrowParser, ...parsers)
+  chrono.parsers.unshift(dayAfterTomorrowParser, weekdayOfMonthParser, ...parsers)
   // These run before chrono-node's refiners, which merge each date with its time.
-  chrono.refiners.unshift(quantityRefiner, dayPartRefiner, weekRefiner)
+  chrono.refiners.unshift(dayNumberRefiner, quantityRefiner, dayPartRefiner, weekRefiner, yearRefiner)
   // In "Friday at 3 next week", the week is adjacent only after that merge.
-  chrono.refiners.push(weekRefiner)
+  chrono.refiners.push(weekRefiner, anchorRefiner, rangeRefiner, overlapRefiner)
   return { chrono, rewriteRules }
 }
 
-const ENGLISH_PARSERS = [englishDayParser, comingWeekdayParser, weekdayOfMonthParser]
+const ENGLISH_PARSERS = [englishDayParser, countedWeekdayParser, weekdayAfterNextParser]
 const MONTH_FIRST_ENGLISH = createLocale(monthFirstEnglish, ENGLISH_RULES, ENGLISH_PARSERS)
 const DAY_FIRST_ENGLISH = createLocale(dayFirstEnglish, ENGLISH_RULES, ENGLISH_PARSERS)
 const OTHER_LOCALES = new Map([
-  ['es', createLocale(spanish, SPANISH_RULES, [spanishDayParser])],
+  ['es', createLocale(spanish, SPANISH_RULES, [spanishDayParser, endOfMonthParser])],
   [
     'pt',
-    createLocale(portuguese, PORTUGUESE_RULES, [portugueseDayParser, portugueseMonthParser, ...portugueseDelayParsers])
+    createLocale(portuguese, PORTUGUESE_RULES, [
+      portugueseDayParser,
+      endOfMonthParser,
+      portugueseMonthParser,
+      ...portugueseDelayParsers
+    ])
   ],
   ['fr', createLocale(french)],
   ['de', createLocale(german)]

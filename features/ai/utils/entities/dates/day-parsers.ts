@@ -1,38 +1,55 @@
 import type { Parser } from 'chrono-node'
 import { addDays } from 'date-fns/addDays'
 import { addMonths } from 'date-fns/addMonths'
+import { endOfMonth } from 'date-fns/endOfMonth'
+import { setDate } from 'date-fns/setDate'
 
 import { getDateComponents } from './date-components'
-import { CONNECTOR_SOURCE, NEXT_MONTH_SOURCE, THIS_MONTH_SOURCE, WEEKDAY_SOURCE } from './vocabulary'
+import {
+  CONNECTOR_SOURCE,
+  DAY_END_SOURCE,
+  findWordIndex,
+  NEXT_MONTH_SOURCE,
+  THIS_MONTH_SOURCE,
+  WEEKDAY_SOURCE,
+  WEEKDAY_SOURCES
+} from './vocabulary'
 
-/** Any other word after a number makes it a quantity or a rank: "el 20 por ciento", "the 3rd floor". */
-const DAY_END_SOURCE = String.raw`(?= ?(?:$|[\n!?)|]|- \D|[.,](?!\d))| (?:at|and|or|but|instead|to|till|until|for|from|in|between|if|is|works|sounds|morning|afternoon|evening|would|please|pls|a las?|en la|por favor|para|pra|y|o|e|ou|às?|de manhã)(?![a-zà-ú]))`
 /** The number is the start of a time or of a longer date. */
 const NUMBER_CONTINUATION_SOURCE = String.raw`\w|[:/.-]\d| (?:[ap]\.?m|h|hs|horas?|del?|of|pe(?:rson|sso)as)\b`
 const WEEKDAY_LOOKBEHIND_SOURCE = `(?<=${WEEKDAY_SOURCE},? )`
+const PRECEDING_WEEKDAY_PATTERN = new RegExp(`(${WEEKDAY_SOURCE}),? $`, 'i')
+
+/**
+ * Returns the month of the next `day`. If `precedingText` ends with a weekday that only fits the month after that, as
+ * in "Saturday the 13th", it returns that month.
+ */
+function findMonthOfDay(day: number, precedingText: string, refDate: Date): Date {
+  const month = addMonths(refDate, day < refDate.getDate() ? 1 : 0)
+  const weekday = findWordIndex(WEEKDAY_SOURCES, PRECEDING_WEEKDAY_PATTERN.exec(precedingText)?.[1] ?? '')
+  return [month, addMonths(month, 1)].find((candidate) => setDate(candidate, day).getDay() === weekday) ?? month
+}
 
 /**
  * Parses a day that names no month, which chrono-node skips. A match of `ambiguousSource` counts only before
  * `DAY_END_SOURCE`. Neither source has a capturing group.
  */
 function createDayOfMonthParser(definiteSource: string, ambiguousSource: string): Parser {
+  const daySource = `(?:(?:${definiteSource})(?!${NUMBER_CONTINUATION_SOURCE})|(?:${ambiguousSource})${DAY_END_SOURCE})`
   const monthSource = `${CONNECTOR_SOURCE}(?:(${THIS_MONTH_SOURCE})|(${NEXT_MONTH_SOURCE}))`
   const pattern = new RegExp(
-    [
-      `(?:${definiteSource}|${ambiguousSource})${monthSource}`,
-      `(?:${definiteSource})(?!${NUMBER_CONTINUATION_SOURCE})`,
-      `(?:${ambiguousSource})${DAY_END_SOURCE}`
-    ].join('|'),
+    `(?:${definiteSource}|${ambiguousSource})${monthSource}|(${NEXT_MONTH_SOURCE}${CONNECTOR_SOURCE})?${daySource}`,
     'i'
   )
   return {
     pattern: () => pattern,
-    extract: (context, [dayText, thisMonthText, nextMonthText]) => {
+    extract: (context, match) => {
+      const [dayText, thisMonthText, nextMonthSuffix, nextMonthPrefix] = match
       const day = Number(dayText.replace(/\D/g, ''))
-      const { refDate } = context
+      const { refDate, text } = context
       if (thisMonthText) return { ...getDateComponents(refDate), day }
-      if (nextMonthText) return { ...getDateComponents(addMonths(refDate, 1)), day }
-      const { year, month } = getDateComponents(addMonths(refDate, day < refDate.getDate() ? 1 : 0))
+      if (nextMonthSuffix ?? nextMonthPrefix) return { ...getDateComponents(addMonths(refDate, 1)), day }
+      const { year, month } = getDateComponents(findMonthOfDay(day, text.slice(0, match.index), refDate))
       return context.createParsingComponents({ day }).imply('month', month).imply('year', year)
     }
   }
@@ -41,13 +58,13 @@ function createDayOfMonthParser(definiteSource: string, ambiguousSource: string)
 export const englishDayParser = createDayOfMonthParser(
   String.raw`${WEEKDAY_LOOKBEHIND_SOURCE}(?:the )?\d\d?(?:st|nd|rd|th)`,
   [
-    String.raw`\b(?<!\b(?:my|his|her|our|their|a) )(?:the )?\d\d?(?:st|nd|rd|th)`,
-    String.raw`${WEEKDAY_LOOKBEHIND_SOURCE}(?:the )?\d\d?|(?<=\b(?:on|by) )the \d\d?|(?<=\bon )\d\d?(?= at |, \d)`
+    String.raw`\b(?<!\b(?:my|his|her|our|their|a|happy|came|corner of) )(?:the )?\d\d?(?:st|nd|rd|th)`,
+    String.raw`${WEEKDAY_LOOKBEHIND_SOURCE}(?:the \d\d?|\d\d?(?! in the| at night))|(?<=\b(?:on|by) )the \d\d?|(?<=\bon )\d\d?(?= at |, \d)`
   ].join('|')
 )
 export const spanishDayParser = createDayOfMonthParser(
   String.raw`(?:\b(?<!(?:buen|por|al) )(?:el )?d[ií]a |${WEEKDAY_LOOKBEHIND_SOURCE})\d\d?`,
-  String.raw`\bel \d\d?`
+  String.raw`\bel \d\d?|(?<=(?:las? [\d:]+|[ap]m) )del \d\d?`
 )
 export const portugueseDayParser = createDayOfMonthParser(
   String.raw`(?:\b(?<!(?:bom|por) )dia |${WEEKDAY_LOOKBEHIND_SOURCE})\d\d?`,
@@ -59,4 +76,15 @@ export const dayAfterTomorrowParser: Parser = {
   pattern: () =>
     /(?:the )?day after tomorrow|(?:pasado|(?:el d[ií]a )?despu[eé]s de) ma[ñn]ana|depois de amanh[ãa]|apr[èe]s[- ]demain/i,
   extract: ({ refDate }) => getDateComponents(addDays(refDate, 2))
+}
+
+const END_OF_MONTH_PATTERN = new RegExp(
+  String.raw`\b(?:fin|fim|final|[uú]ltimo d[ií]a) (?:(?:del?|do) )?(?:(${NEXT_MONTH_SOURCE})|${THIS_MONTH_SOURCE}|m[eê]s(?! de))\b`,
+  'i'
+)
+
+/** Parses "a fin de mes" and "no fim do mês que vem". chrono-node has this parser only in English. */
+export const endOfMonthParser: Parser = {
+  pattern: () => END_OF_MONTH_PATTERN,
+  extract: ({ refDate }, [, nextMonthText]) => getDateComponents(endOfMonth(addMonths(refDate, nextMonthText ? 1 : 0)))
 }

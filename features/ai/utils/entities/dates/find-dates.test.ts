@@ -19,6 +19,8 @@ it.each([
   ['en', 'Friday the 29th around 4', '01-29 16:00'],
   ['en', 'Friday - Jan 29', '01-29 09:00'],
   ['en', 'Friday 29', '01-29 09:00'],
+  ['en', 'Saturday the 13th', '02-13 09:00'],
+  ['pt', 'sábado dia 13', '02-13 09:00'],
   ['es', 'para el viernes 29', '01-29 09:00'],
   ['es', 'el viernes 29 a las 4 de la tarde', '01-29 16:00'],
   ['es', 'el viernes 5 de marzo', '03-05 09:00'],
@@ -57,6 +59,12 @@ it.each([
   ['en', 'tonight at 1am', '01-14 01:00'],
   ['en', 'Friday night at 1am', '01-16 01:00'],
   ['en', 'Friday at midnight', '01-15 23:59'],
+  ['en', 'Friday at half past three', '01-15 15:30'],
+  ['en', 'a quarter to 2 tomorrow', '01-14 13:45'],
+  ['en', 'Feb 12 noon', '02-12 12:00'],
+  ['en', 'Friday until 5pm', '01-15 17:00'],
+  ['en', '9am to noon tomorrow', '01-14 09:00'],
+  ['en', 'Monday 9 in the evening', '01-18 21:00'],
   ['es', 'mañana 20 personas', '01-14 09:00'],
   ['es', 'mañana a las diez de la mañana', '01-14 10:00'],
   ['pt', 'na sexta-feira às 15h', '01-15 15:00'],
@@ -73,6 +81,9 @@ it.each([
   ['en', 'two hours from now', '01-13 12:00'],
   ['en', 'for the day after tomorrow', '01-15 09:00'],
   ['en', 'in 3 months', '04-13 09:00'],
+  ['en', 'in two fortnights', '02-10 09:00'],
+  ['en', 'within the hour', '01-13 11:00'],
+  ['en', 'call me after 2 weeks', '01-27 09:00'],
   ['es', 'llámame en veinte minutos', '01-13 10:20'],
   ['es', 'dentro de una hora', '01-13 11:00'],
   ['pt', 'daqui a meia hora', '01-13 10:30'],
@@ -87,8 +98,19 @@ it.each([
   ['en', 'the wedding is on December 4', '12-04 09:00'],
   ['en', "roses for Valentine's Day", '02-14 09:00'],
   ['en', 'a cake for Halloween', '10-31 09:00'],
+  ['en', "for Valentine's Day delivery", '02-14 09:00'],
   ['en', 'by the end of the month', '01-31 09:00'],
   ['en', 'the last day of next month', '02-28 09:00'],
+  ['en', 'Feb 20 in the morning', '02-20 09:00'],
+  ['en', 'on the 20th we have a party', '01-20 09:00'],
+  ['en', 'the twentieth', '01-20 09:00'],
+  ['en', 'next month on the 15th', '02-15 09:00'],
+  ['en', 'on 1-20', '01-20 09:00'],
+  ['en', 'May 3, 30 people', '05-03 09:00'],
+  ['en', 'it costs $12 March 27', '03-27 09:00'],
+  ['es', 'a fin de mes', '01-31 09:00'],
+  ['es', 'para San Valentín', '02-14 09:00'],
+  ['pt', 'no fim do mês que vem', '02-28 09:00'],
   ['es', 'para el día 21', '01-21 09:00'],
   ['es', 'el día 21 me viene bien', '01-21 09:00'],
   ['es', 'el quince de marzo', '03-15 09:00'],
@@ -101,27 +123,77 @@ it.each([
 })
 
 it.each([
-  ['the first Saturday in March at 2pm', '03-06 14:00'],
-  ['2nd Sunday of May', '05-09 09:00'],
-  ['the last Friday of next month', '02-26 09:00']
-])('finds the weekday of a month in "%s"', (text, expected) => {
-  expect(findTimes(text, 'en')).toEqual([expected])
+  ['en', 'the first Saturday in March at 2pm', '03-06 14:00'],
+  ['en', '2nd Sunday of May', '05-09 09:00'],
+  ['en', 'the last Friday of next month', '02-26 09:00'],
+  ['en', 'the first Monday of the month', '02-01 09:00'],
+  ['en', 'the final Friday of the month', '01-29 09:00'],
+  ['es', 'el primer lunes de marzo', '03-01 09:00'],
+  ['es', 'el último viernes del mes', '01-29 09:00'],
+  ['pt', 'na primeira segunda-feira de março', '03-01 09:00'],
+  ['pt', 'no primeiro sábado do mês que vem', '02-06 09:00']
+])('finds the weekday of a month in %s: "%s"', (language, text, expected) => {
+  expect(findTimes(text, language)).toEqual([expected])
 })
 
 it.each([
   ['the day after tmrw', '01-15 09:00'],
   ['Thurs nxt wk', '01-21 09:00'],
   ['this Sat', '01-16 09:00'],
-  ['Sat 23', '01-23 09:00']
+  ['Sat 23', '01-23 09:00'],
+  ['Mon', '01-18 09:00']
 ])('expands the abbreviations in "%s"', (text, expected) => {
   expect(findTimes(text, 'en')).toEqual([expected])
 })
+
+it.each([
+  ['two Fridays from now', '01-22 09:00'],
+  ['in three Wednesdays', '02-03 09:00'],
+  ['the Monday after next', '01-25 09:00'],
+  ['Friday week', '01-22 09:00'],
+  ['the Monday after the 20th', '01-25 09:00'],
+  ['the Friday before March 3 at 2pm', '02-26 14:00'],
+  ['the second Tuesday after Feb 1', '02-09 09:00'],
+  ['two Saturdays before June 5', '05-22 09:00'],
+  ["the day before Valentine's Day", '02-13 09:00'],
+  ['the day after next Monday', '01-19 09:00']
+])('counts from the anchor day of "%s"', (text, expected) => {
+  expect(findTimes(text, 'en')).toEqual([expected])
+})
+
+it.each([
+  ['en', 'February 15 next year', '2028-02-15'],
+  ['en', 'next year on March 3', '2028-03-03'],
+  ['en', "March 3, '28", '2028-03-03'],
+  ['en', 'the first Monday in March next year', '2028-03-06'],
+  ['en', 'a year from today', '2028-01-13'],
+  ['es', 'el 3 de marzo del año que viene', '2028-03-03'],
+  ['es', 'el 3 de marzo del 2029', '2029-03-03'],
+  ['pt', '3 de março do ano que vem', '2028-03-03'],
+  ['pt', 'daqui a um ano', '2028-01-13']
+])('reads the year in %s: "%s"', (language, text, expected) => {
+  expect(findEntities(text, language).map(({ date }) => format(date, 'yyyy-MM-dd'))).toEqual([expected])
+})
+
+it.each([
+  ['from now until Friday', '01-15 09:00'],
+  ['move the 3pm to Friday', '01-15 09:00']
+])('returns the end of "%s", whose start names no day', (text, expected) => {
+  expect(findTimes(text, 'en')).toEqual([expected])
+})
+
+it.each(['next week Tuesday or Thursday', 'Tuesday or Thursday next week', 'next Tuesday or next Thursday'])(
+  'applies the week to both days of "%s"',
+  (text) => {
+    expect(findTimes(text, 'en')).toEqual(['01-19 09:00', '01-21 09:00'])
+  }
+)
 
 it('reads "this coming Wednesday" on a Wednesday as the next one', () => {
   expect(findTimes('this coming Wednesday', 'en')).toEqual(['01-20 09:00'])
 })
 
-it.each(['Can you move my order from Thursday to Friday?', 'Friday instead of Thursday'])(
+it.each(['Can you move my order from Thursday to Friday?', 'Friday instead of Thursday', 'push Thursday to Friday'])(
   'returns only the new date of "%s"',
   (text) => {
     expect(findTimes(text, 'en')).toEqual(['01-15 09:00'])
@@ -138,7 +210,9 @@ it.each(['June 18th or 19th', 'the 18th or 19th of June'])('applies the month to
 
 it.each([
   ['I was wondering if you can deliver on Friday', '01-15 09:00'],
-  ["I've got a wedding on Sunday", '01-17 09:00']
+  ["I've got a wedding on Sunday", '01-17 09:00'],
+  ['can it be sent on Monday?', '01-18 09:00'],
+  ["I'll get paid on Friday", '01-15 09:00']
 ])('does not read "%s" as a past event', (text, expected) => {
   expect(findTimes(text, 'en')).toEqual([expected])
 })
@@ -149,7 +223,6 @@ it.each([
   ['en', 'the fifth Monday in February'],
   ['en', 'the second last Friday of June'],
   ['en', 'the Friday before the wedding'],
-  ['en', 'the Monday after the 20th'],
   ['en', 'Monday this week'],
   ['en', 'every other Friday'],
   ['en', 'Are you open on the weekend?'],
@@ -164,7 +237,22 @@ it.each([
   ['en', 'Easter Sunday'],
   ['en', 'early next week'],
   ['en', 'not tomorrow'],
-  ['en', 'May 3, 30 people'],
+  ['en', 'a week ago today'],
+  ['en', 'Friday 2 weeks ago'],
+  ['en', "March 3rd, '15"],
+  ['en', 'in 2 months on the 5th'],
+  ['en', 'it broke on Monday'],
+  ['en', 'you delivered it on Monday'],
+  ['en', "I haven't heard from you in 2 weeks"],
+  ['en', 'are you open Monday to Friday?'],
+  ['en', 'on Good Friday'],
+  ['en', 'it came back after 2 days'],
+  ['en', 'the first may be better'],
+  ['es', 'no he comprado en un año'],
+  ['en', "I'll take the 2nd"],
+  ['en', 'the 3rd from the left'],
+  ['en', 'it sits in the sun at noon'],
+  ['en', 'on 2-3 days'],
   ['en', 'May one of you call me?'],
   ['pt', 'a segunda foto'],
   ['es', 'el viernes pasado'],

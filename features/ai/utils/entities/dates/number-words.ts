@@ -1,4 +1,5 @@
 import type { RewriteRule } from './rewrite-text'
+import { findWordIndex } from './vocabulary'
 
 // Each list has the pattern sources for 1 to 31, in order, separated by commas.
 
@@ -34,11 +35,10 @@ interface NumberRuleOptions {
 export function createNumberRule(words: string, options: NumberRuleOptions = {}): RewriteRule {
   const { lookbehind = '', lookahead = '', suffix = '' } = options
   const sources = words.replaceAll('ty ', 'ty[ -]').split(/,\s+/)
-  const wordPatterns = sources.map((source) => new RegExp(`^(?:${source})$`, 'i'))
   // The largest number comes first, so that "vinte e um" is not read as 20.
   const anyWordSource = [...sources].reverse().join('|')
   return [
     new RegExp(String.raw`\b(?<=${lookbehind})(?:${anyWordSource})\b(?=${lookahead})`, 'gi'),
-    ([word]) => `${wordPatterns.findIndex((pattern) => pattern.test(word)) + 1}${suffix}`
+    ([word]) => `${findWordIndex(sources, word) + 1}${suffix}`
   ]
 }

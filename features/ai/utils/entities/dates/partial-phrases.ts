@@ -1,6 +1,7 @@
 import type { ParsedResult } from 'chrono-node'
 import { isSameDay } from 'date-fns/isSameDay'
 
+import { hasDay } from './result-filters'
 import { CONNECTOR_SOURCE, DAY_PART_SOURCE, NEXT_MONTH_SOURCE, NEXT_WEEK_SOURCE, WEEKDAY_SOURCE } from './vocabulary'
 
 interface Context {
@@ -14,6 +15,8 @@ const UNPARSED_YEAR_PATTERN = new RegExp(
   'i'
 )
 const WEEK_PART_PATTERN = /\b(?:early|mid|later?|(?:beginning|start|middle|end) of)[ -](?:the|this|next) week$/i
+/** In "next Tuesday or Thursday", the week of the second day is ambiguous. */
+const NEXT_ALTERNATIVE_PATTERN = new RegExp(`next ${WEEKDAY_SOURCE} (?:or|and)${CONNECTOR_SOURCE}$`, 'i')
 const ADJACENCY_PATTERN = new RegExp(`^[ (-]*${DAY_PART_SOURCE}?${CONNECTOR_SOURCE}$`, 'i')
 
 function createContext(prefixSources: string[], suffixSources: string[]): Context {
@@ -26,16 +29,16 @@ function createContext(prefixSources: string[], suffixSources: string[]): Contex
 /** Text beside any result that changes its day: "two days before", "last year" or "not". */
 const DATE_CONTEXT = createContext(
   [
-    `(?:${WEEKDAY_SOURCE}|weekend|night) (?:before|after)`,
+    `(?:${WEEKDAY_SOURCE}|weekend|night)s? (?:before|after)`,
     String.raw`\b${UNIT_SOURCE} (?:before|after|from|antes|despu[eé]s|depois|a partir|desde)`,
     String.raw`\b(?:last|previous|following|pasado)(?: ${UNIT_SOURCE})?|[uú]ltim[oa]|semana (?:pass?ada|anterior)`,
-    String.raw`${NEXT_MONTH_SOURCE}|next year|\d{4}[/-]|[$€£]`,
+    String.raw`${NEXT_MONTH_SOURCE}|next year|\d{4}[/-]|\bago`,
     String.raw`\b(?:not|except|instead of|rather than|order (?:from|of|dated))`,
     String.raw`\b(?:every(?: other)?|each|cada)`
   ],
   [
     `(?:last|next|following|previous|pr[oó]ximo) ${UNIT_SOURCE}|${NEXT_MONTH_SOURCE}|a[ñn]o que`,
-    `(?:${UNIT_SOURCE} )?(?:pass?ad[oa]|anterior|siguiente|seguinte|after next)|ago|atr[aá]s|h[aá]biles|[uú]teis`
+    `(?:${UNIT_SOURCE} )?(?:pass?ad[oa]|anterior|siguiente|seguinte|after next)|(?:\\w+ ${UNIT_SOURCE} )?ago|(?:and|to|until) now|atr[aá]s|h[aá]biles|[uú]teis`
   ]
 )
 
@@ -43,12 +46,11 @@ const DATE_CONTEXT = createContext(
 const WEEKDAY_CONTEXT = createContext(
   [
     String.raw`\b(?:los|tod[oa]s?|easter|palm|ash|maundy|whit|clean|holy|holiday)`,
-    String.raw`\b(?:first|second|third|fourth|fifth|\d(?:st|nd|rd|th)|primer|segundo|tercer|cuarto|terceir[oa]|[ao] 1|(?<!of |all )day)`,
-    String.raw`\bago|next ${WEEKDAY_SOURCE} (?:or|and)`,
+    String.raw`\b(?:first|second|third|fourth|fifth|\d(?:st|nd|rd|th)|primer|segundo|tercer|cuarto|primeira|terceir[oa]|[ao] 1|(?<!of |all |the )day)`,
     String.raw`(?:${NEXT_WEEK_SOURCE}|${NEXT_MONTH_SOURCE})[^\n.!?]*`
   ],
   [
-    String.raw`week|mornings|afternoons|evenings|nights|sant[oa]|\d\d?(?:st|nd|rd|th|[./]\d+)|el \d\d?`,
+    String.raw`week|last(?! \w)|mornings|afternoons|evenings|nights|sant[oa]|\d\d?(?:st|nd|rd|th|[./]\d+)|el \d\d?`,
     // "Friday after lunch" is the next Friday, but "the Friday after the wedding" is not.
     String.raw`(?:before|after)(?! (?:\d|(?:lunch|dinner|work|school|class|closing|you|i|we)\b))`,
     String.raw`[^\n.!?]*(?:${NEXT_WEEK_SOURCE}|${NEXT_MONTH_SOURCE}|from now)`
@@ -70,6 +72,11 @@ function isCalendarDate({ start }: ParsedResult): boolean {
   return (start.isCertain('day') || start.isCertain('month')) && !start.tags().has('casualReference/tomorrow')
 }
 
+/** Returns true for "next week" and "in 2 months", whose day another phrase may name. */
+function isApproximate({ start, text }: ParsedResult): boolean {
+  return /^next week$/i.test(text) || (start.tags().has('result/relativeDate') && !start.isCertain('day'))
+}
+
 function areAdjacent(first: ParsedResult, second: ParsedResult, message: string): boolean {
   const [earlier, later] = first.index < second.index ? [first, second] : [second, first]
   return ADJACENCY_PATTERN.test(message.slice(earlier.index + earlier.text.length, later.index))
@@ -80,7 +87,9 @@ function hasOtherMonth({ start }: ParsedResult, results: ParsedResult[]): boolea
   if (!start.isCertain('day') || start.isCertain('month')) return false
   return results.some(
     ({ start: other }) =>
-      other.isCertain('month') && !other.isCertain('year') && other.get('month') !== start.get('month')
+      other.isCertain('month') &&
+      !(other.isCertain('year') && other.isCertain('day')) &&
+      other.get('month') !== start.get('month')
   )
 }
 
@@ -98,12 +107,13 @@ export function isPartialPhrase(result: ParsedResult, results: ParsedResult[], m
   if (hasContext(result, message, DATE_CONTEXT)) return true
   if (hasOtherMonth(result, results) || hasMisreadYear(result, message)) return true
   if (WEEK_PART_PATTERN.test(message.slice(0, index + text.length))) return true
-  if (/^next week$/i.test(text)) return results.length > 1
+  if (isApproximate(result)) return results.some((other) => other !== result && hasDay(other))
 
   // chrono-node parses "Monday in two months" as two results, and neither is the day that is meant.
   const neighbours = results.filter(
     (other) => !isSameDay(other.date(), result.date()) && areAdjacent(result, other, message)
   )
-  if (!isOnlyWeekday(result)) return result.tags().has('result/relativeDate') && neighbours.some(isOnlyWeekday)
+  if (!isOnlyWeekday(result)) return result.tags().has('result/relativeDate') && neighbours.some(hasDay)
+  if (NEXT_ALTERNATIVE_PATTERN.test(message.slice(0, index)) && !/^next /i.test(text)) return true
   return hasContext(result, message, WEEKDAY_CONTEXT) || neighbours.some(isCalendarDate)
 }

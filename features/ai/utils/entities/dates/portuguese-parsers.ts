@@ -1,9 +1,8 @@
 import { type Parser, ParsingComponents } from 'chrono-node/pt'
 
-const MONTH_NAMES = 'janeiro fevereiro março abril maio junho julho agosto setembro outubro novembro dezembro'.split(
-  ' '
-)
-const MONTH_PATTERN = new RegExp(String.raw`(?<=\b(?:em|para|pra) )(?:${MONTH_NAMES.join('|')})`, 'i')
+import { findWordIndex, MONTH_SOURCE, MONTH_SOURCES } from './vocabulary'
+
+const MONTH_PATTERN = new RegExp(String.raw`(?<=\b(?:em|para|pra) )${MONTH_SOURCE}\b`, 'i')
 
 /** chrono-node has no Portuguese parser for a delay, such as "daqui a 3 dias". */
 export const portugueseDelayParsers = Object.entries({
@@ -11,7 +10,8 @@ export const portugueseDelayParsers = Object.entries({
   hour: 'h(?:oras?)?',
   day: 'dias?',
   week: 'semanas?',
-  month: 'm[eê]s(?:es)?'
+  month: 'm[eê]s(?:es)?',
+  year: 'anos?'
 }).map(([unit, unitSource]): Parser => {
   const pattern = new RegExp(String.raw`\b(?:em|daqui(?: a)?|dentro de) (\d{1,3}) ?${unitSource}\b`, 'i')
   return {
@@ -25,5 +25,5 @@ export const portugueseDelayParsers = Object.entries({
 export const portugueseMonthParser: Parser = {
   pattern: () => MONTH_PATTERN,
   extract: (context, [name]) =>
-    context.createParsingComponents({ month: MONTH_NAMES.indexOf(name.toLowerCase()) + 1 }).imply('day', 1)
+    context.createParsingComponents({ month: findWordIndex(MONTH_SOURCES, name) + 1 }).imply('day', 1)
 }

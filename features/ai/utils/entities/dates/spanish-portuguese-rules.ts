@@ -1,3 +1,4 @@
+import { PORTUGUESE_HOLIDAY_RULES, SPANISH_HOLIDAY_RULES } from './holidays'
 import { createNumberRule, PORTUGUESE_NUMBERS, SPANISH_NUMBERS } from './number-words'
 import type { RewriteRule } from './rewrite-text'
 import { WEEKDAY_SOURCE } from './vocabulary'
@@ -11,6 +12,7 @@ const DAY_FORMAT_RULES: RewriteRule[] = [
 
 export const SPANISH_RULES: RewriteRule[] = [
   ...DAY_FORMAT_RULES,
+  ...SPANISH_HOLIDAY_RULES,
   createNumberRule(SPANISH_NUMBERS),
   [/\bprimero(?= de)|(?<=d[ií]a )primero/gi, '1'],
   [/\b(?:en )?(\d+ (?:d[ií]a|semana)s?) (?:a partir|despu[eé]s) de (?:hoy|ahora)/gi, ([, delay]) => `en ${delay}`],
@@ -26,6 +28,7 @@ export const SPANISH_RULES: RewriteRule[] = [
 
 export const PORTUGUESE_RULES: RewriteRule[] = [
   ...DAY_FORMAT_RULES,
+  ...PORTUGUESE_HOLIDAY_RULES,
   createNumberRule(PORTUGUESE_NUMBERS),
   [/[- ]feira\b/gi, ''],
   [/\bmeia hora\b/gi, '30 minutos'],
@@ -37,7 +40,8 @@ export const PORTUGUESE_RULES: RewriteRule[] = [
   ],
   [/(?<=\d)(?: horas)? da (?:manh[ãa]|madrugada)/gi, ' am'],
   [/(?<=\d)(?: horas)? da (?:tarde|noite)/gi, ' pm'],
-  [/\bn?es[ts]a (?=tarde|noite)/gi, 'hoje à '],
+  [/\b[dn]?es[ts]a (?=tarde|noite)/gi, 'hoje à '],
+  [/\b[dn]?es[ts]a (?=manh[ãa])/gi, 'hoje de '],
   [new RegExp(`pr[oó]xima (?=${WEEKDAY_SOURCE})`, 'gi'), 'próximo '],
   [new RegExp(`(${WEEKDAY_SOURCE}) que vem`, 'gi'), ([, weekday]) => `próximo ${weekday}`]
 ]
