@@ -110,6 +110,7 @@ const TIME_OF_DAY_RULES: RewriteRule[] = [
   [/\b(?:a )?quarter (?:past|after) (\d\d?)\b/gi, ([, hour]) => `${hour}:15`],
   [/\b(?:a )?quarter to (\d\d?)\b/gi, ([, hour]) => `${Number(hour) - 1 || 12}:45`],
   [new RegExp(`${TWELVE_SOURCE}(?:noon|midday)\\b`, 'gi'), '12 pm'],
+  [/(?<=(?:\bat|day) (?:1[01]|\d)(?::\d\d)?) in the evening/gi, ' pm'],
   // "Friday at midnight" is the end of Friday; chrono-node returns its start.
   [new RegExp(`${TWELVE_SOURCE}midnight\\b`, 'gi'), '11:59 pm'],
   [/\b(?:at )?(?:around|about|by) (?=\d\d?(?::\d\d| ?[ap]m| ?(?:$|[\n.,!?])))/gi, 'at '],
