@@ -5,6 +5,7 @@ import { endOfMonth } from 'date-fns/endOfMonth'
 import { setDate } from 'date-fns/setDate'
 
 import { getDateComponents } from './date-components'
+import { getPrecedingText } from './surrounding-text'
 import {
   CONNECTOR_SOURCE,
   DAY_END_SOURCE,
@@ -49,7 +50,7 @@ function createDayOfMonthParser(definiteSource: string, ambiguousSource: string)
       const { refDate, text } = context
       if (thisMonthText) return { ...getDateComponents(refDate), day }
       if (nextMonthSuffix ?? nextMonthPrefix) return { ...getDateComponents(addMonths(refDate, 1)), day }
-      const { year, month } = getDateComponents(findMonthOfDay(day, text.slice(0, match.index), refDate))
+      const { year, month } = getDateComponents(findMonthOfDay(day, getPrecedingText(text, match.index ?? 0), refDate))
       return context.createParsingComponents({ day }).imply('month', month).imply('year', year)
     }
   }

@@ -2,6 +2,7 @@ import type { ParsedResult } from 'chrono-node'
 import { isSameDay } from 'date-fns/isSameDay'
 
 import { hasDay } from './result-filters'
+import { getFollowingText, getPrecedingText } from './surrounding-text'
 import { CONNECTOR_SOURCE, DAY_PART_SOURCE, NEXT_MONTH_SOURCE, NEXT_WEEK_SOURCE, WEEKDAY_SOURCE } from './vocabulary'
 
 interface Context {
@@ -59,8 +60,8 @@ const WEEKDAY_CONTEXT = createContext(
 
 function hasContext({ index, text }: ParsedResult, message: string, context: Context): boolean {
   return (
-    context.prefixPattern.test(message.slice(0, index)) ||
-    context.suffixPattern.test(message.slice(index + text.length))
+    context.prefixPattern.test(getPrecedingText(message, index)) ||
+    context.suffixPattern.test(getFollowingText(message, { index, text }))
   )
 }
 
@@ -95,7 +96,7 @@ function hasOtherMonth({ start }: ParsedResult, results: ParsedResult[]): boolea
 
 /** Returns true if a year follows `result`, or if its year is a quantity: "May 3, 30 people". */
 function hasMisreadYear({ start, index, text }: ParsedResult, message: string): boolean {
-  const followingText = message.slice(index + text.length)
+  const followingText = getFollowingText(message, { index, text })
   if (!start.isCertain('year')) return start.isCertain('month') && UNPARSED_YEAR_PATTERN.test(followingText)
   return !start.isCertain('hour') && / \d\d$/.test(text) && /^ [a-z]/i.test(followingText)
 }
@@ -106,14 +107,14 @@ export function isPartialPhrase(result: ParsedResult, results: ParsedResult[], m
   if (start.isCertain('weekday') && start.get('weekday') !== start.date().getDay()) return true
   if (hasContext(result, message, DATE_CONTEXT)) return true
   if (hasOtherMonth(result, results) || hasMisreadYear(result, message)) return true
-  if (WEEK_PART_PATTERN.test(message.slice(0, index + text.length))) return true
+  if (WEEK_PART_PATTERN.test(getPrecedingText(message, index + text.length))) return true
   if (isApproximate(result)) return results.some((other) => other !== result && hasDay(other))
 
   // chrono-node parses "Monday in two months" as two results, and neither is the day that is meant.
   const neighbours = results.filter(
-    (other) => !isSameDay(other.date(), result.date()) && areAdjacent(result, other, message)
+    (other) => areAdjacent(result, other, message) && !isSameDay(other.date(), result.date())
   )
   if (!isOnlyWeekday(result)) return result.tags().has('result/relativeDate') && neighbours.some(hasDay)
-  if (NEXT_ALTERNATIVE_PATTERN.test(message.slice(0, index)) && !/^next /i.test(text)) return true
+  if (NEXT_ALTERNATIVE_PATTERN.test(getPrecedingText(message, index)) && !/^next /i.test(text)) return true
   return hasContext(result, message, WEEKDAY_CONTEXT) || neighbours.some(isCalendarDate)
 }

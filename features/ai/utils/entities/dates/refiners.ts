@@ -8,6 +8,7 @@ import { setYear } from 'date-fns/setYear'
 
 import { extendResult, parseYear } from './date-components'
 import { hasDay } from './result-filters'
+import { getFollowingText, getPrecedingText } from './surrounding-text'
 import {
   CONNECTOR_SOURCE,
   DAY_PART_SOURCE,
@@ -41,8 +42,8 @@ function parseWeekCount(weekText: string): number {
 function joinWeek(result: ParsingResult, message: string): ParsingResult {
   const weekday = result.start.get('weekday')
   if (weekday === null || !result.start.isOnlyWeekdayComponent()) return result
-  const prefix = WEEK_PREFIX_PATTERN.exec(message.slice(0, result.index))?.[0] ?? ''
-  const suffix = WEEK_SUFFIX_PATTERN.exec(message.slice(result.index + result.text.length))?.[0] ?? ''
+  const prefix = WEEK_PREFIX_PATTERN.exec(getPrecedingText(message, result.index))?.[0] ?? ''
+  const suffix = WEEK_SUFFIX_PATTERN.exec(getFollowingText(message, result))?.[0] ?? ''
   const text = prefix + result.text + suffix
   const weekText = WEEK_PATTERN.exec(text)?.[0]
   if (weekText === undefined) return result
@@ -59,8 +60,8 @@ export const weekRefiner: Refiner = {
 function joinYear(result: ParsingResult, message: string): ParsingResult {
   const { start, index, text, refDate } = result
   if (!start.isDateWithUnknownYear() || !start.isCertain('day')) return result
-  const prefix = YEAR_PREFIX_PATTERN.exec(message.slice(0, index))?.[0] ?? ''
-  const suffix = YEAR_SUFFIX_PATTERN.exec(message.slice(index + text.length))?.[0] ?? ''
+  const prefix = YEAR_PREFIX_PATTERN.exec(getPrecedingText(message, index))?.[0] ?? ''
+  const suffix = YEAR_SUFFIX_PATTERN.exec(getFollowingText(message, { index, text }))?.[0] ?? ''
   const yearText = suffix || prefix
   return yearText ? extendResult(result, prefix, suffix, setYear(start.date(), parseYear(yearText, refDate))) : result
 }
@@ -75,7 +76,7 @@ function joinAnchor(result: ParsingResult, anchor: ParsingResult | undefined, me
   const direction = DIRECTION_PATTERN.exec(message.slice(result.index + result.text.length, anchor.index))
   if (direction === null) return result
 
-  const [prefix = '', ordinal = 'first'] = ORDINAL_PREFIX_PATTERN.exec(message.slice(0, result.index)) ?? []
+  const [prefix = '', ordinal = 'first'] = ORDINAL_PREFIX_PATTERN.exec(getPrecedingText(message, result.index)) ?? []
   const weekCount = parseOrdinalIndex(ordinal)
   const weekday = result.start.get('weekday') as Day
   const date = direction[1]
@@ -128,7 +129,9 @@ export const dayNumberRefiner: Refiner = {
 }
 
 function isQuantity({ start, index, text }: ParsingResult, message: string): boolean {
-  return start.isOnlyTime() && BARE_NUMBER_PATTERN.test(text) && /^ [a-z]/i.test(message.slice(index + text.length))
+  return (
+    start.isOnlyTime() && BARE_NUMBER_PATTERN.test(text) && /^ [a-z]/i.test(getFollowingText(message, { index, text }))
+  )
 }
 
 /** Removes a number that chrono-node would merge as the hour: "Tomorrow 20 people are coming". */

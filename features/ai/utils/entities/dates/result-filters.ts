@@ -1,6 +1,8 @@
 import type { ParsedResult } from 'chrono-node'
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 
+import { getPrecedingText } from './surrounding-text'
+
 /** Outside a future clause, a date without a year that is further ahead than this refers to the last month. */
 const MAX_IMPLIED_DAY_COUNT = 334
 
@@ -41,7 +43,7 @@ export function hasDay(result: ParsedResult): boolean {
 }
 
 export function isPast({ start, index, text, refDate }: ParsedResult, message: string): boolean {
-  const precedingText = message.slice(0, index)
+  const precedingText = getPrecedingText(message, index)
   if (PAST_CLAUSE_PATTERN.test(precedingText) && !FUTURE_WORD_PATTERN.test(text)) return true
   const dayCount = differenceInCalendarDays(start.date(), refDate)
   if (dayCount < 0) return true
