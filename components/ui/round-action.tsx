@@ -9,7 +9,7 @@ import { IconCircle } from './icon-circle'
 import { Pressable } from './pressable'
 import { Text } from './text'
 
-interface RoundActionProps {
+export interface RoundActionProps {
   icon: IconName
   label: string
   onPress: () => void

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { RoundAction } from '@/components/ui/round-action'
+import type { RoundActionProps } from '@/components/ui/round-action'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { MediaSource } from '@/features/media/schemas/media.schema'
@@ -53,12 +53,19 @@ export function ComposerPanel({
     navigation.navigate('TemplatePicker', { chatId: chat.id })
   }
 
+  const otherActions: (RoundActionProps | false)[] = [
+    hasLocations && { icon: 'location-outline', label: t('location.action'), onPress: openLocation },
+    { icon: 'eye-off-outline', tone: 'note', label: t('note'), onPress: onAddNote },
+    canSendTemplates && { icon: 'reader-outline', label: t('template'), onPress: openTemplatePicker },
+    { icon: 'flash-outline', label: t('savedReply'), onPress: onOpenSavedReplies }
+  ]
+
   return (
-    <AttachmentPanel chatId={chat.id} isOpen={isOpen} onSelect={attachFiles}>
-      {hasLocations && <RoundAction icon='location-outline' label={t('location.action')} onPress={openLocation} />}
-      <RoundAction icon='eye-off-outline' tone='note' label={t('note')} onPress={onAddNote} />
-      {canSendTemplates && <RoundAction icon='reader-outline' label={t('template')} onPress={openTemplatePicker} />}
-      <RoundAction icon='flash-outline' label={t('savedReply')} onPress={onOpenSavedReplies} />
-    </AttachmentPanel>
+    <AttachmentPanel
+      chatId={chat.id}
+      isOpen={isOpen}
+      otherActions={otherActions.filter((action) => action !== false)}
+      onSelect={attachFiles}
+    />
   )
 }

@@ -21,6 +21,7 @@ import { DraftQuote } from './draft-quote'
 import { LocationSheet } from './location-sheet'
 import { ReplyInputRow } from './reply-input-row'
 import { DraftVoiceNote } from './voice/draft-voice-note'
+import { LockHint } from './voice/lock-hint'
 import { VoiceRecorder } from './voice/voice-recorder'
 
 interface ReplyComposerProps {
@@ -35,11 +36,13 @@ export function ReplyComposer({ chat, messages, controls }: ReplyComposerProps):
   const { text, replyTo, attachments, voiceNote } = useDraft(chat.id, 'reply')
   const { sendDraft, sendVoiceNote, sendSuggestion, sendLocation, collision } = useReplySender(chat, messages)
   const recording = useVoiceRecording(chat.id, sendVoiceNote)
-  const isRecording = useStore(recording.store, ({ status }) => status !== 'idle')
+  const recordingStatus = useStore(recording.store, ({ status }) => status)
+  const isRecording = recordingStatus !== 'idle'
   const [isPanelOpen, setIsPanelOpen] = useState(false)
   const [openSheet, setOpenSheet] = useState<'savedReplies' | 'location' | null>(null)
   const isInputVisible = !isRecording && voiceNote === null
-  const hasAiBar = isInputVisible && getShortcutInput(text) === null
+  // On a small phone, the AI bar and the panel together would leave no room for messages.
+  const hasAiBar = isInputVisible && !isPanelOpen && getShortcutInput(text) === null
 
   /** Puts the text of `reply` on a new line after `keptText`, and attaches its files. */
   function insertSavedReply(reply: SavedReply, keptText: string): void {
@@ -61,6 +64,7 @@ export function ReplyComposer({ chat, messages, controls }: ReplyComposerProps):
         attachments={attachments}
         onRemove={(source) => drafts.removeAttachment(chat.id, source)}
       />
+      {recordingStatus === 'held' && <LockHint />}
       {voiceNote && !isRecording ? (
         <DraftVoiceNote chatId={chat.id} voiceNote={voiceNote} onSend={sendVoiceNote} />
       ) : (

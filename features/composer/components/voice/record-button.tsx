@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Gesture, GestureDetector, type PanGesture, State } from 'react-native-gesture-handler'
 
-import { Icon } from '@/components/ui/icon'
 import { IconCircle } from '@/components/ui/icon-circle'
 import { getHitSlop } from '@/constants/layout'
 import { useIsRtl } from '@/hooks/use-is-rtl'
@@ -51,10 +50,6 @@ function HoldIndicator(): ReactElement {
       style={{ pointerEvents: 'none' }}
     >
       <IconCircle icon='mic' tone='actionFill' size={HELD_BUTTON_SIZE_DP} iconSize={24} />
-      <View className='absolute bottom-[68px] w-9 items-center rounded-full border border-control-border/40 bg-surface-muted py-2'>
-        <Icon name='lock-open-outline' size={17} color='textMuted' />
-        <Icon name='chevron-up' size={15} color='textMuted' />
-      </View>
     </View>
   )
 }

@@ -100,7 +100,7 @@ export function TimelineView({ chat, timeline, jump, rowProps, selectedMessageKe
 
   const isGapVisible = viewport.visibleItems.some(({ type }) => type === 'gap')
   return (
-    <View className='flex-1'>
+    <View className='flex-1 overflow-hidden'>
       <MessageList
         listRef={listRef}
         viewport={viewport}
