@@ -1,4 +1,10 @@
-import { chooseFiles, getFixturePath, holdMicrophone, pressAttachmentAction } from '../browser/helpers/media'
+import {
+  chooseFiles,
+  dragWaveform,
+  getFixturePath,
+  holdMicrophone,
+  pressAttachmentAction
+} from '../browser/helpers/media'
 import { expect, test } from './helpers/fixtures'
 
 const ATTACHMENT_PATHS = ['bouquet-coral.jpg', 'wedding-quote.pdf'].map(getFixturePath)
@@ -7,11 +13,15 @@ test('voice note draft @arabic', async ({ app, page, context, captureScreen }) =
   await app.signIn()
   await app.pressText('José Álvarez')
   const slideFinger = await holdMicrophone(app, page)
+  await captureScreen('recording-held')
   await slideFinger(0, -110)
   await page.mouse.up()
   await app.pressButton(app.getText('media:voice.stop'))
   await expect(app.locateButton(app.getText('media:audio.play'))).toBeVisible()
   await captureScreen('voice-note')
+  await dragWaveform(page, 0.6)
+  await captureScreen('voice-note-drag')
+  await page.mouse.up()
   await context.setOffline(true)
   await app.pressButton(app.getText('media:voice.send'))
   await captureScreen('voice-note-queued')
@@ -40,4 +50,11 @@ test('reply and note of a lost chat', async ({ app, page, site, captureScreen })
   await site.updateChat('chat-8', { assigneeId: 'manager' })
   await app.locateButton('Copy note').waitFor()
   await captureScreen('unsent-note')
+})
+
+test('drag on a waveform @arabic', async ({ app, page, captureScreen }) => {
+  await app.signIn()
+  await app.openChat('Priya Nair')
+  await dragWaveform(page, 0.7)
+  await captureScreen('waveform-drag')
 })

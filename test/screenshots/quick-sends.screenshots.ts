@@ -1,3 +1,4 @@
+import { holdRequests, locateMessage } from '../browser/helpers/message-list'
 import { test } from './helpers/fixtures'
 
 test('saved reply and location @arabic', async ({ app, captureScreen }) => {
@@ -162,4 +163,16 @@ test('codes and errors @arabic', async ({ app, page, site, captureScreen }) => {
   await app.pressButton(app.getText('actions.send'))
   await app.locateButton(app.getText('actions.retry')).waitFor()
   await captureScreen('error-code')
+})
+
+test('forward while the chats load', async ({ app, page, site, captureScreen }) => {
+  await site.resetData({ chatCount: 600, seed: 1 })
+  await site.addInboundMessage({ contact: { name: 'Ida Berg', phone: '+12025550190' }, body: 'Open on Sunday?' })
+  await holdRequests(page, /\/chats\?.*cursor=/)
+  await app.signIn()
+  await app.openChat('Ida Berg')
+  await app.longPress(locateMessage(page, /^Open on Sunday/))
+  await app.pressButton(app.getText('forward:action'))
+  await page.getByLabel(app.getText('forward:search')).fill('Maya')
+  await captureScreen('forward-loading')
 })

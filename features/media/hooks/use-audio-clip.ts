@@ -14,6 +14,8 @@ export interface AudioClipControls extends ClipState {
   rate: number
   isDeleted: boolean
   togglePlayback: () => void
+  /** Shows `positionMs` as the position until `seekTo` is called, without moving the playback. */
+  previewSeek: (positionMs: number) => void
   seekTo: (positionMs: number) => void
   cycleRate: () => void
 }
@@ -24,6 +26,7 @@ export function useAudioClip(source: MediaSource): AudioClipControls {
   // A finished upload replaces `source` with the site's copy, while the clip may still be playing.
   const [clipKey] = useState(getSourceKey(source))
   const clip = useStore(playbackStore, (state): ClipState => (state.clipKey === clipKey ? state : INITIAL_CLIP_STATE))
+  const [previewPositionMs, setPreviewPositionMs] = useState<number | null>(null)
   const rate = useStore(playbackStore, (state) => state.rate)
   const { mutate: playClip, error } = useMutation({
     mutationFn: () =>
@@ -32,14 +35,20 @@ export function useAudioClip(source: MediaSource): AudioClipControls {
       )
   })
 
+  function seekTo(positionMs: number): void {
+    setPreviewPositionMs(null)
+    playbackStore.seekClip(clipKey, positionMs).catch(reportError)
+  }
+
   return {
     rate,
     status: clip.status,
-    positionMs: clip.positionMs,
+    positionMs: previewPositionMs ?? clip.positionMs,
     durationMs: clip.durationMs > 0 ? clip.durationMs : (source.durationMs ?? 0),
     isDeleted: isApiError(error, 'not_found'),
     togglePlayback: () => (clip.status === 'paused' ? playClip() : playbackStore.pauseClip()),
-    seekTo: (positionMs) => void playbackStore.seekClip(clipKey, positionMs).catch(reportError),
+    previewSeek: setPreviewPositionMs,
+    seekTo,
     cycleRate: () => playbackStore.cycleRate()
   }
 }

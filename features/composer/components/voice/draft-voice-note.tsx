@@ -53,6 +53,7 @@ export function DraftVoiceNote({ chatId, voiceNote, onSend }: DraftVoiceNoteProp
           positionMs={clip.positionMs}
           durationMs={clip.durationMs}
           waveform={voiceNote.waveform}
+          onDrag={clip.previewSeek}
           onSeek={clip.seekTo}
         />
         <Text variant='preview' hasTabularDigits className='ms-2.5'>

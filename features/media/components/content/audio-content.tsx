@@ -68,6 +68,7 @@ export function AudioContent(props: ContentProps): ReactElement {
             positionMs={clip.positionMs}
             durationMs={clip.durationMs}
             waveform={source.waveform}
+            onDrag={clip.previewSeek}
             onSeek={clip.seekTo}
           />
           {upload ? (

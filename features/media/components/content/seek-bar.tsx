@@ -19,30 +19,25 @@ interface SeekBarProps {
   durationMs: number
   /** Is drawn in place of the track and the thumb. */
   waveform?: number[] | null
+  /** Called during a drag, with the position under the finger. */
+  onDrag: (positionMs: number) => void
   onSeek: (positionMs: number) => void
 }
 
-export function SeekBar({ positionMs, durationMs, waveform, onSeek }: SeekBarProps): ReactElement {
+export function SeekBar({ positionMs, durationMs, waveform, onDrag, onSeek }: SeekBarProps): ReactElement {
   const { t } = useTranslation('media')
   const colors = useThemeColors()
   // Progress updates would move the thumb from under the finger, so the value is frozen during a drag.
   const [dragStartMs, setDragStartMs] = useState<number | null>(null)
-  const [dragPositionMs, setDragPositionMs] = useState(0)
   // Claims the drag, which would otherwise swipe the bubble to reply.
   const dragGesture = Gesture.Native().shouldActivateOnStart(true).disallowInterruption(true)
   const hasWaveform = !!waveform?.length
   const playedColor = hasWaveform ? 'transparent' : colors.actionText
-  const shownPositionMs = dragStartMs === null ? positionMs : dragPositionMs
-
-  function startDrag(): void {
-    setDragStartMs(positionMs)
-    setDragPositionMs(positionMs)
-  }
 
   return (
     <GestureDetector gesture={dragGesture}>
       <View className='flex-1' collapsable={false}>
-        {hasWaveform && <WaveformBars waveform={waveform} playedFraction={shownPositionMs / Math.max(1, durationMs)} />}
+        {hasWaveform && <WaveformBars waveform={waveform} playedFraction={positionMs / Math.max(1, durationMs)} />}
         <Slider
           accessibilityLabel={t('audio.seek')}
           style={SLIDER_STYLE}
@@ -54,8 +49,8 @@ export function SeekBar({ positionMs, durationMs, waveform, onSeek }: SeekBarPro
           thumbTintColor={playedColor}
           minimumTrackTintColor={playedColor}
           maximumTrackTintColor={hasWaveform ? 'transparent' : colors.controlBorder + TRACK_ALPHA_HEX}
-          onSlidingStart={startDrag}
-          onValueChange={setDragPositionMs}
+          onSlidingStart={() => setDragStartMs(positionMs)}
+          onValueChange={(targetMs) => dragStartMs !== null && onDrag(targetMs)}
           onSlidingComplete={(targetMs) => {
             onSeek(targetMs)
             setDragStartMs(null)

@@ -1,0 +1,22 @@
+import { expect, test } from './helpers/fixtures'
+import { dragWaveform } from './helpers/media'
+
+test.beforeEach(async ({ app }) => {
+  await app.signIn()
+  await app.openChat('Priya Nair')
+})
+
+test('the time follows the finger during a drag on a waveform', async ({ app, page }) => {
+  await dragWaveform(page, 0.49)
+
+  await expect(app.locateText(/0:10 \/ 0:21/)).toBeVisible()
+})
+
+test('a drag on a waveform does not quote its message', async ({ app, page }) => {
+  await dragWaveform(page, 0.95)
+
+  await page.mouse.up()
+
+  await expect(app.locateText(/0:2\d \/ 0:21/)).toBeVisible()
+  await expect(app.locateButton(app.getText('composer:removeQuote'))).toBeHidden()
+})
