@@ -8,7 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 
 import { ErrorBoundary } from '@/components/common/error-boundary'
-import { ToastHost } from '@/components/ui/toast'
+import { AppToastSlot } from '@/components/ui/toast'
 import { PreferencesProvider } from '@/features/settings/components/preferences-provider'
 
 import { AppContent } from './app-content'
@@ -33,7 +33,7 @@ export function App({ services }: { services: Services }): ReactElement {
                   <AppContent services={services} />
                 </StartupGate>
               </ErrorBoundary>
-              <ToastHost />
+              <AppToastSlot />
             </PreferencesProvider>
           </ServiceProviders>
         </KeyboardProvider>

@@ -10,16 +10,17 @@ const HEIGHT_DP = 120
 interface BellSceneProps {
   /** The bell's rotation around its hook. The clapper trails it. */
   swingDegrees: number
+  heightDp?: number
   children: ReactNode
 }
 
 /** A shop-door bell on its scrolled wall bracket. `children` are drawn over it. */
-function BellScene({ swingDegrees, children }: BellSceneProps): ReactElement {
+function BellScene({ swingDegrees, heightDp = HEIGHT_DP, children }: BellSceneProps): ReactElement {
   const colors = useThemeColors()
 
   return (
     <View aria-hidden>
-      <Svg width={WIDTH_DP} height={HEIGHT_DP}>
+      <Svg width={(heightDp * WIDTH_DP) / HEIGHT_DP} height={heightDp} viewBox={`0 0 ${WIDTH_DP} ${HEIGHT_DP}`}>
         <G fill='none' strokeWidth={3} strokeLinecap='round' strokeLinejoin='round'>
           <Circle cx={84} cy={60} r={60} fill={colors.actionContainer} />
           <Path
@@ -73,11 +74,11 @@ export function RingingBell(): ReactElement {
 }
 
 /** The bell hangs still, because every customer has an answer. */
-export function RestingBell(): ReactElement {
+export function RestingBell({ heightDp }: { heightDp?: number }): ReactElement {
   const colors = useThemeColors()
 
   return (
-    <BellScene swingDegrees={0}>
+    <BellScene swingDegrees={0} heightDp={heightDp}>
       <Path
         d='M148 14Q149 23 158 24Q149 25 148 34Q147 25 138 24Q147 23 148 14ZM14 78Q15 84 21 85Q15 86 14 92Q13 86 7 85Q13 84 14 78Z'
         fill={colors.actionText}

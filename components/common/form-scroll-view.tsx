@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { Separator } from '../ui/separator'
-import { ToastSpacer, useToastOffset } from '../ui/toast'
+import { BarToastSlot } from '../ui/toast'
 
 /** Leaves room under the focused input for two lines of error text. */
 const FOCUSED_INPUT_MARGIN_DP = 72
@@ -23,7 +23,6 @@ interface FormScrollViewProps {
 export function FormScrollView({ footer, className, children }: FormScrollViewProps): ReactElement {
   const insets = useSafeAreaInsets()
   const [footerHeightDp, setFooterHeightDp] = useState(0)
-  useToastOffset(footerHeightDp)
 
   return (
     <>
@@ -34,14 +33,14 @@ export function FormScrollView({ footer, className, children }: FormScrollViewPr
         contentContainerStyle={{ paddingBottom: footer ? 0 : insets.bottom }}
       >
         <View className={mergeClassNames('gap-4 p-4', className)}>{children}</View>
-        <ToastSpacer />
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View className='bg-surface' style={{ paddingBottom: insets.bottom }}>
             <Separator />
-            <View className='px-4 py-3' onLayout={(event) => setFooterHeightDp(event.nativeEvent.layout.height)}>
-              {footer}
+            <View onLayout={(event) => setFooterHeightDp(event.nativeEvent.layout.height)}>
+              <BarToastSlot />
+              <View className='px-4 py-3'>{footer}</View>
             </View>
           </View>
         </KeyboardStickyView>

@@ -2,28 +2,14 @@ import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp
 import type { ReactElement, RefAttributes } from 'react'
 import { View } from 'react-native'
 
-import { ToastSpacer } from '../ui/toast'
-
 /** Decides how many rows the first frame mounts. The list then uses the average of the measured rows. */
 const ESTIMATED_ROW_HEIGHT_DP = 64
 const FILL_STYLE = { flex: 1 }
 
-export type RecyclerListProps<Item> = LegendListProps<Item> &
-  RefAttributes<LegendListRef> & { ListFooterComponent?: ReactElement | null }
+export type RecyclerListProps<Item> = LegendListProps<Item> & RefAttributes<LegendListRef>
 
 /** A list that fills its parent, mounts only the rows near its viewport, and reuses a row's components for other items. */
-export function RecyclerList<Item>({ testID, ListFooterComponent, ...props }: RecyclerListProps<Item>): ReactElement {
-  // A spacer would move a centred empty state, or the rows of a list that is aligned to its end.
-  const hasToastSpacer = props.data?.length !== 0 && !props.alignItemsAtEnd
-  const footer = hasToastSpacer ? (
-    <>
-      {ListFooterComponent}
-      <ToastSpacer />
-    </>
-  ) : (
-    ListFooterComponent
-  )
-
+export function RecyclerList<Item>({ testID, ...props }: RecyclerListProps<Item>): ReactElement {
   return (
     <View testID={testID} style={FILL_STYLE}>
       <LegendList
@@ -32,7 +18,6 @@ export function RecyclerList<Item>({ testID, ListFooterComponent, ...props }: Re
         estimatedItemSize={ESTIMATED_ROW_HEIGHT_DP}
         // Legend List renders a row again only when its item or `extraData` changes, not for a new `renderItem`.
         extraData={props.renderItem}
-        ListFooterComponent={footer}
         {...props}
       />
     </View>

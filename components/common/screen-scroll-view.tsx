@@ -2,8 +2,6 @@ import type { ReactElement } from 'react'
 import { ScrollView, type ScrollViewProps, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { ToastSpacer } from '../ui/toast'
-
 /** Scrolling content that ends clear of the home indicator. `className` styles the content. */
 export function ScreenScrollView({ className, children, ...props }: ScrollViewProps): ReactElement {
   const insets = useSafeAreaInsets()
@@ -11,7 +9,6 @@ export function ScreenScrollView({ className, children, ...props }: ScrollViewPr
   return (
     <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }} {...props}>
       <View className={className}>{children}</View>
-      <ToastSpacer />
     </ScrollView>
   )
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { useContentMarginDp } from '@/context/pane-context'
 import { useThemeColors } from '@/context/theme-context'
 
+import { ScreenToastSlot } from '../ui/toast'
 import { ErrorBoundary } from './error-boundary'
 import { OfflineBanner } from './offline-banner'
 
@@ -17,7 +18,10 @@ interface ScreenProps {
   children: ReactNode
 }
 
-/** The header, the offline banner and the content. Content that reaches the bottom edge adds the safe area itself. */
+/**
+ * The header, the offline banner, the content and a slot for the toast. Content that reaches the bottom edge adds the
+ * safe area itself.
+ */
 export function Screen({
   header,
   background = 'surface',
@@ -35,7 +39,11 @@ export function Screen({
         {header}
         {hasBanner && <OfflineBanner />}
       </View>
-      <ErrorBoundary>{children}</ErrorBoundary>
+      {/* Floating buttons are positioned in this view, so they stay above the toast. */}
+      <View className='flex-1'>
+        <ErrorBoundary>{children}</ErrorBoundary>
+      </View>
+      <ScreenToastSlot />
     </View>
   )
 }

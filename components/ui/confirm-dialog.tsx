@@ -6,7 +6,7 @@ import Animated, { FadeIn } from 'react-native-reanimated'
 import { MENU_DURATION_MS } from '@/constants/motion'
 
 import { Button } from './button'
-import { Overlay, Scrim } from './overlay'
+import { Overlay, OVERLAY_STYLES, Scrim } from './overlay'
 import { Text } from './text'
 
 interface ConfirmDialogProps {
@@ -48,8 +48,8 @@ export function ConfirmDialog({
 
   return (
     <Overlay onClose={dismissDialog}>
-      <View className='flex-1 items-center justify-center px-6'>
-        <Scrim onPress={dismissDialog} />
+      <Scrim onPress={dismissDialog} />
+      <View className='items-center justify-center px-6' style={OVERLAY_STYLES.container}>
         <Animated.View
           entering={FadeIn.duration(MENU_DURATION_MS)}
           style={{ width: '100%', maxWidth: 340, maxHeight: '80%' }}

@@ -86,3 +86,13 @@ it.each([
 
   expect(onCancel).toHaveBeenCalledTimes(expectedCount)
 })
+
+it('offers no Cancel while the confirmed action is running', () => {
+  render(
+    <OverlayHost>
+      <ConfirmDialog isOpen isLoading title='Block?' confirmLabel='Block' onConfirm={jest.fn()} onCancel={jest.fn()} />
+    </OverlayHost>
+  )
+
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled()
+})

@@ -11,7 +11,10 @@ import { useAndroidBack } from '@/hooks/use-android-back'
 import { mergeClassNames } from '@/lib/ui/class-names'
 import { ignoreDoubleTap } from '@/lib/ui/double-tap'
 
-import { useTopToastPosition } from './toast'
+import { OverlayToastSlot } from './toast'
+
+/** For a container above the `Scrim`, which must receive the taps beside the container's children. */
+export const OVERLAY_STYLES = StyleSheet.create({ container: { flex: 1, pointerEvents: 'box-none' } })
 
 /** The IDs of the mounted overlays, topmost last. */
 const useOverlayIds = create<string[]>(() => [])
@@ -37,7 +40,7 @@ interface OverlayProps {
 
 /**
  * A full-screen layer above the navigator, shown while mounted. It is a view and not a native modal, because iOS
- * cannot present a picker or a second modal while one is being dismissed, and a modal would cover the toast.
+ * cannot present a picker or a second modal while one is being dismissed.
  * `children` update one commit after their parent, so a text input must keep its state inside them.
  */
 export function Overlay({ onClose, children }: OverlayProps): ReactElement {
@@ -66,6 +69,7 @@ export function Overlay({ onClose, children }: OverlayProps): ReactElement {
         exiting={FadeOut.duration(MENU_DURATION_MS)}
         style={StyleSheet.absoluteFill}
       >
+        <OverlayToastSlot />
         {children}
       </Animated.View>
     </Portal>
@@ -78,10 +82,9 @@ interface ScrimProps {
   isDarker?: boolean
 }
 
-/** Dims what is behind an overlay. */
+/** Dims what is behind an overlay. As the overlay's direct child, it also lies behind the toast. */
 export function Scrim({ onPress, isDarker = false }: ScrimProps): ReactElement {
   const { t } = useTranslation()
-  useTopToastPosition()
 
   return (
     <Animated.View entering={FadeIn.duration(SCRIM_DURATION_MS)} style={StyleSheet.absoluteFill}>

@@ -8,7 +8,7 @@ import { MAX_CONTENT_WIDTH_DP } from '@/constants/layout'
 import { SHEET_SPRING } from '@/constants/motion'
 import { useThemeColors } from '@/context/theme-context'
 
-import { Overlay, Scrim } from './overlay'
+import { Overlay, OVERLAY_STYLES, Scrim } from './overlay'
 import { Text } from './text'
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%']
@@ -67,9 +67,9 @@ export function Sheet({
 
   return (
     <Overlay onClose={onClose}>
-      <KeyboardAvoidingView behavior='padding' style={{ flex: 1 }}>
-        <View className='flex-1'>
-          <Scrim isDarker={accessory !== undefined} onPress={onClose} />
+      <Scrim isDarker={accessory !== undefined} onPress={onClose} />
+      <KeyboardAvoidingView behavior='padding' style={OVERLAY_STYLES.container}>
+        <View style={OVERLAY_STYLES.container}>
           <SheetHeaderContext value={{ title, accessory }}>
             <BottomSheet
               accessible={false}

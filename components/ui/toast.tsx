@@ -1,15 +1,15 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
 import { useIsFocused } from '@react-navigation/native'
-import { type ReactElement, useEffect, useState } from 'react'
-import { AccessibilityInfo, useWindowDimensions, View, type ViewProps } from 'react-native'
+import { type ReactElement, useContext, useEffect, useId, useLayoutEffect, useState } from 'react'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig, type ToastConfigParams, type ToastPosition } from 'react-native-toast-message'
 import { create } from 'zustand'
 
-import { MAX_CONTENT_WIDTH_DP, TAB_BAR_HEIGHT_DP } from '@/constants/layout'
-import { useIsRtl } from '@/hooks/use-is-rtl'
-import { useListPaneWidthDp } from '@/hooks/use-list-pane-width'
-import { mergeClassNames } from '@/lib/ui/class-names'
+import { MAX_CONTENT_WIDTH_DP } from '@/constants/layout'
+import { SCRIM_DURATION_MS } from '@/constants/motion'
 
 import { Pressable } from './pressable'
 import { Text } from './text'
@@ -17,150 +17,182 @@ import { Text } from './text'
 const MESSAGE_DURATION_MS = 4000
 const ACTION_DURATION_MS = 7000
 const READING_MS_PER_CHARACTER = 70
-const MARGIN_DP = 12
-const MAX_PANE_FRACTION = 0.92
+const ONE_LINE_HEIGHT_DP = 58
+/** The toast appears in the enabled slot with the highest priority, and among those in the one enabled last. */
+const SLOT_PRIORITIES = { app: 0, screen: 1, bar: 2, overlay: 3 }
+
+const styles = StyleSheet.create({
+  overlaySlot: { zIndex: 1, overflow: 'hidden', pointerEvents: 'box-none' }
+})
 
 interface ToastOptions {
   message: string
   action?: { label: string; onPress: () => void }
 }
 
+interface ActiveToast extends ToastOptions {
+  expiresAtMs: number
+}
+
 interface ToastState {
-  /** 0 while no toast is showing. */
+  toast: ActiveToast | null
+  /** The latest toast's measured height, with its margins. */
   heightDp: number
-  hasAction: boolean
-  bottomBarHeightDp: number
-  topRequestCount: number
+  /** The enabled slots, in ascending priority. */
+  slots: { id: string; priority: number }[]
 }
 
-const useToastStore = create<ToastState>(() => ({
-  heightDp: 0,
-  hasAction: false,
-  bottomBarHeightDp: TAB_BAR_HEIGHT_DP,
-  topRequestCount: 0
-}))
-
-function selectPosition({ topRequestCount }: ToastState): ToastPosition {
-  return topRequestCount > 0 ? 'top' : 'bottom'
-}
-
-function selectCoveredHeightDp(state: ToastState): number {
-  return state.heightDp > 0 && selectPosition(state) === 'bottom' ? state.heightDp + MARGIN_DP : 0
-}
-
-function presentToast(options: ToastOptions): void {
-  const minDurationMs = options.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS
-  const visibilityTime = Math.max(minDurationMs, options.message.length * READING_MS_PER_CHARACTER)
-  Toast.show({ type: 'pill', props: options, visibilityTime, position: selectPosition(useToastStore.getState()) })
-}
+const useToastStore = create<ToastState>(() => ({ toast: null, heightDp: ONE_LINE_HEIGHT_DP, slots: [] }))
 
 /** Replaces the toast that is showing, if any. */
 export function showToast(options: ToastOptions): void {
-  useToastStore.setState({ hasAction: options.action !== undefined })
-  presentToast(options)
+  const minDurationMs = options.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS
+  const durationMs = Math.max(minDurationMs, options.message.length * READING_MS_PER_CHARACTER)
+  useToastStore.setState({ toast: { ...options, expiresAtMs: Date.now() + durationMs } })
   AccessibilityInfo.announceForAccessibility(options.message)
 }
 
+function hideToast(): void {
+  useToastStore.setState({ toast: null })
+}
+
 export function hideActionToast(): void {
-  if (useToastStore.getState().hasAction) Toast.hide()
+  if (useToastStore.getState().toast?.action) hideToast()
 }
 
-/** Moves toasts to the top of the screen while the caller is mounted, clear of a sheet's or a dialog's controls. */
-export function useTopToastPosition(): void {
-  useEffect(() => {
-    useToastStore.setState((state) => ({ topRequestCount: state.topRequestCount + 1 }))
-    return () => useToastStore.setState((state) => ({ topRequestCount: state.topRequestCount - 1 }))
-  }, [])
-}
-
-/** Keeps toasts above a bar of `bottomBarHeightDp`, excluding the safe area, while the calling screen is focused. */
-export function useToastOffset(bottomBarHeightDp: number): void {
-  const isFocused = useIsFocused()
-  useEffect(() => {
-    if (!isFocused) return
-    useToastStore.setState({ bottomBarHeightDp })
-    return () => useToastStore.setState({ bottomBarHeightDp: TAB_BAR_HEIGHT_DP })
-  }, [isFocused, bottomBarHeightDp])
-}
-
-/** A screen's bottom bar, above which toasts appear. It excludes the safe area. */
-export function ToastAnchor(props: ViewProps): ReactElement {
-  const [heightDp, setHeightDp] = useState(0)
-  useToastOffset(heightDp)
-  return <View {...props} onLayout={({ nativeEvent }) => setHeightDp(nativeEvent.layout.height)} />
-}
-
-/** Returns how far the current toast reaches above the bottom bar; 0 if no toast is there. */
-export function useToastCoveredHeightDp(): number {
-  return useToastStore(selectCoveredHeightDp)
-}
-
-/** Ends scrolling content, so that its last control can scroll clear of a toast. */
-export function ToastSpacer(): ReactElement | null {
-  const coveredHeightDp = useToastCoveredHeightDp()
-  // On a screen without a bottom bar, the toast still leaves room for the tab bar.
-  return coveredHeightDp > 0 ? <View style={{ height: coveredHeightDp + TAB_BAR_HEIGHT_DP }} /> : null
-}
-
-function ToastPill({ message, action, position }: ToastOptions & { position: ToastPosition }): ReactElement {
-  const insets = useSafeAreaInsets()
-  const keyboardHeightDp = useKeyboardState((state) => (state.isVisible ? state.height : 0))
-  const bottomBarHeightDp = useToastStore((state) => state.bottomBarHeightDp)
-  const expectedPosition = useToastStore(selectPosition)
-  const listPaneWidthDp = useListPaneWidthDp()
-  const paneWidthDp = useWindowDimensions().width - listPaneWidthDp
-  const maxWidth = Math.min(MAX_CONTENT_WIDTH_DP, paneWidthDp * MAX_PANE_FRACTION)
-  // The library centres a toast in the window; this centres it in the pane beside the list.
-  const translateX = (useIsRtl() ? -listPaneWidthDp : listPaneWidthDp) / 2
-
-  // The library reads the position only when a toast is shown.
-  useEffect(() => {
-    if (position !== expectedPosition) presentToast({ message, action })
-  }, [action, expectedPosition, message, position])
-  useEffect(() => () => useToastStore.setState({ heightDp: 0 }), [])
-
+function ToastCard({ message, action }: ToastOptions): ReactElement {
   return (
     <View
+      className='w-full px-2 py-1.5'
+      style={{ maxWidth: MAX_CONTENT_WIDTH_DP }}
       onLayout={({ nativeEvent }) => useToastStore.setState({ heightDp: nativeEvent.layout.height })}
-      className={mergeClassNames(
-        'mx-4 min-h-12 flex-row items-center rounded-3xl bg-surface-inverse',
-        !action && 'pointer-events-none'
-      )}
-      style={[
-        { maxWidth, transform: [{ translateX }] },
-        position === 'top'
-          ? { marginTop: insets.top + MARGIN_DP }
-          : { marginBottom: Math.max(insets.bottom, keyboardHeightDp) + bottomBarHeightDp + MARGIN_DP }
-      ]}
     >
-      <Text variant='preview' color='onInverse' className='shrink px-5 py-3'>
-        {message}
-      </Text>
-      {action && (
-        <Pressable
-          className='min-h-12 justify-center pe-5 ps-3'
-          onPress={() => {
-            Toast.hide()
-            action.onPress()
-          }}
-        >
-          <Text variant='heading' color='onInverse'>
-            {action.label}
-          </Text>
-        </Pressable>
-      )}
+      <View
+        testID='toast'
+        className='flex-row items-center rounded-xl border border-control-border/50 bg-surface-inverse'
+      >
+        <Text variant='preview' color='onInverse' className='flex-1 px-4 py-3'>
+          {message}
+        </Text>
+        {action && (
+          <Pressable
+            className='min-h-11 max-w-[50%] justify-center pe-4 ps-2'
+            onPress={() => {
+              hideToast()
+              action.onPress()
+            }}
+          >
+            <Text variant='heading' color='onInverse'>
+              {action.label}
+            </Text>
+          </Pressable>
+        )}
+      </View>
     </View>
   )
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  pill: ({ isVisible, position, props }: ToastConfigParams<ToastOptions>) =>
-    isVisible && <ToastPill {...props} position={position} />
+  card: ({ isVisible, props }: ToastConfigParams<ToastOptions>) => isVisible && <ToastCard {...props} />
 }
 
-/** Mounted once, after the navigator and its overlays. */
-export function ToastHost(): ReactElement {
+/** Slides `toast` in from its parent's edge at `position`, and hides it when it expires or is swiped away. */
+function ToastPresenter({ toast, position }: { toast: ActiveToast; position: ToastPosition }): ReactElement {
+  useEffect(() => {
+    Toast.show({ props: toast, visibilityTime: toast.expiresAtMs - Date.now(), onHide: hideToast })
+  }, [toast])
+
   return (
-    <Toast config={TOAST_CONFIG} type='pill' position='bottom' topOffset={0} bottomOffset={0} avoidKeyboard={false} />
+    <Toast config={TOAST_CONFIG} type='card' position={position} topOffset={0} bottomOffset={0} avoidKeyboard={false} />
+  )
+}
+
+/** Registers a slot, and returns the toast and its height while that slot has to show it. Otherwise null and 0. */
+function useToastSlot(priority: number, isEnabled: boolean): { toast: ActiveToast | null; heightDp: number } {
+  const id = useId()
+  const toast = useToastStore((state) => (state.slots.at(-1)?.id === id ? state.toast : null))
+  const heightDp = useToastStore((state) => (toast ? state.heightDp : 0))
+
+  useLayoutEffect(() => {
+    if (!isEnabled) return
+    useToastStore.setState(({ slots }) => ({
+      slots: [...slots, { id, priority }].sort((first, second) => first.priority - second.priority)
+    }))
+    return () => useToastStore.setState(({ slots }) => ({ slots: slots.filter((slot) => slot.id !== id) }))
+  }, [id, priority, isEnabled])
+
+  return { toast, heightDp }
+}
+
+interface ToastSlotProps {
+  priority: number
+  isEnabled?: boolean
+  /** Empty space under the toast. */
+  bottomInsetDp?: number
+}
+
+/** Takes the toast's height in the layout, so that the toast lies over nothing. It closes gradually. */
+function ToastSlot({ priority, isEnabled = true, bottomInsetDp = 0 }: ToastSlotProps): ReactElement {
+  const { toast, heightDp } = useToastSlot(priority, isEnabled)
+  const slotHeightDp = toast ? heightDp + bottomInsetDp : 0
+  const closingStyle = useAnimatedStyle(() => ({
+    minHeight: slotHeightDp > 0 ? slotHeightDp : withTiming(0, { duration: SCRIM_DURATION_MS })
+  }))
+
+  return (
+    <Animated.View style={closingStyle}>
+      {toast && (
+        <View className='overflow-hidden' style={{ height: heightDp, marginBottom: bottomInsetDp }}>
+          <ToastPresenter toast={toast} position='bottom' />
+        </View>
+      )}
+    </Animated.View>
+  )
+}
+
+/** A slot at the bottom of the window or of a tab, which stays above the home indicator and the keyboard. */
+function BottomEdgeToastSlot(props: Omit<ToastSlotProps, 'bottomInsetDp'>): ReactElement {
+  const insets = useSafeAreaInsets()
+  const keyboardHeightDp = useKeyboardState((state) => (state.isVisible ? state.height : 0))
+  const tabBarHeightDp = useContext(BottomTabBarHeightContext) ?? 0
+  const bottomInsetDp = Math.max(0, Math.max(insets.bottom, keyboardHeightDp) - tabBarHeightDp)
+  return <ToastSlot {...props} bottomInsetDp={bottomInsetDp} />
+}
+
+/** Follows the navigator, for a toast that no screen has a slot for. */
+export function AppToastSlot(): ReactElement {
+  useEffect(() => hideToast, [])
+  return <BottomEdgeToastSlot priority={SLOT_PRIORITIES.app} />
+}
+
+/** Follows a screen's content. */
+export function ScreenToastSlot(): ReactElement {
+  return <BottomEdgeToastSlot priority={SLOT_PRIORITIES.screen} isEnabled={useIsFocused()} />
+}
+
+/** Precedes a screen's bottom bar, so that the toast shortens the content and the bar does not move. */
+export function BarToastSlot(): ReactElement {
+  return <ToastSlot priority={SLOT_PRIORITIES.bar} isEnabled={useIsFocused()} />
+}
+
+/** Follows an overlay's toolbar, which lies over a picture. */
+export function ToolbarToastSlot(): ReactElement {
+  return <ToastSlot priority={SLOT_PRIORITIES.overlay} />
+}
+
+/**
+ * Precedes an overlay's content. That content leaves the top safe area empty, so the slot is drawn lower by that inset.
+ * The slot never shrinks, because a tall sheet's options would move under the finger when the toast expires.
+ */
+export function OverlayToastSlot(): ReactElement {
+  const insets = useSafeAreaInsets()
+  const { toast, heightDp } = useToastSlot(SLOT_PRIORITIES.overlay, true)
+  const [maxHeightDp, setMaxHeightDp] = useState(0)
+  if (heightDp > maxHeightDp) setMaxHeightDp(heightDp)
+
+  return (
+    <View style={[styles.overlaySlot, { top: insets.top, height: maxHeightDp }]}>
+      {toast && <ToastPresenter toast={toast} position='top' />}
+    </View>
   )
 }

@@ -1,12 +1,13 @@
 import { type ReactElement, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Header } from '@/components/common/header'
 import { Screen } from '@/components/common/screen'
 import { Button } from '@/components/ui/button'
 import { TextButton } from '@/components/ui/text-button'
-import { ToastAnchor } from '@/components/ui/toast'
+import { BarToastSlot } from '@/components/ui/toast'
 
 import { useAccounts, useActiveAccount } from '../hooks/use-accounts'
 import { AccountSheet } from './account-sheet'
@@ -36,13 +37,14 @@ export function UnavailableAccountPage({ actions, children }: UnavailableAccount
       }
     >
       {children}
-      <ToastAnchor className='gap-3 p-4' style={{ marginBottom: insets.bottom }}>
+      <BarToastSlot />
+      <View className='gap-3 p-4' style={{ marginBottom: insets.bottom }}>
         {actions}
         {hasOtherAccounts && (
           <Button variant='tonal' label={t('reconnect.switch')} onPress={() => setOverlay('accounts')} />
         )}
         <TextButton color='dangerText' label={t('remove.action')} onPress={() => setOverlay('remove')} />
-      </ToastAnchor>
+      </View>
       <AccountSheet isOpen={overlay === 'accounts'} onClose={() => setOverlay(null)} />
       {overlay === 'remove' && <RemoveAccountDialog account={account} onClose={() => setOverlay(null)} />}
     </Screen>

@@ -8,7 +8,7 @@ import { Logo } from '@/components/common/logo'
 import { Button } from '@/components/ui/button'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
-import { ToastAnchor } from '@/components/ui/toast'
+import { BarToastSlot } from '@/components/ui/toast'
 import { LIMITED_FONT_SCALE } from '@/constants/typography'
 import { useContentMarginDp } from '@/context/pane-context'
 import type { RootScreenProps } from '@/types/navigation'
@@ -48,7 +48,8 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
         </Text>
         <WelcomeSteps />
       </ScrollView>
-      <ToastAnchor className='gap-3 px-6 pb-4 pt-2'>
+      <BarToastSlot />
+      <View className='gap-3 px-6 pb-4 pt-2'>
         <View className='flex-row items-center justify-center gap-1.5 pb-1'>
           <Icon name='lock-closed' size={14} color='onHeader' />
           <Text variant='label' color='onHeader' className='shrink'>
@@ -68,7 +69,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
           label={t('welcome.enterManually')}
           onPress={() => navigation.navigate('ManualPairing')}
         />
-      </ToastAnchor>
+      </View>
     </View>
   )
 }

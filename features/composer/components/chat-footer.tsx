@@ -1,8 +1,7 @@
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { useToastOffset } from '@/components/ui/toast'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import type { TimelineMessage } from '@/features/messages/utils/timeline-message'
 import { mergeClassNames } from '@/lib/ui/class-names'
@@ -25,8 +24,6 @@ interface ChatFooterProps {
 export function ChatFooter({ chat, messages, isWindowExpired, controls }: ChatFooterProps): ReactElement {
   const { mode, inputRef, closeNote } = controls
   const insets = useSafeAreaInsets()
-  const [heightDp, setHeightDp] = useState(0)
-  useToastOffset(heightDp)
   useDraftFlush()
 
   function renderContent(): ReactElement {
@@ -44,7 +41,6 @@ export function ChatFooter({ chat, messages, isWindowExpired, controls }: ChatFo
         mode === 'note' ? 'border-note-accent/30 bg-note-container' : 'border-separator bg-surface'
       )}
       style={{ paddingBottom: insets.bottom }}
-      onLayout={({ nativeEvent }) => setHeightDp(nativeEvent.layout.height - insets.bottom)}
     >
       {renderContent()}
     </View>

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Screen } from '@/components/common/screen'
+import { BarToastSlot } from '@/components/ui/toast'
 import { ChatAiProvider } from '@/features/chat-ai/components/chat-ai-provider'
 import { ChatSearchHeader } from '@/features/chat-search/components/search/chat-search-header'
 import { ChatSearchProvider } from '@/features/chat-search/components/search/chat-search-provider'
@@ -60,6 +61,7 @@ export function Conversation({ chat }: { chat: Chat }): ReactElement {
                 onReply={controls.quoteMessage}
               />
             </View>
+            <BarToastSlot />
             <View style={secondaryBarStyle}>
               <SendAgainStrip lastMessage={timeline.messages.at(-1)} />
               <WaitingStrip chatId={chat.id} />

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
@@ -8,7 +8,6 @@ import { Button } from '@/components/ui/button'
 import { FieldError } from '@/components/ui/field'
 import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
-import { useToastOffset } from '@/components/ui/toast'
 import { MediaThumbnail } from '@/features/media/components/media-thumbnail'
 import { useMessagePreview } from '@/features/messages/hooks/use-message-preview'
 import { MAX_CAPTION_LENGTH, MAX_TEXT_LENGTH, type Message } from '@/features/messages/schemas/message.schema'
@@ -73,8 +72,6 @@ export function ForwardBar({ recipientNames, error, onSend, ...previewProps }: F
   const getErrorMessage = useErrorMessage()
   const { formatNumber } = useFormatter()
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
-  const [heightDp, setHeightDp] = useState(0)
-  useToastOffset(heightDp)
   const hasRecipients = recipientNames !== ''
   const { body, media } = previewProps.message
   const maxLength = media ? MAX_CAPTION_LENGTH : MAX_TEXT_LENGTH
@@ -82,7 +79,7 @@ export function ForwardBar({ recipientNames, error, onSend, ...previewProps }: F
 
   return (
     <View className='border-t border-separator bg-surface' style={{ paddingBottom: insets.bottom }}>
-      <View className='gap-2.5 px-4 py-3' onLayout={({ nativeEvent }) => setHeightDp(nativeEvent.layout.height)}>
+      <View className='gap-2.5 px-4 py-3'>
         {/* On a short phone, the preview and the keyboard together would leave no room for the list. */}
         {!isKeyboardVisible && <ForwardPreview {...previewProps} />}
         {isTooLong && <FieldError message={t('tooLong', { limit: formatNumber(maxLength) })} />}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { showToast } from '@/components/ui/toast'
+import { BarToastSlot, showToast } from '@/components/ui/toast'
 import { useClockOffsetMs } from '@/features/chats/hooks/use-reply-window'
 import { useCachedChats } from '@/features/chats/queries/use-queries'
 import { getContactName } from '@/features/contacts/utils/contact-name'
@@ -56,6 +56,7 @@ export function ForwardChooser({ originalMessage }: { originalMessage: Message }
   return (
     <>
       <RecipientList candidates={candidates} onToggle={toggleCandidate} />
+      <BarToastSlot />
       <ForwardBar
         {...status}
         message={message}

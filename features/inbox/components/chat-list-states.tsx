@@ -9,12 +9,19 @@ import { PagingError } from '@/components/common/paging-footer'
 import { ListSkeleton } from '@/components/ui/skeleton'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import type { ChatPaging } from '@/features/chats/queries/use-chat-paging'
+import { FinishedQueueBanner } from '@/features/queue/components/finished-queue-banner'
 import { isApiError } from '@/lib/network/api-error'
 
 import { useInbox } from '../store/inbox-store'
 
 /** The lists that are empty because the team has finished its work. */
 const WORK_LIST_NAMES = ['needs_reply', 'unread', 'open']
+
+/** A work list shows the bell in its own empty state. */
+export function FinishedQueueNotice(): ReactElement | null {
+  const isWorkList = useInbox(({ listParams }) => WORK_LIST_NAMES.includes(listParams.filter))
+  return isWorkList ? null : <FinishedQueueBanner />
+}
 
 export function EmptyChatList({ paging }: { paging: ChatPaging }): ReactElement {
   const { t } = useTranslation('inbox')

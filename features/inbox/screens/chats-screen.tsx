@@ -5,6 +5,7 @@ import { useRetainedState } from '@/context/retained-state'
 import { WaitingStrip } from '@/features/outbox/components/waiting-strip'
 
 import { ChatList } from '../components/chat-list'
+import { FinishedQueueNotice } from '../components/chat-list-states'
 import { ChatSheets } from '../components/chat-sheets'
 import { FilterChips } from '../components/filter-chips'
 import { InboxHeader } from '../components/inbox-header'
@@ -30,6 +31,7 @@ export function ChatsScreen(): ReactElement {
       <Screen header={<InboxHeader />}>
         <WaitingStrip />
         <FilterChips />
+        <FinishedQueueNotice />
         <ChatList />
         <ChatSheets />
         <TriageReport />

@@ -7,8 +7,6 @@ import { CountBadge } from '@/components/ui/count-badge'
 import { Icon } from '@/components/ui/icon'
 import { Pressable } from '@/components/ui/pressable'
 import { Text } from '@/components/ui/text'
-import { useToastOffset } from '@/components/ui/toast'
-import { TAB_BAR_HEIGHT_DP } from '@/constants/layout'
 import { useAdjacentChatId } from '@/context/pane-context'
 import { useOpenChat } from '@/hooks/use-open-chat'
 
@@ -31,7 +29,6 @@ export function AnswerNextButton(): ReactElement | null {
   const [nextChat] = queuedChats
   useQueuePrefetch(queuedChats)
   useFocusEffect(useQueue().clearSkippedChats)
-  useToastOffset(TAB_BAR_HEIGHT_DP + (nextChat ? HEIGHT_DP + MARGIN_DP : 0))
 
   if (!nextChat) return null
   return (

@@ -4,7 +4,6 @@ import { View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { Button } from '@/components/ui/button'
-import { useToastCoveredHeightDp } from '@/components/ui/toast'
 import { useAccountClient } from '@/context/account-client-context'
 import { useSiteTimeMs } from '@/features/chats/hooks/use-reply-window'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
@@ -35,7 +34,6 @@ export function QueueActions({ chat, timeline }: { chat: Chat; timeline: Timelin
   const showChat = useQueueNavigation()
   const isCompactHeight = useIsCompactHeight()
   const siteTimeMs = useSiteTimeMs()
-  const paddingBottom = useToastCoveredHeightDp()
   useQueuePrefetch(otherChats)
 
   const [nextChat] = otherChats
@@ -52,6 +50,7 @@ export function QueueActions({ chat, timeline }: { chat: Chat; timeline: Timelin
 
   function closeAndOpenNextChat(): void {
     closeChat(createCloseRequest(chat, timeline))
+    queue.isFinished.setState(nextChat === undefined)
     openNextChat()
   }
 
@@ -59,7 +58,6 @@ export function QueueActions({ chat, timeline }: { chat: Chat; timeline: Timelin
   return (
     <View
       className={mergeClassNames('flex-row flex-wrap gap-2 px-3 pt-3', canClose ? 'justify-center' : 'justify-end')}
-      style={{ paddingBottom }}
     >
       {canClose && (
         <Button

@@ -9,6 +9,8 @@ export interface Queue {
   closes: DeferredCloses
   /** The chats that the user has passed since they were last on Chats, in that order. */
   skippedChatIds: StoreApi<string[]>
+  /** Whether the user has just closed the queue's last chat. */
+  isFinished: StoreApi<boolean>
   skipChat(chatId: string): void
   clearSkippedChats(): void
 }
@@ -20,6 +22,7 @@ export function createQueue(dependencies: DeferredCloseDependencies): Queue {
 
   return {
     skippedChatIds,
+    isFinished: createStore(() => false),
     closes: createDeferredCloses(dependencies),
     skipChat: (chatId) => skippedChatIds.setState((ids) => [...ids.filter((id) => id !== chatId), chatId], true),
     clearSkippedChats: () => skippedChatIds.setState(skippedChatIds.getInitialState(), true)

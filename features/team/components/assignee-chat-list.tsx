@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/common/empty-state'
 import { ErrorState } from '@/components/common/error-state'
 import { RecyclerList } from '@/components/common/recycler-list'
 import { ListSkeleton } from '@/components/ui/skeleton'
+import { BarToastSlot } from '@/components/ui/toast'
 import type { ChatListParams } from '@/features/chats/api/chats.api'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { ChatListFooter } from '@/features/inbox/components/chat-list-states'
@@ -66,7 +67,12 @@ export function AssigneeChatList({ assigneeId }: { assigneeId: string | null }):
         ListFooterComponent={<ChatListFooter paging={paging} />}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       />
-      {!isSelecting && <ReassignBar chats={chats} assigneeId={assigneeId} paging={paging} />}
+      {!isSelecting && (
+        <>
+          <BarToastSlot />
+          <ReassignBar chats={chats} assigneeId={assigneeId} paging={paging} />
+        </>
+      )}
     </>
   )
 }

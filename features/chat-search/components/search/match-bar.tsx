@@ -7,14 +7,11 @@ import { CacheNotice } from '@/components/common/cache-notice'
 import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
 import { TextButton } from '@/components/ui/text-button'
-import { useToastOffset } from '@/components/ui/toast'
 import { useErrorMessage } from '@/hooks/use-error-message'
 import { useFormatter } from '@/hooks/use-formatter'
 
 import { useMatchSource } from '../../queries/use-queries'
 import { useChatSearch } from './chat-search-provider'
-
-const MIN_HEIGHT_DP = 56
 
 const ARROWS = [
   { name: 'older', icon: 'chevron-up', step: 1 },
@@ -46,7 +43,6 @@ export function MatchBar(): ReactElement {
   const { query, selectedIndex, selectedMessageId, selectMatch } = useChatSearch()
   const statusText = useStatusText()
   const isPosition = selectedMessageId !== undefined && !query.error
-  useToastOffset(MIN_HEIGHT_DP)
 
   function retrySearch(): void {
     void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch())
@@ -55,7 +51,7 @@ export function MatchBar(): ReactElement {
   return (
     <View className='border-t border-separator bg-surface' style={{ paddingBottom: insets.bottom }}>
       {isStoredOnly && <CacheNotice message={t('search.storedNotice')} />}
-      <View className='flex-row items-center gap-2 py-1.5 pe-3 ps-4' style={{ minHeight: MIN_HEIGHT_DP }}>
+      <View className='min-h-14 flex-row items-center gap-2 py-1.5 pe-3 ps-4'>
         <Text
           variant={isPosition ? 'heading' : 'footnote'}
           color={isPosition ? 'text' : 'textMuted'}

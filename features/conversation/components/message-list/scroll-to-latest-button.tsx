@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next'
 import { CountBadge } from '@/components/ui/count-badge'
 import { Icon } from '@/components/ui/icon'
 import { Pressable } from '@/components/ui/pressable'
-import { useToastCoveredHeightDp } from '@/components/ui/toast'
 
 interface ScrollToLatestButtonProps {
   /** The unread messages that the user has not seen. */
@@ -14,13 +13,11 @@ interface ScrollToLatestButtonProps {
 
 export function ScrollToLatestButton({ count, onPress }: ScrollToLatestButtonProps): ReactElement {
   const { t } = useTranslation('conversation')
-  const marginBottom = useToastCoveredHeightDp()
 
   return (
     <Pressable
       aria-label={count > 0 ? t('history.scrollToNew', { count }) : t('history.scrollToLatest')}
       onPress={() => onPress()}
-      style={{ marginBottom }}
       className='absolute bottom-3 end-3 h-11 w-11 items-center justify-center rounded-full border border-separator bg-surface-elevated'
     >
       <Icon name='chevron-down' color='actionText' />

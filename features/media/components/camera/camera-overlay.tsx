@@ -8,6 +8,7 @@ import type { MediaAdapters } from '@/adapters/media'
 import { EmptyState } from '@/components/common/empty-state'
 import { Chip } from '@/components/ui/chip'
 import { IconButton } from '@/components/ui/icon-button'
+import { ToolbarToastSlot } from '@/components/ui/toast'
 import { useAdapters } from '@/context/adapters-context'
 
 import type { CameraMode } from '../../hooks/use-shutter'
@@ -99,6 +100,9 @@ function CameraContent({ fixedMode, onCapture, onClose }: CameraOverlayProps): R
         onPress={onClose}
         className='absolute start-1.5 top-1.5'
       />
+      <View className='absolute inset-x-0 top-14'>
+        <ToolbarToastSlot />
+      </View>
     </View>
   )
 }

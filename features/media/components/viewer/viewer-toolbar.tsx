@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { IconButton } from '@/components/ui/icon-button'
 import { Text } from '@/components/ui/text'
+import { ToolbarToastSlot } from '@/components/ui/toast'
 import { useFormatter } from '@/hooks/use-formatter'
 
 import { useSaveMedia, useShareMedia } from '../../hooks/use-export-media'
@@ -52,6 +53,7 @@ export function ViewerToolbar({ source, extraAction, onClose }: ViewerToolbarPro
           onPress={() => shareMedia(source)}
         />
       </View>
+      <ToolbarToastSlot />
     </View>
   )
 }
