@@ -16,6 +16,7 @@ interface ConfirmDialogProps {
   confirmLabel: string
   cancelLabel?: string
   isDestructive?: boolean
+  /** The confirmed action is running and cannot be cancelled. The scrim and the back button still close the dialog. */
   isLoading?: boolean
   /** Only the buttons answer the dialog; the scrim and Android's back button do nothing. */
   isChoiceRequired?: boolean
@@ -70,6 +71,7 @@ export function ConfirmDialog({
               <Button
                 variant='secondary'
                 label={cancelLabel ?? t('actions.cancel')}
+                isDisabled={isLoading}
                 onPress={onCancel}
                 className='min-w-[45%] grow px-4'
               />
