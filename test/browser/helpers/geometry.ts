@@ -6,13 +6,17 @@ import type { Locator } from '@playwright/test'
  */
 export function listCoveredElements(cover: Locator) {
   return cover.evaluate((coverElement) => {
-    const coverBox = coverElement.getBoundingClientRect()
-
-    function isCovered(element: Element) {
-      const boxes = [coverBox, element.getBoundingClientRect()]
+    /** The intersection of these boxes is the visible part of `element`. */
+    function listClippingBoxes(element: Element) {
+      const boxes = [element.getBoundingClientRect()]
       for (let parent = element.parentElement; parent; parent = parent.parentElement) {
         if (getComputedStyle(parent).overflow !== 'visible') boxes.push(parent.getBoundingClientRect())
       }
+      return boxes
+    }
+
+    function isCovered(element: Element) {
+      const boxes = [coverElement, element].flatMap(listClippingBoxes)
       const width = Math.min(...boxes.map(({ right }) => right)) - Math.max(...boxes.map(({ left }) => left))
       const height = Math.min(...boxes.map(({ bottom }) => bottom)) - Math.max(...boxes.map(({ top }) => top))
       return width > 0 && height > 0

@@ -44,9 +44,9 @@ export async function holdMicrophone(app: AppDriver, page: Page) {
 
 /** Drags from the start of the last waveform to `fraction` of its width, and keeps the finger down. */
 export async function dragWaveform(page: Page, fraction: number) {
-  const slider = page.getByRole('slider').last()
-  await slider.hover()
-  const { x, y, width, height } = await slider.evaluate((element) => element.getBoundingClientRect().toJSON())
+  const seekBar = page.getByTestId('seek-bar').last()
+  await seekBar.hover()
+  const { x, y, width, height } = await seekBar.evaluate((element) => element.getBoundingClientRect().toJSON())
   await page.mouse.move(x + 1, y + height / 2)
   await page.mouse.down()
   await page.mouse.move(x + width * fraction, y + height / 2, { steps: 10 })
