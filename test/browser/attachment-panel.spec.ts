@@ -8,8 +8,9 @@ for (const login of ['Admin', 'Support'] as const) {
     await app.pressButton('Attach')
 
     const lastButton = app.locateButton(app.getText('composer:savedReply'))
-    const lastButtonBox = await lastButton.boundingBox()
-    const previousButtonBox = await lastButton.locator('xpath=preceding-sibling::*[1]').boundingBox()
-    expect(lastButtonBox.y).toBe(previousButtonBox.y)
+    const [previousTop, lastTop] = await lastButton.evaluate((button) =>
+      [button.previousElementSibling, button].map((element) => element?.getBoundingClientRect().top)
+    )
+    expect(lastTop).toBe(previousTop)
   })
 }
