@@ -44,7 +44,10 @@ export function createSelections(client: AccountClient, files: AccountFiles, ada
   const galleryDestination = client.storage.openUserData('gallery-destination', destinationSchema.nullable())
   let restoredSelections: [string, Selection][] = []
 
-  async function prepareOriginals(originals: LocalFile[], { requiredType, onPrepared }: PreparationOptions) {
+  async function prepareOriginals(
+    originals: LocalFile[],
+    { requiredType, onPrepared }: PreparationOptions
+  ): Promise<void> {
     const { maxUploadBytes } = client.siteProfile.getState()
     const extraFileTypes = client.queryClient.getQueryData(getCurrentUserOptions(client).queryKey)?.extraFileTypes
     const prepared: PreparedSelection = { files: [], refusals: [] }
