@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { createNullableSchema, createNumberSchema } from './schemas'
+import { createLenientNullableSchema, createNullableSchema, createNumberSchema } from './schemas'
 
 export const coordinatesSchema = z.object({
   latitude: createNumberSchema(z.number().min(-90).max(90)),
@@ -9,7 +9,7 @@ export const coordinatesSchema = z.object({
 export type Coordinates = z.infer<typeof coordinatesSchema>
 
 /** The `location` of the business profile and of `/me`. */
-export const shopLocationSchema = coordinatesSchema.extend({ address: createNullableSchema(z.string()).catch(null) })
+export const shopLocationSchema = coordinatesSchema.extend({ address: createLenientNullableSchema(z.string()) })
 
 /** The `location` of a message. */
 export const locationSchema = shopLocationSchema.extend({ name: createNullableSchema(z.string()) })

@@ -4,6 +4,7 @@ import {
   booleanSchema,
   createArraySchema,
   createEnumSchema,
+  createLenientNullableSchema,
   createPageSchema,
   createRecordSchema,
   idSchema,
@@ -38,6 +39,10 @@ it('limits a string by the count that the character counter shows', () => {
   const text = '🌷🌷'
 
   expect(z.string().length(countCharacters(text)).max(2).parse(text)).toBe(text)
+})
+
+it.each([{}, { count: null }, { count: 'many' }])('parses a lenient nullable field of %j as null', (record) => {
+  expect(z.object({ count: createLenientNullableSchema(numberSchema) }).parse(record)).toEqual({ count: null })
 })
 
 describe('a lenient schema', () => {

@@ -71,7 +71,7 @@ export function createRecordSchema<Value>(valueSchema: z.ZodType<Value>): z.ZodT
   return z.preprocess((value) => (Array.isArray(value) ? { ...value } : value), z.record(z.string(), valueSchema))
 }
 
-const NORMALIZED_TIMESTAMP_LENGTH = '2000-01-01T00:00:00.000Z'.length
+const NORMALIZED_TIMESTAMP_PATTERN = z.regexes.datetime({ precision: 3 })
 
 /** Rewrites the offsets `+0100` and `+01`, which PHP and PostgreSQL produce, as `+01:00`. */
 function expandUtcOffset(timestamp: string): string {
@@ -84,23 +84,33 @@ function expandTime(timestamp: string): string {
   return timestamp.replace(' ', 'T').replace(/T\d\d:\d\d(?!:)/, '$&:00')
 }
 
-function normalizeTimestamp(timestamp: string): string {
-  // Start-up parses thousands of stored timestamps, which are already normalised.
-  const isNormalized = timestamp.length === NORMALIZED_TIMESTAMP_LENGTH && timestamp.endsWith('Z')
-  return isNormalized ? timestamp : new Date(timestamp).toISOString()
-}
-
 /** Accepts any UTC offset and yields `Date.toISOString()` form, so timestamps compare and sort as strings. */
-export const timestampSchema = z
-  .string()
-  .overwrite(expandUtcOffset)
-  .overwrite(expandTime)
-  .check(z.iso.datetime({ offset: true, abort: true }))
-  .overwrite(normalizeTimestamp)
+export const timestampSchema = z.withParser(
+  z
+    .string()
+    .overwrite(expandUtcOffset)
+    .overwrite(expandTime)
+    .check(z.iso.datetime({ offset: true, abort: true }))
+    .overwrite((timestamp) => new Date(timestamp).toISOString()),
+  (value) => (typeof value === 'string' && NORMALIZED_TIMESTAMP_PATTERN.test(value) ? value : z.INVALID)
+)
 
 /** A field that the site may omit or set to null; both parse as null. */
 export function createNullableSchema<Schema extends z.ZodType>(schema: Schema): z.ZodDefault<z.ZodNullable<Schema>> {
   return schema.nullable().default(null)
+}
+
+/** A field that parses as `fallback` if it is missing or invalid. Records share that value, so never mutate it. */
+export function createFallbackSchema<Value>(
+  schema: z.ZodType<Value>,
+  fallback: NoInfer<z.util.NoUndefined<Value>>
+): z.ZodDefault<z.ZodType<Value>> {
+  return schema.catch(fallback).default(() => fallback)
+}
+
+/** Like `createNullableSchema`, but an invalid value also parses as null. */
+export function createLenientNullableSchema<Value>(schema: z.ZodType<Value>): z.ZodDefault<z.ZodType<Value | null>> {
+  return createFallbackSchema(schema.nullable(), null)
 }
 
 function dropInvalidItems(value: unknown, itemSchema: z.ZodType, shouldReportDrops: boolean): unknown {

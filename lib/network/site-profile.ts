@@ -1,6 +1,13 @@
 import * as z from 'zod'
 
-import { booleanSchema, createArraySchema, createNullableSchema, createNumberSchema, idSchema } from '../schemas'
+import {
+  booleanSchema,
+  createArraySchema,
+  createFallbackSchema,
+  createLenientNullableSchema,
+  createNumberSchema,
+  idSchema
+} from '../schemas'
 import { ApiError } from './api-error'
 import { parseResponse } from './parse-response'
 import { hasApiHeader, type SiteResponse } from './site-response'
@@ -26,8 +33,8 @@ export type Capability = (typeof CAPABILITIES)[number]
 export const siteDeclarationSchema = z.object({
   userId: idSchema,
   /** Unknown names are kept, so a later version of the app finds them in storage. */
-  capabilities: createArraySchema(z.string()).default([]).catch([]),
-  maxUploadBytes: createNullableSchema(createNumberSchema(z.number().positive())).catch(null)
+  capabilities: createFallbackSchema(createArraySchema(z.string()), []),
+  maxUploadBytes: createLenientNullableSchema(createNumberSchema(z.number().positive()))
 })
 
 /** What a site supports, as of its latest successful `/pair` or `/me`. It is stored with the account. */

@@ -3,7 +3,15 @@ import * as z from 'zod'
 import { shopLocationSchema } from '@/lib/location'
 import { siteDeclarationSchema } from '@/lib/network/site-profile'
 import { ROLES } from '@/lib/permissions'
-import { booleanSchema, createArraySchema, createNullableSchema, idSchema, timestampSchema } from '@/lib/schemas'
+import {
+  booleanSchema,
+  createArraySchema,
+  createFallbackSchema,
+  createLenientNullableSchema,
+  createNullableSchema,
+  idSchema,
+  timestampSchema
+} from '@/lib/schemas'
 
 /** An unknown role gets the fewest permissions. */
 export const roleSchema = z.string().toLowerCase().pipe(z.enum(ROLES).catch('support'))
@@ -13,8 +21,8 @@ export const availabilitySchema = z.object({ isAway: booleanSchema, awayUntil: c
 export type Availability = z.infer<typeof availabilitySchema>
 
 const optionalAvailabilityFields = {
-  isAway: booleanSchema.default(false).catch(false),
-  awayUntil: createNullableSchema(timestampSchema).catch(null)
+  isAway: createFallbackSchema(booleanSchema, false),
+  awayUntil: createLenientNullableSchema(timestampSchema)
 }
 
 export const teamMemberSchema = z.object({
@@ -29,10 +37,10 @@ export const currentUserSchema = siteDeclarationSchema.extend({
   name: z.string(),
   role: roleSchema,
   siteName: createNullableSchema(z.string()),
-  location: createNullableSchema(shopLocationSchema).catch(null),
+  location: createLenientNullableSchema(shopLocationSchema),
   acceptedAudioTypes: createArraySchema(z.string()).default([]),
   /** The MIME types of the documents that the site can send besides those that the messaging platform lists. */
-  extraFileTypes: createArraySchema(z.string()).default([]).catch([]),
+  extraFileTypes: createFallbackSchema(createArraySchema(z.string()), []),
   ...optionalAvailabilityFields
 })
 export type CurrentUser = z.infer<typeof currentUserSchema>

@@ -2,7 +2,7 @@ import * as z from 'zod'
 
 import { mediaSchema } from '@/features/media/schemas/media.schema'
 import { shopLocationSchema } from '@/lib/location'
-import { createArraySchema, createNullableSchema, idSchema } from '@/lib/schemas'
+import { createArraySchema, createLenientNullableSchema, createNullableSchema, idSchema } from '@/lib/schemas'
 
 export const MAX_ABOUT_LENGTH = 139
 export const MAX_DESCRIPTION_LENGTH = 512
@@ -19,8 +19,8 @@ export const businessProfileSchema = z.object({
   email: optionalTextSchema,
   websites: createNullableSchema(createArraySchema(z.string())).transform((websites) => websites ?? []),
   photoMediaId: createNullableSchema(idSchema),
-  photo: createNullableSchema(mediaSchema).catch(null),
-  location: createNullableSchema(shopLocationSchema).catch(null)
+  photo: createLenientNullableSchema(mediaSchema),
+  location: createLenientNullableSchema(shopLocationSchema)
 })
 export type BusinessProfile = z.infer<typeof businessProfileSchema>
 

@@ -1,7 +1,7 @@
 import * as z from 'zod'
 
 import { messageSchema } from '@/features/messages/schemas/message.schema'
-import { createNullableSchema, createPageSchema, numberSchema } from '@/lib/schemas'
+import { createLenientNullableSchema, createPageSchema, numberSchema } from '@/lib/schemas'
 
 /** The `content` of `GET /chats/:id/messages`. */
 export const CONTENT_KINDS = ['media', 'files', 'links'] as const
@@ -9,7 +9,7 @@ export type ContentKind = (typeof CONTENT_KINDS)[number]
 
 /** Messages of one chat that match a query or a content kind, newest first. */
 export const matchPageSchema = createPageSchema(messageSchema).extend({
-  totalCount: createNullableSchema(numberSchema).catch(null)
+  totalCount: createLenientNullableSchema(numberSchema)
 })
 export type MatchPage = z.infer<typeof matchPageSchema>
 

@@ -6,6 +6,7 @@ import {
   booleanSchema,
   createEnumSchema,
   createLenientArraySchema,
+  createLenientNullableSchema,
   createNullableSchema,
   createRecordSchema,
   idSchema,
@@ -24,16 +25,16 @@ export const chatSchema = z.object({
   unreadCount: numberSchema,
   needsReply: booleanSchema.default(false),
   /** The time of the oldest unanswered customer message. A site may omit it although `needsReply` is true. */
-  waitingSince: createNullableSchema(timestampSchema).catch(null),
+  waitingSince: createLenientNullableSchema(timestampSchema),
   /** The users who have not read the chat since a note mentioned them. */
   mentionedUserIds: mentionedUserIdsSchema,
-  lastMessage: createNullableSchema(messagePreviewSchema).catch(null),
+  lastMessage: createLenientNullableSchema(messagePreviewSchema),
   lastMessageAt: timestampSchema,
   lastInboundAt: createNullableSchema(timestampSchema),
   topic: createNullableSchema(createEnumSchema(TOPICS).catch('other')),
   followUpAt: createNullableSchema(timestampSchema),
   /** When `followUpAt` was last set. Null on a site that does not report it. */
-  followUpSetAt: createNullableSchema(timestampSchema).catch(null),
+  followUpSetAt: createLenientNullableSchema(timestampSchema),
   language: createNullableSchema(z.string())
 })
 export type Chat = z.infer<typeof chatSchema>

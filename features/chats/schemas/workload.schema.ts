@@ -1,6 +1,13 @@
 import * as z from 'zod'
 
-import { createLenientArraySchema, createNullableSchema, idSchema, numberSchema, timestampSchema } from '@/lib/schemas'
+import {
+  createLenientArraySchema,
+  createLenientNullableSchema,
+  createNullableSchema,
+  idSchema,
+  numberSchema,
+  timestampSchema
+} from '@/lib/schemas'
 
 import { chatSchema } from './chat.schema'
 
@@ -21,6 +28,6 @@ export const workloadSchema = z.object({
   responseSeconds: createNullableSchema(numberSchema),
   /** The number of waiting chats whose reply window ends within an hour. */
   expiringCount: numberSchema.default(0),
-  longestWaitingChat: createNullableSchema(chatSchema.pick({ id: true, contact: true })).catch(null)
+  longestWaitingChat: createLenientNullableSchema(chatSchema.pick({ id: true, contact: true }))
 })
 export type Workload = z.infer<typeof workloadSchema>

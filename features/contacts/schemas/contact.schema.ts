@@ -2,6 +2,8 @@ import * as z from 'zod'
 
 import {
   booleanSchema,
+  createFallbackSchema,
+  createLenientNullableSchema,
   createNullableSchema,
   createPageSchema,
   idSchema,
@@ -18,10 +20,10 @@ export const contactSchema = z.object({
   username: createNullableSchema(z.string()),
   lastChatId: createNullableSchema(idSchema),
   /** Shared by the team, and never sent to the customer. */
-  note: createNullableSchema(stringSchema).catch(null),
-  createdAt: createNullableSchema(timestampSchema).catch(null),
-  isBlocked: booleanSchema.default(false).catch(false),
-  isMarketingOptedOut: booleanSchema.default(false).catch(false)
+  note: createLenientNullableSchema(stringSchema),
+  createdAt: createLenientNullableSchema(timestampSchema),
+  isBlocked: createFallbackSchema(booleanSchema, false),
+  isMarketingOptedOut: createFallbackSchema(booleanSchema, false)
 })
 export type Contact = z.infer<typeof contactSchema>
 

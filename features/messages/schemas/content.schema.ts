@@ -1,9 +1,15 @@
 import * as z from 'zod'
 
 import { mediaSchema } from '@/features/media/schemas/media.schema'
-import { createArraySchema, createEnumSchema, createNullableSchema, numberSchema, stringSchema } from '@/lib/schemas'
+import {
+  createArraySchema,
+  createEnumSchema,
+  createLenientNullableSchema,
+  numberSchema,
+  stringSchema
+} from '@/lib/schemas'
 
-const optionalTextSchema = createNullableSchema(stringSchema).catch(null)
+const optionalTextSchema = createLenientNullableSchema(stringSchema)
 
 export const contactCardSchema = z.object({
   name: optionalTextSchema,
@@ -17,14 +23,14 @@ const orderItemSchema = z.object({
   name: stringSchema,
   quantity: numberSchema,
   /** In the currency's major unit: 12.5 is $12.50. */
-  unitPrice: createNullableSchema(numberSchema).catch(null)
+  unitPrice: createLenientNullableSchema(numberSchema)
 })
 
 /** One invalid item rejects the order, because the others would add up to a wrong total. */
 export const orderSchema = z.object({
   items: createArraySchema(orderItemSchema),
   /** An ISO 4217 code. */
-  currency: createNullableSchema(z.string().regex(/^[A-Za-z]{3}$/)).catch(null)
+  currency: createLenientNullableSchema(z.string().regex(/^[A-Za-z]{3}$/))
 })
 export type Order = z.infer<typeof orderSchema>
 
@@ -38,6 +44,6 @@ export const referralSchema = z.object({
   title: optionalTextSchema,
   body: optionalTextSchema,
   url: optionalTextSchema,
-  media: createNullableSchema(mediaSchema).catch(null)
+  media: createLenientNullableSchema(mediaSchema)
 })
 export type Referral = z.infer<typeof referralSchema>

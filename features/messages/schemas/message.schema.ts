@@ -7,7 +7,9 @@ import {
   booleanSchema,
   createArraySchema,
   createEnumSchema,
+  createFallbackSchema,
   createLenientArraySchema,
+  createLenientNullableSchema,
   createNullableSchema,
   createPageSchema,
   idSchema,
@@ -42,7 +44,7 @@ const messageStatusSchema = createEnumSchema(['pending', 'sent', 'failed', 'deli
 export type MessageStatus = z.infer<typeof messageStatusSchema>
 
 const directionSchema = createEnumSchema(['in', 'out'])
-const errorCodeSchema = createNullableSchema(numberSchema).catch(null)
+const errorCodeSchema = createLenientNullableSchema(numberSchema)
 
 const reactionSchema = z.object({ direction: directionSchema, emoji: z.string().min(1) })
 export type Reaction = z.infer<typeof reactionSchema>
@@ -56,16 +58,16 @@ export const messagePreviewSchema = z
     body: createNullableSchema(stringSchema),
     status: messageStatusSchema.catch('sent'),
     authorId: createNullableSchema(idSchema),
-    editedAt: createNullableSchema(timestampSchema).catch(null),
-    deletedAt: createNullableSchema(timestampSchema).catch(null)
+    editedAt: createLenientNullableSchema(timestampSchema),
+    deletedAt: createLenientNullableSchema(timestampSchema)
   })
   .overwrite(removeDeletedContent)
 export type MessagePreview = z.infer<typeof messagePreviewSchema>
 
-export const quotedMessageSchema = messagePreviewSchema.extend({ media: createNullableSchema(mediaSchema).catch(null) })
+export const quotedMessageSchema = messagePreviewSchema.extend({ media: createLenientNullableSchema(mediaSchema) })
 export type QuotedMessage = z.infer<typeof quotedMessageSchema>
 
-export const mentionedUserIdsSchema = createArraySchema(idSchema).default([]).catch([])
+export const mentionedUserIdsSchema = createFallbackSchema(createArraySchema(idSchema), [])
 
 const chatEventSchema = z.object({
   kind: createEnumSchema(['assigned', 'closed', 'reopened', 'number_changed']),
@@ -83,24 +85,24 @@ const messageFieldsSchema = quotedMessageSchema.extend({
   chatId: idSchema,
   createdAt: timestampSchema,
   /** It serves as a list key, so an empty one parses as null. */
-  clientMessageId: createNullableSchema(z.string().min(1)).catch(null),
+  clientMessageId: createLenientNullableSchema(z.string().min(1)),
   errorCode: errorCodeSchema,
   mediaId: createNullableSchema(idSchema),
   replyToId: createNullableSchema(idSchema),
-  replyTo: createNullableSchema(quotedMessageSchema).catch(null),
+  replyTo: createLenientNullableSchema(quotedMessageSchema),
   reactionEmoji: createNullableSchema(z.string()),
   mentionedUserIds: mentionedUserIdsSchema,
-  event: createNullableSchema(chatEventSchema).catch(null),
-  reactions: createLenientArraySchema(reactionSchema, { shouldReportDrops: false }).default([]).catch([]),
-  template: createNullableSchema(renderedTemplateSchema).catch(null),
-  location: createNullableSchema(locationSchema).catch(null),
+  event: createLenientNullableSchema(chatEventSchema),
+  reactions: createFallbackSchema(createLenientArraySchema(reactionSchema, { shouldReportDrops: false }), []),
+  template: createLenientNullableSchema(renderedTemplateSchema),
+  location: createLenientNullableSchema(locationSchema),
   /** The only contact of a site that sends no `contactCards`. Read both with `getContactCards`. */
-  contactCard: createNullableSchema(contactCardSchema).catch(null),
-  contactCards: createLenientArraySchema(contactCardSchema, { shouldReportDrops: false }).default([]).catch([]),
-  order: createNullableSchema(orderSchema).catch(null),
-  formReply: createNullableSchema(formReplySchema).catch(null),
-  referral: createNullableSchema(referralSchema).catch(null),
-  isForwarded: booleanSchema.default(false).catch(false)
+  contactCard: createLenientNullableSchema(contactCardSchema),
+  contactCards: createFallbackSchema(createLenientArraySchema(contactCardSchema, { shouldReportDrops: false }), []),
+  order: createLenientNullableSchema(orderSchema),
+  formReply: createLenientNullableSchema(formReplySchema),
+  referral: createLenientNullableSchema(referralSchema),
+  isForwarded: createFallbackSchema(booleanSchema, false)
 })
 export type Message = z.infer<typeof messageFieldsSchema>
 

@@ -1,7 +1,7 @@
 import * as z from 'zod'
 
 import { mediaSchema } from '@/features/media/schemas/media.schema'
-import { createArraySchema, createLenientArraySchema, idSchema } from '@/lib/schemas'
+import { createArraySchema, createFallbackSchema, createLenientArraySchema, idSchema } from '@/lib/schemas'
 
 export const MAX_SAVED_REPLY_FILE_COUNT = 10
 
@@ -16,9 +16,9 @@ export type SavedReplyInput = z.infer<typeof savedReplyInputSchema>
 
 export const savedReplySchema = savedReplyInputSchema.extend({
   id: idSchema,
-  mediaIds: createArraySchema(idSchema).default([]).catch([]),
+  mediaIds: createFallbackSchema(createArraySchema(idSchema), []),
   /** The records of `mediaIds`, without those of deleted files. */
-  media: createLenientArraySchema(mediaSchema, { shouldReportDrops: false }).default([]).catch([])
+  media: createFallbackSchema(createLenientArraySchema(mediaSchema, { shouldReportDrops: false }), [])
 })
 export type SavedReply = z.infer<typeof savedReplySchema>
 

@@ -4,6 +4,7 @@ import {
   booleanSchema,
   createArraySchema,
   createEnumSchema,
+  createFallbackSchema,
   createNullableSchema,
   createRecordSchema,
   idSchema,
@@ -37,7 +38,7 @@ export const templateSchema = z.object({
   footerText: createNullableSchema(z.string()),
   variableCount: numberSchema,
   /** False if the template needs values that a send request cannot carry, such as cards or an offer's expiry. */
-  isSendable: booleanSchema.default(true).catch(true),
+  isSendable: createFallbackSchema(booleanSchema, true),
   buttons: createArraySchema(templateButtonSchema).default([])
 })
 export type Template = z.infer<typeof templateSchema>
