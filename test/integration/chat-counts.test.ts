@@ -30,6 +30,28 @@ it.each([
   expect(countRequests()).toBe(0)
 })
 
+it('does not update the counts for a chat that stays in the same filters', async () => {
+  const { app } = await startWithSocket()
+  const { client, chatCache } = app.getSession()
+  const chat = chatCache.getChat(CHAT_ID)
+  const { dataUpdateCount } = client.queryClient.getQueryState(chatKeys.counts)
+
+  chatCache.upsertChats([{ ...chat, revision: chat.revision + 1, language: 'es' }])
+
+  expect(client.queryClient.getQueryState(chatKeys.counts)).toMatchObject({ dataUpdateCount })
+})
+
+it('adjusts the count of a topic when only the topic of a chat changes', async () => {
+  const { app, getCounts } = await startWithSocket()
+  const { chatCache } = app.getSession()
+  const chat = chatCache.getChats().find(({ topic }) => topic !== 'other')
+  const expectedCount = (getCounts().topics.other ?? 0) + 1
+
+  chatCache.upsertChats([{ ...chat, revision: chat.revision + 1, topic: 'other' }])
+
+  expect(getCounts().topics.other).toBe(expectedCount)
+})
+
 it('subtracts a chat that an Agent loses', async () => {
   const { site, getCounts } = await startWithSocket({ role: 'agent' })
   const expectedCount = getCounts().all - 1

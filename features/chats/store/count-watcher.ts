@@ -6,7 +6,7 @@ import { createThrottledTask } from '@/lib/async/throttle'
 import type { AccountClient } from '@/lib/network/account-client'
 
 import { getChatCountsOptions } from '../queries/options'
-import { adjustCounts } from '../utils/chat-counts'
+import { adjustCounts, mayChangeCounts } from '../utils/chat-counts'
 import type { ChatCache } from './chat-cache'
 
 /** The wait for the site's counts after a change whose effect on them is unknown. */
@@ -50,6 +50,7 @@ export function watchChatCounts(dependencies: CountWatcherDependencies): void {
     const isUnknown = observer.getCurrentResult().isFetching || transitions.some(({ previous }) => !previous)
     if (isUnknown) confirmSoon()
     else confirmLater()
+    if (!transitions.some((transition) => mayChangeCounts(transition, client.userId))) return
     client.queryClient.setQueryData(
       options.queryKey,
       (counts) => counts && adjustCounts(counts, transitions, chatCache.getChats(), client.userId)

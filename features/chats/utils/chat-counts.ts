@@ -18,6 +18,14 @@ export function addUnreportedWaitingChats(counts: ChatCounts, cachedChats: Chat[
   return { ...counts, needs_reply: counts.needs_reply + unreportedChats.length }
 }
 
+/** Whether the chat may have entered or left a filter or a topic. */
+export function mayChangeCounts({ previous, current }: ChatTransition, userId: string): boolean {
+  if (!previous || !current || previous.topic !== current.topic) return true
+  return Object.values(CHAT_FILTER_PREDICATES).some(
+    (isCounted) => isCounted(previous, userId) !== isCounted(current, userId)
+  )
+}
+
 /**
  * Applies `transitions` to each count that the site reports. Without a previous copy the change is unknown, so a count
  * is only raised to the number of matches in `cachedChats`, which it cannot be below.
