@@ -17,7 +17,7 @@ export function watchLostChats({ client, chatCache, messageStore, outbox, files,
 
   chatCache.onChatRemoved((removedChat) => {
     const { chatId } = removedChat
-    messageStore.deleteChat(chatId).catch(reportBackgroundError)
+    messageStore.deleteChat(chatId)
     files.deleteChatDownloads(chatId).catch(reportBackgroundError)
     aiStore.deleteChatResults(chatId)
     removeChatFiles(queryClient, chatId)

@@ -1,12 +1,12 @@
-import { matchQuery, queryOptions, type UseQueryOptions } from '@tanstack/react-query'
+import { hashKey, matchQuery, queryOptions, type UseQueryOptions } from '@tanstack/react-query'
 
 import { createEmitter, type Subscribe } from '@/lib/async/emitter'
 import type { AccountClient } from '@/lib/network/account-client'
 import { ApiError } from '@/lib/network/api-error'
 
 import { messageKeys } from '../queries/keys'
-import type { Message, MessageEdit } from '../schemas/message.schema'
-import { findMessage, invalidateHistory, listMessages, type ChatHistory } from '../utils/chat-history'
+import type { MessageEdit } from '../schemas/message.schema'
+import { findMessage, invalidateHistory, type ChatHistory } from '../utils/chat-history'
 import { createMessageRecords, trimHistory } from './message-records'
 
 /** How long a closed chat's history stays in memory. After that it is read from storage again. */
@@ -23,8 +23,7 @@ export interface HistoryCache {
   restore(): Promise<void>
   /** Deletes every stored history. Open chats keep theirs in memory, marked stale. */
   clear(): void
-  /** Resolves with the deleted messages. */
-  deleteChat(chatId: string): Promise<Message[]>
+  deleteChat(chatId: string): void
   /** Deletes the histories whose chats are not in the chat cache. */
   deleteUncachedChats(): void
   getHistoryOptions(chatId: string): UseQueryOptions<ChatHistory>
@@ -46,12 +45,13 @@ export interface HistoryCache {
 
 export function createHistoryCache(client: AccountClient, hasChat: (chatId: string) => boolean): HistoryCache {
   const { queryClient } = client
+  const queryCache = queryClient.getQueryCache()
   const records = createMessageRecords(client.storage)
   const concurrentUpdatesByChatId = new Map<string, HistoryUpdate[]>()
   const editEmitter = createEmitter<ChatMessageEdit>()
 
   // A refresh does not cover old pages, so a reopened chat fetches them again, with their edits and reactions.
-  queryClient.getQueryCache().subscribe(({ type, query }) => {
+  queryCache.subscribe(({ type, query }) => {
     if (type === 'observerRemoved' && matchQuery({ queryKey: messageKeys.histories, type: 'inactive' }, query)) {
       queryClient.setQueryData<ChatHistory>(query.queryKey, (history) => history && trimHistory(history))
     }
@@ -69,7 +69,8 @@ export function createHistoryCache(client: AccountClient, hasChat: (chatId: stri
   }
 
   function getLoadedHistory(chatId: string): ChatHistory | undefined {
-    return queryClient.getQueryData(messageKeys.history(chatId))
+    // `getQueryData` would first resolve the query's options, which takes most of its time.
+    return queryCache.get<ChatHistory>(hashKey(messageKeys.history(chatId)))?.state.data
   }
 
   async function readHistory(chatId: string): Promise<ChatHistory> {
@@ -77,7 +78,7 @@ export function createHistoryCache(client: AccountClient, hasChat: (chatId: stri
   }
 
   async function saveUpdate(chatId: string, update: HistoryUpdate): Promise<void> {
-    if (!getLoadedHistory(chatId)) await readHistory(chatId)
+    if (!getLoadedHistory(chatId)) await queryClient.query(getHistoryOptions(chatId))
     // During the storage read, another update may have been applied or the chat deleted.
     const history = getLoadedHistory(chatId)
     const updatedHistory = history && update(history)
@@ -99,6 +100,7 @@ export function createHistoryCache(client: AccountClient, hasChat: (chatId: stri
     getHistoryOptions,
     readHistory,
     onMessageEdited: editEmitter.subscribe,
+    deleteChat: removeHistory,
     restore: records.restoreIndex,
     readAllHistories: records.readAllHistories,
     updateHistory(chatId, update) {
@@ -129,13 +131,6 @@ export function createHistoryCache(client: AccountClient, hasChat: (chatId: stri
         (history) => history && invalidateHistory(history)
       )
       void queryClient.resetQueries({ queryKey: messageKeys.requests })
-    },
-    async deleteChat(chatId) {
-      try {
-        return listMessages(getLoadedHistory(chatId) ?? (await records.readHistory(chatId)))
-      } finally {
-        removeHistory(chatId)
-      }
     },
     deleteUncachedChats() {
       for (const chatId of records.getChatIds()) if (!hasChat(chatId)) removeHistory(chatId)
