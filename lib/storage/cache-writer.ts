@@ -14,15 +14,22 @@ export interface CacheStore<Value> extends Pick<RecordStore<Value>, 'readAll' | 
 }
 
 export interface CacheWriter {
-  openCache<Value>(name: string, schema: RecordSchema<Value>): CacheStore<Value>
+  /** `encodeValue` returns the record that `schema` parses. It runs when the buffer is written, not on every change. */
+  openCache<Value>(
+    name: string,
+    schema: RecordSchema<Value>,
+    encodeValue?: (value: Value) => unknown
+  ): CacheStore<Value>
   /** Writes the buffered changes. Resolves to false if that fails; they then stay buffered for the next flush. */
   flushCache(): Promise<boolean>
   clearCache(): Promise<void>
 }
 
+/** Returns the JSON of an unwritten value. Null is a removal. */
+type BufferedChange = (() => string) | null
+
 export function createCacheWriter(storage: KeyValueStorage, prefix: string, signal: AbortSignal): CacheWriter {
-  /** Unwritten values by key. Null is a removal. */
-  const buffer = new Map<string, unknown>()
+  const buffer = new Map<string, BufferedChange>()
   const enqueueTask = pLimit(1)
   const scheduleFlush = createThrottledTask(() => void flushCache(), FLUSH_DELAY_MS, signal)
   /** Reads wait for it, so that they return no record that `clearCache` is about to delete. */
@@ -38,8 +45,8 @@ export function createCacheWriter(storage: KeyValueStorage, prefix: string, sign
     }
   }
 
-  function bufferChange(key: string, value: unknown): void {
-    buffer.set(key, value)
+  function bufferChange(key: string, change: BufferedChange): void {
+    buffer.set(key, change)
     scheduleFlush()
   }
 
@@ -47,13 +54,13 @@ export function createCacheWriter(storage: KeyValueStorage, prefix: string, sign
     if (buffer.size === 0) return true
     const changes = [...buffer]
     try {
-      await storage.multiRemove(changes.filter(([, value]) => value === null).map(([key]) => key))
-      await storage.multiSet(changes.filter(([, value]) => value !== null).map(serializeRow))
+      await storage.multiRemove(changes.filter(([, change]) => change === null).map(([key]) => key))
+      await storage.multiSet(changes.filter(([, change]) => change !== null).map(serializeRow))
     } catch {
       return false
     }
-    for (const [key, value] of changes) {
-      if (buffer.get(key) === value) buffer.delete(key)
+    for (const [key, change] of changes) {
+      if (buffer.get(key) === change) buffer.delete(key)
     }
     return true
   }
@@ -64,13 +71,13 @@ export function createCacheWriter(storage: KeyValueStorage, prefix: string, sign
 
   return {
     flushCache,
-    openCache(name, schema) {
+    openCache(name, schema, encodeValue = (value) => value) {
       const storePrefix = `${prefix}${name}:`
       const { read, readAll } = createRecordStore(bufferedStorage, storePrefix, schema)
       return {
         read,
         readAll,
-        write: (id, value) => bufferChange(storePrefix + id, value),
+        write: (id, value) => bufferChange(storePrefix + id, () => JSON.stringify(encodeValue(value))),
         remove: (id) => bufferChange(storePrefix + id, null)
       }
     },
@@ -83,6 +90,6 @@ export function createCacheWriter(storage: KeyValueStorage, prefix: string, sign
   }
 }
 
-function serializeRow([key, value]: [string, unknown]): [string, string] {
-  return [key, JSON.stringify(value)]
+function serializeRow([key, change]: [string, BufferedChange | undefined]): [string, string] {
+  return [key, change ? change() : 'null']
 }

@@ -27,18 +27,19 @@ export function createRecordStore<Value>(
   prefix: string,
   schema: RecordSchema<Value>
 ): RecordStore<Value> {
-  async function readKeys(keys: string[]): Promise<Map<string, Value>> {
-    const records = new Map<string, Value>()
-    for (const [key, json] of await storage.multiGet(keys)) {
-      const record = json === null ? null : parseRecord(json, schema)
-      if (record !== null) records.set(key.slice(prefix.length), record)
-    }
-    return records
-  }
-
   return {
-    readAll: async () => readKeys(await getKeysWithPrefix(storage, prefix)),
-    read: async (id) => (await readKeys([prefix + id])).get(id) ?? null,
+    async readAll() {
+      const records = new Map<string, Value>()
+      for (const [key, json] of await storage.multiGet(await getKeysWithPrefix(storage, prefix))) {
+        const record = json === null ? null : parseRecord(json, schema)
+        if (record !== null) records.set(key.slice(prefix.length), record)
+      }
+      return records
+    },
+    async read(id) {
+      const json = (await storage.multiGet([prefix + id]))[0]?.[1]
+      return json ? parseRecord(json, schema) : null
+    },
     write: (id, value) => storage.multiSet([[prefix + id, JSON.stringify(value)]]),
     remove: (id) => storage.multiRemove([prefix + id])
   }

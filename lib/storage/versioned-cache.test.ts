@@ -12,7 +12,15 @@ function createStorage() {
   const disposal = new AbortController()
   registerCleanup(() => disposal.abort())
   const storage = createAccountStorage(createFakeKeyValueStorage(), 'account', disposal.signal)
-  const openOrders = (schema) => openVersionedCache(storage, 'orders', schema, (order) => 'customer' in order)
+  const openOrders = (schema, format = {}) =>
+    openVersionedCache(storage, 'orders', {
+      schema,
+      schemaVersion: 1,
+      encode: (order) => order,
+      decode: (order) => order,
+      hasExpectedShape: (order) => 'customer' in order,
+      ...format
+    })
   return { storage, openOrders }
 }
 
@@ -31,7 +39,26 @@ it('fills in a nested field that the schema has gained since the write', async (
 
   const newSchema = z.object({ customer: z.object({ name: z.string(), tags: z.array(z.string()).default([]) }) })
 
-  expect(await openOrders(newSchema).read('1')).toEqual({ customer: { name: 'Maya', tags: [] } })
+  expect(await openOrders(newSchema, { schemaVersion: 2 }).read('1')).toEqual({ customer: { name: 'Maya', tags: [] } })
+})
+
+it('decodes a record of the current version', async () => {
+  const orders = createStorage().openOrders(orderSchema, { decode: (order) => ({ note: null, ...order }) })
+  orders.write('1', { customer: { name: 'Maya' } })
+
+  expect(await orders.read('1')).toEqual({ customer: { name: 'Maya' }, note: null })
+})
+
+it('encodes only the last of the values that one flush writes', async () => {
+  const { storage, openOrders } = createStorage()
+  const encode = jest.fn((order) => order)
+  const orders = openOrders(orderSchema, { encode })
+  orders.write('1', { customer: { name: 'Maya' } })
+  orders.write('1', { customer: { name: 'Ben' } })
+
+  await storage.flushCache()
+
+  expect(encode.mock.calls).toEqual([[{ customer: { name: 'Ben' } }]])
 })
 
 it('reads a record that has no version', async () => {

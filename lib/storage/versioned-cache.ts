@@ -1,57 +1,42 @@
-import * as z from 'zod'
-
-import { hashText } from '../text/hash-text'
 import type { CacheStore, CacheWriter } from './cache-writer'
+import type { RecordSchema } from './record-store'
 
-interface VersionedRecord<Value> {
+interface VersionedRecord<Stored> {
   schemaVersion: number
-  value: Value
+  value: Stored
 }
 
-/** Returns the structure of `schema` as text. It cannot see a schema that is used only inside a `transform`. */
-export function describeSchema(schema: z.ZodType): string {
-  return JSON.stringify(z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' }))
+export interface CacheFormat<Value, Stored> {
+  /** Validates a `Stored` value of any version. */
+  schema: RecordSchema<Value>
+  /** A hash of the structure of `schema`. `test/integration/cache-schemas.test.ts` computes it. */
+  schemaVersion: number
+  encode(value: Value): Stored
+  /** Reverses `encode`, without validation. */
+  decode(stored: Stored): Value
+  hasExpectedShape(value: Value): boolean
 }
 
-function isVersionedRecord<Value>(record: unknown): record is VersionedRecord<Value> {
+function isVersionedRecord<Stored>(record: unknown): record is VersionedRecord<Stored> {
   return typeof record === 'object' && record !== null && 'schemaVersion' in record
 }
 
 /**
- * Opens cache records that are too large to validate on every read. Each is stored with a hash of `schema`, so a new
- * field changes the version by itself. A record of the current version needs only to pass `hasExpectedShape`. Any other
- * is parsed with `schema`, which fills in the new fields' defaults.
+ * Opens cache records that are too large to validate on every read. A record of the current `schemaVersion` needs only
+ * to pass `hasExpectedShape`. Any other is parsed with `schema`, which fills in the new fields' defaults.
  */
-export function openVersionedCache<Value>(
+export function openVersionedCache<Value, Stored>(
   storage: CacheWriter,
   name: string,
-  schema: z.ZodType<Value>,
-  hasExpectedShape: (value: Value) => boolean
+  { schema, schemaVersion, encode, decode, hasExpectedShape }: CacheFormat<Value, Stored>
 ): CacheStore<Value> {
-  let schemaVersion: number | undefined
-
-  // Start-up does not pay for the hash of a store that it does not read.
-  function getSchemaVersion(): number {
-    schemaVersion ??= hashText(describeSchema(schema))
-    return schemaVersion
-  }
-
-  function parseRecord(record: unknown): VersionedRecord<Value> {
+  function parseRecord(record: unknown): Value {
     // Storage format 1 holds bare values.
-    if (!isVersionedRecord<Value>(record)) return createRecord(schema.parse(record))
-    const isCurrent = record.schemaVersion === getSchemaVersion() && hasExpectedShape(record.value)
-    return isCurrent ? record : createRecord(schema.parse(record.value))
+    if (!isVersionedRecord<Stored>(record)) return schema.parse(record)
+    if (record.schemaVersion !== schemaVersion) return schema.parse(record.value)
+    const value = decode(record.value)
+    return hasExpectedShape(value) ? value : schema.parse(record.value)
   }
 
-  function createRecord(value: Value): VersionedRecord<Value> {
-    return { schemaVersion: getSchemaVersion(), value }
-  }
-
-  const records = storage.openCache(name, { parse: parseRecord })
-  return {
-    read: async (id) => (await records.read(id))?.value ?? null,
-    readAll: async () => new Map([...(await records.readAll())].map(([id, { value }]) => [id, value])),
-    write: (id, value) => records.write(id, createRecord(value)),
-    remove: records.remove
-  }
+  return storage.openCache(name, { parse: parseRecord }, (value) => ({ schemaVersion, value: encode(value) }))
 }

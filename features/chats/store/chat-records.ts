@@ -1,6 +1,6 @@
 import { createLenientArraySchema } from '@/lib/schemas'
 import type { AccountStorage } from '@/lib/storage/account-storage'
-import { openVersionedCache } from '@/lib/storage/versioned-cache'
+import { openVersionedCache, type CacheFormat } from '@/lib/storage/versioned-cache'
 import { hashText } from '@/lib/text/hash-text'
 
 import { chatSchema, type Chat } from '../schemas/chat.schema'
@@ -11,8 +11,6 @@ const MAX_STORED_CHAT_COUNT = 1000
  * chats are grouped by a hash of their ID, in records of about 9 kB. This number is part of the storage format.
  */
 const BUCKET_COUNT = 64
-
-export const chatBucketSchema = createLenientArraySchema(chatSchema)
 
 export interface ChatRecords {
   readChats(): Promise<Chat[]>
@@ -31,13 +29,21 @@ function hasChatShape({ id, contact, lastMessageAt }: Chat): boolean {
   return typeof id === 'string' && typeof contact === 'object' && typeof lastMessageAt === 'string'
 }
 
+export const CHAT_BUCKET_FORMAT = {
+  schema: createLenientArraySchema(chatSchema),
+  schemaVersion: 58_140,
+  encode: (chats) => chats,
+  decode: (chats) => chats,
+  hasExpectedShape: (chats) => chats.every(hasChatShape)
+} satisfies CacheFormat<Chat[], Chat[]>
+
 function shouldStoreChat(chat: Chat, sortedIndex: number): boolean {
   return sortedIndex < MAX_STORED_CHAT_COUNT || chat.followUpAt !== null
 }
 
 /** Stores the newest chats and every chat with a follow-up. */
 export function createChatRecords(storage: AccountStorage): ChatRecords {
-  const records = openVersionedCache(storage, 'chat-buckets', chatBucketSchema, (chats) => chats.every(hasChatShape))
+  const records = openVersionedCache(storage, 'chat-buckets', CHAT_BUCKET_FORMAT)
   /** Storage format 1 has one record per chat. */
   const format1Records = storage.openCache('chats', chatSchema)
   const format1ChatIds = new Set<string>()

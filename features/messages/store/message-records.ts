@@ -1,14 +1,22 @@
 import * as z from 'zod'
 
 import type { AccountStorage } from '@/lib/storage/account-storage'
-import { openVersionedCache } from '@/lib/storage/versioned-cache'
+import { createRecordDefaults } from '@/lib/storage/record-defaults'
+import { openVersionedCache, type CacheFormat } from '@/lib/storage/versioned-cache'
 
+import { messageSchema, type Message } from '../schemas/message.schema'
 import { storedHistorySchema } from '../schemas/stored-history.schema'
 import { EMPTY_HISTORY, type ChatHistory } from '../utils/chat-history'
-import { trimRanges } from '../utils/message-ranges'
+import { trimRanges, type MessageRange } from '../utils/message-ranges'
 
 const MAX_STORED_CHAT_COUNT = 200
 export const MAX_STORED_MESSAGE_COUNT = 50
+
+const { omitDefaults, restoreDefaults } = createRecordDefaults(messageSchema)
+
+type HistoryOf<Item> = Omit<ChatHistory, 'ranges'> & {
+  ranges: (Omit<MessageRange, 'messages'> & { messages: Item[] })[]
+}
 
 interface MessageRecords {
   restoreIndex(): Promise<void>
@@ -24,15 +32,27 @@ export function trimHistory(history: ChatHistory): ChatHistory {
   return { ...history, ranges: trimRanges(history.ranges, MAX_STORED_MESSAGE_COUNT) }
 }
 
+function mapMessages<Input, Output>(history: HistoryOf<Input>, convert: (item: Input) => Output): HistoryOf<Output> {
+  return { ...history, ranges: history.ranges.map((range) => ({ ...range, messages: range.messages.map(convert) })) }
+}
+
 function hasHistoryShape({ ranges, earlyStatuses }: ChatHistory): boolean {
   return (
     Array.isArray(earlyStatuses) && ranges.every(({ messages }) => messages.every(({ id }) => typeof id === 'string'))
   )
 }
 
+export const HISTORY_FORMAT = {
+  schema: storedHistorySchema,
+  schemaVersion: 49_062,
+  encode: (history) => mapMessages(trimHistory(history), omitDefaults),
+  decode: (history) => mapMessages(history, restoreDefaults),
+  hasExpectedShape: hasHistoryShape
+} satisfies CacheFormat<ChatHistory, HistoryOf<Partial<Message>>>
+
 /** Stores the histories of the most recently used chats. */
 export function createMessageRecords(storage: AccountStorage): MessageRecords {
-  const historyRecords = openVersionedCache(storage, 'messages', storedHistorySchema, hasHistoryShape)
+  const historyRecords = openVersionedCache(storage, 'messages', HISTORY_FORMAT)
   // Separate small records, so that start-up learns the eviction order without reading any messages.
   const usageRecords = storage.openCache('messages-used-at', z.number())
   /** Least recently used first. */
@@ -57,7 +77,7 @@ export function createMessageRecords(storage: AccountStorage): MessageRecords {
       storedChatIds.delete(chatId)
       storedChatIds.add(chatId)
       usageRecords.write(chatId, Date.now())
-      historyRecords.write(chatId, trimHistory(history))
+      historyRecords.write(chatId, history)
 
       const [leastRecentChatId] = storedChatIds
       if (leastRecentChatId && storedChatIds.size > MAX_STORED_CHAT_COUNT) removeHistory(leastRecentChatId)
