@@ -56,8 +56,8 @@ export function useChatCounts(): ChatCounts | undefined {
   return useQuery(getChatCountsOptions(useAccountClient())).data
 }
 
-/** Whether the cache holds as many chats of `filter` as the site counts. Sync keeps those current, so no page is needed. */
-export function useIsFilterCached(filter: ChatFilter): boolean {
+/** Returns how many of the chats that the site counts for `filter` are not cached; Infinity without that count. */
+export function useUncachedChatCount(filter: ChatFilter): number {
   const { userId } = useAccountClient()
   const siteCount = useChatCounts()?.[filter] ?? Infinity
   const { data: cachedCount = 0 } = useQuery({
@@ -65,7 +65,7 @@ export function useIsFilterCached(filter: ChatFilter): boolean {
     queryFn: skipToken,
     select: (chats: Chat[]) => chats.filter((chat) => CHAT_FILTER_PREDICATES[filter](chat, userId)).length
   })
-  return cachedCount >= siteCount
+  return siteCount - cachedCount
 }
 
 /** Returns the number of unread chats other than `chatId`. Like the counts, it ignores optimistic changes. */

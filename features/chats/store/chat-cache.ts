@@ -13,6 +13,7 @@ import type { ChatTransition } from '../utils/chat-counts'
 import { mergeLastMessageStatus } from '../utils/last-message'
 import type { PendingChange } from '../utils/pending-changes'
 import { createChatTable } from './chat-table'
+import { createExpiredChatCount, type ExpiredChatCount } from './expired-chat-count'
 import { createSyncCursor, type SyncCursor } from './sync-cursor'
 
 export interface RemovedChat {
@@ -24,6 +25,7 @@ export interface RemovedChat {
 /** Holds each of an account's chats once. Pages, events, sync and mutation results all pass through it. */
 export interface ChatCache {
   syncCursor: SyncCursor
+  expiredChatCount: ExpiredChatCount
   /** Optimistic changes whose requests are in flight. Hooks lay them over the chats; they are never stored. */
   pendingChanges: StoreApi<PendingChange[]>
   restore(): Promise<void>
@@ -59,6 +61,7 @@ export function createChatCache(client: AccountClient, getViewer: () => Viewer):
   const table = createChatTable(client)
   const { getChat, getChats } = table
   const syncCursor = createSyncCursor(client)
+  const expiredChatCount = createExpiredChatCount(client.storage)
   const changeEmitter = createEmitter<Chat>()
   const removalEmitter = createEmitter<RemovedChat>()
   const replacementEmitter = createEmitter()
@@ -118,6 +121,7 @@ export function createChatCache(client: AccountClient, getViewer: () => Viewer):
 
   return {
     syncCursor,
+    expiredChatCount,
     getChat,
     getChats,
     removeChat,
@@ -130,7 +134,7 @@ export function createChatCache(client: AccountClient, getViewer: () => Viewer):
     onChatsReplaced: replacementEmitter.subscribe,
     onTransitions: transitionEmitter.subscribe,
     async restore() {
-      const [hasCursor] = await Promise.all([syncCursor.restore(), table.restore()])
+      const [hasCursor] = await Promise.all([syncCursor.restore(), table.restore(), expiredChatCount.restore()])
       // Without a cursor, sync could never bring the stored chats up to date.
       table.deleteChats(hasCursor ? getChatIds(isForbidden) : getChatIds())
     },
@@ -149,6 +153,7 @@ export function createChatCache(client: AccountClient, getViewer: () => Viewer):
     async replaceChats(loadChats) {
       outdatedChatIds = new Set(getChatIds())
       removalRevisions.clear()
+      expiredChatCount.setCount(0)
       try {
         await loadChats(outdatedChatIds)
         table.deleteChats([...outdatedChatIds])
