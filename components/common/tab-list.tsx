@@ -6,6 +6,9 @@ import { useRetainedState } from '@/context/retained-state'
 
 import { RecyclerList, type RecyclerListProps } from './recycler-list'
 
+/** Scroll offsets are rounded to pixels. Without a margin, the row above could count as the first visible one. */
+const ROUNDING_MARGIN_DP = 1
+
 type TabListProps<Item> = RecyclerListProps<Item> & {
   /** Names the filter or search that `data` belongs to. The list scrolls to its top when this changes. */
   contentKey: string
@@ -33,7 +36,7 @@ export function TabList<Item>({ contentKey, ref, initialScrollIndex, ...props }:
       {...props}
       ref={listRef}
       // Index 0 would scroll past the list's header.
-      initialScrollIndex={initialIndex || undefined}
+      initialScrollIndex={initialIndex > 0 ? { index: initialIndex, viewOffset: -ROUNDING_MARGIN_DP } : undefined}
       onFirstVisibleItemChanged={({ index }) => indexStore.setState(index)}
     />
   )
