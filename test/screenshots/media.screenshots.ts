@@ -38,7 +38,7 @@ async function writeTemporaryFile(fileName: string, content: Buffer | string) {
   return filePath
 }
 
-test('attachments', async ({ app, page, site, captureScreen }) => {
+test('attachments @tablet', async ({ app, page, site, captureScreen }) => {
   await app.signIn()
   await app.pressText('Priya Nair')
   await app.pressButton(app.getText('composer:openAttachments'))
@@ -68,7 +68,7 @@ test('attachments', async ({ app, page, site, captureScreen }) => {
   await captureScreen('uploading')
 })
 
-test('camera', async ({ app, page, captureScreen }) => {
+test('camera @tablet', async ({ app, page, captureScreen }) => {
   await app.signIn()
   await app.pressText('Daniel Rosen')
   await pressAttachmentAction(app, 'camera')
@@ -112,7 +112,7 @@ test('voice notes @tablet @arabic', async ({ app, page, captureScreen }) => {
   await captureScreen('playing')
 })
 
-test('viewing', async ({ app, site, captureScreen }) => {
+test('viewing @tablet', async ({ app, site, captureScreen }) => {
   await addMediaMessages(site)
   await app.signIn()
   await app.pressText('Daniel Rosen')

@@ -20,7 +20,7 @@ test('welcome and scanner @tablet @arabic', async ({ app, site, captureScreen })
   await captureScreen('connecting')
 })
 
-test('typing the code', async ({ app, page, site, captureScreen }) => {
+test('typing the code @tablet', async ({ app, page, site, captureScreen }) => {
   await app.openApp()
   await app.pressButton('Enter code manually')
   await captureScreen('manual')

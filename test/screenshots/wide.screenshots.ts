@@ -45,6 +45,13 @@ test('toast in portrait @tablet @arabic', async ({ app, page, captureScreen }) =
   await captureScreen('portrait')
 })
 
+test('notification settings @tablet', async ({ app, page, captureScreen }) => {
+  await app.signIn()
+  await app.openMoreItem('Settings')
+  await page.getByText('Working', { exact: true }).click()
+  await captureScreen('notification-settings')
+})
+
 test('centred screens @tablet', async ({ app, captureScreen }) => {
   await app.signIn()
   for (const title of ['Insights', 'Media library', 'Business profile', 'Settings']) {
