@@ -38,14 +38,15 @@ export function compareByCreation(first: { createdAt: string }, second: { create
  * is in both. `isAddedOlder` orders the two lists where neither a timestamp nor a shared message does.
  */
 export function mergeMessages(existingMessages: Message[], addedMessages: Message[], isAddedOlder: boolean): Message[] {
-  const addedById = new Map(addedMessages.map((message) => [message.id, message]))
+  const firstAddedId = addedMessages[0]?.id
   const addedStart = addedMessages[0]?.createdAt ?? ''
   // Nearly every event appends a new message, which needs no sort.
   const isAfterExisting = addedStart > (existingMessages.at(-1)?.createdAt ?? '')
-  if (addedMessages.length === 1 && isAfterExisting && !existingMessages.some(({ id }) => addedById.has(id))) {
+  if (addedMessages.length === 1 && isAfterExisting && !existingMessages.some(({ id }) => id === firstAddedId)) {
     return existingMessages.concat(addedMessages)
   }
 
+  const addedById = new Map(addedMessages.map((message) => [message.id, message]))
   const messages: Message[] = []
   let firstSharedIndex: number | undefined
 

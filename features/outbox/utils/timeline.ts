@@ -122,7 +122,7 @@ export function buildTimeline(sources: TimelineSources): TimelineContent {
 
   return {
     items,
-    messages: items.filter((item) => item.type !== 'gap').filter(({ type }) => type !== 'event'),
+    messages: items.filter((item): item is TimelineMessage => item.type !== 'gap' && item.type !== 'event'),
     unreadMessages: findUnreadMessages(history, chat, connectionId)
   }
 }
