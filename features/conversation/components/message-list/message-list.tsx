@@ -10,6 +10,11 @@ import type { ListViewport } from '../../hooks/use-list-viewport'
 const CONTENT_STYLE = { paddingBottom: 10 }
 /** The list holds a visible row still when its data changes. A gap moves as it is filled, so it cannot be that row. */
 const ANCHOR_CONFIG = { data: true, shouldRestorePosition: (item: TimelineItem) => item.type !== 'gap' }
+/**
+ * How far beyond the viewport rows are mounted. Every row that is mounted before the list is shown delays the first
+ * bubble, and the list applies its own lower initial distance only to a list that opens at the top of a row.
+ */
+const DRAW_DISTANCES_DP = { hidden: 64, shown: 250 }
 
 export interface ScrollTarget {
   key: string
@@ -85,6 +90,7 @@ export function MessageList({
       ListFooterComponent={footer}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
+      drawDistance={isReady ? DRAW_DISTANCES_DP.shown : DRAW_DISTANCES_DP.hidden}
       alignItemsAtEnd
       contentContainerStyle={CONTENT_STYLE}
       initialScrollAtEnd={initialIndex === -1}
