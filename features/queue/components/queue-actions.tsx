@@ -5,10 +5,11 @@ import { useStore } from 'zustand'
 
 import { Button } from '@/components/ui/button'
 import { useAccountClient } from '@/context/account-client-context'
-import { useSiteTimeMs } from '@/features/chats/hooks/use-reply-window'
+import { useClockOffsetMs } from '@/features/chats/hooks/use-reply-window'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { isWaiting } from '@/features/chats/utils/chat-filters'
 import type { TimelineContent } from '@/features/outbox/utils/timeline'
+import { useClock } from '@/hooks/use-clock'
 import { useIsCompactHeight } from '@/hooks/use-is-compact-height'
 import { mergeClassNames } from '@/lib/ui/class-names'
 
@@ -33,11 +34,11 @@ export function QueueActions({ chat, timeline }: { chat: Chat; timeline: Timelin
   const closeChat = useCloseChat()
   const showChat = useQueueNavigation()
   const isCompactHeight = useIsCompactHeight()
-  const siteTimeMs = useSiteTimeMs()
+  const clockOffsetMs = useClockOffsetMs()
   useQueuePrefetch(otherChats)
 
   const [nextChat] = otherChats
-  const isFollowUpDue = isFollowUpUnanswered(chat, timeline.messages, siteTimeMs)
+  const isFollowUpDue = useClock((nowMs) => isFollowUpUnanswered(chat, timeline.messages, nowMs + clockOffsetMs))
   const hasAnswer = !isFollowUpDue && isAnswered(chat, timeline.messages, userId)
   const isCloseWaiting = deferredClose?.stage === 'waiting' && !deferredClose.isUndone
   const canClose = hasAnswer && chat.status === 'open' && !isCloseWaiting
