@@ -8,6 +8,7 @@ import { casual as portuguese } from 'chrono-node/pt'
 import { getBaseLanguage } from '@/lib/text/language-tag'
 
 import {
+  businessDayParser,
   dayAfterTomorrowParser,
   endOfMonthParser,
   englishDayParser,
@@ -41,11 +42,11 @@ const DAY_FIRST_LANGUAGE_PATTERN = /^en[-_](?!us)/i
 
 function createLocale(base: Chrono, rewriteRules: RewriteRule[] = [], parsers: Parser[] = []): DateLocale {
   const chrono = base.clone()
-  chrono.parsers.unshift(dayAfterTomorrowParser, weekdayOfMonthParser, ...parsers)
+  chrono.parsers.unshift(businessDayParser, dayAfterTomorrowParser, weekdayOfMonthParser, ...parsers)
   // These run before chrono-node's refiners, which merge each date with its time.
   chrono.refiners.unshift(dayNumberRefiner, quantityRefiner, dayPartRefiner, weekRefiner, yearRefiner)
-  // In "Friday at 3 next week", the week is adjacent only after that merge.
-  chrono.refiners.push(weekRefiner, anchorRefiner, rangeRefiner, overlapRefiner)
+  // In "Friday at 3 next week", the week or year is adjacent only after that merge.
+  chrono.refiners.push(weekRefiner, yearRefiner, anchorRefiner, rangeRefiner, overlapRefiner)
   return { chrono, rewriteRules }
 }
 

@@ -1,17 +1,18 @@
 import type { Parser } from 'chrono-node'
+import { addBusinessDays } from 'date-fns/addBusinessDays'
 import { addDays } from 'date-fns/addDays'
 import { addMonths } from 'date-fns/addMonths'
 import { endOfMonth } from 'date-fns/endOfMonth'
 import { setDate } from 'date-fns/setDate'
 
-import { getDateComponents } from './date-components'
+import { getDateComponents, parseRelativeMonth } from './date-components'
 import { getPrecedingText } from './surrounding-text'
 import {
+  BUSINESS_DAY_SOURCE,
   CONNECTOR_SOURCE,
   DAY_END_SOURCE,
   findWordIndex,
-  NEXT_MONTH_SOURCE,
-  THIS_MONTH_SOURCE,
+  RELATIVE_MONTH_SOURCE,
   WEEKDAY_SOURCE,
   WEEKDAY_SOURCES
 } from './vocabulary'
@@ -37,19 +38,19 @@ function findMonthOfDay(day: number, precedingText: string, refDate: Date): Date
  */
 function createDayOfMonthParser(definiteSource: string, ambiguousSource: string): Parser {
   const daySource = `(?:(?:${definiteSource})(?!${NUMBER_CONTINUATION_SOURCE})|(?:${ambiguousSource})${DAY_END_SOURCE})`
-  const monthSource = `${CONNECTOR_SOURCE}(?:(${THIS_MONTH_SOURCE})|(${NEXT_MONTH_SOURCE}))`
   const pattern = new RegExp(
-    `(?:${definiteSource}|${ambiguousSource})${monthSource}|(${NEXT_MONTH_SOURCE}${CONNECTOR_SOURCE})?${daySource}`,
+    `(${definiteSource}|${ambiguousSource})${CONNECTOR_SOURCE}(${RELATIVE_MONTH_SOURCE})` +
+      `|(?:(${RELATIVE_MONTH_SOURCE})${CONNECTOR_SOURCE})?(${daySource})`,
     'i'
   )
   return {
     pattern: () => pattern,
     extract: (context, match) => {
-      const [dayText, thisMonthText, nextMonthSuffix, nextMonthPrefix] = match
-      const day = Number(dayText.replace(/\D/g, ''))
+      const [, leadingDay, trailingMonth, leadingMonth, trailingDay = ''] = match
+      const day = Number((leadingDay ?? trailingDay).replace(/\D/g, ''))
+      const monthText = trailingMonth ?? leadingMonth
       const { refDate, text } = context
-      if (thisMonthText) return { ...getDateComponents(refDate), day }
-      if (nextMonthSuffix ?? nextMonthPrefix) return { ...getDateComponents(addMonths(refDate, 1)), day }
+      if (monthText) return { ...getDateComponents(parseRelativeMonth(monthText, refDate)), day }
       const { year, month } = getDateComponents(findMonthOfDay(day, getPrecedingText(text, match.index ?? 0), refDate))
       return context.createParsingComponents({ day }).imply('month', month).imply('year', year)
     }
@@ -60,7 +61,7 @@ export const englishDayParser = createDayOfMonthParser(
   String.raw`${WEEKDAY_LOOKBEHIND_SOURCE}(?:the )?\d\d?(?:st|nd|rd|th)`,
   [
     String.raw`\b(?<!\b(?:my|his|her|our|their|a|happy|came|corner of) )(?:the )?\d\d?(?:st|nd|rd|th)`,
-    String.raw`${WEEKDAY_LOOKBEHIND_SOURCE}(?:the \d\d?|\d\d?(?! in the| at night))|(?<=\b(?:on|by) )the \d\d?|(?<=\bon )\d\d?(?= at |, \d)`
+    String.raw`${WEEKDAY_LOOKBEHIND_SOURCE}(?:the \d\d?|\d\d?(?! in the| at night))|(?<=\b(?:on|by) )the \d\d?`
   ].join('|')
 )
 export const spanishDayParser = createDayOfMonthParser(
@@ -79,13 +80,25 @@ export const dayAfterTomorrowParser: Parser = {
   extract: ({ refDate }) => getDateComponents(addDays(refDate, 2))
 }
 
+const BUSINESS_DAY_PATTERN = new RegExp(
+  String.raw`\b(?:(?:with)?in|en|dentro de|em(?: até)?|daqui a) (\d\d?) ${BUSINESS_DAY_SOURCE}\b` +
+    '(?! (?:after|before|of|from|antes|despu[eé]s|depois|após|desde|a partir) )',
+  'i'
+)
+
+/** Parses "within 3 business days", unless they count from another event. Public holidays are not skipped. */
+export const businessDayParser: Parser = {
+  pattern: () => BUSINESS_DAY_PATTERN,
+  extract: ({ refDate }, [, count]) => getDateComponents(addBusinessDays(refDate, Number(count)))
+}
+
 const END_OF_MONTH_PATTERN = new RegExp(
-  String.raw`\b(?:fin|fim|final|[uú]ltimo d[ií]a) (?:(?:del?|do) )?(?:(${NEXT_MONTH_SOURCE})|${THIS_MONTH_SOURCE}|m[eê]s(?! de))\b`,
+  String.raw`\b(?:fin|fim|final|[uú]ltimo d[ií]a) (?:(?:del?|do) )?(${RELATIVE_MONTH_SOURCE}|m[eê]s(?! de))\b`,
   'i'
 )
 
 /** Parses "a fin de mes" and "no fim do mês que vem". chrono-node has this parser only in English. */
 export const endOfMonthParser: Parser = {
   pattern: () => END_OF_MONTH_PATTERN,
-  extract: ({ refDate }, [, nextMonthText]) => getDateComponents(endOfMonth(addMonths(refDate, nextMonthText ? 1 : 0)))
+  extract: ({ refDate }, [, monthText = '']) => getDateComponents(endOfMonth(parseRelativeMonth(monthText, refDate)))
 }

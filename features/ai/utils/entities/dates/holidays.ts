@@ -3,20 +3,20 @@ import { DAY_END_SOURCE } from './vocabulary'
 
 /**
  * Returns rules that replace a holiday with its date. A preceding preposition tells it from a greeting ("Happy
- * Valentine's Day"), and "Day", "Eve" or `DAY_END_SOURCE` tells it from an adjective ("for Christmas wreaths").
+ * Valentine's Day"), and "Day", "Eve", a year or `DAY_END_SOURCE` tells it from an adjective ("for Christmas wreaths").
  */
 function createHolidayRules(prepositionSource: string, nameSourcesByDate: Record<string, string>): RewriteRule[] {
   return Object.entries(nameSourcesByDate).map(([date, nameSource]) => [
     new RegExp(
-      String.raw`(?<=\b(?:${prepositionSource}) )(?:${nameSource})(?:(?<= day| eve)\b|${DAY_END_SOURCE})`,
+      String.raw`(?<=\b(?:${prepositionSource}) )(?:${nameSource})(?:(?<= day| eve)\b|(?= 20\d\d)|${DAY_END_SOURCE})`,
       'gi'
     ),
     date
   ])
 }
 
-export const ENGLISH_HOLIDAY_RULES = createHolidayRules('on|by|for|before|after|from|until|till', {
-  'January 1': "new year'?s day",
+export const ENGLISH_HOLIDAY_RULES = createHolidayRules('on|by|for|before|after|from|until|till|this', {
+  'January 1': "new year'?s day|(?<=(?:on|before|after) )new year(?:'?s)?",
   'February 14': "valentine'?s(?: day)?",
   'March 17': String.raw`(?:st\.?|saint) patrick'?s day`,
   'October 31': 'halloween',

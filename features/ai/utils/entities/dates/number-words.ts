@@ -1,16 +1,21 @@
 import type { RewriteRule } from './rewrite-text'
 import { findWordIndex } from './vocabulary'
 
-// Each list has the pattern sources for 1 to 31, in order, separated by commas.
+// Each list has the pattern sources for the numbers from 1, in order, separated by commas.
 
 export const ENGLISH_ORDINALS = `first, second, third, fourth, fifth, sixth, seventh, eighth, ninth, tenth, eleventh,
   twelfth, thirteenth, fourteenth, fifteenth, sixteenth, seventeenth, eighteenth, nineteenth, twentieth,
   twenty first, twenty second, twenty third, twenty fourth, twenty fifth, twenty sixth, twenty seventh, twenty eighth,
   twenty ninth, thirtieth, thirty first`
 
-export const ENGLISH_NUMBERS = `one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, thirteen,
-  fourteen, fifteen, sixteen, seventeen, eighteen, nineteen, twenty, twenty one, twenty two, twenty three, twenty four,
-  twenty five, twenty six, twenty seven, twenty eight, twenty nine, thirty, thirty one`
+const ENGLISH_UNITS = ['one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine']
+const ENGLISH_TENS = ['twenty', 'thirty', 'forty', 'fifty', 'sixty', 'seventy', 'eighty', 'ninety']
+
+export const ENGLISH_NUMBERS = [
+  ...ENGLISH_UNITS,
+  'ten, eleven, twelve, thirteen, fourteen, fifteen, sixteen, seventeen, eighteen, nineteen',
+  ...ENGLISH_TENS.flatMap((tens) => [tens, ...ENGLISH_UNITS.map((unit) => `${tens} ${unit}`)])
+].join(', ')
 
 export const SPANISH_NUMBERS = `uno, dos, tres, cuatro, cinco, seis, siete, ocho,
   nueve, diez, once, doce, trece, catorce, quince, diecis[eé]is, diecisiete, dieciocho, diecinueve, veinte, veintiuno,

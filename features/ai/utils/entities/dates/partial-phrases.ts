@@ -16,7 +16,7 @@ const UNPARSED_YEAR_PATTERN = new RegExp(
   'i'
 )
 const WEEK_PART_PATTERN = /\b(?:early|mid|later?|(?:beginning|start|middle|end) of)[ -](?:the|this|next) week$/i
-/** In "next Tuesday or Thursday", the week of the second day is ambiguous. */
+/** In "next Friday or Monday", the week of the second day is ambiguous. */
 const NEXT_ALTERNATIVE_PATTERN = new RegExp(`next ${WEEKDAY_SOURCE} (?:or|and)${CONNECTOR_SOURCE}$`, 'i')
 const ADJACENCY_PATTERN = new RegExp(`^[ (-]*${DAY_PART_SOURCE}?${CONNECTOR_SOURCE}$`, 'i')
 
@@ -39,7 +39,7 @@ const DATE_CONTEXT = createContext(
   ],
   [
     `(?:last|next|following|previous|pr[oó]ximo) ${UNIT_SOURCE}|${NEXT_MONTH_SOURCE}|a[ñn]o que`,
-    `(?:${UNIT_SOURCE} )?(?:pass?ad[oa]|anterior|siguiente|seguinte|after next)|(?:\\w+ ${UNIT_SOURCE} )?ago|(?:and|to|until) now|atr[aá]s|h[aá]biles|[uú]teis`
+    `(?:${UNIT_SOURCE} )?(?:pass?ad[oa]|anterior|siguiente|seguinte|after next)|(?:\\w+ ${UNIT_SOURCE} )?ago|(?:and|to|until) now|atr[aá]s`
   ]
 )
 
@@ -51,7 +51,7 @@ const WEEKDAY_CONTEXT = createContext(
     String.raw`(?:${NEXT_WEEK_SOURCE}|${NEXT_MONTH_SOURCE})[^\n.!?]*`
   ],
   [
-    String.raw`week|last(?! \w)|mornings|afternoons|evenings|nights|sant[oa]|\d\d?(?:st|nd|rd|th|[./]\d+)|el \d\d?`,
+    String.raw`(?:\w+ )?week|(?:last|later)(?! \w)|mornings|afternoons|evenings|nights|sant[oa]|\d\d?(?:st|nd|rd|th|[./]\d+)|el \d\d?`,
     // "Friday after lunch" is the next Friday, but "the Friday after the wedding" is not.
     String.raw`(?:before|after)(?! (?:\d|(?:lunch|dinner|work|school|class|closing|you|i|we)\b))`,
     String.raw`[^\n.!?]*(?:${NEXT_WEEK_SOURCE}|${NEXT_MONTH_SOURCE}|from now)`

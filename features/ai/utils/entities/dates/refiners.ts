@@ -1,9 +1,12 @@
 import type { ParsingResult, Refiner } from 'chrono-node'
 import type { Day } from 'date-fns'
+import { addISOWeekYears } from 'date-fns/addISOWeekYears'
 import { addWeeks } from 'date-fns/addWeeks'
+import { getISOWeek } from 'date-fns/getISOWeek'
 import { nextDay } from 'date-fns/nextDay'
 import { previousDay } from 'date-fns/previousDay'
 import { setDay } from 'date-fns/setDay'
+import { setISOWeek } from 'date-fns/setISOWeek'
 import { setYear } from 'date-fns/setYear'
 
 import { extendResult, parseYear } from './date-components'
@@ -21,7 +24,8 @@ import {
 } from './vocabulary'
 
 const WEEK_DELAY_SOURCE = String.raw`(?:in|en|dentro de|em|daqui a) \d+ (?:week|semana)s?|\d+ weeks? from now`
-const WEEK_SOURCE = String.raw`\b(?:${THIS_WEEK_SOURCE}|${NEXT_WEEK_SOURCE}|${WEEK_DELAY_SOURCE})`
+const NUMBERED_WEEK_SOURCE = String.raw`(?<!\b(?:a|\d|this|next|last|pr[oó]xima|es[ts]a) )(?:week|semana) (?:5[0-2]|[1-4]?\d)(?![\d:]| ?[ap]m| of )`
+const WEEK_SOURCE = String.raw`\b(?:${THIS_WEEK_SOURCE}|${NEXT_WEEK_SOURCE}|${WEEK_DELAY_SOURCE}|${NUMBERED_WEEK_SOURCE})`
 const WEEK_PATTERN = new RegExp(String.raw`${WEEK_SOURCE}\b`, 'i')
 const WEEK_PREFIX_PATTERN = new RegExp(`${WEEK_SOURCE}${CONNECTOR_SOURCE}$`, 'i')
 const WEEK_SUFFIX_PATTERN = new RegExp(String.raw`^(?: ${DAY_PART_SOURCE})?${CONNECTOR_SOURCE}${WEEK_SOURCE}\b`, 'i')
@@ -35,8 +39,12 @@ const DIRECTION_PATTERN = new RegExp(
 )
 const BARE_NUMBER_PATTERN = /^(?:de |a )?\d+(?: ?(?:-|to|a) ?\d+)?$/i
 
-function parseWeekCount(weekText: string): number {
-  return NEXT_WEEK_PATTERN.test(weekText) ? 1 : Number(/\d+/.exec(weekText)?.[0] ?? 0)
+/** Returns a date in the week that `weekText`, a match of `WEEK_SOURCE`, names. A week's number follows ISO 8601. */
+function parseWeek(weekText: string, refDate: Date): Date {
+  if (NEXT_WEEK_PATTERN.test(weekText)) return addWeeks(refDate, 1)
+  const number = Number(/\d+/.exec(weekText)?.[0] ?? 0)
+  if (!/\d$/.test(weekText)) return addWeeks(refDate, number)
+  return setISOWeek(addISOWeekYears(refDate, number < getISOWeek(refDate) ? 1 : 0), number)
 }
 
 function joinWeek(result: ParsingResult, message: string): ParsingResult {
@@ -48,11 +56,11 @@ function joinWeek(result: ParsingResult, message: string): ParsingResult {
   const weekText = WEEK_PATTERN.exec(text)?.[0]
   if (weekText === undefined) return result
 
-  const date = setDay(addWeeks(result.refDate, parseWeekCount(weekText)), weekday, { weekStartsOn: 1 })
+  const date = setDay(parseWeek(weekText, result.refDate), weekday, { weekStartsOn: 1 })
   return extendResult(result, prefix, suffix, date)
 }
 
-/** Joins a weekday with the week next to it: "next week Thursday", "quinta da semana que vem". */
+/** Joins a weekday with the week next to it: "next week Thursday", "quinta da semana que vem", "Friday of week 7". */
 export const weekRefiner: Refiner = {
   refine: ({ text }, results) => results.map((result) => joinWeek(result, text))
 }

@@ -47,5 +47,7 @@ export function isPast({ start, index, text, refDate }: ParsedResult, message: s
   if (PAST_CLAUSE_PATTERN.test(precedingText) && !FUTURE_WORD_PATTERN.test(text)) return true
   const dayCount = differenceInCalendarDays(start.date(), refDate)
   if (dayCount < 0) return true
-  return dayCount > MAX_IMPLIED_DAY_COUNT && !start.isCertain('year') && !FUTURE_CLAUSE_PATTERN.test(precedingText)
+  // A weekday that does not fit the date is rejected as a partial phrase, so one that remains confirms the year.
+  const isYearImplied = !start.isCertain('year') && !start.isCertain('weekday')
+  return dayCount > MAX_IMPLIED_DAY_COUNT && isYearImplied && !FUTURE_CLAUSE_PATTERN.test(precedingText)
 }

@@ -48,15 +48,21 @@ export const ORDINAL_SOURCE = String.raw`\b(?:${ORDINAL_SOURCES.join('|')}|[1-5]
 
 export const DAY_PART_SOURCE = '(?:morning|afternoon|evening|night|(?:en la|de|à) (?:mañana|manhã|tarde|noche|noite))'
 
+export const BUSINESS_DAY_SOURCE =
+  '(?:(?:business |working |work ?|week)days?|d[ií]as? (?:h[aá]bil(?:es)?|labora(?:bles?|les)|[uú]t(?:il|eis)))'
+
 export const THIS_WEEK_SOURCE = '(?:this week|[dn]?es[ts]a semana)'
 
 export const NEXT_WEEK_SOURCE =
   '(?:next week|(?:pr[oó]xima|siguiente) semana|semana (?:que (?:viene|entra|vem)|pr[oó]xima|entrante))'
 
-export const THIS_MONTH_SOURCE = '(?:this month|d?es[ts]e m[eê]s)'
+const THIS_MONTH_SOURCE = '(?:this month|d?es[ts]e m[eê]s)'
 
 export const NEXT_MONTH_SOURCE =
   '(?:next month|(?:pr[oó]ximo|siguiente) m[eê]s|m[eê]s (?:que (?:viene|entra|vem)|pr[oó]ximo|entrante))'
+
+/** A month that is counted from the message: "this month", "el mes que viene", "in 2 months". */
+export const RELATIVE_MONTH_SOURCE = String.raw`(?:${THIS_MONTH_SOURCE}|${NEXT_MONTH_SOURCE}|in \d\d? months?|\d\d? months? from now)`
 
 export const NEXT_YEAR_SOURCE = '(?:next year|pr[oó]ximo a[ñn]o|a[ñn]o (?:que (?:viene|entra|vem)|pr[oó]ximo))'
 

@@ -8,17 +8,16 @@ import { endOfMonth } from 'date-fns/endOfMonth'
 import { nextDay } from 'date-fns/nextDay'
 import { startOfMonth } from 'date-fns/startOfMonth'
 
-import { getDateComponents, parseYear } from './date-components'
+import { getDateComponents, parseRelativeMonth, parseYear } from './date-components'
 import {
   CONNECTOR_SOURCE,
   DAY_PART_SOURCE,
   findWordIndex,
   MONTH_SOURCE,
   MONTH_SOURCES,
-  NEXT_MONTH_SOURCE,
   ORDINAL_SOURCE,
   parseOrdinalIndex,
-  THIS_MONTH_SOURCE,
+  RELATIVE_MONTH_SOURCE,
   WEEKDAY_SOURCE,
   WEEKDAY_SOURCES,
   YEAR_SOURCE
@@ -34,8 +33,8 @@ const WEEKDAY_AFTER_NEXT_PATTERN = new RegExp(
 )
 const WEEKDAY_OF_MONTH_PATTERN = new RegExp(
   String.raw`(?:(${ORDINAL_SOURCE})|(?<!(?:to|nd|rd)[ -]|pen)(?:\blast|\bfinal|[uú]ltim[oa])) (${WEEKDAY_SOURCE})(?: ${DAY_PART_SOURCE})? ` +
-    String.raw`(?:(?:of|in|del?|do) (?:(${MONTH_SOURCE})(?:${CONNECTOR_SOURCE}(${YEAR_SOURCE}))?|the month|m[eê]s(?! [aepqs]))` +
-    String.raw`|(?:(?:of|in|del?|do) )?(?:(${THIS_MONTH_SOURCE})|(${NEXT_MONTH_SOURCE})))\b`,
+    String.raw`(?:(?:(?:of |in )?this|of|in|del?|do) (?:(${MONTH_SOURCE})(?:${CONNECTOR_SOURCE}(${YEAR_SOURCE}))?|the month|m[eê]s(?! [aepqs]))` +
+    String.raw`|(?:(?:of|in|del?|do) )?(${RELATIVE_MONTH_SOURCE}))\b`,
   'i'
 )
 
@@ -60,9 +59,8 @@ export const weekdayAfterNextParser: Parser = {
 }
 
 /** Returns the months that a match of `WEEKDAY_OF_MONTH_PATTERN` can mean, earliest first. */
-function getCandidateMonths([, , , name, yearText, thisMonth, nextMonth]: RegExpMatchArray, refDate: Date): Date[] {
-  if (thisMonth) return [refDate]
-  if (nextMonth) return [addMonths(refDate, 1)]
+function getCandidateMonths([, , , name, yearText, relativeMonth]: RegExpMatchArray, refDate: Date): Date[] {
+  if (relativeMonth) return [parseRelativeMonth(relativeMonth, refDate)]
   if (!name) return [refDate, addMonths(refDate, 1)]
   const years = yearText ? [parseYear(yearText, refDate)] : [refDate.getFullYear(), refDate.getFullYear() + 1]
   return years.map((year) => new Date(year, findWordIndex(MONTH_SOURCES, name)))
