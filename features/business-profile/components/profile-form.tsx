@@ -9,6 +9,7 @@ import { Header } from '@/components/common/header'
 import { Screen } from '@/components/common/screen'
 import { TextButton } from '@/components/ui/text-button'
 import { showToast } from '@/components/ui/toast'
+import { usePickedFileCleanup } from '@/features/media/hooks/use-picked-file-cleanup'
 import { useUploadMedia } from '@/features/media/queries/use-mutations'
 import type { MediaSource } from '@/features/media/schemas/media.schema'
 import { useCapability } from '@/hooks/use-capability'
@@ -42,6 +43,7 @@ export function ProfileForm({ profile }: { profile: BusinessProfile }): ReactEle
   const hasErrors = Object.keys(formState.errors).length > 0
   const isSaving = uploadMutation.isPending || saveMutation.isPending
   const { discardDialog } = useDiscardGuard(hasChanges)
+  usePickedFileCleanup(newPhoto ? [newPhoto] : [])
 
   function saveProfile(changes: Partial<BusinessProfileInput>): void {
     saveMutation.mutate(changes, {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { Chip } from '@/components/ui/chip'
 import { Field } from '@/components/ui/field'
 import { OriginSheet } from '@/features/media/components/picker/origin-sheet'
+import { usePickedFileCleanup } from '@/features/media/hooks/use-picked-file-cleanup'
 import { getSourceKey, type MediaSource } from '@/features/media/schemas/media.schema'
 import { DEVICE_ORIGINS } from '@/features/media/utils/media-origins'
 
@@ -21,6 +22,7 @@ export function ReplyFilesField({ control, hasDeletedFile }: ReplyFilesFieldProp
   const { field, fieldState } = useController({ control, name: 'files', rules: { deps: 'text' } })
   const { value: files, onChange } = field
   const [isSheetOpen, setIsSheetOpen] = useState(false)
+  usePickedFileCleanup(files)
 
   function addFiles(addedFiles: MediaSource[]): void {
     const keys = files.map(getSourceKey)

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next'
 import { useDiscardGuard } from '@/components/common/discard-guard'
 import { FormScrollView } from '@/components/common/form-scroll-view'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
-import { usePickedFileCleanup } from '@/features/composer/utils/picked-files'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
+import { usePickedFileCleanup } from '@/features/media/hooks/use-picked-file-cleanup'
 import { useOutbox } from '@/features/outbox/hooks/use-outbox'
 import {
   createInitialFormValues,
@@ -26,7 +26,7 @@ import { TemplateSendBar } from './template-send-bar'
 
 interface TemplateFormProps extends Pick<TemplateDetailsProps, 'template' | 'conversation'> {
   recipient: Contact
-  /** Calls `send` once the user has answered any question about it. The default asks none. */
+  /** Calls `send` after any confirmation that it needs. The default calls it immediately. */
   confirmSend?: (send: () => Promise<void>) => void
   /** Called on Send, for the chat that receives the message. */
   resolveChat: () => Promise<Chat>
