@@ -25,6 +25,21 @@ it('saves a name typed in lower case with capitals', async () => {
   await waitFor(async () => expect((await site.getChat(chatId)).contact.name).toBe('Elena Petrova'))
 })
 
+it('applies a saved name to the chat while neither events nor polling arrive', async () => {
+  const { site, chatId, getSession, waitForRequests } = await openChatWithAi({ body: 'my name is elena petrova' })
+  const { sync, chatCache } = getSession()
+  await pressButton('Name: Elena Petrova')
+  await waitForRequests()
+  await site.addFault({ pathSubstring: '/chats/changes', delayMs: 60_000, requestCount: 100 })
+  await site.setSocketBlocked(true)
+  await site.closeSockets()
+  await waitFor(() => expect(sync.state.getState().isLive).toBe(false))
+
+  await pressText('Save name')
+
+  await waitFor(() => expect(chatCache.getChat(chatId)?.contact.name).toBe('Elena Petrova'))
+})
+
 it('puts the reply in the customer’s language into the draft', async () => {
   await openChatWithAi({
     language: 'es',

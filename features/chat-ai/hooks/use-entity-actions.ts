@@ -8,7 +8,7 @@ import type { SheetAction } from '@/components/ui/action-sheet'
 import { showToast } from '@/components/ui/toast'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import { getReminderTime } from '@/features/ai/utils/reminder-time'
-import { useUpdateContact } from '@/features/contacts/queries/use-mutations'
+import { useSaveContact } from '@/features/chats/queries/use-save-contact'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
 import { getSavedName } from '@/features/contacts/utils/contact-name'
 import type { Message } from '@/features/messages/schemas/message.schema'
@@ -25,7 +25,7 @@ export function useEntityActions(message: Message, contact: Contact): (entity: E
   const navigation = useNavigation()
   const { formatDateTime } = useFormatter()
   const canEditContacts = usePermission('editContacts')
-  const { mutate: updateContact } = useUpdateContact()
+  const { mutate: saveContact } = useSaveContact(contact.id)
   const createReminder = useCreateReminder()
   const reminderStore = useReminderStore()
 
@@ -77,11 +77,7 @@ export function useEntityActions(message: Message, contact: Contact): (entity: E
       subtitle: savedName === null || savedName === name ? undefined : t('entities.replacesName', { name: savedName }),
       icon: 'person-add-outline',
       iconTone: 'ai',
-      onPress: () =>
-        updateContact(
-          { contactId: contact.id, patch: { name } },
-          { onSuccess: () => showToast({ message: t('entities.nameSaved') }) }
-        )
+      onPress: () => saveContact({ name }, { onSuccess: () => showToast({ message: t('entities.nameSaved') }) })
     }
   }
 

@@ -3,8 +3,8 @@ import { useMutation, type QueryClient, type UseMutationResult } from '@tanstack
 import { useAccountClient } from '@/context/account-client-context'
 import { reportError } from '@/lib/error-reporter'
 
-import { createContact, getDuplicateContact, updateContact } from '../api/contacts.api'
-import type { Contact, ContactPatch, NewContact } from '../schemas/contact.schema'
+import { createContact, getDuplicateContact } from '../api/contacts.api'
+import type { Contact, NewContact } from '../schemas/contact.schema'
 import { contactKeys } from './keys'
 
 export async function cacheSavedContact(queryClient: QueryClient, contact: Contact): Promise<void> {
@@ -24,14 +24,5 @@ export function useCreateContact(): UseMutationResult<Contact, Error, NewContact
       if (getDuplicateContact(error) === null) reportError(error)
     },
     meta: { hasInlineError: true }
-  })
-}
-
-/** The copy of the contact inside its chat is updated by the site's `chat.updated` event. */
-export function useUpdateContact(): UseMutationResult<Contact, Error, { contactId: string; patch: ContactPatch }> {
-  const client = useAccountClient()
-  return useMutation({
-    mutationFn: ({ contactId, patch }) => updateContact(client, contactId, patch),
-    onSuccess: (contact) => cacheSavedContact(client.queryClient, contact)
   })
 }
