@@ -8,8 +8,7 @@ export type ContactListItem =
 /** Keeps the order of `contacts` and inserts a heading wherever the section letter changes. */
 export function createContactListItems(contacts: Contact[]): ContactListItem[] {
   const items: ContactListItem[] = []
-  // A contact that was renamed between two page requests can be in both pages.
-  for (const contact of new Map(contacts.map((entry) => [entry.id, entry])).values()) {
+  for (const contact of contacts) {
     const letter = getSectionLetter(contact)
     const isSectionStart = letter !== items.at(-1)?.letter
     // A heading takes its first contact's key. The list anchors its scroll position to a key, and this one still

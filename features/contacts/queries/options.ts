@@ -10,15 +10,17 @@ import { contactKeys } from './keys'
 
 export interface LoadedContacts {
   contacts: Contact[]
-  /** The parameters that `contacts` answer. For placeholder data they differ from the requested ones. */
+  /** The parameters of the request for `contacts`. For placeholder data they differ from the current ones. */
   params: ContactListParams
 }
 
 function selectContacts({ pages }: InfiniteData<ContactPage & { params: ContactListParams }>): LoadedContacts {
-  return { contacts: pages.flatMap((page) => page.items), params: pages[0]?.params ?? {} }
+  // A contact that was renamed between two page requests can be in both pages.
+  const contactsById = new Map(pages.flatMap((page) => page.items).map((contact) => [contact.id, contact]))
+  return { contacts: [...contactsById.values()], params: pages[0]?.params ?? {} }
 }
 
-/** Pages in both directions from `params`. */
+/** The list pages forwards and backwards from the first page that `params` select. */
 export function getContactListOptions(client: AccountClient, params: ContactListParams = {}) {
   return infiniteQueryOptions({
     queryKey: contactKeys.list(params),
