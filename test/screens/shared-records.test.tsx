@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 
 import { typeInField } from '../helpers/directory'
 import { openTab, pressButton, pressText, renderApp } from '../helpers/render-app'
@@ -10,7 +10,8 @@ describe.each([
     fields: { shortcut: 'access', text: 'Behind the shop' },
     rowText: '/access',
     textField: 'text',
-    nameLabel: 'Shortcut'
+    nameLabel: 'Shortcut',
+    deleteLabel: 'Delete saved reply'
   },
   {
     title: 'Automations',
@@ -24,9 +25,10 @@ describe.each([
     },
     rowText: 'Parking',
     textField: 'actionValue',
-    nameLabel: 'Name'
+    nameLabel: 'Name',
+    deleteLabel: 'Delete rule'
   }
-])('$title', ({ title, path, fields, rowText, textField, nameLabel }) => {
+])('$title', ({ title, path, fields, rowText, textField, nameLabel, deleteLabel }) => {
   async function openList() {
     let recordPath = ''
     const app = await renderApp({
@@ -64,6 +66,29 @@ describe.each([
     await pressButton('Back')
 
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen()
+  })
+
+  it('returns to the list without a deleted record', async () => {
+    await openList()
+    await pressText(rowText)
+
+    await pressButton(deleteLabel)
+    await pressButton('Delete')
+
+    await screen.findByRole('heading', { name: title })
+    expect(screen.queryByText(rowText)).toBeNull()
+  })
+
+  it('removes a record from the list although the response to its deletion was lost', async () => {
+    const { site, waitForRequests } = await openList()
+    await pressText(rowText)
+    await pressButton(deleteLabel)
+    await waitForRequests()
+    await site.addFault({ method: 'DELETE', pathSubstring: path, shouldDropResponse: true })
+
+    await pressButton('Delete')
+
+    await waitFor(() => expect(screen.queryByText(rowText, { includeHiddenElements: true })).toBeNull())
   })
 
   it('says that a record which a teammate deleted was saved as new', async () => {

@@ -1,9 +1,7 @@
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { ConfirmDialog } from '@/components/ui/confirm-dialog'
-import { IconButton } from '@/components/ui/icon-button'
-import { showToast } from '@/components/ui/toast'
+import { HeaderDeleteButton } from '@/components/common/header-delete-button'
 
 import { useDeleteAutomation } from '../queries/use-mutations'
 import type { Automation } from '../schemas/automation.schema'
@@ -14,38 +12,17 @@ interface DeleteAutomationButtonProps {
 }
 
 export function DeleteAutomationButton({ automation, onDeleted }: DeleteAutomationButtonProps): ReactElement {
-  const { t } = useTranslation(['automations', 'common'])
-  const [isConfirming, setIsConfirming] = useState(false)
-  const mutation = useDeleteAutomation(automation.id)
-
-  function deleteRule(): void {
-    mutation.mutate(undefined, {
-      onSuccess: () => {
-        showToast({ message: t('delete.done') })
-        onDeleted()
-      },
-      onSettled: () => setIsConfirming(false)
-    })
-  }
+  const { t } = useTranslation('automations')
+  const deletion = useDeleteAutomation(automation.id)
 
   return (
-    <>
-      <IconButton
-        icon='trash-outline'
-        color='onHeader'
-        label={t('delete.button')}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        isDestructive
-        isOpen={isConfirming}
-        isLoading={mutation.isPending}
-        title={t('delete.title', { name: automation.name })}
-        message={t('delete.message')}
-        confirmLabel={t('common:actions.delete')}
-        onConfirm={deleteRule}
-        onCancel={() => setIsConfirming(false)}
-      />
-    </>
+    <HeaderDeleteButton
+      label={t('delete.button')}
+      dialogTitle={t('delete.title', { name: automation.name })}
+      dialogMessage={t('delete.message')}
+      successMessage={t('delete.done')}
+      deletion={deletion}
+      onDeleted={onDeleted}
+    />
   )
 }

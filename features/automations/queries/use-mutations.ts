@@ -2,33 +2,12 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 import { useState } from 'react'
 
 import { useAccountClient } from '@/context/account-client-context'
-import type { AccountClient } from '@/lib/network/account-client'
+import { cacheRecord, refetchRecords, removeCachedRecord } from '@/lib/network/record-cache'
 import { createRecordSaver, type RecordEdit } from '@/lib/network/shared-records'
 
 import { AUTOMATIONS_ENDPOINT, deleteAutomation, setAutomationEnabled } from '../api/automations.api'
 import type { Automation, AutomationInput } from '../schemas/automation.schema'
 import { automationKeys } from './keys'
-import { getAutomationsOptions } from './options'
-
-function updateCachedList(client: AccountClient, updateList: (list: Automation[]) => Automation[]): void {
-  client.queryClient.setQueryData(getAutomationsOptions(client).queryKey, (list) => list && updateList(list))
-}
-
-/**
- * Follows every change. After a success it restarts a fetch in progress, whose older response would undo the change.
- * After a failure it shows whether the site applied the change and only the response was lost.
- */
-function refetchList({ queryClient }: AccountClient): void {
-  void queryClient.invalidateQueries({ queryKey: automationKeys.list })
-}
-
-function cacheAutomation(client: AccountClient, automation: Automation): void {
-  updateCachedList(client, (list) =>
-    list.some(({ id }) => id === automation.id)
-      ? list.map((item) => (item.id === automation.id ? automation : item))
-      : [...list, automation]
-  )
-}
 
 /** Saves one form's rule. */
 export function useSaveAutomation(): UseMutationResult<Automation, Error, RecordEdit<AutomationInput>> {
@@ -38,8 +17,8 @@ export function useSaveAutomation(): UseMutationResult<Automation, Error, Record
   )
   return useMutation({
     mutationFn: saveAutomation,
-    onSuccess: (automation) => cacheAutomation(client, automation),
-    onSettled: () => refetchList(client),
+    onSuccess: (automation) => cacheRecord(client.queryClient, automationKeys.list, automation),
+    onSettled: () => refetchRecords(client.queryClient, automationKeys.list),
     meta: { hasInlineError: true }
   })
 }
@@ -50,8 +29,8 @@ export function useSetAutomationEnabled(automationId: string): UseMutationResult
     // The scope sends quick successive changes in order.
     scope: { id: `automation:${automationId}` },
     mutationFn: (enabled) => setAutomationEnabled(client, automationId, enabled),
-    onSuccess: (automation) => cacheAutomation(client, automation),
-    onSettled: () => refetchList(client)
+    onSuccess: (automation) => cacheRecord(client.queryClient, automationKeys.list, automation),
+    onSettled: () => refetchRecords(client.queryClient, automationKeys.list)
   })
 }
 
@@ -59,7 +38,7 @@ export function useDeleteAutomation(automationId: string): UseMutationResult<voi
   const client = useAccountClient()
   return useMutation({
     mutationFn: () => deleteAutomation(client, automationId),
-    onSuccess: () => updateCachedList(client, (list) => list.filter(({ id }) => id !== automationId)),
-    onSettled: () => refetchList(client)
+    onSuccess: () => removeCachedRecord(client.queryClient, automationKeys.list, automationId),
+    onSettled: () => refetchRecords(client.queryClient, automationKeys.list)
   })
 }

@@ -1,37 +1,28 @@
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { ConfirmDialog } from '@/components/ui/confirm-dialog'
-import { IconButton } from '@/components/ui/icon-button'
+import { HeaderDeleteButton } from '@/components/common/header-delete-button'
+
+import { useDeleteSavedReply } from '../queries/use-mutations'
+import type { SavedReply } from '../schemas/saved-reply.schema'
 
 interface DeleteSavedReplyButtonProps {
-  shortcut: string
-  isDeleting: boolean
-  onDelete: () => void
+  reply: SavedReply
+  onDeleted: () => void
 }
 
-export function DeleteSavedReplyButton({ shortcut, isDeleting, onDelete }: DeleteSavedReplyButtonProps): ReactElement {
-  const { t } = useTranslation(['saved-replies', 'common'])
-  const [isConfirming, setIsConfirming] = useState(false)
+export function DeleteSavedReplyButton({ reply, onDeleted }: DeleteSavedReplyButtonProps): ReactElement {
+  const { t } = useTranslation('saved-replies')
+  const deletion = useDeleteSavedReply(reply.id)
 
   return (
-    <>
-      <IconButton
-        icon='trash-outline'
-        color='onHeader'
-        label={t('delete.action')}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        isOpen={isConfirming}
-        isDestructive
-        isLoading={isDeleting}
-        title={t('delete.title', { shortcut })}
-        message={t('delete.message')}
-        confirmLabel={t('common:actions.delete')}
-        onConfirm={onDelete}
-        onCancel={() => setIsConfirming(false)}
-      />
-    </>
+    <HeaderDeleteButton
+      label={t('delete.action')}
+      dialogTitle={t('delete.title', { shortcut: reply.shortcut })}
+      dialogMessage={t('delete.message')}
+      successMessage={t('delete.done')}
+      deletion={deletion}
+      onDeleted={onDeleted}
+    />
   )
 }

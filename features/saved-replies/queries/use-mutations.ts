@@ -5,24 +5,12 @@ import { useAccountClient } from '@/context/account-client-context'
 import { useAccountFiles } from '@/features/media/hooks/use-account-files'
 import { mediaKeys } from '@/features/media/queries/keys'
 import { reportError } from '@/lib/error-reporter'
-import type { AccountClient } from '@/lib/network/account-client'
+import { cacheRecord, refetchRecords, removeCachedRecord } from '@/lib/network/record-cache'
 
 import { deleteSavedReply, isDuplicateShortcutError } from '../api/saved-replies.api'
 import { createSavedReplySaver, type SavedReplyEdit } from '../api/saved-reply-saver'
 import type { SavedReply } from '../schemas/saved-reply.schema'
 import { savedReplyKeys } from './keys'
-import { getSavedRepliesOptions } from './options'
-
-async function replaceCachedReply(client: AccountClient, id: string, replacement: SavedReply | null): Promise<void> {
-  const { queryClient } = client
-  const { queryKey } = getSavedRepliesOptions(client)
-  // A read that started before the change would otherwise overwrite it.
-  await queryClient.cancelQueries({ queryKey })
-  queryClient.setQueryData(queryKey, (replies = []) =>
-    replies.filter((reply) => reply.id !== id).concat(replacement ?? [])
-  )
-  void queryClient.invalidateQueries({ queryKey })
-}
 
 /** Saves one form's reply. Reports every failure except a duplicate shortcut, which is a field error. */
 export function useUpsertSavedReply(): UseMutationResult<SavedReply, Error, SavedReplyEdit> {
@@ -33,19 +21,23 @@ export function useUpsertSavedReply(): UseMutationResult<SavedReply, Error, Save
   )
   return useMutation({
     mutationFn: saveReply,
-    onSuccess: (reply) => replaceCachedReply(client, reply.id, reply),
+    onSuccess: (reply) => cacheRecord(client.queryClient, savedReplyKeys.all, reply),
     onError(error) {
       if (!isDuplicateShortcutError(error)) reportError(error)
     },
-    onSettled: () => void client.queryClient.invalidateQueries({ queryKey: mediaKeys.libraries }),
+    onSettled() {
+      refetchRecords(client.queryClient, savedReplyKeys.all)
+      void client.queryClient.invalidateQueries({ queryKey: mediaKeys.libraries })
+    },
     meta: { hasInlineError: true }
   })
 }
 
-export function useDeleteSavedReply(): UseMutationResult<void, Error, { id: string }> {
+export function useDeleteSavedReply(savedReplyId: string): UseMutationResult<void, Error, void> {
   const client = useAccountClient()
   return useMutation({
-    mutationFn: ({ id }) => deleteSavedReply(client, id),
-    onSuccess: (_result, { id }) => replaceCachedReply(client, id, null)
+    mutationFn: () => deleteSavedReply(client, savedReplyId),
+    onSuccess: () => removeCachedRecord(client.queryClient, savedReplyKeys.all, savedReplyId),
+    onSettled: () => refetchRecords(client.queryClient, savedReplyKeys.all)
   })
 }

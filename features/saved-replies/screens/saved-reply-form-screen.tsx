@@ -18,7 +18,7 @@ import { isDuplicateShortcutError } from '../api/saved-replies.api'
 import { DeleteSavedReplyButton } from '../components/delete-saved-reply-button'
 import { ReplyFilesField } from '../components/reply-files-field'
 import { ReplyTextField } from '../components/reply-text-field'
-import { useDeleteSavedReply, useUpsertSavedReply } from '../queries/use-mutations'
+import { useUpsertSavedReply } from '../queries/use-mutations'
 import { useSavedReplies } from '../queries/use-queries'
 import { createSavedReplyFormSchema, type SavedReplyFormValues } from '../schemas/saved-reply-form.schema'
 import { hasDeletedFile } from '../schemas/saved-reply.schema'
@@ -37,12 +37,6 @@ export function SavedReplyFormScreen({ route }: RootScreenProps<'SavedReplyForm'
   const { discardDialog, leaveScreen } = useDiscardGuard(useFormState({ control }).isDirty)
   const canHaveFiles = useCapability('saved_reply_media')
   const upsert = useUpsertSavedReply()
-  const deletion = useDeleteSavedReply()
-
-  function finishDeletion(): void {
-    showToast({ message: t('delete.done') })
-    leaveScreen()
-  }
 
   function saveReply(values: SavedReplyFormValues): void {
     upsert.mutate(
@@ -60,13 +54,7 @@ export function SavedReplyFormScreen({ route }: RootScreenProps<'SavedReplyForm'
     )
   }
 
-  const deleteButton = reply && (
-    <DeleteSavedReplyButton
-      shortcut={reply.shortcut}
-      isDeleting={deletion.isPending}
-      onDelete={() => deletion.mutate({ id: reply.id }, { onSuccess: finishDeletion })}
-    />
-  )
+  const deleteButton = reply && <DeleteSavedReplyButton reply={reply} onDeleted={leaveScreen} />
   const saveButton = (
     <Button
       label={translateCommon('actions.save')}
