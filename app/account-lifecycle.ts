@@ -74,8 +74,8 @@ export function createAccountLifecycle(dependencies: LifecycleDependencies): Acc
 
   async function markRevoked(account: Account): Promise<void> {
     // A failed read must not keep the account connected.
-    const [counting] = await Promise.allSettled([countUserData(keyValueStorage, account.id)])
-    const deletedCounts = counting.status === 'fulfilled' ? counting.value : undefined
+    const [countResult] = await Promise.allSettled([countUserData(keyValueStorage, account.id)])
+    const deletedCounts = countResult.status === 'fulfilled' ? countResult.value : undefined
     await dependencies.announceRevocation({ ...account, deletedCounts }).catch(reportError)
     // If this cannot be stored, the next launch infers the revocation from the missing token.
     await accountStore.applySiteChange(account.id, { status: 'revoked', pushRegistered: false, deletedCounts })
@@ -102,7 +102,7 @@ export function createAccountLifecycle(dependencies: LifecycleDependencies): Acc
     return revocation.status === 'fulfilled' || isApiError(revocation.reason, 'unauthorized')
   }
 
-  /** The record goes last, so that the next launch finds an interrupted removal. */
+  /** The record is deleted last, so that the next launch finds an interrupted removal. */
   async function deleteTokenAndRecord(accountId: string): Promise<void> {
     await tokens.deleteToken(accountId)
     await enqueueTask(async () => {

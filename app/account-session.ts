@@ -120,7 +120,7 @@ export function createAccountSession(
   })
 
   messageStore.onMessageEdited((edit) => discardDerivedData(client, files, edit))
-  // A pull reports the edit of a chat's last message without its event.
+  // A polled chat can carry an edit of its last message for which no event has arrived.
   chatCache.onChatChanged(({ id, lastMessage }) => {
     if (lastMessage) messageStore.receivePreview(id, lastMessage).catch(reportBackgroundError)
   })

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 
-export type StartupState = { status: 'loading' } | { status: 'ready' } | { status: 'failed'; error: unknown }
+type StartupState = { status: 'loading' } | { status: 'ready' } | { status: 'failed'; error: unknown }
 
 export interface Startup {
   state: StoreApi<StartupState>

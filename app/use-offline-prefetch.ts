@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
-import { useEffect, useState } from 'react'
+import { useState } from 'react'
 
 import { useAccountClient } from '@/context/account-client-context'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
@@ -7,21 +7,18 @@ import { useChatCache } from '@/features/chats/store/chat-cache'
 import { getContactListOptions } from '@/features/contacts/queries/options'
 import { getSavedRepliesOptions } from '@/features/saved-replies/queries/options'
 import { getTemplatesOptions } from '@/features/templates/queries/options'
+import { useHasElapsed } from '@/hooks/use-has-elapsed'
 
 /** Only what the phone lacks is fetched. Each screen refreshes its own data when it opens. */
 const PREFETCH_OPTIONS = { notifyOnChangeProps: [], staleTime: Infinity }
 /** A launch has more urgent requests than the one for contacts, which are not stored. */
 const LAUNCH_DURATION_MS = 15_000
 
-/** Is true at once for an account without cached chats, which has nothing to catch up on. */
-function useIsLaunchOver(): boolean {
+/** True from the start for an account without cached chats, which has no missed changes to fetch. */
+function useIsLaunchFinished(): boolean {
   const chatCache = useChatCache()
-  const [isOver, setIsOver] = useState(() => chatCache.getChats().length === 0)
-  useEffect(() => {
-    const timer = setTimeout(() => setIsOver(true), LAUNCH_DURATION_MS)
-    return () => clearTimeout(timer)
-  }, [])
-  return isOver
+  const [hasStartedWithoutChats] = useState(() => chatCache.getChats().length === 0)
+  return useHasElapsed(LAUNCH_DURATION_MS) || hasStartedWithoutChats
 }
 
 /** Loads saved replies, templates and the first contacts ahead of their screens, which then open without a request. */
@@ -30,5 +27,5 @@ export function useOfflinePrefetch(): void {
   const canSendTemplates = usePermission('sendTemplates')
   useQuery({ ...getSavedRepliesOptions(client), ...PREFETCH_OPTIONS })
   useQuery({ ...getTemplatesOptions(client), ...PREFETCH_OPTIONS, enabled: canSendTemplates })
-  useInfiniteQuery({ ...getContactListOptions(client), ...PREFETCH_OPTIONS, enabled: useIsLaunchOver() })
+  useInfiniteQuery({ ...getContactListOptions(client), ...PREFETCH_OPTIONS, enabled: useIsLaunchFinished() })
 }

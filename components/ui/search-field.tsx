@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
 import { useThemeColors } from '@/context/theme-context'
+import { MAX_QUERY_LENGTH } from '@/lib/text/text-search'
 import { mergeClassNames } from '@/lib/ui/class-names'
 
 import { Icon } from './icon'
@@ -36,6 +37,7 @@ export function SearchField({ variant = 'plain', className, ...inputProps }: Sea
         autoCapitalize='none'
         autoCorrect={false}
         enterKeyHint='search'
+        maxLength={MAX_QUERY_LENGTH}
         color={text}
         placeholderColor={secondary}
         selectionColor={variant === 'header' ? colors.headerSelection : undefined}

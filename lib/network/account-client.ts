@@ -30,7 +30,7 @@ export interface AccountClient extends SiteClient {
   dispose(): void
 }
 
-export interface AccountClientOptions extends SiteClientOptions {
+interface AccountClientOptions extends SiteClientOptions {
   account: SiteClientOptions['account'] & { id: string }
   keyValueStorage: KeyValueStorage
 }

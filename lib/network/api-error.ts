@@ -4,7 +4,7 @@ import * as z from 'zod'
 import { getHeader, hasApiHeader, isHtml, type SiteResponse } from './site-response'
 
 /** `unauthorized`, `forbidden`, `not_found` and `rejected` are always the plugin's own answers. */
-export type ApiErrorKind =
+type ApiErrorKind =
   | 'offline'
   /** A timeout, a reset, a 408 or a truncated body. */
   | 'unreachable'
@@ -25,10 +25,10 @@ export type ApiErrorKind =
   | 'cancelled'
 
 /** The host is everything in front of the plugin: a proxy, a firewall, a page cache or another plugin. */
-export type ErrorSource = 'plugin' | 'host'
+type ErrorSource = 'plugin' | 'host'
 
 /** Why a 2xx cannot be used. */
-export interface BodyDefect {
+interface BodyDefect {
   /** `other_user` is another user's `/me`, which a page cache has kept. */
   type: 'web_page' | 'extra_text' | 'invalid_field' | 'other_user'
   /** The path of the invalid field, such as `contact.id`. */

@@ -8,10 +8,10 @@ import { ApiError } from './api-error'
 
 const PAGE_SIZE = 100
 
-/** Null stands for the first page in a request, and for the end of the list in a response. */
+/** Null means the first page in a request, and for the end of the list in a response. */
 type Cursor = string | null
 
-export type PagingEnd = 'last_page' | 'page_limit' | 'repeated_cursor'
+type PagingEnd = 'last_page' | 'page_limit' | 'repeated_cursor'
 
 interface ListRequest<Item> extends Pick<ApiRequest<unknown>, 'path' | 'params' | 'signal'> {
   itemSchema: z.ZodType<Item>

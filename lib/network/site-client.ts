@@ -70,8 +70,8 @@ export interface SiteClientOptions {
 
 const CURRENT_USER_TARGET: RequestTarget = { method: 'GET', path: '/me' }
 
-/** A first page without any valid item would look like an empty list. Past a cursor, failing would block what follows. */
-function assertNoListIsEmptied(drops: DroppedRecords[]): void {
+/** Throws if every item of a list was dropped, because the list would look empty. */
+function assertListsHaveValidItems(drops: DroppedRecords[]): void {
   const drop = drops.find(({ keptCount }) => keptCount === 0)
   if (drop) throw new ApiError('invalid_response', { defect: { type: 'invalid_field', field: drop.field } })
 }
@@ -155,7 +155,8 @@ export function createSiteClient(options: SiteClientOptions, siteClock: SiteCloc
       const { result, drops } = collectDroppedRecords(() =>
         parseResponse(response, schema, siteProfile.getState().hasApiHeader)
       )
-      if (!request.params?.cursor) assertNoListIsEmptied(drops)
+      // A later page is exempt, because its failure would block every page after it.
+      if (!request.params?.cursor) assertListsHaveValidItems(drops)
       drops.forEach((drop) => droppedRecords.emit({ method, path, ...drop }))
       return result
     })

@@ -25,7 +25,7 @@ it('restores the offset without a request', async () => {
 it('ignores a response without a Date header', () => {
   const clock = createSiteClock(createStorage())
 
-  clock.applyDateHeader(undefined)
+  clock.applyDateHeader('')
 
   expect(clock.offsetMs.getState()).toBe(0)
 })

@@ -11,7 +11,8 @@ export interface SiteClock {
   /** The site's clock minus the device's clock. It is stored, so it also holds for a start without a network. */
   offsetMs: StoreApi<number>
   restore(): Promise<void>
-  applyDateHeader(dateHeader: unknown): void
+  /** Ignores an empty or invalid `dateHeader`. */
+  applyDateHeader(dateHeader: string): void
 }
 
 export function createSiteClock(storage: AccountStorage): SiteClock {
@@ -28,7 +29,7 @@ export function createSiteClock(storage: AccountStorage): SiteClock {
     offsetMs,
     restore: async () => offsetMs.setState((await records.read(RECORD_ID)) ?? 0),
     applyDateHeader(dateHeader) {
-      const measuredOffsetMs = Date.parse(String(dateHeader)) - Date.now()
+      const measuredOffsetMs = Date.parse(dateHeader) - Date.now()
       const hasChanged = Math.abs(measuredOffsetMs - offsetMs.getState()) > TOLERANCE_MS
       if (!hasChanged) return
       offsetMs.setState(measuredOffsetMs)

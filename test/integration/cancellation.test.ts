@@ -9,7 +9,7 @@ async function cancelPendingMessage({ app, chat }) {
   return onLateCancellation
 }
 
-it('warns when the cancelled message was already on its way', async () => {
+it('warns when the cancelled message had a request in flight', async () => {
   const context = await startWithOpenChat()
   await context.site.addFault({ ...SEND_REQUEST, delayMs: 60_000 })
 

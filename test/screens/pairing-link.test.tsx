@@ -60,9 +60,9 @@ describe('a link that launches the app', () => {
   it.each([
     ['Connect', /switch account/, 'Add account'],
     ['Cancel', 'Enter code manually', 'Site address']
-  ])('is not shown again by a restart after %s', async (answer, nextButton, expectedText) => {
+  ])('is not shown again by a restart after %s', async (buttonLabel, nextButton, expectedText) => {
     const app = await launchWithLink()
-    await pressButton(answer)
+    await pressButton(buttonLabel)
     await waitFor(() => expect(screen.queryByText(TITLE)).not.toBeOnTheScreen())
     await app.getServices().accountActions.waitUntilIdle()
 

@@ -14,7 +14,7 @@ import { usePairing, type PairingFailure } from '../hooks/use-pairing'
 import { createPairingRequestSchema, type PairingInputError } from '../utils/pairing-input'
 
 interface PairingFormProps {
-  /** Shown above the fields until a failure takes its position. */
+  /** Shown above the fields, unless a failure notice replaces it. */
   introduction: ReactNode
 }
 

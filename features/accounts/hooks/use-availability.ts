@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query'
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { useTranslation } from 'react-i18next'
-import { useStore } from 'zustand'
 
 import { useAccountClient } from '@/context/account-client-context'
 import { useCapability } from '@/hooks/use-capability'
 import { useClock } from '@/hooks/use-clock'
+import { useClockOffsetMs } from '@/hooks/use-clock-offset'
 import { useFormatter } from '@/hooks/use-formatter'
 
 import { getCurrentUserOptions } from '../queries/options'
@@ -25,7 +25,7 @@ export function useAwayText(availability: Availability | undefined): string | nu
   const { t } = useTranslation('accounts')
   const { formatDay, formatTime } = useFormatter()
   const hasAvailability = useCapability('availability')
-  const clockOffsetMs = useStore(useAccountClient().siteClock.offsetMs)
+  const clockOffsetMs = useClockOffsetMs()
 
   return useClock((nowMs) => {
     if (!hasAvailability || !availability || !isAwayAt(availability, nowMs + clockOffsetMs)) return null

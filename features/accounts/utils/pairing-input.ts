@@ -46,7 +46,7 @@ const qrPayloadSchema = z.object({
   pairingCode: z.union([z.string(), z.int().transform(String)])
 })
 
-export type PayloadResult = { request: PairingRequest; error?: never } | { request?: never; error: QrPayloadError }
+type PayloadResult = { request: PairingRequest; error?: never } | { request?: never; error: QrPayloadError }
 
 function validatePayload(payload: unknown, isHttpAllowed: boolean): PayloadResult {
   const result = createPairingRequestSchema(isHttpAllowed).safeParse(payload)

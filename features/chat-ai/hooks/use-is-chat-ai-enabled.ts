@@ -5,8 +5,8 @@ import type { Message } from '@/features/messages/schemas/message.schema'
 import { getInboundTexts } from '@/features/messages/utils/transcript'
 
 /** False until the chat's language is known, so the controls never flash in an Arabic chat that is still loading. */
-export function useIsChatAiEnabled(chat: Chat | undefined, messages: Message[]): boolean {
+export function useIsChatAiEnabled(chat: Chat, messages: Message[]): boolean {
   const isAvailable = useIsAiAvailable()
-  if (!isAvailable || !chat || (!chat.language && messages.length === 0)) return false
+  if (!isAvailable || (!chat.language && messages.length === 0)) return false
   return !isArabicChat(chat.language, getInboundTexts(messages))
 }

@@ -1,10 +1,9 @@
 import { millisecondsInMinute } from 'date-fns/constants'
 import { startOfMinute } from 'date-fns/startOfMinute'
 import { useEffect } from 'react'
-import { useStore } from 'zustand'
 
-import { useAccountClient } from '@/context/account-client-context'
 import { useClock } from '@/hooks/use-clock'
+import { useClockOffsetMs } from '@/hooks/use-clock-offset'
 import { tickClock } from '@/lib/time/clock'
 
 import { getRemainingWindowMs, getReplyWindowState, type ReplyWindowState } from '../utils/reply-window'
@@ -16,11 +15,6 @@ export interface ReplyWindow {
   state: ReplyWindowState
   /** Rounded down, but at least 1 until the window expires. */
   remainingMinutes: number
-}
-
-/** Windows follow the site's clock, so a wrong device clock cannot close them. */
-export function useClockOffsetMs(): number {
-  return useStore(useAccountClient().siteClock.offsetMs)
 }
 
 /** Returns the site's time. The caller renders again once a minute. */

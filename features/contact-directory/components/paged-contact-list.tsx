@@ -25,7 +25,7 @@ import { ContactsEmptyState } from './contacts-empty-state'
 interface PagedContactListProps {
   /** The trimmed text in the field. */
   inputText: string
-  /** The text that the site is asked for. It follows `inputText` after the debounce delay. */
+  /** The query that is sent to the site. It follows `inputText` after the debounce delay. */
   searchText: string
 }
 
@@ -50,7 +50,7 @@ export function PagedContactList({ inputText, searchText }: PagedContactListProp
   }
 
   const responseQuery = data?.params.query ?? ''
-  // Until the site answers `inputText`, the list shows the matches among the loaded contacts.
+  // While the response for `inputText` is pending, the list shows the matches among the loaded contacts.
   const isPartial = responseQuery !== inputText
   const hasConnectionError = data === undefined && isApiError(error, 'offline', 'unreachable')
   const skeleton = <ListSkeleton rowCount={12} />
@@ -59,7 +59,7 @@ export function PagedContactList({ inputText, searchText }: PagedContactListProp
   }
   if (data === undefined) return <QueryFallback query={contactsQuery} skeleton={skeleton} />
 
-  // An empty answer stays while the user types on, so it does not alternate with the skeleton.
+  // The empty state stays while the user extends a query without results, instead of alternating with the skeleton.
   if (data.contacts.length === 0 && inputText.startsWith(responseQuery)) {
     return <ContactsEmptyState searchText={responseQuery} />
   }

@@ -10,7 +10,6 @@ import {
   type NewContact
 } from '@/features/contacts/schemas/contact.schema'
 import { normalizePhoneNumber } from '@/features/contacts/utils/phone-number'
-import { countCharacters } from '@/lib/text/text-length'
 
 type Translate = TFunction<'contact-directory'>
 
@@ -25,8 +24,7 @@ export function createNameFormSchema(t: Translate): z.ZodType<ContactPatch, { na
 
 export function createNoteFormSchema(t: Translate): z.ZodType<ContactPatch, { note: string }> {
   const message = t('form.tooLong', { maxLength: MAX_CONTACT_NOTE_LENGTH })
-  const isWithinLimit = (note: string): boolean => countCharacters(note) <= MAX_CONTACT_NOTE_LENGTH
-  return z.object({ note: z.string().trim().refine(isWithinLimit, message).pipe(contactNoteSchema) })
+  return z.object({ note: z.string().trim().max(MAX_CONTACT_NOTE_LENGTH, message).pipe(contactNoteSchema) })
 }
 
 export function createNewContactFormSchema(

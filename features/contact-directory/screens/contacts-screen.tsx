@@ -8,7 +8,6 @@ import { IconButton } from '@/components/ui/icon-button'
 import { SearchField } from '@/components/ui/search-field'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
 import { useDebouncedInput } from '@/hooks/use-debounced-input'
-import { MAX_QUERY_LENGTH } from '@/lib/text/text-search'
 
 import { PagedContactList } from '../components/paged-contact-list'
 
@@ -31,7 +30,6 @@ export function ContactsScreen(): ReactElement {
       <SearchField
         variant='header'
         placeholder={t('search')}
-        maxLength={MAX_QUERY_LENGTH}
         value={text}
         onChangeText={changeText}
         onSubmitEditing={() => submitText(text)}

@@ -3,11 +3,11 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { BarToastSlot, showToast } from '@/components/ui/toast'
-import { useClockOffsetMs } from '@/features/chats/hooks/use-reply-window'
 import { useCachedChats } from '@/features/chats/queries/use-queries'
 import { getContactName } from '@/features/contacts/utils/contact-name'
 import type { Message } from '@/features/messages/schemas/message.schema'
 import { useClock } from '@/hooks/use-clock'
+import { useClockOffsetMs } from '@/hooks/use-clock-offset'
 import { isolateHandle } from '@/i18n/bidi'
 
 import { useForward } from '../hooks/use-forward'

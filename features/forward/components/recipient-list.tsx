@@ -11,7 +11,7 @@ import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { RecipientRow } from '@/features/contacts/components/recipient-row'
 import { matchesContact } from '@/features/contacts/utils/contact-index'
 import { isApiError } from '@/lib/network/api-error'
-import { MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text/text-search'
+import { parseSearchQuery } from '@/lib/text/text-search'
 
 import type { getRecipientRestriction } from '../utils/forward-rules'
 
@@ -41,13 +41,7 @@ export function RecipientList({ candidates, onToggle }: RecipientListProps): Rea
 
   return (
     <>
-      <SearchField
-        value={queryText}
-        onChangeText={setQueryText}
-        maxLength={MAX_QUERY_LENGTH}
-        placeholder={t('search')}
-        className='mx-4 mb-2 mt-3'
-      />
+      <SearchField value={queryText} onChangeText={setQueryText} placeholder={t('search')} className='mx-4 mb-2 mt-3' />
       {hasError && <PagingError error={paging.error} onRetry={paging.loadMore} />}
       {matches.length === 0 && !isLoading ? (
         <EmptyState

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next'
 
 import { ListTime } from '@/components/common/list-time'
 import { Text } from '@/components/ui/text'
-import { useClockOffsetMs } from '@/features/chats/hooks/use-reply-window'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { getWaitingHours } from '@/features/queue/utils/waiting-time'
 import { useClock } from '@/hooks/use-clock'
+import { useClockOffsetMs } from '@/hooks/use-clock-offset'
 import { useFormatter } from '@/hooks/use-formatter'
 
 /** The time of the chat's last message, or "Waiting 14h" once its customer has waited for an hour. */

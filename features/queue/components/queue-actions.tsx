@@ -5,11 +5,11 @@ import { useStore } from 'zustand'
 
 import { Button } from '@/components/ui/button'
 import { useAccountClient } from '@/context/account-client-context'
-import { useClockOffsetMs } from '@/features/chats/hooks/use-reply-window'
 import type { Chat } from '@/features/chats/schemas/chat.schema'
 import { isWaiting } from '@/features/chats/utils/chat-filters'
 import type { TimelineContent } from '@/features/outbox/utils/timeline'
 import { useClock } from '@/hooks/use-clock'
+import { useClockOffsetMs } from '@/hooks/use-clock-offset'
 import { useIsCompactHeight } from '@/hooks/use-is-compact-height'
 import { mergeClassNames } from '@/lib/ui/class-names'
 

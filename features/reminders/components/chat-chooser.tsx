@@ -9,7 +9,7 @@ import { useCachedChats } from '@/features/chats/queries/use-queries'
 import { ContactAvatar } from '@/features/contacts/components/contact-avatar'
 import { matchesContact } from '@/features/contacts/utils/contact-index'
 import { getContactName, getContactSubtitle } from '@/features/contacts/utils/contact-name'
-import { MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text/text-search'
+import { parseSearchQuery } from '@/lib/text/text-search'
 
 interface ChatChooserProps {
   selectedChatId: string
@@ -33,7 +33,6 @@ export function ChatChooser({ selectedChatId, onSelect }: ChatChooserProps): Rea
       <SearchField
         value={queryText}
         onChangeText={setQueryText}
-        maxLength={MAX_QUERY_LENGTH}
         placeholder={t('form.searchChats')}
         className='mx-4 mb-2'
       />

@@ -5,7 +5,7 @@ import { EmptyState, NoResultsState } from '@/components/common/empty-state'
 import { RecyclerList, type RecyclerListProps } from '@/components/common/recycler-list'
 import { SearchField } from '@/components/ui/search-field'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
-import { MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text/text-search'
+import { parseSearchQuery } from '@/lib/text/text-search'
 
 import type { SavedReply } from '../schemas/saved-reply.schema'
 import { searchSavedReplies } from '../utils/saved-reply-search'
@@ -45,13 +45,7 @@ export function SavedReplyList({
   const query = parseSearchQuery(input)
   return (
     <>
-      <SearchField
-        value={input}
-        onChangeText={setInput}
-        placeholder={t('search')}
-        maxLength={MAX_QUERY_LENGTH}
-        className='mx-4 mb-2 mt-3'
-      />
+      <SearchField value={input} onChangeText={setInput} placeholder={t('search')} className='mx-4 mb-2 mt-3' />
       {replies.length === 0 ? (
         <NoResultsState query={input.trim()} />
       ) : (

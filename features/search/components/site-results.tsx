@@ -34,7 +34,7 @@ export function SiteResults({ inputText, ...props }: SiteResultsProps): ReactEle
   const firstPage = searchQuery.data?.pages[0]
   const partialResults = findPartialResults(chatCache.getChats(), firstPage, parseSearchQuery(inputText))
   const partialList = <ResultList {...props} searchText={inputText} pages={[partialResults]} isPartial />
-  // An empty answer stays while the user types on, so it does not alternate with the skeleton.
+  // The empty state stays while the user extends a query without results, instead of alternating with the skeleton.
   const isStillEmpty =
     firstPage && inputText.startsWith(firstPage.searchText) && !hasResults([firstPage, partialResults], props.tab)
 

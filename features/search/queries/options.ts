@@ -12,7 +12,7 @@ import type { SearchTab } from '../utils/result-items'
 import { searchKeys } from './keys'
 
 export interface SearchPage extends SearchResults {
-  /** The text that the page answers. For placeholder data it differs from the requested text. */
+  /** The query that the page was requested for. For placeholder data it differs from the current query. */
   searchText: string
   /** The cursor of the requested tab's group. The All tab has only one page. */
   nextCursor: string | null

@@ -10,7 +10,6 @@ import { useShowMessage } from '@/features/chat-search/hooks/use-show-message'
 import { useOpenContact } from '@/features/contact-directory/hooks/use-open-contact'
 import { useDebouncedInput } from '@/hooks/use-debounced-input'
 import { useOpenChat } from '@/hooks/use-open-chat'
-import { MAX_QUERY_LENGTH } from '@/lib/text/text-search'
 
 import { SearchHistory } from '../components/search-history'
 import { SiteResults } from '../components/site-results'
@@ -49,7 +48,6 @@ export function SearchScreen(): ReactElement {
       <SearchField
         variant='header'
         placeholder={t('placeholder')}
-        maxLength={MAX_QUERY_LENGTH}
         value={text}
         onChangeText={changeSearch}
         onSubmitEditing={() => submitSearch(text)}

@@ -29,7 +29,7 @@ function createGroup<Item>(items: Item[]): Page<Item> & { totalCount: number } {
   return { items, nextCursor: null, totalCount: items.length }
 }
 
-/** Answers `query` as the site would. `chats` holds only what the role may see, so other chats' messages are dropped. */
+/** Matches `query` by the site's rules. Messages outside `chats`, which holds what the role may see, are dropped. */
 export function searchCache(chats: Chat[], messageIndex: IndexedMessage[], query: SearchQuery): SearchResults {
   const matchingChats = filterChatsByContact(chats, query)
   const contactsByChatId = new Map(chats.map((chat) => [chat.id, chat.contact]))

@@ -23,7 +23,7 @@ export function ReassignBar({ chats, assigneeId, paging }: ReassignBarProps): Re
   const { t } = useTranslation('team')
   const insets = useSafeAreaInsets()
   const triageChats = useTriage()
-  // IDs, so that a chat which arrives or leaves while the sheet is open is not reassigned.
+  // The IDs are fixed when the sheet opens, so a chat that arrives or leaves afterwards is not reassigned.
   const [chosenChatIds, setChosenChatIds] = useState<string[] | null>(null)
   const waitingChats = chats.filter(isWaiting)
 

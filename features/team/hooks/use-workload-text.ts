@@ -1,9 +1,9 @@
 import { millisecondsInSecond } from 'date-fns/constants'
 import { useTranslation } from 'react-i18next'
 
-import { useClockOffsetMs } from '@/features/chats/hooks/use-reply-window'
 import type { AssigneeWorkload } from '@/features/chats/schemas/workload.schema'
 import { useClock } from '@/hooks/use-clock'
+import { useClockOffsetMs } from '@/hooks/use-clock-offset'
 import { useFormatter } from '@/hooks/use-formatter'
 
 import { truncateDuration } from '../utils/truncate-duration'

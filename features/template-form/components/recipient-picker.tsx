@@ -16,14 +16,14 @@ import { getSortedContacts, matchesContact } from '@/features/contacts/utils/con
 import type { Template } from '@/features/templates/schemas/template.schema'
 import { getTemplateRestriction } from '@/features/templates/utils/template-restriction'
 import { useDebouncedInput } from '@/hooks/use-debounced-input'
-import { MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text/text-search'
+import { parseSearchQuery } from '@/lib/text/text-search'
 
 interface RecipientPickerProps {
   template: Template
   onSelect: (contact: Contact) => void
 }
 
-/** A searchable list of contacts. While the site's answer is missing, it lists the matches on the device. */
+/** A searchable list of contacts. It lists cached matches while the request is pending or has failed. */
 export function RecipientPicker({ template, onSelect }: RecipientPickerProps): ReactElement {
   const { t } = useTranslation(['templates', 'contact-directory'])
   const insets = useSafeAreaInsets()
@@ -52,7 +52,6 @@ export function RecipientPicker({ template, onSelect }: RecipientPickerProps): R
       <SearchField
         value={text}
         onChangeText={changeText}
-        maxLength={MAX_QUERY_LENGTH}
         placeholder={t('recipients.search')}
         className='mx-4 mb-2 mt-3'
       />

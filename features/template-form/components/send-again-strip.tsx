@@ -8,9 +8,9 @@ import { Pressable } from '@/components/ui/pressable'
 import { Text } from '@/components/ui/text'
 import { useAccountClient } from '@/context/account-client-context'
 import { usePermission } from '@/features/accounts/hooks/use-accounts'
-import { useClockOffsetMs } from '@/features/chats/hooks/use-reply-window'
 import type { Message } from '@/features/messages/schemas/message.schema'
 import { useClock } from '@/hooks/use-clock'
+import { useClockOffsetMs } from '@/hooks/use-clock-offset'
 
 const OFFER_DURATION_MS = 5 * millisecondsInMinute
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Header } from '@/components/common/header'
 import { Text } from '@/components/ui/text'
 
-/** The picker and the form. */
+/** Sending a template has two screens: a picker and the form. */
 export const STEP_COUNT = 2
 
 export function TemplateStepHeader({ title, step }: { title: string; step: number }): ReactElement {

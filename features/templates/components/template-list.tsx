@@ -10,7 +10,7 @@ import { ChipRow } from '@/components/ui/chip-row'
 import { SearchField } from '@/components/ui/search-field'
 import { Separator } from '@/components/ui/separator'
 import type { Contact } from '@/features/contacts/schemas/contact.schema'
-import { EMPTY_QUERY, MAX_QUERY_LENGTH, parseSearchQuery } from '@/lib/text/text-search'
+import { EMPTY_QUERY, parseSearchQuery } from '@/lib/text/text-search'
 
 import type { Template } from '../schemas/template.schema'
 import { formatLanguageTag } from '../utils/language-names'
@@ -48,13 +48,7 @@ export function TemplateList({
 
   return (
     <>
-      <SearchField
-        value={input}
-        onChangeText={setInput}
-        placeholder={t('picker.search')}
-        maxLength={MAX_QUERY_LENGTH}
-        className='mx-4 mt-3'
-      />
+      <SearchField value={input} onChangeText={setInput} placeholder={t('picker.search')} className='mx-4 mt-3' />
       <ChipRow contentClassName='py-3'>
         <Chip label={t('picker.allLanguages')} isSelected={language === null} onPress={() => setChosenLanguage(null)} />
         {getTemplateLanguages(templates, chatLanguage).map((code) => (

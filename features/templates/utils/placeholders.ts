@@ -1,6 +1,6 @@
 export const PLACEHOLDER_PATTERN = /(\{\{\s*\w+\s*\}\})/
 
-export interface TextSegment {
+interface TextSegment {
   /** Literal text, or the placeholder in its `{{name}}` form. */
   text: string
   placeholderName: string | null

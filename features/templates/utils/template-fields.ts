@@ -3,7 +3,7 @@ import { getPlaceholderNames } from './placeholders'
 
 export type HeaderMediaType = 'image' | 'video' | 'file'
 
-export interface TemplateMediaField {
+interface TemplateMediaField {
   kind: 'media'
   key: 'media'
   mediaType: HeaderMediaType

@@ -1,7 +1,9 @@
 import { getMediaType, isConversionRequired } from '@/features/media/utils/media-type'
+import { countCharacters } from '@/lib/text/text-length'
 
 import type { Template, TemplateParameters } from '../schemas/template.schema'
 import { isForeignLink } from './button-link'
+import { getSectionText } from './field-context'
 import { fillPlaceholders, getPlaceholderValue } from './placeholders'
 import {
   getFieldButton,
@@ -48,7 +50,6 @@ function getMaxValueLength(template: Template, field: TemplateTextField): number
   return button.type === 'copy_code' ? MAX_COPY_CODE_LENGTH : MAX_BUTTON_PARAMETER_LENGTH
 }
 
-/** Counts code points, as the site does. */
 function validateLength(
   template: Template,
   field: TemplateTextField,
@@ -57,14 +58,14 @@ function validateLength(
   const value = getPlaceholderValue(values, field.name)
   const maxValueLength = getMaxValueLength(template, field)
   if (maxValueLength !== null) {
-    const { length } = Array.from(value)
+    const length = countCharacters(value)
     return length > maxValueLength ? { code: 'valueTooLong', length, maxLength: maxValueLength } : null
   }
 
   // The header and body limits apply to the filled text; the issue is reported on the section's longest value.
   if (Object.values(values).some((otherValue) => otherValue.trim().length > value.length)) return null
   const isHeader = field.section === 'header'
-  const { length } = Array.from(fillPlaceholders(isHeader ? (template.headerText ?? '') : template.bodyText, values))
+  const length = countCharacters(fillPlaceholders(getSectionText(template, field), values))
   const maxLength = isHeader ? MAX_HEADER_LENGTH : MAX_BODY_LENGTH
   return length > maxLength ? { code: isHeader ? 'headerTooLong' : 'bodyTooLong', length, maxLength } : null
 }

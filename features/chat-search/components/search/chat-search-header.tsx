@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next'
 import { Header } from '@/components/common/header'
 import { IconButton } from '@/components/ui/icon-button'
 import { SearchField } from '@/components/ui/search-field'
-import { MAX_QUERY_LENGTH } from '@/lib/text/text-search'
 
 import { useChatSearch } from './chat-search-provider'
 
@@ -20,7 +19,6 @@ export function ChatSearchHeader(): ReactElement {
         autoFocus
         variant='header'
         placeholder={t('search.open')}
-        maxLength={MAX_QUERY_LENGTH}
         value={input.text}
         onChangeText={input.changeText}
         onSubmitEditing={() => input.submitText(input.text)}
