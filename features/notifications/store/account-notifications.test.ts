@@ -138,6 +138,16 @@ describe('settings', () => {
 
     expect(notifications.settings.state.getState().isTextHidden).toBe(false)
   })
+
+  it('reverts both of two overlapping changes that cannot be stored', async () => {
+    const { adapters, notifications } = await startAccount()
+    const { updateSettings, state } = notifications.settings
+    adapters.keyValueStorage.capacity = 0
+
+    await Promise.allSettled([updateSettings({ isTextHidden: true }), updateSettings({ scope: 'mine' })])
+
+    expect(state.getState()).toMatchObject({ isTextHidden: false, scope: 'all' })
+  })
 })
 
 describe('dismissal', () => {

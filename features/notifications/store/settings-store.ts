@@ -20,19 +20,23 @@ export interface SettingsStore {
 export function createSettingsStore(storage: AccountStorage): SettingsStore {
   const records = storage.openUserData(ACCOUNT_SETTINGS_NAME, notificationSettingsSchema)
   const state = createStore(() => DEFAULT_NOTIFICATION_SETTINGS)
+  let storedSettings = DEFAULT_NOTIFICATION_SETTINGS
 
   return {
     state,
     async restore() {
-      state.setState((await records.read(RECORD_ID)) ?? DEFAULT_NOTIFICATION_SETTINGS)
+      storedSettings = (await records.read(RECORD_ID)) ?? DEFAULT_NOTIFICATION_SETTINGS
+      state.setState(storedSettings)
     },
     async updateSettings(patch) {
-      const previousSettings = state.getState()
       state.setState(patch)
+      const settings = state.getState()
       try {
-        await records.write(RECORD_ID, state.getState())
+        await records.write(RECORD_ID, settings)
+        storedSettings = settings
       } catch (error) {
-        state.setState(previousSettings)
+        // A later update includes `patch`, so its own write decides whether both are kept.
+        if (state.getState() === settings) state.setState(storedSettings)
         throw error
       }
     }
