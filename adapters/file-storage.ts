@@ -60,7 +60,7 @@ export interface FileStorage {
   /** Does nothing if the directory does not exist. */
   deleteDirectory(path: string): Promise<void>
   getDirectorySizeBytes(path: string): Promise<number>
-  /** Lists the direct subdirectories of `path`, which must exist. */
+  /** Lists the direct subdirectories of `path`; none if it does not exist. */
   listSubdirectories(path: string): Promise<Subdirectory[]>
   /** Sets the modification time of an existing directory to now. */
   touchDirectory(path: string): Promise<void>

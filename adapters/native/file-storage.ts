@@ -67,7 +67,9 @@ async function getDirectorySizeBytes(path: string): Promise<number> {
 }
 
 async function listSubdirectories(path: string): Promise<Subdirectory[]> {
-  const directories = new Directory(resolvePath(path)).list().filter((entry) => entry instanceof Directory)
+  const parentDirectory = new Directory(resolvePath(path))
+  if (!parentDirectory.exists) return []
+  const directories = parentDirectory.list().filter((entry) => entry instanceof Directory)
   return directories.map((directory) => {
     const { size, modificationTime } = directory.info()
     return { path: `${path}/${directory.name}`, sizeBytes: size ?? 0, modifiedAtMs: modificationTime ?? 0 }

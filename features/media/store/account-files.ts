@@ -54,7 +54,7 @@ export interface AccountFiles {
   deleteDownload(media: DownloadKey): Promise<void>
   /** Deletes the chat's downloads, and those whose chat is unknown. */
   deleteChatDownloads(chatId: string): Promise<void>
-  /** The same for every chat that is not among `chatIds`. */
+  /** Like `deleteChatDownloads`, for every chat that is not among `chatIds`. */
   retainChatDownloads(chatIds: string[]): Promise<void>
   clearDownloads(): Promise<void>
   deleteAllFiles(): Promise<void>
@@ -104,7 +104,8 @@ export function createAccountFiles(
     return localFileSchema.parse({ ...copy, uri: path })
   }
 
-  async function deleteGroups(chatDirectories: string[]): Promise<void> {
+  /** Also deletes the ungrouped downloads, because any of them may belong to those chats. */
+  async function deleteChatDirectories(chatDirectories: string[]): Promise<void> {
     let deletedBytes = 0
     for (const directory of [...chatDirectories, directories.ungroupedDownloads]) {
       deletedBytes += await fileStorage.getDirectorySizeBytes(directory)
@@ -169,8 +170,6 @@ export function createAccountFiles(
 
     async deleteOrphanedFiles(referencedFiles) {
       await fileStorage.deleteDirectory(directories.format1Selected)
-      // `listSubdirectories` rejects for a missing directory.
-      if ((await fileStorage.getDirectorySizeBytes(directories.unsent)) === 0) return
       const referencedDirectories = new Set(referencedFiles.map(({ uri }) => getParentDirectory(uri)))
       for (const { path } of await fileStorage.listSubdirectories(directories.unsent)) {
         if (!referencedDirectories.has(path)) await fileStorage.deleteDirectory(path)
@@ -185,10 +184,11 @@ export function createAccountFiles(
 
     async deleteChatDownloads(chatId) {
       await queryClient.cancelQueries({ queryKey: mediaKeys.download({ chatId }) })
-      await deleteGroups([getChatDirectory(accountId, chatId)])
+      await deleteChatDirectories([getChatDirectory(accountId, chatId)])
     },
 
-    retainChatDownloads: async (chatIds) => deleteGroups(await findOtherChatDirectories(client, fileStorage, chatIds)),
+    retainChatDownloads: async (chatIds) =>
+      deleteChatDirectories(await findOtherChatDirectories(client, fileStorage, chatIds)),
 
     async clearDownloads() {
       await queryClient.cancelQueries({ queryKey: mediaKeys.download({}) })

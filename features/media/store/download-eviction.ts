@@ -5,7 +5,7 @@ import type { AccountClient } from '@/lib/network/account-client'
 
 import { mediaKeys } from '../queries/keys'
 import { getAccountDirectories, getDownloadDirectory, getParentDirectory } from '../utils/storage-paths'
-import { findOtherChatDirectories, listGroups } from './downloads'
+import { findOtherChatDirectories } from './downloads'
 import { playbackStore } from './playback-store'
 
 const MAX_DOWNLOAD_BYTES = 500 * 1024 * 1024
@@ -49,10 +49,11 @@ export async function evictDownloads(
   fileStorage: FileStorage,
   maxBytes: number = MAX_DOWNLOAD_BYTES
 ): Promise<void> {
-  let usedBytes = await fileStorage.getDirectorySizeBytes(getAccountDirectories(client.accountId).cache)
+  const { cache } = getAccountDirectories(client.accountId)
+  let usedBytes = await fileStorage.getDirectorySizeBytes(cache)
   if (usedBytes <= maxBytes) return
 
-  const groups = await listGroups(client, fileStorage)
+  const groups = await fileStorage.listSubdirectories(cache)
   const directories = (await Promise.all(groups.map(({ path }) => fileStorage.listSubdirectories(path)))).flat()
   directories.sort((first, second) => first.modifiedAtMs - second.modifiedAtMs)
   for (const directory of directories) {

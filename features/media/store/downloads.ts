@@ -1,4 +1,4 @@
-import type { FileStorage, Subdirectory } from '@/adapters/file-storage'
+import type { FileStorage } from '@/adapters/file-storage'
 import type { AccountClient } from '@/lib/network/account-client'
 
 import type { Media } from '../schemas/media.schema'
@@ -53,19 +53,14 @@ export async function findDownload(
   return null
 }
 
-export async function listGroups({ accountId }: AccountClient, fileStorage: FileStorage): Promise<Subdirectory[]> {
-  const { cache } = getAccountDirectories(accountId)
-  // `listSubdirectories` rejects for a missing directory.
-  return (await fileStorage.getDirectorySizeBytes(cache)) === 0 ? [] : fileStorage.listSubdirectories(cache)
-}
-
 /** Returns the directories of the chats that have downloads and are not among `retainedChatIds`. */
 export async function findOtherChatDirectories(
   client: AccountClient,
   fileStorage: FileStorage,
   retainedChatIds: string[]
 ): Promise<string[]> {
-  const paths = (await listGroups(client, fileStorage)).map(({ path }) => path)
+  const groupDirectories = await fileStorage.listSubdirectories(getAccountDirectories(client.accountId).cache)
+  const paths = groupDirectories.map(({ path }) => path)
   const retainedPaths = new Set(retainedChatIds.map((chatId) => getChatDirectory(client.accountId, chatId)))
   return paths.filter((path) => isChatDirectory(client.accountId, path) && !retainedPaths.has(path))
 }
