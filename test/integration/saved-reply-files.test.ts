@@ -30,6 +30,17 @@ it('uploads a picked file once when the save is retried', async () => {
   expect(uploadFile).toHaveBeenCalledTimes(1)
 })
 
+it('stores a picked file once when the response to its upload is lost', async () => {
+  const { site, values, saveReply } = await startWithPickedFile()
+  await site.addFault({ method: 'POST', pathSubstring: '/media', shouldDropResponse: true })
+  await expect(saveReply({ values })).rejects.toMatchObject({ kind: 'unreachable' })
+
+  const reply = await saveReply({ values })
+
+  const { items } = await site.requestAsAdmin('GET', '/media')
+  expect(items.filter(({ fileName }) => fileName === 'Menu.pdf')).toMatchObject([{ id: reply.media[0].id }])
+})
+
 it('keeps a teammate’s files when only the text is edited', async () => {
   const { client, values, saveReply } = await startWithPickedFile()
   const original = await fetchPriceReply(client)
