@@ -57,7 +57,7 @@ function useMetricReport(insights: Insights, metric: keyof Metrics, definition: 
   const dailyPoints = getDailyPoints(insights.days, metric)
   const points = isChartedByWeek(insights, metric) ? getWeeklyPoints(insights.days, metric) : dailyPoints
   const highestDay = findExtremes(dailyPoints)?.highest
-  // Today is not over, so each morning it would be the quietest day.
+  // The last point is today, whose incomplete value would be the lowest one each morning.
   const lowestDay = findExtremes(dailyPoints.slice(0, -1))?.lowest ?? highestDay
   const change = definition.change && { ...definition.change, text: definition.formatChange(definition.change.amount) }
 

@@ -12,13 +12,13 @@ import { ChipRow } from '@/components/ui/chip-row'
 import { useContentMarginDp } from '@/context/pane-context'
 import { useRefreshControl } from '@/hooks/use-refresh-control'
 
+import { MAX_DAY_COUNT } from '../api/insights.api'
 import { InsightsReport } from '../components/insights-report'
 import { InsightsSkeleton } from '../components/insights-skeleton'
 import { useInsights } from '../queries/use-queries'
 
 const SHORTEST_DAY_COUNT = 7
-const LONGEST_DAY_COUNT = 90
-const PERIOD_DAY_COUNTS = [SHORTEST_DAY_COUNT, 30, LONGEST_DAY_COUNT]
+const PERIOD_DAY_COUNTS = [SHORTEST_DAY_COUNT, 30, MAX_DAY_COUNT]
 
 export function InsightsScreen(): ReactElement {
   const { t } = useTranslation('insights')
@@ -28,8 +28,8 @@ export function InsightsScreen(): ReactElement {
   const refreshControl = useRefreshControl(() => query.refetch({ throwOnError: true }))
 
   const showLongestPeriodAction = {
-    label: t('period.show', { count: LONGEST_DAY_COUNT }),
-    onPress: () => setDayCount(LONGEST_DAY_COUNT)
+    label: t('period.show', { count: MAX_DAY_COUNT }),
+    onPress: () => setDayCount(MAX_DAY_COUNT)
   }
 
   return (
@@ -53,7 +53,7 @@ export function InsightsScreen(): ReactElement {
               icon='bar-chart-outline'
               title={t('empty.title')}
               message={t('empty.message')}
-              action={dayCount < LONGEST_DAY_COUNT ? showLongestPeriodAction : undefined}
+              action={dayCount < MAX_DAY_COUNT ? showLongestPeriodAction : undefined}
             />
           ) : (
             <ScreenScrollView refreshControl={refreshControl}>

@@ -1,4 +1,4 @@
-import { canAggregateByWeek, getWeeklyPoints } from './time-series'
+import { canAggregateByWeek, findExtremes, getDailyPoints, getWeeklyPoints } from './time-series'
 
 /** Each row is a day's chat count, response time and answered chat count, from 1 May 2026. */
 function createDays(rows: [number, number | null, number?][]) {
@@ -9,6 +9,18 @@ function createDays(rows: [number, number | null, number?][]) {
     answeredChatCount
   }))
 }
+
+it("reads each date as midnight in the device's time zone", () => {
+  const points = getDailyPoints([{ date: '2026-05-04', chatCount: 3, responseSeconds: null }], 'chatCount')
+
+  expect(points).toEqual([{ date: new Date(2026, 4, 4), value: 3 }])
+})
+
+it('does not count a day without replies as the fastest', () => {
+  const points = [null, 90, 30].map((value) => ({ date: new Date(0), value }))
+
+  expect(findExtremes(points)).toMatchObject({ lowest: { value: 30 }, highest: { value: 90 } })
+})
 
 it('sums chats in weeks that end on the last day', () => {
   const days = createDays(Array.from({ length: 13 }, () => [2, null]))

@@ -54,7 +54,7 @@ export function createSelections(client: AccountClient, files: AccountFiles, ada
     // One at a time, because a decoded photo takes up to 200 MB of memory.
     for (const original of originals) {
       const uri = await adapters.fileStorage.findFileUri(original.uri)
-      // The previous launch has delivered a conversion of this file, and ended before it removed the record.
+      // The previous launch has delivered a conversion of this file, and was terminated before it removed the record.
       if (uri === null) continue
       const result = await prepareFile({ ...original, uri }, adapters, { requiredType, maxUploadBytes, extraFileTypes })
       if ('refusal' in result) prepared.refusals.push(result.refusal)
@@ -85,7 +85,7 @@ export function createSelections(client: AccountClient, files: AccountFiles, ada
     }
 
     for (const [id, { destination, originals }] of restoredSelections.splice(0)) {
-      // The record goes first, so that a file whose conversion ends the process cannot end every later launch.
+      // Removed before the conversion, so that a file that crashes the decoder cannot crash every later launch.
       await records.remove(id)
       await prepareOriginals(originals, createOptions(destination))
     }

@@ -83,8 +83,8 @@ export function createAccountNotifications(dependencies: AccountNotificationDepe
     const messagePushes = chatPushes.filter(({ kind }) => kind === 'message')
     const pushes = source === 'missed' ? await chatNotifications.filterUnread(messagePushes) : messagePushes
     for (const push of chatPushes.filter(({ kind }) => kind !== 'message' && kind !== 'deletion')) {
-      const isKnown = await recordFailurePush(push)
-      if (!isKnown) pushes.push(push)
+      const isKnownFailure = await recordFailurePush(push)
+      if (!isKnownFailure) pushes.push(push)
     }
     return collapsePushBacklog(pushes, MAX_MESSAGE_THREAD_COUNT)
   }

@@ -86,7 +86,8 @@ export function createChatNotifications(dependencies: ChatNotificationDependenci
     }
   }
 
-  async function syncReadStates(updateChats: () => Promise<void>): Promise<void> {
+  /** Runs `updateChats`, refetches the counts and dismisses the message notifications of the chats that are read. */
+  async function dismissReadChats(updateChats: () => Promise<void>): Promise<void> {
     const startedAtMs = Date.now()
     // The counts come last, or the changes that sync applies would be added to counts that include them.
     await updateChats().finally(() => client.queryClient.refetchQueries({ queryKey: chatKeys.counts }))
@@ -96,15 +97,15 @@ export function createChatNotifications(dependencies: ChatNotificationDependenci
     }
   }
 
-  /** It leaves the role to the next poll, so that each of a team's phones has one request in flight at a time. */
+  /** `pullChats` skips `/me`, which the next poll requests, so that each phone has one request in flight at a time. */
   function requestSync(): void {
-    if (!isSyncRunning() && notifiedAtMsByChatId.size > 0) syncReadStates(sync.pullChats).catch(reportBackgroundError)
+    if (!isSyncRunning() && notifiedAtMsByChatId.size > 0) dismissReadChats(sync.pullChats).catch(reportBackgroundError)
   }
 
   const scheduleSync = createThrottledTask(requestSync, getRandomDelayMs(SYNC_DELAY), client.signal)
 
   return {
-    syncReadStates: () => syncReadStates(sync.synchronize),
+    syncReadStates: () => dismissReadChats(sync.synchronize),
     async start() {
       chatCache.onChatRemoved(({ chatId }) => dismissLostChat(chatId))
       chatCache.onChatsReplaced(() => void loadNotifiedChats())
@@ -118,9 +119,9 @@ export function createChatNotifications(dependencies: ChatNotificationDependenci
       if (chatIdsOnScreen.has(notification.chatId) || client.signal.aborted) return
       trackNotification(notification)
       scheduleSync()
-      // Inside a chat, the count on Back announces the account's other messages.
-      const isCountedOnBack = notification.kind === 'message' && chatIdsOnScreen.size > 0
-      await presenter.present({ ...notification, isSilent: notification.isSilent || isCountedOnBack })
+      // While a chat is open, the unread count on its Back button replaces the alert for the account's other chats.
+      const isShownAsUnreadCount = notification.kind === 'message' && chatIdsOnScreen.size > 0
+      await presenter.present({ ...notification, isSilent: notification.isSilent || isShownAsUnreadCount })
     },
     async filterUnread(pushes) {
       const chatIds = new Set(pushes.flatMap(({ chatId }) => chatId ?? []).filter((id) => !chatIdsOnScreen.has(id)))

@@ -8,8 +8,9 @@ import { createLocalNotification } from '../utils/local-notification'
 import type { ChatNotificationDependencies, ChatNotifications } from './chat-notifications'
 
 /**
- * Removes the earlier text of an edited or deleted message from the notifications. Android shows a chat's messages as one
- * notification, so all of them are dismissed. A silent one replaces them, because the chat may hold other unread messages.
+ * Removes the earlier text of an edited or deleted message from the notifications. Android shows a chat's messages as
+ * one notification, so all of them are dismissed. A silent notification replaces them, because the chat may hold other
+ * unread messages.
  */
 export async function removeEarlierText(
   { client, accountStore, chatCache, notifier, presenter }: ChatNotificationDependencies,
