@@ -10,12 +10,11 @@ import { create } from 'zustand'
 
 import { MAX_CONTENT_WIDTH_DP } from '@/constants/layout'
 import { SCRIM_DURATION_MS } from '@/constants/motion'
+import { MIN_TOAST_DURATIONS_MS } from '@/constants/toast'
 
 import { Pressable } from './pressable'
 import { Text } from './text'
 
-const MESSAGE_DURATION_MS = 4000
-const ACTION_DURATION_MS = 7000
 const READING_MS_PER_CHARACTER = 70
 const ONE_LINE_HEIGHT_DP = 58
 /** The toast appears in the enabled slot with the highest priority, and among those in the one enabled last. */
@@ -30,12 +29,8 @@ interface ToastOptions {
   action?: { label: string; onPress: () => void }
 }
 
-interface ActiveToast extends ToastOptions {
-  expiresAtMs: number
-}
-
 interface ToastState {
-  toast: ActiveToast | null
+  toast: ToastOptions | null
   /** The latest toast's measured height, with its margins. */
   heightDp: number
   /** The enabled slots, in ascending priority. */
@@ -44,15 +39,21 @@ interface ToastState {
 
 const useToastStore = create<ToastState>(() => ({ toast: null, heightDp: ONE_LINE_HEIGHT_DP, slots: [] }))
 
+/** Replaces the library's timer, which never hides a toast that is being touched when it fires. */
+let expiryTimer: ReturnType<typeof setTimeout> | undefined
+
 /** Replaces the toast that is showing, if any. */
 export function showToast(options: ToastOptions): void {
-  const minDurationMs = options.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS
+  const minDurationMs = MIN_TOAST_DURATIONS_MS[options.action ? 'action' : 'message']
   const durationMs = Math.max(minDurationMs, options.message.length * READING_MS_PER_CHARACTER)
-  useToastStore.setState({ toast: { ...options, expiresAtMs: Date.now() + durationMs } })
+  clearTimeout(expiryTimer)
+  expiryTimer = setTimeout(hideToast, durationMs)
+  useToastStore.setState({ toast: options })
   AccessibilityInfo.announceForAccessibility(options.message)
 }
 
 function hideToast(): void {
+  clearTimeout(expiryTimer)
   useToastStore.setState({ toast: null })
 }
 
@@ -76,6 +77,8 @@ function ToastCard({ message, action }: ToastOptions): ReactElement {
         </Text>
         {action && (
           <Pressable
+            // Otherwise the library's swipe handler takes over a tap as soon as the finger moves by 2 dp.
+            cancelable={false}
             className='min-h-11 max-w-[50%] justify-center pe-4 ps-2'
             onPress={() => {
               hideToast()
@@ -96,10 +99,10 @@ const TOAST_CONFIG: ToastConfig = {
   card: ({ isVisible, props }: ToastConfigParams<ToastOptions>) => isVisible && <ToastCard {...props} />
 }
 
-/** Slides `toast` in from its parent's edge at `position`, and hides it when it expires or is swiped away. */
-function ToastPresenter({ toast, position }: { toast: ActiveToast; position: ToastPosition }): ReactElement {
+/** Slides `toast` in from its parent's edge at `position`, and hides it when it is swiped away. */
+function ToastPresenter({ toast, position }: { toast: ToastOptions; position: ToastPosition }): ReactElement {
   useEffect(() => {
-    Toast.show({ props: toast, visibilityTime: toast.expiresAtMs - Date.now(), onHide: hideToast })
+    Toast.show({ props: toast, autoHide: false, onHide: hideToast })
   }, [toast])
 
   return (
@@ -108,7 +111,7 @@ function ToastPresenter({ toast, position }: { toast: ActiveToast; position: Toa
 }
 
 /** Registers a slot, and returns the toast and its height while that slot has to show it. Otherwise null and 0. */
-function useToastSlot(priority: number, isEnabled: boolean): { toast: ActiveToast | null; heightDp: number } {
+function useToastSlot(priority: number, isEnabled: boolean): { toast: ToastOptions | null; heightDp: number } {
   const id = useId()
   const toast = useToastStore((state) => (state.slots.at(-1)?.id === id ? state.toast : null))
   const heightDp = useToastStore((state) => (toast ? state.heightDp : 0))

@@ -1,6 +1,9 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native'
+import { millisecondsInHour } from 'date-fns/constants'
 
 import { App } from '@/app/app'
+import { hideActionToast } from '@/components/ui/toast'
+import { MIN_TOAST_DURATIONS_MS } from '@/constants/toast'
 
 import { registerCleanup } from './cleanup'
 import { startServices, type StartOptions } from './services'
@@ -11,9 +14,19 @@ function disableActWarnings() {
   registerCleanup(() => Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: true }))
 }
 
+/** On a slow machine, a toast could otherwise expire before the test presses its action. */
+function extendActionToasts() {
+  const duration = jest.replaceProperty(MIN_TOAST_DURATIONS_MS, 'action', millisecondsInHour)
+  registerCleanup(() => {
+    duration.restore()
+    hideActionToast()
+  })
+}
+
 /** Renders the whole app with fake adapters, against the site stand-in over real HTTP and Socket.IO. */
 export async function renderApp(options: StartOptions = {}) {
   disableActWarnings()
+  extendActionToasts()
   const { restartServices, ...app } = await startServices(options)
   render(<App services={app.getServices()} />)
 

@@ -53,9 +53,9 @@ export async function scrollUntilVisible(page: Page, row: Locator, direction: 'u
 export function getSettledBottom(row: Locator) {
   return row.evaluate(async (element, frameCount) => {
     let bottom = NaN
-    for (let stillCount = 0; stillCount < frameCount; stillCount += 1) {
+    for (let unchangedCount = 0; unchangedCount < frameCount; unchangedCount += 1) {
       await new Promise(requestAnimationFrame)
-      if (element.getBoundingClientRect().bottom !== bottom) stillCount = 0
+      if (element.getBoundingClientRect().bottom !== bottom) unchangedCount = 0
       bottom = element.getBoundingClientRect().bottom
     }
     return Math.round(bottom)
