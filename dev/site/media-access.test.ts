@@ -1,5 +1,3 @@
-import axios from 'axios'
-
 import type { Role } from '@/lib/permissions'
 import { registerCleanup } from '@/test/helpers/cleanup'
 import { getIds } from '@/test/helpers/records'
@@ -18,10 +16,7 @@ beforeEach(async () => {
 })
 
 async function pairUser(role: Role) {
-  const http = axios.create({ baseURL: site.siteUrl, proxy: false, validateStatus: null })
-  const { data } = await http.post('/pair', await site.createPairingCode(role))
-  http.defaults.headers.Authorization = `Bearer ${data.deviceToken}`
-  return http
+  return (await site.pairDevice(role)).http
 }
 
 function uploadFile(http, fields) {

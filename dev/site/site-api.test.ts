@@ -1,4 +1,3 @@
-import axios from 'axios'
 import { subHours } from 'date-fns/subHours'
 import { io } from 'socket.io-client'
 
@@ -24,15 +23,8 @@ beforeEach(async () => {
   site = sites.site
 })
 
-async function pairDevice(role: Role) {
-  const http = axios.create({ baseURL: site.siteUrl, proxy: false, validateStatus: null })
-  const { deviceToken } = (await http.post('/pair', await site.createPairingCode(role))).data
-  http.defaults.headers.Authorization = `Bearer ${deviceToken}`
-  return { http, deviceToken }
-}
-
 async function connectSocket(role: Role) {
-  const { deviceToken } = await pairDevice(role)
+  const { deviceToken } = await site.pairDevice(role)
   const { origin, pathname } = new URL(`${site.siteUrl}/socket.io`)
   const socket = io(origin, { path: pathname, auth: { token: deviceToken }, transports: ['websocket'] })
   registerCleanup(() => socket.close())
@@ -42,7 +34,7 @@ async function connectSocket(role: Role) {
 
 describe('access', () => {
   it('accepts a pairing code only once', async () => {
-    const { http } = await pairDevice('admin')
+    const { http } = await site.pairDevice('admin')
     const pairingRequest = await site.createPairingCode('agent')
     await http.post('/pair', pairingRequest)
 
@@ -50,7 +42,7 @@ describe('access', () => {
   })
 
   it('answers 401 to a revoked token', async () => {
-    const { http } = await pairDevice('agent')
+    const { http } = await site.pairDevice('agent')
 
     await site.revokeUser('agent')
 
@@ -69,13 +61,13 @@ describe('access', () => {
     ['support', 'POST', `${UNREAD_CHAT}/messages`, { ...TEXT_MESSAGE, type: 'template' }],
     ['manager', 'GET', '/business-profile', undefined]
   ])('answers 403 to role %s for %s %s', async (role, method, url, data) => {
-    const { http } = await pairDevice(role)
+    const { http } = await site.pairDevice(role)
 
     expect((await http.request({ method, url, data })).status).toBe(403)
   })
 
   it('omits the messages of hidden chats from search', async () => {
-    const { http } = await pairDevice('agent')
+    const { http } = await site.pairDevice('agent')
 
     const { data } = await http.get('/search?query=wilted')
 
@@ -83,7 +75,7 @@ describe('access', () => {
   })
 
   it("omits a customer's file in a hidden chat from the media library", async () => {
-    const { http } = await pairDevice('agent')
+    const { http } = await site.pairDevice('agent')
 
     const { data } = await http.get('/media?type=audio')
 
@@ -100,7 +92,7 @@ describe('access', () => {
   })
 
   it('reports a lost chat as a removal', async () => {
-    const { http } = await pairDevice('agent')
+    const { http } = await site.pairDevice('agent')
     const { cursor } = (await http.get('/chats/changes')).data
 
     await site.requestAsAdmin('PATCH', LONG_CHAT, { assigneeId: 'manager' })
@@ -112,7 +104,7 @@ describe('access', () => {
 
 describe('messages', () => {
   it('refuses text after the reply window', async () => {
-    const { http } = await pairDevice('admin')
+    const { http } = await site.pairDevice('admin')
 
     const { status, data } = await http.post(`${EXPIRED_CHAT}/messages`, TEXT_MESSAGE)
 
@@ -120,7 +112,7 @@ describe('messages', () => {
   })
 
   it('returns the stored message for a repeated clientMessageId, even after the window', async () => {
-    const { http } = await pairDevice('admin')
+    const { http } = await site.pairDevice('admin')
     const firstResponse = await http.post(`${ADMIN_CHAT}/messages`, TEXT_MESSAGE)
     await site.updateChat('chat-1', { lastInboundAt: null })
 
@@ -149,7 +141,7 @@ describe('messages', () => {
   })
 
   it('keeps a message after lastMessageId unread', async () => {
-    const { http } = await pairDevice('admin')
+    const { http } = await site.pairDevice('admin')
 
     const { data } = await http.post(`${UNREAD_CHAT}/read`, { lastMessageId: 'message-4-1' })
 
@@ -159,7 +151,7 @@ describe('messages', () => {
 
 describe('paging', () => {
   it('continues at the same message after a new one arrives', async () => {
-    const { http } = await pairDevice('admin')
+    const { http } = await site.pairDevice('admin')
     const { nextCursor } = (await http.get(`${LONG_CHAT}/messages?limit=2`)).data
 
     await site.addInboundMessage({ chatId: 'chat-11', body: 'Hello' })
@@ -169,7 +161,7 @@ describe('paging', () => {
   })
 
   it('pages towards newer messages from aroundMessageId', async () => {
-    const { http } = await pairDevice('admin')
+    const { http } = await site.pairDevice('admin')
     const centerPage = (await http.get(`${LONG_CHAT}/messages?limit=3&aroundMessageId=message-11-10`)).data
 
     const newerPage = (await http.get(`${LONG_CHAT}/messages?limit=2&cursor=${centerPage.previousCursor}`)).data
@@ -180,7 +172,7 @@ describe('paging', () => {
   })
 
   it.each(SEARCH_KINDS)('splits the %s of a search into consecutive pages', async (kind) => {
-    const { http } = await pairDevice('admin')
+    const { http } = await site.pairDevice('admin')
     const fetchPage = async (params) => (await http.get(`/search?query=e&kind=${kind}`, { params })).data[kind]
     const firstPage = await fetchPage({ limit: 5 })
 
@@ -191,7 +183,7 @@ describe('paging', () => {
   })
 
   it('starts the contacts at startLetter', async () => {
-    const { http } = await pairDevice('admin')
+    const { http } = await site.pairDevice('admin')
 
     const { data } = await http.get('/contacts?startLetter=M&limit=1')
 
@@ -217,7 +209,7 @@ describe('control calls', () => {
 })
 
 it('serves fixtures that the app parses without loss', async () => {
-  const { http } = await pairDevice('admin')
+  const { http } = await site.pairDevice('admin')
 
   const chatPage = (await http.get('/chats')).data
   const messages = (await Promise.all(getIds(chatPage.items).map(site.getMessages))).flat()

@@ -25,14 +25,17 @@ function createSiteControl(siteUrl: string) {
     return sendControl<PairingRequest>('pairing-codes', { role })
   }
 
-  async function pairAdminDevice(): Promise<string> {
-    const { pairingCode } = await createPairingCode('admin')
-    return (await http.post('/pair', { pairingCode })).data.deviceToken
+  /** Pairs a new device. Its `http` sends the device's token and resolves for every status. */
+  async function pairDevice(role: Role) {
+    const { pairingCode } = await createPairingCode(role)
+    const deviceToken: string = (await http.post('/pair', { pairingCode })).data.deviceToken
+    const headers = { Authorization: `Bearer ${deviceToken}` }
+    return { deviceToken, http: axios.create({ baseURL: siteUrl, proxy: false, validateStatus: null, headers }) }
   }
 
   /** Calls the site's API from another device of the Admin. */
   async function requestAsAdmin<Result = unknown>(method: string, path: string, body?: object) {
-    adminToken ??= pairAdminDevice()
+    adminToken ??= pairDevice('admin').then(({ deviceToken }) => deviceToken)
     const headers = { Authorization: `Bearer ${await adminToken}` }
     return (await http.request<Result>({ method, url: path, data: body, headers })).data
   }
@@ -42,6 +45,7 @@ function createSiteControl(siteUrl: string) {
     sendControl,
     requestAsAdmin,
     createPairingCode,
+    pairDevice,
     resetData: (options: ResetOptions = {}) => sendControl('reset', options),
     /** `fields` holds `chatId` or `contact`, and any message fields. The site does not validate them. */
     addInboundMessage: (fields: Record<string, unknown>) =>

@@ -5,7 +5,7 @@ import { isPending } from '@/features/outbox/utils/outbox-entry'
 
 import type { Step } from './steps'
 
-/** A request that is not answered within its timeout fails, so a long outage mixes timeouts with its `outcome`. */
+/** In a long outage, an interval exceeds the request timeout, so timeouts mix with the step's `outcome`. */
 const OUTAGE_INTERVAL_COUNT = 12
 const INTERVALS_PER_REPLY = 4
 const RECOVERY_DURATION_MS = 35_000

@@ -18,7 +18,12 @@ const REWRITE_TASKS: Record<RewriteStyle, string> = {
 const PRESERVATION_RULE = 'Do not answer the message. Keep its meaning, names, numbers, links and emoji.'
 
 /** Transforms `text` one segment at a time, and keeps the whitespace between segments. */
-async function transformText(generateText: GenerateText, text: string, task: string, sample: string): Promise<string> {
+async function transformText(
+  generateText: GenerateText,
+  text: string,
+  task: string,
+  sample: string = ''
+): Promise<string> {
   let result = ''
   for (const segment of splitByTokenBudget(text, SEGMENT_TOKEN_BUDGET)) {
     const message = segment.trim()
@@ -35,17 +40,12 @@ async function transformText(generateText: GenerateText, text: string, task: str
 }
 
 export function rewriteText(generateText: GenerateText, { text, style }: RewriteInput): Promise<string> {
-  return transformText(generateText, text, `${REWRITE_TASKS[style]} Write in the language of the message.`, '')
+  return transformText(generateText, text, `${REWRITE_TASKS[style]} Write in the language of the message.`)
 }
 
 export function translateText(generateText: GenerateText, { text, target }: TranslateInput): Promise<string> {
   if ('language' in target) {
-    return transformText(
-      generateText,
-      text,
-      `Translate the message into ${getOutputLanguageName(target.language)}.`,
-      ''
-    )
+    return transformText(generateText, text, `Translate the message into ${getOutputLanguageName(target.language)}.`)
   }
   const task = 'Translate the message into the language that the sample is written in. Do not translate the sample.'
   return transformText(generateText, text, task, truncateToTokenBudget(target.sampleText, SEGMENT_TOKEN_BUDGET))

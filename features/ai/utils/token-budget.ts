@@ -6,7 +6,7 @@ const SENTENCE_END_PATTERN = /(?<=[.!?] |[。！？\n])/
 /** A word with its trailing space, or a run of text in a script that is written without spaces. */
 const WORD_PATTERN = /\S{1,60}\s?|\s/gu
 
-/** Errs on the high side: a digit or a character outside ASCII counts as a whole token. */
+/** Overestimates: a digit or a character outside ASCII counts as a whole token. */
 export function estimateTokenCount(text: string): number {
   const wholeTokenCount = text.match(/[^ -~]|\d/g)?.length ?? 0
   return wholeTokenCount + Math.ceil((text.length - wholeTokenCount) / ASCII_CHARACTERS_PER_TOKEN)

@@ -11,7 +11,7 @@ import { DeleteDraftButton } from './delete-draft-button'
 
 const THUMBNAIL_SIZE_DP = 40
 
-/** Summarises the reply draft while the closed reply window hides the composer. */
+/** Summarises the reply draft while an expired reply window or a blocked contact hides the composer. */
 export function KeptDraftNotice({ chatId }: { chatId: string }): ReactElement | null {
   const { t } = useTranslation('composer')
   const drafts = useDrafts()

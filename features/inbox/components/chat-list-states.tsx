@@ -12,14 +12,14 @@ import type { ChatPaging } from '@/features/chats/queries/use-chat-paging'
 import { FinishedQueueBanner } from '@/features/queue/components/finished-queue-banner'
 import { isApiError } from '@/lib/network/api-error'
 
-import { useInbox } from '../store/inbox-store'
+import { DEFAULT_LIST_PARAMS, useInbox, useListName } from '../store/inbox-store'
 
 /** The lists that are empty because the team has finished its work. */
 const WORK_LIST_NAMES = ['needs_reply', 'unread', 'open']
 
-/** A work list shows the bell in its own empty state. */
+/** Omitted above the lists in `WORK_LIST_NAMES`, whose empty state has the same illustration. */
 export function FinishedQueueNotice(): ReactElement | null {
-  const isWorkList = useInbox(({ listParams }) => WORK_LIST_NAMES.includes(listParams.filter))
+  const isWorkList = WORK_LIST_NAMES.includes(useListName())
   return isWorkList ? null : <FinishedQueueBanner />
 }
 
@@ -27,7 +27,7 @@ export function EmptyChatList({ paging }: { paging: ChatPaging }): ReactElement 
   const { t } = useTranslation('inbox')
   const navigation = useNavigation()
   const canStartChats = usePermission('startChats')
-  const listName = useInbox(({ listParams }) => (listParams.topic ? 'topic' : listParams.filter))
+  const listName = useListName()
   const setListParams = useInbox((state) => state.setListParams)
 
   if (paging.isPending) return <ListSkeleton avatarSize={52} hasTags />
@@ -42,7 +42,7 @@ export function EmptyChatList({ paging }: { paging: ChatPaging }): ReactElement 
     return <EmptyState icon={<RingingBell />} {...text} action={canStartChats ? startChat : undefined} />
   }
 
-  const showAll = (): void => setListParams({ filter: 'all', topic: null })
+  const showAll = (): void => setListParams(DEFAULT_LIST_PARAMS)
   return (
     <EmptyState
       icon={WORK_LIST_NAMES.includes(listName) ? <RestingBell /> : 'checkmark-done-outline'}

@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/chip'
 import { useChatCounts } from '@/features/chats/queries/use-queries'
 import type { ChatFilter } from '@/features/chats/schemas/chat.schema'
 
-import { useInbox } from '../store/inbox-store'
+import { useInbox, useListName } from '../store/inbox-store'
 import { FilterRow } from './filter-row'
 import { TopicFilterSheet } from './topic-filter-sheet'
 
@@ -14,7 +14,7 @@ const CHIP_NAMES = ['all', 'unread', 'mine', 'follow_ups', 'open', 'topic', 'nee
 function FilterChip({ filter }: { filter: ChatFilter }): ReactElement {
   const { t } = useTranslation('inbox')
   const counts = useChatCounts()
-  const isSelected = useInbox(({ listParams }) => listParams.filter === filter && listParams.topic === null)
+  const isSelected = useListName() === filter
   const setListParams = useInbox((state) => state.setListParams)
 
   return (
@@ -46,7 +46,7 @@ function TopicChip(): ReactElement {
 }
 
 export function FilterChips(): ReactElement {
-  const selectedName = useInbox(({ listParams }) => (listParams.topic ? 'topic' : listParams.filter))
+  const selectedName = useListName()
 
   return (
     <FilterRow initialIndex={CHIP_NAMES.indexOf(selectedName)}>

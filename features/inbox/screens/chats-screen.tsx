@@ -14,8 +14,7 @@ import { createInboxStore, InboxStoreContext } from '../store/inbox-store'
 import { useStoredFilter, type StoredFilter } from '../store/stored-filter'
 
 function createPersistedStore(storedFilter: StoredFilter): ReturnType<typeof createInboxStore> {
-  const store = createInboxStore()
-  store.setState({ listParams: storedFilter.getListParams() })
+  const store = createInboxStore(storedFilter.getListParams())
   store.subscribe(({ listParams }, previous) => {
     if (listParams !== previous.listParams) storedFilter.storeListParams(listParams)
   })

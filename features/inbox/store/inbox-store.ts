@@ -4,6 +4,8 @@ import type { ChatListParams } from '@/features/chats/api/chats.api'
 import type { TriageFailure } from '@/features/chats/utils/triage'
 import { createRequiredContext } from '@/lib/ui/required-context'
 
+export const DEFAULT_LIST_PARAMS: ChatListParams = { filter: 'all', topic: null }
+
 interface ChatSheet {
   type: 'menu' | 'followUp' | 'assign' | 'topic'
   chatId: string
@@ -24,9 +26,9 @@ interface InboxState {
   setTriageFailures(triageFailures: TriageFailure[]): void
 }
 
-export function createInboxStore(): StoreApi<InboxState> {
+export function createInboxStore(initialListParams: ChatListParams = DEFAULT_LIST_PARAMS): StoreApi<InboxState> {
   return createStore<InboxState>((setState) => ({
-    listParams: { filter: 'all', topic: null },
+    listParams: initialListParams,
     selectedChatIds: [],
     chatSheet: null,
     triageFailures: [],
@@ -53,6 +55,11 @@ export { InboxStoreContext }
 
 export function useInbox<Value>(selectValue: (state: InboxState) => Value): Value {
   return useStore(useInboxStore(), selectValue)
+}
+
+/** Returns the selected filter, or `topic` while the list is filtered by a topic. */
+export function useListName(): ChatListParams['filter'] | 'topic' {
+  return useInbox(({ listParams }) => (listParams.topic ? 'topic' : listParams.filter))
 }
 
 export function useIsSelecting(): boolean {

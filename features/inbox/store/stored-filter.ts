@@ -8,8 +8,9 @@ import { createRecordCollection } from '@/lib/storage/record-collection'
 import { createRequiredContext } from '@/lib/ui/required-context'
 import { TOPICS } from '@/types/topic'
 
+import { DEFAULT_LIST_PARAMS } from './inbox-store'
+
 const RECORD_ID = 'current'
-const DEFAULT_PARAMS: ChatListParams = { filter: 'all', topic: null }
 const listParamsSchema = z.object({ filter: z.enum(CHAT_FILTERS), topic: z.enum(TOPICS).nullable() })
 
 /** The filter that the user last chose in an account. It is restored before Chats renders, so no other list flashes. */
@@ -25,7 +26,7 @@ export function createStoredFilter(storage: AccountStorage): StoredFilter {
   const records = createRecordCollection(storage.openUserData('inbox-filter', listParamsSchema))
   return {
     restore: records.restore,
-    getListParams: () => records.getRecord(RECORD_ID) ?? DEFAULT_PARAMS,
+    getListParams: () => records.getRecord(RECORD_ID) ?? DEFAULT_LIST_PARAMS,
     storeListParams: (listParams) => void records.setRecord(RECORD_ID, listParams).catch(reportBackgroundError)
   }
 }

@@ -35,7 +35,7 @@ describe('filterChats', () => {
     expect(getIds(filterChats(chats, { ...ALL_CHATS, topic: 'booking', aiTopics }))).toEqual(['unread'])
   })
 
-  it('leaves out chats beyond the paging boundary', () => {
+  it('excludes chats older than oldestLoadedMessageAt', () => {
     const newChat = createChat({ id: 'new', lastMessageAt: createTimestamp(5) })
 
     expect(

@@ -58,7 +58,7 @@ interface SenderDependencies {
   messageStore: MessageStore
 }
 
-/** The attempts at one entry. */
+/** The state that all attempts to send one entry share. */
 interface Delivery {
   entryId: string
   controller: AbortController
@@ -128,7 +128,7 @@ export function createOutboxSender({ client, entries, requests, messageStore }: 
     )
   }
 
-  /** A site may store a message and garble every response to it. A page that holds the message completes its entry. */
+  /** A site may store a message and corrupt every response to it. A page that holds the message completes its entry. */
   async function fetchStoredMessage({ entryId, waits }: Delivery): Promise<void> {
     const entry = entries.getEntry(entryId)
     // A successful page ends every backoff, so a page per attempt would let two chats repeat theirs in a loop.

@@ -14,6 +14,7 @@ import { createRecordCollection } from '@/lib/storage/record-collection'
 import type { DraftKind } from '../schemas/draft.schema'
 import type { OutboxEntry, OutgoingMessage } from '../schemas/outbox.schema'
 import { getDraftSources } from '../utils/draft-content'
+import { isPending } from '../utils/outbox-entry'
 import { createResendMessage, getUndeliveredMessageId } from '../utils/timeline'
 import { createDrafts, type Drafts } from './drafts'
 import { createEntryRequests, type EntryRequests } from './entry-requests'
@@ -97,10 +98,9 @@ export function createOutbox(client: AccountClient, files: AccountFiles, message
     const entry = entries.getEntry(outboxEntryId)
     if (!entry) return
 
-    const isPending = entry.failureReason === null
-    if (isPending && sender.wasPosted(entry)) lateCancellations.emit()
+    if (isPending(entry) && sender.wasPosted(entry)) lateCancellations.emit()
     // Cancelling a retry shows the undelivered message again, whereas deleting a failed retry deletes both.
-    const undeliveredMessageId = isPending ? null : getUndeliveredMessageId(entry)
+    const undeliveredMessageId = isPending(entry) ? null : getUndeliveredMessageId(entry)
     if (undeliveredMessageId !== null) await dismissals.setRecord(undeliveredMessageId, true)
     await sender.discardEntry(entry)
   }

@@ -5,11 +5,11 @@ import { reportBackgroundError } from '@/lib/error-reporter'
 
 /**
  * Removes a team reaction that the site accepted and the messaging platform then failed. The returned function
- * subscribes to the error codes of the user's own.
+ * subscribes to the error codes of the failed reactions whose author is `userId`.
  */
 export function watchUndeliveredReactions(messageStore: MessageStore, userId: string): Subscribe<number | null> {
   const failureEmitter = createEmitter<number | null>()
-  /** A history keeps no reaction's ID, which is all that a status names. */
+  /** A status update identifies a reaction only by its message ID, which `ChatHistory` does not store. */
   const latestReactionsByTargetId = new Map<string | null, Message>()
 
   function applyStatus({

@@ -26,7 +26,7 @@ export type WaitCause =
 export interface Wait {
   type: 'wait'
   cause: WaitCause
-  /** Null stands for the growing backoff, which ends as soon as the site answers again. */
+  /** Null selects the exponential backoff, which ends as soon as the site answers again. */
   delayMs: number | null
 }
 
@@ -38,7 +38,7 @@ export interface Failure {
 
 export type AttemptResult = Wait | Failure
 
-/** Each entry has its own 24 hours, so later ones continue. */
+/** A `refusal`, because each entry has its own 24-hour timeout and later entries must continue. */
 export const PENDING_TIMEOUT_RESULT: Failure = { type: 'refusal', reason: 'timed_out' }
 
 export interface FailedAttempt {

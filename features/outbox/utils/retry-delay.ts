@@ -4,16 +4,16 @@ import type { Subscribe } from '@/lib/async/emitter'
 export function waitForRetry(
   delayMs: number,
   signal: AbortSignal,
-  subscribeToInterrupt?: Subscribe<void>
+  subscribeToInterrupt: Subscribe<void>
 ): Promise<void> {
   return new Promise((resolve) => {
     const timer = setTimeout(finishWait, delayMs)
-    const unsubscribe = subscribeToInterrupt?.(finishWait)
+    const unsubscribe = subscribeToInterrupt(finishWait)
     signal.addEventListener('abort', finishWait)
 
     function finishWait(): void {
       clearTimeout(timer)
-      unsubscribe?.()
+      unsubscribe()
       signal.removeEventListener('abort', finishWait)
       resolve()
     }

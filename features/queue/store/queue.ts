@@ -7,7 +7,7 @@ import { createDeferredCloses, type DeferredCloseDependencies, type DeferredClos
 /** The state of one account's queue. The queued chats themselves are derived from the chat cache. */
 export interface Queue {
   closes: DeferredCloses
-  /** The chats that the user has passed since they were last on Chats, in that order. */
+  /** The chats that the user has skipped since Chats last had the focus, oldest first. */
   skippedChatIds: StoreApi<string[]>
   /** Whether the user has just closed the queue's last chat. */
   isFinished: StoreApi<boolean>

@@ -37,8 +37,8 @@ export function getCloseStep(close: DeferredClose, context: CloseContext): Close
   const hasCustomerWritten = (context.chat?.lastInboundAt ?? '') > (close.shownInboundAt ?? '')
   if (close.stage === 'closed') {
     // The site itself reopens a chat for a message that arrives after the close.
-    const isOver = hasCustomerWritten || context.siteTimeMs - Date.parse(close.requestedAt) > FAILURE_WATCH_MS
-    return { type: isOver ? 'finish' : 'wait' }
+    const isWatchEnded = hasCustomerWritten || context.siteTimeMs - Date.parse(close.requestedAt) > FAILURE_WATCH_MS
+    return { type: isWatchEnded ? 'finish' : 'wait' }
   }
   if (hasCustomerWritten) return { type: 'cancel', reason: 'customerWrote' }
   return { type: close.pendingEntryIds.length > 0 ? 'wait' : 'close' }

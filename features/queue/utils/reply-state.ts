@@ -50,7 +50,7 @@ function getShownInboundAt(
   return isComplete && (chat.lastInboundAt ?? '') > shownAt ? chat.lastInboundAt : shownAt
 }
 
-/** Records what the user sees when they close `chat`. */
+/** Captures the newest shown inbound message and the replies after it, against which the close is later checked. */
 export function createCloseRequest(chat: Chat, timeline: Pick<TimelineContent, 'items' | 'messages'>): CloseRequest {
   const replies = findLatestReplies(timeline.messages).filter(({ status }) => status !== 'failed')
   return {

@@ -5,7 +5,6 @@ import { checkTemporaryUpload } from '../files'
 const WAVEFORM_FIELD = '0,40,100'
 
 export const WAVEFORMS_CHECKS: CheckGroup = {
-  checks: [],
   chatChecks: [
     {
       title: 'POST /media returns the waveform that it was given',

@@ -1,10 +1,11 @@
-import { type ReactElement, useEffect, useState } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Gesture, GestureDetector, type PanGesture, State } from 'react-native-gesture-handler'
 
 import { IconCircle } from '@/components/ui/icon-circle'
 import { getHitSlop } from '@/constants/layout'
+import { useHasElapsed } from '@/hooks/use-has-elapsed'
 import { useIsRtl } from '@/hooks/use-is-rtl'
 import { playHaptic } from '@/lib/ui/haptics'
 
@@ -61,13 +62,8 @@ interface RecordButtonProps {
 
 export function RecordButton({ recording, isHeld }: RecordButtonProps): ReactElement {
   const { t } = useTranslation('media')
-  const [isEnabled, setIsEnabled] = useState(false)
+  const isEnabled = useHasElapsed(ENABLE_DELAY_MS)
   const holdGesture = createHoldGesture(recording, useIsRtl()).enabled(isEnabled)
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsEnabled(true), ENABLE_DELAY_MS)
-    return () => clearTimeout(timer)
-  }, [])
 
   function recordHandsFree(): void {
     recording.startRecording()
