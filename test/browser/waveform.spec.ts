@@ -1,9 +1,11 @@
 import { expect, test } from './helpers/fixtures'
 import { dragWaveform } from './helpers/media'
+import { getSettledBottom } from './helpers/message-list'
 
-test.beforeEach(async ({ app }) => {
+test.beforeEach(async ({ app, page }) => {
   await app.signIn()
   await app.openChat('Priya Nair')
+  await getSettledBottom(page.getByTestId('seek-bar'))
 })
 
 test('the time follows the finger during a drag on a waveform', async ({ app, page }) => {

@@ -3,7 +3,6 @@ import path from 'node:path'
 import type { FileChooser, Page } from '@playwright/test'
 
 import type { AppDriver } from './app-driver'
-import { getSettledBottom } from './message-list'
 
 export function getFixturePath(fileName: string) {
   return path.join(__dirname, '../../../dev/site/fixtures/files', fileName)
@@ -47,7 +46,6 @@ export async function holdMicrophone(app: AppDriver, page: Page) {
 export async function dragWaveform(page: Page, fraction: number) {
   const seekBar = page.getByTestId('seek-bar').last()
   await seekBar.hover()
-  await getSettledBottom(seekBar)
   const { x, y, width, height } = await seekBar.evaluate((element) => element.getBoundingClientRect().toJSON())
   await page.mouse.move(x + 1, y + height / 2)
   await page.mouse.down()
