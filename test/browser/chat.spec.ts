@@ -135,6 +135,7 @@ test('stops at the first missed message when an earlier unread one is already on
   await context.setOffline(false)
 
   await app.pressText(/^Add it to order 9003/)
+  await app.locateButton('Go to 1 new message').waitFor()
 
   await expect(app.locateButton('Order number: 9001')).toBeInViewport()
 })

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { useDebounce } from 'use-debounce'
 
 import type { Message } from '@/features/messages/schemas/message.schema'
 import { getTimelineMessage } from '@/features/messages/utils/timeline-message'
@@ -6,6 +7,9 @@ import type { Timeline } from '@/features/outbox/hooks/use-timeline'
 
 import { useIsOnScreen } from './use-is-on-screen'
 import type { ListViewport } from './use-list-viewport'
+
+/** Rows grow after their first layout, when their chips arrive. A list that followed its end meanwhile would move. */
+const ROW_GROWTH_DURATION_MS = 1000
 
 interface ReadProgress {
   /** The newest message from the site that the user has seen. */
@@ -29,6 +33,8 @@ export function useReadProgress(
   const firstKey = firstMessage && getTimelineMessage(firstMessage).key
   const isFollowingEnd = viewport.isReady && viewport.isAtEnd && !isJumping
   const viewedKeys = isOnScreen && viewport.isReady ? viewport.viewedItems.map(({ key }) => key) : []
+  const viewedSkippedKey = viewedKeys.find((key) => key === batch.skippedKey)
+  const [seenSkippedKey] = useDebounce(viewedSkippedKey, ROW_GROWTH_DURATION_MS)
 
   function dismissSkippedMessage(): void {
     if (batch.skippedKey) setBatch({ firstKey })
@@ -44,7 +50,7 @@ export function useReadProgress(
     setBatch({ firstKey, skippedKey })
     if (skippedKey) setSeenKeys(new Set())
   } else if (batch.skippedKey) {
-    if (viewedKeys.includes(batch.skippedKey)) setBatch({ firstKey })
+    if (seenSkippedKey === batch.skippedKey) setBatch({ firstKey })
   } else if (viewedKeys.some((key) => !seenKeys.has(key))) {
     setSeenKeys(new Set([...seenKeys, ...viewedKeys]))
   }
