@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
-import { renderTemplatePicker, typeInField } from '../helpers/directory'
-import { pressButton, pressText } from '../helpers/render-app'
+import { renderTemplatePicker } from '../helpers/chat-screen'
+import { pressButton, pressText, typeInField } from '../helpers/render-app'
 
 describe('Acceptance check 5: template validation', () => {
   it('disables Send while one of two variables is empty', async () => {

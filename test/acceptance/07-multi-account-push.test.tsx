@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native'
 
 import { setAppState } from '../helpers/app-state'
-import { typeInField } from '../helpers/directory'
 import { createPush } from '../helpers/pushes'
-import { openTab, pressButton, pressText, renderApp } from '../helpers/render-app'
+import { openTab, pressButton, pressText, renderApp, typeInField } from '../helpers/render-app'
 
 /** Both sites have a `chat-7`: Grace Liu at the florist, which is active, and Tara Singh at the dental practice. */
 async function renderWithTwoAccounts() {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native'
+import { subHours } from 'date-fns/subHours'
 
 import { pressButton, pressText, renderApp } from './render-app'
 import type { StartOptions } from './services'
@@ -37,6 +38,14 @@ export async function renderChatScreen({
 }
 
 /** Presses the row of `contactName` and waits for the chat's messages. */
+/** Opens a chat whose reply window has expired, then its template picker. */
+export async function renderTemplatePicker(options: Parameters<typeof renderChatScreen>[0] = {}) {
+  const createdAt = subHours(new Date(), 25).toISOString()
+  const app = await renderChatScreen({ messages: [{ body: 'Is my order ready?', createdAt }], ...options })
+  await pressButton('Send template')
+  return app
+}
+
 export async function openChat(contactName: string) {
   await pressText(contactName)
   await screen.findByTestId('message-list')

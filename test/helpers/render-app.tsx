@@ -64,6 +64,10 @@ export async function pressText(text: string | RegExp) {
   await pressElement(() => screen.getAllByText(text)[0])
 }
 
+export async function typeInField(label: string | RegExp, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text)
+}
+
 export async function openTab(name: 'Chats' | 'Search' | 'Contacts' | 'More') {
   // The tab bar comes after the screens, which may use the same label.
   const elements = await screen.findAllByLabelText(new RegExp(`^${name}(,|$)`))

@@ -5,9 +5,8 @@ import { fetchTeam } from '@/features/accounts/api/accounts.api'
 import { reportError } from '@/lib/error-reporter'
 
 import { scanQrCode } from '../fakes/qr-scanner'
-import { typeInField } from '../helpers/directory'
 import { createPush } from '../helpers/pushes'
-import { openTab, pressButton, pressText, renderApp } from '../helpers/render-app'
+import { openTab, pressButton, pressText, renderApp, typeInField } from '../helpers/render-app'
 
 const EMPTY_SITE = { siteData: { chatCount: 0 } }
 

@@ -3,8 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import type { Media } from '@/features/media/schemas/media.schema'
 import type { Page } from '@/lib/schemas'
 import { CANNED_TEXT, createFakeLocalAI } from '@/test/fakes/local-ai'
-import { typeInField } from '@/test/helpers/directory'
-import { openTab, pressButton, pressText, renderApp } from '@/test/helpers/render-app'
+import { openTab, pressButton, pressText, renderApp, typeInField } from '@/test/helpers/render-app'
 import type { StartOptions } from '@/test/helpers/services'
 
 const SERVER_ERROR_TEXT = /Your site had a problem/

@@ -1,8 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
 import { renderChatScreen, typeDraft } from '../helpers/chat-screen'
-import { typeInField } from '../helpers/directory'
-import { pressButton, pressText } from '../helpers/render-app'
+import { pressButton, pressText, typeInField } from '../helpers/render-app'
 
 const MESSAGES = [
   { body: '18 Alder Street' },

@@ -2,9 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native'
 import { subHours } from 'date-fns/subHours'
 import { Linking } from 'react-native'
 
-import { CUSTOMER, renderChatScreen, sendTextMessage } from '../helpers/chat-screen'
-import { renderTemplatePicker, typeInField } from '../helpers/directory'
-import { pressButton, pressText } from '../helpers/render-app'
+import { CUSTOMER, renderChatScreen, renderTemplatePicker, sendTextMessage } from '../helpers/chat-screen'
+import { pressButton, pressText, typeInField } from '../helpers/render-app'
 
 const NOTE = 'Ring twice'
 

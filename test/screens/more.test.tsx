@@ -5,8 +5,7 @@ import { applyLanguage } from '@/i18n/i18n'
 import type { Role } from '@/lib/permissions'
 
 import { scanQrCode } from '../fakes/qr-scanner'
-import { typeInField } from '../helpers/directory'
-import { openTab, pressButton, pressText, renderApp } from '../helpers/render-app'
+import { openTab, pressButton, pressText, renderApp, typeInField } from '../helpers/render-app'
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({ type: 'opened' })) }))
 

@@ -1,8 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
-import { typeInField } from '../helpers/directory'
 import { createPairingLink } from '../helpers/pairing-link'
-import { openTab, pressButton, pressText, renderApp } from '../helpers/render-app'
+import { openTab, pressButton, pressText, renderApp, typeInField } from '../helpers/render-app'
 import type { StartOptions } from '../helpers/services'
 
 const TITLE = 'Connect to this site?'

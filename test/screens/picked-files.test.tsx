@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native'
 
 import { getAccountDirectories } from '@/features/media/utils/storage-paths'
 
-import { renderTemplatePicker } from '../helpers/directory'
+import { renderTemplatePicker } from '../helpers/chat-screen'
 import { openTab, pressButton, pressText, renderApp } from '../helpers/render-app'
 
 async function openMoreItem(title) {

@@ -1,9 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { subHours } from 'date-fns/subHours'
 
-import { CUSTOMER_QUESTION, pressMessageAction, renderChatScreen, typeDraft } from '../helpers/chat-screen'
-import { renderTemplatePicker, typeInField } from '../helpers/directory'
-import { pressButton, pressText, renderApp } from '../helpers/render-app'
+import {
+  CUSTOMER_QUESTION,
+  pressMessageAction,
+  renderChatScreen,
+  renderTemplatePicker,
+  typeDraft
+} from '../helpers/chat-screen'
+import { pressButton, pressText, renderApp, typeInField } from '../helpers/render-app'
 
 const OMAR = { name: 'Omar Reyes', phone: '+12025550101' }
 const RITA = { name: 'Rita Okafor', phone: '+12025550102' }

@@ -3,8 +3,7 @@ import { addDays } from 'date-fns/addDays'
 
 import { pickDate } from '../fakes/date-picker'
 import { pressMessageAction } from '../helpers/chat-screen'
-import { typeInField } from '../helpers/directory'
-import { openTab, pressButton, pressText, renderApp } from '../helpers/render-app'
+import { openTab, pressButton, pressText, renderApp, typeInField } from '../helpers/render-app'
 
 const CUSTOMER_MESSAGE = { contact: { name: 'Maya Collins', phone: '+12025550123' }, body: 'Call me back' }
 

@@ -1,7 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
-import { typeInField } from '../helpers/directory'
-import { openTab, pressButton, pressText, renderApp } from '../helpers/render-app'
+import { openTab, pressButton, pressText, renderApp, typeInField } from '../helpers/render-app'
 
 const SEARCH_LABEL = 'Search chats and contacts'
 const SLOW_RESPONSE = { delayMs: 60_000, requestCount: 10 }

@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
-import { typeInField } from '../helpers/directory'
-import { openTab, pressButton, pressText, renderApp } from '../helpers/render-app'
+import { openTab, pressButton, pressText, renderApp, typeInField } from '../helpers/render-app'
 
 describe.each([
   {

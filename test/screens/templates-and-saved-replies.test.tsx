@@ -3,9 +3,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { getAccountDirectories } from '@/features/media/utils/storage-paths'
 
 import { CANNED_TEXT } from '../fakes/local-ai'
-import { CUSTOMER, openChat, renderChatScreen, typeDraft } from '../helpers/chat-screen'
-import { renderTemplatePicker, typeInField } from '../helpers/directory'
-import { pressButton, pressText } from '../helpers/render-app'
+import { CUSTOMER, openChat, renderChatScreen, renderTemplatePicker, typeDraft } from '../helpers/chat-screen'
+import { pressButton, pressText, typeInField } from '../helpers/render-app'
 
 async function sendQuoteTemplate() {
   const app = await renderTemplatePicker()
