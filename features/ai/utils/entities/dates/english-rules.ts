@@ -145,7 +145,7 @@ const ALTERNATIVE_SOURCE = FIRST_CHOICE_SOURCE + WEEKDAY_SOURCE
 
 /** Both days of "next Tuesday or Thursday" are in one week. Those of "next Friday or Monday" may not be. */
 function getRepeatedNext([, second = '', first = '']: RegExpExecArray): string {
-  const getIsoWeekday = (name: string) => findWordIndex(WEEKDAY_SOURCES, name) || 7
+  const getIsoWeekday = (name: string): number => findWordIndex(WEEKDAY_SOURCES, name) || 7
   return getIsoWeekday(second) > getIsoWeekday(first) ? 'next ' : ''
 }
 
