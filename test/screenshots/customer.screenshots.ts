@@ -6,7 +6,7 @@ async function pressMenuItem(app: AppDriver, textKey: string) {
   await app.pressText(app.getText(textKey))
 }
 
-test('contact and note @tablet @arabic', async ({ app, captureScreen }) => {
+test('contact and note @tablet @arabic', async ({ app, page, site, captureScreen }) => {
   await app.signIn()
   await app.openChat('Maya Collins')
   await captureScreen('chat')
@@ -14,6 +14,14 @@ test('contact and note @tablet @arabic', async ({ app, captureScreen }) => {
   await captureScreen('contact')
   await app.pressButton(app.getText('contact-directory:note.edit'))
   await captureScreen('note-form')
+
+  await page.getByRole('textbox').last().fill('Allergic to eucalyptus. Prefers peonies.')
+  const { contactId } = await site.requestAsAdmin('GET', '/chats/chat-1')
+  const note = 'Allergic to eucalyptus.\nDelivers to 18 Alder Street, 3rd floor. Ring Paulo on arrival.'
+  await site.requestAsAdmin('PATCH', `/contacts/${contactId}`, { note })
+  await app.pressButton(app.getText('actions.save'))
+  await page.getByRole('alertdialog').waitFor()
+  await captureScreen('note-conflict')
 })
 
 test('photos, files and links @tablet @arabic', async ({ app, page, captureScreen }) => {
