@@ -68,7 +68,7 @@ export function Sheet({
   return (
     <Overlay onClose={onClose}>
       <Scrim isDarker={accessory !== undefined} onPress={onClose} />
-      <KeyboardAvoidingView behavior='padding' style={OVERLAY_STYLES.container}>
+      <KeyboardAvoidingView behavior='padding' pointerEvents='box-none' style={{ flex: 1 }}>
         <View style={OVERLAY_STYLES.container}>
           <SheetHeaderContext value={{ title, accessory }}>
             <BottomSheet

@@ -13,6 +13,16 @@ test('a double tap on Set topic chooses no topic', async ({ app, page }) => {
   await expect(page.getByRole('heading', { name: 'Topic' })).toBeVisible()
 })
 
+test('a tap on the scrim closes a sheet', async ({ app }) => {
+  await app.signIn()
+  await app.longPress(app.locateText('Maya Collins'))
+  await app.locateButton('Set topic').hover()
+
+  await app.dismissSheet()
+
+  await expect(app.locateButton('Set topic')).toBeHidden()
+})
+
 test('a double tap on a button that opens a sheet leaves the sheet open', async ({ app }) => {
   await app.signIn()
   await app.openChat('Maya Collins')
