@@ -48,7 +48,7 @@ describe('the customer note', () => {
     it('is kept until the user has answered', async () => {
       const { fetchContact } = await saveAfterTeammate()
 
-      await screen.findByText('A teammate just changed this to:')
+      await screen.findByText('A teammate just changed this')
 
       expect(await fetchContact()).toMatchObject({ note: TEAMMATE_NOTE })
     })
@@ -56,7 +56,7 @@ describe('the customer note', () => {
     it('can be replaced', async () => {
       const { fetchContact } = await saveAfterTeammate()
 
-      await pressButton('Replace it')
+      await pressButton('Use mine')
 
       await waitFor(async () => expect(await fetchContact()).toMatchObject({ note: NOTE }))
     })

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog'
+import { Text } from '@/components/ui/text'
 import { useAccountClient } from '@/context/account-client-context'
 import { fetchContact } from '@/features/contacts/api/contacts.api'
 import type { ContactPatch } from '@/features/contacts/schemas/contact.schema'
@@ -49,7 +50,7 @@ export function useOverwriteGuard(options: OverwriteGuardOptions): OverwriteGuar
     <ConfirmDialog
       isOpen
       title={t('conflict.title')}
-      message={conflict.teammateValue}
+      message={t('conflict.message')}
       confirmLabel={t('conflict.replace')}
       cancelLabel={t('common:discardChanges.keepEditing')}
       onCancel={() => setConflict(null)}
@@ -57,7 +58,11 @@ export function useOverwriteGuard(options: OverwriteGuardOptions): OverwriteGuar
         setConflict(null)
         savePatch(conflict.patch)
       }}
-    />
+    >
+      <Text variant='preview' className='mt-2 rounded-xl bg-surface-muted p-3'>
+        {conflict.teammateValue}
+      </Text>
+    </ConfirmDialog>
   )
 
   return { requestSave, isChecking: check.isPending, overwriteDialog }
