@@ -45,7 +45,7 @@ export function ChartCard({ children, ...props }: ChartCardProps): ReactElement 
   const isAiAvailable = useIsAiAvailable()
 
   return (
-    <View className='rounded-2xl bg-surface px-4 pb-3'>
+    <View className='rounded-2xl bg-surface-elevated px-4 pb-3'>
       <View className='min-h-11 flex-row items-center gap-2'>
         <Text role='heading' className='flex-1 font-semibold'>
           {props.title}

@@ -74,7 +74,7 @@ export function LineMarks({ plot, values, selectedIndex }: MarksProps): ReactEle
               cx={getColumnCenterX(plot, index)}
               cy={getValueY(plot, value)}
               r={DOT_RADIUS_DP}
-              fill={index === selectedIndex ? colors.actionFill : colors.surface}
+              fill={index === selectedIndex ? colors.actionFill : colors.surfaceElevated}
               stroke={colors.actionFill}
               strokeWidth={LINE_WIDTH_DP}
             />

@@ -5,7 +5,7 @@ import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton'
 
 function CardSkeleton({ contentClassName }: { contentClassName: string }): ReactElement {
   return (
-    <View className='grow gap-3 rounded-2xl bg-surface p-4'>
+    <View className='grow gap-3 rounded-2xl bg-surface-elevated p-4'>
       <SkeletonBlock className='h-4 w-24' />
       <SkeletonBlock className={contentClassName} />
     </View>

@@ -42,7 +42,7 @@ export function MetricTile({ report, dayCount }: { report: MetricReport; dayCoun
       accessible
       role='group'
       aria-label={describeFigures(report.totalFigures)}
-      className='flex-1 rounded-2xl bg-surface px-4 py-3'
+      className='flex-1 rounded-2xl bg-surface-elevated px-4 py-3'
     >
       <Text variant='label' color='textMuted'>
         {report.label}
