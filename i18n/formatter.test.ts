@@ -63,11 +63,11 @@ it.each([
 })
 
 it.each([
-  [0, '0 B'],
-  [245_900, '240 KB'],
-  [1024 ** 2 - 1, '1 MB'],
-  [4.8 * 1024 ** 2, '4.8 MB'],
-  [1.5 * 1024 ** 3, '1.5 GB']
+  [0, '0\u00a0B'],
+  [245_900, '240\u00a0KB'],
+  [1024 ** 2 - 1, '1\u00a0MB'],
+  [4.8 * 1024 ** 2, '4.8\u00a0MB'],
+  [1.5 * 1024 ** 3, '1.5\u00a0GB']
 ])('formats %d bytes as %s', (sizeBytes, expected) => {
   expect(createEnglishFormatter().formatByteSize(sizeBytes)).toBe(expected)
 })
