@@ -46,7 +46,7 @@ test('toast in the camera @arabic', async ({ app, page, captureScreen }) => {
   const shutter = app.locateButton(app.getText('media:camera.shutter.image'))
   await expect(shutter).toBeEnabled()
   await page.evaluate(() => {
-    CanvasRenderingContext2D.prototype.drawImage = () => {
+    OffscreenCanvasRenderingContext2D.prototype.drawImage = () => {
       throw new Error('The camera returned no frame')
     }
   })
