@@ -101,6 +101,8 @@ test('swipes @arabic', async ({ app, page, captureScreen }) => {
 })
 
 test('incomplete list @arabic', async ({ app, site, page, captureScreen }) => {
+  // The notice appears only while some follow-ups are not cached.
+  await site.resetData({ chatCount: 600, seed: 1 })
   await site.addFault({ pathSubstring: 'filter=follow_ups', statusCode: 500, requestCount: 100 })
   await app.signIn()
   await page.getByRole('alert').waitFor()

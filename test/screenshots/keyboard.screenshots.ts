@@ -3,6 +3,8 @@ import { expect, test } from './helpers/fixtures'
 /** The preview has no keyboard, so the window shrinks to what a 260 dp keyboard leaves of a 320 × 568 phone. */
 const VIEWPORT_ABOVE_KEYBOARD = { width: 320, height: 308 }
 
+test.use({ safeAreaInsets: { top: 20, bottom: 0 } })
+
 test('last message above the keyboard', async ({ app, page, context, captureScreen }) => {
   const lastMessage = page.getByTestId('message-list').getByText(/Add it to order/)
   await app.signIn()

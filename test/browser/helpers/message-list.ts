@@ -8,7 +8,7 @@ export const CONTACT = { name: 'Ida Berg', phone: '+12025550190' }
 const SENTENCE_COUNTS = [0, 9, 1, 0, 0, 14, 3]
 /** A row's margin, author and date are outside its highlight. */
 const CENTER_TOLERANCE_PX = 30
-const SCROLL_STEP_PX = 400
+const MAX_SCROLL_STEP_PX = 400
 const SETTLED_FRAME_COUNT = 20
 
 /** Adds a read chat with the messages "Line 1." to "Line `messageCount`.", of mixed length. Returns its ID. */
@@ -42,9 +42,12 @@ export async function openSearchResult(app: AppDriver, page: Page, text: string)
 }
 
 export async function scrollUntilVisible(page: Page, row: Locator, direction: 'up' | 'down') {
-  await page.getByTestId('message-list').hover()
+  const list = page.getByTestId('message-list')
+  await list.hover()
+  // A step longer than the list's height could skip `row`.
+  const stepPx = Math.min(MAX_SCROLL_STEP_PX, await list.evaluate((element) => element.clientHeight))
   await expect(async () => {
-    await page.mouse.wheel(0, direction === 'up' ? -SCROLL_STEP_PX : SCROLL_STEP_PX)
+    await page.mouse.wheel(0, direction === 'up' ? -stepPx : stepPx)
     await expect(row).toBeInViewport({ timeout: 200 })
   }).toPass({ intervals: [0] })
 }
