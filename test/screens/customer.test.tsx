@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native'
 import { subHours } from 'date-fns/subHours'
 import { Linking } from 'react-native'
 
-import { CUSTOMER, renderChatScreen, renderTemplatePicker, sendTextMessage } from '../helpers/chat-screen'
-import { pressButton, pressText, typeInField } from '../helpers/render-app'
+import { CUSTOMER, openChat, renderChatScreen, renderTemplatePicker, sendTextMessage } from '../helpers/chat-screen'
+import { pressButton, pressText, renderApp, typeInField } from '../helpers/render-app'
 
 const NOTE = 'Ring twice'
 
@@ -19,6 +19,20 @@ async function renderContact(options = {}) {
   await screen.findByText('Last chat')
   return { ...app, fetchContact: () => app.site.requestAsAdmin('GET', '/contacts/maya') }
 }
+
+it('does not repeat the number of a contact without a name', async () => {
+  const contact = { ...CUSTOMER, name: null }
+  await renderApp({
+    siteData: { chatCount: 0 },
+    prepare: ({ site }) => site.addInboundMessage({ contact, body: 'Hello' })
+  })
+  await openChat('+1 202 555 0142')
+
+  await pressButton('More options')
+  await pressButton('View contact')
+
+  expect(await screen.findByText('Copy phone number')).toBeOnTheScreen()
+})
 
 describe('the customer note', () => {
   it('is saved for the team without sending a message', async () => {

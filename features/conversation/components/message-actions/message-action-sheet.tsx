@@ -42,6 +42,9 @@ export function MessageActionSheet({
   const deletion = actions.find(({ isDeletingAttachment }) => isDeletingAttachment)
   if (isConfirming && deletion) return <CancelUploadDialog onConfirm={deletion.onPress} onClose={onClose} />
 
+  // Four columns would leave the fifth action alone in its row.
+  const columnClassName = actions.length > ACTION_COLUMN_COUNT ? 'w-1/3' : 'w-1/4'
+
   const accessory = (
     <View className='gap-2 px-3 pb-2'>
       <View
@@ -65,6 +68,7 @@ export function MessageActionSheet({
           <RoundAction
             key={action.label}
             {...action}
+            className={columnClassName}
             onPress={() => {
               if (isDeletingAttachment) return setIsConfirming(true)
               onClose()
