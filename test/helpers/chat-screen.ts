@@ -6,6 +6,7 @@ import type { StartOptions } from './services'
 
 export const CUSTOMER = { name: 'Maya Collins', phone: '+12025550142' }
 export const CUSTOMER_QUESTION = 'Where is my order?'
+export const KEPT_DRAFT_TEXT = 'Your draft is kept for when the customer writes.'
 
 type MessageFields = Record<string, unknown>
 
@@ -63,4 +64,12 @@ export async function sendTextMessage(text: string) {
 export async function pressMessageAction(messageText: string | RegExp, actionName: string) {
   fireEvent(await screen.findByText(messageText), 'longPress')
   await pressButton(actionName)
+}
+
+export function startRecording() {
+  fireEvent(screen.getByLabelText('Record voice note', { includeHiddenElements: true }), 'accessibilityAction')
+}
+
+export function expireWindow({ site, chatId }) {
+  return site.updateChat(chatId, { lastInboundAt: new Date(0).toISOString() })
 }

@@ -28,19 +28,19 @@ describe('Insights', () => {
 
   describe('early in the day, with ten chats on every other day', () => {
     const days = [1, ...Array(179).fill(10)].map((chatCount) => ({ chatCount, responseSeconds: 60 }))
-    async function prepare({ site }) {
+    async function setDailyMetrics({ site }) {
       await site.limitToBaseContract()
       await site.sendControl('daily-metrics', { days })
     }
 
     it('shows no change in chats', async () => {
-      await openMoreItem('Insights', { prepare })
+      await openMoreItem('Insights', { prepare: setDailyMetrics })
 
       expect(await screen.findByLabelText(/^Total: 61 chats/)).toHaveAccessibleName(/No change/)
     })
 
     it('does not call today the quietest day', async () => {
-      await openMoreItem('Insights', { prepare })
+      await openMoreItem('Insights', { prepare: setDailyMetrics })
 
       const chart = await screen.findByRole('adjustable', { name: /^Chats per day/ })
 
