@@ -137,7 +137,7 @@ test('empty chat', async ({ app, site, captureScreen }) => {
 test('many unread messages', async ({ app, site, captureScreen }) => {
   await site.addInboundMessage({ chatId: 'chat-11', body: 'Are you there?' })
   await site.updateChat('chat-11', { unreadCount: 40 })
-  await site.addFault({ pathSubstring: '/chat-11/messages?cursor', statusCode: 500, requestCount: 99 })
+  await site.addFault({ pathSubstring: 'aroundMessageId', statusCode: 500, requestCount: 99 })
   await openChat(app, 'Clara Dubois')
   await app.locateButton(/Couldn’t load messages/).waitFor()
   await captureScreen('page-failed')

@@ -23,9 +23,9 @@ export function EventLine({ message }: { message: Message }): ReactElement {
   const icon = message.event ? EVENT_ICONS[message.event.kind] : 'information-circle-outline'
 
   return (
-    <View className='mt-2.5 flex-row flex-wrap items-center justify-center gap-1 px-3'>
+    <View className='mt-2.5 flex-row items-center justify-center gap-1 px-3'>
       <Icon name={icon} size={14} color='textMuted' />
-      <Text variant='label' color='textMuted' className='shrink text-center font-normal'>
+      <Text variant='label' color='textMuted' className='shrink font-normal'>
         {[text, formatTime(message.createdAt)].join(t('detailSeparator'))}
       </Text>
     </View>
