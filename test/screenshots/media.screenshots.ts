@@ -186,15 +186,15 @@ test('library @tablet @arabic', async ({ app, page, captureScreen }) => {
   await captureScreen('library-delete')
 })
 
-test('library uploads', async ({ app, page, site, captureScreen }) => {
+test('library uploads @arabic', async ({ app, page, site, captureScreen }) => {
   await openLibrary(app)
   await site.addFault({ method: 'POST', pathSubstring: '/media', statusCode: 500 })
   await site.addFault(STALLED_UPLOAD)
-  await app.pressButton('Upload')
+  await app.pressButton(app.getText('media:library.upload'))
   await captureScreen('library-upload-menu')
   await chooseFiles(
     page,
-    () => app.pressText('Browse files'),
+    () => app.pressText(app.getText('media:picker.origin.file')),
     ['aftercare.pdf', 'bouquet-coral.jpg', 'wedding-quote.pdf'].map(getFixturePath)
   )
   await captureScreen('library-uploading')

@@ -39,7 +39,7 @@ test('follow-up lines @arabic', async ({ app, captureScreen }) => {
   await captureScreen('follow-up-overdue')
 })
 
-test('the last waiting chat', async ({ app, page, site, captureScreen }) => {
+test('the last waiting chat @arabic', async ({ app, page, site, captureScreen }) => {
   await site.resetData({ chatCount: 0 })
   const contact = { name: 'Maya Collins', phone: '+12025550142' }
   const { chat } = await site.addInboundMessage({ contact, body: 'Can I collect it on Friday?' })
