@@ -8,7 +8,7 @@ import { ApiError } from './api-error'
 
 const PAGE_SIZE = 100
 
-/** Null means the first page in a request, and for the end of the list in a response. */
+/** Null means the first page in a request, and the end of the list in a response. */
 type Cursor = string | null
 
 type PagingEnd = 'last_page' | 'page_limit' | 'repeated_cursor'
